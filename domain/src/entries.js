@@ -1,0 +1,30 @@
+import { isManagerOrUser } from './members.js';
+import { createValidationError, RuleError } from './ruleError.js';
+import { assertTicketNotClosed } from './tickets.js';
+
+export function canEditTimeEntry(member, timeEntry) {
+  return isManagerOrUser(member, timeEntry.userId);
+}
+
+/**
+ * For adding a comment, time entry or cost, and for updating or deleting a cost.
+ * A visit's entries are accepted on a closed ticket, because the visit must be able to finish.
+ * @param {{ entry: { visitId?: ?string, ticketId?: ?string }, ticket?: object }} records
+ *   `ticket` is needed only for an entry without a `visitId`
+ */
+export function assertCanChangeEntry({ entry, ticket }) {
+  if (entry.visitId) return;
+  if (!entry.ticketId) {
+    throw createValidationError('ticketId', 'is required when visitId is null');
+  }
+  assertTicketNotClosed(ticket);
+}
+
+/** For updating or deleting a time entry. */
+export function assertCanChangeTimeEntry({ member, timeEntry, ticket }) {
+  if (!canEditTimeEntry(member, timeEntry)) {
+    const message = `time entry ${timeEntry.id} belongs to user ${timeEntry.userId}, and role is ${member.role}`;
+    throw new RuleError('not_own_record', message);
+  }
+  assertCanChangeEntry({ entry: timeEntry, ticket });
+}

@@ -1,0 +1,49 @@
+import { TICKET_STATUSES } from './constants.js';
+import { hasChangedField } from './mergeFields.js';
+import { RuleError } from './ruleError.js';
+
+/** @returns {string[]} the statuses that a ticket can move to, without `status` itself */
+export function getNextTicketStatuses(status) {
+  if (status === 'closed') return ['open'];
+  if (status === 'resolved') return ['open', 'closed'];
+  return TICKET_STATUSES.filter((nextStatus) => nextStatus !== status);
+}
+
+export function isTicketOpen(ticket) {
+  return ticket.status !== 'resolved' && ticket.status !== 'closed';
+}
+
+export function isTicketSignable(ticket) {
+  return ticket.status === 'in_progress' || ticket.status === 'on_hold';
+}
+
+/** A change to the value that the ticket already has is never refused. */
+export function assertCanUpdateTicket({ ticket, changes }) {
+  const hasChanges = Object.keys(changes).some((field) => hasChangedField(ticket, changes, field));
+  if (hasChanges && changes.status !== 'open') {
+    assertTicketNotClosed(ticket);
+  }
+  if (hasChangedField(ticket, changes, 'status') && !getNextTicketStatuses(ticket.status).includes(changes.status)) {
+    const message = `ticket ${ticket.id} cannot move from ${ticket.status} to ${changes.status}`;
+    throw new RuleError('invalid_ticket_transition', message, { fromStatus: ticket.status, toStatus: changes.status });
+  }
+}
+
+/** For creation, update and deletion. */
+export function assertCanChangeTask({ ticket }) {
+  assertTicketNotClosed(ticket);
+}
+
+/** With `reopen` the ticket first moves through open to in_progress, which every status allows. */
+export function assertCanSignOffTicket({ ticket, reopen = false }) {
+  if (!reopen && !isTicketSignable(ticket)) {
+    const message = `ticket ${ticket.id} has status ${ticket.status}; sign-off requires in_progress or on_hold`;
+    throw new RuleError('ticket_not_signable', message, { ticketStatus: ticket.status });
+  }
+}
+
+export function assertTicketNotClosed(ticket) {
+  if (ticket.status === 'closed') {
+    throw new RuleError('ticket_closed', `ticket ${ticket.id} is closed and can only move to open`);
+  }
+}

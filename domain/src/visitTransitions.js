@@ -1,0 +1,102 @@
+import { canReplaceMileage } from './mergeFields.js';
+import { RuleError } from './ruleError.js';
+import { assertNotBefore } from './timeOrder.js';
+import { assertCanEditVisit } from './visits.js';
+
+const NEXT_VISIT_STATUSES = {
+  scheduled: ['travelling', 'cancelled'],
+  travelling: ['on_site', 'cancelled'],
+  on_site: ['completed', 'cancelled'],
+  completed: [],
+  cancelled: [],
+};
+
+export function canTransitionVisit(fromStatus, toStatus) {
+  return NEXT_VISIT_STATUSES[fromStatus].includes(toStatus);
+}
+
+export function isVisitActive(visit) {
+  return visit.status === 'travelling' || visit.status === 'on_site';
+}
+
+export function calculateWorkMinutes(arrivedAt, completedAt) {
+  return Math.round((Date.parse(completedAt) - Date.parse(arrivedAt)) / 60_000);
+}
+
+/** `activeVisit` is the member's active visit, if any. `customerId` is the customer that the phone saw, if sent. */
+export function assertCanStartTravel({ member, visit, activeVisit, customerId }) {
+  assertIsVisitTechnician(member, visit);
+  assertVisitTransition(visit, 'travelling');
+  if (customerId && customerId !== visit.customerId) {
+    throw new RuleError('visit_changed', `visit ${visit.id} has customerId ${visit.customerId}, not ${customerId}`);
+  }
+  if (activeVisit) {
+    const message = `technician ${member.userId} already has active visit ${activeVisit.id}`;
+    throw new RuleError('visit_already_active', message, { activeVisitId: activeVisit.id });
+  }
+}
+
+export function assertCanArrive({ member, visit, occurredAt }) {
+  assertIsVisitTechnician(member, visit);
+  assertVisitTransition(visit, 'on_site');
+  assertEventOrder(visit, occurredAt);
+}
+
+export function assertCanCompleteVisit({ member, visit, occurredAt }) {
+  assertCanEditVisit(member, visit);
+  assertVisitTransition(visit, 'completed');
+  assertEventOrder(visit, occurredAt);
+}
+
+export function assertCanCancelVisit({ member, visit, occurredAt }) {
+  assertCanEditVisit(member, visit);
+  assertVisitTransition(visit, 'cancelled');
+  assertEventOrder(visit, occurredAt);
+}
+
+/** @returns {object} the fields that Arrive sets: the GPS total unless mileage is manual, the pin if there is none */
+export function getArrivalChanges(visit, { occurredAt, mileageKm = null, lat = null, lng = null }) {
+  const hasNewMileage = mileageKm !== null && canReplaceMileage(visit, 'gps');
+  const hasNewPin = lat !== null && lng !== null && (visit.lat ?? null) === null;
+  return {
+    status: 'on_site',
+    arrivedAt: occurredAt,
+    ...(hasNewMileage && { mileageKm, mileageSource: 'gps' }),
+    ...(hasNewPin && { lat, lng }),
+  };
+}
+
+/** @returns {object} the time entry that Complete creates, without `updatedAt` and `changedAt` */
+export function buildCompletionTimeEntry(visit, { occurredAt, timeEntryId, billable = true }) {
+  return {
+    id: timeEntryId,
+    ticketId: visit.ticketId ?? null,
+    visitId: visit.id,
+    userId: visit.technicianId,
+    start: visit.arrivedAt,
+    minutes: calculateWorkMinutes(visit.arrivedAt, occurredAt),
+    billable,
+    note: '',
+  };
+}
+
+function assertIsVisitTechnician(member, visit) {
+  if (member.userId !== visit.technicianId) {
+    const message = `visit ${visit.id} belongs to technician ${visit.technicianId}, not to user ${member.userId}`;
+    throw new RuleError('not_visit_technician', message);
+  }
+}
+
+function assertVisitTransition(visit, toStatus) {
+  if (!canTransitionVisit(visit.status, toStatus)) {
+    const message = `visit ${visit.id} cannot move from ${visit.status} to ${toStatus}`;
+    throw new RuleError('invalid_visit_transition', message, { fromStatus: visit.status, toStatus });
+  }
+}
+
+function assertEventOrder(visit, occurredAt) {
+  const previousField = ['arrivedAt', 'travelStartedAt'].find((field) => visit[field]);
+  if (previousField) {
+    assertNotBefore('occurredAt', occurredAt, previousField, visit[previousField]);
+  }
+}

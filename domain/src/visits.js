@@ -1,0 +1,76 @@
+import { isManagerOrUser } from './members.js';
+import { hasChangedField } from './mergeFields.js';
+import { createValidationError, RuleError } from './ruleError.js';
+import { assertAfter } from './timeOrder.js';
+
+export function canEditVisit(member, visit) {
+  return isManagerOrUser(member, visit.technicianId);
+}
+
+/** Whether customer, ticket and technician can still change, and the visit can be deleted. */
+export function isVisitUnused(visit, hasEntries) {
+  return visit.status === 'scheduled' && !hasEntries;
+}
+
+/** `ticket` is the record that `visit.ticketId` names, if any. */
+export function assertCanCreateVisit({ member, visit, ticket }) {
+  assertCanScheduleFor(member, visit.technicianId);
+  assertConsistentVisit(visit, ticket);
+}
+
+/**
+ * `ticket` is the ticket that the visit has after `changes`, if any.
+ * `hasEntries` tells whether the visit has a comment, time entry or cost.
+ */
+export function assertCanUpdateVisit({ member, visit, changes, ticket, hasEntries }) {
+  assertCanEditVisit(member, visit);
+  if (hasChangedField(visit, changes, 'technicianId')) {
+    assertCanScheduleFor(member, changes.technicianId);
+  }
+  const lockedField = getLockedFields(visit, hasEntries).find((field) => hasChangedField(visit, changes, field));
+  if (lockedField) {
+    const message = `${lockedField} of visit ${visit.id} can change only while it is scheduled and has no entries`;
+    throw new RuleError('visit_locked', message, { field: lockedField });
+  }
+  assertConsistentVisit({ ...visit, ...changes }, ticket);
+}
+
+export function assertCanDeleteVisit({ member, visit, hasEntries }) {
+  assertCanEditVisit(member, visit);
+  if (!isVisitUnused(visit, hasEntries)) {
+    const message = `visit ${visit.id} (status ${visit.status}, hasEntries ${hasEntries}) can be deleted only while it is scheduled and has no entries`;
+    throw new RuleError('visit_not_deletable', message);
+  }
+}
+
+export function assertCanEditVisit(member, visit) {
+  if (!canEditVisit(member, visit)) {
+    const message = `visit ${visit.id} belongs to technician ${visit.technicianId}, and role is ${member.role}`;
+    throw new RuleError('not_visit_technician', message);
+  }
+}
+
+export function assertCompletePin({ lat = null, lng = null }) {
+  if (lat === null && lng !== null) throw createValidationError('lat', 'is required when lng is set');
+  if (lng === null && lat !== null) throw createValidationError('lng', 'is required when lat is set');
+}
+
+function getLockedFields(visit, hasEntries) {
+  if (isVisitUnused(visit, hasEntries)) return [];
+  return visit.ticketId ? ['customerId', 'technicianId', 'ticketId'] : ['customerId', 'technicianId'];
+}
+
+function assertCanScheduleFor(member, technicianId) {
+  if (!isManagerOrUser(member, technicianId)) {
+    throw new RuleError('manager_required', `role ${member.role} cannot schedule for technicianId ${technicianId}`);
+  }
+}
+
+function assertConsistentVisit(visit, ticket) {
+  assertAfter('plannedEnd', visit.plannedEnd, 'plannedStart', visit.plannedStart);
+  assertCompletePin(visit);
+  if (ticket && ticket.customerId !== visit.customerId) {
+    const message = `ticketId ${ticket.id} belongs to customer ${ticket.customerId}, not to customerId ${visit.customerId}`;
+    throw new RuleError('ticket_customer_mismatch', message, { field: 'ticketId' });
+  }
+}
