@@ -1,0 +1,56 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { useServices } from '@context/ServicesContext';
+
+import { createDeliveryScript, createRangeMessage } from './mapMessages';
+
+const COORDINATE_DECIMALS = 6;
+
+function roundCoordinate(degrees) {
+  return Number(degrees.toFixed(COORDINATE_DECIMALS));
+}
+
+/**
+ * Loads the map page, keeps it showing `sceneMessage` and answers its requests.
+ * `status` is 'starting', 'ready' (accepts messages), 'loaded' (has drawn) or 'failed'.
+ */
+export function useMapPage({ sceneMessage, onPinChange }) {
+  const { mapArchives } = useServices();
+  const webViewRef = useRef(null);
+  const [status, setStatus] = useState('starting');
+  const [restartCount, setRestartCount] = useState(0);
+  const [coverage, setCoverage] = useState({ isInRegion: true, hasWorldLabels: false });
+  const pageQuery = useQuery({ queryKey: ['mapPage'], queryFn: () => mapArchives.readPage(), staleTime: Infinity });
+
+  const sendMessage = useCallback((message) => webViewRef.current?.injectJavaScript(createDeliveryScript(message)), []);
+
+  const isListening = status === 'ready' || status === 'loaded';
+  useEffect(() => {
+    if (isListening) sendMessage(sceneMessage);
+  }, [isListening, sceneMessage, sendMessage]);
+
+  async function handleMessage({ nativeEvent }) {
+    const { type, ...values } = JSON.parse(nativeEvent.data);
+    if (type === 'readRange') sendMessage(await createRangeMessage(mapArchives, values));
+    else if (type === 'coverage') setCoverage(values);
+    else if (type === 'pinPicked') onPinChange({ lat: roundCoordinate(values.lat), lng: roundCoordinate(values.lng) });
+    else setStatus(type);
+  }
+
+  function restartPage() {
+    setStatus('starting');
+    setRestartCount((count) => count + 1);
+  }
+
+  return {
+    html: pageQuery.data,
+    status: pageQuery.isError ? 'failed' : status,
+    coverage,
+    restartCount,
+    webViewRef,
+    sendMessage,
+    handleMessage,
+    restartPage,
+  };
+}

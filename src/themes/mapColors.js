@@ -1,0 +1,33 @@
+export const LIGHT_MAP_COLORS = {
+  flavorName: 'light',
+  land: '#E9E7E2',
+  water: '#A9DAEE',
+  park: '#B5DDBF',
+  building: '#D6D3CC',
+  minorRoad: '#FFFFFF',
+  majorRoad: '#FFFFFF',
+  roadCasing: '#D5D2CB',
+  label: '#4A5568',
+  labelHalo: '#FFFFFF',
+  track: '#1D5FE8',
+  trackCasing: '#FFFFFF',
+  pin: '#F5B425',
+  pinOutline: '#0A3A6B',
+};
+
+export const DARK_MAP_COLORS = {
+  flavorName: 'dark',
+  land: '#1B2431',
+  water: '#14395A',
+  park: '#1B3A2E',
+  building: '#2A3545',
+  minorRoad: '#364357',
+  majorRoad: '#52627A',
+  roadCasing: '#1B2431',
+  label: '#B4BECD',
+  labelHalo: '#0B1119',
+  track: '#6FAEFF',
+  trackCasing: '#0B1119',
+  pin: '#F5B425',
+  pinOutline: '#06203C',
+};
