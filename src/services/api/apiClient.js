@@ -1,0 +1,91 @@
+import { ApiError } from './apiError';
+import { refreshSession } from './authApi';
+import { sendRequest } from './sendRequest';
+
+/**
+ * Sends requests as one user. It never uses stored tokens that belong to another `userId`.
+ * @param {object} options
+ * @param {(error: ApiError) => void} options.onAccessLost called when the session has expired or membership was removed
+ */
+export function createApiClient({ services, userId, onAccessLost }) {
+  const { apiTransport, tokenStorage, clock } = services;
+  let tokens = null;
+  let activeRefresh = null;
+  let clockOffsetMs = null;
+  let controller = new AbortController();
+
+  async function getTokens() {
+    if (!tokens) {
+      const storedTokens = await tokenStorage.readTokens();
+      if (storedTokens?.userId === userId) tokens ??= storedTokens;
+    }
+    if (!tokens) {
+      throw new ApiError({ code: 'unauthenticated', status: 401, message: `no tokens are stored for user ${userId}` });
+    }
+    return tokens;
+  }
+
+  async function getSessionToken() {
+    return (await getTokens()).sessionToken;
+  }
+
+  async function saveTokens({ sessionToken, refreshToken }) {
+    tokens = { userId, sessionToken, refreshToken };
+    await tokenStorage.writeTokens(tokens);
+  }
+
+  async function rotateTokens(signal) {
+    try {
+      await saveTokens(await refreshSession(apiTransport, tokens.refreshToken, signal));
+    } finally {
+      activeRefresh = null;
+    }
+  }
+
+  async function sendWithToken(config, sessionToken) {
+    const headers = { ...config.headers, Authorization: `Bearer ${sessionToken}` };
+    const response = await sendRequest(apiTransport, { ...config, headers });
+    // A transfer ends long after its Server-Time header was written.
+    if (!config.isTransfer) clockOffsetMs = Date.parse(response.headers['server-time']) - clock.now();
+    return response.data;
+  }
+
+  async function sendWithRefresh(config) {
+    const sessionToken = await getSessionToken();
+    try {
+      return await sendWithToken(config, sessionToken);
+    } catch (error) {
+      if (error.status !== 401) throw error;
+    }
+    // Another request may have rotated the tokens while this one was in flight.
+    if (sessionToken === tokens.sessionToken) activeRefresh ??= rotateTokens(config.signal);
+    await activeRefresh;
+    return sendWithToken(config, tokens.sessionToken);
+  }
+
+  /** Resolves to the response body. Takes the config of `sendRequest`. */
+  async function request(config) {
+    try {
+      return await sendWithRefresh({ ...config, signal: controller.signal });
+    } catch (error) {
+      if (isAccessLost(error)) onAccessLost(error);
+      throw error;
+    }
+  }
+
+  function abortRequests() {
+    controller.abort();
+    controller = new AbortController();
+  }
+
+  /** @returns {number|null} the server's time minus the phone's, or null before the first response */
+  function getClockOffsetMs() {
+    return Number.isFinite(clockOffsetMs) ? clockOffsetMs : null;
+  }
+
+  return { userId, request, saveTokens, getSessionToken, abortRequests, getClockOffsetMs };
+}
+
+export function isAccessLost(error) {
+  return error.status === 401 || error.code === 'membership_removed';
+}

@@ -1,0 +1,32 @@
+import { createJsonStorage } from './jsonStorage';
+
+const ACCOUNT_KEY = 'account';
+const FORMAT_VERSION = 1;
+
+/**
+ * @typedef {object} Account
+ * @property {object} user
+ * @property {object|null} desk the linked desk
+ * @property {object|null} [removedDesk] a desk that removed the user, until they have read the notice
+ */
+
+/** Stores who is signed in, so that the app opens without a network. */
+export function createAccountStorage(keyValueStorage) {
+  const jsonStorage = createJsonStorage(keyValueStorage);
+
+  /** @returns {Promise<Account|null>} */
+  function readAccount() {
+    return jsonStorage.readValue(ACCOUNT_KEY);
+  }
+
+  /** @param {Account} account */
+  function writeAccount({ user, desk, removedDesk = null }) {
+    return jsonStorage.writeValue(ACCOUNT_KEY, { formatVersion: FORMAT_VERSION, user, desk, removedDesk });
+  }
+
+  function deleteAccount() {
+    return jsonStorage.removeValues([ACCOUNT_KEY]);
+  }
+
+  return { readAccount, writeAccount, deleteAccount };
+}

@@ -1,0 +1,75 @@
+import { createJsonStorage } from './jsonStorage';
+
+const FORMAT_VERSION = 1;
+
+/**
+ * Stores one user's unsent operations for one desk. An operation is written once and never rewritten; its delivery
+ * state has a key of its own. Keys carry no format version, so that every later release finds unsent work.
+ *
+ * A change to several operations is first stored as one journal value, which makes it atomic. The journal is spread
+ * over the operations' keys before the next change. Calls must not overlap.
+ */
+export function createOperationStorage(keyValueStorage, { userId, deskId }) {
+  const jsonStorage = createJsonStorage(keyValueStorage);
+  const operationPrefix = `operation:${userId}:${deskId}:`;
+  const statePrefix = `operation-state:${userId}:${deskId}:`;
+  const journalKey = `operation-journal:${userId}:${deskId}`;
+  let journal = null;
+
+  /** @returns {Promise<{ operations: object[], unreadableCount: number }>} unreadable values stay in storage */
+  async function loadOperations() {
+    journal = await jsonStorage.readValue(journalKey);
+    const results = await jsonStorage.readValues(await jsonStorage.listKeys(operationPrefix));
+    const storedOperations = results.filter((result) => result.value).map((result) => result.value);
+
+    const operationsById = new Map(
+      [...storedOperations, ...(journal?.addedOperations ?? [])].map((operation) => [operation.id, operation]),
+    );
+    journal?.removedIds.forEach((id) => operationsById.delete(id));
+    const operations = [...operationsById.values()].sort((first, second) => first.sequence - second.sequence);
+
+    const states = await jsonStorage.readValues(operations.map(({ id }) => statePrefix + id));
+    return {
+      operations: operations.map((operation, index) => ({ ...operation, ...states[index].value })),
+      unreadableCount: results.length - storedOperations.length,
+    };
+  }
+
+  function writeOperations(operations) {
+    return jsonStorage.writeValues(
+      operations.map((operation) => [operationPrefix + operation.id, { ...operation, formatVersion: FORMAT_VERSION }]),
+    );
+  }
+
+  function removeOperations(ids) {
+    return jsonStorage.removeValues(ids.flatMap((id) => [operationPrefix + id, statePrefix + id]));
+  }
+
+  async function applyJournal() {
+    if (!journal) return;
+    await writeOperations(journal.addedOperations);
+    await removeOperations(journal.removedIds);
+    await jsonStorage.removeValues([journalKey]);
+    journal = null;
+  }
+
+  /** Adds and removes operations, all or none. */
+  async function commitChange({ addedOperations, removedIds }) {
+    await applyJournal();
+    if (addedOperations.length + removedIds.length > 1) {
+      const nextJournal = { formatVersion: FORMAT_VERSION, addedOperations, removedIds };
+      await jsonStorage.writeValue(journalKey, nextJournal);
+      journal = nextJournal;
+    } else if (addedOperations.length === 1) {
+      await writeOperations(addedOperations);
+    } else {
+      await removeOperations(removedIds);
+    }
+  }
+
+  function writeDeliveryState(id, deliveryState) {
+    return jsonStorage.writeValue(statePrefix + id, deliveryState);
+  }
+
+  return { loadOperations, commitChange, writeDeliveryState };
+}

@@ -1,0 +1,80 @@
+import pLimit from 'p-limit';
+
+import { splitIntoBatches } from './jsonStorage';
+import { isChildResource } from './partitioning';
+
+// Reads can run between two batches, so a screen does not wait for a whole download to be stored.
+const BATCH_PARTITION_COUNT = 32;
+
+/**
+ * Reads and rewrites partitions, each a Map of records by id. A Map that has been returned is never mutated.
+ * @param {(resource: string) => Promise<void>} options.onUnreadable awaited before an unreadable partition is dropped
+ */
+export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
+  const runExclusive = pLimit(1);
+  const loadedPartitions = new Map();
+
+  function getKeys(resource, indexes) {
+    return indexes.map((index) => `${keyPrefix}${resource}:${index}`);
+  }
+
+  async function loadPartitions(resource, keys) {
+    const missingKeys = keys.filter((key) => !loadedPartitions.has(key));
+    const results = await jsonStorage.readValues(missingKeys);
+    const unreadableKeys = missingKeys.filter((_, index) => !isReadable(results[index]));
+    if (unreadableKeys.length > 0) {
+      await onUnreadable(resource);
+      await jsonStorage.removeValues(unreadableKeys);
+    }
+    const storedRecords = new Map(
+      missingKeys.map((key, index) => [key, isReadable(results[index]) ? results[index].value : null]),
+    );
+    return keys.map((key) => loadedPartitions.get(key) ?? indexById(storedRecords.get(key) ?? []));
+  }
+
+  /** @returns {Promise<Map<string, object>[]>} */
+  async function readPartitions(resource, indexes) {
+    const keys = getKeys(resource, indexes);
+    if (keys.every((key) => loadedPartitions.has(key))) return keys.map((key) => loadedPartitions.get(key));
+    return runExclusive(async () => {
+      const partitions = await loadPartitions(resource, keys);
+      keys.forEach((key, index) => loadedPartitions.set(key, partitions[index]));
+      return partitions;
+    });
+  }
+
+  async function updateBatch(resource, indexes, updatePartition) {
+    const keys = getKeys(resource, indexes);
+    const partitions = (await loadPartitions(resource, keys)).map((partition) => new Map(partition));
+    partitions.forEach((partition, position) => updatePartition(partition, indexes[position]));
+    await jsonStorage.writeValues(keys.map((key, position) => [key, [...partitions[position].values()]]));
+    keys.forEach((key, position) => {
+      // Child records stay out of memory until a screen asks for them.
+      if (loadedPartitions.has(key) || !isChildResource(resource)) loadedPartitions.set(key, partitions[position]);
+    });
+  }
+
+  /** @param {(partition: Map<string, object>, index: number) => void} updatePartition mutates a copy */
+  async function updatePartitions(resource, indexes, updatePartition) {
+    for (const batch of splitIntoBatches(indexes, BATCH_PARTITION_COUNT)) {
+      await runExclusive(() => updateBatch(resource, batch, updatePartition));
+    }
+  }
+
+  function removeAllPartitions() {
+    return runExclusive(async () => {
+      loadedPartitions.clear();
+      await jsonStorage.removeByPrefix(keyPrefix);
+    });
+  }
+
+  return { readPartitions, updatePartitions, removeAllPartitions };
+}
+
+function isReadable(result) {
+  return result.status === 'fulfilled' && (result.value === null || Array.isArray(result.value));
+}
+
+function indexById(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}

@@ -1,0 +1,133 @@
+import { RESOURCES } from '@waydesk/domain';
+
+import { createEmitter } from '../emitter';
+import { EMPTY_CACHE_STATE, openCacheState } from './cacheState';
+import { createJsonStorage } from './jsonStorage';
+import { getParentId, getPartitionId, getPartitionIndex, listPartitionIndexes } from './partitioning';
+import { createPartitionStore } from './partitionStore';
+
+const CACHE_FORMAT_VERSION = 1;
+
+/**
+ * @typedef {object} ResourceChanges
+ * @property {object[]} [items] records to store
+ * @property {string[]} [deletedIds]
+ * @property {string[]} [deletedPartitionIds] ids that locate the partitions of `deletedIds` (see `getPartitionId`)
+ */
+
+/** Opens the server's records as last seen by one user on one desk. It holds nothing that is unsent. */
+export async function openRecordCache(keyValueStorage, { userId, deskId }) {
+  const jsonStorage = createJsonStorage(keyValueStorage);
+  const keyPrefix = `cache:v${CACHE_FORMAT_VERSION}:${userId}:${deskId}:`;
+  const { getState, updateState } = await openCacheState({ jsonStorage, key: `${keyPrefix}state` });
+  const partitions = createPartitionStore({
+    jsonStorage,
+    keyPrefix: `${keyPrefix}records:`,
+    onUnreadable: resetCursor,
+  });
+  const changes = createEmitter();
+  const cursorResets = createEmitter();
+
+  async function getRecord(resource, id) {
+    const [partition] = await partitions.readPartitions(resource, [getPartitionIndex(resource, id)]);
+    return partition.get(id);
+  }
+
+  async function listRecords(resource) {
+    return listPartitionRecords(await partitions.readPartitions(resource, listPartitionIndexes(resource)));
+  }
+
+  async function listChildRecords(resource, parentIds) {
+    const parentIdSet = new Set(parentIds);
+    const indexes = [...new Set(parentIds.map((parentId) => getPartitionIndex(resource, parentId)))];
+    const records = listPartitionRecords(await partitions.readPartitions(resource, indexes));
+    return records.filter((record) => parentIdSet.has(getParentId(record)));
+  }
+
+  function getCursor(resource) {
+    return getState().cursors[resource] ?? null;
+  }
+
+  function isComplete(resource) {
+    return getState().completeResources.includes(resource);
+  }
+
+  /** @param {ResourceChanges} resourceChanges */
+  function writeChanges(resource, { items = [], deletedIds = [], deletedPartitionIds = [] }) {
+    const itemsByIndex = new Map(deletedPartitionIds.map((id) => [getPartitionIndex(resource, id), []]));
+    for (const item of items) {
+      const index = getPartitionIndex(resource, getPartitionId(resource, item));
+      if (!itemsByIndex.has(index)) itemsByIndex.set(index, []);
+      itemsByIndex.get(index).push(item);
+    }
+    return partitions.updatePartitions(resource, [...itemsByIndex.keys()], (partition, index) => {
+      deletedIds.forEach((id) => partition.delete(id));
+      for (const item of itemsByIndex.get(index)) {
+        const cachedChangedAt = partition.get(item.id)?.changedAt ?? '';
+        if (item.changedAt >= cachedChangedAt) partition.set(item.id, item);
+      }
+    });
+  }
+
+  /** Stores what the server answered to a write. */
+  async function saveResponse(resource, { items = [], ...deletions }) {
+    // A download has already covered anything at or below the cursor, and may have deleted it since.
+    const newItems = items.filter((item) => item.changedAt > (getCursor(resource) ?? ''));
+    await writeChanges(resource, { items: newItems, ...deletions });
+    changes.emit([resource]);
+  }
+
+  /** Stores the changes that were downloaded from `previousCursor` up to `cursor`. */
+  async function saveDownload(resource, { previousCursor, cursor, hasMore, ...resourceChanges }) {
+    await writeChanges(resource, resourceChanges);
+    // iOS multiSet is not atomic, so the cursor is written after the records.
+    await updateState(({ cursors, completeResources }) => {
+      const wasCursorReset = getCursor(resource) !== previousCursor;
+      if (wasCursorReset) return {};
+      return {
+        cursors: { ...cursors, [resource]: cursor },
+        completeResources: hasMore ? completeResources : [...new Set([...completeResources, resource])],
+      };
+    });
+    changes.emit([resource]);
+  }
+
+  async function resetCursor(resource) {
+    await updateState(({ cursors, completeResources }) => ({
+      cursors: { ...cursors, [resource]: null },
+      completeResources: completeResources.filter((name) => name !== resource),
+    }));
+    cursorResets.emit(resource);
+  }
+
+  /** Removes every record. `cacheVersion` is written last, so an interrupted clear is repeated by the next download. */
+  async function clearRecords(cacheVersion = null) {
+    await updateState(({ clockOffsetMs }) => ({ ...EMPTY_CACHE_STATE, clockOffsetMs }));
+    await partitions.removeAllPartitions();
+    changes.emit(RESOURCES);
+    await updateState(() => ({ cacheVersion }));
+  }
+
+  function saveSyncTime({ lastSyncedAt, clockOffsetMs }) {
+    return updateState(() => ({ lastSyncedAt, clockOffsetMs }));
+  }
+
+  return {
+    getRecord,
+    listRecords,
+    listChildRecords,
+    getState,
+    getCursor,
+    isComplete,
+    saveResponse,
+    saveDownload,
+    saveSyncTime,
+    clearRecords,
+    subscribeToChanges: changes.subscribe,
+    subscribeToCursorResets: cursorResets.subscribe,
+  };
+}
+
+function listPartitionRecords(partitions) {
+  return partitions.flatMap((partition) => [...partition.values()]);
+}
