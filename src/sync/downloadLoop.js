@@ -1,0 +1,98 @@
+import { RESOURCES } from '@waydesk/domain';
+
+import { fetchChangeCursors } from '@services/api/deskApi';
+
+import { createCoalescedTask } from './coalescedTask';
+import { downloadResource } from './resourceDownload';
+import { getRetryDelayMs } from './retryPolicy';
+
+/** With these the app is usable; the rest of a first sync arrives meanwhile. */
+export const ESSENTIAL_RESOURCES = ['members', 'saved-filters', 'customers', 'visits', 'tickets'];
+
+const DOWNLOAD_ORDER = [...new Set([...ESSENTIAL_RESOURCES, ...RESOURCES])];
+
+/** Brings the cache up to date. With nothing changed, a run is one request. */
+export function createDownloadLoop({ apiClient, cache, deskId, clock, canSend, onProgress, onSuccess, onError }) {
+  const downloadTask = createCoalescedTask(downloadChanges, handleFailure);
+  let isClearRequested = false;
+  let failureCount = 0;
+  let retryTimer = null;
+  let progress = null;
+
+  function setProgress(nextProgress) {
+    progress = nextProgress;
+    onProgress();
+  }
+
+  async function updateResource(resource, latestChangedAt) {
+    const cursor = cache.getCursor(resource);
+    if ((latestChangedAt ?? '') > (cursor ?? '')) {
+      const onPage = (recordCount) => setProgress({ resource, recordCount: progress.recordCount + recordCount });
+      setProgress({ ...progress, resource });
+      await downloadResource({ apiClient, cache, deskId, resource, canContinue: canSend, onPage });
+    } else if (!cache.isComplete(resource)) {
+      await cache.saveDownload(resource, { previousCursor: cursor, cursor, hasMore: false });
+    }
+  }
+
+  async function downloadChanges() {
+    cancelRetry();
+    if (!canSend()) return;
+    setProgress({ resource: null, recordCount: 0 });
+
+    // The cache is cleared only after the server has answered, so a phone without signal keeps its records.
+    const { cacheVersion, cursors } = await fetchChangeCursors(apiClient, deskId);
+    if (isClearRequested || cacheVersion !== cache.getState().cacheVersion) {
+      await cache.clearRecords(cacheVersion);
+      isClearRequested = false;
+    }
+    for (const resource of DOWNLOAD_ORDER) {
+      await updateResource(resource, cursors[resource]);
+    }
+    if (canSend()) {
+      const lastSyncedAt = new Date(clock.now()).toISOString();
+      await cache.saveSyncTime({ lastSyncedAt, clockOffsetMs: apiClient.getClockOffsetMs() ?? 0 });
+      failureCount = 0;
+      onSuccess();
+    }
+    setProgress(null);
+  }
+
+  function handleFailure(error) {
+    failureCount += 1;
+    const delayMs = getRetryDelayMs(failureCount);
+    if (delayMs !== null && canSend()) retryTimer = clock.setTimeout(downloadTask.requestRun, delayMs);
+    setProgress(null);
+    onError(error);
+  }
+
+  function cancelRetry() {
+    if (retryTimer !== null) clock.clearTimeout(retryTimer);
+    retryTimer = null;
+  }
+
+  function restartDownload() {
+    failureCount = 0;
+    return downloadTask.requestRun();
+  }
+
+  function requestClear() {
+    isClearRequested = true;
+  }
+
+  async function stopLoop() {
+    await downloadTask.waitUntilIdle();
+    cancelRetry();
+  }
+
+  return {
+    requestDownload: downloadTask.requestRun,
+    restartDownload,
+    requestClear,
+    stopLoop,
+    waitUntilIdle: downloadTask.waitUntilIdle,
+    isRunning: downloadTask.isRunning,
+    /** @returns {{ resource: string|null, recordCount: number }|null} null between runs */
+    getProgress: () => progress,
+  };
+}

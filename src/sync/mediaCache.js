@@ -1,0 +1,49 @@
+import { downloadMedia } from '@services/api/mediaApi';
+
+/** @typedef {'thumbnail'|'photo'|'signature'} ImageVariant */
+
+/** Finds an image on the phone, or downloads it. Thumbnails and signatures are kept for offline use. */
+export function createMediaCache({ apiClient, fileStorage, queue, userId, deskId }) {
+  const rootDirectory = `media/${userId}/${deskId}`;
+  const activeDownloads = new Map();
+
+  async function downloadImage(key, variant, path) {
+    try {
+      const bytes = await downloadMedia(apiClient, key, { isThumbnail: variant === 'thumbnail' });
+      // A file write is not atomic, so the image gets its name only when it is whole.
+      const partialPath = `${path}.partial`;
+      await fileStorage.writeBytes(partialPath, bytes);
+      await fileStorage.moveIntoStorage(await fileStorage.getFileUri(partialPath), path);
+    } finally {
+      activeDownloads.delete(path);
+    }
+  }
+
+  /** @returns {Promise<string>} the cached file's path */
+  async function cacheImage(key, variant) {
+    const path = `${rootDirectory}/${variant}/${key}.${variant === 'signature' ? 'png' : 'jpg'}`;
+    if (await fileStorage.getFileUri(path)) return path;
+    if (!activeDownloads.has(path)) activeDownloads.set(path, downloadImage(key, variant, path));
+    await activeDownloads.get(path);
+    return path;
+  }
+
+  /**
+   * @param {ImageVariant} variant
+   * @returns {Promise<string>} the path of the queued file while it is unsent, otherwise of the cached one
+   */
+  async function getImagePath(key, variant) {
+    const queuedFile = queue
+      .listOperations()
+      .flatMap(({ files }) => files)
+      .find((file) => file.key === key);
+    return queuedFile?.path ?? cacheImage(key, variant);
+  }
+
+  return {
+    cacheImage,
+    getImagePath,
+    deleteFullSizePhotos: () => fileStorage.deleteDirectory(`${rootDirectory}/photo`),
+    deleteAllImages: () => fileStorage.deleteDirectory(rootDirectory),
+  };
+}

@@ -1,0 +1,42 @@
+/**
+ * One unsent write: the specification's PendingOp.
+ * @typedef {object} Operation
+ * @property {string} id sent as the Idempotency-Key
+ * @property {number} sequence its position in the queue
+ * @property {'create'|'update'|'delete'|'start-travel'|'arrive'|'complete'|'cancel'} kind
+ * @property {string} resource route name
+ * @property {string} recordId
+ * @property {object} [payload] the request body
+ * @property {object} [baseRecord] the record as the user saw it, for every kind but create
+ * @property {{ customerId?: string, ticketId?: string, visitId?: string }} references the records that it belongs to
+ * @property {QueuedFile[]} files uploaded before the request is sent
+ * @property {string} userId
+ * @property {string} deskId
+ * @property {string} queuedAt
+ * @property {number} attempts failed delivery attempts
+ * @property {{ code: string, status: number|null, details: object }|null} lastError
+ * @property {boolean} isFailed the server refused it, and it waits for the user's decision
+ * @property {string[]} uploadedKeys
+ */
+
+/** @typedef {{ key: string, path: string, mimeType: string, byteSize: number }} QueuedFile */
+
+const VISIT_STATUS_BY_KIND = {
+  'start-travel': 'travelling',
+  arrive: 'on_site',
+  complete: 'completed',
+  cancel: 'cancelled',
+};
+
+/** @returns {string|undefined} the status that a visit action leads to */
+export function getTargetVisitStatus(operation) {
+  return VISIT_STATUS_BY_KIND[operation.kind];
+}
+
+export function isVisitAction(operation) {
+  return operation.kind in VISIT_STATUS_BY_KIND;
+}
+
+export function listUnsentFiles(operation) {
+  return operation.files.filter((file) => !operation.uploadedKeys.includes(file.key));
+}

@@ -1,0 +1,75 @@
+import pLimit from 'p-limit';
+
+import { createEmitter } from '@services/emitter';
+import { createOperationStorage } from '@services/storage/operationStorage';
+
+const INITIAL_DELIVERY_STATE = { attempts: 0, lastError: null, isFailed: false, uploadedKeys: [] };
+
+/** Opens one user's unsent operations for one desk. An operation is listed only once it is stored. */
+export async function openOperationQueue(keyValueStorage, scope) {
+  const operationStorage = createOperationStorage(keyValueStorage, scope);
+  const runExclusive = pLimit(1);
+  const changes = createEmitter();
+  const stored = await operationStorage.loadOperations();
+  let operations = stored.operations.map((operation) => ({ ...INITIAL_DELIVERY_STATE, ...operation }));
+
+  /** @returns {import('./operation').Operation[]} oldest first; the array changes identity when the queue changes */
+  function listOperations() {
+    return operations;
+  }
+
+  function findOperation(id) {
+    return operations.find((operation) => operation.id === id);
+  }
+
+  /** Removes and appends operations in one atomic step. */
+  function replaceOperations(removedIds, newOperations) {
+    return runExclusive(async () => {
+      const firstSequence = (operations.at(-1)?.sequence ?? 0) + 1;
+      const addedOperations = newOperations.map((operation, index) => ({
+        ...operation,
+        ...INITIAL_DELIVERY_STATE,
+        sequence: firstSequence + index,
+      }));
+      await operationStorage.commitChange({ addedOperations, removedIds });
+
+      const removedOperations = operations.filter(({ id }) => removedIds.includes(id));
+      operations = [...operations.filter(({ id }) => !removedIds.includes(id)), ...addedOperations];
+      changes.emit([...removedOperations, ...addedOperations]);
+    });
+  }
+
+  function enqueueOperations(newOperations) {
+    return replaceOperations([], newOperations);
+  }
+
+  function removeOperations(ids) {
+    return replaceOperations(ids, []);
+  }
+
+  /** Memory changes even if the write fails: a lost delivery state only costs one repeated request after a restart. */
+  function updateDeliveryState(id, getChanges) {
+    return runExclusive(async () => {
+      const previous = findOperation(id);
+      if (!previous) return;
+      const updated = { ...previous, ...getChanges(previous) };
+      operations = operations.map((operation) => (operation === previous ? updated : operation));
+      changes.emit(updated.isFailed === previous.isFailed ? [] : [updated]);
+
+      const { attempts, lastError, isFailed, uploadedKeys } = updated;
+      await operationStorage.writeDeliveryState(id, { attempts, lastError, isFailed, uploadedKeys });
+    });
+  }
+
+  return {
+    unreadableCount: stored.unreadableCount,
+    listOperations,
+    findOperation,
+    enqueueOperations,
+    removeOperations,
+    replaceOperations,
+    updateDeliveryState,
+    /** The listener receives the operations whose effect on records has changed. */
+    subscribe: changes.subscribe,
+  };
+}

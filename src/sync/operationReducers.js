@@ -1,0 +1,124 @@
+import {
+  buildCompletionTimeEntry,
+  canReplaceMileage,
+  canTransitionVisit,
+  getArrivalChanges,
+  getNextTicketStatuses,
+  isTicketSignable,
+} from '@waydesk/domain';
+
+import { calculateCostTotal } from '@calculations/costTotal';
+
+import { getTargetVisitStatus, isVisitAction } from './operation';
+
+/**
+ * What an operation does to one record. `reduce` is pure, and takes and returns undefined for an absent record.
+ * It leaves a record alone that already shows the operation, or whose status no longer allows it.
+ * @typedef {{ resource: string, recordId: string, reduce: (record?: object) => object|undefined }} RecordReducer
+ */
+
+const TICKET_ACTIVITY_RESOURCES = ['comments', 'tasks', 'time-entries', 'costs'];
+
+/** @returns {RecordReducer[]} the reducer of the operation's own record, then those of related records */
+export function listRecordReducers(operation) {
+  const { kind, resource, recordId, payload, references } = operation;
+  const reducers = [{ resource, recordId, reduce: (record) => reduceOwnRecord(record, operation) }];
+
+  if (kind === 'complete') {
+    const timeEntry = { ...buildCompletionTimeEntry(operation.baseRecord, payload), updatedAt: payload.updatedAt };
+    reducers.push({ resource: 'time-entries', recordId: timeEntry.id, reduce: (record) => record ?? timeEntry });
+  }
+  if (resource === 'signatures') {
+    reducers.push(createTicketReducer(payload.ticketId, (ticket) => signOffTicket(ticket, payload)));
+  }
+  if (references.ticketId && (kind === 'complete' || TICKET_ACTIVITY_RESOURCES.includes(resource))) {
+    const updatedAt = payload?.updatedAt ?? operation.queuedAt;
+    reducers.push(createTicketReducer(references.ticketId, (ticket) => mergeChanges(ticket, { updatedAt })));
+  }
+  return reducers;
+}
+
+function createTicketReducer(ticketId, reduceTicket) {
+  return { resource: 'tickets', recordId: ticketId, reduce: (ticket) => ticket && reduceTicket(ticket) };
+}
+
+function reduceOwnRecord(record, operation) {
+  const { kind, resource, payload } = operation;
+  if (resource === 'saved-filters') return { ...record, ...payload, userId: operation.userId };
+  if (kind === 'create') return record ?? buildCreatedRecord(operation);
+  if (!record) return undefined;
+  // A refused deletion shows the record again, so that its failed mark is visible.
+  if (kind === 'delete') return operation.isFailed ? record : undefined;
+  if (isVisitAction(operation)) return moveVisit(record, operation);
+  return updateRecord(resource, record, payload);
+}
+
+/** Adds the fields that the server sets. */
+function buildCreatedRecord({ resource, payload, references, userId, deskId }) {
+  const entryParents = { ticketId: references.ticketId ?? null, visitId: references.visitId ?? null };
+  switch (resource) {
+    case 'customers':
+      return { deskId, ...payload };
+    case 'tickets':
+      return { deskId, number: null, status: 'new', assigneeId: null, signatureId: null, ...payload };
+    case 'visits':
+      return {
+        deskId,
+        status: 'scheduled',
+        mileageKm: 0,
+        mileageSource: null,
+        returnMileageKm: null,
+        travelStartedAt: null,
+        arrivedAt: null,
+        completedAt: null,
+        cancelledAt: null,
+        ...payload,
+      };
+    case 'comments':
+      return { ...payload, ...entryParents, authorId: userId };
+    case 'time-entries':
+      return { ...payload, ...entryParents, userId };
+    case 'costs':
+      return { ...payload, ...entryParents, userId, total: calculateCostTotal(payload) };
+    case 'signatures': {
+      const { reopen, ...signature } = payload;
+      return { ...signature, userId };
+    }
+    default:
+      return payload;
+  }
+}
+
+function updateRecord(resource, record, changes) {
+  if (resource === 'tickets' && !canTicketAccept(record, changes)) return record;
+  if (changes.mileageSource && !canReplaceMileage(record, changes.mileageSource)) return record;
+  const updated = mergeChanges(record, changes);
+  return resource === 'costs' ? { ...updated, total: calculateCostTotal(updated) } : updated;
+}
+
+function canTicketAccept(ticket, { status = ticket.status }) {
+  return status === ticket.status ? status !== 'closed' : getNextTicketStatuses(ticket.status).includes(status);
+}
+
+function moveVisit(visit, operation) {
+  const status = getTargetVisitStatus(operation);
+  if (!canTransitionVisit(visit.status, status)) return visit;
+  const { occurredAt, updatedAt } = operation.payload;
+  const changesByStatus = {
+    travelling: { travelStartedAt: occurredAt },
+    on_site: getArrivalChanges(visit, operation.payload),
+    completed: { completedAt: occurredAt },
+    cancelled: { cancelledAt: occurredAt },
+  };
+  return mergeChanges(visit, { ...changesByStatus[status], status, updatedAt });
+}
+
+function signOffTicket(ticket, { id, reopen, updatedAt }) {
+  if (!reopen && !isTicketSignable(ticket)) return ticket;
+  return mergeChanges(ticket, { status: 'resolved', signatureId: id, updatedAt });
+}
+
+function mergeChanges(record, changes) {
+  const updatedAt = changes.updatedAt > record.updatedAt ? changes.updatedAt : record.updatedAt;
+  return { ...record, ...changes, updatedAt };
+}

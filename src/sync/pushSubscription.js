@@ -1,0 +1,44 @@
+import { v4 as createUuid } from 'uuid';
+
+import { getEventStreamPath } from '@services/api/deskApi';
+import { sendWrite } from '@services/api/recordApi';
+
+/** Keeps the event stream open while sync wants it, and stores its endpoint on the member. Sync works without it. */
+export function createPushSubscription({ pushGateway, apiClient, cache, deskId, getEditTime, onMessage }) {
+  let unsubscribe = null;
+  let registration = null;
+
+  function openStream() {
+    if (unsubscribe) return;
+    unsubscribe = pushGateway.onMessage(onMessage);
+    registration = pushGateway
+      .register({ path: getEventStreamPath(deskId), getSessionToken: apiClient.getSessionToken })
+      .catch(() => null);
+  }
+
+  function closeStream() {
+    if (!unsubscribe) return;
+    unsubscribe();
+    pushGateway.unregister();
+    unsubscribe = null;
+    registration = null;
+  }
+
+  /** This is not the user's work, so it bypasses the queue. The next successful download repeats a failed attempt. */
+  async function saveEndpoint() {
+    const pushEndpoint = await registration;
+    const member = await cache.getRecord('members', apiClient.userId);
+    if (!pushEndpoint || !member || member.pushEndpoint === pushEndpoint) return;
+    const payload = { pushEndpoint, updatedAt: getEditTime(member) };
+    await sendWrite(apiClient, deskId, {
+      id: createUuid(),
+      kind: 'update',
+      resource: 'members',
+      recordId: member.id,
+      payload,
+    });
+    registration = null;
+  }
+
+  return { openStream, closeStream, saveEndpoint };
+}

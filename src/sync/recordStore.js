@@ -1,0 +1,105 @@
+import { createEmitter } from '@services/emitter';
+import { getParentId } from '@services/storage/partitioning';
+
+import { listRecordReducers } from './operationReducers';
+
+/**
+ * Reads what screens show: cached server records with the queued operations applied on top.
+ * A record that an operation touches carries `syncState`, 'pending' or 'failed'. Callers must not mutate results.
+ */
+export function createRecordStore({ cache, queue }) {
+  const changes = createEmitter();
+  const fullLists = new Map();
+  let reducerIndex = null;
+
+  function handleChange(resources) {
+    resources.forEach((resource) => fullLists.delete(resource));
+    changes.emit(resources);
+  }
+
+  cache.subscribeToChanges(handleChange);
+  queue.subscribe((operations) => {
+    if (operations.length === 0) return;
+    reducerIndex = null;
+    handleChange([...new Set(operations.flatMap(listRecordReducers).map(({ resource }) => resource))]);
+  });
+
+  function getReducersById(resource) {
+    reducerIndex ??= indexReducers(queue.listOperations());
+    return reducerIndex.get(resource) ?? new Map();
+  }
+
+  function applyOperations(resource, cachedRecords) {
+    const reducersById = getReducersById(resource);
+    if (reducersById.size === 0) return cachedRecords;
+    const touchedRecords = new Map();
+    const records = [];
+    for (const record of cachedRecords) {
+      if (reducersById.has(record.id)) touchedRecords.set(record.id, record);
+      else records.push(record);
+    }
+    for (const [id, reducers] of reducersById) {
+      const record = applyReducers(touchedRecords.get(id), reducers);
+      if (record) records.push(record);
+    }
+    return records;
+  }
+
+  /** Resolves to null when absent. Child resources are read with `listChildRecords`. */
+  async function getRecord(resource, id) {
+    const cachedRecord = await cache.getRecord(resource, id);
+    const reducers = getReducersById(resource).get(id);
+    return (reducers ? applyReducers(cachedRecord, reducers) : cachedRecord) ?? null;
+  }
+
+  async function readFullList(resource) {
+    try {
+      return applyOperations(resource, await cache.listRecords(resource));
+    } catch (error) {
+      fullLists.delete(resource);
+      throw error;
+    }
+  }
+
+  /** Resolves to the same array, in no particular order, until the resource changes. */
+  function listRecords(resource) {
+    if (!fullLists.has(resource)) fullLists.set(resource, readFullList(resource));
+    return fullLists.get(resource);
+  }
+
+  /** Lists the tasks, comments, time entries, costs or signatures whose `visitId ?? ticketId` is in `parentIds`. */
+  async function listChildRecords(resource, parentIds) {
+    const parentIdSet = new Set(parentIds);
+    const records = applyOperations(resource, await cache.listChildRecords(resource, parentIds));
+    return records.filter((record) => parentIdSet.has(getParentId(record)));
+  }
+
+  return {
+    getRecord,
+    listRecords,
+    listChildRecords,
+    /** Whether the resource has been downloaded to the end. Until then an absent record may still arrive. */
+    isComplete: cache.isComplete,
+    /** The listener receives the names of the resources that changed. */
+    subscribe: changes.subscribe,
+  };
+}
+
+function indexReducers(operations) {
+  const index = new Map();
+  for (const operation of operations) {
+    for (const { resource, recordId, reduce } of listRecordReducers(operation)) {
+      if (!index.has(resource)) index.set(resource, new Map());
+      const reducersById = index.get(resource);
+      if (!reducersById.has(recordId)) reducersById.set(recordId, []);
+      reducersById.get(recordId).push({ reduce, isFailed: operation.isFailed });
+    }
+  }
+  return index;
+}
+
+function applyReducers(cachedRecord, reducers) {
+  const record = reducers.reduce((current, { reduce }) => reduce(current), cachedRecord);
+  const syncState = reducers.some(({ isFailed }) => isFailed) ? 'failed' : 'pending';
+  return record && { ...record, syncState };
+}

@@ -1,0 +1,17 @@
+const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
+const TEMPORARY_CLIENT_STATUSES = [401, 408, 429];
+
+/** @returns {number|null} null once the schedule is used up: the next app open, reconnect or download retries */
+export function getRetryDelayMs(attemptCount) {
+  return RETRY_DELAYS_MS[attemptCount - 1] ?? null;
+}
+
+/** Whether the server refused the request, so that repeating it unchanged is pointless. */
+export function isRefusal({ status }) {
+  return status >= 400 && status < 500 && !TEMPORARY_CLIENT_STATUSES.includes(status);
+}
+
+/** Whether any other request would fail the same way. A 500 is taken to concern its own request only. */
+export function isOutage({ status }) {
+  return status !== 500;
+}

@@ -1,0 +1,149 @@
+import { createEmitter } from '@services/emitter';
+
+import { createDownloadLoop } from './downloadLoop';
+import { createOperationDelivery } from './operationDelivery';
+import { createPushSubscription } from './pushSubscription';
+import { buildSyncStatus } from './syncStatus';
+import { createUploadLoop } from './uploadLoop';
+
+const POLL_INTERVAL_MS = 60_000;
+
+/**
+ * @typedef {{ type: 'ticket_assigned', ticketId: string } | { type: 'visit_assigned', visitId: string }
+ *   | { type: 'operation_failed', operation: object }
+ *   | { type: 'edit_superseded', operation: object, supersededFields: string[] }} SyncNotice
+ */
+
+/** Decides when the upload and download loops run. It starts stopped. */
+export function createSyncEngine({ services, apiClient, deskId, cache, queue, media, getEditTime }) {
+  const { clock, connectivityService, appLifecycle, pushGateway, fileStorage } = services;
+  const statusChanges = createEmitter();
+  const notices = createEmitter();
+  let subscriptions = null;
+  let pollTimer = null;
+  let lastError = null;
+  let status = null;
+
+  const loopOptions = { clock, canSend, onProgress: publishStatus, onError: setLastError };
+  const downloads = createDownloadLoop({ ...loopOptions, apiClient, cache, deskId, onSuccess: handleDownloadSuccess });
+  const uploads = createUploadLoop({
+    ...loopOptions,
+    queue,
+    delivery: createOperationDelivery({ apiClient, cache, queue, media, fileStorage }),
+    onServerChanged: downloads.requestDownload,
+    onNotice: notices.emit,
+  });
+  const push = createPushSubscription({ pushGateway, apiClient, cache, deskId, getEditTime, onMessage: handleMessage });
+
+  queue.subscribe(publishStatus);
+  cache.subscribeToChanges(publishStatus);
+
+  function canSend() {
+    return subscriptions !== null && connectivityService.isOnline();
+  }
+
+  function publishStatus() {
+    status = null;
+    statusChanges.emit();
+  }
+
+  function setLastError(error) {
+    lastError = error;
+    publishStatus();
+  }
+
+  /** @returns {import('./syncStatus').SyncStatus} the same object until something changes */
+  function getStatus() {
+    status ??= buildSyncStatus({
+      queue,
+      cache,
+      lastError,
+      isOnline: connectivityService.isOnline(),
+      downloadProgress: downloads.getProgress(),
+      fileProgress: uploads.getFileProgress(),
+    });
+    return status;
+  }
+
+  function handleDownloadSuccess() {
+    setLastError(null);
+    uploads.retryNow();
+    Promise.allSettled([push.saveEndpoint()]);
+  }
+
+  async function handleMessage(message) {
+    // The record that a notice names has to be cached before the user can open it.
+    await downloads.requestDownload();
+    if (message.type !== 'changed') notices.emit(message);
+  }
+
+  function schedulePoll() {
+    pollTimer = clock.setTimeout(() => {
+      schedulePoll();
+      downloads.requestDownload();
+    }, POLL_INTERVAL_MS);
+  }
+
+  function handleEnvironmentChange() {
+    publishStatus();
+    if (canSend() && appLifecycle.isActive()) push.openStream();
+    else push.closeStream();
+    syncNow();
+  }
+
+  async function waitUntilIdle() {
+    while (uploads.isRunning() || downloads.isRunning()) {
+      await uploads.waitUntilIdle();
+      await downloads.waitUntilIdle();
+    }
+  }
+
+  /** Retries everything at once. Resolves after the download; a failure is reported in the status. */
+  function syncNow() {
+    uploads.retryNow();
+    return downloads.restartDownload();
+  }
+
+  /** Replaces the cache with a fresh download, and keeps the queue. */
+  function downloadAgain() {
+    downloads.requestClear();
+    return syncNow();
+  }
+
+  function startSync() {
+    if (subscriptions) return;
+    subscriptions = [
+      connectivityService.subscribe(handleEnvironmentChange),
+      appLifecycle.subscribe(handleEnvironmentChange),
+      queue.subscribe(uploads.sendQueue),
+      cache.subscribeToCursorResets(downloads.requestDownload),
+    ];
+    schedulePoll();
+    handleEnvironmentChange();
+  }
+
+  /** Resolves once nothing more will be written to the cache or the queue. */
+  async function stopSync() {
+    if (subscriptions) {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      subscriptions = null;
+      clock.clearTimeout(pollTimer);
+      push.closeStream();
+      apiClient.abortRequests();
+    }
+    await Promise.all([uploads.stopLoop(), downloads.stopLoop()]);
+  }
+
+  return {
+    startSync,
+    stopSync,
+    syncNow,
+    downloadAgain,
+    waitUntilIdle,
+    getStatus,
+    getRetryAt: uploads.getRetryAt,
+    subscribeToStatus: statusChanges.subscribe,
+    /** The listener receives a SyncNotice. */
+    subscribeToNotices: notices.subscribe,
+  };
+}

@@ -1,0 +1,43 @@
+import { RESOURCES } from '@waydesk/domain';
+
+import { ESSENTIAL_RESOURCES } from './downloadLoop';
+
+/**
+ * @typedef {object} SyncStatus
+ * @property {boolean} isOnline
+ * @property {number} waitingCount unsent changes that the server has not refused
+ * @property {number} failedCount
+ * @property {number} unreadableCount stored operations that could not be parsed
+ * @property {string|null} lastSyncedAt
+ * @property {Error|null} lastError why the last sync stopped; null after a successful download
+ * @property {boolean} hasEssentialData members, customers, visits and tickets have been downloaded
+ * @property {boolean} isFirstSyncComplete
+ * @property {number} firstSyncFraction from 0 to 1, by resources
+ * @property {{ resource: string|null, recordCount: number }|null} downloadProgress null between downloads
+ * @property {{ operationId: string, fraction: number }|null} fileProgress the file that is being uploaded
+ */
+
+/** @returns {SyncStatus} */
+export function buildSyncStatus({ queue, cache, isOnline, lastError, downloadProgress, fileProgress }) {
+  // A saved ticket filter is a preference, so it is not counted as unsent work.
+  const operations = queue.listOperations().filter(isUserWork);
+  const failedCount = operations.filter(({ isFailed }) => isFailed).length;
+  const { lastSyncedAt, completeResources } = cache.getState();
+  return {
+    isOnline,
+    waitingCount: operations.length - failedCount,
+    failedCount,
+    unreadableCount: queue.unreadableCount,
+    lastSyncedAt,
+    lastError,
+    hasEssentialData: ESSENTIAL_RESOURCES.every(cache.isComplete),
+    isFirstSyncComplete: RESOURCES.every(cache.isComplete),
+    firstSyncFraction: completeResources.length / RESOURCES.length,
+    downloadProgress,
+    fileProgress,
+  };
+}
+
+export function isUserWork(operation) {
+  return operation.resource !== 'saved-filters';
+}

@@ -1,0 +1,65 @@
+import pLimit from 'p-limit';
+
+import { openRecordCache } from '@services/storage/recordCache';
+
+import { createMediaCache } from './mediaCache';
+import { openOperationQueue } from './operationQueue';
+import { createRecordStore } from './recordStore';
+import { createSyncEngine } from './syncEngine';
+
+/** @typedef {Awaited<ReturnType<typeof openWorkspace>>} Workspace */
+
+/** Opens everything that one user has on one desk. It needs no network, and sync is not started. */
+export async function openWorkspace({ services, apiClient, user, desk }) {
+  const { keyValueStorage, fileStorage, clock } = services;
+  const scope = { userId: user.id, deskId: desk.id };
+  const [cache, queue] = await Promise.all([
+    openRecordCache(keyValueStorage, scope),
+    openOperationQueue(keyValueStorage, scope),
+  ]);
+  const media = createMediaCache({ apiClient, fileStorage, queue, ...scope });
+  await media.deleteFullSizePhotos();
+
+  /** The phone's time, as ISO UTC. */
+  function getCurrentTime() {
+    return new Date(clock.now()).toISOString();
+  }
+
+  /** The `updatedAt` of an edit to `record`: corrected to the server's clock, and after the edit that it builds on. */
+  function getEditTime(record) {
+    const serverTimeMs = clock.now() + (apiClient.getClockOffsetMs() ?? cache.getState().clockOffsetMs);
+    return new Date(Math.max(serverTimeMs, record ? Date.parse(record.updatedAt) + 1 : 0)).toISOString();
+  }
+
+  const records = createRecordStore({ cache, queue });
+  const sync = createSyncEngine({ services, apiClient, deskId: desk.id, cache, queue, media, getEditTime });
+
+  /** Stops sync and removes the downloaded records and images. Unsent operations and their files stay. */
+  async function clearDownloadedData() {
+    await sync.stopSync();
+    await cache.clearRecords();
+    await media.deleteAllImages();
+  }
+
+  return {
+    ...scope,
+    user,
+    desk,
+    services,
+    records,
+    queue,
+    sync,
+    media,
+    /** Where the files of unsent work belong. */
+    outboxDirectory: getOutboxDirectory(scope),
+    /** Runs a command that checks records and then enqueues, so that a second tap sees the first one's result. */
+    runExclusive: pLimit(1),
+    getCurrentTime,
+    getEditTime,
+    clearDownloadedData,
+  };
+}
+
+export function getOutboxDirectory({ userId, deskId }) {
+  return `outbox/${userId}/${deskId}`;
+}
