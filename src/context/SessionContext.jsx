@@ -1,0 +1,35 @@
+import { createContext, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+
+import { createSession } from '@repositories/session/createSession';
+
+import { useServices } from './ServicesContext';
+import { WorkspaceProvider } from './WorkspaceContext';
+
+export { useWorkspace } from './WorkspaceContext';
+
+const SessionContext = createContext(null);
+
+export function SessionProvider({ children }) {
+  const services = useServices();
+  const [session] = useState(() => createSession(services));
+  const state = useSyncExternalStore(session.subscribe, session.getState);
+  const value = useMemo(() => ({ ...state, ...session.commands }), [state, session]);
+
+  useEffect(() => {
+    session.commands.restoreSession();
+    return () => {
+      session.closeSession();
+    };
+  }, [session]);
+
+  return (
+    <SessionContext.Provider value={value}>
+      <WorkspaceProvider workspace={state.workspace}>{children}</WorkspaceProvider>
+    </SessionContext.Provider>
+  );
+}
+
+/** Returns the session's state and commands; see `createSession`. */
+export function useSession() {
+  return useContext(SessionContext);
+}

@@ -1,0 +1,63 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import debounce from 'lodash.debounce';
+import { createContext, useContext, useEffect, useState } from 'react';
+
+// The first change reaches the screen at once, and a burst of them causes a few reads a second.
+const REFRESH_DELAY_MS = 40;
+const MAX_REFRESH_DELAY_MS = 250;
+
+const WorkspaceContext = createContext(null);
+
+/** Provides the open workspace, and keeps its queries current. */
+export function WorkspaceProvider({ workspace, children }) {
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => {
+    if (!workspace) return undefined;
+    const stopRefreshing = refreshQueriesOnChange(queryClient, workspace);
+    return () => {
+      stopRefreshing();
+      queryClient.removeQueries({ queryKey: [workspace.userId, workspace.deskId] });
+    };
+  }, [queryClient, workspace]);
+
+  return (
+    <WorkspaceContext.Provider value={workspace}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </WorkspaceContext.Provider>
+  );
+}
+
+/** @returns {import('@sync/workspace').Workspace|null} null before a desk is linked */
+export function useWorkspace() {
+  return useContext(WorkspaceContext);
+}
+
+function createQueryClient() {
+  // Queries read the phone's own storage, so neither the network nor time makes them stale.
+  const queries = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0, structuralSharing: false };
+  return new QueryClient({ defaultOptions: { queries } });
+}
+
+function refreshQueriesOnChange(queryClient, workspace) {
+  let changedResources = new Set();
+
+  function refreshQueries() {
+    const resources = changedResources;
+    changedResources = new Set();
+    const predicate = (query) => query.meta?.resources.some((resource) => resources.has(resource)) ?? false;
+    // Invalidation does not restart a query's first read, which may have begun before the change.
+    queryClient.cancelQueries({ predicate });
+    queryClient.invalidateQueries({ predicate });
+  }
+
+  const scheduleRefresh = debounce(refreshQueries, REFRESH_DELAY_MS, { leading: true, maxWait: MAX_REFRESH_DELAY_MS });
+  const unsubscribe = workspace.records.subscribe((resources) => {
+    resources.forEach((resource) => changedResources.add(resource));
+    scheduleRefresh();
+  });
+  return () => {
+    unsubscribe();
+    scheduleRefresh.cancel();
+  };
+}

@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+
+import { useWorkspace } from '@context/SessionContext';
+import { buildAccountMember, listMembers } from '@repositories/memberRepository';
+
+import { useWorkspaceQuery } from './useWorkspaceQuery';
+
+/** By name, removed members included. */
+export function useMembers() {
+  return useWorkspaceQuery({ queryKey: ['members'], resources: ['members'], read: listMembers });
+}
+
+/** @returns {Map<string, object>} members by user id; empty while loading */
+export function useMembersById() {
+  const { data: members } = useMembers();
+  return useMemo(() => new Map(members?.map((member) => [member.userId, member])), [members]);
+}
+
+/** Returns the signed-in member itself, not a query. */
+export function useCurrentMember() {
+  const workspace = useWorkspace();
+  const member = useMembersById().get(workspace.userId);
+  return useMemo(() => member ?? buildAccountMember(workspace), [member, workspace]);
+}

@@ -1,0 +1,37 @@
+import { useSyncExternalStore } from 'react';
+
+import { useServices } from '@context/ServicesContext';
+import { useWorkspace } from '@context/SessionContext';
+
+const NO_DESK_STATUS = { waitingCount: 0, failedCount: 0, lastSyncedAt: null, isFirstSyncComplete: false };
+
+/** @returns {import('@sync/syncStatus').SyncStatus} before a desk is linked, only `isOnline` and zero counts */
+export function useSyncStatus() {
+  const { connectivityService } = useServices();
+  const sync = useWorkspace()?.sync;
+  const isOnline = useSyncExternalStore(connectivityService.subscribe, connectivityService.isOnline);
+  const status = useSyncExternalStore(
+    sync?.subscribeToStatus ?? subscribeToNothing,
+    sync?.getStatus ?? getNoDeskStatus,
+  );
+  return { ...status, isOnline };
+}
+
+/** Whether every one of `resources` has been downloaded. Until then, lists and totals may be partial. */
+export function useIsDownloaded(resources) {
+  const { sync, records } = useWorkspace();
+  return useSyncExternalStore(sync.subscribeToStatus, () => resources.every(records.isComplete));
+}
+
+/** Returns the function behind pull-to-refresh and "Sync now". It never rejects. */
+export function useSyncNow() {
+  return useWorkspace().sync.syncNow;
+}
+
+function subscribeToNothing() {
+  return () => {};
+}
+
+function getNoDeskStatus() {
+  return NO_DESK_STATUS;
+}

@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useWorkspace } from '@context/SessionContext';
+
+/**
+ * Reads from the open workspace, and reads again whenever one of `resources` changes.
+ * @param {object} options any other option goes to `useQuery`
+ * @param {unknown[]} options.queryKey
+ * @param {string[]} options.resources the route names of everything that `read` depends on
+ * @param {(workspace: import('@sync/workspace').Workspace) => Promise<unknown>} options.read
+ */
+export function useWorkspaceQuery({ queryKey, resources, read, ...options }) {
+  const workspace = useWorkspace();
+  return useQuery({
+    ...options,
+    queryKey: [workspace.userId, workspace.deskId, ...queryKey],
+    queryFn: () => read(workspace),
+    meta: { resources },
+  });
+}
+
+/** Reads one customer, ticket, visit or member. `data` is null when it is absent or `id` is not set. */
+export function useRecord(resource, id) {
+  return useWorkspaceQuery({
+    queryKey: [resource, 'record', id],
+    resources: [resource],
+    read: async (workspace) => (id ? workspace.records.getRecord(resource, id) : null),
+  });
+}
+
+/** Binds a repository command to the open workspace. */
+export function useWorkspaceCommand(command) {
+  const workspace = useWorkspace();
+  return useCallback((...commandArguments) => command(workspace, ...commandArguments), [command, workspace]);
+}

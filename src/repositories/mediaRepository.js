@@ -1,0 +1,11 @@
+/**
+ * Resolves to a displayable URI, downloading the image if the phone does not have it.
+ * @param {import('@sync/mediaCache').ImageVariant} variant
+ */
+export async function getImageUri(workspace, key, variant) {
+  return workspace.services.fileStorage.getFileUri(await workspace.media.getImagePath(key, variant));
+}
+
+export async function readImageBase64(workspace, key, variant) {
+  return workspace.services.fileStorage.readBase64(await workspace.media.getImagePath(key, variant));
+}

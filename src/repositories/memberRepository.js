@@ -1,0 +1,14 @@
+/** Includes removed members, whose names stay on their past work. */
+export async function listMembers(workspace) {
+  const members = await workspace.records.listRecords('members');
+  return [...members].sort((first, second) => first.displayName.localeCompare(second.displayName));
+}
+
+/** Until the members are downloaded, the signed-in account stands for the member. */
+export async function getCurrentMember(workspace) {
+  return (await workspace.records.getRecord('members', workspace.userId)) ?? buildAccountMember(workspace);
+}
+
+export function buildAccountMember({ user, desk }) {
+  return { ...user, userId: user.id, deskId: desk.id, role: desk.role, removedAt: null };
+}
