@@ -1,0 +1,48 @@
+/**
+ * Stand-ins for the services that only send something out of the app. Each records its calls in a property.
+ * `onShare` also receives each shared document: `{ fileName, mimeType, content }`, and `html` for a PDF.
+ */
+export function createRecordingServices({ onShare } = {}) {
+  const sharedDocuments = [];
+  const openedLinks = [];
+  const copiedTexts = [];
+
+  async function shareDocument(sharedDocument) {
+    sharedDocuments.push(sharedDocument);
+    onShare?.(sharedDocument);
+  }
+
+  async function recordLink(type, target) {
+    openedLinks.push({ type, target });
+  }
+
+  const haptics = {
+    successCount: 0,
+    notifySuccess() {
+      haptics.successCount += 1;
+    },
+  };
+
+  return {
+    haptics,
+    clipboard: {
+      copiedTexts,
+      async copyText(text) {
+        copiedTexts.push(text);
+      },
+    },
+    documentSharing: {
+      sharedDocuments,
+      sharePdf: ({ html, fileName }) => shareDocument({ fileName, mimeType: 'application/pdf', content: html, html }),
+      shareTextFile: shareDocument,
+    },
+    externalLinks: {
+      openedLinks,
+      openSettings: () => recordLink('settings', null),
+      callPhone: (phoneNumber) => recordLink('phone', phoneNumber),
+      composeEmail: (address) => recordLink('email', address),
+      openInMaps: (destination) => recordLink('maps', destination),
+      openUrl: (url) => recordLink('url', url),
+    },
+  };
+}

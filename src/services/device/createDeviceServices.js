@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import * as Clipboard from 'expo-clipboard';
+import Constants from 'expo-constants';
+import * as Haptics from 'expo-haptics';
+import { fetch } from 'expo/fetch';
+import { WebView } from 'react-native-webview';
+import { createTrackStorage } from '../storage/trackStorage';
+import { createAppLifecycle } from './createAppLifecycle';
+import { createConnectivityService } from './createConnectivityService';
+import { createDocumentSharing } from './createDocumentSharing';
+import { createExternalLinks } from './createExternalLinks';
+import { createFileStorage } from './createFileStorage';
+import { createImagePicker } from './createImagePicker';
+import { createPushGateway } from './createPushGateway';
+import { createSystemClock } from './createSystemClock';
+import { createTokenStorage } from './createTokenStorage';
+import { createLocationService } from './locationService';
+import { defineLocationTask } from './locationTask';
+import { createMapArchives } from './mapArchives';
+import { SystemDateTimePicker } from './SystemDateTimePicker';
+
+/**
+ * Builds the phone's services and defines the background location task. Call it at the module scope of the entry
+ * file: a background launch mounts no component, and a location event for an undefined task unregisters that task.
+ *
+ * @returns {import('./interfaces').Services}
+ */
+export function createDeviceServices(serverUrl) {
+  const apiUrl = serverUrl.trim().replace(/\/+$/, '');
+  const clock = createSystemClock();
+  const connectivityService = createConnectivityService({ apiUrl });
+  const appLifecycle = createAppLifecycle();
+  const trackStorage = createTrackStorage(AsyncStorage);
+  defineLocationTask(trackStorage);
+
+  return {
+    apiTransport: axios.create({ baseURL: apiUrl }),
+    keyValueStorage: AsyncStorage,
+    trackStorage,
+    tokenStorage: createTokenStorage({ keyValueStorage: AsyncStorage }),
+    fileStorage: createFileStorage(),
+    connectivityService,
+    appLifecycle,
+    clock,
+    imagePicker: createImagePicker(),
+    locationService: createLocationService(),
+    mapArchives: createMapArchives(),
+    pushGateway: createPushGateway({ apiUrl, fetch, clock, connectivityService, appLifecycle }),
+    documentSharing: createDocumentSharing(),
+    externalLinks: createExternalLinks(),
+    haptics: { notifySuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success) },
+    clipboard: { copyText: (text) => Clipboard.setStringAsync(text) },
+    appInfo: { version: Constants.expoConfig.version },
+    DateTimePicker: SystemDateTimePicker,
+    WebView,
+  };
+}

@@ -1,0 +1,30 @@
+import { File, Paths } from 'expo-file-system';
+import * as Print from 'expo-print';
+import * as Sharing from 'expo-sharing';
+
+// iOS ignores the document's @page margins, and Android ignores this option.
+const IOS_PAGE_MARGINS_PT = { top: 36, right: 36, bottom: 36, left: 36 };
+
+/** @returns {import('./interfaces').DocumentSharing} */
+export function createDocumentSharing() {
+  return { sharePdf, shareTextFile };
+}
+
+async function sharePdf({ html, fileName }) {
+  const { uri } = await Print.printToFileAsync({ html, margins: IOS_PAGE_MARGINS_PT });
+  const file = getCacheFile(fileName);
+  await new File(uri).move(file, { overwrite: true });
+  await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+}
+
+async function shareTextFile({ content, fileName, mimeType }) {
+  const file = getCacheFile(fileName);
+  file.create({ overwrite: true });
+  file.write(content);
+  await Sharing.shareAsync(file.uri, { mimeType });
+}
+
+// fileName can contain a customer's name, so path separators and URI delimiters are replaced.
+function getCacheFile(fileName) {
+  return new File(Paths.cache, fileName.replace(/[\\/:*?"<>|#%[\]]/g, '-'));
+}

@@ -1,0 +1,130 @@
+/**
+ * The services that an entry file hands to App. The adapters in this directory and the stand-ins in dev/fakes
+ * implement the same interfaces. Each `subscribe` and `onMessage` returns the function that removes its listener.
+ *
+ * @typedef {object} Services
+ * @property {import('axios').AxiosInstance} apiTransport Has the API address as its `baseURL`.
+ * @property {KeyValueStorage} keyValueStorage
+ * @property {ReturnType<import('../storage/trackStorage').createTrackStorage>} trackStorage
+ * @property {TokenStorage} tokenStorage
+ * @property {FileStorage} fileStorage
+ * @property {ConnectivityService} connectivityService
+ * @property {AppLifecycle} appLifecycle
+ * @property {Clock} clock
+ * @property {ImagePicker} imagePicker
+ * @property {ReturnType<import('./locationService').createLocationService>} locationService
+ * @property {ReturnType<import('./mapArchives').createMapArchives>} mapArchives
+ * @property {PushGateway} pushGateway
+ * @property {DocumentSharing} documentSharing
+ * @property {ExternalLinks} externalLinks
+ * @property {{notifySuccess: () => void}} haptics
+ * @property {{copyText: (text: string) => Promise<unknown>}} clipboard
+ * @property {{version: string}} appInfo
+ * @property {import('react').ComponentType<DateTimePickerProps> & {isInline: boolean}} DateTimePicker
+ *   If `isInline`, it renders a picker and reports each change; otherwise it opens a system dialog when it mounts.
+ * @property {typeof import('react-native-webview').WebView} WebView
+ */
+
+/**
+ * @typedef {Pick<import('@react-native-async-storage/async-storage').AsyncStorageStatic,
+ *   'getItem' | 'setItem' | 'removeItem' | 'multiGet' | 'multiSet' | 'multiRemove' | 'getAllKeys'>} KeyValueStorage
+ *   Android cannot read a value above 2 MB, and `multiSet` is not atomic on iOS.
+ */
+
+/**
+ * @typedef {object} TokenStorage
+ * @property {() => Promise<object | null>} readTokens Rejects if the keychain is unreadable, which is not a sign-out.
+ * @property {(tokens: object) => Promise<void>} writeTokens The JSON must stay below 2 KB.
+ * @property {() => Promise<void>} deleteTokens
+ */
+
+/**
+ * Paths are relative, such as `outbox/1/photo.jpg`. Writes create parent directories and replace an existing file.
+ *
+ * @typedef {object} FileStorage
+ * @property {(sourceUri: string, path: string) => Promise<void>} moveIntoStorage
+ * @property {(path: string, bytes: Uint8Array) => Promise<void>} writeBytes
+ * @property {(path: string, base64: string) => Promise<void>} writeBase64
+ * @property {(path: string) => Promise<string>} readBase64
+ * @property {(path: string) => Promise<string | null>} getFileUri For display only; it changes between launches.
+ * @property {(path: string) => Promise<number>} getFileSize In bytes; 0 if the file is absent.
+ * @property {(directory: string) => Promise<string[]>} listFileNames The files and directories directly inside it.
+ * @property {(path: string) => Promise<void>} deleteFile Resolves if the file is absent.
+ * @property {(directory: string) => Promise<void>} deleteDirectory Recursive; resolves if the directory is absent.
+ * @property {(path: string, mimeType: string) => Promise<unknown>} createUploadPart
+ *   A value for `FormData.append`. Rejects if the file is absent.
+ */
+
+/**
+ * @typedef {object} ConnectivityService
+ * @property {() => boolean} isOnline True unless the phone is known to have no connection.
+ * @property {(listener: (isOnline: boolean) => void) => () => void} subscribe
+ *   Also reports true when the server becomes reachable again on an unchanged connection.
+ */
+
+/**
+ * @typedef {object} AppLifecycle
+ * @property {() => boolean} isActive
+ * @property {(listener: (isActive: boolean) => void) => () => void} subscribe
+ */
+
+/**
+ * @typedef {object} Clock
+ * @property {() => number} now Milliseconds since the epoch.
+ * @property {(callback: () => void, delayMs: number) => unknown} setTimeout
+ * @property {(handle: unknown) => void} clearTimeout
+ */
+
+/**
+ * URIs name temporary files: upright JPEGs of at most 2,048 px, without metadata.
+ *
+ * @typedef {{status: 'picked' | 'cancelled' | 'denied', uris: string[]}} PickResult
+ * @typedef {object} ImagePicker
+ * @property {() => Promise<'granted' | 'denied' | 'undetermined'>} getCameraPermission
+ * @property {() => Promise<PickResult>} takePhoto Asks for the camera permission if needed.
+ * @property {(limit: number) => Promise<PickResult>} choosePhotos Needs no permission.
+ * @property {() => Promise<string[]>} getPendingPhotos Photos picked before Android destroyed the activity; once.
+ */
+
+/**
+ * `changed` is also emitted on each connection, and when the server refuses or ends the stream.
+ *
+ * @typedef {{type: 'changed'} | {type: 'ticket_assigned', ticketId: string}
+ *   | {type: 'visit_assigned', visitId: string}} PushMessage
+ * @typedef {object} PushGateway
+ * @property {(options: {path: string, getSessionToken: () => Promise<string>}) => Promise<string>} register
+ *   Resolves to the stream's URL without waiting for a connection, and reconnects until `unregister`.
+ * @property {(handler: (message: PushMessage) => void) => () => void} onMessage
+ * @property {() => void} unregister
+ */
+
+/**
+ * @typedef {object} DocumentSharing
+ * @property {(document: {html: string, fileName: string}) => Promise<void>} sharePdf
+ * @property {(document: {content: string, fileName: string, mimeType: string}) => Promise<void>} shareTextFile
+ */
+
+/**
+ * Each function rejects if no installed app can open the link.
+ *
+ * @typedef {object} ExternalLinks
+ * @property {() => Promise<unknown>} openSettings
+ * @property {(phoneNumber: string) => Promise<unknown>} callPhone
+ * @property {(address: string) => Promise<unknown>} composeEmail
+ * @property {(destination: {address: string, lat?: number | null, lng?: number | null}) => Promise<unknown>} openInMaps
+ * @property {(url: string) => Promise<unknown>} openUrl
+ */
+
+/**
+ * @typedef {object} DateTimePickerProps
+ * @property {'date' | 'time'} mode
+ * @property {Date} value
+ * @property {Date} [minimumDate]
+ * @property {Date} [maximumDate]
+ * @property {(date: Date) => void} onValueChange
+ * @property {() => void} onDismiss Called only by a dialog.
+ * @property {'light' | 'dark'} [themeVariant]
+ * @property {string} [locale]
+ */
+
+export {};
