@@ -1,0 +1,46 @@
+import { createRoot } from 'react-dom/client';
+import { API_PORT, TOOLS_PORT } from './devPorts';
+import { createBrowserServices } from './fakes/browser/createBrowserServices';
+import { createSettingsStore } from './fakes/createSettingsStore';
+import { CollapsedPanel } from './panel/CollapsedPanel';
+import { createDevTools } from './panel/createDevTools';
+import { FramedPreview } from './panel/FramedPreview';
+import { registerApp } from './registerApp';
+import './panel/panel.css';
+
+const MIN_FRAMED_WIDTH_PX = 820;
+const SETTINGS_KEY = 'waydesk-dev-settings';
+
+/**
+ * A wide window shows the panel beside an iframe that loads this page again with `panel=off`, so the app has a
+ * phone-sized viewport of its own. `apiPort` and `toolsPort` in the query string override the default ports.
+ */
+export function startBrowserPreview() {
+  const query = new URLSearchParams(window.location.search);
+  const hasPanel = query.get('panel') !== 'off';
+  if (hasPanel && window.innerWidth >= MIN_FRAMED_WIDTH_PX) {
+    query.set('panel', 'off');
+    createRoot(document.getElementById('root')).render(<FramedPreview appUrl={`?${query}`} />);
+    return;
+  }
+
+  const settings = createSettingsStore(JSON.parse(localStorage.getItem(SETTINGS_KEY) ?? '{}'));
+  settings.subscribe((values) => localStorage.setItem(SETTINGS_KEY, JSON.stringify(values)));
+  const services = createBrowserServices({ apiUrl: buildLocalUrl(query.get('apiPort') ?? API_PORT), settings });
+  const devTools = createDevTools({
+    services,
+    settings,
+    toolsUrl: buildLocalUrl(query.get('toolsPort') ?? TOOLS_PORT),
+  });
+  globalThis.waydeskDevTools = devTools;
+  registerApp(services);
+
+  if (hasPanel) {
+    const panelContainer = document.body.appendChild(document.createElement('div'));
+    createRoot(panelContainer).render(<CollapsedPanel devTools={devTools} />);
+  }
+}
+
+function buildLocalUrl(port) {
+  return `http://${window.location.hostname}:${Number(port)}`;
+}

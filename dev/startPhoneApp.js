@@ -1,0 +1,10 @@
+import Constants from 'expo-constants';
+import { createDeviceServices } from '@services/device/createDeviceServices';
+import { API_PORT } from './devPorts';
+import { registerApp } from './registerApp';
+
+/** Runs the app on the real adapters, against the API on the computer that served the bundle. */
+export function startPhoneApp() {
+  const { hostname } = new URL(`http://${Constants.expoConfig.hostUri}`);
+  registerApp(createDeviceServices(`http://${hostname}:${API_PORT}`));
+}
