@@ -1,0 +1,43 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '@components/organisms/ErrorBoundary';
+import { ToastHost } from '@components/organisms/ToastHost';
+import { LocaleProvider } from '@context/LocaleContext';
+import { PreferencesProvider } from '@context/PreferencesContext';
+import { ServicesProvider } from '@context/ServicesContext';
+import { SessionProvider } from '@context/SessionContext';
+import { ThemeProvider } from '@context/ThemeContext';
+import { RootNavigator } from '@navigation/RootNavigator';
+import { fontAssets } from '@themes/fontAssets';
+
+// RootNavigator hides the splash screen once the stored session is loaded.
+preventAutoHideAsync();
+
+export function App({ services }) {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesProvider services={services}>
+          <PreferencesProvider>
+            <LocaleProvider>
+              <ThemeProvider>
+                <StatusBar style="light" />
+                <SessionProvider>
+                  <ErrorBoundary onError={hideSplashScreen}>
+                    {(areFontsLoaded || fontError) && <RootNavigator />}
+                  </ErrorBoundary>
+                </SessionProvider>
+                <ToastHost />
+              </ThemeProvider>
+            </LocaleProvider>
+          </PreferencesProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** A small icon followed by one line of text, such as the address on a card. */
+export function IconLabel({
+  icon,
+  label,
+  color = 'onSurfaceVariant',
+  variant = 'secondary',
+  weight,
+  numberOfLines = 1,
+  style,
+}) {
+  return (
+    <View style={[styles.row, style]}>
+      <Icon icon={icon} size={12} color={color} />
+      <Text variant={variant} weight={weight} color={color} numberOfLines={numberOfLines} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  label: { flexShrink: 1 },
+});

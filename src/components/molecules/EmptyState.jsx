@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { Button } from '@components/atoms/Button';
+import { Icon } from '@components/atoms/Icon';
+import { Text } from '@components/atoms/Text';
+import { useStyles } from '@hooks/useStyles';
+
+export function EmptyState({ icon, title, message, actionLabel, actionIcon, actionVariant, onAction, style }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={[styles.container, style]}>
+      <View style={styles.circle}>
+        <View style={styles.tile}>
+          <Icon icon={icon} size={32} color="primary" />
+        </View>
+      </View>
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      {Boolean(message) && (
+        <Text color="onSurfaceVariant" align="center" style={styles.message}>
+          {message}
+        </Text>
+      )}
+      {onAction && (
+        <Button
+          label={actionLabel}
+          icon={actionIcon}
+          variant={actionVariant}
+          onPress={onAction}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+function createStyles({ colors, radii, shadows, spacing }) {
+  const centered = { alignItems: 'center', justifyContent: 'center' };
+  return {
+    container: { ...centered, flexGrow: 1, gap: spacing.sm, padding: spacing.xl },
+    circle: {
+      ...centered,
+      width: 132,
+      height: 132,
+      marginBottom: spacing.md,
+      borderRadius: radii.pill,
+      backgroundColor: colors.primaryContainer,
+    },
+    tile: {
+      ...centered,
+      ...shadows.card,
+      width: 76,
+      height: 76,
+      borderRadius: radii.sheet,
+      backgroundColor: colors.surface,
+    },
+    message: { maxWidth: 310 },
+    action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
+  };
+}

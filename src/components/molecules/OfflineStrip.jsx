@@ -1,0 +1,34 @@
+import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconLabel } from '@components/atoms/IconLabel';
+import { useStyles } from '@hooks/useStyles';
+import { useSyncStatus } from '@hooks/useSyncStatus';
+
+export function OfflineStrip() {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { isOnline, waitingCount } = useSyncStatus();
+
+  if (isOnline) {
+    return null;
+  }
+  const label = waitingCount > 0 ? t('offline.changesSaved', { count: waitingCount }) : t('offline.noChanges');
+  return (
+    <View role="status" aria-live="polite" style={styles.strip}>
+      <IconLabel icon={faCloudArrowUp} label={label} weight="medium" numberOfLines={2} />
+    </View>
+  );
+}
+
+function createStyles({ colors, spacing }) {
+  return {
+    strip: {
+      flexDirection: 'row',
+      justifyContent: 'center',
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
+      backgroundColor: colors.surfaceVariant,
+    },
+  };
+}

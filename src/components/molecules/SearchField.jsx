@@ -1,0 +1,80 @@
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import debounce from 'lodash.debounce';
+import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { useTheme } from '@context/ThemeContext';
+import { Icon } from '@components/atoms/Icon';
+import { IconButton } from '@components/atoms/IconButton';
+import { useStyles } from '@hooks/useStyles';
+
+const DEBOUNCE_DELAY_MS = 150;
+
+const FIELD_COLORS = {
+  appBar: { fill: 'appBarField', text: 'onAppBar', hint: 'onAppBarVariant', button: 'appBar' },
+  surface: { fill: 'surfaceVariant', text: 'onSurface', hint: 'onSurfaceVariant', button: 'plain' },
+};
+
+/** Holds its own text. `onSearch(text)` must be stable, such as a state setter. `ref.current.clear()` empties it. */
+export function SearchField({ placeholder, onSearch, variant = 'appBar', ref }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const [text, setText] = useState('');
+  const debouncedSearch = useMemo(() => debounce(onSearch, DEBOUNCE_DELAY_MS), [onSearch]);
+  const fieldColors = FIELD_COLORS[variant];
+
+  function changeText(nextText) {
+    setText(nextText);
+    debouncedSearch(nextText);
+  }
+
+  function clearText() {
+    changeText('');
+    debouncedSearch.flush();
+  }
+
+  useEffect(() => () => debouncedSearch.flush(), [debouncedSearch]);
+  useImperativeHandle(ref, () => ({ clear: clearText }));
+
+  return (
+    <View style={[styles.field, { backgroundColor: colors[fieldColors.fill] }]}>
+      <Icon icon={faMagnifyingGlass} size={15} color={fieldColors.hint} />
+      <TextInput
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        placeholderTextColor={colors[fieldColors.hint]}
+        cursorColor={colors[fieldColors.text]}
+        value={text}
+        onChangeText={changeText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
+        style={[styles.input, { color: colors[fieldColors.text] }]}
+      />
+      {text !== '' && (
+        <IconButton icon={faXmark} label={t('actions.clearSearch')} variant={fieldColors.button} onPress={clearText} />
+      )}
+    </View>
+  );
+}
+
+function createStyles({ fontFamilies, radii, sizes, spacing, typography }) {
+  return {
+    field: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 14, borderRadius: radii.input },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: sizes.touchTarget,
+      paddingLeft: 0,
+      paddingRight: spacing.sm,
+      fontFamily: fontFamilies.regular,
+      fontSize: typography.body.fontSize,
+      outlineWidth: 0,
+      outlineStyle: 'solid',
+    },
+  };
+}

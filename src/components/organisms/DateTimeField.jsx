@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@components/atoms/Text';
+import { useFormField } from '@hooks/useFormField';
+import { useStyles } from '@hooks/useStyles';
+import { DateTimeInput } from './DateTimeInput';
+
+/** An instant, as a day and a time side by side. The form value is an ISO string. */
+export function DateTimeField({ name, label, hint, onValueChange, minimumDate, maximumDate, isDisabled }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const field = useFormField(name);
+  const message = field.error || hint;
+  const inputProps = {
+    value: field.value ? new Date(field.value) : null,
+    isInvalid: Boolean(field.error),
+    isDisabled,
+    onChange: changeDate,
+  };
+
+  function changeDate(date) {
+    field.markTouched();
+    field.setValue(date.toISOString());
+    onValueChange?.(date.toISOString(), field.value);
+  }
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <DateTimeInput
+          {...inputProps}
+          mode="date"
+          label={label}
+          accessibleLabel={t('fields.dateOf', { label })}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          style={styles.date}
+        />
+        <DateTimeInput
+          {...inputProps}
+          mode="time"
+          accessibleLabel={t('fields.timeOf', { label })}
+          style={styles.time}
+        />
+      </View>
+      {Boolean(message) && (
+        <Text
+          role={field.error ? 'alert' : undefined}
+          aria-live="polite"
+          variant="secondary"
+          color={field.error ? 'error' : 'onSurfaceSubtle'}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function createStyles({ spacing }) {
+  return {
+    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+    date: { flexGrow: 3, maxWidth: '100%' },
+    time: { flexGrow: 1, maxWidth: '100%' },
+    message: { paddingTop: 6, paddingLeft: 15 },
+  };
+}

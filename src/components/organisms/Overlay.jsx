@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const TOP_CLEARANCE = 16;
+
+/**
+ * A backdrop with a dialog that stays above the keyboard. Render it inside a Portal.
+ * A press on the backdrop and Android's back button both call `onDismiss`.
+ */
+export function Overlay({ label, role = 'dialog', position, onDismiss, style, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [maxHeight, setMaxHeight] = useState();
+
+  function updateMaxHeight({ nativeEvent }) {
+    setMaxHeight(nativeEvent.layout.height - insets.top - TOP_CLEARANCE);
+  }
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={position === 'bottom' ? -insets.bottom : 0}
+      style={StyleSheet.absoluteFill}
+    >
+      <View onLayout={updateMaxHeight} style={styles.area}>
+        <Modal
+          visible
+          onDismiss={onDismiss}
+          overlayAccessibilityLabel={t('actions.dismiss')}
+          style={styles[position]}
+          contentContainerStyle={styles.surface}
+        >
+          <View role={role} aria-modal aria-label={label} style={[{ maxHeight }, style]}>
+            {children}
+          </View>
+        </Modal>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  bottom: { justifyContent: 'flex-end', marginBottom: 0 },
+  center: { marginBottom: 0, paddingHorizontal: 24 },
+  surface: { shadowOpacity: 0, elevation: 0 },
+});

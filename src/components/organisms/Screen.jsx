@@ -1,0 +1,34 @@
+import { KeyboardAvoidingView, View } from 'react-native';
+import { OfflineStrip } from '@components/molecules/OfflineStrip';
+import { useBottomInset } from '@hooks/useBottomInset';
+import { useStyles } from '@hooks/useStyles';
+import { AppBar } from './AppBar';
+
+/** The app bar, the offline strip, the body and a fixed footer. Props that are not listed go to AppBar. */
+export function Screen({ headerContent, footer, hasOfflineStrip = true, children, ...appBarProps }) {
+  const styles = useStyles(createStyles);
+  const bottomInset = useBottomInset();
+
+  // The keyboard covers the home indicator, so the negative offset takes back the footer's inset.
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={footer ? -bottomInset : 0} style={styles.screen}>
+      <AppBar {...appBarProps}>{headerContent}</AppBar>
+      {hasOfflineStrip && <OfflineStrip />}
+      <View style={styles.body}>{children}</View>
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+function createStyles({ colors, spacing }) {
+  return {
+    screen: { flex: 1, backgroundColor: colors.background },
+    body: { flex: 1 },
+    footer: { borderTopWidth: 1, borderTopColor: colors.outlineVariant, backgroundColor: colors.surface },
+    footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  };
+}

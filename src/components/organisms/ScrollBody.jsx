@@ -1,0 +1,30 @@
+import { ScrollView } from 'react-native';
+import { useTheme } from '@context/ThemeContext';
+import { useBottomInset } from '@hooks/useBottomInset';
+import { useRefreshControl } from '@hooks/useRefreshControl';
+import { useStyles } from '@hooks/useStyles';
+
+export function ScrollBody({ onRefresh, isPadded = true, contentStyle, children, ...scrollViewProps }) {
+  const { spacing } = useTheme();
+  const styles = useStyles(createStyles);
+  const refreshControl = useRefreshControl(onRefresh);
+  const paddingBottom = useBottomInset() + spacing.lg;
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.content, isPadded && styles.padded, { paddingBottom }, contentStyle]}
+      {...scrollViewProps}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+function createStyles({ spacing }) {
+  return {
+    content: { flexGrow: 1 },
+    padded: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  };
+}

@@ -1,0 +1,30 @@
+import { useCalendars, useLocales } from 'expo-localization';
+import { createContext, useMemo } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { createFormatters } from '@formatters/createFormatters';
+import { createI18n } from '@i18n/createI18n';
+import { resolveLocale } from '@i18n/resolveLocale';
+import { usePreferences } from './PreferencesContext';
+import { useServices } from './ServicesContext';
+
+export const FormattersContext = createContext(null);
+
+/** Provides translations and formatters for the user's language and the phone's region. */
+export function LocaleProvider({ children }) {
+  const { clock } = useServices();
+  const { language: languagePreference, distanceUnit } = usePreferences();
+  const { language, locale } = resolveLocale(languagePreference, useLocales());
+  const [{ uses24hourClock, timeZone }] = useCalendars();
+
+  const i18n = useMemo(() => createI18n(language), [language]);
+  const formatters = useMemo(
+    () => createFormatters({ t: i18n.t, locale, timeZone, uses24hourClock, distanceUnit, clock }),
+    [i18n, locale, timeZone, uses24hourClock, distanceUnit, clock],
+  );
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <FormattersContext.Provider value={formatters}>{children}</FormattersContext.Provider>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,35 @@
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { readPreferences, writePreferences } from '@services/storage/preferenceStorage';
+import { useServices } from './ServicesContext';
+
+const DEFAULT_PREFERENCES = { appearance: 'system', language: 'system', distanceUnit: 'km' };
+
+const PreferencesContext = createContext(null);
+
+export function PreferencesProvider({ children }) {
+  const { keyValueStorage } = useServices();
+  const [storedPreferences, setStoredPreferences] = useState(null);
+
+  useEffect(() => {
+    readPreferences(keyValueStorage).then(setStoredPreferences);
+  }, [keyValueStorage]);
+
+  const value = useMemo(() => {
+    async function updatePreferences(changes) {
+      const nextPreferences = { ...storedPreferences, ...changes };
+      setStoredPreferences(nextPreferences);
+      await writePreferences(keyValueStorage, nextPreferences);
+    }
+    return { ...DEFAULT_PREFERENCES, ...storedPreferences, updatePreferences };
+  }, [keyValueStorage, storedPreferences]);
+
+  if (!storedPreferences) {
+    return null;
+  }
+  return <PreferencesContext.Provider value={value}>{children}</PreferencesContext.Provider>;
+}
+
+/** Returns `{ appearance, language, distanceUnit, updatePreferences(changes) }`. */
+export function usePreferences() {
+  return useContext(PreferencesContext);
+}

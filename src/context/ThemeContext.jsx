@@ -1,0 +1,26 @@
+import { createContext, useContext, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { createPaperTheme } from '@themes/libraryThemes';
+import { darkTheme, lightTheme } from '@themes/theme';
+import { usePreferences } from './PreferencesContext';
+
+const ThemeContext = createContext(lightTheme);
+
+export function ThemeProvider({ children }) {
+  const { appearance } = usePreferences();
+  const systemColorScheme = useColorScheme();
+  const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+  const theme = colorScheme === 'dark' ? darkTheme : lightTheme;
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+
+  return (
+    <ThemeContext.Provider value={theme}>
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+    </ThemeContext.Provider>
+  );
+}
+
+export function useTheme() {
+  return useContext(ThemeContext);
+}

@@ -1,0 +1,100 @@
+import { differenceInCalendarDays, isSameDay, isSameYear, parseISO } from 'date-fns';
+
+const MINUTE_MS = 60_000;
+const RELATIVE_DAY_KEYS = { '-1': 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' };
+
+/** Converts a Date, milliseconds, an ISO instant or a `YYYY-MM-DD` date (as local midnight) to a Date. */
+export function parseDate(value) {
+  return typeof value === 'string' ? parseISO(value) : new Date(value);
+}
+
+function getClockOptions(uses24hourClock) {
+  if (typeof uses24hourClock !== 'boolean') {
+    return { timeStyle: 'short' };
+  }
+  return {
+    hour: uses24hourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
+    hourCycle: uses24hourClock ? 'h23' : 'h12',
+  };
+}
+
+export function createDateFormatters({ t, locale, uses24hourClock, clock }) {
+  function createFormatter(options) {
+    const dateTimeFormat = new Intl.DateTimeFormat(locale, options);
+    return (value) => dateTimeFormat.format(parseDate(value));
+  }
+
+  const formatTime = createFormatter(getClockOptions(uses24hourClock));
+  const formatDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
+  const formatLongDate = createFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
+  const formatMonth = createFormatter({ month: 'long', year: 'numeric' });
+  const formatWeekday = createFormatter({ weekday: 'short' });
+  const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
+  const formatWeekdayAndDate = createFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
+
+  function formatShortDate(value) {
+    return isSameYear(parseDate(value), clock.now()) ? formatWeekdayAndDate(value) : formatDate(value);
+  }
+
+  function formatDayLabel(value) {
+    const key = RELATIVE_DAY_KEYS[differenceInCalendarDays(parseDate(value), clock.now())];
+    return key ? t(key) : formatShortDate(value);
+  }
+
+  function formatDayAndTime(value) {
+    return `${formatDayLabel(value)}, ${formatTime(value)}`;
+  }
+
+  function formatDateTime(value) {
+    return `${formatDate(value)}, ${formatTime(value)}`;
+  }
+
+  function formatTimeRange(start, end) {
+    return `${formatTime(start)} – ${formatTime(end)}`;
+  }
+
+  function formatDayAndTimeRange(start, end) {
+    const endText = isSameDay(parseDate(start), parseDate(end)) ? formatTime(end) : formatDayAndTime(end);
+    return `${formatDayAndTime(start)} – ${endText}`;
+  }
+
+  function formatDateRange(start, end) {
+    return `${formatDate(start)} – ${formatDate(end)}`;
+  }
+
+  function formatRelativeTime(value, nowMs = clock.now()) {
+    const date = parseDate(value);
+    const elapsedMinutes = Math.floor((nowMs - date.getTime()) / MINUTE_MS);
+    const elapsedDays = differenceInCalendarDays(nowMs, date);
+    if (elapsedMinutes < 1) {
+      return t('time.justNow');
+    }
+    if (elapsedMinutes < 60) {
+      return t('time.minutesAgo', { minutes: elapsedMinutes });
+    }
+    if (elapsedDays === 0) {
+      return t('time.hoursAgo', { hours: Math.floor(elapsedMinutes / 60) });
+    }
+    if (elapsedDays < 7) {
+      return t('time.daysAgo', { count: elapsedDays });
+    }
+    return isSameYear(date, nowMs) ? formatDayAndMonth(date) : formatDate(date);
+  }
+
+  return {
+    formatTime,
+    formatDate,
+    formatLongDate,
+    formatShortDate,
+    formatMonth,
+    formatWeekday,
+    formatDayLabel,
+    formatDayAndTime,
+    formatDateTime,
+    formatTimeRange,
+    formatDayAndTimeRange,
+    formatDateRange,
+    formatRelativeTime,
+  };
+}

@@ -1,0 +1,68 @@
+import { mixed, string } from 'yup';
+import { isAmbiguousDecimal, parseDecimal } from './decimalInput';
+
+/** Returns a Yup message that the field translates when it renders. */
+export function createMessage(key, values) {
+  return { key, values };
+}
+
+/** Takes an entry of `LIMITS`, casts to trimmed text, and is required when `min` is above 0. */
+export function createTextSchema({ min = 0, max, isRequired = min > 0, requiredKey = 'validation.required' }) {
+  const schema = string().trim().max(max, createMessage('validation.maxLength', { max }));
+  const requiredSchema = isRequired ? schema.required(createMessage(requiredKey)) : schema;
+  return requiredSchema.test(
+    'min',
+    createMessage('validation.minLength', { min }),
+    (text) => !text || text.length >= min,
+  );
+}
+
+export function createEmailSchema(options) {
+  return createTextSchema(options).lowercase().email(createMessage('validation.email'));
+}
+
+/** For a select, date or time field that must have a value. */
+export function createRequiredSchema(requiredKey = 'validation.choose') {
+  return mixed().required(createMessage(requiredKey));
+}
+
+function findDecimalError(text, decimalSeparator, { isRequired = true, min = 0, max = Infinity, decimals = 0 }) {
+  if (text === '') {
+    return isRequired ? createMessage('validation.required') : null;
+  }
+  const decimal = parseDecimal(text);
+  if (decimal === null) {
+    return createMessage('validation.number');
+  }
+  if (isAmbiguousDecimal(text, decimalSeparator)) {
+    const values = { whole: text.replace(/[.,]/, ''), fraction: text.replace(/[.,]/, decimalSeparator) };
+    return createMessage('validation.ambiguousNumber', values);
+  }
+  if ((decimal.split('.')[1] ?? '').length > decimals) {
+    return createMessage(decimals === 0 ? 'validation.wholeNumber' : 'validation.maxDecimals', {
+      count: decimals,
+    });
+  }
+  if (min > 0 && Number(decimal) <= 0) {
+    return createMessage('validation.positive');
+  }
+  if (Number(decimal) < min) {
+    return createMessage('validation.min', { min });
+  }
+  return Number(decimal) > max ? createMessage('validation.max', { max }) : null;
+}
+
+/**
+ * Validates typed text and casts it to a decimal string, or to null when it is empty and optional.
+ * @param {{isRequired?: boolean, min?: number, max?: number, decimals?: number}} limits
+ */
+export function createDecimalSchema(limits = {}) {
+  return string()
+    .nullable()
+    .transform((text) => parseDecimal(text ?? ''))
+    .test('decimal', (decimal, { originalValue, options, createError }) => {
+      const text = String(originalValue ?? '').trim();
+      const message = findDecimalError(text, options.context?.decimalSeparator ?? '.', limits);
+      return message === null || createError({ message });
+    });
+}

@@ -1,0 +1,43 @@
+/** Returns the first letters of the first two words of `name`, in upper case. */
+export function formatInitials(name) {
+  const words = name
+    .split(/\s+/)
+    .map((word) => word.replace(/^[^0-9A-Za-z\u00c0-\uffff]+/, ''))
+    .filter(Boolean);
+  return words
+    .slice(0, 2)
+    .map(([firstCharacter]) => firstCharacter)
+    .join('')
+    .toUpperCase();
+}
+
+export function createTextFormatters({ t }) {
+  function formatTicketNumber(number) {
+    return number ? `#${number}` : t('syncState.pending');
+  }
+
+  function formatTicketLabel({ number, title }) {
+    return number ? `#${number} ${title}` : title;
+  }
+
+  function formatCustomerInUse({ ticketCount, visitCount }) {
+    const tickets = ticketCount > 0 && t('counts.tickets', { count: ticketCount });
+    const visits = visitCount > 0 && t('counts.visits', { count: visitCount });
+    const records = tickets && visits ? t('counts.pair', { first: tickets, second: visits }) : tickets || visits;
+    return t('errors.customer_in_use', { records: records || t('counts.ticketsOrVisits') });
+  }
+
+  /** Returns the user's text for `error.code` and `error.details`. `error.message` is never shown. */
+  function formatError(error) {
+    const details = error?.details ?? {};
+    if (error?.code === 'customer_in_use') {
+      return formatCustomerInUse(details);
+    }
+    if (error?.code === 'rate_limited' && details.retryAfterSeconds) {
+      return t('errors.rateLimitedFor', { count: Math.ceil(details.retryAfterSeconds / 60) });
+    }
+    return t([`errors.${error?.code}`, 'errors.unknown']);
+  }
+
+  return { formatInitials, formatTicketNumber, formatTicketLabel, formatError };
+}

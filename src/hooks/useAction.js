@@ -1,0 +1,28 @@
+import { useRef, useState } from 'react';
+import { showToast } from '@services/toast';
+import { useFormatters } from './useFormatters';
+
+/** Wraps an async command: calls are ignored while it runs, and a rejection is shown as a toast. */
+export function useAction(command) {
+  const { formatError } = useFormatters();
+  const isRunningRef = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+
+  async function run(...commandArguments) {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await command(...commandArguments);
+    } catch (error) {
+      showToast({ type: 'error', message: formatError(error) });
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return { run, isRunning };
+}

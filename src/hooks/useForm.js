@@ -1,0 +1,71 @@
+import { useFormik, yupToFormErrors } from 'formik';
+import { useRef, useState } from 'react';
+import { ValidationError } from 'yup';
+import { useServices } from '@context/ServicesContext';
+import { useFormatters } from './useFormatters';
+
+// A local save finishes between the two taps of a double tap, while the form is still on screen.
+const REPEAT_SUBMIT_WINDOW_MS = 1500;
+
+/**
+ * Formik with `submit()`, `submitError`, `hasUnsavedInput()` and `allowDiscard()`.
+ * `onSubmit(values, formikHelpers)` receives the values as cast by `validationSchema`. If it
+ * rejects, the input stays and `submitError` is set. It returns false when it did not save.
+ */
+export function useForm({ initialValues, validationSchema, onSubmit }) {
+  const { clock } = useServices();
+  const { decimalSeparator } = useFormatters();
+  const [submitError, setSubmitError] = useState(null);
+  const isSubmittingRef = useRef(false);
+  const lastSaveRef = useRef(null);
+  const formik = useFormik({ initialValues, validate: validateValues, onSubmit: saveValues });
+
+  function validateValues(values) {
+    try {
+      validationSchema?.validateSync(values, { abortEarly: false, context: { decimalSeparator } });
+      return {};
+    } catch (error) {
+      if (!ValidationError.isError(error)) {
+        throw error;
+      }
+      return yupToFormErrors(error);
+    }
+  }
+
+  async function saveValues(values, formikHelpers) {
+    const result = await onSubmit(validationSchema?.cast(values) ?? values, formikHelpers);
+    if (result !== false) {
+      lastSaveRef.current = { values, savedAtMs: clock.now() };
+    }
+  }
+
+  function areValuesSaved() {
+    return lastSaveRef.current?.values === formik.values;
+  }
+
+  async function submit() {
+    const isRepeat = areValuesSaved() && clock.now() - lastSaveRef.current.savedAtMs < REPEAT_SUBMIT_WINDOW_MS;
+    if (isSubmittingRef.current || isRepeat) {
+      return;
+    }
+    isSubmittingRef.current = true;
+    setSubmitError(null);
+    try {
+      await formik.submitForm();
+    } catch (error) {
+      setSubmitError(error);
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  }
+
+  function hasUnsavedInput() {
+    return formik.dirty && !isSubmittingRef.current && !areValuesSaved();
+  }
+
+  function allowDiscard() {
+    lastSaveRef.current = { values: formik.values, savedAtMs: clock.now() };
+  }
+
+  return { ...formik, submit, submitError, hasUnsavedInput, allowDiscard };
+}

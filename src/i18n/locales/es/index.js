@@ -1,0 +1,27 @@
+import auth from './auth.json';
+import comments from './comments.json';
+import common from './common.json';
+import customers from './customers.json';
+import entries from './entries.json';
+import more from './more.json';
+import signOff from './signOff.json';
+import sync from './sync.json';
+import tickets from './tickets.json';
+import visitDetail from './visitDetail.json';
+import visits from './visits.json';
+import workLog from './workLog.json';
+
+export const es = {
+  auth,
+  comments,
+  common,
+  customers,
+  entries,
+  more,
+  signOff,
+  sync,
+  tickets,
+  visitDetail,
+  visits,
+  workLog,
+};

@@ -1,0 +1,36 @@
+import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
+import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
+import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSyncStatus } from '@hooks/useSyncStatus';
+import { CustomersScreen } from '@screens/App/Customers/CustomersScreen';
+import { MoreScreen } from '@screens/App/More/MoreScreen';
+import { TicketsScreen } from '@screens/App/Tickets/TicketsScreen';
+import { VisitsScreen } from '@screens/App/Visits/VisitsScreen';
+import { BottomTabBar } from './BottomTabBar';
+
+const Tabs = createBottomTabNavigator();
+
+export function HomeTabs() {
+  const { t } = useTranslation();
+  const { waitingCount, failedCount } = useSyncStatus();
+
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabBar {...props} />}>
+      <Tabs.Screen name="Visits" component={VisitsScreen} options={{ title: t('tabs.visits'), icon: faRoute }} />
+      <Tabs.Screen name="Tickets" component={TicketsScreen} options={{ title: t('tabs.tickets'), icon: faTicket }} />
+      <Tabs.Screen
+        name="Customers"
+        component={CustomersScreen}
+        options={{ title: t('tabs.customers'), icon: faBuilding }}
+      />
+      <Tabs.Screen
+        name="More"
+        component={MoreScreen}
+        options={{ title: t('tabs.more'), icon: faEllipsis, tabBarBadge: waitingCount + failedCount }}
+      />
+    </Tabs.Navigator>
+  );
+}

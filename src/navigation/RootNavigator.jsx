@@ -1,0 +1,63 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useMemo } from 'react';
+import { Portal } from 'react-native-paper';
+import { ConfirmProvider, PendingConfirmDialog } from '@context/ConfirmContext';
+import { useSession } from '@context/SessionContext';
+import { useTheme } from '@context/ThemeContext';
+import { createNavigationTheme } from '@themes/libraryThemes';
+import { connectDeskRoutes, signInRoutes } from './authRoutes';
+import { commentRoutes } from './commentRoutes';
+import { customerRoutes } from './customerRoutes';
+import { HomeTabs } from './HomeTabs';
+import { moreRoutes } from './moreRoutes';
+import { signOffRoutes } from './signOffRoutes';
+import { Stack } from './Stack';
+import { syncRoutes } from './syncRoutes';
+import { ticketRoutes } from './ticketRoutes';
+import { visitDetailRoutes } from './visitDetailRoutes';
+import { visitRoutes } from './visitRoutes';
+import { workLogRoutes } from './workLogRoutes';
+
+const deskRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="Home" component={HomeTabs} />
+    {visitRoutes}
+    {visitDetailRoutes}
+    {ticketRoutes}
+    {commentRoutes}
+    {signOffRoutes}
+    {customerRoutes}
+    {workLogRoutes}
+    {moreRoutes}
+    {syncRoutes}
+  </Stack.Group>
+);
+
+const ROUTES_BY_SESSION_STATUS = { signedOut: signInRoutes, needsDesk: connectDeskRoutes, ready: deskRoutes };
+
+export function RootNavigator() {
+  const { status } = useSession();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  if (status === 'loading') {
+    return null;
+  }
+  // The key unmounts every screen, sheet and dialog of the previous status before its workspace is gone.
+  return (
+    <NavigationContainer
+      key={status}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={hideSplashScreen}
+    >
+      <ConfirmProvider>
+        <Portal.Host>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>{ROUTES_BY_SESSION_STATUS[status]}</Stack.Navigator>
+          <PendingConfirmDialog />
+        </Portal.Host>
+      </ConfirmProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@components/organisms/Screen';
+
+export function VisitsScreen() {
+  const { t } = useTranslation();
+  return <Screen variant="tab" title={t('tabs.visits')} />;
+}

@@ -1,0 +1,22 @@
+const PREFERENCES_KEY = 'preferences';
+
+/**
+ * @typedef {object} Preferences
+ * @property {'system' | 'light' | 'dark'} [appearance]
+ * @property {'system' | 'en' | 'es'} [language]
+ * @property {'km' | 'mi'} [distanceUnit]
+ */
+
+/** @returns {Promise<Preferences>} Only the preferences that the user has set. */
+export async function readPreferences(keyValueStorage) {
+  try {
+    return JSON.parse(await keyValueStorage.getItem(PREFERENCES_KEY)) ?? {};
+  } catch {
+    // Unreadable preferences must not block the launch; the defaults apply.
+    return {};
+  }
+}
+
+export async function writePreferences(keyValueStorage, preferences) {
+  await keyValueStorage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
+}
