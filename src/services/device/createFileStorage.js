@@ -13,7 +13,7 @@ export function createFileStorage() {
     writeBytes: (path, bytes) => writeAtomically(path, bytes, {}),
     writeBase64: (path, base64) => writeAtomically(path, base64, { encoding: 'base64' }),
     readBase64: async (path) => getFile(path).base64(),
-    getFileSize: async (path) => getFile(path).size,
+    getFileSize: async (path) => getFile(path).size ?? 0,
     deleteFile: async (path) => deleteIfExists(getFile(path)),
     deleteDirectory: async (directory) => deleteIfExists(new Directory(Paths.document, directory)),
     getFileUri,

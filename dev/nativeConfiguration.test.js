@@ -1,0 +1,113 @@
+import { spawnSync } from 'node:child_process';
+import path from 'node:path';
+import englishLocale from '../assets/locales/en.json';
+import spanishLocale from '../assets/locales/es.json';
+
+function introspectProductionConfig(apiUrl) {
+  return spawnSync(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'], {
+    cwd: path.dirname(__dirname),
+    encoding: 'utf8',
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      EXPO_PUBLIC_API_URL: apiUrl,
+      EXPO_NO_DOTENV: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+    },
+  });
+}
+
+it.each([
+  ['', 'EXPO_PUBLIC_API_URL (not set) must be the HTTPS address'],
+  ['http://desk.example.com', 'EXPO_PUBLIC_API_URL (http://desk.example.com) must be the HTTPS address'],
+])('refuses a production build with the API address "%s"', (apiUrl, expectedMessage) => {
+  const { status, stderr } = introspectProductionConfig(apiUrl);
+
+  expect(stderr).toContain(expectedMessage);
+  expect(status).toBe(1);
+});
+
+describe('the native projects', () => {
+  let android;
+  let infoPlist;
+
+  function listPermissions({ isRemoved }) {
+    return android.manifest.manifest['uses-permission']
+      .filter(({ $ }) => ($['tools:node'] === 'remove') === isRemoved)
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+      .sort();
+  }
+
+  function getApplicationAttributes() {
+    return android.manifest.manifest.application[0].$;
+  }
+
+  beforeAll(() => {
+    const { modResults } = JSON.parse(introspectProductionConfig('https://desk.example.com').stdout)._internal;
+    android = modResults.android;
+    infoPlist = modResults.ios.infoPlist;
+  });
+
+  it('request the Android permissions of background tracking and no unused one', () => {
+    expect(listPermissions({ isRemoved: false })).toEqual([
+      'ACCESS_BACKGROUND_LOCATION',
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
+      'INTERNET',
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  it("remove the libraries' unused Android permissions", () => {
+    expect(listPermissions({ isRemoved: true })).toEqual([
+      'READ_EXTERNAL_STORAGE',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+    ]);
+  });
+
+  it('turn Android backup off', () => {
+    expect(getApplicationAttributes()['android:allowBackup']).toBe('false');
+  });
+
+  it('do not allow cleartext traffic in an Android release', () => {
+    expect(getApplicationAttributes()).not.toHaveProperty('android:usesCleartextTraffic');
+  });
+
+  it("raise AsyncStorage's Android limit to 200 MB", () => {
+    expect(android.gradleProperties).toContainEqual({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '200',
+    });
+  });
+
+  it('enable background location on iOS', () => {
+    expect(infoPlist.UIBackgroundModes).toContain('location');
+  });
+
+  it('allow HTTP on iOS only on the local network', () => {
+    expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true });
+  });
+
+  it("have the app's own iOS permission texts and no default one", () => {
+    // expo-dev-client adds the local network text, and its build phase deletes it from a release.
+    const { NSLocalNetworkUsageDescription, ...otherEntries } = infoPlist;
+    const permissionTexts = Object.entries(otherEntries).filter(([key]) => key.endsWith('UsageDescription'));
+
+    expect(Object.fromEntries(permissionTexts)).toEqual(englishLocale.ios);
+  });
+
+  it('declare English and Spanish on iOS', () => {
+    expect(infoPlist.CFBundleLocalizations).toEqual(['en', 'es']);
+  });
+});
+
+it('has every permission text in Spanish', () => {
+  expect(Object.keys(spanishLocale.ios)).toEqual(Object.keys(englishLocale.ios));
+});

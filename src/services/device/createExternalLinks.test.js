@@ -1,0 +1,37 @@
+import { Linking, Platform } from 'react-native';
+import { createExternalLinks } from './createExternalLinks';
+
+const externalLinks = createExternalLinks();
+
+it.each([
+  ['+1 (555) 010-0199', 'tel:+15550100199'],
+  ['+44 (0)20 7946 0018', 'tel:+442079460018'],
+  ['555-0100 ext. 12', 'tel:5550100,12'],
+  ['555-0100 x12', 'tel:5550100,12'],
+])('dials %s as %s', async (phoneNumber, expectedUrl) => {
+  await externalLinks.callPhone(phoneNumber);
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+});
+
+it('escapes mailto parameters inside an address', async () => {
+  await externalLinks.composeEmail('ana?bcc=x@example.com');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('mailto:ana%3Fbcc%3Dx@example.com');
+});
+
+it('opens the pin in the maps app, also at latitude 0', async () => {
+  await externalLinks.openInMaps({ address: '1 Main St', lat: 0, lng: -78.5 });
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    Platform.select({ ios: 'maps://?daddr=0,-78.5', android: 'geo:0,0?q=0,-78.5' }),
+  );
+});
+
+it('opens the address in the maps app when there is no pin', async () => {
+  await externalLinks.openInMaps({ address: '5th & Main', lat: null, lng: null });
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    Platform.select({ ios: 'maps://?daddr=5th%20%26%20Main', android: 'geo:0,0?q=5th%20%26%20Main' }),
+  );
+});
