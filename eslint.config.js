@@ -116,12 +116,17 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', '**/*.{mjs,cjs}', '{server,dev,e2e,bench}/**', ...TEST_FILES],
+    files: ['*.config.js', '**/*.{mjs,cjs}', '{server,dev,e2e,bench,plugins,scripts}/**', ...TEST_FILES],
     languageOptions: { globals: globals.node },
   },
   {
     files: ['{src,dev,domain}/**/*.test.{js,jsx}', 'dev/**'],
     languageOptions: { globals: globals.jest },
+  },
+  {
+    // The map page's files are classic scripts that share globals.
+    files: ['src/map/page/*.js'],
+    languageOptions: { sourceType: 'script' },
   },
   {
     // Playwright fixtures call a parameter named `use`, which is not React's hook.

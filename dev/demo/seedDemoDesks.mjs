@@ -1,0 +1,82 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+
+import { ACTIVE_TICKETS } from './activeTickets.mjs';
+import { DEMO_CUSTOMERS } from './demoCustomers.mjs';
+import { OLDER_TICKETS } from './olderTickets.mjs';
+import { RECENT_TICKETS } from './recentTickets.mjs';
+import { ROUTINE_VISITS } from './routineVisits.mjs';
+import { seedCustomer } from './seedCustomer.mjs';
+import { seedTicket } from './seedTicket.mjs';
+import { seedVisit } from './seedVisit.mjs';
+import { TEST_LOGINS } from './testLogins.mjs';
+import { WAITING_TICKETS } from './waitingTickets.mjs';
+
+const DEMO_TICKETS = [...OLDER_TICKETS, ...RECENT_TICKETS, ...ACTIVE_TICKETS, ...WAITING_TICKETS].sort(
+  (first, second) => first.day - second.day,
+);
+
+/** Every run yields the same ids and idempotency keys, so the server skips what an interrupted run has stored. */
+function createIdSequence(deskId) {
+  let index = 0;
+  return () => createNameBasedUuid(String(index++), deskId);
+}
+
+async function provisionDesk(server, existingDesks, owner) {
+  return (
+    existingDesks.find((desk) => desk.name === owner.deskName) ??
+    server.runAdminCommand('create-desk', {
+      name: owner.deskName,
+      'owner-email': owner.email,
+      'owner-name': owner.displayName,
+    })
+  );
+}
+
+async function provisionMembers(server, desk, logins) {
+  const members = await server.runAdminCommand('list-members', { desk: desk.identifier });
+  for (const { email, displayName, role } of logins) {
+    if (!members.some((member) => member.email === email)) {
+      await server.runAdminCommand('add-member', { desk: desk.identifier, email, name: displayName, role });
+    }
+  }
+}
+
+async function seedRecords(server, desk) {
+  const createId = createIdSequence(desk.id);
+  const members = {};
+  for (const key of ['maya', 'sam', 'lucia']) {
+    members[key] = await server.connectMember(desk, TEST_LOGINS[key].email, { createId });
+  }
+
+  // Tickets are created last and cannot be deleted, so their count tells whether an earlier run finished.
+  if ((await members.maya.api.listRecords('tickets')).length >= DEMO_TICKETS.length) {
+    return;
+  }
+
+  const sites = new Map();
+  for (const demoCustomer of DEMO_CUSTOMERS) {
+    sites.set(demoCustomer.name, await seedCustomer(members.maya.api, demoCustomer));
+  }
+  for (const { customer, assignee, ...demoVisit } of ROUTINE_VISITS) {
+    await seedVisit(members[assignee], sites.get(customer), null, demoVisit);
+  }
+  for (const demoTicket of DEMO_TICKETS) {
+    await seedTicket({ members, sites }, demoTicket);
+  }
+}
+
+/**
+ * Creates whatever is missing of the demo desk and the empty desk, through the admin command and the API.
+ *
+ * @param server The result of `startLocalServer`.
+ */
+export async function seedDemoDesks(server) {
+  const existingDesks = await server.runAdminCommand('list-desks');
+  const [demoDesk, emptyDesk] = await Promise.all([
+    provisionDesk(server, existingDesks, TEST_LOGINS.maya),
+    provisionDesk(server, existingDesks, TEST_LOGINS.alex),
+  ]);
+  await provisionMembers(server, demoDesk, [TEST_LOGINS.sam, TEST_LOGINS.lucia]);
+  await seedRecords(server, demoDesk);
+  return { demoDesk, emptyDesk };
+}

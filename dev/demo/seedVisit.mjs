@@ -1,0 +1,55 @@
+import { addMinutes, min, subMinutes } from 'date-fns';
+
+import { getLocalTime } from './demoTime.mjs';
+
+const TRAVEL_MINUTES_PER_KM = 1.8;
+const WRAP_UP_MINUTES = 45;
+
+/**
+ * @typedef {object} DemoVisit
+ * @property {number} day Days from today.
+ * @property {string} start Local time, 'HH:mm'.
+ * @property {number} plannedMinutes
+ * @property {number} [workMinutes] Makes the visit a completed one, together with `mileageKm`.
+ * @property {number} [mileageKm]
+ * @property {boolean} [isCancelled]
+ * @property {string} [notes]
+ */
+
+function getPlannedStart({ day, start, workMinutes }) {
+  const plannedStart = getLocalTime(day, start);
+  if (!workMinutes) {
+    return plannedStart;
+  }
+  // Seeding early in the morning must not complete a visit in the future.
+  return min([plannedStart, subMinutes(new Date(), workMinutes + WRAP_UP_MINUTES)]);
+}
+
+/** Schedules a visit for `technician`, takes it to its final status, and returns it. */
+export async function seedVisit(technician, site, ticketId, demoVisit) {
+  const { plannedMinutes, workMinutes, mileageKm, isCancelled, notes = '' } = demoVisit;
+  const plannedStart = getPlannedStart(demoVisit);
+  const visit = await technician.api.createVisit({
+    ...site,
+    ticketId,
+    notes,
+    plannedStart: plannedStart.toISOString(),
+    plannedEnd: addMinutes(plannedStart, plannedMinutes).toISOString(),
+    updatedAt: subMinutes(min([plannedStart, new Date()]), 120).toISOString(),
+  });
+
+  function runAction(action, minutesFromStart, fields) {
+    const occurredAt = addMinutes(plannedStart, minutesFromStart).toISOString();
+    return technician.api.runVisitAction(visit.id, action, { occurredAt, updatedAt: occurredAt, ...fields });
+  }
+
+  if (isCancelled) {
+    return runAction('cancel', -90);
+  }
+  if (!workMinutes) {
+    return visit;
+  }
+  await runAction('start-travel', -Math.round(mileageKm * TRAVEL_MINUTES_PER_KM));
+  await runAction('arrive', 3, { mileageKm });
+  return runAction('complete', 3 + workMinutes);
+}

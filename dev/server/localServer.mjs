@@ -1,0 +1,67 @@
+import { createApiClient, signInByMail } from './apiClient.mjs';
+import { queryDatabase } from './database.mjs';
+import { startMailReceiver } from './mailReceiver.mjs';
+import { addRecordFactories } from './recordFactories.mjs';
+import { runAdminCommand, startServerProcess } from './serverProcess.mjs';
+
+/**
+ * Starts the production server on a migrated database, with a loopback SMTP receiver in place of a mail provider.
+ *
+ * @param {Record<string, string>} baseEnvironment The server's configuration, except SMTP_URL.
+ */
+export async function startLocalServer(baseEnvironment) {
+  const mailReceiver = await startMailReceiver();
+  const environment = { ...baseEnvironment, SMTP_URL: mailReceiver.url };
+  const serverProcess = await startServerProcess(environment).catch(async (error) => {
+    await mailReceiver.stop();
+    throw error;
+  });
+  const { apiUrl } = serverProcess;
+  const databaseUrl = environment.DATABASE_URL;
+
+  async function resetRateLimits() {
+    await queryDatabase(databaseUrl, 'DELETE FROM rate_limits');
+  }
+
+  /** Opens a new session and returns `{ sessionToken, refreshToken, user }`. */
+  async function signIn(email) {
+    await resetRateLimits();
+    return signInByMail({ apiUrl, mailReceiver }, email);
+  }
+
+  /** Signs a member in, links `desk`, and returns the user with their `tokens` and an `api` client. */
+  async function connectMember(desk, email, { isLinked = true, createId } = {}) {
+    const { user, ...tokens } = await signIn(email);
+    const api = createApiClient({ apiUrl, sessionToken: tokens.sessionToken, deskId: desk.id, createId });
+    if (isLinked) {
+      await api.request('POST', '/desks/verify', { deskIdentifier: desk.identifier });
+    }
+    return { ...user, tokens, api: addRecordFactories(api, user.id) };
+  }
+
+  /** Ends the sessions of `email`, or of everybody, so that neither token is accepted. */
+  async function expireSessions(email = null) {
+    await queryDatabase(
+      databaseUrl,
+      'DELETE FROM sessions WHERE user_id IN (SELECT id FROM users WHERE $1::text IS NULL OR email = $1)',
+      [email],
+    );
+  }
+
+  return {
+    apiUrl,
+    apiPort: Number(environment.PORT),
+    databaseUrl,
+    mailReceiver,
+    exitEvent: serverProcess.exitEvent,
+    runAdminCommand: (command, options) => runAdminCommand(environment, command, options),
+    resetRateLimits,
+    signIn,
+    connectMember,
+    expireSessions,
+    async stop() {
+      await serverProcess.stop();
+      await mailReceiver.stop();
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { randomBytes } from 'node:crypto';
+
+import { createTemporaryDatabase, dropDatabase } from './database.mjs';
+import { readDevelopmentEnvironment } from './environment.mjs';
+import { startLocalServer } from './localServer.mjs';
+import { probePort } from './ports.mjs';
+import { runMigrations } from './serverProcess.mjs';
+
+function createUniqueEmail(displayName) {
+  const firstName = displayName.match(/[a-z]+/i)?.[0].toLowerCase() ?? 'member';
+  return `${firstName}.${randomBytes(3).toString('hex')}@example.com`;
+}
+
+/** Starts the server on a free loopback port, on a database that the caller has migrated and will drop. */
+export async function startServerOnDatabase(databaseUrl, { corsOrigin = '' } = {}) {
+  return startLocalServer({
+    ...readDevelopmentEnvironment(),
+    DATABASE_URL: databaseUrl,
+    HOST: '127.0.0.1',
+    PORT: String(await probePort(0)),
+    CORS_ORIGINS: corsOrigin,
+    LOG_LEVEL: 'error',
+  });
+}
+
+export function migrateDatabase(databaseUrl) {
+  return runMigrations({ ...readDevelopmentEnvironment(), DATABASE_URL: databaseUrl });
+}
+
+/**
+ * Creates a desk with a signed-in `manager` (Maya Reyes) and `technician` (Sam Okoro), whose emails are unique.
+ * With `isLinked: false` they have not connected the desk yet.
+ */
+async function createTestDesk(server, { name = 'Northside IT', currency = 'USD', isLinked = true } = {}) {
+  const ownerEmail = createUniqueEmail('Maya Reyes');
+  const desk = await server.runAdminCommand('create-desk', {
+    name,
+    currency,
+    'owner-email': ownerEmail,
+    'owner-name': 'Maya Reyes',
+  });
+
+  async function addMember({ displayName, role = 'technician', email = createUniqueEmail(displayName) }) {
+    await server.runAdminCommand('add-member', { desk: desk.identifier, email, name: displayName, role });
+    return server.connectMember(desk, email, { isLinked });
+  }
+
+  function removeMember(member) {
+    return server.runAdminCommand('remove-member', { desk: desk.identifier, email: member.email });
+  }
+
+  const [manager, technician] = await Promise.all([
+    server.connectMember(desk, ownerEmail, { isLinked }),
+    addMember({ displayName: 'Sam Okoro' }),
+  ]);
+  return { ...desk, manager, technician, addMember, removeMember };
+}
+
+/**
+ * Starts the production server on a temporary database, which `stop()` drops.
+ *
+ * @param {{ corsOrigin?: string, templateDatabaseUrl?: string }} [options] A template is copied, not migrated.
+ */
+export async function startTestServer({ corsOrigin, templateDatabaseUrl } = {}) {
+  const databaseUrl = await createTemporaryDatabase(templateDatabaseUrl);
+  try {
+    if (!templateDatabaseUrl) {
+      await migrateDatabase(databaseUrl);
+    }
+    const server = await startServerOnDatabase(databaseUrl, { corsOrigin });
+    return {
+      ...server,
+      createDesk: (options) => createTestDesk(server, options),
+      async stop() {
+        await server.stop();
+        await dropDatabase(databaseUrl);
+      },
+    };
+  } catch (error) {
+    await dropDatabase(databaseUrl);
+    throw error;
+  }
+}
