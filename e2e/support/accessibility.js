@@ -1,0 +1,19 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+// These concern the preview's HTML document or keyboard scrolling, and a phone has neither.
+const BROWSER_ONLY_RULES = ['document-title', 'html-has-lang', 'meta-viewport', 'scrollable-region-focusable'];
+
+/** Fails on any WCAG 2.1 A or AA violation that axe finds on the current screen. */
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(WCAG_TAGS)
+    .disableRules(BROWSER_ONLY_RULES)
+    .exclude('iframe')
+    .analyze();
+  const descriptions = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ failureSummary, html }) => `${id}: ${failureSummary} ${html}`),
+  );
+  expect(descriptions, 'accessibility violations').toEqual([]);
+}

@@ -1,0 +1,28 @@
+import { expect } from '@playwright/test';
+
+import { collectPageErrors } from './pageErrors.js';
+import { createPhone } from './phone.js';
+import { createTranslator } from './translator.js';
+
+/** The fixtures of both suites. Each suite adds its own `server`. */
+export const phoneFixtures = {
+  /** Translates a key into the browser's language. */
+  t: async ({ locale }, use) => {
+    await use(await createTranslator(locale));
+  },
+
+  phone: async ({ server, page, t }, use) => {
+    const pageErrors = collectPageErrors(page.context());
+    await use(createPhone({ page, server, t }));
+    expect(pageErrors, 'uncaught page errors').toEqual([]);
+  },
+
+  /** Another installation with storage of its own, for a second member. */
+  secondPhone: async ({ server, browser, t }, use) => {
+    const context = await browser.newContext();
+    const pageErrors = collectPageErrors(context);
+    await use(createPhone({ page: await context.newPage(), server, t }));
+    await context.close();
+    expect(pageErrors, 'uncaught page errors on the second phone').toEqual([]);
+  },
+};

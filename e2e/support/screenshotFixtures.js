@@ -1,0 +1,65 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { test as baseTest } from '@playwright/test';
+
+import { TEST_LOGINS } from '../../dev/demo/testLogins.mjs';
+import { fetchLinkedDesk } from '../../dev/server/apiClient.mjs';
+import { ROOT_DIRECTORY } from '../../dev/server/directories.cjs';
+import { startTestServer } from '../../dev/server/testServer.mjs';
+import { phoneFixtures } from './phoneFixtures.js';
+
+export { expect } from '@playwright/test';
+
+const MAX_SCREENSHOT_ATTEMPTS = 8;
+
+/** Returns the first screenshot that equals the one before it, or the last one if the screen keeps animating. */
+async function takeStableScreenshot(page) {
+  await page.waitForFunction(
+    () => document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete),
+  );
+  let previousScreenshot = await page.screenshot();
+  for (let attempt = 1; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
+    const screenshot = await page.screenshot();
+    if (screenshot.equals(previousScreenshot)) {
+      break;
+    }
+    previousScreenshot = screenshot;
+  }
+  return previousScreenshot;
+}
+
+export const test = baseTest.extend({
+  ...phoneFixtures,
+
+  /** A server on this scenario's own copy of the demo database, so a scenario may change anything. */
+  server: async ({}, use) => {
+    const server = await startTestServer({
+      corsOrigin: process.env.E2E_PREVIEW_URL,
+      templateDatabaseUrl: process.env.E2E_DEMO_DATABASE_URL,
+    });
+    await use(server);
+    await server.stop();
+  },
+
+  /** The demo desk, with `technician` (Sam), `secondTechnician` (Lucía) and `manager` (Maya). */
+  desk: async ({ server }, use) => {
+    const { sessionToken } = await server.signIn(TEST_LOGINS.maya.email);
+    const desk = await fetchLinkedDesk(server.apiUrl, sessionToken);
+    await use({
+      ...desk,
+      manager: await server.connectMember(desk, TEST_LOGINS.maya.email),
+      technician: await server.connectMember(desk, TEST_LOGINS.sam.email),
+      secondTechnician: await server.connectMember(desk, TEST_LOGINS.lucia.email),
+    });
+  },
+
+  /** `capture(name)` writes screenshots/<variant>/<name>.png. */
+  capture: async ({ phone }, use, testInfo) => {
+    const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots', testInfo.project.name);
+    await mkdir(outputDirectory, { recursive: true });
+    await use(async (name) => {
+      await writeFile(path.join(outputDirectory, `${name}.png`), await takeStableScreenshot(phone.page));
+    });
+  },
+});
