@@ -1,0 +1,42 @@
+import { TICKET_PRIORITIES } from '@waydesk/domain';
+
+import { normalizeSearchText } from './searchText';
+
+/**
+ * @typedef {{ id: string, ticket: object, customer: object|undefined, searchKey: string }} TicketRow
+ * @typedef {{ updated_desc: TicketRow[], priority_desc: TicketRow[] }} TicketIndex every ticket, in each sort order
+ */
+
+// An unchanged record keeps its identity, so a rebuild after one edit normalizes one title.
+const rowsByTicket = new WeakMap();
+
+/**
+ * Does the sorting and text normalization once, so that a search or a filter change is a single pass.
+ * @returns {TicketIndex}
+ */
+export function buildTicketIndex(tickets, customers) {
+  const customersById = new Map(customers.map((customer) => [customer.id, customer]));
+  const rows = [...tickets].sort(compareByLatestUpdate).map((ticket) => getRow(ticket, customersById));
+  const descendingPriorities = [...TICKET_PRIORITIES].reverse();
+  return {
+    updated_desc: rows,
+    priority_desc: descendingPriorities.flatMap((priority) => rows.filter((row) => row.ticket.priority === priority)),
+  };
+}
+
+export function compareByLatestUpdate(first, second) {
+  if (first.updatedAt === second.updatedAt) return second.number - first.number;
+  return first.updatedAt > second.updatedAt ? -1 : 1;
+}
+
+function getRow(ticket, customersById) {
+  const customer = customersById.get(ticket.customerId);
+  const cachedRow = rowsByTicket.get(ticket);
+  if (cachedRow && cachedRow.customer === customer) return cachedRow;
+
+  const numberText = ticket.number ? `#${ticket.number}` : '';
+  const searchKey = normalizeSearchText(`${numberText} ${ticket.title} ${customer?.name ?? ''}`);
+  const row = { id: ticket.id, ticket, customer, searchKey };
+  rowsByTicket.set(ticket, row);
+  return row;
+}

@@ -1,0 +1,21 @@
+import { useWorkspace } from '@context/SessionContext';
+import { addComment, getCommentUploadProgress } from '@repositories/commentRepository';
+
+import { useEntries } from './useEntries';
+import { useSyncStatus } from './useSyncStatus';
+import { useWorkspaceCommand } from './useWorkspaceQuery';
+
+/** @param {import('@repositories/entryRepository').EntryParent} parent */
+export function useComments(parent) {
+  return useEntries('comments', parent);
+}
+
+export function useAddComment() {
+  return useWorkspaceCommand(addComment);
+}
+
+/** Renders again on every progress event, so it belongs in a small component. */
+export function useCommentUploadProgress(commentId) {
+  const { fileProgress } = useSyncStatus();
+  return getCommentUploadProgress(useWorkspace(), commentId, fileProgress);
+}

@@ -1,0 +1,15 @@
+import { getTicketFilter, updateTicketFilter } from '@repositories/savedFilterRepository';
+
+import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
+
+export function useTicketFilter() {
+  return useWorkspaceQuery({
+    queryKey: ['saved-filters'],
+    resources: ['saved-filters', 'customers'],
+    read: getTicketFilter,
+  });
+}
+
+export function useUpdateTicketFilter() {
+  return useWorkspaceCommand(updateTicketFilter);
+}

@@ -1,0 +1,33 @@
+import { createTicket, getTicketIndex, listCustomerTickets, updateTicket } from '@repositories/ticketRepository';
+
+import { useRecord, useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
+
+export function useTicket(ticketId) {
+  return useRecord('tickets', ticketId);
+}
+
+/** Reads the input of `filterTickets`. */
+export function useTicketIndex() {
+  return useWorkspaceQuery({
+    queryKey: ['tickets', 'index'],
+    resources: ['tickets', 'customers'],
+    read: getTicketIndex,
+  });
+}
+
+/** Open tickets come first; within each group, the latest update. */
+export function useCustomerTickets(customerId) {
+  return useWorkspaceQuery({
+    queryKey: ['tickets', 'ofCustomer', customerId],
+    resources: ['tickets'],
+    read: (workspace) => listCustomerTickets(workspace, customerId),
+  });
+}
+
+export function useCreateTicket() {
+  return useWorkspaceCommand(createTicket);
+}
+
+export function useUpdateTicket() {
+  return useWorkspaceCommand(updateTicket);
+}

@@ -1,0 +1,35 @@
+import { assertCanChangeTask } from '@waydesk/domain';
+
+import { createRecord, deleteRecord, requireRecord, updateRecord } from './recordOperations';
+
+/** In the order in which they were added. */
+export async function listTasks(workspace, ticketId) {
+  const tasks = await workspace.records.listChildRecords('tasks', [ticketId]);
+  return tasks.sort((first, second) => (first.createdAt + first.id < second.createdAt + second.id ? -1 : 1));
+}
+
+/** @returns {Promise<string>} the task's id */
+export async function addTask(workspace, ticketId, text) {
+  await assertTicketAcceptsTasks(workspace, ticketId);
+  const createdAt = workspace.getCurrentTime();
+  return createRecord(workspace, 'tasks', { ticketId, text, done: false, doneAt: null, createdAt });
+}
+
+export async function renameTask(workspace, task, text) {
+  await assertTicketAcceptsTasks(workspace, task.ticketId);
+  await updateRecord(workspace, 'tasks', task, { text });
+}
+
+export async function setTaskDone(workspace, task, done) {
+  await assertTicketAcceptsTasks(workspace, task.ticketId);
+  await updateRecord(workspace, 'tasks', task, { done, doneAt: done ? workspace.getCurrentTime() : null });
+}
+
+export async function deleteTask(workspace, task) {
+  await assertTicketAcceptsTasks(workspace, task.ticketId);
+  await deleteRecord(workspace, 'tasks', task);
+}
+
+async function assertTicketAcceptsTasks(workspace, ticketId) {
+  assertCanChangeTask({ ticket: await requireRecord(workspace, 'tickets', ticketId) });
+}
