@@ -6,7 +6,6 @@ import { CollapsedPanel } from './panel/CollapsedPanel';
 import { createDevTools } from './panel/createDevTools';
 import { FramedPreview } from './panel/FramedPreview';
 import { registerApp } from './registerApp';
-import './panel/panel.css';
 
 const MIN_FRAMED_WIDTH_PX = 820;
 const SETTINGS_KEY = 'waydesk-dev-settings';
@@ -20,7 +19,7 @@ export function startBrowserPreview() {
   const hasPanel = query.get('panel') !== 'off';
   if (hasPanel && window.innerWidth >= MIN_FRAMED_WIDTH_PX) {
     query.set('panel', 'off');
-    createRoot(document.getElementById('root')).render(<FramedPreview appUrl={`?${query}`} />);
+    renderPanel(document.getElementById('root'), <FramedPreview appUrl={`?${query}`} />);
     return;
   }
 
@@ -37,8 +36,17 @@ export function startBrowserPreview() {
 
   if (hasPanel) {
     const panelContainer = document.body.appendChild(document.createElement('div'));
-    createRoot(panelContainer).render(<CollapsedPanel devTools={devTools} />);
+    renderPanel(panelContainer, <CollapsedPanel devTools={devTools} />);
   }
+}
+
+function renderPanel(container, panel) {
+  createRoot(container).render(
+    <>
+      <link rel="stylesheet" href="/dev-panel.css" precedence="default" />
+      {panel}
+    </>,
+  );
 }
 
 function buildLocalUrl(port) {

@@ -12,11 +12,7 @@ export function SignInSection({ devTools, runAction }) {
   return (
     <section>
       <h2>Test logins</h2>
-      <p>
-        {error
-          ? 'No answer from npm run dev. Is it running?'
-          : 'Click a login, then the code, to type it into the app.'}
-      </p>
+      <p>{error ? 'No answer from npm run dev. Is it running?' : 'Click a login, sign in, then click the code.'}</p>
       <div className="dev-logins">
         {logins.map((login) => (
           <button key={login.email} type="button" title={login.description} onClick={() => fillField(login.email)}>
