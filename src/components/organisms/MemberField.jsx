@@ -1,0 +1,10 @@
+import { useFormField } from '@hooks/useFormField';
+
+import { useMemberOptions } from './MemberPickerSheet';
+import { SelectField } from './SelectField';
+
+/** The form value is a user id. The sheet has search once the team is large. */
+export function MemberField({ name, ...fieldProps }) {
+  const options = useMemberOptions(useFormField(name).value);
+  return <SelectField name={name} options={options} {...fieldProps} />;
+}

@@ -1,0 +1,39 @@
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow } from '@components/molecules/ListRow';
+import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
+import { useFormatters } from '@hooks/useFormatters';
+import { useMembersById } from '@hooks/useMembers';
+import { useStyles } from '@hooks/useStyles';
+
+/** A visit in a RowGroup of a ticket or customer. It opens the visit. */
+export function VisitRow({ visit }) {
+  const { t } = useTranslation();
+  const { formatDayAndTimeRange } = useFormatters();
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const technician = useMembersById().get(visit.technicianId);
+
+  return (
+    <ListRow
+      icon={faRoute}
+      label={technician?.displayName ?? t('words.formerMember')}
+      title={formatDayAndTimeRange(visit.plannedStart, visit.plannedEnd)}
+      trailing={
+        <View style={styles.marks}>
+          <VisitStatusChip status={visit.status} />
+          <SyncMark syncState={visit.syncState} />
+        </View>
+      }
+      hasChevron={false}
+      onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
+    />
+  );
+}
+
+function createStyles({ spacing }) {
+  return { marks: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '45%' } };
+}
