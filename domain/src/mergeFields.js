@@ -15,6 +15,10 @@ export function hasChangedField(record, changes, field) {
   return changes[field] !== undefined && changes[field] !== record[field];
 }
 
+export function hasChangedFields(record, changes) {
+  return Object.keys(changes).some((field) => hasChangedField(record, changes, field));
+}
+
 export function canReplaceMileage(visit, mileageSource) {
   return mileageSource === 'manual' || visit.mileageSource !== 'manual';
 }

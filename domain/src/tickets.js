@@ -1,5 +1,5 @@
 import { TICKET_STATUSES } from './constants.js';
-import { hasChangedField } from './mergeFields.js';
+import { hasChangedField, hasChangedFields } from './mergeFields.js';
 import { RuleError } from './ruleError.js';
 
 /** @returns {string[]} the statuses that a ticket can move to, without `status` itself */
@@ -19,8 +19,7 @@ export function isTicketSignable(ticket) {
 
 /** A change to the value that the ticket already has is never refused. */
 export function assertCanUpdateTicket({ ticket, changes }) {
-  const hasChanges = Object.keys(changes).some((field) => hasChangedField(ticket, changes, field));
-  if (hasChanges && changes.status !== 'open') {
+  if (hasChangedFields(ticket, changes) && changes.status !== 'open') {
     assertTicketNotClosed(ticket);
   }
   if (hasChangedField(ticket, changes, 'status') && !getNextTicketStatuses(ticket.status).includes(changes.status)) {
@@ -29,8 +28,9 @@ export function assertCanUpdateTicket({ ticket, changes }) {
   }
 }
 
-/** For creation, update and deletion. */
-export function assertCanChangeTask({ ticket }) {
+/** For creation, update and deletion. An update passes `changes`, so that one without effect is not refused. */
+export function assertCanChangeTask({ ticket, task, changes }) {
+  if (changes && !hasChangedFields(task, changes)) return;
   assertTicketNotClosed(ticket);
 }
 

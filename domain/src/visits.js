@@ -50,7 +50,7 @@ export function assertCanEditVisit(member, visit) {
   }
 }
 
-export function assertCompletePin({ lat = null, lng = null }) {
+function assertCompletePin({ lat = null, lng = null }) {
   if (lat === null && lng !== null) throw createValidationError('lat', 'is required when lng is set');
   if (lng === null && lat !== null) throw createValidationError('lng', 'is required when lat is set');
 }

@@ -1,0 +1,2323 @@
+openapi: 3.0.3
+info:
+  title: Waydesk API
+  version: 1.0.0
+  description: |
+    The server validates every request against this file, and the tests validate every response.
+
+    `updatedAt` is when the user made an edit, clamped to the server's time; the later edit of a field wins.
+    `changedAt` is when the server stored a change, and increases strictly within a desk. An omitted `createdAt`
+    defaults to `updatedAt`. Every response has a `Server-Time` header. Text cannot contain U+0000.
+servers:
+  - { url: / }
+
+security:
+  - sessionToken: []
+
+paths:
+  /health:
+    get:
+      tags: [operations]
+      operationId: checkHealth
+      summary: Check the server and its database
+      security: []
+      responses:
+        '204':
+          description: Healthy. Without the database the answer is 503.
+        default: { $ref: '#/components/responses/Problem' }
+
+  /auth/start:
+    post:
+      tags: [auth]
+      operationId: startSignIn
+      summary: Mail a sign-in code
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [email]
+              properties:
+                email: { $ref: '#/components/schemas/Email' }
+      responses:
+        '202':
+          description: Accepted, whether or not the account exists.
+        default: { $ref: '#/components/responses/Problem' }
+
+  /auth/verify:
+    post:
+      tags: [auth]
+      operationId: verifySignInCode
+      summary: Exchange a code for tokens
+      description: A code is valid once, for 10 minutes and 5 attempts. Spaces in it are ignored.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [email, code]
+              properties:
+                email: { $ref: '#/components/schemas/Email' }
+                code: { type: string, maxLength: 20, pattern: '^\s*(\d\s*){6}$' }
+      responses:
+        '200':
+          description: Signed in.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SignInResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /auth/refresh:
+    post:
+      tags: [auth]
+      operationId: refreshSession
+      summary: Rotate the tokens
+      description: A refresh token can be used again until a refresh token issued for it has been used.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [refreshToken]
+              properties:
+                refreshToken: { $ref: '#/components/schemas/Token' }
+      responses:
+        '200':
+          description: New tokens.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Tokens' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /auth/sign-out:
+    post:
+      tags: [auth]
+      operationId: signOut
+      summary: Revoke every token of the session
+      description: An expired session token is accepted here.
+      responses:
+        '204':
+          description: Revoked.
+        default: { $ref: '#/components/responses/Problem' }
+
+  /me:
+    get:
+      tags: [auth]
+      operationId: getAccount
+      summary: Get the caller and the linked desk
+      responses:
+        '200':
+          description: The account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Account' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/verify:
+    post:
+      tags: [desks]
+      operationId: linkDesk
+      summary: Link a desk by its identifier
+      description: '`desk_not_found` if the identifier is unknown or the caller is not a member.'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [deskIdentifier]
+              properties:
+                deskIdentifier: { $ref: '#/components/schemas/DeskIdentifier' }
+      responses:
+        '200':
+          description: The linked desk.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Desk' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [desks]
+      operationId: getDesk
+      summary: Get a desk
+      responses:
+        '200':
+          description: The desk.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Desk' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/link:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    delete:
+      tags: [desks]
+      operationId: unlinkDesk
+      summary: Unlink a desk
+      responses:
+        '204':
+          description: Unlinked. The membership stays.
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/change-cursors:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [desks]
+      operationId: getChangeCursors
+      summary: Get the latest change of each resource
+      responses:
+        '200':
+          description: The cursors.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ChangeCursors' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/events:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [desks]
+      operationId: streamDeskEvents
+      summary: Stream live updates
+      responses:
+        '200':
+          description: Server-sent events whose `data` is a DeskEvent, with a comment every 25 s. When the stream ends,
+            reconnect and sync.
+          content:
+            text/event-stream:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/members:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [members]
+      operationId: listMembers
+      summary: List changed members
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemberPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/members/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    patch:
+      tags: [members]
+      operationId: updateMember
+      summary: Update the caller's profile
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemberPatch' }
+      responses:
+        '200':
+          description: The merged record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Member' }
+                  - { $ref: '#/components/schemas/PatchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/customers:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [customers]
+      operationId: listCustomers
+      summary: List changed customers
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CustomerPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [customers]
+      operationId: createCustomer
+      summary: Create a customer
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CustomerCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Customer' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/customers/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    patch:
+      tags: [customers]
+      operationId: updateCustomer
+      summary: Update a customer
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CustomerPatch' }
+      responses:
+        '200':
+          description: The merged record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Customer' }
+                  - { $ref: '#/components/schemas/PatchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      tags: [customers]
+      operationId: deleteCustomer
+      summary: Delete a customer that has no tickets or visits, with its contacts and contracts
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/contacts:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [contacts]
+      operationId: listContacts
+      summary: List changed contacts
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ContactPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [contacts]
+      operationId: createContact
+      summary: Create a contact
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ContactCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Contact' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/contacts/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    patch:
+      tags: [contacts]
+      operationId: updateContact
+      summary: Update a contact
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ContactPatch' }
+      responses:
+        '200':
+          description: The merged record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Contact' }
+                  - { $ref: '#/components/schemas/PatchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      tags: [contacts]
+      operationId: deleteContact
+      summary: Delete a contact
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/contracts:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [contracts]
+      operationId: listContracts
+      summary: List changed contracts
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ContractPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [contracts]
+      operationId: createContract
+      summary: Create a contract
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ContractCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Contract' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/contracts/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    patch:
+      tags: [contracts]
+      operationId: updateContract
+      summary: Update a contract
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ContractPatch' }
+      responses:
+        '200':
+          description: The merged record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Contract' }
+                  - { $ref: '#/components/schemas/PatchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      tags: [contracts]
+      operationId: deleteContract
+      summary: Delete a contract
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/tickets:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [tickets]
+      operationId: listTickets
+      summary: List changed tickets
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TicketPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [tickets]
+      operationId: createTicket
+      summary: Create a ticket
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TicketCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Ticket' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/tickets/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    patch:
+      tags: [tickets]
+      operationId: updateTicket
+      summary: Update a ticket
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TicketPatch' }
+      responses:
+        '200':
+          description: The merged record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Ticket' }
+                  - { $ref: '#/components/schemas/PatchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/tasks:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [tasks]
+      operationId: listTasks
+      summary: List changed tasks
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TaskPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [tasks]
+      operationId: createTask
+      summary: Create a task
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TaskCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Task' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/tasks/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    patch:
+      tags: [tasks]
+      operationId: updateTask
+      summary: Update a task
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TaskPatch' }
+      responses:
+        '200':
+          description: The merged record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Task' }
+                  - { $ref: '#/components/schemas/PatchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      tags: [tasks]
+      operationId: deleteTask
+      summary: Delete a task
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/comments:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [comments]
+      operationId: listComments
+      summary: List changed comments
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CommentPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [comments]
+      operationId: createComment
+      summary: Create a comment
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CommentCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Comment' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/visits:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [visits]
+      operationId: listVisits
+      summary: List changed visits
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VisitPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [visits]
+      operationId: createVisit
+      summary: Create a visit
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VisitCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Visit' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/visits/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    patch:
+      tags: [visits]
+      operationId: updateVisit
+      summary: Update a visit
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VisitPatch' }
+      responses:
+        '200':
+          description: The merged record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Visit' }
+                  - { $ref: '#/components/schemas/PatchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      tags: [visits]
+      operationId: deleteVisit
+      summary: Delete a scheduled visit that has no entries
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/visits/{id}/start-travel:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    post:
+      tags: [visits]
+      operationId: startTravel
+      summary: Start travel
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VisitStartTravel' }
+      responses:
+        '200':
+          description: The visit.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Visit' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/visits/{id}/arrive:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    post:
+      tags: [visits]
+      operationId: arriveAtVisit
+      summary: Arrive on site
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VisitArrive' }
+      responses:
+        '200':
+          description: The visit.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Visit' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/visits/{id}/complete:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    post:
+      tags: [visits]
+      operationId: completeVisit
+      summary: Complete a visit and create its time entry
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VisitComplete' }
+      responses:
+        '200':
+          description: The visit.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Visit' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/visits/{id}/cancel:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    post:
+      tags: [visits]
+      operationId: cancelVisit
+      summary: Cancel a visit
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VisitCancel' }
+      responses:
+        '200':
+          description: The visit.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Visit' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/time-entries:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [time-entries]
+      operationId: listTimeEntries
+      summary: List changed time entries
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TimeEntryPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [time-entries]
+      operationId: createTimeEntry
+      summary: Create a time entry
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TimeEntryCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/TimeEntry' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/time-entries/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    patch:
+      tags: [time-entries]
+      operationId: updateTimeEntry
+      summary: Update a time entry
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TimeEntryPatch' }
+      responses:
+        '200':
+          description: The merged record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/TimeEntry' }
+                  - { $ref: '#/components/schemas/PatchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      tags: [time-entries]
+      operationId: deleteTimeEntry
+      summary: Delete a time entry
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/costs:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [costs]
+      operationId: listCosts
+      summary: List changed costs
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CostPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [costs]
+      operationId: createCost
+      summary: Create a cost
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CostCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Cost' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/costs/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    patch:
+      tags: [costs]
+      operationId: updateCost
+      summary: Update a cost
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CostPatch' }
+      responses:
+        '200':
+          description: The merged record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Cost' }
+                  - { $ref: '#/components/schemas/PatchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      tags: [costs]
+      operationId: deleteCost
+      summary: Delete a cost
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/signatures:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [signatures]
+      operationId: listSignatures
+      summary: List changed signatures
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SignaturePage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [signatures]
+      operationId: createSignature
+      summary: Store a signature and resolve its ticket
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignatureCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Signature' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/saved-filters:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [saved-filters]
+      operationId: listSavedFilters
+      summary: List the caller's saved filter
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SavedFilterPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [saved-filters]
+      operationId: createSavedFilter
+      summary: Replace the caller's filter, unless the stored one is later
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SavedFilterCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/SavedFilter' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /media:
+    post:
+      tags: [media]
+      operationId: uploadMedia
+      summary: Upload a photo or signature image
+      description: JPEG or PNG by content, up to 10 MB and 50 megapixels. The image is stored upright, without metadata
+        and at most 4,096 px on its longer edge. A repeated `id` keeps the first image.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [deskId, id, file]
+              properties:
+                deskId: { $ref: '#/components/schemas/Id' }
+                id: { $ref: '#/components/schemas/Id' }
+                file: { type: string, format: binary }
+      responses:
+        '201':
+          description: The key, which equals `id`.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [key]
+                properties:
+                  key: { $ref: '#/components/schemas/Id' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /media/{key}:
+    get:
+      tags: [media]
+      operationId: downloadMedia
+      summary: Download an image
+      parameters:
+        - name: key
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/Id' }
+        - name: size
+          in: query
+          description: A thumbnail is at most 480 px on its longer edge.
+          schema:
+            type: string
+            enum: [thumbnail]
+      responses:
+        '200':
+          description: The image.
+          content:
+            image/jpeg:
+              schema: { type: string, format: binary }
+            image/png:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Problem' }
+
+components:
+  securitySchemes:
+    sessionToken: { type: http, scheme: bearer }
+  parameters:
+    DeskId:
+      name: deskId
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    RecordId:
+      name: id
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: A repeat within 90 days returns the first successful response and changes nothing.
+      schema: { type: string, minLength: 1, maxLength: 200 }
+    UpdatedSince:
+      name: updatedSince
+      in: query
+      allowReserved: true
+      description: Lists the records with a later `changedAt`, in that order. Pass the last page's `nextUpdatedSince`.
+      schema: { $ref: '#/components/schemas/Instant' }
+    Limit:
+      name: limit
+      in: query
+      description: A page also ends at about 2 MB.
+      schema: { type: integer, minimum: 1, maximum: 2000, default: 2000 }
+  responses:
+    Problem:
+      description: A refusal or failure. Nothing was stored by a 4xx.
+      content:
+        application/problem+json:
+          schema: { $ref: '#/components/schemas/Problem' }
+    Deleted:
+      description: Deleted, now or earlier.
+  schemas:
+    Id:
+      description: A UUID in lower case.
+      type: string
+      pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+
+    NullableId:
+      type: string
+      pattern: ^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$
+      nullable: true
+
+    Instant:
+      description: From 1900 to 2999. Responses are in UTC with milliseconds.
+      type: string
+      format: date-time
+      pattern: ^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$
+
+    NullableInstant:
+      type: string
+      format: date-time
+      pattern: ^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$
+      nullable: true
+
+    Date: { type: string, format: date, pattern: ^(19|2\d)\d\d- }
+
+    NullableDate:
+      type: string
+      format: date
+      pattern: ^(19|2\d)\d\d-
+      nullable: true
+
+    Email:
+      type: string
+      description: Case and surrounding spaces are ignored.
+      maxLength: 254
+      pattern: ^\s*[^\s@]+@[^\s@]+\s*$
+
+    Token: { type: string, minLength: 1, maxLength: 200 }
+
+    Currency: { type: string, description: ISO 4217 code., pattern: '^[A-Z]{3}$' }
+
+    DisplayName: { type: string, minLength: 1, pattern: \S, maxLength: 100 }
+
+    DeskIdentifier:
+      type: string
+      minLength: 1
+      pattern: \S
+      maxLength: 100
+      description: Case and surrounding spaces are ignored.
+
+    PushEndpoint:
+      type: string
+      maxLength: 2000
+      nullable: true
+      description: Stored only. The server never sends a request to it.
+
+    CustomerName: { type: string, minLength: 1, pattern: \S, maxLength: 200 }
+
+    Address: { type: string, maxLength: 500 }
+
+    Phone: { type: string, maxLength: 50, nullable: true }
+
+    Notes: { type: string, maxLength: 5000 }
+
+    ContactName: { type: string, minLength: 1, pattern: \S, maxLength: 200 }
+
+    ContactRole: { type: string, maxLength: 100 }
+
+    ContactEmail: { type: string, maxLength: 254, nullable: true }
+
+    TicketTitle: { type: string, minLength: 3, pattern: \S, maxLength: 200 }
+
+    TicketDescription: { type: string, maxLength: 10000 }
+
+    TaskText: { type: string, minLength: 1, pattern: \S, maxLength: 500 }
+
+    CommentBody: { type: string, minLength: 1, pattern: \S, maxLength: 5000 }
+
+    TimeEntryNote: { type: string, maxLength: 1000 }
+
+    CostDescription: { type: string, minLength: 1, pattern: \S, maxLength: 500 }
+
+    SignerName: { type: string, minLength: 1, pattern: \S, maxLength: 200 }
+
+    TimeEntryMinutes: { type: integer, minimum: 1, maximum: 1440 }
+
+    MileageKm:
+      type: number
+      minimum: 0
+      maximum: 2000
+      description: Rounded to 0.1.
+
+    NullableMileageKm: { type: number, minimum: 0, maximum: 2000, nullable: true }
+
+    IncludedHours:
+      type: number
+      minimum: 0
+      maximum: 100000
+      nullable: true
+      description: Rounded to 0.01.
+
+    Latitude: { type: number, minimum: -90, maximum: 90, nullable: true }
+
+    Longitude: { type: number, minimum: -180, maximum: 180, nullable: true }
+
+    HourlyRate:
+      type: string
+      description: Zero or more, with up to 2 decimals.
+      pattern: ^\d{1,9}(\.\d{1,2})?$
+
+    Quantity:
+      type: string
+      description: Above zero, with up to 3 decimals.
+      pattern: ^(?=[0.]*[1-9])\d{1,6}(\.\d{1,3})?$
+
+    UnitPrice:
+      type: string
+      description: Zero or more, with up to 4 decimals.
+      pattern: ^\d{1,9}(\.\d{1,4})?$
+
+    Amount:
+      type: string
+      description: A total, rounded half-up to 2 decimals.
+      pattern: ^\d{1,20}(\.\d{1,2})?$
+
+    MemberRole:
+      type: string
+      enum: [technician, manager]
+
+    ContractType:
+      type: string
+      enum: [time, managed]
+
+    TicketStatus:
+      type: string
+      enum: [new, open, in_progress, on_hold, resolved, closed]
+
+    TicketPriority:
+      type: string
+      enum: [low, normal, high, urgent]
+
+    VisitStatus:
+      type: string
+      enum: [scheduled, travelling, on_site, completed, cancelled]
+
+    User:
+      type: object
+      required: [id, email, displayName]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        email: { type: string }
+        displayName: { type: string }
+
+    Tokens:
+      type: object
+      required: [sessionToken, refreshToken]
+      properties:
+        sessionToken: { $ref: '#/components/schemas/Token' }
+        refreshToken: { $ref: '#/components/schemas/Token' }
+
+    SignInResult:
+      type: object
+      required: [sessionToken, refreshToken, user]
+      properties:
+        sessionToken: { $ref: '#/components/schemas/Token' }
+        refreshToken: { $ref: '#/components/schemas/Token' }
+        user: { $ref: '#/components/schemas/User' }
+
+    Desk:
+      type: object
+      description: "`role` is the caller's."
+      required: [id, identifier, name, currency, ownerUserId, createdAt, role]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        identifier: { type: string }
+        name: { type: string }
+        currency: { $ref: '#/components/schemas/Currency' }
+        ownerUserId: { $ref: '#/components/schemas/Id' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        role: { $ref: '#/components/schemas/MemberRole' }
+
+    Account:
+      type: object
+      description: '`desk` is the linked desk, or null.'
+      required: [user, desk]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        desk:
+          oneOf:
+            - { $ref: '#/components/schemas/Desk' }
+            - type: object
+              nullable: true
+              enum: [null]
+
+    ChangeCursors:
+      type: object
+      required: [cacheVersion, cursors]
+      properties:
+        cacheVersion:
+          type: string
+          description: When it differs from the stored one, download everything again.
+        cursors:
+          type: object
+          description: The latest `changedAt` per resource.
+          required:
+            - members
+            - customers
+            - contacts
+            - contracts
+            - tickets
+            - tasks
+            - comments
+            - visits
+            - time-entries
+            - costs
+            - signatures
+            - saved-filters
+          properties:
+            members: { $ref: '#/components/schemas/NullableInstant' }
+            customers: { $ref: '#/components/schemas/NullableInstant' }
+            contacts: { $ref: '#/components/schemas/NullableInstant' }
+            contracts: { $ref: '#/components/schemas/NullableInstant' }
+            tickets: { $ref: '#/components/schemas/NullableInstant' }
+            tasks: { $ref: '#/components/schemas/NullableInstant' }
+            comments: { $ref: '#/components/schemas/NullableInstant' }
+            visits: { $ref: '#/components/schemas/NullableInstant' }
+            time-entries: { $ref: '#/components/schemas/NullableInstant' }
+            costs: { $ref: '#/components/schemas/NullableInstant' }
+            signatures: { $ref: '#/components/schemas/NullableInstant' }
+            saved-filters: { $ref: '#/components/schemas/NullableInstant' }
+
+    DeskEvent:
+      type: object
+      required: [type]
+      properties:
+        type:
+          type: string
+          enum: [changed, ticket_assigned, visit_assigned]
+        ticketId: { $ref: '#/components/schemas/Id' }
+        visitId: { $ref: '#/components/schemas/Id' }
+
+    Member:
+      type: object
+      description: '`id` equals `userId`. Removed members stay listed, so that their names remain.'
+      required: [id, deskId, userId, email, role, displayName, pushEndpoint, removedAt, updatedAt, changedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        email: { type: string }
+        role: { $ref: '#/components/schemas/MemberRole' }
+        displayName: { $ref: '#/components/schemas/DisplayName' }
+        pushEndpoint: { $ref: '#/components/schemas/PushEndpoint' }
+        removedAt: { $ref: '#/components/schemas/NullableInstant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    MemberPatch:
+      type: object
+      additionalProperties: false
+      required: [updatedAt]
+      properties:
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        displayName: { $ref: '#/components/schemas/DisplayName' }
+        pushEndpoint: { $ref: '#/components/schemas/PushEndpoint' }
+
+    Customer:
+      type: object
+      required: [id, deskId, name, address, phone, notes, createdAt, updatedAt, changedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/CustomerName' }
+        address: { $ref: '#/components/schemas/Address' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        notes: { $ref: '#/components/schemas/Notes' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    CustomerCreate:
+      type: object
+      additionalProperties: false
+      required: [id, updatedAt, name]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        name: { $ref: '#/components/schemas/CustomerName' }
+        address: { $ref: '#/components/schemas/Address' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        notes: { $ref: '#/components/schemas/Notes' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+
+    CustomerPatch:
+      type: object
+      additionalProperties: false
+      required: [updatedAt]
+      properties:
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        name: { $ref: '#/components/schemas/CustomerName' }
+        address: { $ref: '#/components/schemas/Address' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        notes: { $ref: '#/components/schemas/Notes' }
+
+    Contact:
+      type: object
+      required: [id, deskId, customerId, name, role, phone, email, updatedAt, changedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        customerId: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/ContactName' }
+        role: { $ref: '#/components/schemas/ContactRole' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        email: { $ref: '#/components/schemas/ContactEmail' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    ContactCreate:
+      type: object
+      additionalProperties: false
+      required: [id, updatedAt, customerId, name]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        customerId: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/ContactName' }
+        role: { $ref: '#/components/schemas/ContactRole' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        email: { $ref: '#/components/schemas/ContactEmail' }
+
+    ContactPatch:
+      type: object
+      additionalProperties: false
+      required: [updatedAt]
+      properties:
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        name: { $ref: '#/components/schemas/ContactName' }
+        role: { $ref: '#/components/schemas/ContactRole' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        email: { $ref: '#/components/schemas/ContactEmail' }
+
+    Contract:
+      type: object
+      required:
+        - id
+        - deskId
+        - customerId
+        - type
+        - startDate
+        - endDate
+        - includedHours
+        - hourlyRate
+        - updatedAt
+        - changedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        customerId: { $ref: '#/components/schemas/Id' }
+        type: { $ref: '#/components/schemas/ContractType' }
+        startDate: { $ref: '#/components/schemas/Date' }
+        endDate: { $ref: '#/components/schemas/NullableDate' }
+        includedHours: { $ref: '#/components/schemas/IncludedHours' }
+        hourlyRate: { $ref: '#/components/schemas/HourlyRate' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    ContractCreate:
+      type: object
+      additionalProperties: false
+      required: [id, updatedAt, customerId, type, startDate, hourlyRate]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        customerId: { $ref: '#/components/schemas/Id' }
+        type: { $ref: '#/components/schemas/ContractType' }
+        startDate: { $ref: '#/components/schemas/Date' }
+        endDate: { $ref: '#/components/schemas/NullableDate' }
+        includedHours: { $ref: '#/components/schemas/IncludedHours' }
+        hourlyRate: { $ref: '#/components/schemas/HourlyRate' }
+
+    ContractPatch:
+      type: object
+      additionalProperties: false
+      required: [updatedAt]
+      properties:
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        type: { $ref: '#/components/schemas/ContractType' }
+        startDate: { $ref: '#/components/schemas/Date' }
+        endDate: { $ref: '#/components/schemas/NullableDate' }
+        includedHours: { $ref: '#/components/schemas/IncludedHours' }
+        hourlyRate: { $ref: '#/components/schemas/HourlyRate' }
+
+    Ticket:
+      type: object
+      description: Comments, task changes, time entries and costs also raise `updatedAt`.
+      required:
+        - id
+        - deskId
+        - number
+        - customerId
+        - title
+        - description
+        - priority
+        - assigneeId
+        - status
+        - signatureId
+        - createdAt
+        - updatedAt
+        - changedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        number: { type: integer }
+        customerId: { $ref: '#/components/schemas/Id' }
+        title: { $ref: '#/components/schemas/TicketTitle' }
+        description: { $ref: '#/components/schemas/TicketDescription' }
+        priority: { $ref: '#/components/schemas/TicketPriority' }
+        assigneeId: { $ref: '#/components/schemas/NullableId' }
+        status: { $ref: '#/components/schemas/TicketStatus' }
+        signatureId: { $ref: '#/components/schemas/NullableId' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    TicketCreate:
+      type: object
+      description: '`priority` defaults to normal. An assignee who has been removed meanwhile is dropped.'
+      additionalProperties: false
+      required: [id, updatedAt, customerId, title]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        customerId: { $ref: '#/components/schemas/Id' }
+        title: { $ref: '#/components/schemas/TicketTitle' }
+        description: { $ref: '#/components/schemas/TicketDescription' }
+        priority: { $ref: '#/components/schemas/TicketPriority' }
+        assigneeId: { $ref: '#/components/schemas/NullableId' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+
+    TicketPatch:
+      type: object
+      additionalProperties: false
+      required: [updatedAt]
+      properties:
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        title: { $ref: '#/components/schemas/TicketTitle' }
+        description: { $ref: '#/components/schemas/TicketDescription' }
+        priority: { $ref: '#/components/schemas/TicketPriority' }
+        assigneeId: { $ref: '#/components/schemas/NullableId' }
+        status: { $ref: '#/components/schemas/TicketStatus' }
+
+    Task:
+      type: object
+      required: [id, deskId, ticketId, text, done, doneAt, createdAt, updatedAt, changedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        ticketId: { $ref: '#/components/schemas/Id' }
+        text: { $ref: '#/components/schemas/TaskText' }
+        done: { type: boolean }
+        doneAt: { $ref: '#/components/schemas/NullableInstant' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    TaskCreate:
+      type: object
+      additionalProperties: false
+      required: [id, updatedAt, ticketId, text]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        ticketId: { $ref: '#/components/schemas/Id' }
+        text: { $ref: '#/components/schemas/TaskText' }
+        done: { type: boolean }
+        doneAt: { $ref: '#/components/schemas/NullableInstant' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+
+    TaskPatch:
+      type: object
+      description: '`done` and `doneAt` merge together.'
+      additionalProperties: false
+      required: [updatedAt]
+      properties:
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        text: { $ref: '#/components/schemas/TaskText' }
+        done: { type: boolean }
+        doneAt: { $ref: '#/components/schemas/NullableInstant' }
+
+    Comment:
+      type: object
+      required:
+        - id
+        - deskId
+        - authorId
+        - ticketId
+        - visitId
+        - body
+        - internal
+        - photoKeys
+        - createdAt
+        - updatedAt
+        - changedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        authorId: { $ref: '#/components/schemas/Id' }
+        ticketId: { $ref: '#/components/schemas/NullableId' }
+        visitId: { $ref: '#/components/schemas/NullableId' }
+        body: { $ref: '#/components/schemas/CommentBody' }
+        internal: { type: boolean }
+        photoKeys:
+          type: array
+          items: { $ref: '#/components/schemas/Id' }
+          maxItems: 5
+          uniqueItems: true
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    CommentCreate:
+      type: object
+      description: Needs `visitId` or `ticketId`; with `visitId` the ticket is that of the visit. `internal` defaults to true.
+      additionalProperties: false
+      required: [id, updatedAt, body]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        ticketId: { $ref: '#/components/schemas/NullableId' }
+        visitId: { $ref: '#/components/schemas/NullableId' }
+        body: { $ref: '#/components/schemas/CommentBody' }
+        internal: { type: boolean }
+        photoKeys:
+          type: array
+          items: { $ref: '#/components/schemas/Id' }
+          maxItems: 5
+          uniqueItems: true
+        createdAt: { $ref: '#/components/schemas/Instant' }
+
+    Visit:
+      type: object
+      required:
+        - id
+        - deskId
+        - customerId
+        - ticketId
+        - technicianId
+        - address
+        - lat
+        - lng
+        - plannedStart
+        - plannedEnd
+        - notes
+        - status
+        - mileageKm
+        - mileageSource
+        - returnMileageKm
+        - travelStartedAt
+        - arrivedAt
+        - completedAt
+        - cancelledAt
+        - updatedAt
+        - changedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        customerId: { $ref: '#/components/schemas/Id' }
+        ticketId: { $ref: '#/components/schemas/NullableId' }
+        technicianId: { $ref: '#/components/schemas/Id' }
+        address: { $ref: '#/components/schemas/Address' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        plannedStart: { $ref: '#/components/schemas/Instant' }
+        plannedEnd: { $ref: '#/components/schemas/Instant' }
+        notes: { $ref: '#/components/schemas/Notes' }
+        status: { $ref: '#/components/schemas/VisitStatus' }
+        mileageKm: { $ref: '#/components/schemas/MileageKm' }
+        mileageSource:
+          type: string
+          nullable: true
+          enum: [gps, manual, null]
+        returnMileageKm: { $ref: '#/components/schemas/NullableMileageKm' }
+        travelStartedAt: { $ref: '#/components/schemas/NullableInstant' }
+        arrivedAt: { $ref: '#/components/schemas/NullableInstant' }
+        completedAt: { $ref: '#/components/schemas/NullableInstant' }
+        cancelledAt: { $ref: '#/components/schemas/NullableInstant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    VisitCreate:
+      type: object
+      description: '`technicianId` defaults to the caller.'
+      additionalProperties: false
+      required: [id, updatedAt, customerId, plannedStart, plannedEnd]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        customerId: { $ref: '#/components/schemas/Id' }
+        ticketId: { $ref: '#/components/schemas/NullableId' }
+        technicianId: { $ref: '#/components/schemas/Id' }
+        address: { $ref: '#/components/schemas/Address' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        plannedStart: { $ref: '#/components/schemas/Instant' }
+        plannedEnd: { $ref: '#/components/schemas/Instant' }
+        notes: { $ref: '#/components/schemas/Notes' }
+
+    VisitPatch:
+      type: object
+      description: Address and pin merge together, as do the planned times. `mileageKm` needs `mileageSource`, and a gps
+        figure never replaces a manual one.
+      additionalProperties: false
+      required: [updatedAt]
+      properties:
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        customerId: { $ref: '#/components/schemas/Id' }
+        ticketId: { $ref: '#/components/schemas/NullableId' }
+        technicianId: { $ref: '#/components/schemas/Id' }
+        address: { $ref: '#/components/schemas/Address' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        plannedStart: { $ref: '#/components/schemas/Instant' }
+        plannedEnd: { $ref: '#/components/schemas/Instant' }
+        notes: { $ref: '#/components/schemas/Notes' }
+        mileageKm: { $ref: '#/components/schemas/MileageKm' }
+        mileageSource:
+          type: string
+          enum: [gps, manual]
+        returnMileageKm: { $ref: '#/components/schemas/NullableMileageKm' }
+
+    VisitStartTravel:
+      type: object
+      description: '`customerId` is the customer that the phone saw; a mismatch is `visit_changed`.'
+      additionalProperties: false
+      required: [occurredAt]
+      properties:
+        occurredAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        customerId: { $ref: '#/components/schemas/Id' }
+
+    VisitArrive:
+      type: object
+      description: '`mileageKm` is a GPS total. The pin is saved only if the visit has none.'
+      additionalProperties: false
+      required: [occurredAt]
+      properties:
+        occurredAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        mileageKm: { $ref: '#/components/schemas/NullableMileageKm' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+
+    VisitComplete:
+      type: object
+      description: '`billable` defaults to true.'
+      additionalProperties: false
+      required: [occurredAt, timeEntryId]
+      properties:
+        occurredAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        timeEntryId: { $ref: '#/components/schemas/Id' }
+        billable: { type: boolean }
+
+    VisitCancel:
+      type: object
+      additionalProperties: false
+      required: [occurredAt]
+      properties:
+        occurredAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+
+    TimeEntry:
+      type: object
+      required:
+        - id
+        - deskId
+        - ticketId
+        - visitId
+        - userId
+        - start
+        - minutes
+        - billable
+        - note
+        - updatedAt
+        - changedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        ticketId: { $ref: '#/components/schemas/NullableId' }
+        visitId: { $ref: '#/components/schemas/NullableId' }
+        userId: { $ref: '#/components/schemas/Id' }
+        start: { $ref: '#/components/schemas/Instant' }
+        minutes:
+          type: integer
+          minimum: 0
+          description: The entry of a completed visit can be 0 or above 1440.
+        billable: { type: boolean }
+        note: { $ref: '#/components/schemas/TimeEntryNote' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    TimeEntryCreate:
+      type: object
+      description: Needs `visitId` or `ticketId`. `billable` defaults to true.
+      additionalProperties: false
+      required: [id, updatedAt, start, minutes]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        ticketId: { $ref: '#/components/schemas/NullableId' }
+        visitId: { $ref: '#/components/schemas/NullableId' }
+        start: { $ref: '#/components/schemas/Instant' }
+        minutes: { $ref: '#/components/schemas/TimeEntryMinutes' }
+        billable: { type: boolean }
+        note: { $ref: '#/components/schemas/TimeEntryNote' }
+
+    TimeEntryPatch:
+      type: object
+      additionalProperties: false
+      required: [updatedAt]
+      properties:
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        start: { $ref: '#/components/schemas/Instant' }
+        minutes: { $ref: '#/components/schemas/TimeEntryMinutes' }
+        billable: { type: boolean }
+        note: { $ref: '#/components/schemas/TimeEntryNote' }
+
+    Cost:
+      type: object
+      required:
+        - id
+        - deskId
+        - ticketId
+        - visitId
+        - userId
+        - description
+        - quantity
+        - unitPrice
+        - total
+        - createdAt
+        - updatedAt
+        - changedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        ticketId: { $ref: '#/components/schemas/NullableId' }
+        visitId: { $ref: '#/components/schemas/NullableId' }
+        userId: { $ref: '#/components/schemas/Id' }
+        description: { $ref: '#/components/schemas/CostDescription' }
+        quantity: { $ref: '#/components/schemas/Quantity' }
+        unitPrice: { $ref: '#/components/schemas/UnitPrice' }
+        total: { $ref: '#/components/schemas/Amount' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    CostCreate:
+      type: object
+      description: Needs `visitId` or `ticketId`.
+      additionalProperties: false
+      required: [id, updatedAt, description, quantity, unitPrice]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        ticketId: { $ref: '#/components/schemas/NullableId' }
+        visitId: { $ref: '#/components/schemas/NullableId' }
+        description: { $ref: '#/components/schemas/CostDescription' }
+        quantity: { $ref: '#/components/schemas/Quantity' }
+        unitPrice: { $ref: '#/components/schemas/UnitPrice' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+
+    CostPatch:
+      type: object
+      description: '`quantity` and `unitPrice` merge together.'
+      additionalProperties: false
+      required: [updatedAt]
+      properties:
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        description: { $ref: '#/components/schemas/CostDescription' }
+        quantity: { $ref: '#/components/schemas/Quantity' }
+        unitPrice: { $ref: '#/components/schemas/UnitPrice' }
+
+    WorkSummary:
+      type: object
+      description: Exactly what the customer was shown.
+      additionalProperties: false
+      required:
+        - deskName
+        - customerName
+        - customerAddress
+        - ticketNumber
+        - ticketTitle
+        - technicianName
+        - currency
+        - tasks
+        - comments
+        - timeEntries
+        - totalMinutes
+        - costs
+        - costTotal
+      properties:
+        deskName: { type: string, maxLength: 200 }
+        customerName: { type: string, maxLength: 200 }
+        customerAddress: { $ref: '#/components/schemas/Address' }
+        ticketNumber: { type: integer, nullable: true, minimum: 1 }
+        ticketTitle: { type: string, maxLength: 200 }
+        technicianName: { type: string, maxLength: 100 }
+        currency: { $ref: '#/components/schemas/Currency' }
+        tasks:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [text]
+            properties:
+              text: { $ref: '#/components/schemas/TaskText' }
+        comments:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [authorName, body, createdAt]
+            properties:
+              authorName: { type: string, maxLength: 100 }
+              body: { $ref: '#/components/schemas/CommentBody' }
+              createdAt: { $ref: '#/components/schemas/Instant' }
+        timeEntries:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [memberName, start, minutes]
+            properties:
+              memberName: { type: string, maxLength: 100 }
+              start: { $ref: '#/components/schemas/Instant' }
+              minutes: { type: integer, minimum: 0 }
+        totalMinutes: { type: integer, minimum: 0 }
+        costs:
+          type: array
+          items:
+            type: object
+            additionalProperties: false
+            required: [description, quantity, unitPrice, total]
+            properties:
+              description: { $ref: '#/components/schemas/CostDescription' }
+              quantity: { $ref: '#/components/schemas/Quantity' }
+              unitPrice: { $ref: '#/components/schemas/UnitPrice' }
+              total: { $ref: '#/components/schemas/Amount' }
+        costTotal: { $ref: '#/components/schemas/Amount' }
+
+    Signature:
+      type: object
+      description: Never changed or deleted. `userId` is the technician.
+      required:
+        - id
+        - deskId
+        - userId
+        - ticketId
+        - signerName
+        - imageKey
+        - signedAt
+        - workSummary
+        - updatedAt
+        - changedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        ticketId: { $ref: '#/components/schemas/Id' }
+        signerName: { $ref: '#/components/schemas/SignerName' }
+        imageKey: { $ref: '#/components/schemas/Id' }
+        signedAt: { $ref: '#/components/schemas/Instant' }
+        workSummary: { $ref: '#/components/schemas/WorkSummary' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    SignatureCreate:
+      type: object
+      description:
+        "`updatedAt` defaults to `signedAt`, and is the edit time of the ticket's status. `reopen` first moves
+        the ticket through open to in progress."
+      additionalProperties: false
+      required: [id, ticketId, signerName, imageKey, signedAt, workSummary]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        ticketId: { $ref: '#/components/schemas/Id' }
+        signerName: { $ref: '#/components/schemas/SignerName' }
+        imageKey: { $ref: '#/components/schemas/Id' }
+        signedAt: { $ref: '#/components/schemas/Instant' }
+        workSummary: { $ref: '#/components/schemas/WorkSummary' }
+        reopen: { type: boolean }
+
+    SavedFilter:
+      type: object
+      description: '`id` equals `userId`.'
+      required:
+        - id
+        - deskId
+        - userId
+        - statuses
+        - priorities
+        - assignee
+        - customerId
+        - from
+        - to
+        - sort
+        - updatedAt
+        - changedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        statuses:
+          type: array
+          items: { $ref: '#/components/schemas/TicketStatus' }
+          maxItems: 6
+          uniqueItems: true
+        priorities:
+          type: array
+          items: { $ref: '#/components/schemas/TicketPriority' }
+          maxItems: 4
+          uniqueItems: true
+        assignee:
+          type: string
+          enum: [me, any]
+        customerId: { $ref: '#/components/schemas/NullableId' }
+        from: { $ref: '#/components/schemas/NullableDate' }
+        to: { $ref: '#/components/schemas/NullableDate' }
+        sort:
+          type: string
+          enum: [updated_desc, priority_desc]
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    SavedFilterCreate:
+      type: object
+      additionalProperties: false
+      required: [updatedAt, statuses, priorities, assignee, sort]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        statuses:
+          type: array
+          items: { $ref: '#/components/schemas/TicketStatus' }
+          maxItems: 6
+          uniqueItems: true
+        priorities:
+          type: array
+          items: { $ref: '#/components/schemas/TicketPriority' }
+          maxItems: 4
+          uniqueItems: true
+        assignee:
+          type: string
+          enum: [me, any]
+        customerId: { $ref: '#/components/schemas/NullableId' }
+        from: { $ref: '#/components/schemas/NullableDate' }
+        to: { $ref: '#/components/schemas/NullableDate' }
+        sort:
+          type: string
+          enum: [updated_desc, priority_desc]
+
+    RelatedRecords:
+      type: object
+      description: Every other record that the write changed, by resource.
+      additionalProperties: false
+      properties:
+        customers:
+          type: array
+          items: { $ref: '#/components/schemas/Customer' }
+        contacts:
+          type: array
+          items: { $ref: '#/components/schemas/Contact' }
+        contracts:
+          type: array
+          items: { $ref: '#/components/schemas/Contract' }
+        tickets:
+          type: array
+          items: { $ref: '#/components/schemas/Ticket' }
+        comments:
+          type: array
+          items: { $ref: '#/components/schemas/Comment' }
+        time-entries:
+          type: array
+          items: { $ref: '#/components/schemas/TimeEntry' }
+        costs:
+          type: array
+          items: { $ref: '#/components/schemas/Cost' }
+
+    WriteResult:
+      type: object
+      required: [relatedRecords]
+      properties:
+        relatedRecords: { $ref: '#/components/schemas/RelatedRecords' }
+
+    PatchResult:
+      type: object
+      required: [relatedRecords, supersededFields]
+      properties:
+        relatedRecords: { $ref: '#/components/schemas/RelatedRecords' }
+        supersededFields:
+          type: array
+          items: { type: string }
+          description: The fields that lost to a later edit.
+
+    ListPage:
+      type: object
+      required: [deletedIds, deletedParentIds, nextUpdatedSince, hasMore]
+      properties:
+        deletedIds:
+          type: array
+          items: { $ref: '#/components/schemas/Id' }
+        deletedParentIds:
+          type: array
+          items: { $ref: '#/components/schemas/Id' }
+          description: The distinct `visitId ?? ticketId` of the deleted tasks, time entries and costs.
+        nextUpdatedSince: { $ref: '#/components/schemas/NullableInstant' }
+        hasMore: { type: boolean }
+
+    Problem:
+      type: object
+      description: RFC 9457. `code` is stable; the optional properties are the values concerned.
+      required: [type, title, status, detail, code]
+      properties:
+        type: { type: string }
+        title: { type: string }
+        status: { type: integer }
+        detail: { type: string }
+        code:
+          type: string
+          enum:
+            - validation_failed
+            - unauthenticated
+            - invalid_code
+            - membership_removed
+            - manager_required
+            - not_visit_technician
+            - not_own_record
+            - desk_not_found
+            - record_not_found
+            - route_not_found
+            - method_not_allowed
+            - duplicate_id
+            - customer_in_use
+            - ticket_closed
+            - invalid_ticket_transition
+            - ticket_not_signable
+            - invalid_visit_transition
+            - visit_already_active
+            - visit_changed
+            - visit_locked
+            - visit_not_deletable
+            - payload_too_large
+            - image_too_large
+            - unsupported_image
+            - unsupported_media_type
+            - reference_not_found
+            - ticket_customer_mismatch
+            - invalid_time_order
+            - idempotency_key_reused
+            - rate_limited
+            - internal_error
+            - database_unavailable
+        errors:
+          type: array
+          items:
+            type: object
+            required: [field, message]
+            properties:
+              field: { type: string }
+              message: { type: string }
+        field: { type: string }
+        resource: { type: string }
+        retryAfterSeconds: { type: integer }
+        ticketCount: { type: integer }
+        visitCount: { type: integer }
+        fromStatus: { type: string }
+        toStatus: { type: string }
+        ticketStatus: { $ref: '#/components/schemas/TicketStatus' }
+        activeVisitId: { $ref: '#/components/schemas/Id' }
+
+    MemberPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Member' }
+
+    CustomerPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Customer' }
+
+    ContactPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Contact' }
+
+    ContractPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Contract' }
+
+    TicketPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Ticket' }
+
+    TaskPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Task' }
+
+    CommentPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Comment' }
+
+    VisitPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Visit' }
+
+    TimeEntryPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/TimeEntry' }
+
+    CostPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Cost' }
+
+    SignaturePage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Signature' }
+
+    SavedFilterPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/SavedFilter' }

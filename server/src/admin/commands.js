@@ -1,0 +1,80 @@
+import { readMailConfig } from '../config.js';
+import { createMailer } from '../mail/mailer.js';
+import { buildInvitationMail } from '../mail/messages.js';
+import { createDesk, getDeskByIdentifier, invalidateCaches } from './desks.js';
+import { addMember, removeMember } from './members.js';
+import { listDeskMembers, listDesks } from './sql.js';
+
+// Each command returns `record`, which --json prints, and `text`, which is printed otherwise.
+
+export async function runCreateDesk(context, options) {
+  const mailer = createMailer(readMailConfig());
+  const { desk, owner } = await createDesk(context, options);
+  await sendInvitation(mailer, desk, owner);
+  return {
+    record: desk,
+    text: `Created "${desk.name}" with ${owner.email} as its manager.\nDesk identifier: ${desk.identifier}`,
+  };
+}
+
+export async function runAddMember(context, options) {
+  const mailer = createMailer(readMailConfig());
+  const desk = await getDeskByIdentifier(context.pool, options.desk);
+  const { member, isNew } = await addMember(context, desk.id, options);
+  if (isNew) await sendInvitation(mailer, desk, member);
+  return { record: member, text: `${member.displayName} (${member.email}) is now a ${member.role} at "${desk.name}".` };
+}
+
+export async function runRemoveMember(context, options) {
+  const desk = await getDeskByIdentifier(context.pool, options.desk);
+  const member = await removeMember(context, desk.id, options.email);
+  return { record: member, text: `${member.displayName} (${member.email}) no longer has access to "${desk.name}".` };
+}
+
+export async function runListDesks({ pool }) {
+  const desks = await listDesks(pool);
+  const rows = desks.map((desk) => [desk.identifier, desk.currency, desk.name]);
+  const text =
+    desks.length > 0 ? formatTable(['IDENTIFIER', 'CURRENCY', 'NAME'], rows) : 'No desks yet; create-desk adds one.';
+  return { record: desks, text };
+}
+
+export async function runListMembers({ pool }, options) {
+  const desk = await getDeskByIdentifier(pool, options.desk);
+  const members = await listDeskMembers(pool, desk.id);
+  const rows = members.map((member) => [member.email, member.removedAt ? 'removed' : member.role, member.displayName]);
+  return { record: members, text: formatTable(['EMAIL', 'ROLE', 'NAME'], rows) };
+}
+
+export async function runInvalidateCaches(context) {
+  const results = await invalidateCaches(context);
+  return {
+    record: results,
+    text: `Desks invalidated: ${results.length}. Phones download their data again on the next sync.`,
+  };
+}
+
+// The member exists by now, so a failed mail is a warning: repeating create-desk would make a second desk.
+async function sendInvitation(mailer, desk, member) {
+  try {
+    await mailer.sendMail(buildInvitationMail({ member, desk }));
+  } catch (error) {
+    process.stderr.write(
+      `warning: the invitation to ${member.email} was not sent (${error.message}). ` +
+        `Check SMTP_URL, and give them the desk identifier "${desk.identifier}" yourself.\n`,
+    );
+  }
+}
+
+function formatTable(headings, rows) {
+  const lines = [headings, ...rows];
+  const widths = headings.map((heading, index) => Math.max(...lines.map((cells) => cells[index].length)));
+  return lines
+    .map((cells) =>
+      cells
+        .map((cell, index) => cell.padEnd(widths[index]))
+        .join('  ')
+        .trimEnd(),
+    )
+    .join('\n');
+}

@@ -1,0 +1,81 @@
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { requireSession } from './auth/middleware.js';
+import { createAuthRoutes } from './auth/routes.js';
+import { createCommentRoutes } from './comments/routes.js';
+import { createContactRoutes } from './contacts/routes.js';
+import { createContractRoutes } from './contracts/routes.js';
+import { createCostRoutes } from './costs/routes.js';
+import { createCustomerRoutes } from './customers/routes.js';
+import { requireDeskMember } from './desks/middleware.js';
+import { createDeskRoutes } from './desks/routes.js';
+import { createEventRoutes } from './events/routes.js';
+import { setCommonHeaders } from './http/headers.js';
+import { handleErrors, rejectUnknownRoute } from './http/problems.js';
+import { logRequests } from './http/requestLog.js';
+import { validateRequests } from './http/validation.js';
+import { createMaintenanceRoutes } from './maintenance/routes.js';
+import { createMediaRoutes } from './media/routes.js';
+import { createMemberRoutes } from './members/routes.js';
+import { createSavedFilterRoutes } from './saved-filters/routes.js';
+import { createSignatureRoutes } from './signatures/routes.js';
+import { createTaskRoutes } from './tasks/routes.js';
+import { createTicketRoutes } from './tickets/routes.js';
+import { createTimeEntryRoutes } from './time-entries/routes.js';
+import { createVisitRoutes } from './visits/routes.js';
+
+/**
+ * @param {object} options
+ * @param {import('pg').Pool} options.pool from `createPool`
+ * @param {{ sendMail: (mail: object) => Promise<void> }} options.mailer
+ * @param {{ now: () => number }} options.clock
+ * @param {import('pino').Logger} options.logger
+ * @param {string[]} [options.corsOrigins] browser origins; '*' allows any
+ * @param {number|string} [options.trustProxy] Express's 'trust proxy' setting
+ * @param {AbortSignal} [options.shutdownSignal] ends the event streams
+ */
+export function createApp({ pool, mailer, clock, logger, corsOrigins = [], trustProxy = 0, shutdownSignal }) {
+  const context = { pool, mailer, clock, logger, shutdownSignal };
+  const app = express();
+  app.set('trust proxy', trustProxy);
+  app.set('etag', false);
+  app.set('case sensitive routing', true);
+
+  app.use(logRequests(logger), setCommonHeaders(clock), helmet());
+  app.use(
+    cors({
+      origin: corsOrigins.includes('*') ? '*' : corsOrigins,
+      exposedHeaders: ['Server-Time', 'Retry-After'],
+      maxAge: 7200,
+    }),
+  );
+  // Level 1 costs a fraction of the default level's CPU time, for slightly larger pages.
+  app.use(compression({ level: 1 }));
+
+  // Access is checked first, so that no body is read for a caller who has none.
+  app.use(['/me', '/desks', '/media'], requireSession(context));
+  app.use('/desks/:deskId', requireDeskMember);
+  app.use(validateRequests());
+
+  app.use('/desks/:deskId/members', createMemberRoutes(context));
+  app.use('/desks/:deskId/customers', createCustomerRoutes(context));
+  app.use('/desks/:deskId/contacts', createContactRoutes(context));
+  app.use('/desks/:deskId/contracts', createContractRoutes(context));
+  app.use('/desks/:deskId/tickets', createTicketRoutes(context));
+  app.use('/desks/:deskId/tasks', createTaskRoutes(context));
+  app.use('/desks/:deskId/comments', createCommentRoutes(context));
+  app.use('/desks/:deskId/visits', createVisitRoutes(context));
+  app.use('/desks/:deskId/time-entries', createTimeEntryRoutes(context));
+  app.use('/desks/:deskId/costs', createCostRoutes(context));
+  app.use('/desks/:deskId/signatures', createSignatureRoutes(context));
+  app.use('/desks/:deskId/saved-filters', createSavedFilterRoutes(context));
+  app.use('/desks/:deskId/events', createEventRoutes(context));
+  app.use('/auth', createAuthRoutes(context));
+  app.use('/media', createMediaRoutes(context));
+  app.use(createDeskRoutes(context), createMaintenanceRoutes(context));
+
+  app.use(rejectUnknownRoute, handleErrors(logger));
+  return app;
+}

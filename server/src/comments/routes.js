@@ -1,0 +1,11 @@
+import { Router } from 'express';
+import { handleCreate, handleList } from '../sync/handlers.js';
+import { createComment } from './rules.js';
+import { COMMENTS } from './sql.js';
+
+export function createCommentRoutes(context) {
+  const router = Router();
+  router.get('/', handleList(context, COMMENTS));
+  router.post('/', handleCreate(context, createComment));
+  return router;
+}

@@ -1,0 +1,8 @@
+import { assertMediaExists } from '../media/rules.js';
+import { insertEntry } from '../visits/entries.js';
+import { COMMENTS } from './sql.js';
+
+export async function createComment(write, { photoKeys = [], ...body }) {
+  await assertMediaExists(write, 'photoKeys', photoKeys);
+  return insertEntry(write, COMMENTS, { internal: true, ...body, photoKeys, authorId: write.member.userId });
+}

@@ -1,0 +1,35 @@
+import { prepareStatement } from '../database/statement.js';
+import { INSTANT, TEXT } from '../sync/fieldTypes.js';
+import { defineRecordTable } from '../sync/recordTable.js';
+
+export const CUSTOMERS = defineRecordTable({
+  resource: 'customers',
+  fields: {
+    name: TEXT,
+    address: TEXT,
+    phone: TEXT,
+    notes: TEXT,
+    createdAt: INSTANT,
+  },
+  isMergeable: true,
+  isDeletable: true,
+});
+
+const selectReferenceCounts = prepareStatement(`
+  SELECT
+    (SELECT count(*) FROM tickets WHERE customer_id = $1 AND desk_id = $2)::integer AS "ticketCount",
+    (SELECT count(*) FROM visits WHERE customer_id = $1 AND desk_id = $2 AND deleted_at IS NULL)::integer AS "visitCount"`);
+
+export async function countCustomerReferences(write, customerId) {
+  const { rows } = await write.client.query(selectReferenceCounts([customerId, write.deskId]));
+  return rows[0];
+}
+
+/** Lists the ids of a customer's contacts or contracts that have this `deletedAt`; null selects the live ones. */
+export async function listCustomerChildIds(write, table, customerId, deletedAt) {
+  const { rows } = await write.client.query(
+    `SELECT id FROM ${table.name} WHERE customer_id = $1 AND desk_id = $2 AND deleted_at IS NOT DISTINCT FROM $3`,
+    [customerId, write.deskId, deletedAt],
+  );
+  return rows.map((row) => row.id);
+}

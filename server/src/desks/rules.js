@@ -1,0 +1,22 @@
+import { RuleError } from '@waydesk/domain';
+import { listUserDesks, saveDeskLink } from './sql.js';
+
+export function normalizeIdentifier(identifier) {
+  return identifier.trim().toLowerCase();
+}
+
+/** @returns {Promise<?object>} null if `deskId` is null or the user is not a current member */
+export async function findUserDesk(pool, { userId, deskId }) {
+  const desks = await listUserDesks(pool, userId);
+  return desks.find((desk) => desk.id === deskId) ?? null;
+}
+
+export async function linkDesk(pool, userId, deskIdentifier) {
+  const identifier = normalizeIdentifier(deskIdentifier);
+  const desks = await listUserDesks(pool, userId);
+  const desk = desks.find((candidate) => candidate.identifier === identifier);
+  if (!desk) throw new RuleError('desk_not_found', 'deskIdentifier names no desk of this account');
+
+  await saveDeskLink(pool, { deskId: desk.id, userId });
+  return desk;
+}

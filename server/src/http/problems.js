@@ -1,0 +1,30 @@
+import { STATUS_CODES } from 'node:http';
+import { getProblemStatus, RuleError } from '@waydesk/domain';
+import { isConnectionError } from '../database/pool.js';
+
+export function rejectUnknownRoute(request) {
+  throw new RuleError('route_not_found', `no route matches ${request.method} ${request.path}`);
+}
+
+/** Answers every error with an RFC 9457 problem document. */
+export function handleErrors(logger) {
+  return (error, request, response, next) => {
+    if (response.headersSent) return next(error);
+
+    const { code, message, details } = convertToRuleError(error);
+    const status = getProblemStatus(code);
+    if (status >= 500) logger.error({ err: error, method: request.method, path: request.path }, 'request failed');
+    if (status === 401) response.set('WWW-Authenticate', 'Bearer');
+    if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
+
+    response.locals.problemCode = code;
+    response.status(status).type('application/problem+json');
+    response.json({ type: 'about:blank', title: STATUS_CODES[status], status, detail: message, code, ...details });
+  };
+}
+
+function convertToRuleError(error) {
+  if (error instanceof RuleError) return error;
+  if (isConnectionError(error)) return new RuleError('database_unavailable', 'the database is unavailable');
+  return new RuleError('internal_error', 'the request failed; the server log has the cause');
+}

@@ -1,0 +1,41 @@
+import escapeHtml from 'escape-html';
+
+/**
+ * Renders one mail as text and as HTML. Mail clients drop style sheets, so the styles are inline.
+ * @param {{ user: object, subject: string, intro: string, value: string, paragraphs: string[], footer: string }} content
+ *   `value` is what the reader types into the app
+ */
+export function renderMail({ user, subject, intro, value, paragraphs, footer }) {
+  const greeting = `Hi ${user.displayName},`;
+  const html = `<!doctype html>
+<html lang="en">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <title>${escapeHtml(subject)}</title>
+</head>
+<body style="margin:0;padding:24px 12px;background:#F3F5F8;color:#101828;font:16px/1.5 Inter,Helvetica,Arial,sans-serif">
+  <div style="max-width:480px;margin:0 auto;background:#FFFFFF;border-radius:12px;overflow:hidden">
+    <div style="padding:18px 28px;background:#0A3A6B;border-bottom:4px solid #F5B425;color:#FFFFFF;font-size:20px;font-weight:700">Waydesk</div>
+    <div style="padding:12px 28px">
+      ${renderParagraphs([greeting, intro])}
+      <p style="padding:16px;background:#F3F5F8;border-radius:8px;color:#0A3A6B;font:700 26px/1.3 Menlo,Consolas,monospace;text-align:center;overflow-wrap:anywhere">${escapeHtml(value)}</p>
+      ${renderParagraphs(paragraphs)}
+      <p style="color:#5B6576;font-size:14px">${escapeHtml(footer)}</p>
+    </div>
+  </div>
+</body>
+</html>
+`;
+
+  return {
+    to: { name: user.displayName, address: user.email },
+    subject,
+    text: `${[greeting, intro, `    ${value}`, ...paragraphs, footer].join('\n\n')}\n`,
+    html,
+  };
+}
+
+function renderParagraphs(paragraphs) {
+  return paragraphs.map((paragraph) => `<p>${escapeHtml(paragraph)}</p>`).join('');
+}

@@ -1,0 +1,21 @@
+import { assertCanChangeOwnRecord } from '@waydesk/domain';
+import { createReferenceError, getReferencedRecord, mergePatch, savePatch } from '../sync/records.js';
+import { MEMBERS, updateUserDisplayName } from './sql.js';
+
+export async function updateMember(write, userId, body) {
+  const patch = await mergePatch(write, MEMBERS, userId, body);
+  assertCanChangeOwnRecord({ member: write.member, userId });
+  if (patch.changes.displayName) await updateUserDisplayName(write.client, userId, patch.changes.displayName);
+  return savePatch(write, patch);
+}
+
+/** Checks that the body's `field` names a current member. */
+export async function assertCanAssignMember(write, field, userId) {
+  const member = await getReferencedRecord(write, MEMBERS, field, userId);
+  if (member?.removedAt) throw createReferenceError(field, userId);
+}
+
+/** Tells the assignee's phones, unless the caller assigned themselves. */
+export function announceAssignment(write, assigneeId, event) {
+  if (assigneeId && assigneeId !== write.member.userId) write.events.push({ ...event, recipientId: assigneeId });
+}

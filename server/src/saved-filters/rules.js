@@ -1,0 +1,18 @@
+import { assertCanChangeOwnRecord, clampUpdatedAt } from '@waydesk/domain';
+import { CUSTOMERS } from '../customers/sql.js';
+import { createReferenceError, findRow, insertRecord, updateRecord } from '../sync/records.js';
+import { SAVED_FILTERS } from './sql.js';
+
+/** The later filter wins as a whole. It may name a customer that has been deleted. */
+export async function saveFilter(write, body) {
+  const filter = { id: write.member.userId, customerId: null, from: null, to: null, ...body };
+  assertCanChangeOwnRecord({ member: write.member, userId: filter.id });
+  if (filter.customerId && !(await findRow(write, CUSTOMERS, filter.customerId))) {
+    throw createReferenceError('customerId', filter.customerId);
+  }
+
+  const row = await findRow(write, SAVED_FILTERS, filter.id);
+  if (!row) return insertRecord(write, SAVED_FILTERS, filter);
+  if (row.record.updatedAt > clampUpdatedAt(filter.updatedAt, write.nowMs)) return row.record;
+  return updateRecord(write, SAVED_FILTERS, row.record, { changes: filter, updatedAt: filter.updatedAt });
+}

@@ -1,0 +1,11 @@
+import { Router } from 'express';
+import { handleCreate, handleList } from '../sync/handlers.js';
+import { signOffTicket } from './rules.js';
+import { SIGNATURES } from './sql.js';
+
+export function createSignatureRoutes(context) {
+  const router = Router();
+  router.get('/', handleList(context, SIGNATURES));
+  router.post('/', handleCreate(context, signOffTicket));
+  return router;
+}

@@ -1,0 +1,45 @@
+import { assertCanUpdateTicket, hasChangedField } from '@waydesk/domain';
+import { ensureCustomerExists } from '../customers/rules.js';
+import { announceAssignment, assertCanAssignMember } from '../members/rules.js';
+import { MEMBERS } from '../members/sql.js';
+import { getReferencedRecord, insertRecord, mergePatch, savePatch, updateRecord } from '../sync/records.js';
+import { TICKETS } from './sql.js';
+
+export async function createTicket(write, body) {
+  await ensureCustomerExists(write, body.customerId);
+  const assignee = await getReferencedRecord(write, MEMBERS, 'assigneeId', body.assigneeId);
+
+  const ticket = await insertRecord(write, TICKETS, {
+    description: '',
+    priority: 'normal',
+    ...body,
+    // Refusing an assignee who was removed meanwhile would hold back the ticket and all work queued on it.
+    assigneeId: assignee?.removedAt ? null : body.assigneeId,
+    number: write.issueTicketNumber(),
+    status: 'new',
+  });
+  announceAssignment(write, ticket.assigneeId, { type: 'ticket_assigned', ticketId: ticket.id });
+  return ticket;
+}
+
+export async function updateTicket(write, id, body) {
+  const patch = await mergePatch(write, TICKETS, id, body);
+  const { record: ticket, changes } = patch;
+  assertCanUpdateTicket({ ticket, changes });
+
+  if (hasChangedField(ticket, changes, 'assigneeId')) {
+    await assertCanAssignMember(write, 'assigneeId', changes.assigneeId);
+    announceAssignment(write, changes.assigneeId, { type: 'ticket_assigned', ticketId: id });
+  }
+  return savePatch(write, patch);
+}
+
+/** @returns {Promise<?object>} the ticket that `record.ticketId` names, if any */
+export function getReferencedTicket(write, record) {
+  return getReferencedRecord(write, TICKETS, 'ticketId', record.ticketId);
+}
+
+/** Raises the `updatedAt` of `ticket`, if there is one. Its fields' edit times stay, so merging is unaffected. */
+export async function recordTicketActivity(write, ticket, updatedAt = write.now) {
+  if (ticket) await updateRecord(write, TICKETS, ticket, { updatedAt });
+}

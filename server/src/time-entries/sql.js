@@ -1,0 +1,18 @@
+import { INSTANT, PLAIN, TEXT } from '../sync/fieldTypes.js';
+import { defineRecordTable } from '../sync/recordTable.js';
+
+export const TIME_ENTRIES = defineRecordTable({
+  resource: 'time-entries',
+  fields: {
+    ticketId: PLAIN,
+    visitId: PLAIN,
+    userId: PLAIN,
+    start: INSTANT,
+    minutes: PLAIN,
+    billable: PLAIN,
+    note: TEXT,
+  },
+  isMergeable: true,
+  isDeletable: true,
+  parentIdSql: 'coalesce(visit_id, ticket_id)',
+});

@@ -1,0 +1,56 @@
+import {
+  assertCanCreateVisit,
+  assertCanDeleteVisit,
+  assertCanUpdateVisit,
+  createValidationError,
+  hasChangedField,
+} from '@waydesk/domain';
+import { ensureCustomerExists } from '../customers/rules.js';
+import { announceAssignment, assertCanAssignMember } from '../members/rules.js';
+import { deleteRecord, findRecordToDelete, insertRecord, mergePatch, savePatch } from '../sync/records.js';
+import { getReferencedTicket } from '../tickets/rules.js';
+import { moveVisitEntriesToTicket } from './entries.js';
+import { hasVisitEntries, VISITS } from './sql.js';
+
+export async function createVisit(write, body) {
+  const visit = { technicianId: write.member.userId, address: '', notes: '', ...body };
+  await ensureCustomerExists(write, visit.customerId);
+  assertCanCreateVisit({ member: write.member, visit, ticket: await getReferencedTicket(write, visit) });
+
+  await assignTechnician(write, visit.id, visit.technicianId);
+  return insertRecord(write, VISITS, { ...visit, status: 'scheduled', mileageKm: 0 });
+}
+
+export async function updateVisit(write, id, body) {
+  assertMileageHasSource(body);
+  const patch = await mergePatch(write, VISITS, id, body);
+  const { record: visit, changes } = patch;
+  if (hasChangedField(visit, changes, 'customerId')) await ensureCustomerExists(write, changes.customerId);
+
+  const ticket = await getReferencedTicket(write, { ...visit, ...changes });
+  const hasEntries = await hasVisitEntries(write, id);
+  assertCanUpdateVisit({ member: write.member, visit, changes, ticket, hasEntries });
+
+  if (hasChangedField(visit, changes, 'technicianId')) await assignTechnician(write, id, changes.technicianId);
+  if (hasChangedField(visit, changes, 'ticketId')) await moveVisitEntriesToTicket(write, id, changes.ticketId);
+  return savePatch(write, patch);
+}
+
+export async function deleteVisit(write, id) {
+  const visit = await findRecordToDelete(write, VISITS, id);
+  if (!visit) return;
+  assertCanDeleteVisit({ member: write.member, visit, hasEntries: await hasVisitEntries(write, id) });
+  await deleteRecord(write, VISITS, id);
+}
+
+async function assignTechnician(write, visitId, technicianId) {
+  await assertCanAssignMember(write, 'technicianId', technicianId);
+  announceAssignment(write, technicianId, { type: 'visit_assigned', visitId });
+}
+
+// OpenAPI 3.0 cannot make one property depend on another.
+function assertMileageHasSource(body) {
+  if (Object.hasOwn(body, 'mileageKm') !== Object.hasOwn(body, 'mileageSource')) {
+    throw createValidationError('mileageSource', 'must be sent together with mileageKm');
+  }
+}

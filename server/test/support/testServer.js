@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { createDesk } from '../../src/admin/desks.js';
+import { addMember } from '../../src/admin/members.js';
+import { createSession } from '../../src/auth/sessions.js';
+import { createPool } from '../../src/database/pool.js';
+import { createLogger } from '../../src/logger.js';
+import { startServer } from '../../src/server.js';
+import { createClient } from './client.js';
+import { createDatabase } from './database.js';
+import { startInbox } from './inbox.js';
+
+/** The server's time at the start of every test. */
+export const NOW = '2027-01-12T12:00:00.000Z';
+
+/** Gives the calling test file a server with its own database, inbox, log and clock. */
+export function setUpTestServer() {
+  const server = { logLines: [], clock: createClock() };
+
+  beforeAll(async () => {
+    server.database = await createDatabase(inject('templateDatabaseName'));
+    server.pool = createPool(server.database.url, createLogger('silent'));
+    server.inbox = await startInbox();
+    server.instance = await startInstance(server);
+    server.url = server.instance.url;
+  });
+
+  beforeEach(() => server.clock.setTime(NOW));
+
+  afterAll(async () => {
+    await server.instance.stop();
+    await server.inbox.stop();
+    await server.pool.end();
+    await server.database.drop();
+  });
+  return server;
+}
+
+export function buildEnvironment(server) {
+  return {
+    DATABASE_URL: server.database.url,
+    SMTP_URL: server.inbox.url,
+    MAIL_FROM: 'Waydesk <desk@example.com>',
+    HOST: '127.0.0.1',
+    PORT: 0,
+  };
+}
+
+/** Starts another instance in this process, on the same database. */
+export async function startInstance(server, config = {}) {
+  const { port, stop } = await startServer({
+    config: { ...buildEnvironment(server), ...config },
+    logger: createLogger('trace', { write: (line) => server.logLines.push(line) }),
+    clock: server.clock,
+  });
+  return { url: `http://127.0.0.1:${port}`, stop };
+}
+
+/** Creates a desk with three signed-in members. Each is a client that also has the member's `userId` and `email`. */
+export async function createTeam(server) {
+  const { desk, owner } = await createDesk(server, {
+    name: 'Northside IT',
+    identifier: `desk-${randomUUID()}`,
+    currency: 'USD',
+    ownerEmail: generateEmail(),
+    ownerName: 'Morgan Lee',
+  });
+  return {
+    desk,
+    manager: await signInMember(server, owner),
+    technician: await createTechnician(server, desk, 'Dana Ruiz'),
+    colleague: await createTechnician(server, desk, 'Sam Okafor'),
+  };
+}
+
+export async function signInMember(server, { userId, deskId, email }) {
+  const tokens = await createSession(server.pool, userId, server.clock.now());
+  return { ...createClient({ url: server.url, deskId, ...tokens }), ...tokens, userId, email };
+}
+
+export function generateEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+async function createTechnician(server, desk, name) {
+  const { member } = await addMember(server, desk.id, { email: generateEmail(), name, role: 'technician' });
+  return signInMember(server, member);
+}
+
+function createClock() {
+  let nowMs = Date.parse(NOW);
+  return {
+    now: () => nowMs,
+    setTime(instant) {
+      nowMs = Date.parse(instant);
+    },
+    advance({ days = 0, minutes = 0 }) {
+      nowMs += (days * 24 * 60 + minutes) * 60_000;
+    },
+  };
+}
