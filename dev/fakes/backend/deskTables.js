@@ -1,0 +1,75 @@
+import { RESOURCES, RuleError } from '@waydesk/domain';
+
+import { getParentId, isChildResource } from '@services/storage/partitioning';
+
+/** One desk's rows. A row is `{ record, fieldUpdatedAt, isDeleted }`; a deleted row stays as a tombstone. */
+export function createDeskTables({ deskId, clock }) {
+  const tables = new Map(RESOURCES.map((resource) => [resource, new Map()]));
+  let lastChangedAtMs = 0;
+
+  function issueChangedAt() {
+    lastChangedAtMs = Math.max(clock.now(), lastChangedAtMs + 1);
+    return new Date(lastChangedAtMs).toISOString();
+  }
+
+  function findRow(resource, id) {
+    return tables.get(resource).get(id);
+  }
+
+  function findRecord(resource, id) {
+    const row = findRow(resource, id);
+    return row && !row.isDeleted ? row.record : null;
+  }
+
+  function requireRecord(resource, id) {
+    const record = findRecord(resource, id);
+    if (!record) throw new RuleError('record_not_found', `${resource} has no record with id ${id}`, { resource });
+    return record;
+  }
+
+  /** @returns {object[]} in the order of their first save */
+  function listRecords(resource) {
+    return [...tables.get(resource).values()].filter((row) => !row.isDeleted).map((row) => row.record);
+  }
+
+  function saveRecord(resource, fields, fieldUpdatedAt = findRow(resource, fields.id)?.fieldUpdatedAt ?? {}) {
+    const record = { ...fields, deskId, changedAt: issueChangedAt() };
+    tables.get(resource).set(record.id, { record, fieldUpdatedAt, isDeleted: false });
+    return record;
+  }
+
+  function deleteRecord(resource, record) {
+    saveRecord(resource, record);
+    findRow(resource, record.id).isDeleted = true;
+  }
+
+  function listVisibleRows(resource, userId) {
+    const rows = [...tables.get(resource).values()];
+    return resource === 'saved-filters' ? rows.filter(({ record }) => record.userId === userId) : rows;
+  }
+
+  function listChanges(resource, { userId, updatedSince = '', limit }) {
+    const rows = listVisibleRows(resource, userId)
+      .filter(({ record }) => record.changedAt > updatedSince)
+      .sort((first, second) => (first.record.changedAt < second.record.changedAt ? -1 : 1));
+    const pageRows = rows.slice(0, limit);
+    const deletedRecords = pageRows.filter((row) => row.isDeleted).map((row) => row.record);
+    return {
+      items: pageRows.filter((row) => !row.isDeleted).map((row) => row.record),
+      deletedIds: deletedRecords.map(({ id }) => id),
+      deletedParentIds: isChildResource(resource) ? [...new Set(deletedRecords.map(getParentId))] : [],
+      nextUpdatedSince: pageRows.at(-1)?.record.changedAt ?? (updatedSince || null),
+      hasMore: rows.length > limit,
+    };
+  }
+
+  function getCursors(userId) {
+    function getCursor(resource) {
+      const changeTimes = listVisibleRows(resource, userId).map(({ record }) => record.changedAt);
+      return changeTimes.sort().at(-1) ?? null;
+    }
+    return Object.fromEntries(RESOURCES.map((resource) => [resource, getCursor(resource)]));
+  }
+
+  return { findRow, findRecord, requireRecord, listRecords, saveRecord, deleteRecord, listChanges, getCursors };
+}

@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+
+import { calculateCostTotal } from '@calculations/costTotal';
+
+// One day before the manual clock starts.
+const CREATED_AT = '2027-01-11T09:00:00.000Z';
+const HOUR_MS = 3_600_000;
+
+const DESK_ID = 'd0000000-0000-4000-8000-000000000001';
+
+function buildRecord(fields) {
+  return { id: randomUUID(), deskId: DESK_ID, updatedAt: CREATED_AT, changedAt: CREATED_AT, ...fields };
+}
+
+export function buildMember({ id = randomUUID(), ...fields } = {}) {
+  const defaults = { email: `${id}@example.com`, displayName: 'Lena Fischer', role: 'technician' };
+  return buildRecord({ id, userId: id, ...defaults, pushEndpoint: null, removedAt: null, ...fields });
+}
+
+export const TECHNICIAN = buildMember({
+  id: 'a0000000-0000-4000-8000-000000000001',
+  email: 'sam@example.com',
+  displayName: 'Sam Okoro',
+});
+
+export const MANAGER = buildMember({
+  id: 'a0000000-0000-4000-8000-000000000002',
+  email: 'maya@example.com',
+  displayName: 'Maya Reyes',
+  role: 'manager',
+});
+
+export const DESK = {
+  id: DESK_ID,
+  identifier: 'northside-it-7k2',
+  name: 'Northside IT',
+  currency: 'USD',
+  ownerUserId: MANAGER.id,
+  createdAt: CREATED_AT,
+};
+
+export function buildCustomer(fields) {
+  const defaults = { name: 'Harbor Dental', address: 'Alzaibar 1320, Ciudad Vieja', phone: null, notes: '' };
+  return buildRecord({ ...defaults, createdAt: CREATED_AT, ...fields });
+}
+
+/** The customer of every contact, contract, ticket and visit that names no other. */
+export const CUSTOMER = buildCustomer({ id: 'c0000000-0000-4000-8000-000000000001' });
+
+export function buildContact(fields) {
+  return buildRecord({ customerId: CUSTOMER.id, name: 'Front Desk', role: '', phone: null, email: null, ...fields });
+}
+
+export function buildContract(fields) {
+  const defaults = { type: 'time', startDate: '2027-01-01', endDate: null, includedHours: null, hourlyRate: '80.00' };
+  return buildRecord({ customerId: CUSTOMER.id, ...defaults, ...fields });
+}
+
+export function buildTicket(fields) {
+  return buildRecord({
+    number: 1,
+    customerId: CUSTOMER.id,
+    title: 'Printer offline',
+    description: '',
+    status: 'open',
+    priority: 'normal',
+    assigneeId: null,
+    signatureId: null,
+    createdAt: CREATED_AT,
+    ...fields,
+  });
+}
+
+export function buildTask(fields) {
+  const doneAt = fields?.done ? CREATED_AT : null;
+  return buildRecord({ text: 'Replace the toner', done: false, doneAt, createdAt: CREATED_AT, ...fields });
+}
+
+/** The event times that `status` implies are filled in, and lie before the manual clock's start. */
+export function buildVisit({ status = 'scheduled', plannedStart = '2027-01-12T10:00:00.000Z', ...fields } = {}) {
+  const hasArrived = status === 'on_site' || status === 'completed';
+  return buildRecord({
+    customerId: CUSTOMER.id,
+    ticketId: null,
+    technicianId: TECHNICIAN.id,
+    address: CUSTOMER.address,
+    lat: null,
+    lng: null,
+    plannedStart,
+    plannedEnd: new Date(Date.parse(plannedStart) + HOUR_MS).toISOString(),
+    notes: '',
+    status,
+    mileageKm: 0,
+    mileageSource: null,
+    returnMileageKm: null,
+    travelStartedAt: hasArrived || status === 'travelling' ? '2027-01-12T07:45:00.000Z' : null,
+    arrivedAt: hasArrived ? '2027-01-12T08:15:00.000Z' : null,
+    completedAt: status === 'completed' ? '2027-01-12T08:45:00.000Z' : null,
+    cancelledAt: status === 'cancelled' ? '2027-01-12T08:45:00.000Z' : null,
+    ...fields,
+  });
+}
+
+export function buildComment(fields) {
+  const defaults = { authorId: TECHNICIAN.id, body: 'Checked the cabling.', internal: true, photoKeys: [] };
+  return buildRecord({ ticketId: null, visitId: null, ...defaults, createdAt: CREATED_AT, ...fields });
+}
+
+export function buildTimeEntry(fields) {
+  const defaults = { userId: TECHNICIAN.id, start: CREATED_AT, minutes: 30, billable: true, note: '' };
+  return buildRecord({ ticketId: null, visitId: null, ...defaults, ...fields });
+}
+
+export function buildCost({ quantity = '1', unitPrice = '10.00', ...fields } = {}) {
+  const amounts = { quantity, unitPrice, total: calculateCostTotal({ quantity, unitPrice }) };
+  const defaults = { userId: TECHNICIAN.id, description: 'Toner', createdAt: CREATED_AT };
+  return buildRecord({ ticketId: null, visitId: null, ...defaults, ...amounts, ...fields });
+}
+
+export function buildWorkSummary(fields) {
+  return {
+    deskName: DESK.name,
+    customerName: CUSTOMER.name,
+    customerAddress: CUSTOMER.address,
+    ticketNumber: 1,
+    ticketTitle: 'Printer offline',
+    technicianName: TECHNICIAN.displayName,
+    currency: DESK.currency,
+    tasks: [],
+    comments: [],
+    timeEntries: [],
+    totalMinutes: 0,
+    costs: [],
+    costTotal: '0.00',
+    ...fields,
+  };
+}
+
+export function buildSignature(fields) {
+  const defaults = { userId: TECHNICIAN.id, signerName: 'Ana Silva', imageKey: randomUUID(), signedAt: CREATED_AT };
+  return buildRecord({ ...defaults, workSummary: buildWorkSummary(), ...fields });
+}
+
+export function buildSavedFilter({ userId = TECHNICIAN.id, ...fields } = {}) {
+  const defaults = { statuses: [], priorities: [], assignee: 'any', customerId: null, from: null, to: null };
+  return buildRecord({ id: userId, userId, ...defaults, sort: 'updated_desc', ...fields });
+}
