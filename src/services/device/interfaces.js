@@ -32,6 +32,8 @@
  */
 
 /**
+ * On iOS the tokens outlive an uninstall; the session deletes tokens that have no stored account.
+ *
  * @typedef {object} TokenStorage
  * @property {() => Promise<object | null>} readTokens Rejects if the keychain is unreadable, which is not a sign-out.
  * @property {(tokens: object) => Promise<void>} writeTokens The JSON must stay below 2 KB.
