@@ -1,5 +1,4 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmDialog } from '@components/organisms/ConfirmDialog';
 
 const ConfirmContext = createContext(null);
@@ -10,7 +9,6 @@ export function ConfirmProvider({ children }) {
   const [dialogProps, setDialogProps] = useState(null);
 
   const confirm = useCallback((options) => {
-    Keyboard.dismiss();
     return new Promise((resolve) => {
       function closeDialog(isConfirmed) {
         setDialogProps(null);

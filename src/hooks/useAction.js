@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { showToast } from '@services/toast';
+import { showToast } from './toast';
 import { useFormatters } from './useFormatters';
 
 /** Wraps an async command: calls are ignored while it runs, and a rejection is shown as a toast. */

@@ -1,8 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo } from 'react';
-import { Portal } from 'react-native-paper';
-import { ConfirmProvider, PendingConfirmDialog } from '@context/ConfirmContext';
+import { OverlayHost } from '@components/organisms/OverlayHost';
 import { useSession } from '@context/SessionContext';
 import { useTheme } from '@context/ThemeContext';
 import { createNavigationTheme } from '@themes/libraryThemes';
@@ -11,6 +10,7 @@ import { commentRoutes } from './commentRoutes';
 import { customerRoutes } from './customerRoutes';
 import { HomeTabs } from './HomeTabs';
 import { moreRoutes } from './moreRoutes';
+import { SessionLoadError } from './SessionLoadError';
 import { signOffRoutes } from './signOffRoutes';
 import { Stack } from './Stack';
 import { syncRoutes } from './syncRoutes';
@@ -37,12 +37,12 @@ const deskRoutes = (
 const ROUTES_BY_SESSION_STATUS = { signedOut: signInRoutes, needsDesk: connectDeskRoutes, ready: deskRoutes };
 
 export function RootNavigator() {
-  const { status } = useSession();
+  const { status, loadError, restoreSession } = useSession();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   if (status === 'loading') {
-    return null;
+    return loadError && <SessionLoadError error={loadError} onRetry={restoreSession} />;
   }
   // The key unmounts every screen, sheet and dialog of the previous status before its workspace is gone.
   return (
@@ -52,12 +52,9 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
       onReady={hideSplashScreen}
     >
-      <ConfirmProvider>
-        <Portal.Host>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>{ROUTES_BY_SESSION_STATUS[status]}</Stack.Navigator>
-          <PendingConfirmDialog />
-        </Portal.Host>
-      </ConfirmProvider>
+      <OverlayHost>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>{ROUTES_BY_SESSION_STATUS[status]}</Stack.Navigator>
+      </OverlayHost>
     </NavigationContainer>
   );
 }

@@ -1,7 +1,6 @@
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
@@ -28,17 +27,12 @@ export function OutlinedButton({
   const styles = useStyles(createStyles);
   const canClear = Boolean(onClear && valueText) && !isDisabled;
 
-  function handlePress() {
-    Keyboard.dismiss();
-    onPress();
-  }
-
   return (
     <FieldFrame label={label} error={error} hint={hint} isInvalid={isInvalid} style={style}>
       <Touchable
         aria-label={valueText ? `${accessibleLabel}: ${valueText}` : accessibleLabel}
         isDisabled={isDisabled}
-        onPress={handlePress}
+        onPress={() => onPress()}
         style={styles.target}
       >
         <Text

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { Button } from '@components/atoms/Button';
 import { IconTile } from '@components/atoms/IconTile';
 import { Text } from '@components/atoms/Text';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { useStyles } from '@hooks/useStyles';
 import { Overlay } from './Overlay';
+import { OverlayPortal } from './OverlayPortal';
 
 /** With `hasCancel` false it is an alert with one button. */
 export function ConfirmDialog({
@@ -24,7 +24,7 @@ export function ConfirmDialog({
   const styles = useStyles(createStyles);
 
   return (
-    <Portal>
+    <OverlayPortal>
       <Overlay label={title} position="center" onDismiss={onCancel} style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {icon && <IconTile icon={icon} size={48} tone={isDestructive ? 'red' : 'primary'} />}
@@ -42,7 +42,7 @@ export function ConfirmDialog({
           </ButtonRow>
         </ScrollView>
       </Overlay>
-    </Portal>
+    </OverlayPortal>
   );
 }
 

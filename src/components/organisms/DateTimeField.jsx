@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@components/atoms/Text';
 import { useFormField } from '@hooks/useFormField';
 import { useStyles } from '@hooks/useStyles';
 import { DateTimeInput } from './DateTimeInput';
 
+// Widths at font scale 1. Larger text wraps the time onto its own line.
+const DATE_WIDTH = 150;
+const TIME_WIDTH = 128;
+
 /** An instant, as a day and a time side by side. The form value is an ISO string. */
 export function DateTimeField({ name, label, hint, onValueChange, minimumDate, maximumDate, isDisabled }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   const field = useFormField(name);
   const message = field.error || hint;
   const inputProps = {
@@ -34,13 +39,13 @@ export function DateTimeField({ name, label, hint, onValueChange, minimumDate, m
           accessibleLabel={t('fields.dateOf', { label })}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
-          style={styles.date}
+          style={[styles.date, { flexBasis: DATE_WIDTH * fontScale }]}
         />
         <DateTimeInput
           {...inputProps}
           mode="time"
           accessibleLabel={t('fields.timeOf', { label })}
-          style={styles.time}
+          style={[styles.time, { flexBasis: TIME_WIDTH * fontScale }]}
         />
       </View>
       {Boolean(message) && (

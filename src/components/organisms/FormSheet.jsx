@@ -1,8 +1,9 @@
 import { FormikProvider } from 'formik';
-import { Portal } from 'react-native-paper';
+import { useState } from 'react';
 import { useConfirmDiscard } from '@hooks/useDiscardGuard';
 import { SubmitButton } from '@components/molecules/SubmitButton';
 import { useForm } from '@hooks/useForm';
+import { OverlayPortal } from './OverlayPortal';
 import { SheetFrame } from './SheetFrame';
 
 /**
@@ -12,9 +13,9 @@ import { SheetFrame } from './SheetFrame';
 export function FormSheet(props) {
   // The form's state lives inside the Portal: state outside it reaches a TextInput one render late, which moves the cursor.
   return (
-    <Portal>
+    <OverlayPortal>
       <FormSheetContent {...props} />
-    </Portal>
+    </OverlayPortal>
   );
 }
 
@@ -35,18 +36,20 @@ function FormSheetContent({
   children,
 }) {
   const confirmDiscard = useConfirmDiscard();
+  const [isClosing, setIsClosing] = useState(false);
   const form = useForm({ initialValues, validationSchema, onSubmit: submitAndDismiss });
 
   async function submitAndDismiss(values, formikHelpers) {
     const result = await onSubmit(values, formikHelpers);
     if (result !== false) {
-      onDismiss();
+      // While it slides out, the sheet absorbs the second tap of a double tap, which would hit the screen's main action.
+      setIsClosing(true);
     }
     return result;
   }
 
   async function requestDismiss() {
-    if (!form.dirty || (await confirmDiscard())) {
+    if (!form.hasUnsavedInput() || (await confirmDiscard())) {
       onDismiss();
     }
   }
@@ -56,6 +59,8 @@ function FormSheetContent({
       <SheetFrame
         title={title}
         onDismiss={requestDismiss}
+        isClosing={isClosing}
+        onClosed={onDismiss}
         footer={
           <>
             <SubmitButton form={form} label={submitLabel} icon={submitIcon} variant={submitVariant} />

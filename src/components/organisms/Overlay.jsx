@@ -10,7 +10,7 @@ const TOP_CLEARANCE = 16;
  * A backdrop with a dialog that stays above the keyboard. Render it inside a Portal.
  * A press on the backdrop and Android's back button both call `onDismiss`.
  */
-export function Overlay({ label, role = 'dialog', position, onDismiss, style, children }) {
+export function Overlay({ label, position, isClosing = false, onDismiss, style, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [maxHeight, setMaxHeight] = useState();
@@ -27,13 +27,13 @@ export function Overlay({ label, role = 'dialog', position, onDismiss, style, ch
     >
       <View onLayout={updateMaxHeight} style={styles.area}>
         <Modal
-          visible
+          visible={!isClosing}
           onDismiss={onDismiss}
           overlayAccessibilityLabel={t('actions.dismiss')}
           style={styles[position]}
           contentContainerStyle={styles.surface}
         >
-          <View role={role} aria-modal aria-label={label} style={[{ maxHeight }, style]}>
+          <View role="dialog" aria-modal aria-label={label} style={[{ maxHeight }, style]}>
             {children}
           </View>
         </Modal>

@@ -1,5 +1,5 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,28 +9,43 @@ import { useStyles } from '@hooks/useStyles';
 import { Overlay } from './Overlay';
 
 const SLIDE_DISTANCE = 120;
-const SLIDE_DURATION_MS = 200;
+const SLIDE_DURATION_MS = 250;
 
-/** The layout that BottomSheet and FormSheet share. Render it inside a Portal. */
-export function SheetFrame({ title, onDismiss, footer, isScrollable = true, isPadded = true, children }) {
+/** The layout that BottomSheet and FormSheet share. With `isClosing` it slides out, then calls `onClosed`. */
+export function SheetFrame({
+  title,
+  onDismiss,
+  isClosing = false,
+  onClosed,
+  footer,
+  isScrollable = true,
+  isPadded = true,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
 
+  const handleAnimationEnd = useEffectEvent(({ finished }) => {
+    if (finished && isClosing) {
+      onClosed();
+    }
+  });
+
   useEffect(() => {
     const animation = Animated.timing(translateY, {
-      toValue: 0,
+      toValue: isClosing ? SLIDE_DISTANCE : 0,
       duration: SLIDE_DURATION_MS,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: true,
     });
-    animation.start();
+    animation.start((result) => handleAnimationEnd(result));
     return () => animation.stop();
-  }, [translateY]);
+  }, [isClosing, translateY]);
 
   return (
-    <Overlay label={title} position="bottom" onDismiss={onDismiss}>
+    <Overlay label={title} position="bottom" isClosing={isClosing} onDismiss={onDismiss}>
       <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}>
         <View style={styles.header}>
           <Text role="heading" variant="barTitle" numberOfLines={2} style={styles.title}>

@@ -10,7 +10,7 @@ import { IconTile } from '@components/atoms/IconTile';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
-import { hideToast } from '@services/toast';
+import { hideToast } from '@hooks/toast';
 
 const TOAST_TYPES = {
   success: { tone: 'green', icon: faCircleCheck },
@@ -18,8 +18,8 @@ const TOAST_TYPES = {
   error: { tone: 'red', icon: faCircleExclamation },
 };
 
-// Clears the footer button, the tab bar and the floating button, so that a toast covers no main action.
-const BOTTOM_CLEARANCE = 144;
+// Clears the footer button and the tab bar.
+const BOTTOM_CLEARANCE = 88;
 
 const toastConfig = { message: ({ props, isVisible }) => isVisible && <ToastCard {...props} /> };
 
