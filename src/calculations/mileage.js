@@ -5,7 +5,7 @@ import { createStandstillFilter } from './standstillFilter';
  * @typedef {{lat: number, lng: number, accuracyM: number|null, ts: string}} TrackPoint
  * @typedef {{lat: number, lng: number, timeMs: number}} Fix A usable track point with its parsed time.
  * @typedef {{travelStartedAt: string, arrivedAt: string|null}} TravelInterval
- * @typedef {{mileageKm: number, lastFix: Fix|null, hasGap: boolean}} TrackSummary
+ * @typedef {{mileageKm: number, lastFix: Fix|null, hasGap: boolean, standstillStartMs: number|null}} TrackSummary
  */
 
 const MAX_ACCURACY_M = 50;
@@ -75,11 +75,16 @@ export function createMileageAccumulator(travelStartedAt, onFixFinalized) {
 
   /** @returns {TrackSummary} `hasGap` covers the interval from the start of travel to `lastFix`. */
   function getSummary() {
-    if (!lastFix) return { mileageKm: 0, lastFix: null, hasGap: false };
+    if (!lastFix) return { mileageKm: 0, lastFix: null, hasGap: false, standstillStartMs: null };
     const bufferedFixes = standstillFilter.getBufferedFixes();
     const totalM = finalizedM + calculatePathLengthM([lastFinalizedFix ?? firstFix, ...bufferedFixes]);
     const hasStartGap = firstFix.timeMs - Date.parse(travelStartedAt) > MAX_GAP_MS;
-    return { mileageKm: Math.round(totalM / 100) / 10, lastFix, hasGap: hasStartGap || hasInnerGap };
+    return {
+      mileageKm: Math.round(totalM / 100) / 10,
+      lastFix,
+      hasGap: hasStartGap || hasInnerGap,
+      standstillStartMs: standstillFilter.getStandstillStartMs(),
+    };
   }
 
   return { addFix, getSummary, getBufferedFixes: standstillFilter.getBufferedFixes };

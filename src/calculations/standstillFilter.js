@@ -33,6 +33,8 @@ export function createStandstillFilter(onFixFinalized) {
   return {
     addFix,
     getBufferedFixes: () => run,
+    /** Returns when the standstill that the track ends in began, or null if it ends in motion. */
+    getStandstillStartMs: () => (run.length > 0 && isStandstill(run) ? run[0].timeMs : null),
     clearBuffer() {
       run = [];
     },

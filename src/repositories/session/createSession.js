@@ -62,6 +62,8 @@ export function createSession(services) {
   async function restoreSession() {
     try {
       const account = await accountStorage.readAccount();
+      // The process may have ended during a sign-out, before GPS was stopped.
+      if (!account?.desk) await workspaces.closeWorkspace();
       if (account) {
         switchApiUser(account.user.id);
         await openAccount(account);
@@ -158,7 +160,7 @@ export function createSession(services) {
   /** Stops all activity, as the end of the process would. */
   async function closeSession() {
     unsubscribeFromConnectivity();
-    await state.workspace?.sync.stopSync();
+    await workspaces.suspendWorkspace();
   }
 
   function serializeCommand(command) {

@@ -1,14 +1,18 @@
 import { openWorkspace } from '@sync/workspace';
 
+import { startTrackingReconciler, stopTracking } from '../trackingReconciler';
+
 /** Owns the one open workspace, with the sync and the tracking that run on it. */
 export function createWorkspaceHolder(services) {
   let workspace = null;
+  let trackingReconciler = null;
 
   /** Opens the workspace unless it is open, and starts its sync. */
   async function openOrResumeWorkspace({ apiClient, user, desk }) {
-    if (workspace?.userId !== user.id || workspace.deskId !== desk.id) {
-      await closeWorkspace();
+    if (workspace && (workspace.userId !== user.id || workspace.deskId !== desk.id)) await closeWorkspace();
+    if (!workspace) {
       workspace = await openWorkspace({ services, apiClient, user, desk });
+      trackingReconciler = startTrackingReconciler(workspace);
     }
     workspace.sync.startSync();
     return workspace;
@@ -18,8 +22,16 @@ export function createWorkspaceHolder(services) {
   async function closeWorkspace() {
     const closingWorkspace = workspace;
     workspace = null;
+    await trackingReconciler?.detach();
+    // A failure to stop GPS must not leave the desk's data on the phone.
+    await Promise.allSettled([stopTracking(services)]);
     await closingWorkspace?.clearDownloadedData();
   }
 
-  return { openWorkspace: openOrResumeWorkspace, closeWorkspace };
+  /** Stops sync and reconciling, as the end of the process would. GPS keeps recording. */
+  async function suspendWorkspace() {
+    await Promise.all([workspace?.sync.stopSync(), trackingReconciler?.detach()]);
+  }
+
+  return { openWorkspace: openOrResumeWorkspace, closeWorkspace, suspendWorkspace };
 }

@@ -1,5 +1,10 @@
+import { getLocales } from 'expo-localization';
 import * as Location from 'expo-location';
 
+import { createI18n } from '@i18n/createI18n';
+import { resolveLocale } from '@i18n/resolveLocale';
+
+import { readPreferences } from '../storage/preferenceStorage';
 import { LOCATION_TASK_NAME, stopLocationTask } from './locationTask';
 
 /**
@@ -60,9 +65,18 @@ async function getCurrentPosition() {
   return location && { lat: location.coords.latitude, lng: location.coords.longitude };
 }
 
+async function createServiceNotification(keyValueStorage) {
+  const { language = 'system' } = await readPreferences(keyValueStorage);
+  const { t } = createI18n(resolveLocale(language, getLocales()).language);
+  return {
+    notificationTitle: t('visitDetail:notification.title'),
+    notificationBody: t('visitDetail:notification.body'),
+  };
+}
+
 /** Starts or restarts the background task. Android throws unless the app is in the foreground. */
-function startTracking({ notificationTitle, notificationBody }) {
-  return Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+async function startTracking(keyValueStorage) {
+  await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
     accuracy: Location.Accuracy.High,
     timeInterval: FIX_INTERVAL_MS,
     distanceInterval: 0,
@@ -70,17 +84,17 @@ function startTracking({ notificationTitle, notificationBody }) {
     // The native default is true, and a paused iOS task does not resume by itself.
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
-    foregroundService: { notificationTitle, notificationBody },
+    foregroundService: await createServiceNotification(keyValueStorage),
   });
 }
 
-export function createLocationService() {
+export function createLocationService({ keyValueStorage }) {
   return {
     getPermission,
     requestForegroundPermission,
     requestBackgroundPermission,
     getCurrentPosition,
-    startTracking,
+    startTracking: () => startTracking(keyValueStorage),
     stopTracking: stopLocationTask,
   };
 }

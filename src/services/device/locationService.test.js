@@ -2,6 +2,7 @@ import * as Location from 'expo-location';
 
 import { createLocationService } from './locationService';
 
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en', languageTag: 'en-US' }] }));
 jest.mock('expo-task-manager', () => ({}));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
@@ -16,7 +17,7 @@ jest.mock('expo-location', () => ({
 }));
 
 const GRANTED = { status: 'granted', canAskAgain: true };
-const locationService = createLocationService();
+const locationService = createLocationService({ keyValueStorage: { getItem: async () => '{"language":"es"}' } });
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -47,8 +48,8 @@ it.each([{ android: { accuracy: 'coarse' } }, { ios: { accuracy: 'reduced' } }])
   },
 );
 
-it('starts unpaused high-accuracy updates in a foreground service', async () => {
-  await locationService.startTracking({ notificationTitle: 'Title', notificationBody: 'Body' });
+it('starts unpaused high-accuracy updates in a foreground service, announced in the chosen language', async () => {
+  await locationService.startTracking();
 
   expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith('waydesk-mileage', {
     accuracy: 4,
@@ -57,7 +58,10 @@ it('starts unpaused high-accuracy updates in a foreground service', async () => 
     activityType: 2,
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
-    foregroundService: { notificationTitle: 'Title', notificationBody: 'Body' },
+    foregroundService: {
+      notificationTitle: 'Registrando el kilometraje',
+      notificationBody: 'El GPS se apaga cuando pulsas Llegar.',
+    },
   });
 });
 

@@ -5,6 +5,8 @@ const PREFERENCES_KEY = 'preferences';
  * @property {'system' | 'light' | 'dark'} [appearance]
  * @property {'system' | 'en' | 'es'} [language]
  * @property {'km' | 'mi'} [distanceUnit]
+ * @property {boolean} [hasSeenBatteryWarning]
+ * @property {boolean} [hasSeenAlwaysExplanation] The offer of the "always" location permission.
  */
 
 /** @returns {Promise<Preferences>} Only the preferences that the user has set. */

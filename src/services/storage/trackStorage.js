@@ -1,10 +1,11 @@
 import pLimit from 'p-limit';
 
+import { createEmitter } from '../emitter';
 import { decodeTrackChunk, encodeTrackChunk } from './trackChunk';
 
 /** @typedef {{userId: string, deskId: string, visitId: string}} TrackId */
 
-export const POINTS_PER_CHUNK = 200;
+const POINTS_PER_CHUNK = 200;
 const ACTIVE_TRACK_KEY = 'activeTrack';
 
 function getOwnerPrefix({ userId, deskId }) {
@@ -21,7 +22,7 @@ function getTrackPrefix(trackId) {
  */
 export function createTrackStorage(keyValueStorage) {
   const runExclusive = pLimit(1);
-  const listeners = new Set();
+  const appendedBatches = createEmitter();
   let openChunk = null;
 
   async function listKeySuffixes(prefix) {
@@ -60,7 +61,7 @@ export function createTrackStorage(keyValueStorage) {
     const prefix = getTrackPrefix(trackId);
     if (openChunk?.prefix !== prefix) openChunk = await createNextChunk(prefix);
     openChunk.points = openChunk.points.concat(points);
-    listeners.forEach((listener) => listener({ visitId: trackId.visitId, points }));
+    appendedBatches.emit({ visitId: trackId.visitId, points });
     await writeOpenChunk();
     return true;
   }
@@ -71,6 +72,12 @@ export function createTrackStorage(keyValueStorage) {
     const indexes = (await listChunkIndexes(prefix)).filter((index) => index !== currentChunk?.index);
     const entries = indexes.length > 0 ? await keyValueStorage.multiGet(indexes.map((index) => prefix + index)) : [];
     return entries.flatMap(([, value]) => decodeTrackChunk(value)).concat(currentChunk?.points ?? []);
+  }
+
+  async function copyTrack(sourceId, targetId) {
+    const points = await readPoints(sourceId);
+    openChunk = { ...(await createNextChunk(getTrackPrefix(targetId))), points };
+    await writeOpenChunk();
   }
 
   async function deleteTrack(trackId) {
@@ -93,14 +100,13 @@ export function createTrackStorage(keyValueStorage) {
     appendPoints: (points) => runExclusive(appendPoints, points),
     /** @param {TrackId} trackId */
     readPoints: (trackId) => runExclusive(readPoints, trackId),
+    /** Gives a visit that replaces a refused one the points driven so far. */
+    copyTrack: (sourceId, targetId) => runExclusive(copyTrack, sourceId, targetId),
     /** @param {TrackId} trackId */
     deleteTrack: (trackId) => runExclusive(deleteTrack, trackId),
     /** @param {{userId: string, deskId: string}} owner */
     listVisitIds: (owner) => runExclusive(listVisitIds, owner),
     /** Calls `listener({visitId, points})` for each appended batch. Returns the unsubscribe function. */
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: appendedBatches.subscribe,
   };
 }

@@ -101,3 +101,13 @@ it('deletes every chunk of a track', async () => {
 
   expect(await trackStorage.readPoints(TRACK_ID)).toEqual([]);
 });
+
+it('copies a track to another visit', async () => {
+  const { trackStorage } = await createActiveStorage();
+  const points = buildDrive({ pointCount: 250 });
+  await trackStorage.appendPoints(points);
+
+  await trackStorage.copyTrack(TRACK_ID, { ...TRACK_ID, visitId: 'visit-2' });
+
+  expect(await trackStorage.readPoints({ ...TRACK_ID, visitId: 'visit-2' })).toEqual(points);
+});
