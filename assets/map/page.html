@@ -115,7 +115,7 @@ return maplibregl$1;
 
 </script>
 <script>
-/* global window, pmtiles */
+/* global pmtiles */
 /* exported postToApp, openArchive, settleRangeRequest */
 
 const rangeRequests = new Map();
@@ -253,7 +253,7 @@ function createStyle(scene) {
 
 </script>
 <script>
-/* global window, document, maplibregl, pmtiles */
+/* global maplibregl, pmtiles */
 /* global postToApp, openArchive, settleRangeRequest, createStyle, createTrackData, REGION_LABEL_ZOOM */
 
 const STREET_ZOOM = 15;

@@ -1,4 +1,4 @@
-/* global window, pmtiles */
+/* global pmtiles */
 /* exported postToApp, openArchive, settleRangeRequest */
 
 const rangeRequests = new Map();

@@ -1,4 +1,4 @@
-/* global window, document, maplibregl, pmtiles */
+/* global maplibregl, pmtiles */
 /* global postToApp, openArchive, settleRangeRequest, createStyle, createTrackData, REGION_LABEL_ZOOM */
 
 const STREET_ZOOM = 15;

@@ -1,0 +1,82 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { calculateTimerMinutes, calculateTravelMinutes, isActiveSinceEarlierDay } from '@calculations/visitTimes';
+import { Icon } from '@components/atoms/Icon';
+import { Text } from '@components/atoms/Text';
+import { Touchable } from '@components/atoms/Touchable';
+import { useFormatters } from '@hooks/useFormatters';
+import { useStyles } from '@hooks/useStyles';
+import { useActiveVisit } from '@hooks/useVisitProgress';
+import { useVisitTracking } from '@hooks/useVisitTracking';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+
+import { ACTIVE_STATUS_ICONS } from './VisitDetail/VisitSummaryCard';
+
+/** Shows the user's visit in progress, and renders nothing without one. */
+export function ActiveVisitBanner({ style }) {
+  const { data: visit } = useActiveVisit();
+  return visit ? <Banner key={visit.id} visit={visit} style={style} /> : null;
+}
+
+function useProgressText(visit) {
+  const { t } = useTranslation('visitDetail');
+  const { formatDistance, formatDuration, formatTime } = useFormatters();
+  const { nowMs, mileageKm, mileageProblem, isMeasuring } = useVisitTracking(visit);
+
+  if (isActiveSinceEarlierDay(visit, nowMs)) return t('banner.forgotten');
+  if (visit.status === 'on_site') {
+    const duration = formatDuration(calculateTimerMinutes(visit, nowMs));
+    return t('banner.timer', { duration, time: formatTime(visit.arrivedAt) });
+  }
+  const parts = [
+    mileageKm !== null && formatDistance(mileageKm),
+    formatDuration(calculateTravelMinutes(visit, nowMs)),
+    isMeasuring && t('banner.gpsOn'),
+    mileageProblem && t(`mileageProblem.${mileageProblem}.title`),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+function Banner({ visit, style }) {
+  const { t } = useTranslation('visitDetail');
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const { data: customer } = useRecord('customers', visit.customerId);
+  const progressText = useProgressText(visit);
+
+  return (
+    <Touchable onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })} style={[styles.banner, style]}>
+      <View style={styles.tile}>
+        <Icon icon={ACTIVE_STATUS_ICONS[visit.status]} color="onAccent" />
+      </View>
+      <View style={styles.texts}>
+        <Text weight="bold" color="onAccent" numberOfLines={2}>
+          {t(`banner.${visit.status}`, { customer: customer?.name ?? visit.address })}
+        </Text>
+        <Text variant="secondary" color="onAccent" isTabular>
+          {progressText}
+        </Text>
+      </View>
+      <Icon icon={faChevronRight} size={13} color="onAccent" />
+    </Touchable>
+  );
+}
+
+function createStyles({ colors, radii, spacing }) {
+  return {
+    banner: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingHorizontal: 14,
+      paddingVertical: spacing.md,
+      borderRadius: radii.card,
+      backgroundColor: colors.accent,
+    },
+    tile: { padding: 10, borderRadius: radii.input, backgroundColor: colors.accentContainer },
+    texts: { flex: 1 },
+  };
+}

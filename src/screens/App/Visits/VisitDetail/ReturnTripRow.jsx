@@ -1,0 +1,57 @@
+import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@components/atoms/Button';
+import { ListRow } from '@components/molecules/ListRow';
+import { useAction } from '@hooks/useAction';
+import { useFormatters } from '@hooks/useFormatters';
+import { useSaveReturnMileage } from '@hooks/useVisitProgress';
+
+import { DistanceSheet } from './DistanceSheet';
+
+export function ReturnTripRow({ visit, canEdit }) {
+  const { t } = useTranslation('visitDetail');
+  const { formatDistance } = useFormatters();
+  const saveReturnMileage = useSaveReturnMileage();
+  const [isEditing, setIsEditing] = useState(false);
+  const hasReturnTrip = visit.returnMileageKm !== null;
+  const outboundKm = visit.mileageSource ? visit.mileageKm : null;
+  const openSheet = canEdit ? () => setIsEditing(true) : undefined;
+
+  const removeReturnTrip = useAction(async () => {
+    await saveReturnMileage(visit.id, null);
+    setIsEditing(false);
+  });
+
+  return (
+    <>
+      {hasReturnTrip ? (
+        <ListRow
+          icon={faRotateLeft}
+          label={t('returnTrip.title')}
+          title={formatDistance(visit.returnMileageKm)}
+          onPress={openSheet}
+        />
+      ) : (
+        <ListRow icon={faRotateLeft} title={t('returnTrip.add')} titleColor="primary" onPress={openSheet} />
+      )}
+      {isEditing && (
+        <DistanceSheet
+          title={t('returnTrip.title')}
+          label={t('returnTrip.distance')}
+          hint={outboundKm === null ? undefined : t('returnTrip.hint', { distance: formatDistance(outboundKm) })}
+          submitLabel={t('returnTrip.save')}
+          distanceKm={visit.returnMileageKm ?? outboundKm}
+          footer={
+            hasReturnTrip && (
+              <Button variant="text" size="small" label={t('returnTrip.remove')} onPress={removeReturnTrip.run} />
+            )
+          }
+          onSave={(distanceKm) => saveReturnMileage(visit.id, distanceKm)}
+          onDismiss={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
+import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
+import { faCalendarPlus } from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
+import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { useNavigation } from '@react-navigation/native';
+import { canEditVisit, canTransitionVisit } from '@waydesk/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@components/atoms/IconButton';
+import { CompleteVisitSheet } from '@components/organisms/CompleteVisitSheet';
+import { Screen } from '@components/organisms/Screen';
+import { ScrollBody } from '@components/organisms/ScrollBody';
+import { useCurrentMember } from '@hooks/useMembers';
+import { useSyncNow } from '@hooks/useSyncStatus';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+
+import { ArriveSheet } from './ArriveSheet';
+import { CancelVisitSheet } from './CancelVisitSheet';
+import { useFollowUps } from './useFollowUps';
+import { useOpenInMaps } from './useOpenInMaps';
+import { VisitEntries } from './VisitEntries';
+import { VisitInfoRows } from './VisitInfoRows';
+import { hasMainAction, VisitMainAction } from './VisitMainAction';
+import { VisitOverview } from './VisitOverview';
+import { VisitTimeline } from './VisitTimeline';
+
+export function VisitDetail({ visit }) {
+  const { t } = useTranslation('visitDetail');
+  const navigation = useNavigation();
+  const member = useCurrentMember();
+  const syncNow = useSyncNow();
+  const { data: customer } = useRecord('customers', visit.customerId);
+  const { canSignOff, offerSignOff, offerReschedule, openReschedule } = useFollowUps(visit);
+  const openInMaps = useOpenInMaps(visit);
+  const [openSheet, setOpenSheet] = useState(null);
+  const canEdit = canEditVisit(member, visit);
+
+  const menuItems = [
+    openInMaps && { icon: faDiamondTurnRight, label: t('openInMaps'), onPress: openInMaps },
+    {
+      icon: faBuilding,
+      label: t('viewCustomer'),
+      onPress: () => navigation.navigate('CustomerDetail', { customerId: visit.customerId }),
+    },
+    visit.status === 'completed' && { icon: faCalendarPlus, label: t('followUp'), onPress: openReschedule },
+    canEdit &&
+      canTransitionVisit(visit.status, 'cancelled') && {
+        icon: faBan,
+        label: t('cancel.submit'),
+        isDestructive: true,
+        onPress: () => setOpenSheet('cancel'),
+      },
+  ];
+
+  function closeSheet() {
+    setOpenSheet(null);
+  }
+
+  return (
+    <Screen
+      title={customer?.name ?? t('words.visit')}
+      actions={
+        canEdit && (
+          <IconButton
+            variant="appBar"
+            icon={faPen}
+            label={t('edit')}
+            onPress={() => navigation.navigate('VisitEdit', { visitId: visit.id })}
+          />
+        )
+      }
+      menuItems={menuItems}
+      footer={
+        hasMainAction({ visit, member, canSignOff }) && (
+          <VisitMainAction
+            visit={visit}
+            onArrive={() => setOpenSheet('arrive')}
+            onComplete={() => setOpenSheet('complete')}
+          />
+        )
+      }
+    >
+      <ScrollBody onRefresh={syncNow}>
+        <VisitOverview visit={visit} canEdit={canEdit} />
+        <VisitTimeline visit={visit} />
+        <VisitInfoRows visit={visit} customer={customer} canEdit={canEdit} />
+        <VisitEntries visitId={visit.id} />
+      </ScrollBody>
+      {openSheet === 'arrive' && <ArriveSheet visit={visit} onDismiss={closeSheet} />}
+      {openSheet === 'complete' && (
+        <CompleteVisitSheet visit={visit} onCompleted={offerSignOff} onDismiss={closeSheet} />
+      )}
+      {openSheet === 'cancel' && (
+        <CancelVisitSheet visit={visit} onCancelled={offerReschedule} onDismiss={closeSheet} />
+      )}
+    </Screen>
+  );
+}

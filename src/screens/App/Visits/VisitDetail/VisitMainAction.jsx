@@ -1,0 +1,62 @@
+import { faCalendarPlus } from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
+import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
+import { canEditVisit } from '@waydesk/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@components/atoms/Button';
+import { useAction } from '@hooks/useAction';
+
+import { useFollowUps } from './useFollowUps';
+import { useStartVisitFlow } from './useStartVisitFlow';
+
+/** Only a visit's technician starts it and arrives; a manager can also complete or reschedule it. */
+export function hasMainAction({ visit, member, canSignOff }) {
+  if (visit.status === 'scheduled' || visit.status === 'travelling') return visit.technicianId === member.userId;
+  return visit.status === 'completed' ? canSignOff : canEditVisit(member, visit);
+}
+
+export function VisitMainAction({ visit, onArrive, onComplete }) {
+  const { t } = useTranslation('visitDetail');
+  const { checkNoActiveVisit, runStartTravel } = useStartVisitFlow(visit);
+  const { openSignOff, openReschedule } = useFollowUps(visit);
+  const startTravel = useAction(runStartTravel);
+
+  async function arriveWithoutTravel() {
+    if (await checkNoActiveVisit()) onArrive();
+  }
+
+  switch (visit.status) {
+    case 'scheduled':
+      return (
+        <>
+          <Button
+            icon={faCar}
+            label={t('steps.startTravel')}
+            isLoading={startTravel.isRunning}
+            onPress={startTravel.run}
+          />
+          <Button
+            variant="text"
+            size="small"
+            label={t('steps.alreadyOnSite')}
+            onPress={arriveWithoutTravel}
+            style={styles.alternative}
+          />
+        </>
+      );
+    case 'travelling':
+      return <Button icon={faLocationDot} label={t('steps.arrive')} onPress={onArrive} />;
+    case 'on_site':
+      return <Button icon={faCheck} label={t('steps.complete')} onPress={onComplete} />;
+    case 'completed':
+      return <Button icon={faSignature} label={t('steps.signOff')} onPress={openSignOff} />;
+    default:
+      return <Button icon={faCalendarPlus} label={t('steps.reschedule')} onPress={openReschedule} />;
+  }
+}
+
+const styles = StyleSheet.create({ alternative: { marginTop: -4, marginBottom: -8 } });

@@ -1,0 +1,33 @@
+import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
+import { useTranslation } from 'react-i18next';
+
+import { getVisitPin } from '@calculations/visitPin';
+import { Button } from '@components/atoms/Button';
+import { Screen } from '@components/organisms/Screen';
+import { useTrack } from '@hooks/useVisitTracking';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+import { SiteMap } from '@map/SiteMap';
+
+import { useOpenInMaps } from './useOpenInMaps';
+import { VisitLoader } from './VisitLoader';
+
+export function VisitMapScreen({ route }) {
+  return <VisitLoader visitId={route.params.visitId}>{(visit) => <VisitMap visit={visit} />}</VisitLoader>;
+}
+
+function VisitMap({ visit }) {
+  const { t } = useTranslation('visitDetail');
+  const { data: customer } = useRecord('customers', visit.customerId);
+  const track = useTrack(visit);
+  const openInMaps = useOpenInMaps(visit);
+
+  return (
+    <Screen
+      title={customer?.name ?? t('words.visit')}
+      subtitle={visit.address}
+      footer={openInMaps && <Button icon={faDiamondTurnRight} label={t('openInMaps')} onPress={openInMaps} />}
+    >
+      <SiteMap pin={getVisitPin(visit)} path={track?.path} address={visit.address} isInteractive />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@components/molecules/ListRow';
+import { TicketPickerSheet } from '@components/organisms/TicketPickerSheet';
+import { useAction } from '@hooks/useAction';
+import { useFormatters } from '@hooks/useFormatters';
+import { useLinkVisitTicket } from '@hooks/useVisits';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+
+/** Opens the visit's ticket. Without one, it links an existing ticket or creates one, in any status. */
+export function VisitTicketRow({ visit }) {
+  const { t } = useTranslation('visitDetail');
+  const navigation = useNavigation();
+  const { formatTicketLabel } = useFormatters();
+  const { data: ticket } = useRecord('tickets', visit.ticketId);
+  const linkTicket = useAction(useLinkVisitTicket());
+  const [isPicking, setIsPicking] = useState(false);
+
+  if (visit.ticketId) {
+    return (
+      <ListRow
+        icon={faTicket}
+        label={t('words.ticket')}
+        title={ticket ? formatTicketLabel(ticket) : t('states.loading')}
+        onPress={() => navigation.navigate('TicketDetail', { ticketId: visit.ticketId })}
+      />
+    );
+  }
+  return (
+    <>
+      <ListRow icon={faTicket} title={t('ticket.link')} titleColor="primary" onPress={() => setIsPicking(true)} />
+      {isPicking && (
+        <TicketPickerSheet
+          customerId={visit.customerId}
+          actionLabel={t('ticket.create')}
+          onAction={() => navigation.navigate('TicketEdit', { visitId: visit.id })}
+          onSelect={(ticketId) => linkTicket.run(visit.id, ticketId)}
+          onDismiss={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { faBatteryHalf } from '@fortawesome/free-solid-svg-icons/faBatteryHalf';
+import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { findLocationProblem } from '@calculations/trackingState';
+import { useConfirm } from '@context/ConfirmContext';
+import { usePreferences } from '@context/PreferencesContext';
+import { useLocationPermission } from '@hooks/useLocationPermission';
+import { useActiveVisit, useStartTravel } from '@hooks/useVisitProgress';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+
+/** The questions that come before and after the start of a visit, in order. */
+export function useStartVisitFlow(visit) {
+  const { t } = useTranslation('visitDetail');
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { hasSeenBatteryWarning, hasSeenAlwaysExplanation, updatePreferences } = usePreferences();
+  const { requestForeground, requestBackground } = useLocationPermission();
+  const { data: activeVisit } = useActiveVisit();
+  const { data: activeCustomer } = useRecord('customers', activeVisit?.customerId);
+  const startTravel = useStartTravel();
+
+  /** Resolves to false, after explaining, while another visit is active. */
+  async function checkNoActiveVisit() {
+    if (!activeVisit) return true;
+    const shouldOpen = await confirm({
+      icon: faRoute,
+      title: t('secondVisit.title'),
+      message: t(`secondVisit.${activeVisit.status}`, { customer: activeCustomer?.name ?? activeVisit.address }),
+      confirmLabel: t('secondVisit.open'),
+      cancelLabel: t('notNow'),
+    });
+    if (shouldOpen) navigation.push('VisitDetail', { visitId: activeVisit.id });
+    return false;
+  }
+
+  async function confirmBatteryUse() {
+    if (hasSeenBatteryWarning) return true;
+    const isAccepted = await confirm({
+      icon: faBatteryHalf,
+      title: t('battery.title'),
+      message: t('battery.message'),
+      confirmLabel: t('actions.continue'),
+    });
+    if (isAccepted) await updatePreferences({ hasSeenBatteryWarning: true });
+    return isAccepted;
+  }
+
+  async function offerAlwaysPermission(permission) {
+    if (hasSeenAlwaysExplanation || findLocationProblem(permission) || permission.background === 'granted') return;
+    const isAccepted = await confirm({
+      icon: faLocationCrosshairs,
+      title: t('always.title'),
+      message: t('always.message'),
+      confirmLabel: t('actions.continue'),
+      cancelLabel: t('notNow'),
+    });
+    await updatePreferences({ hasSeenBatteryWarning: true, hasSeenAlwaysExplanation: true });
+    if (isAccepted) await requestBackground();
+  }
+
+  async function runStartTravel() {
+    if (!(await checkNoActiveVisit()) || !(await confirmBatteryUse())) return;
+    const permission = await requestForeground();
+    // Travel starts first: on Android the "always" request leaves the app, and GPS cannot start in the background.
+    await startTravel(visit.id);
+    await offerAlwaysPermission(permission);
+  }
+
+  return { checkNoActiveVisit, runStartTravel };
+}
