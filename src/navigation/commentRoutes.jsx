@@ -1,3 +1,15 @@
-import { Stack } from './Stack';
+import { CommentComposerScreen } from '@screens/App/Comments/CommentComposerScreen';
+import { PhotoViewerScreen } from '@screens/App/Comments/PhotoViewerScreen';
+import { FORM_SCREEN_OPTIONS, Stack } from './Stack';
 
-export const commentRoutes = <Stack.Group />;
+export const commentRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="CommentComposer" component={CommentComposerScreen} options={FORM_SCREEN_OPTIONS} />
+    {/* A horizontal swipe changes the photo, so it must not also close the screen. */}
+    <Stack.Screen
+      name="PhotoViewer"
+      component={PhotoViewerScreen}
+      options={{ animation: 'fade', gestureEnabled: false }}
+    />
+  </Stack.Group>
+);

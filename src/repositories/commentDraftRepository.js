@@ -9,10 +9,6 @@ export function getDraftStorage(workspace) {
   return createCommentDraftStorage(workspace.services.keyValueStorage, workspace);
 }
 
-export function isDraftEmpty({ body, photos }) {
-  return body.trim() === '' && photos.length === 0;
-}
-
 /**
  * @param {import('./entryRepository').EntryParent} parent
  * @returns {Promise<CommentDraft>} the stored draft, or an empty one

@@ -49,6 +49,10 @@ export async function removeDraftPhoto(workspace, draft, photo) {
   await workspace.services.fileStorage.deleteFile(photo.path);
 }
 
+export function getDraftPhotoUri(workspace, photo) {
+  return workspace.services.fileStorage.getFileUri(photo.path);
+}
+
 async function addDraftPhotos(workspace, draft, uris) {
   for (const uri of uris) {
     await addDraftPhoto(workspace, draft, uri);

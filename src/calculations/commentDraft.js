@@ -1,0 +1,3 @@
+export function isDraftEmpty({ body, photos }) {
+  return body.trim() === '' && photos.length === 0;
+}

@@ -1,0 +1,69 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { isDraftEmpty } from '@calculations/commentDraft';
+import { useWorkspace } from '@context/SessionContext';
+import {
+  discardCommentDraft,
+  postCommentDraft,
+  readCommentDraft,
+  saveDraftText,
+} from '@repositories/commentDraftRepository';
+import { getDraftPhotoUri, pickDraftPhotos, removeDraftPhoto } from '@repositories/draftPhotoRepository';
+
+import { useWorkspaceQuery } from './useWorkspaceQuery';
+
+const DRAFT_QUERY_KEY = 'comment-drafts';
+
+/** @param {import('@repositories/entryRepository').EntryParent} parent */
+export function useCommentDraft(parent) {
+  return useDraftQuery(parent, 'composer');
+}
+
+/** @returns {import('@repositories/commentDraftRepository').CommentDraft|null} null unless it has text or a photo */
+export function useUnpostedDraft(parent) {
+  const { data: draft } = useDraftQuery(parent, 'preview');
+  return draft && !isDraftEmpty(draft) ? draft : null;
+}
+
+export function useDraftPhotoUri(photo) {
+  return useWorkspaceQuery({
+    queryKey: ['draft-photo', photo.key],
+    resources: [],
+    read: (workspace) => getDraftPhotoUri(workspace, photo),
+  });
+}
+
+/** Drafts are not records, so each command refreshes the draft queries itself, also when it rejects. */
+export function useDraftCommands() {
+  const workspace = useWorkspace();
+  const queryClient = useQueryClient();
+
+  return useMemo(() => {
+    function bindCommand(command) {
+      return async (...commandArguments) => {
+        try {
+          await command(workspace, ...commandArguments);
+        } finally {
+          await queryClient.invalidateQueries({ queryKey: [workspace.userId, workspace.deskId, DRAFT_QUERY_KEY] });
+        }
+      };
+    }
+    return {
+      saveText: bindCommand(saveDraftText),
+      pickPhotos: bindCommand(pickDraftPhotos),
+      removePhoto: bindCommand(removeDraftPhoto),
+      postDraft: bindCommand(postCommentDraft),
+      discardDraft: bindCommand(discardCommentDraft),
+    };
+  }, [queryClient, workspace]);
+}
+
+// The composer has a query of its own, so it always starts from storage and never from a preview's cached copy.
+function useDraftQuery({ ticketId = null, visitId = null }, readerName) {
+  return useWorkspaceQuery({
+    queryKey: [DRAFT_QUERY_KEY, visitId ?? ticketId, readerName],
+    resources: [],
+    read: (workspace) => readCommentDraft(workspace, { ticketId, visitId }),
+  });
+}

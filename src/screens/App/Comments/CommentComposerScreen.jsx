@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '@components/organisms/QueryState';
+import { Screen } from '@components/organisms/Screen';
+import { useCommentDraft } from '@hooks/useCommentDraft';
+import { CommentComposer } from './CommentComposer';
+
+export function CommentComposerScreen({ route }) {
+  const { ticketId, visitId, isPublic = false } = route.params;
+  const { t } = useTranslation('comments');
+  const draftQuery = useCommentDraft({ ticketId, visitId });
+
+  if (!draftQuery.data) {
+    return (
+      <Screen variant="close" title={t('composer.title')}>
+        <QueryState query={draftQuery} />
+      </Screen>
+    );
+  }
+  return <CommentComposer key={visitId ?? ticketId} storedDraft={draftQuery.data} isPublicByDefault={isPublic} />;
+}

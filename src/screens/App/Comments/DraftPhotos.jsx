@@ -1,0 +1,80 @@
+import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
+import { faImages } from '@fortawesome/free-solid-svg-icons/faImages';
+import { LIMITS } from '@waydesk/domain';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Notice } from '@components/molecules/Notice';
+import { SectionHeader } from '@components/molecules/SectionHeader';
+import { useServices } from '@context/ServicesContext';
+import { useAction } from '@hooks/useAction';
+import { useFormatters } from '@hooks/useFormatters';
+import { useStyles } from '@hooks/useStyles';
+import { DraftPhotoTile } from './DraftPhotoTile';
+import { PhotoSourceTile } from './PhotoSourceTile';
+
+const MAX_PHOTO_COUNT = LIMITS.commentPhotoCount.max;
+
+/** @param {{ picking: ReturnType<import('./usePhotoPicking').usePhotoPicking> }} props */
+export function DraftPhotos({ draft: { photos }, picking }) {
+  const { t } = useTranslation('comments');
+  const styles = useStyles(createStyles);
+  const { externalLinks } = useServices();
+  const { formatError } = useFormatters();
+  const openingSettings = useAction(() => externalLinks.openSettings());
+  const { pickError, isPicking, isCameraDenied } = picking;
+
+  function formatPickError() {
+    if (pickError.code === 'too_many_photos') return t('photos.tooMany', { max: MAX_PHOTO_COUNT });
+    if (pickError.code === 'photo_queue_full' || pickError.code === 'storage_failed') return formatError(pickError);
+    return t('photos.pickFailed');
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('photos.title')}
+        detail={
+          isPicking ? t('photos.adding') : t('photos.countOfMax', { number: photos.length, max: MAX_PHOTO_COUNT })
+        }
+      />
+      {pickError && <Notice type="error" message={formatPickError()} />}
+      <View style={styles.tiles}>
+        {photos.map((photo, index) => (
+          <DraftPhotoTile
+            key={photo.key}
+            photo={photo}
+            number={index + 1}
+            onRemove={() => picking.removePhoto(photo)}
+          />
+        ))}
+        {!isCameraDenied && (
+          <PhotoSourceTile
+            icon={faCamera}
+            label={t('photos.camera')}
+            isDisabled={isPicking}
+            onPress={() => picking.pickPhotos('camera')}
+          />
+        )}
+        <PhotoSourceTile
+          icon={faImages}
+          label={t('photos.gallery')}
+          isDisabled={isPicking}
+          onPress={() => picking.pickPhotos('gallery')}
+        />
+      </View>
+      {isCameraDenied && (
+        <Notice
+          type="neutral"
+          icon={faCamera}
+          message={t('photos.cameraDenied')}
+          actionLabel={t('photos.allowCamera')}
+          onAction={openingSettings.run}
+        />
+      )}
+    </>
+  );
+}
+
+function createStyles({ spacing }) {
+  return { tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md } };
+}

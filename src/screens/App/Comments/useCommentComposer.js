@@ -1,0 +1,107 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { LIMITS } from '@waydesk/domain';
+import debounce from 'lodash.debounce';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { boolean, object } from 'yup';
+import { isDraftEmpty } from '@calculations/commentDraft';
+import { useServices } from '@context/ServicesContext';
+import { createTextSchema } from '@formatters/inputSchemas';
+import { useAction } from '@hooks/useAction';
+import { useDraftCommands } from '@hooks/useCommentDraft';
+import { useForm } from '@hooks/useForm';
+
+const AUTOSAVE_DELAY_MS = 300;
+const MAX_AUTOSAVE_DELAY_MS = 2000;
+
+const commentSchema = object({
+  body: createTextSchema({ ...LIMITS.commentBody, requiredKey: 'comments:composer.bodyRequired' }),
+  internal: boolean(),
+});
+
+/** The composer's form, kept in storage while it changes, and the three ways to leave: post, keep and discard. */
+export function useCommentComposer({ storedDraft, isPublicByDefault }) {
+  const navigation = useNavigation();
+  const { saveText, postDraft, discardDraft } = useDraftCommands();
+  const [initialDraft] = useState(storedDraft);
+  const [blockedAction, setBlockedAction] = useState(null);
+  const isFinishedRef = useRef(false);
+  const form = useForm({
+    initialValues: getInitialValues(initialDraft, isPublicByDefault),
+    validationSchema: commentSchema,
+    onSubmit: postComment,
+  });
+  const draft = { ...initialDraft, ...form.values, photos: storedDraft.photos };
+  const autosave = useAutosave(initialDraft, form.values, isFinishedRef);
+
+  async function finishWith(command) {
+    autosave.flush();
+    await command();
+    autosave.cancel();
+    isFinishedRef.current = true;
+  }
+
+  async function postComment(values) {
+    await finishWith(() => postDraft(draft, values));
+    navigation.goBack();
+  }
+
+  async function leaveAfter(command) {
+    await finishWith(command);
+    navigation.dispatch(blockedAction);
+  }
+
+  const keeping = useAction(() => leaveAfter(() => saveText(draft, form.values)));
+  const discarding = useAction(() => leaveAfter(() => discardDraft(draft)));
+
+  usePreventRemove(!isDraftEmpty(draft), ({ data }) => {
+    if (isFinishedRef.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  return {
+    form,
+    draft,
+    isLeaveRequested: blockedAction !== null,
+    cancelLeave: () => setBlockedAction(null),
+    keepAndLeave: keeping.run,
+    discardAndLeave: discarding.run,
+  };
+}
+
+function useAutosave(draft, values, isFinishedRef) {
+  const { appLifecycle } = useServices();
+  const { saveText } = useDraftCommands();
+  const initialValuesRef = useRef(values);
+  const autosave = useMemo(
+    // A failed autosave is repeated by the next one. Posting and keeping the draft report their own failure.
+    () =>
+      debounce((text) => Promise.allSettled([saveText(draft, text)]), AUTOSAVE_DELAY_MS, {
+        maxWait: MAX_AUTOSAVE_DELAY_MS,
+      }),
+    [draft, saveText],
+  );
+
+  useEffect(() => {
+    if (values !== initialValuesRef.current && !isFinishedRef.current) autosave(values);
+  }, [autosave, isFinishedRef, values]);
+
+  useEffect(() => {
+    const unsubscribe = appLifecycle.subscribe(() => autosave.flush());
+    return () => {
+      unsubscribe();
+      autosave.flush();
+    };
+  }, [appLifecycle, autosave]);
+
+  return autosave;
+}
+
+/** A resumed draft keeps its visibility, so that internal text never turns public unasked. */
+function getInitialValues(draft, isPublicByDefault) {
+  return { body: draft.body, internal: isDraftEmpty(draft) ? !isPublicByDefault : draft.internal };
+}
