@@ -1,13 +1,7 @@
 import { fetchLinkedDesk } from '../../dev/server/apiClient.mjs';
 import { expectAccessible } from './accessibility.js';
 import { connectDevTools } from './devTools.js';
-
-/** Runs in the page and stores what signing in and connecting a desk would. */
-async function storeSession({ user, desk, sessionToken, refreshToken }) {
-  const { keyValueStorage, tokenStorage } = globalThis.waydeskDevTools.services;
-  await tokenStorage.writeTokens({ userId: user.id, sessionToken, refreshToken });
-  await keyValueStorage.setItem('account', JSON.stringify({ formatVersion: 1, user, desk }));
-}
+import { storeSession } from './storedSession.js';
 
 /** Drives one installation of the app: a page with its own storage, pointed at `server`. */
 export function createPhone({ page, server, t }) {
@@ -23,9 +17,9 @@ export function createPhone({ page, server, t }) {
 
   /** Stores a new session for `member`, with their linked desk if they have one, and opens the app on it. */
   async function launchSignedIn(member) {
-    const [{ user, sessionToken, refreshToken }] = await Promise.all([server.signIn(member.email), launch()]);
-    const desk = await fetchLinkedDesk(server.apiUrl, sessionToken);
-    await page.evaluate(storeSession, { user, desk, sessionToken, refreshToken });
+    const session = await server.signIn(member.email);
+    const desk = await fetchLinkedDesk(server.apiUrl, session.sessionToken);
+    await storeSession(page, { ...session, desk });
     await launch();
   }
 
