@@ -1,0 +1,71 @@
+import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@components/molecules/EmptyState';
+import { SkeletonList } from '@components/molecules/SkeletonList';
+import { CommentCard } from '@components/organisms/comments/CommentCard';
+import { CommentDraftCard } from '@components/organisms/comments/CommentDraftCard';
+import { List } from '@components/organisms/List';
+import { QueryState } from '@components/organisms/QueryState';
+import { useCurrentMember } from '@hooks/useMembers';
+import { useStyles } from '@hooks/useStyles';
+import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
+
+export function CommentsTab({ ticket, commentsQuery }) {
+  return (
+    <QueryState query={commentsQuery}>{(comments) => <CommentThread ticket={ticket} comments={comments} />}</QueryState>
+  );
+}
+
+/** Oldest first, opened at the newest. It follows the user's own new comment, and stays put for anyone else's. */
+function CommentThread({ ticket, comments }) {
+  const { t } = useTranslation('comments');
+  const styles = useStyles(createStyles);
+  const { userId } = useCurrentMember();
+  const isDownloaded = useIsDownloaded(['comments']);
+  const syncNow = useSyncNow();
+  const listRef = useRef(null);
+  const latestOwnCommentId = comments.findLast(({ authorId }) => authorId === userId)?.id;
+  const shownOwnCommentIdRef = useRef(latestOwnCommentId);
+
+  function scrollToNewest() {
+    listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  useEffect(() => {
+    if (shownOwnCommentIdRef.current === latestOwnCommentId) return;
+    shownOwnCommentIdRef.current = latestOwnCommentId;
+    scrollToNewest();
+  }, [latestOwnCommentId]);
+
+  if (comments.length === 0 && !isDownloaded) {
+    return <SkeletonList cardCount={2} />;
+  }
+  return (
+    <>
+      <List
+        ref={listRef}
+        data={comments}
+        renderItem={renderComment}
+        onLoad={scrollToNewest}
+        onRefresh={syncNow}
+        emptyState={
+          <EmptyState
+            icon={faComment}
+            title={t('thread.emptyTitle')}
+            message={t(ticket.status === 'closed' ? 'thread.closedMessage' : 'thread.emptyMessage')}
+          />
+        }
+      />
+      <CommentDraftCard parent={{ ticketId: ticket.id }} style={styles.draft} />
+    </>
+  );
+}
+
+function renderComment({ item }) {
+  return <CommentCard comment={item} />;
+}
+
+function createStyles({ spacing }) {
+  return { draft: { marginHorizontal: spacing.lg, marginVertical: spacing.sm } };
+}

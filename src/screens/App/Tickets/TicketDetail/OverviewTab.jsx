@@ -1,0 +1,44 @@
+import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@components/molecules/ListRow';
+import { Notice } from '@components/molecules/Notice';
+import { RowGroup } from '@components/molecules/RowGroup';
+import { SectionHeader } from '@components/molecules/SectionHeader';
+import { ScrollBody } from '@components/organisms/ScrollBody';
+import { useSyncNow } from '@hooks/useSyncStatus';
+import { DescriptionCard } from './DescriptionCard';
+import { TaskSection } from './TaskSection';
+import { TriageCard } from './TriageCard';
+import { VisitSection } from './VisitSection';
+
+export function OverviewTab({ ticket, customer }) {
+  const { t } = useTranslation('tickets');
+  const navigation = useNavigation();
+  const syncNow = useSyncNow();
+  const isReadOnly = ticket.status === 'closed';
+
+  return (
+    <ScrollBody onRefresh={syncNow}>
+      {isReadOnly && <Notice type="neutral" icon={faLock} message={t('detail.closedNotice')} />}
+      <TriageCard ticket={ticket} isReadOnly={isReadOnly} />
+      <DescriptionCard ticket={ticket} />
+      <TaskSection ticketId={ticket.id} isReadOnly={isReadOnly} />
+      <VisitSection ticketId={ticket.id} isReadOnly={isReadOnly} />
+      {customer && (
+        <>
+          <SectionHeader title={t('words.customer')} />
+          <RowGroup>
+            <ListRow
+              icon={faBuilding}
+              title={customer.name}
+              subtitle={customer.address}
+              onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
+            />
+          </RowGroup>
+        </>
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,52 @@
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { useTranslation } from 'react-i18next';
+import { CheckboxRow } from '@components/molecules/CheckboxRow';
+import { SyncMark } from '@components/molecules/StatusChips';
+import { OverflowMenu } from '@components/organisms/OverflowMenu';
+import { useConfirm } from '@context/ConfirmContext';
+import { useAction } from '@hooks/useAction';
+import { useTaskCommands } from '@hooks/useTasks';
+
+export function TaskRow({ task, isReadOnly, onRename }) {
+  const { t } = useTranslation('tickets');
+  const confirm = useConfirm();
+  const { setTaskDone, deleteTask } = useTaskCommands();
+  const toggling = useAction((isDone) => setTaskDone(task, isDone));
+  const deletion = useAction(deleteIfConfirmed);
+
+  async function deleteIfConfirmed() {
+    const isConfirmed = await confirm({
+      title: t('tasks.deleteTitle'),
+      message: task.text,
+      icon: faTrash,
+      confirmLabel: t('actions.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await deleteTask(task);
+  }
+
+  const menu = (
+    <OverflowMenu
+      title={task.text}
+      label={t('tasks.actions', { text: task.text })}
+      items={[
+        { label: t('tasks.rename'), icon: faPen, onPress: onRename },
+        { label: t('tasks.delete'), icon: faTrash, isDestructive: true, onPress: deletion.run },
+      ]}
+    />
+  );
+
+  // `disabled` in place of `isDisabled` keeps a read-only task at full contrast.
+  return (
+    <CheckboxRow
+      label={task.text}
+      titleColor={task.done ? 'onSurfaceSubtle' : undefined}
+      isChecked={task.done}
+      disabled={isReadOnly}
+      onChange={toggling.run}
+      trailing={<SyncMark syncState={task.syncState} />}
+      actions={isReadOnly ? undefined : menu}
+    />
+  );
+}

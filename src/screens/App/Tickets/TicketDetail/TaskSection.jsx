@@ -1,0 +1,36 @@
+import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionHeader } from '@components/molecules/SectionHeader';
+import { useTasks } from '@hooks/useTasks';
+import { SectionRows } from './SectionRows';
+import { TaskRow } from './TaskRow';
+import { TaskSheet } from './TaskSheet';
+
+export function TaskSection({ ticketId, isReadOnly }) {
+  const { t } = useTranslation('tickets');
+  const tasksQuery = useTasks(ticketId);
+  const [sheet, setSheet] = useState(null);
+  const tasks = tasksQuery.data ?? [];
+  const progress = { done: tasks.filter((task) => task.done).length, total: tasks.length };
+
+  return (
+    <>
+      <SectionHeader
+        title={tasks.length > 0 ? t('tasks.titleWithProgress', progress) : t('tasks.title')}
+        actionLabel={t('tasks.add')}
+        onAction={isReadOnly ? undefined : () => setSheet({})}
+      />
+      <SectionRows
+        query={tasksQuery}
+        resource="tasks"
+        emptyIcon={faListCheck}
+        emptyMessage={t('tasks.empty')}
+        renderRow={(task) => (
+          <TaskRow key={task.id} task={task} isReadOnly={isReadOnly} onRename={() => setSheet({ task })} />
+        )}
+      />
+      {sheet && <TaskSheet ticketId={ticketId} task={sheet.task} onDismiss={() => setSheet(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { SyncChip } from '@components/molecules/StatusChips';
+import { Screen } from '@components/organisms/Screen';
+import { useFormatters } from '@hooks/useFormatters';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+import { TicketFooter } from './TicketFooter';
+import { TicketHeading } from './TicketHeading';
+import { TicketTabs } from './TicketTabs';
+
+export function TicketDetail({ ticket }) {
+  const { t } = useTranslation('tickets');
+  const { formatTicketNumber } = useFormatters();
+  const navigation = useNavigation();
+  const { data: customer } = useRecord('customers', ticket.customerId);
+  const isEditable = ticket.status !== 'closed';
+
+  const menuItems = [
+    isEditable && {
+      label: t('form.editTitle'),
+      icon: faPen,
+      onPress: () => navigation.navigate('TicketEdit', { ticketId: ticket.id }),
+    },
+    isEditable && {
+      label: t('visits.scheduleVisit'),
+      icon: faRoute,
+      onPress: () => navigation.navigate('VisitEdit', { ticketId: ticket.id }),
+    },
+    {
+      label: t('detail.viewCustomer'),
+      icon: faBuilding,
+      onPress: () => navigation.navigate('CustomerDetail', { customerId: ticket.customerId }),
+    },
+  ];
+
+  return (
+    <Screen
+      title={ticket.number ? t('detail.title', { number: formatTicketNumber(ticket.number) }) : t('words.ticket')}
+      actions={<SyncChip syncState={ticket.syncState} />}
+      menuItems={menuItems}
+      headerContent={<TicketHeading ticket={ticket} customerName={customer?.name} />}
+      hasOfflineStrip={false}
+      footer={<TicketFooter ticket={ticket} />}
+    >
+      <TicketTabs ticket={ticket} customer={customer} />
+    </Screen>
+  );
+}

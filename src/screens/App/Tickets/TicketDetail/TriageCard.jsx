@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@components/atoms/Avatar';
+import { Text } from '@components/atoms/Text';
+import { RowGroup } from '@components/molecules/RowGroup';
+import { PriorityChip, TicketStatusChip } from '@components/molecules/StatusChips';
+import { ValueRow } from '@components/molecules/ValueRow';
+import { MemberPickerSheet } from '@components/organisms/MemberPickerSheet';
+import { OptionsSheet } from '@components/organisms/OptionsSheet';
+import { useAction } from '@hooks/useAction';
+import { useMembersById } from '@hooks/useMembers';
+import { useUpdateTicket } from '@hooks/useTickets';
+import { buildPriorityOptions } from '../ticketOptions';
+import { StatusSheet } from './StatusSheet';
+
+export function TriageCard({ ticket, isReadOnly }) {
+  const { t } = useTranslation('tickets');
+  const updateTicket = useUpdateTicket();
+  const [editedField, setEditedField] = useState(null);
+  const updating = useAction((changes) => updateTicket(ticket, changes));
+  const assigneeName = useMembersById().get(ticket.assigneeId)?.displayName;
+  const assigneeText = ticket.assigneeId ? assigneeName : t('words.unassigned');
+
+  function getPressHandler(field) {
+    return isReadOnly ? undefined : () => setEditedField(field);
+  }
+
+  function getSheetProps(field) {
+    return {
+      value: ticket[field],
+      onSelect: (value) => updating.run({ [field]: value }),
+      onDismiss: () => setEditedField(null),
+    };
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ValueRow
+          label={t('fields.status')}
+          value={t(`ticketStatus.${ticket.status}`)}
+          onPress={getPressHandler('status')}
+        >
+          <TicketStatusChip status={ticket.status} />
+        </ValueRow>
+        <ValueRow
+          label={t('fields.priority')}
+          value={t(`priority.${ticket.priority}`)}
+          onPress={getPressHandler('priority')}
+        >
+          <PriorityChip priority={ticket.priority} />
+        </ValueRow>
+        <ValueRow label={t('fields.assignee')} value={assigneeText} onPress={getPressHandler('assigneeId')}>
+          {assigneeName && <Avatar name={assigneeName} size={26} />}
+          <Text
+            weight="medium"
+            color={assigneeName ? 'onSurface' : 'onSurfaceSubtle'}
+            numberOfLines={2}
+            style={styles.name}
+          >
+            {assigneeText}
+          </Text>
+        </ValueRow>
+      </RowGroup>
+      {editedField === 'status' && <StatusSheet {...getSheetProps('status')} />}
+      {editedField === 'priority' && (
+        <OptionsSheet title={t('fields.priority')} options={buildPriorityOptions(t)} {...getSheetProps('priority')} />
+      )}
+      {editedField === 'assigneeId' && (
+        <MemberPickerSheet title={t('fields.assignee')} hasUnassigned {...getSheetProps('assigneeId')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '@components/organisms/QueryState';
+import { Screen } from '@components/organisms/Screen';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+import { TicketForm } from './TicketForm';
+
+/** Edits `ticketId`, or creates a ticket: for `customerId`, for the customer of `visitId`, or for one to choose. */
+export function TicketEditScreen({ route }) {
+  const { ticketId, customerId, visitId } = route.params ?? {};
+  const { t } = useTranslation('tickets');
+  const sourceQuery = useRecord(ticketId ? 'tickets' : 'visits', ticketId ?? visitId);
+  const source = sourceQuery.data;
+  const title = t(ticketId ? 'form.editTitle' : 'form.newTitle');
+
+  if (!ticketId && !visitId) {
+    return <TicketForm title={title} customerId={customerId} />;
+  }
+  if (!source) {
+    return (
+      <Screen variant="close" title={title}>
+        <QueryState query={sourceQuery} />
+      </Screen>
+    );
+  }
+  return <TicketForm title={title} ticket={ticketId && source} visitId={visitId} customerId={source.customerId} />;
+}

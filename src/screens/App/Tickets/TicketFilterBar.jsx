@@ -1,0 +1,86 @@
+import { faArrowDownWideShort } from '@fortawesome/free-solid-svg-icons/faArrowDownWideShort';
+import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { countFilterCriteria } from '@calculations/ticketFilter';
+import { FilterChip } from '@components/molecules/FilterChip';
+import { OptionsSheet } from '@components/organisms/OptionsSheet';
+import { useAction } from '@hooks/useAction';
+import { useStyles } from '@hooks/useStyles';
+import { useUpdateTicketFilter } from '@hooks/useTicketFilter';
+import { TicketFilterSheet } from './TicketFilterSheet';
+import { buildSortOptions } from './ticketOptions';
+import { useCriterionChips } from './useCriterionChips';
+
+export function TicketFilterBar({ filter, countMatches }) {
+  const { t } = useTranslation('tickets');
+  const styles = useStyles(createStyles);
+  const [openSheet, setOpenSheet] = useState(null);
+  const { run: changeFilter } = useAction(useUpdateTicketFilter());
+  const criterionChips = useCriterionChips(filter);
+  const criterionCount = countFilterCriteria(filter);
+  const isMineOnly = filter.assignee === 'me';
+
+  function closeSheet() {
+    setOpenSheet(null);
+  }
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.bar}
+        contentContainerStyle={styles.chips}
+      >
+        <FilterChip
+          icon={faSliders}
+          label={criterionCount > 0 ? t('filters.titleWithCount', { number: criterionCount }) : t('filters.title')}
+          isSelected={criterionCount > 0}
+          onPress={() => setOpenSheet('filters')}
+        />
+        {criterionChips.map(({ key, label, removal }) => (
+          <FilterChip
+            key={key}
+            label={label}
+            isSelected
+            onPress={() => setOpenSheet('filters')}
+            onClear={() => changeFilter(removal)}
+          />
+        ))}
+        <FilterChip
+          role="checkbox"
+          label={t('filters.mine')}
+          isSelected={isMineOnly}
+          onPress={() => changeFilter({ assignee: isMineOnly ? 'any' : 'me' })}
+        />
+        <FilterChip
+          icon={faArrowDownWideShort}
+          label={t(`sort.chip.${filter.sort}`)}
+          onPress={() => setOpenSheet('sort')}
+        />
+      </ScrollView>
+      {openSheet === 'filters' && (
+        <TicketFilterSheet savedFilter={filter} countMatches={countMatches} onDismiss={closeSheet} />
+      )}
+      {openSheet === 'sort' && (
+        <OptionsSheet
+          title={t('sort.title')}
+          options={buildSortOptions(t)}
+          value={filter.sort}
+          onSelect={(sort) => changeFilter({ sort })}
+          onDismiss={closeSheet}
+        />
+      )}
+    </>
+  );
+}
+
+function createStyles({ spacing }) {
+  return {
+    bar: { flexGrow: 0, flexShrink: 0 },
+    chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  };
+}

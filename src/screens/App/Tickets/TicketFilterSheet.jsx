@@ -1,0 +1,95 @@
+import { TICKET_STATUSES } from '@waydesk/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { clearFilterCriteria } from '@calculations/ticketFilter';
+import { Button } from '@components/atoms/Button';
+import { ButtonRow } from '@components/molecules/ButtonRow';
+import { OutlinedButton } from '@components/molecules/OutlinedButton';
+import { BottomSheet } from '@components/organisms/BottomSheet';
+import { CustomerPickerSheet } from '@components/organisms/CustomerPickerSheet';
+import { useAction } from '@hooks/useAction';
+import { useFormatters } from '@hooks/useFormatters';
+import { useUpdateTicketFilter } from '@hooks/useTicketFilter';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+import { ChipGroup } from './ChipGroup';
+import { buildPriorityOptions, buildSortOptions } from './ticketOptions';
+import { UpdatedRangeFields } from './UpdatedRangeFields';
+
+/** Edits a copy of `savedFilter`, which the main button saves. `countMatches(filter)` labels that button. */
+export function TicketFilterSheet({ savedFilter, countMatches, onDismiss }) {
+  const { t } = useTranslation('tickets');
+  const { formatNumber } = useFormatters();
+  const updateTicketFilter = useUpdateTicketFilter();
+  const [filter, setFilter] = useState(savedFilter);
+  const [isPickingCustomer, setIsPickingCustomer] = useState(false);
+  const { data: customer } = useRecord('customers', filter.customerId);
+  const saving = useAction(saveFilter);
+  const matchCount = countMatches(filter);
+
+  function changeFilter(changes) {
+    setFilter((current) => ({ ...current, ...changes }));
+  }
+
+  async function saveFilter() {
+    if (filter !== savedFilter) await updateTicketFilter(filter);
+    onDismiss();
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button variant="tonal" label={t('filters.reset')} onPress={() => setFilter(clearFilterCriteria(filter))} />
+      <Button label={t('filters.show', { count: matchCount, total: formatNumber(matchCount) })} onPress={saving.run} />
+    </ButtonRow>
+  );
+
+  return (
+    <>
+      <BottomSheet title={t('filters.title')} onDismiss={onDismiss} footer={footer}>
+        <ChipGroup
+          isMultiple
+          title={t('fields.status')}
+          options={TICKET_STATUSES.map((value) => ({ value, label: t(`ticketStatus.${value}`) }))}
+          value={filter.statuses}
+          onChange={(statuses) => changeFilter({ statuses })}
+        />
+        <ChipGroup
+          isMultiple
+          title={t('fields.priority')}
+          options={buildPriorityOptions(t)}
+          value={filter.priorities}
+          onChange={(priorities) => changeFilter({ priorities })}
+        />
+        <ChipGroup
+          title={t('fields.assignee')}
+          options={[
+            { value: 'any', label: t('filters.anyone') },
+            { value: 'me', label: t('filters.me') },
+          ]}
+          value={filter.assignee}
+          onChange={(assignee) => changeFilter({ assignee })}
+        />
+        <OutlinedButton
+          label={t('words.customer')}
+          valueText={customer?.name}
+          placeholder={t('filters.anyCustomer')}
+          onPress={() => setIsPickingCustomer(true)}
+          onClear={() => changeFilter({ customerId: null })}
+        />
+        <UpdatedRangeFields from={filter.from} to={filter.to} onChange={changeFilter} />
+        <ChipGroup
+          title={t('sort.title')}
+          options={buildSortOptions(t)}
+          value={filter.sort}
+          onChange={(sort) => changeFilter({ sort })}
+        />
+      </BottomSheet>
+      {isPickingCustomer && (
+        <CustomerPickerSheet
+          value={filter.customerId}
+          onSelect={(customerId) => changeFilter({ customerId })}
+          onDismiss={() => setIsPickingCustomer(false)}
+        />
+      )}
+    </>
+  );
+}

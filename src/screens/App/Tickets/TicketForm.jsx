@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { LIMITS } from '@waydesk/domain';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { Notice } from '@components/molecules/Notice';
+import { TextField } from '@components/molecules/TextField';
+import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
+import { CustomerField } from '@components/organisms/CustomerField';
+import { FormScreen } from '@components/organisms/FormScreen';
+import { MemberField } from '@components/organisms/MemberField';
+import { createRequiredSchema, createTextSchema } from '@formatters/inputSchemas';
+import { useForm } from '@hooks/useForm';
+import { useCurrentMember } from '@hooks/useMembers';
+import { useCreateTicket, useUpdateTicket } from '@hooks/useTickets';
+import { ChipGroup } from './ChipGroup';
+import { buildPriorityOptions } from './ticketOptions';
+
+const ticketSchema = object({
+  customerId: createRequiredSchema('tickets:form.chooseCustomer'),
+  title: createTextSchema({ ...LIMITS.ticketTitle, requiredKey: 'tickets:form.titleRequired' }),
+  description: createTextSchema(LIMITS.ticketDescription),
+});
+
+export function TicketForm({ title, ticket, visitId, customerId = null }) {
+  const { t } = useTranslation('tickets');
+  const navigation = useNavigation();
+  const { userId } = useCurrentMember();
+  const createTicket = useCreateTicket();
+  const updateTicket = useUpdateTicket();
+  const descriptionRef = useRef(null);
+  // Only what differs from this copy is sent, so a colleague's edit of another field survives.
+  const [initialTicket] = useState(ticket);
+  const form = useForm({
+    initialValues: getInitialValues(initialTicket ?? { customerId, assigneeId: visitId ? userId : null }),
+    validationSchema: ticketSchema,
+    onSubmit: saveTicket,
+  });
+
+  async function saveTicket(values) {
+    if (initialTicket) {
+      await updateTicket(initialTicket, values);
+      navigation.goBack();
+    } else if (visitId) {
+      await createTicket({ ...values, visitId });
+      navigation.goBack();
+    } else {
+      navigation.replace('TicketDetail', { ticketId: await createTicket(values) });
+    }
+  }
+
+  return (
+    <FormScreen form={form} title={title} submitLabel={t(ticket ? 'form.save' : 'form.create')}>
+      {ticket && <ClosedTicketNotice ticket={ticket} />}
+      {visitId && <Notice message={t('form.linkedToVisit')} />}
+      <CustomerField name="customerId" isDisabled={Boolean(ticket || visitId)} />
+      <TextField
+        name="title"
+        label={t('fields.title')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => descriptionRef.current.focus()}
+      />
+      <TextField
+        ref={descriptionRef}
+        name="description"
+        label={t('fields.optional', { label: t('fields.description') })}
+        lineCount={4}
+      />
+      <ChipGroup
+        title={t('fields.priority')}
+        options={buildPriorityOptions(t)}
+        value={form.values.priority}
+        onChange={(priority) => form.setFieldValue('priority', priority)}
+      />
+      <MemberField name="assigneeId" label={t('fields.assignee')} placeholder={t('words.unassigned')} isClearable />
+    </FormScreen>
+  );
+}
+
+function getInitialValues({ customerId, title = '', description = '', priority = 'normal', assigneeId }) {
+  return { customerId, title, description, priority, assigneeId };
+}

@@ -1,0 +1,52 @@
+import { format, parseISO } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SectionHeader } from '@components/molecules/SectionHeader';
+import { DateTimeInput } from '@components/organisms/DateTimeInput';
+import { useStyles } from '@hooks/useStyles';
+
+/** `from` and `to` are `YYYY-MM-DD` or null. A day that would reverse the range moves the other end with it. */
+export function UpdatedRangeFields({ from, to, onChange }) {
+  const { t } = useTranslation('tickets');
+  const styles = useStyles(createStyles);
+
+  function changeFirstDay(day) {
+    onChange({ from: day, to: day && to && to < day ? day : to });
+  }
+
+  function changeLastDay(day) {
+    onChange({ from: day && from && from > day ? day : from, to: day });
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('filters.updated')} />
+      <View style={styles.fields}>
+        <DayInput label={t('filters.from')} day={from} onChange={changeFirstDay} style={styles.field} />
+        <DayInput label={t('filters.to')} day={to} onChange={changeLastDay} style={styles.field} />
+      </View>
+    </>
+  );
+}
+
+function DayInput({ day, onChange, ...inputProps }) {
+  const { t } = useTranslation('tickets');
+  return (
+    <DateTimeInput
+      mode="date"
+      hasYear
+      placeholder={t('filters.anyDay')}
+      value={day && parseISO(day)}
+      onChange={(date) => onChange(format(date, 'yyyy-MM-dd'))}
+      onClear={() => onChange(null)}
+      {...inputProps}
+    />
+  );
+}
+
+function createStyles({ spacing }) {
+  return {
+    fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    field: { flexGrow: 1, flexBasis: 168 },
+  };
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@hooks/useFormatters';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+
+/** @returns {{ key: string, label: string, removal: object }[]} a chip per active criterion; `removal` clears it */
+export function useCriterionChips({ statuses, priorities, customerId, from, to }) {
+  const { t } = useTranslation('tickets');
+  const { formatDate, formatDateRange } = useFormatters();
+  const { data: customer } = useRecord('customers', customerId);
+
+  function formatValues(values, valueKeyPrefix, countKey) {
+    return values.length === 1 ? t(`${valueKeyPrefix}.${values[0]}`) : t(countKey, { number: values.length });
+  }
+
+  function formatRange() {
+    if (!to) return t('filters.since', { date: formatDate(from) });
+    if (!from) return t('filters.until', { date: formatDate(to) });
+    return from === to ? formatDate(from) : formatDateRange(from, to);
+  }
+
+  return [
+    statuses.length > 0 && {
+      key: 'statuses',
+      label: formatValues(statuses, 'ticketStatus', 'filters.statuses'),
+      removal: { statuses: [] },
+    },
+    priorities.length > 0 && {
+      key: 'priorities',
+      label: formatValues(priorities, 'priority', 'filters.priorities'),
+      removal: { priorities: [] },
+    },
+    customerId && { key: 'customer', label: customer?.name ?? t('words.customer'), removal: { customerId: null } },
+    (from || to) && { key: 'range', label: formatRange(), removal: { from: null, to: null } },
+  ].filter(Boolean);
+}
