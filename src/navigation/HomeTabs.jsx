@@ -4,6 +4,7 @@ import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useDraftRecovery } from '@hooks/useDraftRecovery';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { CustomersScreen } from '@screens/App/Customers/CustomersScreen';
 import { MoreScreen } from '@screens/App/More/MoreScreen';
@@ -16,6 +17,7 @@ const Tabs = createBottomTabNavigator();
 export function HomeTabs() {
   const { t } = useTranslation();
   const { waitingCount, failedCount } = useSyncStatus();
+  useDraftRecovery();
 
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabBar {...props} />}>

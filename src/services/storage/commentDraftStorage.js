@@ -31,7 +31,14 @@ export function createCommentDraftStorage(keyValueStorage, { userId, deskId }) {
     return jsonStorage.writeValue(key, { formatVersion: FORMAT_VERSION, content });
   }
 
+  /** @returns {Promise<CommentDraft[]>} every readable draft */
+  async function listDrafts() {
+    const keys = (await jsonStorage.listKeys(keyPrefix)).filter((key) => key !== pickerKey);
+    return (await Promise.all(keys.map(readValue))).filter(Boolean);
+  }
+
   return {
+    listDrafts,
     /** @returns {Promise<CommentDraft|null>} */
     readDraft: (parent) => readValue(getDraftKey(parent)),
     writeDraft: (draft) => writeValue(getDraftKey(draft.parent), draft),
