@@ -2,9 +2,10 @@ import { ENTRY_RESOURCES, hasVisitEntries } from '@repositories/entryRepository'
 import {
   createVisit,
   deleteVisit,
+  getVisitFormRecords,
+  getVisitSchedule,
   linkVisitTicket,
   listCustomerVisits,
-  listLinkableTickets,
   listTicketVisits,
   listVisits,
   updateVisit,
@@ -43,11 +44,21 @@ export function useHasVisitEntries(visitId) {
   });
 }
 
-export function useLinkableTickets(customerId) {
+/** Every visit, with the customers that name them. */
+export function useVisitSchedule() {
   return useWorkspaceQuery({
-    queryKey: ['tickets', 'linkable', customerId],
-    resources: ['tickets'],
-    read: (workspace) => listLinkableTickets(workspace, customerId),
+    queryKey: ['visits', 'schedule'],
+    resources: ['visits', 'customers'],
+    read: getVisitSchedule,
+  });
+}
+
+/** Read once: a form keeps its initial values, and its input, whatever sync changes afterwards. */
+export function useVisitFormRecords(routeParams) {
+  return useWorkspaceQuery({
+    queryKey: ['visits', 'formRecords', routeParams],
+    resources: [],
+    read: (workspace) => getVisitFormRecords(workspace, routeParams),
   });
 }
 

@@ -1,3 +1,9 @@
-import { Stack } from './Stack';
+import { VisitEditScreen } from '@screens/App/Visits/VisitEdit/VisitEditScreen';
 
-export const visitRoutes = <Stack.Group />;
+import { FORM_SCREEN_OPTIONS, Stack } from './Stack';
+
+export const visitRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="VisitEdit" component={VisitEditScreen} options={FORM_SCREEN_OPTIONS} />
+  </Stack.Group>
+);

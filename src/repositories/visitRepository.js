@@ -11,7 +11,7 @@
  * @property {string} notes
  */
 
-import { assertCanCreateVisit, assertCanDeleteVisit, assertCanUpdateVisit, isTicketOpen } from '@waydesk/domain';
+import { assertCanCreateVisit, assertCanDeleteVisit, assertCanUpdateVisit } from '@waydesk/domain';
 
 import { sortUnfinishedFirst } from '@calculations/visitOrder';
 
@@ -33,14 +33,25 @@ export async function listCustomerVisits(workspace, customerId) {
   return sortUnfinishedFirst(visits.filter((visit) => visit.customerId === customerId));
 }
 
-/** Lists the tickets that a visit to `customerId` can link: open ones first, each part latest first. */
-export async function listLinkableTickets(workspace, customerId) {
-  if (!customerId) return [];
-  const allTickets = await workspace.records.listRecords('tickets');
-  const tickets = allTickets
-    .filter((ticket) => ticket.customerId === customerId)
-    .sort((first, second) => (first.updatedAt > second.updatedAt ? -1 : 1));
-  return [...tickets.filter(isTicketOpen), ...tickets.filter((ticket) => !isTicketOpen(ticket))];
+/** @returns {Promise<{ visits: object[], customersById: Map<string, object> }>} */
+export async function getVisitSchedule(workspace) {
+  const [visits, customers] = await Promise.all([listVisits(workspace), workspace.records.listRecords('customers')]);
+  return { visits, customersById: new Map(customers.map((customer) => [customer.id, customer])) };
+}
+
+/** Reads the records that Visit Edit starts from. Resolves to null when the visit to edit or copy is gone. */
+export async function getVisitFormRecords(workspace, { visitId, copyFromVisitId, ticketId, customerId }) {
+  const [visit, copiedVisit, ticket, visits, members, member] = await Promise.all([
+    findRecord(workspace, 'visits', visitId),
+    findRecord(workspace, 'visits', copyFromVisitId),
+    findRecord(workspace, 'tickets', ticketId),
+    listVisits(workspace),
+    workspace.records.listRecords('members'),
+    getCurrentMember(workspace),
+  ]);
+  if ((visitId && !visit) || (copyFromVisitId && !copiedVisit)) return null;
+  const customer = await findRecord(workspace, 'customers', ticket?.customerId ?? customerId);
+  return { visit, copiedVisit, ticket, customer, visits, members, member };
 }
 
 /**
@@ -49,7 +60,7 @@ export async function listLinkableTickets(workspace, customerId) {
  */
 export async function createVisit(workspace, plan) {
   const member = await getCurrentMember(workspace);
-  assertCanCreateVisit({ member, visit: plan, ticket: await findTicket(workspace, plan.ticketId) });
+  assertCanCreateVisit({ member, visit: plan, ticket: await findRecord(workspace, 'tickets', plan.ticketId) });
   return createRecord(workspace, 'visits', plan);
 }
 
@@ -65,7 +76,7 @@ export async function updateVisit(workspace, originalVisit, values) {
     member: await getCurrentMember(workspace),
     visit,
     changes,
-    ticket: await findTicket(workspace, { ...visit, ...changes }.ticketId),
+    ticket: await findRecord(workspace, 'tickets', { ...visit, ...changes }.ticketId),
     hasEntries: await hasVisitEntries(workspace, visit.id),
   });
   await updateRecord(workspace, 'visits', visit, changes);
@@ -83,7 +94,6 @@ export async function deleteVisit(workspace, visitId) {
   await deleteRecord(workspace, 'visits', visit);
 }
 
-// During the first sync a visit's ticket may not be on the phone yet; the server then makes the check.
-async function findTicket(workspace, ticketId) {
-  return ticketId ? workspace.records.getRecord('tickets', ticketId) : null;
+async function findRecord(workspace, resource, id) {
+  return id ? workspace.records.getRecord(resource, id) : null;
 }

@@ -10,25 +10,21 @@ import { DecimalField } from '@components/molecules/DecimalField';
 import { TextField } from '@components/molecules/TextField';
 import { useSession } from '@context/SessionContext';
 import { createDecimalSchema, createTextSchema } from '@formatters/inputSchemas';
+import { showToast } from '@hooks/toast';
 import { useCreateCost, useDeleteCost, useUpdateCost } from '@hooks/useCosts';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 
 import { DeleteButton } from './DeleteButton';
 import { FormSheet } from './FormSheet';
-import { showToast } from './ToastHost';
 
 const amountsSchema = object({
-  quantity: createDecimalSchema({ isPositive: true, max: LIMITS.quantity.max, maxDecimals: LIMITS.quantity.decimals }),
-  unitPrice: createDecimalSchema({ max: LIMITS.unitPrice.max, maxDecimals: LIMITS.unitPrice.decimals }),
+  quantity: createDecimalSchema(LIMITS.quantity),
+  unitPrice: createDecimalSchema(LIMITS.unitPrice),
 });
 
 const costSchema = amountsSchema.shape({
-  description: createTextSchema({
-    isRequired: true,
-    maxLength: LIMITS.costDescription.max,
-    requiredKey: 'entries:cost.descriptionRequired',
-  }),
+  description: createTextSchema({ ...LIMITS.costDescription, requiredKey: 'entries:cost.descriptionRequired' }),
 });
 
 /** Adds a cost to a visit or ticket, or edits `cost`. It is open while it is mounted. */

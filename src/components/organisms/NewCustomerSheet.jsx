@@ -10,8 +10,8 @@ import { useCreateCustomer } from '@hooks/useCustomers';
 import { FormSheet } from './FormSheet';
 
 const newCustomerSchema = object({
-  name: createTextSchema({ isRequired: true, maxLength: LIMITS.customerName.max }),
-  address: createTextSchema({ maxLength: LIMITS.address.max }),
+  name: createTextSchema(LIMITS.customerName),
+  address: createTextSchema(LIMITS.address),
 });
 
 /** Adds a customer without leaving the form that needs one. `onCreate` receives `{ id, name, address }`. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@hooks/useFormatters';
 import { useIsDownloaded } from '@hooks/useSyncStatus';
-import { useLinkableTickets } from '@hooks/useVisits';
+import { useCustomerTickets } from '@hooks/useTickets';
 
 import { PickerSheet } from './PickerSheet';
 
@@ -11,7 +11,7 @@ import { PickerSheet } from './PickerSheet';
 export function useTicketPicker(customerId) {
   const { t } = useTranslation('visits');
   const { formatTicketLabel } = useFormatters();
-  const { data: tickets } = useLinkableTickets(customerId);
+  const { data: tickets } = useCustomerTickets(customerId);
   const isLoaded = useIsDownloaded(['tickets']) && Boolean(tickets);
 
   const options = useMemo(

@@ -10,6 +10,7 @@ import { TextField } from '@components/molecules/TextField';
 import { useServices } from '@context/ServicesContext';
 import { createDurationSchema } from '@formatters/durationInput';
 import { createTextSchema } from '@formatters/inputSchemas';
+import { showToast } from '@hooks/toast';
 import { useFormatters } from '@hooks/useFormatters';
 import { useCreateTimeEntry, useDeleteTimeEntry, useUpdateTimeEntry } from '@hooks/useTimeEntries';
 import { useRecord } from '@hooks/useWorkspaceQuery';
@@ -18,7 +19,6 @@ import { DateTimeField } from './DateTimeField';
 import { DeleteButton } from './DeleteButton';
 import { DurationField } from './DurationField';
 import { FormSheet } from './FormSheet';
-import { showToast } from './ToastHost';
 
 /** Adds time to a visit or ticket, or edits `timeEntry`. It is open while it is mounted. */
 export function TimeEntrySheet({ ticketId, visitId, timeEntry, onDismiss }) {
@@ -52,7 +52,7 @@ function TimeEntryForm({ parent, completedAt, timeEntry, onDismiss }) {
   };
   const validationSchema = object({
     minutes: createDurationSchema(timeEntry?.minutes),
-    note: createTextSchema({ maxLength: LIMITS.timeEntryNote.max }),
+    note: createTextSchema(LIMITS.timeEntryNote),
   });
 
   // Time is logged after the work, so until a start is chosen the entry ends now, or when its visit did.

@@ -1,7 +1,52 @@
+import { startOfDay } from 'date-fns';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@components/organisms/Screen';
 
-export function VisitsScreen() {
-  const { t } = useTranslation();
-  return <Screen variant="tab" title={t('tabs.visits')} />;
+import { FloatingButton } from '@components/atoms/FloatingButton';
+import { SegmentedControl } from '@components/molecules/SegmentedControl';
+import { QueryState } from '@components/organisms/QueryState';
+import { Screen } from '@components/organisms/Screen';
+import { useFormatters } from '@hooks/useFormatters';
+import { useNow } from '@hooks/useNow';
+import { useStyles } from '@hooks/useStyles';
+import { useVisitSchedule } from '@hooks/useVisits';
+
+import { ActiveVisitBanner } from './ActiveVisitBanner';
+import { VisitList } from './VisitList/VisitList';
+
+export function VisitsScreen({ navigation }) {
+  const { t } = useTranslation('visits');
+  const { formatLongDate } = useFormatters();
+  const styles = useStyles(createStyles);
+  const scheduleQuery = useVisitSchedule();
+  const todayMs = startOfDay(useNow()).getTime();
+  const [scope, setScope] = useState('mine');
+
+  const scopeControl = (
+    <SegmentedControl
+      variant="appBar"
+      label={t('list.scope')}
+      options={[
+        { value: 'mine', label: t('list.mine') },
+        { value: 'team', label: t('list.team') },
+      ]}
+      value={scope}
+      onChange={setScope}
+    />
+  );
+
+  return (
+    <Screen variant="tab" title={t('tabs.visits')} subtitle={formatLongDate(todayMs)} actions={scopeControl}>
+      <ActiveVisitBanner style={styles.banner} />
+      <QueryState query={scheduleQuery}>
+        {/* The key starts each view at today, instead of at the other view's scroll offset. */}
+        {(schedule) => <VisitList key={scope} {...schedule} isTeamView={scope === 'team'} todayMs={todayMs} />}
+      </QueryState>
+      <FloatingButton label={t('list.add')} onPress={() => navigation.navigate('VisitEdit')} />
+    </Screen>
+  );
+}
+
+function createStyles({ spacing }) {
+  return { banner: { marginHorizontal: spacing.lg, marginTop: spacing.lg, marginBottom: spacing.xs } };
 }

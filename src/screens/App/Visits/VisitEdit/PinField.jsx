@@ -1,0 +1,59 @@
+import { faMapPin } from '@fortawesome/free-solid-svg-icons/faMapPin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { isSamePin } from '@calculations/sitePin';
+import { IconTile } from '@components/atoms/IconTile';
+import { ListRow } from '@components/molecules/ListRow';
+import { RowGroup } from '@components/molecules/RowGroup';
+import { useFormField } from '@hooks/useFormField';
+
+import { PinSheet } from './PinSheet';
+import { isPinForAnotherAddress } from './visitFormValues';
+
+function describePin(pin, address) {
+  if (!pin) return { titleKey: 'pin.none', hintKey: 'pin.noneHint', tone: 'gray' };
+  if (isPinForAnotherAddress({ pin, address }))
+    return { titleKey: 'pin.placed', hintKey: 'pin.checkHint', tone: 'amber' };
+  return { titleKey: pin.isReused ? 'pin.reused' : 'pin.placed', hintKey: 'pin.moveHint', tone: 'primary' };
+}
+
+/** The form value is a FormPin or null. `lastPin` is that of the last visit at `address`. */
+export function PinField({ name, address, lastPin }) {
+  const { t } = useTranslation('visits');
+  const field = useFormField(name);
+  const [isOpen, setIsOpen] = useState(false);
+  const { titleKey, hintKey, tone } = describePin(field.value, address);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function changePin(pin) {
+    field.setValue(pin && { ...pin, address, isReused: isSamePin(pin, lastPin) });
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={faMapPin} tone={tone} />}
+          title={t(titleKey)}
+          subtitle={t(hintKey)}
+          onPress={openSheet}
+        />
+      </RowGroup>
+      {isOpen && (
+        <PinSheet
+          pin={field.value}
+          lastPin={lastPin}
+          address={address}
+          onChange={changePin}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

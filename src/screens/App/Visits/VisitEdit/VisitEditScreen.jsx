@@ -1,0 +1,46 @@
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { canEditVisit } from '@waydesk/domain';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@components/molecules/EmptyState';
+import { QueryState } from '@components/organisms/QueryState';
+import { Screen } from '@components/organisms/Screen';
+import { ScrollBody } from '@components/organisms/ScrollBody';
+import { useVisitFormRecords } from '@hooks/useVisits';
+
+import { VisitForm } from './VisitForm';
+
+function getTitleKey({ visitId, copyFromVisitId }) {
+  if (visitId) return 'edit.title';
+  return copyFromVisitId ? 'edit.rescheduleTitle' : 'edit.newTitle';
+}
+
+/** Edits `visitId`, or schedules a visit, prefilled from `ticketId`, `customerId` or `copyFromVisitId`. */
+export function VisitEditScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation('visits');
+  const recordsQuery = useVisitFormRecords(params);
+  const records = recordsQuery.data;
+  const title = t(getTitleKey(params));
+
+  if (records && (!records.visit || canEditVisit(records.member, records.visit))) {
+    return <VisitForm title={title} records={records} />;
+  }
+  return (
+    <Screen variant="close" title={title}>
+      <QueryState query={recordsQuery}>
+        {() => (
+          <ScrollBody>
+            <EmptyState
+              icon={faLock}
+              title={t('edit.readOnlyTitle')}
+              message={t('edit.readOnlyMessage')}
+              actionLabel={t('actions.goBack')}
+              actionVariant="tonal"
+              onAction={navigation.goBack}
+            />
+          </ScrollBody>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

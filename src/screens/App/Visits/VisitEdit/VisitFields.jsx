@@ -1,0 +1,75 @@
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { isManager } from '@waydesk/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@components/molecules/Notice';
+import { TextField } from '@components/molecules/TextField';
+import { CustomerField } from '@components/organisms/CustomerField';
+import { DateTimeField } from '@components/organisms/DateTimeField';
+import { MemberField } from '@components/organisms/MemberField';
+import { TicketField } from '@components/organisms/TicketField';
+import { useCurrentMember } from '@hooks/useMembers';
+
+import { OverlapNotice } from './OverlapNotice';
+import { PinField } from './PinField';
+import { changeAddress, changeCustomer, moveStart } from './visitFormValues';
+
+const LOCKED_FIELD_PROPS = { isDisabled: true, icon: faLock };
+
+/** `visit` is the stored visit, or null for a new one. `isLocked` fixes its customer, technician and linked ticket. */
+export function VisitFields({ form, visit, isLocked, findLastPin }) {
+  const { t } = useTranslation('visits');
+  const member = useCurrentMember();
+  const [isAddressTyped, setIsAddressTyped] = useState(false);
+  const { values, setValues } = form;
+  const lockProps = isLocked ? LOCKED_FIELD_PROPS : {};
+
+  function handleAddressChange(address) {
+    setIsAddressTyped(true);
+    setValues(changeAddress(values, address, findLastPin));
+  }
+
+  return (
+    <>
+      {isLocked && (
+        <Notice
+          type="neutral"
+          icon={faLock}
+          message={t(visit.status === 'scheduled' ? 'edit.lockedByEntries' : 'edit.lockedByStatus')}
+        />
+      )}
+      <CustomerField
+        name="customerId"
+        onValueChange={(_id, customer) => setValues(changeCustomer(values, customer, { findLastPin, isAddressTyped }))}
+        {...lockProps}
+      />
+      <TicketField name="ticketId" customerId={values.customerId} {...(visit?.ticketId && lockProps)} />
+      {isManager(member) && <MemberField name="technicianId" label={t('edit.technician')} {...lockProps} />}
+      <TextField
+        name="address"
+        label={t('edit.address')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onValueChange={handleAddressChange}
+      />
+      <PinField name="pin" address={values.address} lastPin={findLastPin(values.address)} />
+      <DateTimeField
+        name="plannedStart"
+        label={t('edit.start')}
+        onValueChange={(plannedStart) => setValues(moveStart(values, plannedStart))}
+      />
+      <DateTimeField name="plannedEnd" label={t('edit.end')} />
+      {visit?.status !== 'cancelled' && (
+        <OverlapNotice
+          visitId={visit?.id}
+          technicianId={values.technicianId}
+          plannedStart={values.plannedStart}
+          plannedEnd={values.plannedEnd}
+        />
+      )}
+      <TextField name="notes" label={t('words.notes')} placeholder={t('edit.notesPlaceholder')} lineCount={3} />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { isVisitUnused } from '@waydesk/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createPinFinder } from '@calculations/sitePin';
+import { DeleteButton } from '@components/organisms/DeleteButton';
+import { FormScreen } from '@components/organisms/FormScreen';
+import { useServices } from '@context/ServicesContext';
+import { showToast } from '@hooks/toast';
+import { useForm } from '@hooks/useForm';
+import { useFormatters } from '@hooks/useFormatters';
+import { useCreateVisit, useDeleteVisit, useHasVisitEntries, useUpdateVisit } from '@hooks/useVisits';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+
+import { VisitFields } from './VisitFields';
+import { buildInitialValues, buildVisitPlan, visitSchema } from './visitFormValues';
+
+/** @param {{ title: string, records: object }} props `records` is the result of `useVisitFormRecords` */
+export function VisitForm({ title, records }) {
+  const { t } = useTranslation('visits');
+  const { clock } = useServices();
+  const { formatDayAndTime } = useFormatters();
+  const navigation = useNavigation();
+  const createVisit = useCreateVisit();
+  const updateVisit = useUpdateVisit();
+  const deleteVisit = useDeleteVisit();
+
+  const originalVisit = records.visit;
+  const visit = useRecord('visits', originalVisit?.id).data ?? originalVisit;
+  const { data: hasEntries } = useHasVisitEntries(originalVisit?.id);
+  const isLocked = Boolean(visit) && !isVisitUnused(visit, hasEntries);
+
+  const [findLastPin] = useState(() => createPinFinder(records.visits, originalVisit?.id));
+  const [initialValues] = useState(() => buildInitialValues(records, { findLastPin, nowMs: clock.now() }));
+  const form = useForm({ initialValues, validationSchema: visitSchema, onSubmit: visit ? saveChanges : saveNewVisit });
+
+  async function saveNewVisit(values) {
+    const visitId = await createVisit(buildVisitPlan(values));
+    const isOwnVisit = values.technicianId === records.member.userId;
+    const name = records.members.find((member) => member.userId === values.technicianId)?.displayName;
+    const time = formatDayAndTime(values.plannedStart);
+    showToast({ title: t(isOwnVisit ? 'edit.created' : 'edit.createdFor', { name }), message: time });
+    // Going back from a rescheduled visit would show the cancelled one.
+    if (records.copiedVisit) navigation.replace('VisitDetail', { visitId });
+    else navigation.goBack();
+  }
+
+  async function saveChanges(values) {
+    await updateVisit(originalVisit, buildVisitPlan(values));
+    showToast({ message: t('edit.saved') });
+    navigation.goBack();
+  }
+
+  async function deleteAndLeave() {
+    await deleteVisit(visit.id);
+    showToast({ message: t('edit.deleted') });
+    form.allowDiscard();
+    const { routes, index } = navigation.getState();
+    navigation.pop(routes[index - 1]?.name === 'VisitDetail' ? 2 : 1);
+  }
+
+  return (
+    <FormScreen form={form} title={title} submitLabel={t('edit.save')}>
+      <VisitFields form={form} visit={visit} isLocked={isLocked} findLastPin={findLastPin} />
+      {visit && !isLocked && (
+        <DeleteButton
+          label={t('edit.delete')}
+          confirmTitle={t('edit.deleteTitle')}
+          confirmMessage={t('edit.deleteMessage', { time: formatDayAndTime(visit.plannedStart) })}
+          onDelete={deleteAndLeave}
+        />
+      )}
+    </FormScreen>
+  );
+}

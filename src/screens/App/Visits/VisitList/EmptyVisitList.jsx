@@ -1,0 +1,45 @@
+import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '@components/molecules/EmptyState';
+import { SkeletonList } from '@components/molecules/SkeletonList';
+import { useIsDownloaded, useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
+
+/** Until the visits are downloaded, an empty list does not mean that none is scheduled. */
+export function EmptyVisitList({ hasTeamVisits }) {
+  const { t } = useTranslation('visits');
+  const navigation = useNavigation();
+  const isDownloaded = useIsDownloaded(['visits']);
+  const { isOnline } = useSyncStatus();
+  const syncNow = useSyncNow();
+
+  if (isDownloaded) {
+    return (
+      <EmptyState
+        icon={faRoute}
+        title={t('list.emptyTitle')}
+        message={t(hasTeamVisits ? 'list.emptyMineMessage' : 'list.emptyMessage')}
+        actionLabel={t('list.schedule')}
+        actionIcon={faPlus}
+        onAction={() => navigation.navigate('VisitEdit')}
+      />
+    );
+  }
+  if (isOnline) return <SkeletonList style={styles.skeleton} />;
+  return (
+    <EmptyState
+      icon={faCloudArrowDown}
+      title={t('list.notDownloadedTitle')}
+      message={t('list.notDownloadedMessage')}
+      actionLabel={t('actions.retry')}
+      actionVariant="tonal"
+      onAction={syncNow}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { padding: 0 } });

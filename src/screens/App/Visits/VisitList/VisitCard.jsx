@@ -1,0 +1,84 @@
+import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
+import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
+import { useNavigation } from '@react-navigation/native';
+import { isSameDay } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@components/atoms/Card';
+import { IconLabel } from '@components/atoms/IconLabel';
+import { Text } from '@components/atoms/Text';
+import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
+import { useFormatters } from '@hooks/useFormatters';
+import { useStyles } from '@hooks/useStyles';
+import { useTicket } from '@hooks/useTickets';
+import { VISIT_STATUS_TONES } from '@themes/statusTones';
+
+const TWENTY_FOUR_HOUR_TEXT_LENGTH = '00:00'.length;
+
+/** `isOverdue` adds the day, which the overdue group's header does not give. */
+export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
+  const { t } = useTranslation('visits');
+  const { formatDayAndTimeRange, formatDayLabel, formatTicketLabel, formatTime } = useFormatters();
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const { data: ticket } = useTicket(visit.ticketId);
+  const { plannedStart, plannedEnd } = visit;
+  const startText = formatTime(plannedStart);
+  const isMultiDay = !isSameDay(plannedStart, plannedEnd);
+
+  return (
+    <Card
+      stripeTone={VISIT_STATUS_TONES[visit.status]}
+      onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
+      style={styles.card}
+    >
+      <View style={[styles.times, startText.length > TWENTY_FOUR_HOUR_TEXT_LENGTH && styles.twelveHourTimes]}>
+        <Text variant="label" weight="bold" isTabular>
+          {startText}
+        </Text>
+        <Text variant="secondary" color="onSurfaceSubtle" isTabular>
+          {formatTime(plannedEnd)}
+        </Text>
+      </View>
+      <View style={styles.details}>
+        <View style={styles.titleRow}>
+          <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
+            {customerName ?? t('words.customer')}
+          </Text>
+          <VisitStatusChip status={visit.status} />
+        </View>
+        {(isOverdue || isMultiDay) && (
+          <IconLabel
+            icon={faCalendar}
+            label={isMultiDay ? formatDayAndTimeRange(plannedStart, plannedEnd) : formatDayLabel(plannedStart)}
+            color={isOverdue ? 'red' : undefined}
+            weight="medium"
+            numberOfLines={2}
+          />
+        )}
+        {Boolean(visit.address) && <IconLabel icon={faLocationDot} label={visit.address} />}
+        {/* The line is there while the ticket loads, so that the card keeps its height. */}
+        {Boolean(visit.ticketId) && (
+          <IconLabel icon={faTicket} label={ticket ? formatTicketLabel(ticket) : t('words.ticket')} />
+        )}
+        {Boolean(technicianName) && <IconLabel icon={faUser} label={technicianName} />}
+        <SyncMark syncState={visit.syncState} />
+      </View>
+    </Card>
+  );
+}
+
+function createStyles({ spacing }) {
+  return {
+    card: { flexDirection: 'row', gap: spacing.md },
+    times: { minWidth: 44, paddingTop: 2 },
+    twelveHourTimes: { minWidth: 68 },
+    details: { flex: 1, gap: spacing.xs },
+    // On a narrow screen or with large text, the chip moves below the name.
+    titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.sm, rowGap: 2 },
+    title: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingTop: 1 },
+  };
+}
