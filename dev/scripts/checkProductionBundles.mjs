@@ -26,13 +26,16 @@ function assertOnlyProductionSources(platform, sources) {
   }
 }
 
-const outputDirectory = await mkdtemp(path.join(tmpdir(), 'waydesk-export-'));
+const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'waydesk-export-'));
+const outputDirectory = path.join(temporaryDirectory, 'bundles');
 try {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   // React Native ships no Hermes compiler for Linux on Arm.
   const bytecodeArguments = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
   await runExpoExport([...platformArguments, ...bytecodeArguments, '--source-maps', '--output-dir', outputDirectory], {
     EXPO_PUBLIC_API_URL: 'https://api.waydesk.example',
+    // Metro caches inlined variables in TMPDIR, and a later release build must not inherit this address.
+    TMPDIR: temporaryDirectory,
   });
   for (const platform of PLATFORMS) {
     const sources = await readBundleSources(outputDirectory, platform);
@@ -40,5 +43,5 @@ try {
     console.log(`${platform}: ${sources.length} sources, none of them development code`);
   }
 } finally {
-  await rm(outputDirectory, { recursive: true });
+  await rm(temporaryDirectory, { recursive: true });
 }

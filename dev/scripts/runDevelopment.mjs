@@ -70,7 +70,7 @@ server.mailReceiver.onSignInCode(({ email, code }) => console.log(`Sign-in code 
 await startDevToolsServer({ port: environment.DEV_TOOLS_PORT, server, logins });
 printSummary(environment, logins);
 
-const expoProcess = spawnExpo(['start', 'dev', '--port', environment.DEV_PREVIEW_PORT], {
+const expoProcess = spawnExpo(['start', 'dev', '--dev-client', '--port', environment.DEV_PREVIEW_PORT], {
   EXPO_PUBLIC_DEV_API_PORT: environment.DEV_API_PORT,
   EXPO_PUBLIC_DEV_TOOLS_PORT: environment.DEV_TOOLS_PORT,
 });
