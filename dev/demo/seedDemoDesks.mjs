@@ -61,7 +61,8 @@ async function seedRecords(server, desk) {
     await seedVisit(members[assignee], sites.get(customer), null, demoVisit);
   }
   for (const demoTicket of DEMO_TICKETS) {
-    await seedTicket({ members, sites }, demoTicket);
+    const indexInDay = DEMO_TICKETS.filter(({ day }) => day === demoTicket.day).indexOf(demoTicket);
+    await seedTicket({ members, sites }, demoTicket, indexInDay);
   }
 }
 

@@ -72,15 +72,15 @@ async function seedComments({ members, technician, ticket, timeline }, { comment
  * Creates a ticket and replays its history.
  *
  * @param {DemoTicket} demoTicket
+ * @param {number} indexInDay Orders the tickets that were created on one day.
  */
-export async function seedTicket({ members, sites }, demoTicket) {
+export async function seedTicket({ members, sites }, demoTicket, indexInDay) {
   const { day, customer, title, description, status, priority = 'normal', assignee, signature } = demoTicket;
   const site = sites.get(customer);
   const technician = members[assignee] ?? members.maya;
   const timeline = createTimeline(min([getLocalTime(day, '08:15'), subMinutes(new Date(), 120)]));
 
-  // The title's length spreads the tickets of one day over the morning.
-  const createdAt = timeline.advanceBy(title.length * 2);
+  const createdAt = timeline.advanceBy(indexInDay * 37);
   const ticket = await technician.api.createTicket({
     customerId: site.customerId,
     title,

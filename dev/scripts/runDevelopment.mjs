@@ -34,7 +34,7 @@ function printSummary(environment, logins) {
   for (const { email, description, deskIdentifier } of logins) {
     console.log(`  ${email.padEnd(19)} ${description} (desk ${deskIdentifier})`);
   }
-  console.log();
+  console.log('\nTo drop the database and seed it again for today: npm run dev -- --reset\n');
 }
 
 const { values: options } = parseArgs({ options: { reset: { type: 'boolean' } } });
