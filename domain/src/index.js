@@ -17,6 +17,7 @@ export * from './visitTransitions.js';
 export {
   assertCanCreateVisit,
   assertCanDeleteVisit,
+  assertCanEditVisit,
   assertCanUpdateVisit,
   canEditVisit,
   isVisitUnused,

@@ -4,7 +4,7 @@ import { setDefaultDatabaseUser } from './pool.js';
 
 /** @returns {Promise<string[]>} the names of the migrations that were applied */
 export async function applyMigrations(databaseUrl) {
-  setDefaultDatabaseUser();
+  setDefaultDatabaseUser(databaseUrl);
   const migrations = await runner({
     databaseUrl,
     dir: fileURLToPath(new URL('../../migrations', import.meta.url)),

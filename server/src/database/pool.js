@@ -1,16 +1,19 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
-const CONNECTION_ERROR_CODE = /^(08...|57P0[123]|53300|3D000|E[A-Z_]{4,})$/;
+// SQLSTATE: connection exception, shutdown or start-up, too many connections, no such database.
+const CONNECTION_SQLSTATE = /^(08...|57P0[123]|53300|3D000)$/;
+const SOCKET_ERROR_CODE = /^(ECONN\w+|E(HOST|NET)UNREACH|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|ENOENT)$/;
+// pg gives these errors no code.
 const CONNECTION_ERROR_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable$/;
 
 /** pg reads its default user name from USER, which containers and service managers often leave unset. */
-export function setDefaultDatabaseUser() {
-  pg.defaults.user ??= process.env.PGUSER ?? userInfo().username;
+export function setDefaultDatabaseUser(databaseUrl) {
+  if (!new pg.Client(databaseUrl).user) pg.defaults.user = userInfo().username;
 }
 
 export function createPool(databaseUrl, logger) {
-  setDefaultDatabaseUser();
+  setDefaultDatabaseUser(databaseUrl);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: 'waydesk',
@@ -32,6 +35,6 @@ export function createPool(databaseUrl, logger) {
   return pool;
 }
 
-export function isConnectionError(error) {
-  return CONNECTION_ERROR_CODE.test(error.code) || CONNECTION_ERROR_MESSAGE.test(error.message);
+export function isConnectionError({ code, message }) {
+  return CONNECTION_SQLSTATE.test(code) || SOCKET_ERROR_CODE.test(code) || CONNECTION_ERROR_MESSAGE.test(message);
 }

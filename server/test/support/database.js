@@ -12,7 +12,7 @@ export async function createDatabase(templateName = 'template0') {
 }
 
 export async function runServerQuery(sql, values) {
-  setDefaultDatabaseUser();
+  setDefaultDatabaseUser(SERVER_URL);
   const client = new pg.Client(buildDatabaseUrl('postgres'));
   await client.connect();
   try {

@@ -1,0 +1,15 @@
+import { createClient } from './client.js';
+
+export async function requestCode(server, email) {
+  await createClient(server).post('/auth/start', { email });
+  const mail = await server.inbox.takeMail(email);
+  return mail.text.match(/\b\d{6}\b/)[0];
+}
+
+export function verifyCode(server, email, code) {
+  return createClient(server).post('/auth/verify', { email, code });
+}
+
+export function getWrongCode(code) {
+  return code === '000000' ? '000001' : '000000';
+}
