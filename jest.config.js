@@ -1,5 +1,8 @@
 const { compilerOptions } = require('./jsconfig.json');
 
+// Workers inherit this, so tests with local dates give the same result on every machine.
+process.env.TZ = 'UTC';
+
 const ES_MODULE_PACKAGES = [
   '@expo',
   '@fortawesome/react-native-fontawesome',
@@ -43,12 +46,16 @@ function createPhoneProject(platform) {
     testMatch: ['**/*.test.jsx', '<rootDir>/src/services/device/**/*.test.js'],
     transform: { '\\.pmtiles$': 'jest-expo/src/preset/assetFileTransformer.js' },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/dev/jest/setUpPhoneMocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/dev/jest/setUpTestingLibrary.js'],
   };
 }
 
 module.exports = {
   // The first test of a file also pays for transforming the modules that React Native loads lazily.
   testTimeout: 60_000,
+  // By default Jest leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     {
       ...nodeConfig,

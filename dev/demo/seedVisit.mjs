@@ -3,7 +3,7 @@ import { addMinutes, min, subMinutes } from 'date-fns';
 import { getLocalTime } from './demoTime.mjs';
 
 const TRAVEL_MINUTES_PER_KM = 1.8;
-const WRAP_UP_MINUTES = 45;
+const WRAP_UP_MINUTES = 10;
 
 /**
  * @typedef {object} DemoVisit

@@ -2,6 +2,11 @@ import path from 'node:path';
 
 import { findChromium } from '../../dev/scripts/findChromium.mjs';
 import { ROOT_DIRECTORY } from '../../dev/server/directories.cjs';
+import { getMorningTimeZone } from './morningTimeZone.js';
+
+// Every run starts in the morning, so that no test crosses midnight. Workers inherit the zone of the main process.
+process.env.E2E_TIME_ZONE ??= getMorningTimeZone();
+process.env.TZ = process.env.E2E_TIME_ZONE;
 
 /** What the end-to-end tests and the screenshots share: a 390 × 844 touch screen that resolves no outside host. */
 export const baseConfig = {
@@ -17,6 +22,7 @@ export const baseConfig = {
     hasTouch: true,
     isMobile: true,
     locale: 'en-US',
+    timezoneId: process.env.E2E_TIME_ZONE,
     colorScheme: 'light',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
