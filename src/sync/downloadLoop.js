@@ -35,6 +35,11 @@ export function createDownloadLoop({ apiClient, cache, deskId, clock, canSend, o
     }
   }
 
+  function saveSyncTime(lastSyncedAt) {
+    const clockOffsetMs = apiClient.getClockOffsetMs() ?? cache.getState().clockOffsetMs;
+    return cache.saveSyncTime({ lastSyncedAt, clockOffsetMs });
+  }
+
   async function downloadChanges() {
     cancelRetry();
     if (!canSend()) return;
@@ -45,13 +50,14 @@ export function createDownloadLoop({ apiClient, cache, deskId, clock, canSend, o
     if (isClearRequested || cacheVersion !== cache.getState().cacheVersion) {
       await cache.clearRecords(cacheVersion);
       isClearRequested = false;
+      // A first sync can be interrupted, and the edits that follow it offline need the clock offset.
+      await saveSyncTime(null);
     }
     for (const resource of DOWNLOAD_ORDER) {
       await updateResource(resource, cursors[resource]);
     }
     if (canSend()) {
-      const lastSyncedAt = new Date(clock.now()).toISOString();
-      await cache.saveSyncTime({ lastSyncedAt, clockOffsetMs: apiClient.getClockOffsetMs() ?? 0 });
+      await saveSyncTime(new Date(clock.now()).toISOString());
       failureCount = 0;
       onSuccess();
     }

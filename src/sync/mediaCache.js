@@ -2,18 +2,17 @@ import { downloadMedia } from '@services/api/mediaApi';
 
 /** @typedef {'thumbnail'|'photo'|'signature'} ImageVariant */
 
+export const MEDIA_DIRECTORY = 'media';
+
 /** Finds an image on the phone, or downloads it. Thumbnails and signatures are kept for offline use. */
 export function createMediaCache({ apiClient, fileStorage, queue, userId, deskId }) {
-  const rootDirectory = `media/${userId}/${deskId}`;
+  const rootDirectory = `${MEDIA_DIRECTORY}/${userId}/${deskId}`;
   const activeDownloads = new Map();
 
   async function downloadImage(key, variant, path) {
     try {
       const bytes = await downloadMedia(apiClient, key, { isThumbnail: variant === 'thumbnail' });
-      // A file write is not atomic, so the image gets its name only when it is whole.
-      const partialPath = `${path}.partial`;
-      await fileStorage.writeBytes(partialPath, bytes);
-      await fileStorage.moveIntoStorage(await fileStorage.getFileUri(partialPath), path);
+      await fileStorage.writeBytes(path, bytes);
     } finally {
       activeDownloads.delete(path);
     }

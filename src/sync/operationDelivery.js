@@ -1,10 +1,14 @@
+import { RuleError } from '@waydesk/domain';
+
 import { uploadMedia } from '@services/api/mediaApi';
 import { sendWrite } from '@services/api/recordApi';
-import { getPartitionId } from '@services/storage/partitioning';
 
 /** Sends operations and their files. Every step can be repeated after an interruption. */
 export function createOperationDelivery({ apiClient, cache, queue, media, fileStorage }) {
   async function uploadFile(operation, file, onProgress) {
+    if (!(await fileStorage.getFileUri(file.path))) {
+      throw new RuleError('file_missing', `file ${file.path} of operation ${operation.id} does not exist`);
+    }
     const filePart = await fileStorage.createUploadPart(file.path, file.mimeType);
     await uploadMedia(apiClient, { deskId: operation.deskId, key: file.key, filePart, onProgress });
     // The local file is about to be deleted. If this download fails, the screen that shows the image repeats it.
@@ -17,16 +21,15 @@ export function createOperationDelivery({ apiClient, cache, queue, media, fileSt
     }));
   }
 
-  async function cacheResponse({ kind, resource, recordId, baseRecord }, response) {
+  async function cacheResponse({ kind, resource, baseRecord }, response) {
     if (kind === 'delete') {
-      const deletedPartitionIds = [getPartitionId(resource, baseRecord)];
-      await cache.saveResponse(resource, { deletedIds: [recordId], deletedPartitionIds });
+      await cache.saveDeletion(resource, baseRecord);
       return;
     }
     const { relatedRecords, supersededFields, ...record } = response;
-    await cache.saveResponse(resource, { items: [record] });
+    await cache.saveResponse(resource, [record]);
     for (const [relatedResource, items] of Object.entries(relatedRecords)) {
-      await cache.saveResponse(relatedResource, { items });
+      await cache.saveResponse(relatedResource, items);
     }
   }
 
@@ -35,7 +38,8 @@ export function createOperationDelivery({ apiClient, cache, queue, media, fileSt
     const response = await sendWrite(apiClient, operation.deskId, operation);
     await cacheResponse(operation, response);
     await queue.removeOperations([operation.id]);
-    await Promise.all(operation.files.map((file) => fileStorage.deleteFile(file.path)));
+    // A file that stays behind is deleted when the workspace next opens.
+    await Promise.allSettled(operation.files.map((file) => fileStorage.deleteFile(file.path)));
     return (response?.supersededFields ?? []).filter((field) => response[field] !== operation.payload[field]);
   }
 

@@ -5,14 +5,13 @@ export function dependsOn(operation, earlier) {
   if (earlier.kind === 'create' || isVisitAction(earlier)) {
     if (involvesRecordOf(operation, earlier)) return true;
   }
-  const ticketId = getStatusChangeTicketId(earlier);
   const isReopen = operation.payload?.status === 'open';
-  return ticketId !== null && ticketId === getStatusChangeTicketId(operation) && !isReopen;
+  return changesSameTicketStatus(operation, earlier) && !isReopen;
 }
 
 /** Whether `operation` must not overtake `earlier` while that can still be delivered. */
 export function mustFollow(operation, earlier) {
-  if (involvesRecordOf(operation, earlier)) return true;
+  if (involvesRecordOf(operation, earlier) || changesSameTicketStatus(operation, earlier)) return true;
   if (operation.kind === 'start-travel' && isVisitAction(earlier)) return true;
   const endsRecord = operation.kind === 'delete' || operation.payload?.status === 'closed';
   return endsRecord && involvesRecordOf(earlier, operation);
@@ -41,6 +40,11 @@ export function findHeldOperationIds(operations) {
 function involvesRecordOf(operation, other) {
   const isSameRecord = operation.resource === other.resource && operation.recordId === other.recordId;
   return isSameRecord || Object.values(operation.references).includes(other.recordId);
+}
+
+function changesSameTicketStatus(operation, other) {
+  const ticketId = getStatusChangeTicketId(other);
+  return ticketId !== null && ticketId === getStatusChangeTicketId(operation);
 }
 
 function getStatusChangeTicketId({ resource, recordId, payload }) {

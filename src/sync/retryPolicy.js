@@ -6,8 +6,9 @@ export function getRetryDelayMs(attemptCount) {
   return RETRY_DELAYS_MS[attemptCount - 1] ?? null;
 }
 
-/** Whether the server refused the request, so that repeating it unchanged is pointless. */
-export function isRefusal({ status }) {
+/** Whether the server refused the request or its file is gone, so that repeating it unchanged is pointless. */
+export function isRefusal({ status, code }) {
+  if (code === 'file_missing') return true;
   return status >= 400 && status < 500 && !TEMPORARY_CLIENT_STATUSES.includes(status);
 }
 

@@ -1,5 +1,4 @@
 import { isAccessLost } from '@services/api/apiClient';
-import { ApiError } from '@services/api/apiError';
 
 import { createBackoffSchedule } from './backoffSchedule';
 import { createCoalescedTask } from './coalescedTask';
@@ -21,13 +20,16 @@ export function createUploadLoop({ queue, delivery, clock, canSend, onProgress, 
 
   async function recordFailure(operation, error, { canBlockQueue }) {
     if (isAccessLost(error) || !queue.findOperation(operation.id)) return;
-    const isFailed = error instanceof ApiError && isRefusal(error);
+    const isFailed = isRefusal(error);
     const attempts = operation.attempts + 1;
     if (!isFailed) {
       backoffs.startBackoff(operation.id, { attemptCount: attempts, blocksQueue: canBlockQueue && isOutage(error) });
     }
     const lastError = { code: error.code ?? 'unknown', status: error.status ?? null, details: error.details ?? {} };
-    await queue.updateDeliveryState(operation.id, () => ({ attempts, lastError, isFailed }));
+    // A restored server may have lost the uploaded files, so a retry after a refusal uploads them again.
+    const deliveryState = { attempts, lastError, isFailed, ...(isFailed && { uploadedKeys: [] }) };
+    // If this write fails, the operation is only sent once more after a restart.
+    await Promise.allSettled([queue.updateDeliveryState(operation.id, () => deliveryState)]);
     if (isFailed) onNotice({ type: 'operation_failed', operation });
   }
 

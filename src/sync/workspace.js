@@ -1,9 +1,10 @@
 import pLimit from 'p-limit';
 
-import { openRecordCache } from '@services/storage/recordCache';
+import { openRecordCache, removeAllRecordCaches } from '@services/storage/recordCache';
 
-import { createMediaCache } from './mediaCache';
+import { createMediaCache, MEDIA_DIRECTORY } from './mediaCache';
 import { openOperationQueue } from './operationQueue';
+import { deleteOrphanedFiles } from './outboxCleanup';
 import { createRecordStore } from './recordStore';
 import { createSyncEngine } from './syncEngine';
 
@@ -18,7 +19,13 @@ export async function openWorkspace({ services, apiClient, user, desk }) {
     openOperationQueue(keyValueStorage, scope),
   ]);
   const media = createMediaCache({ apiClient, fileStorage, queue, ...scope });
-  await media.deleteFullSizePhotos();
+  const outboxDirectory = getOutboxDirectory(scope);
+  // A clean-up that fails must not keep the desk closed. The next opening repeats it.
+  await Promise.allSettled([
+    media.deleteFullSizePhotos(),
+    cache.removeOtherCaches(),
+    deleteOrphanedFiles({ services, scope, queue, outboxDirectory }),
+  ]);
 
   /** The phone's time, as ISO UTC. */
   function getCurrentTime() {
@@ -51,13 +58,18 @@ export async function openWorkspace({ services, apiClient, user, desk }) {
     sync,
     media,
     /** Where the files of unsent work belong. */
-    outboxDirectory: getOutboxDirectory(scope),
+    outboxDirectory,
     /** Runs a command that checks records and then enqueues, so that a second tap sees the first one's result. */
     runExclusive: pLimit(1),
     getCurrentTime,
     getEditTime,
     clearDownloadedData,
   };
+}
+
+/** Removes every user's downloaded records and images. No workspace may be open. A failure is ignored. */
+export async function removeAllDownloadedData({ keyValueStorage, fileStorage }) {
+  await Promise.allSettled([removeAllRecordCaches(keyValueStorage), fileStorage.deleteDirectory(MEDIA_DIRECTORY)]);
 }
 
 export function getOutboxDirectory({ userId, deskId }) {

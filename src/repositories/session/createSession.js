@@ -5,6 +5,7 @@ import { fetchAccount, revokeSession, startSignIn, verifySignIn } from '@service
 import { linkDesk, unlinkDesk } from '@services/api/deskApi';
 import { createEmitter } from '@services/emitter';
 import { createAccountStorage } from '@services/storage/accountStorage';
+import { removeAllDownloadedData } from '@sync/workspace';
 
 import { createWorkspaceHolder } from './workspaceHolder';
 
@@ -62,8 +63,11 @@ export function createSession(services) {
   async function restoreSession() {
     try {
       const account = await accountStorage.readAccount();
-      // The process may have ended during a sign-out, before GPS was stopped.
-      if (!account?.desk) await workspaces.closeWorkspace();
+      if (!account?.desk) {
+        // The process may have ended during a sign-out, before GPS was stopped and the cache was cleared.
+        await workspaces.closeWorkspace();
+        await removeAllDownloadedData(services);
+      }
       if (account) {
         switchApiUser(account.user.id);
         await openAccount(account);

@@ -2,6 +2,9 @@ import { ApiError } from './apiError';
 import { refreshSession } from './authApi';
 import { sendRequest } from './sendRequest';
 
+// A slower response, such as one that arrived while the app was suspended, tells little about the server's time.
+const MAX_CLOCK_SAMPLE_DURATION_MS = 5_000;
+
 /**
  * Sends requests as one user. It never uses stored tokens that belong to another `userId`.
  * @param {object} options
@@ -44,9 +47,12 @@ export function createApiClient({ services, userId, onAccessLost }) {
 
   async function sendWithToken(config, sessionToken) {
     const headers = { ...config.headers, Authorization: `Bearer ${sessionToken}` };
+    const sentAtMs = clock.now();
     const response = await sendRequest(apiTransport, { ...config, headers });
-    // A transfer ends long after its Server-Time header was written.
-    if (!config.isTransfer) clockOffsetMs = Date.parse(response.headers['server-time']) - clock.now();
+    // A transfer can end long after its Server-Time header was written, or come from an HTTP cache.
+    if (!config.isTransfer && clock.now() - sentAtMs <= MAX_CLOCK_SAMPLE_DURATION_MS) {
+      clockOffsetMs = Date.parse(response.headers['server-time']) - clock.now();
+    }
     return response.data;
   }
 

@@ -14,9 +14,14 @@ const FORMAT_VERSION = 1;
 export function createAccountStorage(keyValueStorage) {
   const jsonStorage = createJsonStorage(keyValueStorage);
 
-  /** @returns {Promise<Account|null>} */
-  function readAccount() {
-    return jsonStorage.readValue(ACCOUNT_KEY);
+  /** @returns {Promise<Account|null>} null also for an unparsable value, which a new sign-in replaces */
+  async function readAccount() {
+    try {
+      return await jsonStorage.readValue(ACCOUNT_KEY);
+    } catch (error) {
+      if (error instanceof SyntaxError) return null;
+      throw error;
+    }
   }
 
   /** @param {Account} account */

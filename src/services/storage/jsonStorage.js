@@ -5,6 +5,9 @@ const MAX_CHUNK_LENGTH = 170_000;
 // AsyncStorage's multiGet takes quadratic time in the key count.
 const MAX_BATCH_KEY_COUNT = 100;
 const CHUNK_MARKER = '#';
+// iOS keeps values up to 1,024 characters in one shared file, which every such write replaces, and it loses a value
+// that shrinks to that size if the app ends meanwhile. Trailing spaces give each value an atomic file of its own.
+const MIN_VALUE_LENGTH = 1_025;
 
 /**
  * Stores JSON values of any size on AsyncStorage, whose Android build cannot read a large row.
@@ -44,7 +47,7 @@ export function createJsonStorage(keyValueStorage) {
     const chunks = splitIntoChunks(text);
     const header = `${CHUNK_MARKER}${generation}.${chunks.length}`;
     await keyValueStorage.multiSet(getChunkKeys(key, header).map((chunkKey, index) => [chunkKey, chunks[index]]));
-    await keyValueStorage.setItem(key, header);
+    await keyValueStorage.setItem(key, header.padEnd(MIN_VALUE_LENGTH));
     // The value is stored by now, so a failed clean-up is not a failed write. The next rewrite reuses those keys.
     if (isChunkHeader(previousHeader)) {
       await Promise.allSettled([keyValueStorage.multiRemove(getChunkKeys(key, previousHeader))]);
@@ -53,7 +56,7 @@ export function createJsonStorage(keyValueStorage) {
 
   /** Each value is replaced atomically, but the entries are not written in one transaction. */
   async function writeValues(entries) {
-    const texts = entries.map(([key, value]) => [key, JSON.stringify(value)]);
+    const texts = entries.map(([key, value]) => [key, JSON.stringify(value).padEnd(MIN_VALUE_LENGTH)]);
     const shortTexts = texts.filter(([, text]) => text.length <= MAX_CHUNK_LENGTH);
     const longTexts = texts.filter(([, text]) => text.length > MAX_CHUNK_LENGTH);
     try {
@@ -92,8 +95,9 @@ export function createJsonStorage(keyValueStorage) {
     return (await listStoredKeys(prefix)).filter((key) => !key.includes(CHUNK_MARKER));
   }
 
-  async function removeByPrefix(prefix) {
-    await removeKeys(await listStoredKeys(prefix));
+  async function removeByPrefix(prefix, { exceptPrefix } = {}) {
+    const keys = await listStoredKeys(prefix);
+    await removeKeys(keys.filter((key) => !exceptPrefix || !key.startsWith(exceptPrefix)));
   }
 
   return { readValue, readValues, writeValue, writeValues, removeValues, listKeys, removeByPrefix };

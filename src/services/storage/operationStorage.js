@@ -18,7 +18,8 @@ export function createOperationStorage(keyValueStorage, { userId, deskId }) {
 
   /** @returns {Promise<{ operations: object[], unreadableCount: number }>} unreadable values stay in storage */
   async function loadOperations() {
-    journal = await jsonStorage.readValue(journalKey);
+    const [journalResult] = await jsonStorage.readValues([journalKey]);
+    journal = journalResult.value ?? null;
     const results = await jsonStorage.readValues(await jsonStorage.listKeys(operationPrefix));
     const storedOperations = results.filter((result) => result.value).map((result) => result.value);
 
@@ -31,14 +32,22 @@ export function createOperationStorage(keyValueStorage, { userId, deskId }) {
     const states = await jsonStorage.readValues(operations.map(({ id }) => statePrefix + id));
     return {
       operations: operations.map((operation, index) => ({ ...operation, ...states[index].value })),
-      unreadableCount: results.length - storedOperations.length,
+      unreadableCount: [journalResult, ...results].filter(({ status }) => status === 'rejected').length,
     };
   }
 
-  function writeOperations(operations) {
-    return jsonStorage.writeValues(
-      operations.map((operation) => [operationPrefix + operation.id, { ...operation, formatVersion: FORMAT_VERSION }]),
-    );
+  function buildEntry(operation) {
+    return [operationPrefix + operation.id, { ...operation, formatVersion: FORMAT_VERSION }];
+  }
+
+  /** A write that reports a failure may still have been stored. It would duplicate the user's second attempt. */
+  async function writeOrRollBack(key, value) {
+    try {
+      await jsonStorage.writeValue(key, value);
+    } catch (error) {
+      await Promise.allSettled([jsonStorage.removeValues([key])]);
+      throw error;
+    }
   }
 
   function removeOperations(ids) {
@@ -47,7 +56,7 @@ export function createOperationStorage(keyValueStorage, { userId, deskId }) {
 
   async function applyJournal() {
     if (!journal) return;
-    await writeOperations(journal.addedOperations);
+    await jsonStorage.writeValues(journal.addedOperations.map(buildEntry));
     await removeOperations(journal.removedIds);
     await jsonStorage.removeValues([journalKey]);
     journal = null;
@@ -58,10 +67,10 @@ export function createOperationStorage(keyValueStorage, { userId, deskId }) {
     await applyJournal();
     if (addedOperations.length + removedIds.length > 1) {
       const nextJournal = { formatVersion: FORMAT_VERSION, addedOperations, removedIds };
-      await jsonStorage.writeValue(journalKey, nextJournal);
+      await writeOrRollBack(journalKey, nextJournal);
       journal = nextJournal;
     } else if (addedOperations.length === 1) {
-      await writeOperations(addedOperations);
+      await writeOrRollBack(...buildEntry(addedOperations[0]));
     } else {
       await removeOperations(removedIds);
     }

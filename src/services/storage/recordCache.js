@@ -1,4 +1,5 @@
 import { RESOURCES } from '@waydesk/domain';
+import pLimit from 'p-limit';
 
 import { createEmitter } from '../emitter';
 import { EMPTY_CACHE_STATE, openCacheState } from './cacheState';
@@ -6,7 +7,10 @@ import { createJsonStorage } from './jsonStorage';
 import { getParentId, getPartitionId, getPartitionIndex, listPartitionIndexes } from './partitioning';
 import { createPartitionStore } from './partitionStore';
 
+const CACHE_KEY_PREFIX = 'cache:';
 const CACHE_FORMAT_VERSION = 1;
+// The server restores a deleted customer, with these children, when a ticket or visit arrives for it.
+const RESTORABLE_RESOURCES = ['customers', 'contacts', 'contracts'];
 
 /**
  * @typedef {object} ResourceChanges
@@ -18,7 +22,7 @@ const CACHE_FORMAT_VERSION = 1;
 /** Opens the server's records as last seen by one user on one desk. It holds nothing that is unsent. */
 export async function openRecordCache(keyValueStorage, { userId, deskId }) {
   const jsonStorage = createJsonStorage(keyValueStorage);
-  const keyPrefix = `cache:v${CACHE_FORMAT_VERSION}:${userId}:${deskId}:`;
+  const keyPrefix = `${CACHE_KEY_PREFIX}v${CACHE_FORMAT_VERSION}:${userId}:${deskId}:`;
   const { getState, updateState } = await openCacheState({ jsonStorage, key: `${keyPrefix}state` });
   const partitions = createPartitionStore({
     jsonStorage,
@@ -27,6 +31,8 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }) {
   });
   const changes = createEmitter();
   const cursorResets = createEmitter();
+  // A response is compared with the cursor, so it must not be stored between a download's records and its cursor.
+  const runExclusive = pLimit(1);
 
   async function getRecord(resource, id) {
     const [partition] = await partitions.readPartitions(resource, [getPartitionIndex(resource, id)]);
@@ -69,11 +75,24 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }) {
     });
   }
 
-  /** Stores what the server answered to a write. */
-  async function saveResponse(resource, { items = [], ...deletions }) {
+  /** Stores the records that the server answered to a write. */
+  async function saveResponse(resource, items) {
     // A download has already covered anything at or below the cursor, and may have deleted it since.
     const newItems = items.filter((item) => item.changedAt > (getCursor(resource) ?? ''));
-    await writeChanges(resource, { items: newItems, ...deletions });
+    await writeChanges(resource, { items: newItems });
+    changes.emit([resource]);
+  }
+
+  /** Removes a record that the server has deleted on request. `record` is the copy that the user deleted. */
+  async function saveDeletion(resource, record) {
+    const index = getPartitionIndex(resource, getPartitionId(resource, record));
+    await partitions.updatePartitions(resource, [index], (partition) => {
+      // The answer may be a repeat, and a copy that was downloaded since may be a restored one, which no later
+      // download would bring again. If it is not, the next download deletes it.
+      const changedAt = partition.get(record.id)?.changedAt;
+      const wasDownloadedSince = changedAt > (record.changedAt ?? '') && changedAt <= (getCursor(resource) ?? '');
+      if (!wasDownloadedSince || !RESTORABLE_RESOURCES.includes(resource)) partition.delete(record.id);
+    });
     changes.emit([resource]);
   }
 
@@ -119,13 +138,20 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }) {
     getState,
     getCursor,
     isComplete,
-    saveResponse,
-    saveDownload,
+    saveResponse: (resource, items) => runExclusive(saveResponse, resource, items),
+    saveDeletion: (resource, record) => runExclusive(saveDeletion, resource, record),
+    saveDownload: (resource, download) => runExclusive(saveDownload, resource, download),
+    clearRecords: (cacheVersion) => runExclusive(clearRecords, cacheVersion),
     saveSyncTime,
-    clearRecords,
+    /** Removes the caches of earlier formats, users and desks. */
+    removeOtherCaches: () => jsonStorage.removeByPrefix(CACHE_KEY_PREFIX, { exceptPrefix: keyPrefix }),
     subscribeToChanges: changes.subscribe,
     subscribeToCursorResets: cursorResets.subscribe,
   };
+}
+
+export function removeAllRecordCaches(keyValueStorage) {
+  return createJsonStorage(keyValueStorage).removeByPrefix(CACHE_KEY_PREFIX);
 }
 
 function listPartitionRecords(partitions) {

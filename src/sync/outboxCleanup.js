@@ -1,0 +1,21 @@
+import { createCommentDraftStorage } from '@services/storage/commentDraftStorage';
+
+/**
+ * Deletes the outbox files that no operation or comment draft names, which a termination can leave behind.
+ * It must finish before the first command runs, because a command writes its file first.
+ */
+export async function deleteOrphanedFiles({ services, scope, queue, outboxDirectory }) {
+  const { fileStorage, keyValueStorage } = services;
+  const fileNames = await fileStorage.listFileNames(outboxDirectory);
+  // An unreadable operation may name any of the files.
+  if (fileNames.length === 0 || queue.unreadableCount > 0) return;
+
+  const drafts = await createCommentDraftStorage(keyValueStorage, scope).listDrafts();
+  const usedFiles = [
+    ...queue.listOperations().flatMap(({ files }) => files),
+    ...drafts.flatMap(({ photos }) => photos),
+  ];
+  const usedPaths = new Set(usedFiles.map(({ path }) => path));
+  const orphanedPaths = fileNames.map((name) => `${outboxDirectory}/${name}`).filter((path) => !usedPaths.has(path));
+  await Promise.all(orphanedPaths.map((path) => fileStorage.deleteFile(path)));
+}

@@ -1,0 +1,74 @@
+import { addComment } from '@repositories/commentRepository';
+import { updateTicket } from '@repositories/ticketRepository';
+
+import { openPhoneWithTicket, openTestPhone } from '../../dev/testing/openTestPhone';
+import { buildTicket, MANAGER } from '../../dev/testing/recordFactories';
+
+it('shows an unsent edit as pending', async () => {
+  const { phone, ticket } = await openPhoneWithTicket({ isOnline: false });
+
+  await updateTicket(phone.workspace, ticket, { priority: 'high' });
+
+  expect(await phone.workspace.records.listRecords('tickets')).toMatchObject([
+    { priority: 'high', syncState: 'pending' },
+  ]);
+});
+
+it('drops the pending mark once the edit is sent', async () => {
+  const { phone, ticket } = await openPhoneWithTicket();
+
+  await updateTicket(phone.workspace, ticket, { priority: 'high' });
+  await phone.waitUntilIdle();
+
+  expect(await phone.workspace.records.getRecord('tickets', ticket.id)).not.toHaveProperty('syncState');
+});
+
+it('shows an unsent edit on top of a downloaded one', async () => {
+  const { phone, ticket } = await openPhoneWithTicket();
+  phone.network.failRequests('PATCH /tickets');
+  await updateTicket(phone.workspace, ticket, { priority: 'high' });
+
+  phone.backend.actAs(MANAGER).updateRecord('tickets', ticket.id, { title: 'Printer jammed' });
+  await phone.syncNow();
+
+  const shownTicket = await phone.workspace.records.getRecord('tickets', ticket.id);
+  expect(shownTicket).toMatchObject({ priority: 'high', title: 'Printer jammed' });
+});
+
+it('rolls back by removing the operation', async () => {
+  const { phone, ticket } = await openPhoneWithTicket({ isOnline: false });
+  const { queue, records } = phone.workspace;
+  await updateTicket(phone.workspace, ticket, { priority: 'high' });
+
+  await queue.removeOperations([queue.listOperations()[0].id]);
+
+  expect(await records.listRecords('tickets')).toMatchObject([{ priority: 'normal' }]);
+});
+
+it('lists an unsent child only under its own parent', async () => {
+  const tickets = [buildTicket(), buildTicket()];
+  const { workspace } = await openTestPhone({ records: { tickets }, isOnline: false });
+
+  await addComment(workspace, { ticketId: tickets[0].id }, { body: 'Note' });
+
+  expect(await workspace.records.listChildRecords('comments', [tickets[1].id])).toEqual([]);
+});
+
+it('returns the same list until the resource changes', async () => {
+  const { phone } = await openPhoneWithTicket();
+  const tickets = await phone.workspace.records.listRecords('tickets');
+
+  await phone.syncNow();
+
+  expect(await phone.workspace.records.listRecords('tickets')).toBe(tickets);
+});
+
+it('names the resources that an operation changes', async () => {
+  const { phone, ticket } = await openPhoneWithTicket({ isOnline: false });
+  const listener = jest.fn();
+  phone.workspace.records.subscribe(listener);
+
+  await addComment(phone.workspace, { ticketId: ticket.id }, { body: 'Note' });
+
+  expect(listener.mock.calls).toEqual([[['comments', 'tickets']]]);
+});
