@@ -14,7 +14,7 @@ const REFERENCED_RESOURCES = {
 export function assertReferencesExist({ tables, images }, fields) {
   const missingField =
     Object.keys(REFERENCED_RESOURCES).find(
-      (field) => fields[field] && !tables.findRecord(REFERENCED_RESOURCES[field], fields[field]),
+      (field) => fields[field] && !isUsable(tables.findRecord(REFERENCED_RESOURCES[field], fields[field])),
     ) ?? ['photoKeys', 'imageKey'].find((field) => [fields[field] ?? []].flat().some((key) => !images.has(key)));
   if (missingField) {
     const message = `${missingField} ${fields[missingField]} does not exist`;
@@ -22,11 +22,15 @@ export function assertReferencesExist({ tables, images }, fields) {
   }
 }
 
+function isUsable(record) {
+  return record !== null && !record.removedAt;
+}
+
 /**
  * Loads what the write's assertion in @waydesk/domain needs, and calls it.
  * @param {object} write
  * @param {object} write.record the stored record, or the new one for a create
- * @param {object} write.changes the fields that won the merge, or the body of a visit action
+ * @param {object} [write.changes] the fields that won the merge, or the body of a visit action
  */
 export function assertCanWrite(tables, write) {
   const { member, kind, resource, record, changes } = write;
@@ -41,14 +45,14 @@ export function assertCanWrite(tables, write) {
       if (kind === 'delete') return rules.assertCanDeleteContract({ member });
       return rules.assertCanSaveContract({ member, contract: { ...record, ...changes } });
     case 'tickets':
-      return rules.assertCanUpdateTicket({ ticket: record, changes });
+      return kind === 'update' && rules.assertCanUpdateTicket({ ticket: record, changes });
     case 'tasks':
-      return rules.assertCanChangeTask({ ticket });
+      return rules.assertCanChangeTask({ ticket, task: record, changes });
     case 'comments':
     case 'costs':
-      return rules.assertCanChangeEntry({ entry: record, ticket });
+      return rules.assertCanChangeEntry({ entry: record, ticket, changes });
     case 'time-entries':
-      return rules.assertCanChangeTimeEntry({ member, timeEntry: record, ticket });
+      return rules.assertCanChangeTimeEntry({ member, timeEntry: record, ticket, changes });
     case 'signatures':
       return rules.assertCanSignOffTicket({ ticket, reopen: record.reopen });
     case 'visits':
@@ -64,7 +68,7 @@ function assertCanDeleteCustomer(tables, customer) {
   rules.assertCanDeleteCustomer({ customer, ticketCount: countRecords('tickets'), visitCount: countRecords('visits') });
 }
 
-function assertCanWriteVisit(tables, { member, kind, record: visit, changes }, ticket) {
+function assertCanWriteVisit(tables, { member, kind, record: visit, changes = {} }, ticket) {
   const assertionsByKind = {
     create: rules.assertCanCreateVisit,
     update: rules.assertCanUpdateVisit,

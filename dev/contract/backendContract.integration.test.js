@@ -1,0 +1,20 @@
+import { describeAccountContract } from './accountContract';
+import { startInMemoryTarget, startServerTarget } from './contractTargets';
+import { describeProtocolContract } from './protocolContract';
+import { describeRuleContract } from './ruleContract';
+
+describe.each([
+  ['the server', startServerTarget],
+  ['the in-memory backend', startInMemoryTarget],
+])('%s', (_, startTarget) => {
+  const target = {};
+
+  beforeAll(async () => {
+    Object.assign(target, await startTarget());
+  });
+  afterAll(() => target.stop());
+
+  describeAccountContract(target);
+  describeProtocolContract(target);
+  describeRuleContract(target);
+});
