@@ -31,7 +31,7 @@ export function CostList({ ticketId, visitId, canAdd = true }) {
       <EntryRow
         key={cost.id}
         title={cost.description}
-        subtitle={cost.visitId && !visitId ? `${priceText} · ${t('words.visit')}` : priceText}
+        detail={cost.visitId && !visitId ? `${priceText} · ${t('words.visit')}` : priceText}
         amountText={formatMoney(cost.total, currency)}
         syncState={cost.syncState}
         onEdit={cost.visitId || !isTicketClosed ? () => setSheet({ cost }) : undefined}

@@ -3,7 +3,6 @@ import { canEditTimeEntry } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@components/atoms/Text';
 import { ValueRow } from '@components/molecules/ValueRow';
 import { useEntries } from '@hooks/useEntries';
 import { useFormatters } from '@hooks/useFormatters';
@@ -42,18 +41,13 @@ export function TimeEntryList({ ticketId, visitId, canAdd = true }) {
       <EntryRow
         key={timeEntry.id}
         title={membersById.get(timeEntry.userId)?.displayName ?? t('words.formerMember')}
-        subtitle={timeEntry.visitId && !visitId ? `${startText} · ${t('words.visit')}` : startText}
+        note={timeEntry.note}
+        detail={timeEntry.visitId && !visitId ? `${startText} · ${t('words.visit')}` : startText}
         amountText={formatDuration(timeEntry.minutes)}
-        amountNote={!timeEntry.billable && t('time.notBillable')}
+        chipLabel={!timeEntry.billable && t('time.notBillable')}
         syncState={timeEntry.syncState}
         onEdit={canEdit ? () => setSheet({ timeEntry }) : undefined}
-      >
-        {Boolean(timeEntry.note) && (
-          <Text variant="secondary" color="onSurfaceVariant">
-            {timeEntry.note}
-          </Text>
-        )}
-      </EntryRow>
+      />
     );
   }
 

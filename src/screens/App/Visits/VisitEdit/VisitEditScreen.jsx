@@ -10,9 +10,9 @@ import { useVisitFormRecords } from '@hooks/useVisits';
 
 import { VisitForm } from './VisitForm';
 
-function getTitleKey({ visitId, copyFromVisitId }) {
+function getTitleKey(visitId, copiedVisit) {
   if (visitId) return 'edit.title';
-  return copyFromVisitId ? 'edit.rescheduleTitle' : 'edit.newTitle';
+  return copiedVisit?.status === 'cancelled' ? 'edit.rescheduleTitle' : 'edit.newTitle';
 }
 
 /** Edits `visitId`, or schedules a visit, prefilled from `ticketId`, `customerId` or `copyFromVisitId`. */
@@ -20,7 +20,7 @@ export function VisitEditScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation('visits');
   const recordsQuery = useVisitFormRecords(params);
   const records = recordsQuery.data;
-  const title = t(getTitleKey(params));
+  const title = t(getTitleKey(params.visitId, records?.copiedVisit));
 
   if (records && (!records.visit || canEditVisit(records.member, records.visit))) {
     return <VisitForm title={title} records={records} />;

@@ -49,6 +49,7 @@ export function VisitFields({ form, visit, isLocked, findLastPin }) {
       <TextField
         name="address"
         label={t('edit.address')}
+        placeholder={t('edit.addressPlaceholder')}
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"

@@ -41,7 +41,7 @@ export function VisitForm({ title, records }) {
     const name = records.members.find((member) => member.userId === values.technicianId)?.displayName;
     const time = formatDayAndTime(values.plannedStart);
     showToast({ title: t(isOwnVisit ? 'edit.created' : 'edit.createdFor', { name }), message: time });
-    // Going back from a rescheduled visit would show the cancelled one.
+    // Going back would show the visit that was copied, not the new one.
     if (records.copiedVisit) navigation.replace('VisitDetail', { visitId });
     else navigation.goBack();
   }

@@ -8,10 +8,18 @@
  */
 
 import { isManager, LIMITS } from '@waydesk/domain';
-import { addDays, addMinutes, differenceInCalendarDays, roundToNearestMinutes } from 'date-fns';
+import {
+  addDays,
+  addMilliseconds,
+  addMinutes,
+  differenceInCalendarDays,
+  isSameDay,
+  roundToNearestMinutes,
+} from 'date-fns';
 import { object, string } from 'yup';
 
 import { getAddressKey, isSamePin } from '@calculations/sitePin';
+import { findOverlappingVisits } from '@calculations/visitOverlap';
 import { createMessage, createRequiredSchema, createTextSchema } from '@formatters/inputSchemas';
 
 const DEFAULT_DURATION_MINUTES = 60;
@@ -45,14 +53,13 @@ export function buildInitialValues(records, { findLastPin, nowMs }) {
     };
   }
 
-  const start = roundToNearestMinutes(nowMs, { nearestTo: START_STEP_MINUTES, roundingMethod: 'ceil' });
+  const technicianId = chooseTechnicianId(records, ticket?.assigneeId);
   const values = {
     customerId: customer?.id ?? ticket?.customerId ?? null,
     ticketId: ticket?.id ?? null,
-    technicianId: chooseTechnicianId(records, ticket?.assigneeId),
+    technicianId,
     pin: null,
-    plannedStart: start.toISOString(),
-    plannedEnd: addMinutes(start, DEFAULT_DURATION_MINUTES).toISOString(),
+    ...suggestPlannedTimes(records.visits, technicianId, nowMs),
     notes: '',
   };
   return changeAddress(values, customer?.address ?? '', findLastPin);
@@ -62,6 +69,20 @@ function readVisitValues(visit, findLastPin) {
   const { customerId, ticketId, technicianId, address, lat, lng, plannedStart, plannedEnd, notes } = visit;
   const pin = lat === null ? null : { lat, lng, address, isReused: isSamePin(visit, findLastPin(address)) };
   return { customerId, ticketId, technicianId, address, pin, plannedStart, plannedEnd, notes };
+}
+
+/** The technician's next free hour today, or else the next hour even though it overlaps. */
+function suggestPlannedTimes(visits, technicianId, nowMs) {
+  const firstStart = roundToNearestMinutes(nowMs, { nearestTo: START_STEP_MINUTES, roundingMethod: 'ceil' });
+  for (let start = firstStart; isSameDay(start, nowMs); start = addMinutes(start, START_STEP_MINUTES)) {
+    const times = buildDefaultTimes(start);
+    if (findOverlappingVisits(visits, { technicianId, ...times }).length === 0) return times;
+  }
+  return buildDefaultTimes(firstStart);
+}
+
+function buildDefaultTimes(start) {
+  return { plannedStart: start.toISOString(), plannedEnd: addMinutes(start, DEFAULT_DURATION_MINUTES).toISOString() };
 }
 
 function chooseTechnicianId({ member, members }, suggestedUserId) {
@@ -88,9 +109,8 @@ export function changeCustomer(values, customer, { findLastPin, isAddressTyped }
 /** Keeps the duration, or restores the default one if the end was not after the start. */
 export function moveStart(values, plannedStart) {
   const durationMs = Date.parse(values.plannedEnd) - Date.parse(values.plannedStart);
-  const end =
-    durationMs > 0 ? Date.parse(plannedStart) + durationMs : addMinutes(plannedStart, DEFAULT_DURATION_MINUTES);
-  return { ...values, plannedStart, plannedEnd: new Date(end).toISOString() };
+  if (durationMs <= 0) return { ...values, ...buildDefaultTimes(new Date(plannedStart)) };
+  return { ...values, plannedStart, plannedEnd: addMilliseconds(plannedStart, durationMs).toISOString() };
 }
 
 export function isPinForAnotherAddress({ pin, address }) {

@@ -22,7 +22,7 @@ function getLocalInstant(day, hours, minutes = 0) {
 
 function buildValues(records) {
   const context = { findLastPin, nowMs: Date.parse(getLocalInstant(12, 9, 10)) };
-  return buildInitialValues({ member: TECHNICIAN, members: [TECHNICIAN, MANAGER], ...records }, context);
+  return buildInitialValues({ member: TECHNICIAN, members: [TECHNICIAN, MANAGER], visits: [], ...records }, context);
 }
 
 describe('buildInitialValues', () => {
@@ -31,6 +31,18 @@ describe('buildInitialValues', () => {
       plannedStart: getLocalInstant(12, 9, 30),
       plannedEnd: getLocalInstant(12, 10, 30),
     });
+  });
+
+  it("skips the times of the technician's other visits", () => {
+    const visits = [buildVisit({ plannedStart: getLocalInstant(12, 10), plannedEnd: getLocalInstant(12, 11, 15) })];
+
+    expect(buildValues({ visits }).plannedStart).toBe(getLocalInstant(12, 11, 30));
+  });
+
+  it('stays on today when no hour is free', () => {
+    const visits = [buildVisit({ plannedStart: getLocalInstant(12, 8), plannedEnd: getLocalInstant(14, 17) })];
+
+    expect(buildValues({ visits }).plannedStart).toBe(getLocalInstant(12, 9, 30));
   });
 
   it("takes the customer's address and the last pin there", () => {

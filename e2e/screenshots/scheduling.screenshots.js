@@ -1,0 +1,138 @@
+import { chooseOption, getButton, getSheet, pickDateOrTime, saveSheet } from '../steps/scheduling.js';
+import { expect, test } from '../support/screenshotFixtures.js';
+
+const HOUR_MS = 3_600_000;
+const LONG_NAME = 'Cooperativa Nacional de Productores y Distribuidores de Equipamiento Odontológico del Litoral';
+const LONG_ADDRESS =
+  'Avenida General José Gervasio Artigas 12345, Edificio Torre de los Profesionales, piso 14, oficina 1402';
+
+function getInstant(offsetHours) {
+  return new Date((Math.floor(Date.now() / HOUR_MS) + offsetHours) * HOUR_MS).toISOString();
+}
+
+async function openVisitEdit(page, visitName) {
+  await getButton(page, visitName).first().click();
+  await getButton(page, 'Edit visit').click();
+  await expect(getButton(page, 'Save visit')).toBeVisible();
+}
+
+test('visits list and a new visit', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
+  await phone.launchSignedIn(desk.technician);
+  await expect(getButton(page, 'Printer offline at reception')).toBeVisible();
+  await capture('visits-list');
+  await page.getByRole('radio', { name: t('visits:list.team') }).click();
+  await expect(getButton(page, 'Lucía').first()).toBeVisible();
+  await capture('visits-list-team');
+
+  await getButton(page, t('visits:list.add')).click();
+  await expect(getButton(page, t('visits:edit.save'))).toBeVisible();
+  await capture('visit-edit-new');
+  await getButton(page, t('words.customer')).click();
+  await capture('visit-edit-customer-picker');
+  await page.getByRole('searchbox').fill('harb');
+  await page.getByRole('radio', { name: 'Harbor Dental' }).click();
+  await getButton(page, t('words.ticket')).click();
+  await capture('visit-edit-ticket-picker');
+  await page.getByRole('radio', { name: 'Printer offline at reception' }).click();
+  await capture('visit-edit-filled');
+  await getButton(page, t('visits:pin.reused')).click();
+  await expect(getButton(page, t('visitDetail:map.zoomIn'))).toBeVisible();
+  await capture('visit-edit-pin');
+});
+
+test('visits list states', async ({ phone, page, desk, capture }) => {
+  const { api } = desk.technician;
+  const customer = await api.createCustomer({ name: LONG_NAME, address: LONG_ADDRESS });
+  const fields = { customerId: customer.id, address: LONG_ADDRESS };
+  await api.createVisit({ ...fields, plannedStart: getInstant(-72) });
+  const activeVisit = await api.createVisit({ ...fields, plannedStart: getInstant(0), plannedEnd: getInstant(26) });
+  await api.runVisitAction(activeVisit.id, 'start-travel');
+  await api.runVisitAction(activeVisit.id, 'arrive', { mileageKm: 8.4 });
+  await phone.launchSignedIn(desk.technician);
+  await expect(getButton(page, 'Printer offline at reception')).toBeVisible();
+  await capture('visits-list-active');
+  await page
+    .getByRole('heading', { name: 'Overdue' })
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture('visits-list-overdue');
+
+  await openVisitEdit(page, LONG_NAME);
+  await capture('visit-edit-locked');
+});
+
+test('visits list on a new desk', async ({ phone, page, server, capture }) => {
+  const desk = await server.createDesk();
+  await phone.launchSignedIn(desk.technician);
+  await expect(page.getByText('No visits scheduled')).toBeVisible();
+  await capture('visits-list-empty');
+
+  await phone.goOffline();
+  await getButton(page, 'Schedule a visit').click();
+  await getButton(page, /^Customer/).click();
+  await capture('visit-edit-no-customers');
+  await getButton(page, 'New customer').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Harbor Dental');
+  await capture('visit-edit-new-customer');
+  await saveSheet(page, 'Save customer');
+  await pickDateOrTime(page, 'Starts, date', getInstant(48).slice(0, 10));
+  await getButton(page, 'Save visit').click();
+  await expect(getButton(page, /Harbor Dental.*Pending/)).toBeVisible();
+  await capture('visits-list-pending');
+});
+
+test('visits list with a refused change and past days', async ({ phone, page, server, capture }) => {
+  const desk = await server.createDesk();
+  const { api } = desk.technician;
+  const visit = await api.createVisit({ plannedStart: getInstant(24) });
+  const pastVisit = await api.createVisit({ customerId: visit.customerId, plannedStart: getInstant(-24) });
+  await api.runVisitAction(pastVisit.id, 'cancel');
+  await phone.launchSignedIn(desk.technician);
+  await openVisitEdit(page, 'Scheduled');
+  await phone.goOffline();
+  await page.getByRole('textbox', { name: 'Notes' }).fill('Ask for Jordan');
+  await getButton(page, 'Save visit').click();
+  await getButton(page, 'Back').click();
+  await desk.manager.api.updateRecord('visits', visit.id, { technicianId: desk.manager.id });
+  await phone.goOnline();
+  await page.getByRole('radio', { name: 'Team' }).click();
+  await expect(getButton(page, 'Not sent')).toBeVisible();
+  await capture('visits-list-failed');
+});
+
+test('visit edit states', async ({ phone, page, desk, capture }) => {
+  await phone.launchSignedIn(desk.manager);
+  await page.getByRole('radio', { name: 'Team' }).click();
+  await openVisitEdit(page, 'Card terminal drops Wi-Fi');
+  await pickDateOrTime(page, 'Starts, time', '10:30');
+  await expect(page.getByText(/^Overlaps/)).toBeVisible();
+  await capture('visit-edit-overlap');
+  await getButton(page, 'Technician').click();
+  await capture('visit-edit-technician-picker');
+  await page.getByRole('radio', { name: 'Sam Okoro' }).click();
+  await getButton(page, 'Delete visit').click();
+  await capture('visit-edit-delete');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Close').click();
+  await capture('visit-edit-discard');
+});
+
+test('visit edit errors', async ({ phone, page, desk, capture }) => {
+  await phone.launchSignedIn(desk.technician);
+  await phone.devTools.setLocationScenario('denied');
+  await getButton(page, 'Add visit').click();
+  await pickDateOrTime(page, 'Ends, date', getInstant(-48).slice(0, 10));
+  await getButton(page, 'Save visit').click();
+  await capture('visit-edit-errors');
+
+  await getButton(page, 'Add a map pin').click();
+  await expect(getButton(page, 'Zoom in')).toBeVisible();
+  await capture('visit-edit-pin-empty');
+  await getSheet(page, 'Site pin').getByRole('textbox').fill('https://maps.app.goo.gl/AbC123');
+  await getButton(page, 'Use my location').click();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await capture('visit-edit-pin-errors');
+  await getSheet(page, 'Site pin').getByRole('textbox').fill('-34.9076, -56.2085');
+  await saveSheet(page, 'Use this pin');
+  await chooseOption(page, /^Customer/, 'Alder Legal');
+  await capture('visit-edit-pin-placed');
+});
