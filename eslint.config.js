@@ -120,7 +120,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['{src,dev,domain}/**/*.test.{js,jsx}', 'dev/**'],
+    files: ['src/**/*.test.{js,jsx}', 'dev/**'],
     languageOptions: { globals: globals.jest },
   },
   {
