@@ -10,7 +10,7 @@ const TOP_CLEARANCE = 16;
  * A backdrop with a dialog that stays above the keyboard. Render it inside a Portal.
  * A press on the backdrop and Android's back button both call `onDismiss`.
  */
-export function Overlay({ label, position, isClosing = false, onDismiss, style, children }) {
+export function Overlay({ label, position, onDismiss, style, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [maxHeight, setMaxHeight] = useState();
@@ -27,7 +27,7 @@ export function Overlay({ label, position, isClosing = false, onDismiss, style, 
     >
       <View onLayout={updateMaxHeight} style={styles.area}>
         <Modal
-          visible={!isClosing}
+          visible
           onDismiss={onDismiss}
           overlayAccessibilityLabel={t('actions.dismiss')}
           style={styles[position]}
@@ -43,7 +43,7 @@ export function Overlay({ label, position, isClosing = false, onDismiss, style, 
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1 },
+  area: { flex: 1, overflow: 'hidden' },
   bottom: { justifyContent: 'flex-end', marginBottom: 0 },
   center: { marginBottom: 0, paddingHorizontal: 24 },
   surface: { shadowOpacity: 0, elevation: 0 },

@@ -1,7 +1,7 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, ScrollView, View } from 'react-native';
+import { Animated, Easing, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
@@ -25,6 +25,7 @@ export function SheetFrame({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
 
   const handleAnimationEnd = useEffectEvent(({ finished }) => {
@@ -35,17 +36,17 @@ export function SheetFrame({
 
   useEffect(() => {
     const animation = Animated.timing(translateY, {
-      toValue: isClosing ? SLIDE_DISTANCE : 0,
+      toValue: isClosing ? windowHeight : 0,
       duration: SLIDE_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
+      easing: isClosing ? Easing.in(Easing.quad) : Easing.out(Easing.cubic),
       useNativeDriver: true,
     });
     animation.start((result) => handleAnimationEnd(result));
     return () => animation.stop();
-  }, [isClosing, translateY]);
+  }, [isClosing, translateY, windowHeight]);
 
   return (
-    <Overlay label={title} position="bottom" isClosing={isClosing} onDismiss={onDismiss}>
+    <Overlay label={title} position="bottom" onDismiss={onDismiss}>
       <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}>
         <View style={styles.header}>
           <Text role="heading" variant="barTitle" numberOfLines={2} style={styles.title}>
