@@ -4,31 +4,35 @@ import { Touchable } from '@components/atoms/Touchable';
 import { OfflineStrip } from '@components/molecules/OfflineStrip';
 import { useStyles } from '@hooks/useStyles';
 
-/** The `tabBar` of a material top tab navigator, with the offline strip below it. Labels come from `options.title`. */
-export function TopTabBar({ state, descriptors, navigation }) {
+/**
+ * Tabs below the app bar, with the offline strip below them.
+ * @param {{ tabs: { value: string, label: string }[] }} props
+ */
+export function TopTabBar({ tabs, value, onChange }) {
   const styles = useStyles(createStyles);
 
   return (
     <>
       <View role="tablist" style={styles.bar}>
-        {state.routes.map((route, index) => {
-          const isSelected = index === state.index;
+        {tabs.map((tab) => {
+          const isSelected = tab.value === value;
           return (
             <Touchable
-              key={route.key}
+              key={tab.value}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name)}
+              onPress={() => onChange(tab.value)}
               style={styles.tab}
             >
               <Text
                 variant="label"
                 color={isSelected ? 'primary' : 'onSurfaceSubtle'}
                 align="center"
-                numberOfLines={2}
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.4}
               >
-                {descriptors[route.key].options.title}
+                {tab.label}
               </Text>
               {isSelected && <View style={styles.indicator} />}
             </Touchable>

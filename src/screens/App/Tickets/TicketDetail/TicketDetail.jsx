@@ -2,6 +2,7 @@ import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncChip } from '@components/molecules/StatusChips';
 import { Screen } from '@components/organisms/Screen';
@@ -16,7 +17,14 @@ export function TicketDetail({ ticket }) {
   const { formatTicketNumber } = useFormatters();
   const navigation = useNavigation();
   const { data: customer } = useRecord('customers', ticket.customerId);
+  const [selectedTab, setSelectedTab] = useState('overview');
   const isEditable = ticket.status !== 'closed';
+
+  function openComposer() {
+    // The user returns to the thread, where the new comment is.
+    setSelectedTab('comments');
+    navigation.navigate('CommentComposer', { ticketId: ticket.id });
+  }
 
   const menuItems = [
     isEditable && {
@@ -43,9 +51,9 @@ export function TicketDetail({ ticket }) {
       menuItems={menuItems}
       headerContent={<TicketHeading ticket={ticket} customerName={customer?.name} />}
       hasOfflineStrip={false}
-      footer={<TicketFooter ticket={ticket} />}
+      footer={<TicketFooter ticket={ticket} onComment={openComposer} />}
     >
-      <TicketTabs ticket={ticket} customer={customer} />
+      <TicketTabs ticket={ticket} customer={customer} selectedTab={selectedTab} onSelectTab={setSelectedTab} />
     </Screen>
   );
 }
