@@ -1,0 +1,39 @@
+import { expect } from '@playwright/test';
+
+export function getTicketCard(page, title) {
+  return page.getByRole('button', { name: title });
+}
+
+export async function openTicket(phone, title) {
+  await phone.openTab('tickets');
+  await getTicketCard(phone.page, title).click();
+  await expect(phone.page.getByRole('heading', { name: title })).toBeVisible();
+}
+
+/** @param {string} statusLabel such as "In progress" */
+export async function changeTicketStatus(page, statusLabel) {
+  await page.getByRole('button', { name: /^Status: / }).click();
+  await page.getByRole('radio', { name: new RegExp(`^${statusLabel}`) }).click();
+  await expect(page.getByRole('dialog', { name: 'Status' })).toBeHidden();
+}
+
+export async function openComposer(page) {
+  await page.getByRole('button', { name: 'Comment', exact: true }).click();
+}
+
+/** Takes photos in the open composer, which has none yet. */
+export async function takePhotos(page, photoCount) {
+  for (let photoNumber = 1; photoNumber <= photoCount; photoNumber += 1) {
+    await page.getByRole('button', { name: 'Camera', exact: true }).click();
+    await expect(page.getByText(`${photoNumber} of 5`, { exact: true })).toBeVisible();
+  }
+}
+
+/** Posts an internal comment from a ticket or a visit. */
+export async function postComment(page, { body, photoCount = 0 }) {
+  await openComposer(page);
+  await page.getByRole('textbox', { name: 'Comment' }).fill(body);
+  await takePhotos(page, photoCount);
+  await page.getByRole('button', { name: 'Post internal comment' }).click();
+  await expect(page.getByRole('article').filter({ hasText: body })).toBeVisible();
+}
