@@ -57,7 +57,8 @@ export function createSession(services) {
   /** Leaves the screens of the open desk, then removes its downloaded data. */
   async function leaveDesk(nextState) {
     setState({ ...nextState, desk: null, workspace: null });
-    await workspaces.closeWorkspace();
+    // The user has left by now. If storage fails here, the next start removes the data.
+    await Promise.allSettled([workspaces.closeWorkspace()]);
   }
 
   async function restoreSession() {
