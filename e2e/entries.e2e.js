@@ -1,4 +1,5 @@
 import { deleteAndConfirm, fillCost, getButton, getSheet, saveSheet } from './steps/scheduling.js';
+import { openTicket } from './steps/tickets.js';
 import { expect, test } from './support/fixtures.js';
 
 const LONG_DESCRIPTION =
@@ -6,8 +7,7 @@ const LONG_DESCRIPTION =
 
 async function openTimeAndCosts(phone, member) {
   await phone.launchSignedIn(member);
-  await phone.openTab('tickets');
-  await getButton(phone.page, 'Printer offline').click();
+  await openTicket(phone, 'Printer offline');
   await phone.page.getByRole('tab', { name: 'Time & costs' }).click();
 }
 

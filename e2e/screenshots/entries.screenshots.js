@@ -1,4 +1,5 @@
 import { fillCost, getButton, saveSheet } from '../steps/scheduling.js';
+import { openTicket } from '../steps/tickets.js';
 import { expect, test } from '../support/screenshotFixtures.js';
 
 const LONG_TEXT =
@@ -6,8 +7,7 @@ const LONG_TEXT =
 
 async function openTimeAndCosts(phone, member, t) {
   await phone.launchSignedIn(member);
-  await phone.openTab('tickets');
-  await getButton(phone.page, 'Printer offline').click();
+  await openTicket(phone, 'Printer offline');
   await phone.page.getByRole('tab', { name: t('tickets:detail.timeAndCosts') }).click();
 }
 
@@ -24,7 +24,7 @@ test('time and costs', { tag: '@main' }, async ({ phone, page, server, capture, 
   const desk = await server.createDesk();
   await createTicketWithEntries(desk);
   await openTimeAndCosts(phone, desk.technician, t);
-  await expect(getButton(page, 'Patch cable 3')).toBeVisible();
+  await expect(getButton(page, /^Patch cable/)).toBeVisible();
   await capture('entries-list');
 
   await getButton(page, t('entries:time.add')).click();

@@ -7,16 +7,10 @@ import {
   linkVisitTicket,
   listCustomerVisits,
   listTicketVisits,
-  listVisits,
   updateVisit,
 } from '@repositories/visitRepository';
 
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
-
-/** Every visit of the desk, in no particular order. */
-export function useVisits() {
-  return useWorkspaceQuery({ queryKey: ['visits'], resources: ['visits'], read: listVisits });
-}
 
 /** Unfinished visits, earliest first, then finished ones, latest first. */
 export function useTicketVisits(ticketId) {

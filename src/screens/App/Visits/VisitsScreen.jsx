@@ -48,5 +48,5 @@ export function VisitsScreen({ navigation }) {
 }
 
 function createStyles({ spacing }) {
-  return { banner: { marginHorizontal: spacing.lg, marginTop: spacing.lg, marginBottom: spacing.xs } };
+  return { banner: { marginHorizontal: spacing.lg, marginTop: spacing.lg, marginBottom: spacing.sm } };
 }

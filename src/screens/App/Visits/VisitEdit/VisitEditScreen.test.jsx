@@ -49,7 +49,7 @@ describe('a new visit', () => {
 
     await saveVisit(app);
 
-    expect(await screen.findByRole('alert')).toHaveTextContent('Choose a customer');
+    expect(await screen.findByRole('alert')).toHaveTextContent('Choose the customer you will visit');
   });
 
   it("is prefilled with a ticket's customer, address and last pin", async () => {
@@ -215,6 +215,19 @@ describe('a stored visit', () => {
     await saveVisit(app);
 
     expect(app.backend.findRecord('visits', visit.id).technicianId).toBe(TECHNICIAN.id);
+  });
+
+  it('leaves a changed technician enabled when the visit starts meanwhile', async () => {
+    const visit = buildVisit();
+    const app = await renderVisitEdit({ visitId: visit.id }, { visits: [visit] }, { member: MANAGER });
+    await pressButton(app, /^Technician/);
+    await app.user.press(await screen.findByRole('radio', { name: /Maya Reyes/ }));
+
+    app.backend.actAs(TECHNICIAN).runVisitAction(visit.id, 'start-travel');
+    await app.syncNow();
+
+    expect(await screen.findByRole('button', { name: /^Customer:/, disabled: true })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Technician/ })).toBeEnabled();
   });
 
   it('keeps the input when another member deletes the visit', async () => {

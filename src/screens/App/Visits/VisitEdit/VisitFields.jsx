@@ -23,7 +23,11 @@ export function VisitFields({ form, visit, isLocked, findLastPin }) {
   const member = useCurrentMember();
   const [isAddressTyped, setIsAddressTyped] = useState(false);
   const { values, setValues } = form;
-  const lockProps = isLocked ? LOCKED_FIELD_PROPS : {};
+
+  // The visit can start while the form is open. A field that was changed by then stays enabled, to be changed back.
+  function getLockProps(name) {
+    return isLocked && visit[name] && visit[name] === values[name] ? LOCKED_FIELD_PROPS : {};
+  }
 
   function handleAddressChange(address) {
     setIsAddressTyped(true);
@@ -42,10 +46,12 @@ export function VisitFields({ form, visit, isLocked, findLastPin }) {
       <CustomerField
         name="customerId"
         onValueChange={(_id, customer) => setValues(changeCustomer(values, customer, { findLastPin, isAddressTyped }))}
-        {...lockProps}
+        {...getLockProps('customerId')}
       />
-      <TicketField name="ticketId" customerId={values.customerId} {...(visit?.ticketId && lockProps)} />
-      {isManager(member) && <MemberField name="technicianId" label={t('edit.technician')} {...lockProps} />}
+      <TicketField name="ticketId" customerId={values.customerId} {...getLockProps('ticketId')} />
+      {isManager(member) && (
+        <MemberField name="technicianId" label={t('edit.technician')} {...getLockProps('technicianId')} />
+      )}
       <TextField
         name="address"
         label={t('edit.address')}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@components/molecules/EmptyState';
+import { ErrorState } from '@components/molecules/ErrorState';
 import { SkeletonList } from '@components/molecules/SkeletonList';
 import { useIsDownloaded, useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
 
@@ -14,7 +15,7 @@ export function EmptyVisitList({ hasTeamVisits }) {
   const { t } = useTranslation('visits');
   const navigation = useNavigation();
   const isDownloaded = useIsDownloaded(['visits']);
-  const { isOnline } = useSyncStatus();
+  const { isOnline, lastError } = useSyncStatus();
   const syncNow = useSyncNow();
 
   if (isDownloaded) {
@@ -29,6 +30,7 @@ export function EmptyVisitList({ hasTeamVisits }) {
       />
     );
   }
+  if (isOnline && lastError) return <ErrorState error={lastError} onRetry={syncNow} />;
   if (isOnline) return <SkeletonList style={styles.skeleton} />;
   return (
     <EmptyState

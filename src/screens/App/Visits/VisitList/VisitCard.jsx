@@ -21,12 +21,13 @@ const TWENTY_FOUR_HOUR_TEXT_LENGTH = '00:00'.length;
 /** `isOverdue` adds the day, which the overdue group's header does not give. */
 export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
   const { t } = useTranslation('visits');
-  const { formatDayAndTimeRange, formatDayLabel, formatTicketLabel, formatTime } = useFormatters();
+  const { formatDayLabel, formatTicketLabel, formatTime } = useFormatters();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { data: ticket } = useTicket(visit.ticketId);
   const { plannedStart, plannedEnd } = visit;
   const startText = formatTime(plannedStart);
+  const startDayText = formatDayLabel(plannedStart);
   const isMultiDay = !isSameDay(plannedStart, plannedEnd);
 
   return (
@@ -53,7 +54,7 @@ export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
         {(isOverdue || isMultiDay) && (
           <IconLabel
             icon={faCalendar}
-            label={isMultiDay ? formatDayAndTimeRange(plannedStart, plannedEnd) : formatDayLabel(plannedStart)}
+            label={isMultiDay ? `${startDayText} – ${formatDayLabel(plannedEnd)}` : startDayText}
             color={isOverdue ? 'red' : undefined}
             weight="medium"
             numberOfLines={2}
