@@ -156,6 +156,7 @@ function settleRangeRequest({ requestId, base64, errorMessage }) {
 
 const REGION_LABEL_ZOOM = 9;
 const MINOR_ROAD_LABEL_ZOOM = 14;
+const CITY_LABEL_SIZE = 13;
 // The page has one background layer of its own, and no sprite sheet for the icons of the others.
 const OMITTED_LAYER_IDS = ['background', 'pois', 'roads_shields', 'roads_oneway'];
 
@@ -190,6 +191,8 @@ function createArchiveLayers(archiveName, { colors, language }) {
       layer.layout['text-font'] = ['sans-serif'];
     }
     if (layer.id === 'roads_labels_minor') layer.minzoom = MINOR_ROAD_LABEL_ZOOM;
+    // The stock city label is large enough to hide the pin and the track on a phone.
+    if (layer.id === 'places_locality') layer.layout['text-size'] = CITY_LABEL_SIZE;
     layer.id = `${archiveName}_${layer.id}`;
   }
   return {
@@ -260,18 +263,17 @@ const STREET_ZOOM = 15;
 const WORLD_ZOOM = 6;
 const MAX_ZOOM = 18;
 
-const regionArchive = openArchive('region');
-const pinMarker = new maplibregl.Marker({
-  element: document.createElement('div'),
-  anchor: 'bottom',
-});
+let pinMarker = null;
 let regionBounds = null;
 let map = null;
 let scene = null;
 let isCameraAutomatic = true;
 
 function fitCamera() {
-  const coordinates = scene.pin ? [scene.pin, ...scene.track] : scene.track;
+  // The small preview frames what is left of the drive, so it closes in on the site as the technician approaches.
+  const isApproach = scene.pin && !scene.isInteractive && regionBounds.contains(scene.pin);
+  const framedTrack = isApproach ? scene.track.slice(-1) : scene.track;
+  const coordinates = scene.pin ? [scene.pin, ...framedTrack] : framedTrack;
   if (coordinates.length === 0) {
     map.fitBounds(regionBounds, { animate: false });
     return;
@@ -357,10 +359,12 @@ window.receiveAppMessage = function receiveAppMessage(message) {
 };
 
 async function startPage() {
+  const regionArchive = openArchive('region');
   const protocol = new pmtiles.Protocol();
   protocol.add(regionArchive);
   protocol.add(openArchive('world'));
   maplibregl.addProtocol('pmtiles', protocol.tile);
+  pinMarker = new maplibregl.Marker({ element: document.createElement('div'), anchor: 'bottom' });
   pinMarker.getElement().append(document.getElementById('pin').content);
 
   const { minLon, minLat, maxLon, maxLat } = await regionArchive.getHeader();

@@ -88,6 +88,7 @@ export function SiteMap({
             nestedScrollEnabled={isInteractive}
             onShouldStartLoadWithRequest={isPageRequest}
             onMessage={handleMessage}
+            onError={restartPage}
             onContentProcessDidTerminate={restartPage}
             onRenderProcessGone={restartPage}
             style={styles.webView}

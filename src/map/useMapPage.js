@@ -6,6 +6,7 @@ import { useServices } from '@context/ServicesContext';
 import { createDeliveryScript, createRangeMessage } from './mapMessages';
 
 const COORDINATE_DECIMALS = 6;
+const MAX_RESTART_COUNT = 5;
 
 function roundCoordinate(degrees) {
   return Number(degrees.toFixed(COORDINATE_DECIMALS));
@@ -25,10 +26,9 @@ export function useMapPage({ sceneMessage, onPinChange }) {
 
   const sendMessage = useCallback((message) => webViewRef.current?.injectJavaScript(createDeliveryScript(message)), []);
 
-  const isListening = status === 'ready' || status === 'loaded';
   useEffect(() => {
-    if (isListening) sendMessage(sceneMessage);
-  }, [isListening, sceneMessage, sendMessage]);
+    if (status === 'ready' || status === 'loaded') sendMessage(sceneMessage);
+  }, [status, sceneMessage, sendMessage]);
 
   async function handleMessage({ nativeEvent }) {
     const { type, ...values } = JSON.parse(nativeEvent.data);
@@ -39,7 +39,7 @@ export function useMapPage({ sceneMessage, onPinChange }) {
   }
 
   function restartPage() {
-    setStatus('starting');
+    setStatus(restartCount < MAX_RESTART_COUNT ? 'starting' : 'failed');
     setRestartCount((count) => count + 1);
   }
 

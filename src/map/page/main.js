@@ -5,18 +5,17 @@ const STREET_ZOOM = 15;
 const WORLD_ZOOM = 6;
 const MAX_ZOOM = 18;
 
-const regionArchive = openArchive('region');
-const pinMarker = new maplibregl.Marker({
-  element: document.createElement('div'),
-  anchor: 'bottom',
-});
+let pinMarker = null;
 let regionBounds = null;
 let map = null;
 let scene = null;
 let isCameraAutomatic = true;
 
 function fitCamera() {
-  const coordinates = scene.pin ? [scene.pin, ...scene.track] : scene.track;
+  // The small preview frames what is left of the drive, so it closes in on the site as the technician approaches.
+  const isApproach = scene.pin && !scene.isInteractive && regionBounds.contains(scene.pin);
+  const framedTrack = isApproach ? scene.track.slice(-1) : scene.track;
+  const coordinates = scene.pin ? [scene.pin, ...framedTrack] : framedTrack;
   if (coordinates.length === 0) {
     map.fitBounds(regionBounds, { animate: false });
     return;
@@ -102,10 +101,12 @@ window.receiveAppMessage = function receiveAppMessage(message) {
 };
 
 async function startPage() {
+  const regionArchive = openArchive('region');
   const protocol = new pmtiles.Protocol();
   protocol.add(regionArchive);
   protocol.add(openArchive('world'));
   maplibregl.addProtocol('pmtiles', protocol.tile);
+  pinMarker = new maplibregl.Marker({ element: document.createElement('div'), anchor: 'bottom' });
   pinMarker.getElement().append(document.getElementById('pin').content);
 
   const { minLon, minLat, maxLon, maxLat } = await regionArchive.getHeader();

@@ -3,6 +3,7 @@
 
 const REGION_LABEL_ZOOM = 9;
 const MINOR_ROAD_LABEL_ZOOM = 14;
+const CITY_LABEL_SIZE = 13;
 // The page has one background layer of its own, and no sprite sheet for the icons of the others.
 const OMITTED_LAYER_IDS = ['background', 'pois', 'roads_shields', 'roads_oneway'];
 
@@ -37,6 +38,8 @@ function createArchiveLayers(archiveName, { colors, language }) {
       layer.layout['text-font'] = ['sans-serif'];
     }
     if (layer.id === 'roads_labels_minor') layer.minzoom = MINOR_ROAD_LABEL_ZOOM;
+    // The stock city label is large enough to hide the pin and the track on a phone.
+    if (layer.id === 'places_locality') layer.layout['text-size'] = CITY_LABEL_SIZE;
     layer.id = `${archiveName}_${layer.id}`;
   }
   return {

@@ -16,13 +16,13 @@ export function ArriveFields({ visit, parkedSinceMs, isForgotten }) {
   const { t } = useTranslation('visitDetail');
   const { clock } = useServices();
   const { distanceUnit, formatDistance, formatTime } = useFormatters();
-  const { values, setFieldValue } = useFormikContext();
+  const { values, errors, setFieldValue } = useFormikContext();
   const track = useTrack(visit, values.occurredAt);
   if (!track) return null;
 
   const isManual = visit.mileageSource === 'manual';
   const hasGpsFigure = !isManual && Boolean(track.lastFix);
-  const needsMileage = !isManual && isTrackIncomplete(track, Date.parse(values.occurredAt));
+  const needsMileage = !isManual && !errors.occurredAt && isTrackIncomplete(track, Date.parse(values.occurredAt));
   const canOfferParkedTime = !isForgotten && parkedSinceMs !== null && parkedSinceMs < Date.parse(values.occurredAt);
 
   function setArrivalTime(timeMs) {

@@ -12,6 +12,7 @@ import { IconButton } from '@components/atoms/IconButton';
 import { CompleteVisitSheet } from '@components/organisms/CompleteVisitSheet';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
+import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { useCurrentMember } from '@hooks/useMembers';
 import { useSyncNow } from '@hooks/useSyncStatus';
 import { useRecord } from '@hooks/useWorkspaceQuery';
@@ -84,6 +85,7 @@ export function VisitDetail({ visit }) {
     >
       <ScrollBody onRefresh={syncNow}>
         <VisitOverview visit={visit} canEdit={canEdit} />
+        <FailedChanges scope={{ visitId: visit.id }} />
         <VisitTimeline visit={visit} />
         <VisitInfoRows visit={visit} customer={customer} canEdit={canEdit} />
         <VisitEntries visitId={visit.id} />

@@ -1,17 +1,13 @@
-import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
 import { faHelmetSafety } from '@fortawesome/free-solid-svg-icons/faHelmetSafety';
-import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faNoteSticky } from '@fortawesome/free-solid-svg-icons/faNoteSticky';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@components/atoms/IconButton';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useContacts } from '@hooks/useContacts';
 import { useCurrentMember, useMembersById } from '@hooks/useMembers';
 
 import { ReturnTripRow } from './ReturnTripRow';
-import { useOpenInMaps } from './useOpenInMaps';
 import { VisitContactRow } from './VisitContactRow';
 import { VisitTicketRow } from './VisitTicketRow';
 
@@ -20,26 +16,13 @@ export function VisitInfoRows({ visit, customer, canEdit }) {
   const member = useCurrentMember();
   const technician = useMembersById().get(visit.technicianId);
   const { data: contacts = [] } = useContacts(visit.customerId);
-  const openInMaps = useOpenInMaps(visit);
   const callableContacts = [...contacts, customer].filter((contact) => contact?.phone);
-  const isOnTheWay = visit.status === 'scheduled' || visit.status === 'travelling';
   const hasReturnRow = visit.returnMileageKm !== null || (canEdit && visit.status === 'completed');
 
   return (
     <RowGroup>
       {hasReturnRow && <ReturnTripRow visit={visit} canEdit={canEdit} />}
       {(canEdit || Boolean(visit.ticketId)) && <VisitTicketRow visit={visit} />}
-      {isOnTheWay && openInMaps && (
-        <ListRow
-          icon={faLocationDot}
-          label={t('directions')}
-          title={visit.address || t('map.pin')}
-          numberOfLines={2}
-          actions={
-            <IconButton variant="tonal" icon={faDiamondTurnRight} label={t('openInMaps')} onPress={openInMaps} />
-          }
-        />
-      )}
       {callableContacts.length > 0 && <VisitContactRow contacts={callableContacts} />}
       {visit.technicianId !== member.userId && (
         <ListRow

@@ -1,31 +1,47 @@
 import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
+import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@components/atoms/Card';
 import { Divider } from '@components/atoms/Divider';
+import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
+import { Touchable } from '@components/atoms/Touchable';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 
+import { useOpenInMaps } from './useOpenInMaps';
+
 export const ACTIVE_STATUS_ICONS = { travelling: faCar, on_site: faLocationDot };
 
 export function VisitSummaryCard({ visit, children }) {
+  const { t } = useTranslation('visitDetail');
   const styles = useStyles(createStyles);
   const { formatDayAndTimeRange } = useFormatters();
+  const openInMaps = useOpenInMaps(visit);
+  const address = visit.address || t('map.pin');
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.schedule}>
-          <Text variant="cardTitle">{formatDayAndTimeRange(visit.plannedStart, visit.plannedEnd)}</Text>
-        </View>
-        <VisitStatusChip status={visit.status} icon={ACTIVE_STATUS_ICONS[visit.status]} />
-        <View style={styles.details}>
-          <Text variant="secondary" color="onSurfaceSubtle" selectable style={styles.address}>
-            {visit.address}
+      <View>
+        <View style={styles.header}>
+          <Text variant="cardTitle" style={styles.schedule}>
+            {formatDayAndTimeRange(visit.plannedStart, visit.plannedEnd)}
           </Text>
+          <VisitStatusChip status={visit.status} icon={ACTIVE_STATUS_ICONS[visit.status]} />
+        </View>
+        <View style={styles.details}>
+          {openInMaps && (
+            <Touchable aria-label={`${t('openInMaps')}: ${address}`} onPress={openInMaps} style={styles.addressButton}>
+              <Icon icon={faDiamondTurnRight} size={14} color="primary" />
+              <Text variant="label" weight="medium" color="primary" style={styles.address}>
+                {address}
+              </Text>
+            </Touchable>
+          )}
           <SyncMark syncState={visit.syncState} />
         </View>
       </View>
@@ -35,12 +51,23 @@ export function VisitSummaryCard({ visit, children }) {
   );
 }
 
-function createStyles({ spacing }) {
+function createStyles({ sizes, spacing }) {
   return {
     card: { gap: spacing.md },
-    header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
+    header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
     schedule: { flexGrow: 1, flexShrink: 1 },
-    details: { width: '100%', flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-    address: { flex: 1 },
+    details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    // The negative margins keep the 44 pt target from making the card taller.
+    addressButton: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      minHeight: sizes.touchTarget,
+      paddingVertical: spacing.md,
+      marginTop: -spacing.sm,
+      marginBottom: -spacing.md,
+    },
+    address: { flexShrink: 1 },
   };
 }

@@ -57,6 +57,7 @@ export function useStartVisitFlow(visit) {
       confirmLabel: t('actions.continue'),
       cancelLabel: t('notNow'),
     });
+    // This `updatePreferences` predates the battery warning's flag and would otherwise overwrite it.
     await updatePreferences({ hasSeenBatteryWarning: true, hasSeenAlwaysExplanation: true });
     if (isAccepted) await requestBackground();
   }
