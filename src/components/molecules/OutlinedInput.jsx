@@ -26,7 +26,7 @@ export function OutlinedInput({
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const isMultiline = lineCount > 1;
-  const minHeight = lineCount * typography.input.lineHeight + spacing.lg * 2;
+  const minHeight = lineCount * typography.input.lineHeight + (isMultiline ? spacing.sm : spacing.lg) * 2;
   const counter = characterLimit && `${value.length} / ${characterLimit}`;
 
   function handleFocus(event) {
@@ -82,8 +82,10 @@ function createStyles({ colors, spacing, typography }) {
     },
     multiline: {
       maxHeight: 260,
-      paddingTop: spacing.lg,
-      paddingBottom: spacing.lg,
+      // Padding scrolls with the text, so only a margin keeps long text clear of the label and the border.
+      marginVertical: spacing.sm,
+      paddingTop: spacing.sm,
+      paddingBottom: spacing.sm,
       lineHeight: typography.input.lineHeight,
       textAlignVertical: 'top',
     },
