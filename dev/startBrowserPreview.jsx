@@ -32,6 +32,8 @@ export function startBrowserPreview() {
     toolsUrl: buildLocalUrl(query.get('toolsPort') ?? TOOLS_PORT),
   });
   globalThis.waydeskDevTools = devTools;
+  // A phone's screen cannot scroll, but the page could, to the toast that waits below its edge.
+  document.getElementById('root').style.overflow = 'clip';
   registerApp(services);
 
   if (hasPanel) {
