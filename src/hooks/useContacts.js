@@ -1,6 +1,6 @@
-import { listContacts } from '@repositories/contactRepository';
+import { createContact, deleteContact, listContacts, updateContact } from '@repositories/contactRepository';
 
-import { useWorkspaceQuery } from './useWorkspaceQuery';
+import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 export function useContacts(customerId) {
   return useWorkspaceQuery({
@@ -8,4 +8,16 @@ export function useContacts(customerId) {
     resources: ['contacts'],
     read: (workspace) => listContacts(workspace, customerId),
   });
+}
+
+export function useCreateContact() {
+  return useWorkspaceCommand(createContact);
+}
+
+export function useUpdateContact() {
+  return useWorkspaceCommand(updateContact);
+}
+
+export function useDeleteContact() {
+  return useWorkspaceCommand(deleteContact);
 }

@@ -1,12 +1,79 @@
-import { createRecord } from './recordOperations';
+/** @typedef {{ name: string, address?: string, phone?: string|null, notes?: string }} CustomerValues */
+
+import { assertCanDeleteCustomer, isTicketOpen, RuleError } from '@waydesk/domain';
+
+import { normalizeSearchText } from '@calculations/searchText';
+
+import { createRecord, deleteRecord, requireRecord, updateRecord } from './recordOperations';
+
+// `listRecords` returns the same array until a customer changes, so a ticket change does not repeat the sort.
+const sortedCustomersByList = new WeakMap();
 
 export async function listCustomers(workspace) {
   const customers = await workspace.records.listRecords('customers');
-  const collator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true });
-  return [...customers].sort((first, second) => collator.compare(first.name, second.name));
+  if (!sortedCustomersByList.has(customers)) {
+    const collator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true });
+    const sortedCustomers = [...customers].sort((first, second) => collator.compare(first.name, second.name));
+    sortedCustomersByList.set(customers, sortedCustomers);
+  }
+  return sortedCustomersByList.get(customers);
 }
 
-/** @returns {Promise<string>} the new customer's id */
+/** @returns {Promise<{ id: string, customer: object, searchKey: string, openTicketCount: number }[]>} by name */
+export async function listCustomerRows(workspace) {
+  const [customers, tickets] = await Promise.all([listCustomers(workspace), workspace.records.listRecords('tickets')]);
+  const openTicketCounts = new Map();
+  for (const { customerId } of tickets.filter(isTicketOpen)) {
+    openTicketCounts.set(customerId, (openTicketCounts.get(customerId) ?? 0) + 1);
+  }
+  return customers.map((customer) => ({
+    id: customer.id,
+    customer,
+    searchKey: normalizeSearchText(customer.name),
+    openTicketCount: openTicketCounts.get(customer.id) ?? 0,
+  }));
+}
+
+/** Lists the contacts, contracts, tickets or visits of one customer, in no particular order. */
+export async function listCustomerRecords(workspace, resource, customerId) {
+  const records = await workspace.records.listRecords(resource);
+  return records.filter((record) => record.customerId === customerId);
+}
+
+/**
+ * @param {CustomerValues} values
+ * @returns {Promise<string>} the new customer's id
+ */
 export function createCustomer(workspace, { name, address = '', phone = null, notes = '' }) {
   return createRecord(workspace, 'customers', { name, address, phone, notes });
+}
+
+/**
+ * @param {object} customer the customer as the user saw it
+ * @param {Partial<CustomerValues>} values
+ */
+export async function updateCustomer(workspace, customer, values) {
+  await requireRecord(workspace, 'customers', customer.id);
+  await updateRecord(workspace, 'customers', customer, values);
+}
+
+/** Rejects with `customer_in_use`, or with `download_incomplete` while the counts cannot be known. */
+export async function assertCustomerIsDeletable(workspace, customer) {
+  if (!['tickets', 'visits'].every(workspace.records.isComplete)) {
+    throw new RuleError('download_incomplete', `tickets and visits of customer ${customer.id} are not downloaded`);
+  }
+  const [tickets, visits] = await Promise.all([
+    listCustomerRecords(workspace, 'tickets', customer.id),
+    listCustomerRecords(workspace, 'visits', customer.id),
+  ]);
+  assertCanDeleteCustomer({ customer, ticketCount: tickets.length, visitCount: visits.length });
+}
+
+/** The server deletes the customer's contacts and contracts with it. */
+export function deleteCustomer(workspace, customerId) {
+  return workspace.runExclusive(async () => {
+    const customer = await requireRecord(workspace, 'customers', customerId);
+    await assertCustomerIsDeletable(workspace, customer);
+    await deleteRecord(workspace, 'customers', customer);
+  });
 }

@@ -1,0 +1,51 @@
+/**
+ * @typedef {object} ContractValues
+ * @property {'time'|'managed'} type
+ * @property {string} startDate YYYY-MM-DD
+ * @property {string|null} endDate YYYY-MM-DD, included in the term
+ * @property {number|null} includedHours
+ * @property {string} hourlyRate a decimal string
+ */
+
+import { assertCanDeleteContract, assertCanSaveContract } from '@waydesk/domain';
+import Big from 'big.js';
+
+import { compareByLatestStart } from '@calculations/contractTerm';
+
+import { listCustomerRecords } from './customerRepository';
+import { getCurrentMember } from './memberRepository';
+import { createRecord, deleteRecord, getChangedFields, requireRecord, updateRecord } from './recordOperations';
+
+/** Lists a customer's contracts, the latest start first. */
+export async function listContracts(workspace, customerId) {
+  const contracts = await listCustomerRecords(workspace, 'contracts', customerId);
+  return contracts.sort(compareByLatestStart);
+}
+
+/**
+ * @param {ContractValues} values
+ * @returns {Promise<string>} the new contract's id
+ */
+export async function createContract(workspace, customerId, values) {
+  assertCanSaveContract({ member: await getCurrentMember(workspace), contract: values });
+  await requireRecord(workspace, 'customers', customerId);
+  return createRecord(workspace, 'contracts', { customerId, ...values });
+}
+
+/**
+ * @param {object} contract the contract as the user saw it
+ * @param {Partial<ContractValues>} values
+ */
+export async function updateContract(workspace, contract, values) {
+  const currentContract = await requireRecord(workspace, 'contracts', contract.id);
+  const changes = getChangedFields('contracts', contract, values);
+  // "85" and "85.00" are one value. Sent as a change, it would overwrite another manager's correction.
+  if (changes.hourlyRate && new Big(changes.hourlyRate).eq(contract.hourlyRate)) delete changes.hourlyRate;
+  assertCanSaveContract({ member: await getCurrentMember(workspace), contract: { ...currentContract, ...changes } });
+  await updateRecord(workspace, 'contracts', currentContract, changes);
+}
+
+export async function deleteContract(workspace, contract) {
+  assertCanDeleteContract({ member: await getCurrentMember(workspace) });
+  await deleteRecord(workspace, 'contracts', contract);
+}
