@@ -1,5 +1,5 @@
 import { useWorkspace } from '@context/SessionContext';
-import { addComment, getCommentUploadProgress } from '@repositories/commentRepository';
+import { addComment, getUploadProgress } from '@repositories/commentRepository';
 
 import { useEntries } from './useEntries';
 import { useSyncStatus } from './useSyncStatus';
@@ -15,7 +15,7 @@ export function useAddComment() {
 }
 
 /** Renders again on every progress event, so it belongs in a small component. */
-export function useCommentUploadProgress(commentId) {
+export function useUploadProgress(recordId) {
   const { fileProgress } = useSyncStatus();
-  return getCommentUploadProgress(useWorkspace(), commentId, fileProgress);
+  return getUploadProgress(useWorkspace(), recordId, fileProgress);
 }

@@ -5,6 +5,7 @@ import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useDraftRecovery } from '@hooks/useDraftRecovery';
+import { useSyncNotices } from '@hooks/useSyncNotices';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { CustomersScreen } from '@screens/App/Customers/CustomersScreen';
 import { MoreScreen } from '@screens/App/More/MoreScreen';
@@ -18,6 +19,7 @@ export function HomeTabs() {
   const { t } = useTranslation();
   const { waitingCount, failedCount } = useSyncStatus();
   useDraftRecovery();
+  useSyncNotices();
 
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabBar {...props} />}>

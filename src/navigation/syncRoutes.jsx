@@ -1,3 +1,4 @@
+import { SyncScreen } from '@screens/App/More/Sync/SyncScreen';
 import { Stack } from './Stack';
 
-export const syncRoutes = <Stack.Group />;
+export const syncRoutes = <Stack.Screen name="Sync" component={SyncScreen} />;

@@ -17,8 +17,7 @@ export async function addComment(workspace, parent, { id = createId(), body, int
 
 /** Rejects `photos` that, together with those of the unsent comments, exceed the queue's limit. */
 export function assertPhotosFitQueue(workspace, photos) {
-  const queuedPhotos = listCommentOperations(workspace).flatMap(({ files }) => files);
-  const totalBytes = [...queuedPhotos, ...photos].reduce((sum, { byteSize }) => sum + byteSize, 0);
+  const totalBytes = getQueuedPhotoBytes(workspace) + sumByteSizes(photos);
   const maxBytes = LIMITS.queuedPhotoBytes.max;
   if (totalBytes > maxBytes) {
     throw new RuleError('photo_queue_full', `queued photos would take ${totalBytes} bytes; the limit is ${maxBytes}`);
@@ -27,17 +26,22 @@ export function assertPhotosFitQueue(workspace, photos) {
 
 /**
  * @param {import('@sync/syncStatus').SyncStatus['fileProgress']} fileProgress
- * @returns {{ photoNumber: number, photoCount: number, fraction: number }|null} null unless a photo of the comment is
- *   being uploaded; `fraction` covers all its photos
+ * @returns {{ photoNumber: number, photoCount: number, fraction: number }|null} null unless an image of the record is
+ *   being uploaded; `fraction` covers all its images
  */
-export function getCommentUploadProgress(workspace, commentId, fileProgress) {
+export function getUploadProgress(workspace, recordId, fileProgress) {
   const operation = fileProgress && workspace.queue.findOperation(fileProgress.operationId);
-  if (operation?.recordId !== commentId) return null;
+  if (operation?.recordId !== recordId) return null;
   const photoCount = operation.files.length;
   const uploadedCount = Math.min(operation.uploadedKeys.length, photoCount - 1);
   return { photoNumber: uploadedCount + 1, photoCount, fraction: (uploadedCount + fileProgress.fraction) / photoCount };
 }
 
-function listCommentOperations(workspace) {
-  return workspace.queue.listOperations().filter(({ resource }) => resource === 'comments');
+export function getQueuedPhotoBytes(workspace) {
+  const commentOperations = workspace.queue.listOperations().filter(({ resource }) => resource === 'comments');
+  return sumByteSizes(commentOperations.flatMap(({ files }) => files));
+}
+
+function sumByteSizes(files) {
+  return files.reduce((sum, { byteSize }) => sum + byteSize, 0);
 }

@@ -24,7 +24,7 @@ function buildOperation(workspace, { record, files = [], ...operation }) {
 /**
  * @param {object} fields the POST body; `id`, `updatedAt` and `createdAt` are filled in
  * @param {{ files?: import('@sync/operation').QueuedFile[], baseRecord?: object }} [options]
- *   `baseRecord` is a record that this one changes, such as the ticket of a signature
+ *   `baseRecord` is the record that this one belongs to: the ticket of a signature, or the visit of an entry
  */
 export function buildCreateOperation(workspace, resource, fields, { files, baseRecord } = {}) {
   const record = {
@@ -35,7 +35,7 @@ export function buildCreateOperation(workspace, resource, fields, { files, baseR
   };
   // The server takes the ticket of a visit's entry from the visit.
   const payload = record.visitId ? { ...record, ticketId: null } : record;
-  return buildOperation(workspace, { kind: 'create', resource, record, payload, files });
+  return buildOperation(workspace, { kind: 'create', resource, record, baseRecord, payload, files });
 }
 
 /** `changes` is sent as it is; see `getChangedFields`. */
@@ -64,7 +64,9 @@ export function getChangedFields(resource, record, values) {
 
 /** @returns {Promise<string>} the new record's id, once the operation is stored */
 export async function createRecord(workspace, resource, fields, options) {
-  const operation = buildCreateOperation(workspace, resource, fields, options);
+  // An entry keeps a copy of its visit, from which "Save as a new visit" rebuilds one that was deleted meanwhile.
+  const visit = fields.visitId ? await workspace.records.getRecord('visits', fields.visitId) : undefined;
+  const operation = buildCreateOperation(workspace, resource, fields, { baseRecord: visit, ...options });
   await workspace.queue.enqueueOperations([operation]);
   return operation.recordId;
 }

@@ -7,7 +7,7 @@
  * @property {string} resource route name
  * @property {string} recordId
  * @property {object} [payload] the request body
- * @property {object} [baseRecord] the record as the user saw it, for every kind but create
+ * @property {object} [baseRecord] the record as the user saw it; for create, the ticket or visit that it belongs to
  * @property {{ customerId?: string, ticketId?: string, visitId?: string }} references the records that it belongs to
  * @property {QueuedFile[]} files uploaded before the request is sent
  * @property {string} userId
@@ -39,4 +39,14 @@ export function isVisitAction(operation) {
 
 export function listUnsentFiles(operation) {
   return operation.files.filter((file) => !operation.uploadedKeys.includes(file.key));
+}
+
+/** @returns {string|undefined} the ticket that the operation changes or belongs to */
+export function getOperationTicketId({ resource, recordId, references }) {
+  return resource === 'tickets' ? recordId : references.ticketId;
+}
+
+/** @returns {string|undefined} the visit that the operation changes or belongs to */
+export function getOperationVisitId({ resource, recordId, references }) {
+  return resource === 'visits' ? recordId : references.visitId;
 }

@@ -2,9 +2,8 @@ import { isVisitAction } from './operation';
 
 /** Whether `operation` makes no sense without `earlier`. It is then held while `earlier` is failed. */
 export function dependsOn(operation, earlier) {
-  if (earlier.kind === 'create' || isVisitAction(earlier)) {
-    if (involvesRecordOf(operation, earlier)) return true;
-  }
+  const isVisitProgress = isVisitAction(earlier) && earlier.kind !== 'cancel';
+  if ((earlier.kind === 'create' || isVisitProgress) && involvesRecordOf(operation, earlier)) return true;
   const isReopen = operation.payload?.status === 'open';
   return changesSameTicketStatus(operation, earlier) && !isReopen;
 }

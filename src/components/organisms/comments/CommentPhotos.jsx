@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '@components/atoms/ProgressBar';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
-import { useCommentUploadProgress } from '@hooks/useComments';
+import { useUploadProgress } from '@hooks/useComments';
 import { useStyles } from '@hooks/useStyles';
 import { PhotoThumbnail } from './PhotoTile';
 
@@ -35,7 +35,7 @@ export function CommentPhotos({ comment }) {
 function UploadProgress({ commentId }) {
   const { t } = useTranslation('comments');
   const styles = useStyles(createStyles);
-  const progress = useCommentUploadProgress(commentId);
+  const progress = useUploadProgress(commentId);
 
   if (!progress) {
     return null;
@@ -43,7 +43,7 @@ function UploadProgress({ commentId }) {
   const label = t('photos.sending', { number: progress.photoNumber, total: progress.photoCount });
   return (
     <View style={styles.progress}>
-      <ProgressBar progress={progress.fraction} label={label} />
+      <ProgressBar progress={progress.fraction} label={label} style={styles.track} />
       <Text aria-hidden variant="caption" color="onSurfaceVariant">
         {label}
       </Text>
@@ -51,9 +51,10 @@ function UploadProgress({ commentId }) {
   );
 }
 
-function createStyles({ spacing }) {
+function createStyles({ colors, spacing }) {
   return {
     photos: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    track: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
     progress: { gap: spacing.xs, marginTop: spacing.xs },
   };
 }

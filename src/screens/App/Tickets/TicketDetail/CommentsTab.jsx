@@ -7,6 +7,7 @@ import { CommentCard } from '@components/organisms/comments/CommentCard';
 import { CommentDraftCard } from '@components/organisms/comments/CommentDraftCard';
 import { List } from '@components/organisms/List';
 import { QueryState } from '@components/organisms/QueryState';
+import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { useCurrentMember } from '@hooks/useMembers';
 import { useStyles } from '@hooks/useStyles';
 import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
@@ -63,6 +64,7 @@ function CommentThread({ ticket, comments }) {
 }
 
 function renderComment({ item }) {
+  if (item.syncState === 'failed') return <FailedChanges scope={{ commentId: item.id }} />;
   return <CommentCard comment={item} />;
 }
 

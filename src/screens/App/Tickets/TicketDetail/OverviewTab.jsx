@@ -7,6 +7,7 @@ import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { ScrollBody } from '@components/organisms/ScrollBody';
+import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { useSyncNow } from '@hooks/useSyncStatus';
 import { DescriptionCard } from './DescriptionCard';
 import { TaskSection } from './TaskSection';
@@ -21,6 +22,7 @@ export function OverviewTab({ ticket, customer }) {
 
   return (
     <ScrollBody onRefresh={syncNow}>
+      <FailedChanges scope={{ ticketId: ticket.id }} />
       {isReadOnly && <Notice type="neutral" icon={faLock} message={t('detail.closedNotice')} />}
       <TriageCard ticket={ticket} isReadOnly={isReadOnly} />
       <DescriptionCard ticket={ticket} />

@@ -1,0 +1,62 @@
+import { openSync } from '../steps/sync.js';
+import { openComposer, openTicket, takePhotos } from '../steps/tickets.js';
+import { expect, test } from '../support/screenshotFixtures.js';
+
+const TICKET_TITLE = 'Printer offline at reception';
+const BODY = 'Patch cable was crushed behind the desk. Replaced and rerouted it.';
+
+async function queueComment({ phone, page, t }) {
+  await openTicket(phone, TICKET_TITLE);
+  await page.getByRole('button', { name: t('tickets:detail.comment'), exact: true }).click();
+  await page.getByRole('textbox', { name: t('comments:composer.body') }).fill(BODY);
+  await page.getByRole('button', { name: t('comments:composer.post.internal') }).click();
+  await expect(page.getByRole('article').filter({ hasText: BODY })).toBeVisible();
+}
+
+test('sync with a refused change', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
+  const tickets = await desk.manager.api.listRecords('tickets');
+  await phone.launchSignedIn(desk.technician);
+  await openSync(phone, t);
+  await expect(page.getByText(t('sync:summary.allSent'))).toBeVisible();
+  await capture('sync-empty');
+  await page.getByRole('button', { name: t('sync:download.title') }).click();
+  await capture('sync-download-again');
+
+  await phone.restart();
+  await phone.goOffline();
+  await queueComment({ phone, page, t });
+  const ticket = tickets.find(({ title }) => title === TICKET_TITLE);
+  await desk.manager.api.updateRecord('tickets', ticket.id, { status: 'closed' });
+  await phone.goOnline();
+  await expect(page.getByRole('button', { name: t('sync:recovery.reopenAndSend') })).toBeVisible();
+  await capture('comments-refused');
+
+  await phone.restart();
+  await openSync(phone, t);
+  await expect(page.getByRole('button', { name: t('sync:recovery.reopenAndSend') })).toBeVisible();
+  await capture('sync-refused');
+  await page.getByRole('button', { name: t('common:actions.discard') }).click();
+  await capture('sync-discard');
+});
+
+test('sync with waiting changes', async ({ phone, page, desk, capture, t }) => {
+  await phone.launchSignedIn(desk.technician);
+  await openTicket(phone, TICKET_TITLE);
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await phone.goOffline();
+  await page.getByRole('checkbox').last().click();
+  await openComposer(page);
+  await page.getByRole('textbox', { name: 'Comment' }).fill(BODY);
+  await takePhotos(page, 2);
+  await page.getByRole('button', { name: 'Post internal comment' }).click();
+  await expect(page.getByRole('article').filter({ hasText: BODY })).toBeVisible();
+  await phone.restart();
+  await openSync(phone, t);
+  await capture('sync-offline');
+
+  await page.route(/\/media$/, () => {});
+  await page.route(/\/tasks\/|\/change-cursors$/, (route) => route.abort());
+  await phone.goOnline();
+  await expect(page.getByText('Uploading photo 1 of 2')).toBeVisible();
+  await capture('sync-uploading');
+});

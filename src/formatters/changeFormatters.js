@@ -1,0 +1,76 @@
+const TEXT_FIELDS = ['displayName', 'name', 'title', 'text', 'description', 'body', 'signerName', 'role', 'address'];
+const TRAILING_TEXT_FIELDS = ['phone', 'email', 'note', 'notes'];
+
+/**
+ * Describes queued operations in the user's words.
+ * @param {object} options
+ * @param {Function} options.t translates the `sync` namespace
+ * @param {ReturnType<import('./createFormatters').createFormatters>} options.formatters
+ */
+export function createChangeFormatters({ t, formatters, currency }) {
+  function formatTicket(operation, ticket) {
+    const { number, title } = ticket ?? { ...operation.baseRecord, ...operation.payload };
+    return number ? formatters.formatTicketNumber(number) : (title ?? t('subject.unknownTicket'));
+  }
+
+  function formatTicketUpdate({ payload }, values) {
+    if (payload.status) return t('change.tickets.status', { ...values, status: t(`ticketStatus.${payload.status}`) });
+    if (payload.priority) {
+      return t('change.tickets.priority', { ...values, priority: t(`priority.${payload.priority}`) });
+    }
+    return t('assigneeId' in payload ? 'change.tickets.assignee' : 'change.tickets.update', values);
+  }
+
+  /** @param {Partial<import('@repositories/changeSubjectRepository').ChangeSubject>} [subject] */
+  function formatChangeTitle(operation, subject = {}) {
+    const { resource, kind, payload, baseRecord, references } = operation;
+    const customer = subject.customer?.name ?? t('subject.unknownCustomer');
+    const ticket = formatTicket(operation, subject.ticket);
+    const parent = references.visitId ? t('subject.visit', { customer }) : ticket;
+    const values = { customer, ticket, parent, name: payload?.name ?? baseRecord?.name };
+
+    if (resource === 'tickets' && kind === 'update') return formatTicketUpdate(operation, values);
+    if (resource === 'visits' && kind === 'update' && ('mileageKm' in payload || 'returnMileageKm' in payload)) {
+      return t('change.visits.mileage', values);
+    }
+    if (resource === 'tasks' && kind === 'update' && 'done' in payload) {
+      return t(payload.done ? 'change.tasks.done' : 'change.tasks.undone', values);
+    }
+    return t(`change.${resource}.${kind}`, values);
+  }
+
+  /** @returns {string} what the user entered, one value a line; empty when the title says it all */
+  function formatChangeContent({ resource, kind, payload, baseRecord, files }) {
+    const isNamedByBaseRecord = kind !== 'create' && ['tasks', 'costs', 'time-entries'].includes(resource);
+    const values = { ...(isNamedByBaseRecord && baseRecord), ...payload };
+    const time = values.occurredAt ?? values.signedAt ?? values.start;
+    const distanceKm = values.mileageKm ?? values.returnMileageKm;
+    const unitPrice = values.unitPrice && formatters.formatMoney(values.unitPrice, currency);
+    const figures = [
+      time && formatters.formatDateTime(time),
+      values.plannedStart && formatters.formatDayAndTimeRange(values.plannedStart, values.plannedEnd),
+      values.minutes && formatters.formatDuration(values.minutes),
+      distanceKm && formatters.formatDistance(distanceKm),
+      resource === 'comments' && files.length > 0 && t('photoCount', { count: files.length }),
+      unitPrice && `${formatters.formatQuantity(values.quantity)} × ${unitPrice}`,
+    ];
+    const lines = [
+      ...TEXT_FIELDS.map((field) => values[field]),
+      figures.filter(Boolean).join(' · '),
+      ...TRAILING_TEXT_FIELDS.map((field) => values[field]),
+    ];
+    return lines.filter(Boolean).join('\n');
+  }
+
+  function formatRefusal({ resource, lastError }) {
+    const { code, details } = lastError;
+    const status = details.ticketStatus ?? details.fromStatus;
+    const reason = t([`refusal.${code}.${status}`, `refusal.${code}.default`], {
+      defaultValue: formatters.formatError(lastError),
+    });
+    if (code === 'file_missing') return reason;
+    return `${reason} ${t([`safe.${resource}`, 'safe.default'])}`;
+  }
+
+  return { formatChangeTitle, formatChangeContent, formatRefusal };
+}

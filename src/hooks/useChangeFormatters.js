@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '@context/SessionContext';
+import { createChangeFormatters } from '@formatters/changeFormatters';
+
+import { useFormatters } from './useFormatters';
+
+/** Describes the queued operations of the open desk, or of the desk that removed the user. */
+export function useChangeFormatters() {
+  const { t } = useTranslation('sync');
+  const formatters = useFormatters();
+  const { desk, removedDesk } = useSession();
+  const { currency } = desk ?? removedDesk;
+  return useMemo(() => createChangeFormatters({ t, formatters, currency }), [t, formatters, currency]);
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWorkspace } from '@context/SessionContext';
+import { getChangeSubject } from '@repositories/changeSubjectRepository';
+
+import { showToast } from './toast';
+import { useChangeFormatters } from './useChangeFormatters';
+import { useFormatters } from './useFormatters';
+
+/** Shows assignments, refusals and replaced edits as toasts. They wait while a customer holds the phone to sign. */
+export function useSyncNotices() {
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const buildToast = useToastBuilder();
+  const showNotice = useEffectEvent(async (notice) => {
+    const toast = await buildToast(notice);
+    if (toast) showToast(toast);
+  });
+
+  useEffect(() => {
+    let heldNotices = [];
+
+    function showHeldNotices() {
+      if (navigation.getState().routes.some(({ name }) => name === 'SignOff')) return;
+      // A notice is only a courtesy, so one whose record cannot be read is dropped.
+      Promise.allSettled(heldNotices.map((notice) => showNotice(notice)));
+      heldNotices = [];
+    }
+
+    const unsubscribeFromNotices = workspace.sync.subscribeToNotices((notice) => {
+      heldNotices.push(notice);
+      showHeldNotices();
+    });
+    const unsubscribeFromNavigation = navigation.addListener('state', showHeldNotices);
+    return () => {
+      unsubscribeFromNotices();
+      unsubscribeFromNavigation();
+    };
+  }, [navigation, workspace]);
+}
+
+function useToastBuilder() {
+  const { t } = useTranslation('sync');
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const { formatDayAndTime, formatTicketLabel } = useFormatters();
+  const { formatChangeTitle } = useChangeFormatters();
+
+  async function buildTicketToast(ticketId) {
+    const ticket = await workspace.records.getRecord('tickets', ticketId);
+    if (!ticket) return null;
+    const onPress = () => navigation.navigate('TicketDetail', { ticketId });
+    return { type: 'info', title: t('notice.ticketAssigned'), message: formatTicketLabel(ticket), onPress };
+  }
+
+  async function buildVisitToast(visitId) {
+    const visit = await workspace.records.getRecord('visits', visitId);
+    if (!visit) return null;
+    const customer = await workspace.records.getRecord('customers', visit.customerId);
+    const message = [customer?.name, formatDayAndTime(visit.plannedStart)].filter(Boolean).join(' · ');
+    const onPress = () => navigation.navigate('VisitDetail', { visitId });
+    return { type: 'info', title: t('notice.visitAssigned'), message, onPress };
+  }
+
+  return async function buildToast({ type, ticketId, visitId, operation }) {
+    if (type === 'ticket_assigned') return buildTicketToast(ticketId);
+    if (type === 'visit_assigned') return buildVisitToast(visitId);
+    if (!operation || operation.resource === 'saved-filters') return null;
+    const message = formatChangeTitle(operation, await getChangeSubject(workspace, operation));
+    if (type === 'edit_superseded') return { type: 'info', title: t('notice.superseded'), message };
+    return { type: 'error', title: t('notice.failed'), message, onPress: () => navigation.navigate('Sync') };
+  };
+}

@@ -1,0 +1,61 @@
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState } from '@components/molecules/EmptyState';
+import { SectionHeader } from '@components/molecules/SectionHeader';
+import { List } from '@components/organisms/List';
+import { Screen } from '@components/organisms/Screen';
+import { FailedChanges } from '@components/organisms/sync/FailedChanges';
+import { useStyles } from '@hooks/useStyles';
+import { useSyncNow } from '@hooks/useSyncStatus';
+import { useFailedChanges, useWaitingChanges } from '@hooks/useUnsentChanges';
+
+import { SyncFooter } from './SyncFooter';
+import { SyncSummaryCard } from './SyncSummaryCard';
+import { WaitingChangeRow } from './WaitingChangeRow';
+
+export function SyncScreen() {
+  const { t } = useTranslation('sync');
+  const styles = useStyles(createStyles);
+  const syncNow = useSyncNow();
+  const waitingChanges = useWaitingChanges();
+  const hasFailedChanges = useFailedChanges().length > 0;
+  const hasWaitingChanges = waitingChanges.length > 0;
+
+  const header = (
+    <View style={[styles.header, hasWaitingChanges && styles.headerAboveRows]}>
+      <SyncSummaryCard />
+      {hasFailedChanges && <SectionHeader title={t('needsAttention')} />}
+      <FailedChanges />
+      {hasWaitingChanges && <SectionHeader title={t('waiting')} />}
+    </View>
+  );
+
+  return (
+    <Screen title={t('title')}>
+      <List
+        data={waitingChanges}
+        header={header}
+        renderItem={({ item, index }) => (
+          <WaitingChangeRow change={item} isFirst={index === 0} isLast={index === waitingChanges.length - 1} />
+        )}
+        ItemSeparatorComponent={null}
+        ListFooterComponent={<SyncFooter />}
+        emptyState={
+          <>
+            {!hasFailedChanges && (
+              <EmptyState icon={faCircleCheck} title={t('empty.title')} message={t('empty.message')} />
+            )}
+            <SyncFooter />
+          </>
+        }
+        onRefresh={syncNow}
+      />
+    </Screen>
+  );
+}
+
+function createStyles({ spacing }) {
+  return { header: { gap: spacing.md }, headerAboveRows: { marginBottom: spacing.md } };
+}

@@ -1,0 +1,67 @@
+import { faRotate } from '@fortawesome/free-solid-svg-icons/faRotate';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@components/atoms/Button';
+import { IconTile } from '@components/atoms/IconTile';
+import { ProgressBar } from '@components/atoms/ProgressBar';
+import { ListRow } from '@components/molecules/ListRow';
+import { Notice } from '@components/molecules/Notice';
+import { RowGroup } from '@components/molecules/RowGroup';
+import { useAction } from '@hooks/useAction';
+import { useFormatters } from '@hooks/useFormatters';
+import { useStyles } from '@hooks/useStyles';
+import { useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
+
+export function SyncSummaryCard() {
+  const { t } = useTranslation('sync');
+  const styles = useStyles(createStyles);
+  const { formatDayAndTime, formatError } = useFormatters();
+  const status = useSyncStatus();
+  const syncNow = useAction(useSyncNow());
+  const unsentCount = status.waitingCount + status.failedCount;
+
+  function getTitle() {
+    if (unsentCount > 0) return t('summary.unsent', { count: unsentCount });
+    return t(status.isFirstSyncComplete ? 'summary.allSent' : 'summary.downloading');
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={faRotate} />}
+          title={getTitle()}
+          subtitle={
+            status.lastSyncedAt
+              ? t('summary.lastSynced', { time: formatDayAndTime(status.lastSyncedAt) })
+              : t('summary.neverSynced')
+          }
+          actions={
+            <Button
+              variant="text"
+              size="small"
+              label={t('syncNow')}
+              isLoading={syncNow.isRunning}
+              isDisabled={!status.isOnline}
+              onPress={syncNow.run}
+            />
+          }
+        >
+          {!status.isFirstSyncComplete && (
+            <ProgressBar progress={status.firstSyncFraction} label={t('summary.downloading')} style={styles.progress} />
+          )}
+        </ListRow>
+      </RowGroup>
+      {status.isOnline && status.lastError && (
+        <Notice type="warning" title={t('summary.failed')} message={formatError(status.lastError)} />
+      )}
+      {status.unreadableCount > 0 && (
+        <Notice type="error" message={t('summary.unreadable', { count: status.unreadableCount })} />
+      )}
+    </>
+  );
+}
+
+function createStyles({ spacing }) {
+  return { progress: { marginTop: spacing.sm } };
+}

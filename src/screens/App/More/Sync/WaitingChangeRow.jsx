@@ -1,0 +1,61 @@
+import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
+import { faFileContract } from '@fortawesome/free-solid-svg-icons/faFileContract';
+import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
+import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
+import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
+import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
+import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
+import { View } from 'react-native';
+
+import { IconTile } from '@components/atoms/IconTile';
+import { ListRow } from '@components/molecules/ListRow';
+import { useChangeFormatters } from '@hooks/useChangeFormatters';
+import { useStyles } from '@hooks/useStyles';
+import { useChangeSubject } from '@hooks/useUnsentChanges';
+
+import { WaitingChangeStatus } from './WaitingChangeStatus';
+
+const RESOURCE_ICONS = {
+  members: faUser,
+  customers: faBuilding,
+  contacts: faUser,
+  contracts: faFileContract,
+  tickets: faTicket,
+  tasks: faListCheck,
+  comments: faComment,
+  visits: faRoute,
+  'time-entries': faClock,
+  costs: faReceipt,
+  signatures: faSignature,
+};
+
+/** The rows of the virtualised list join up into one card. */
+export function WaitingChangeRow({ change, isFirst, isLast }) {
+  const { operation, isHeld } = change;
+  const styles = useStyles(createStyles);
+  const { formatChangeTitle } = useChangeFormatters();
+  const subject = useChangeSubject(operation);
+
+  return (
+    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      <ListRow
+        leading={<IconTile icon={RESOURCE_ICONS[operation.resource]} />}
+        title={subject ? formatChangeTitle(operation, subject) : ' '}
+        numberOfLines={2}
+      >
+        <WaitingChangeStatus operation={operation} isHeld={isHeld} />
+      </ListRow>
+    </View>
+  );
+}
+
+function createStyles({ colors, radii }) {
+  return {
+    row: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.outlineVariant, backgroundColor: colors.surface },
+    firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+    lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  };
+}
