@@ -48,6 +48,20 @@ test('composer refusals', async ({ phone, page, desk, capture }) => {
   await capture('composer-ticket-closed');
 });
 
+test('composer with a full photo queue', async ({ phone, page, desk, capture }) => {
+  await phone.launchSignedIn(desk.technician);
+  await openTicket(phone, TICKET_TITLE);
+  await phone.goOffline();
+  await page.evaluate(() => {
+    globalThis.waydeskDevTools.services.fileStorage.getFileSize = async () => 30 * 1024 * 1024;
+  });
+  await openComposer(page);
+
+  await page.getByRole('button', { name: 'Gallery' }).click();
+  await expect(page.getByRole('alert')).toContainText('50 MB');
+  await capture('composer-queue-full');
+});
+
 test('pending comment, upload and photo viewer', async ({ phone, page, desk, capture }) => {
   await phone.launchSignedIn(desk.technician);
   await openTicket(phone, TICKET_TITLE);

@@ -110,6 +110,18 @@ test('a new ticket on an empty desk, offline', async ({ phone, page, server, cap
   await capture('tickets-list-pending');
 });
 
+test('tickets that are not downloaded yet', async ({ phone, page, desk, capture }) => {
+  // The list request is never answered.
+  await page.route(/\/desks\/[^/]+\/tickets/, () => {});
+  await phone.launchSignedIn(desk.technician);
+  await phone.openTab('tickets');
+  await capture('tickets-loading');
+
+  await phone.goOffline();
+  await expect(page.getByText("Tickets haven't arrived yet")).toBeVisible();
+  await capture('tickets-not-downloaded');
+});
+
 test('refused and closed tickets', async ({ phone, page, desk, capture }) => {
   const { api } = desk.manager;
   const ticket = await api.createTicket({ title: 'Scanner jams on duplex', status: 'open' });

@@ -16,6 +16,8 @@ export function TicketCard({ ticket, customerName, onPress }) {
   const { formatRelativeTime, formatTicketLabel, formatTicketNumber } = useFormatters();
   const updatedText = formatRelativeTime(ticket.updatedAt, useNow());
   const assigneeName = useMembersById().get(ticket.assigneeId)?.displayName;
+  // A ticket without a number already says "Pending" in its position.
+  const hasSyncMark = ticket.number ? Boolean(ticket.syncState) : ticket.syncState === 'failed';
   const labelParts = [
     formatTicketLabel(ticket),
     customerName,
@@ -39,7 +41,7 @@ export function TicketCard({ ticket, customerName, onPress }) {
           </Text>
           {customerName && ` · ${customerName}`}
         </Text>
-        {ticket.syncState ? (
+        {hasSyncMark ? (
           <SyncMark syncState={ticket.syncState} />
         ) : (
           <Text variant="caption" color="onSurfaceSubtle">

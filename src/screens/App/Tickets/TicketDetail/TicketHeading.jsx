@@ -22,7 +22,9 @@ export function TicketHeading({ ticket, customerName }) {
         <Text {...detailProps} numberOfLines={1} style={styles.customerName}>
           {customerName}
         </Text>
-        <Text {...detailProps}>{customerName ? ` · ${openedText}` : openedText}</Text>
+        <Text {...detailProps} style={styles.openedText}>
+          {customerName ? ` · ${openedText}` : openedText}
+        </Text>
       </View>
     </View>
   );
@@ -32,4 +34,5 @@ const styles = StyleSheet.create({
   heading: { gap: 2, marginTop: -2 },
   details: { flexDirection: 'row' },
   customerName: { flexShrink: 1 },
+  openedText: { flexShrink: 0 },
 });

@@ -1,0 +1,61 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildTicket, buildVisit, CUSTOMER, MANAGER, TECHNICIAN } from '../../../../dev/testing/recordFactories';
+import { renderApp } from '../../../../dev/testing/renderApp';
+
+function renderNewTicket(params) {
+  return renderApp({ records: { customers: [CUSTOMER] }, route: 'TicketEdit', params });
+}
+
+async function enterTitle(title) {
+  const titleField = await screen.findByLabelText('Title');
+  await act(async () => fireEvent.changeText(titleField, title));
+}
+
+it('refuses a title of 2 characters', async () => {
+  const { user } = await renderNewTicket({ customerId: CUSTOMER.id });
+  await enterTitle(' PC ');
+
+  await user.press(screen.getByRole('button', { name: 'Create ticket' }));
+
+  expect(await screen.findByText('Use at least 3 characters')).toBeOnTheScreen();
+});
+
+it('creates one ticket for the given customer when Create is pressed twice', async () => {
+  const app = await renderNewTicket({ customerId: CUSTOMER.id });
+  await enterTitle('  Printer offline ');
+  const createButton = screen.getByRole('button', { name: 'Create ticket' });
+
+  await app.runAndSync(() => {
+    fireEvent.press(createButton);
+    fireEvent.press(createButton);
+  });
+
+  await screen.findByRole('heading', { name: 'Ticket #1' });
+  expect(app.backend.listRecords('tickets')).toMatchObject([{ title: 'Printer offline', customerId: CUSTOMER.id }]);
+});
+
+it('assigns a ticket created from a visit to the user and links it', async () => {
+  const visit = buildVisit({ status: 'on_site' });
+  const app = await renderApp({ records: { visits: [visit] }, route: 'TicketEdit', params: { visitId: visit.id } });
+  await enterTitle('Printer offline');
+
+  await app.user.press(screen.getByRole('button', { name: 'Create ticket' }));
+  await app.waitUntilIdle();
+
+  const { ticketId } = app.backend.findRecord('visits', visit.id);
+  expect(app.backend.findRecord('tickets', ticketId).assigneeId).toBe(TECHNICIAN.id);
+});
+
+it('keeps a priority that a colleague changed while the form was open', async () => {
+  const ticket = buildTicket({ priority: 'low' });
+  const app = await renderApp({ records: { tickets: [ticket] }, route: 'TicketEdit', params: { ticketId: ticket.id } });
+  await enterTitle('Printer jams');
+  app.backend.actAs(MANAGER).updateRecord('tickets', ticket.id, { priority: 'urgent' });
+  await app.syncNow();
+
+  await app.user.press(screen.getByRole('button', { name: 'Save ticket' }));
+  await app.waitUntilIdle();
+
+  expect(app.backend.findRecord('tickets', ticket.id)).toMatchObject({ title: 'Printer jams', priority: 'urgent' });
+});
