@@ -31,13 +31,15 @@ export function OutlinedButton({
     <FieldFrame label={label} error={error} hint={hint} isInvalid={isInvalid} style={style}>
       <Touchable
         aria-label={valueText ? `${accessibleLabel}: ${valueText}` : accessibleLabel}
-        isDisabled={isDisabled}
+        disabled={isDisabled}
+        // Only an empty field is dimmed, so that a locked value stays readable.
+        isDisabled={isDisabled && !valueText}
         onPress={() => onPress()}
         style={styles.target}
       >
         <Text
           variant="input"
-          color={valueText ? 'onSurface' : 'onSurfaceSubtle'}
+          color={valueText && !isDisabled ? 'onSurface' : 'onSurfaceSubtle'}
           numberOfLines={2}
           style={styles.value}
         >

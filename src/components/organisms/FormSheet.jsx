@@ -1,7 +1,8 @@
 import { FormikProvider } from 'formik';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useConfirmDiscard } from '@hooks/useDiscardGuard';
 import { SubmitButton } from '@components/molecules/SubmitButton';
+import { hideToast } from '@hooks/toast';
 import { useForm } from '@hooks/useForm';
 import { OverlayPortal } from './OverlayPortal';
 import { SheetFrame } from './SheetFrame';
@@ -38,6 +39,9 @@ function FormSheetContent({
   const confirmDiscard = useConfirmDiscard();
   const [isClosing, setIsClosing] = useState(false);
   const form = useForm({ initialValues, validationSchema, onSubmit: submitAndDismiss });
+
+  // The toast of the previous save would cover this sheet's last control.
+  useEffect(hideToast, []);
 
   async function submitAndDismiss(values, formikHelpers) {
     const result = await onSubmit(values, formikHelpers);

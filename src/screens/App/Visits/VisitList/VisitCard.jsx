@@ -79,7 +79,7 @@ function createStyles({ spacing }) {
     twelveHourTimes: { minWidth: 68 },
     details: { flex: 1, gap: spacing.xs },
     // On a narrow screen or with large text, the chip moves below the name.
-    titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.sm, rowGap: 2 },
+    titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.xs },
     title: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingTop: 1 },
   };
 }
