@@ -76,7 +76,7 @@ test('Acceptance check 7: completing after 45 minutes logs them on the visit and
     .poll(() => api.listRecords('time-entries'))
     .toMatchObject([{ minutes: 45, visitId: visit.id, ticketId: ticket.id }]);
   await page.getByRole('button', { name: /^Ticket #1/ }).click();
-  await page.getByRole('tab', { name: /^Work/ }).click();
+  await page.getByRole('tab', { name: 'Time & costs' }).click();
   await expect(page.getByRole('heading', { name: 'Time · 45 min' })).toBeVisible();
 });
 

@@ -33,12 +33,7 @@ export function VisitMainAction({ visit, onArrive, onComplete }) {
     case 'scheduled':
       return (
         <>
-          <Button
-            icon={faCar}
-            label={t('steps.startTravel')}
-            isLoading={startTravel.isRunning}
-            onPress={startTravel.run}
-          />
+          <Button icon={faCar} label={t('steps.startTravel')} onPress={startTravel.run} />
           <Button
             variant="text"
             size="small"

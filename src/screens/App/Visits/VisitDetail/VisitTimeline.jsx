@@ -35,13 +35,14 @@ function getStepState(visit, { status, time }) {
 export function VisitTimeline({ visit }) {
   const { t } = useTranslation('visitDetail');
   const styles = useStyles(createStyles);
-  const { formatDayAndTime, formatTime } = useFormatters();
+  const { formatDayLabel, formatTime } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
   const isVertical = width / fontScale < MIN_ROW_WIDTH;
   const steps = listSteps(visit);
 
   function formatStepTime(time) {
-    return isSameDay(time, visit.plannedStart) ? formatTime(time) : formatDayAndTime(time);
+    if (isSameDay(time, visit.plannedStart)) return formatTime(time);
+    return [formatDayLabel(time), formatTime(time)].join(isVertical ? ', ' : '\n');
   }
 
   return (
@@ -91,7 +92,7 @@ export function VisitTimeline({ visit }) {
 function createStyles({ colors, radii, spacing }) {
   return {
     horizontal: { flexDirection: 'row' },
-    step: { flex: 1 },
+    step: { flexGrow: 1, minWidth: 68 },
     verticalStep: { flexDirection: 'row', gap: spacing.md, minHeight: 32 },
     lastStep: { minHeight: 0 },
     rail: { alignItems: 'center' },
