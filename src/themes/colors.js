@@ -9,6 +9,8 @@ const sharedColors = {
   paper: '#FFFFFF',
   ink: '#101828',
   inkSubtle: '#646E80',
+  inkError: '#B3141B',
+  paperLine: 'rgba(16, 24, 40, 0.22)',
   photoBackground: '#000000',
   transparent: 'transparent',
 };

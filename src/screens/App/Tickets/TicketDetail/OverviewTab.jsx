@@ -9,6 +9,7 @@ import { SectionHeader } from '@components/molecules/SectionHeader';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { useSyncNow } from '@hooks/useSyncStatus';
+import { SignatureSection } from '../SignOff/SignatureSection';
 import { DescriptionCard } from './DescriptionCard';
 import { TaskSection } from './TaskSection';
 import { TriageCard } from './TriageCard';
@@ -26,6 +27,7 @@ export function OverviewTab({ ticket, customer }) {
       {isReadOnly && <Notice type="neutral" icon={faLock} message={t('detail.closedNotice')} />}
       <TriageCard ticket={ticket} isReadOnly={isReadOnly} />
       <DescriptionCard ticket={ticket} />
+      <SignatureSection ticket={ticket} />
       <TaskSection ticketId={ticket.id} isReadOnly={isReadOnly} />
       <VisitSection ticketId={ticket.id} isReadOnly={isReadOnly} />
       {customer && (

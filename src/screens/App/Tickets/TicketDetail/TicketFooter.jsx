@@ -5,6 +5,7 @@ import { Button } from '@components/atoms/Button';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { useAction } from '@hooks/useAction';
 import { useUpdateTicket } from '@hooks/useTickets';
+import { SignOffButton } from '../SignOff/SignOffButton';
 
 export function TicketFooter({ ticket, onComment }) {
   const { t } = useTranslation('tickets');
@@ -17,6 +18,7 @@ export function TicketFooter({ ticket, onComment }) {
   return (
     <ButtonRow>
       <Button variant="tonal" icon={faComment} label={t('detail.comment')} onPress={onComment} />
+      <SignOffButton ticket={ticket} />
     </ButtonRow>
   );
 }

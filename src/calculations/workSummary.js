@@ -1,0 +1,53 @@
+import { sumCostTotals } from './costTotal';
+
+/**
+ * What the customer is shown and signs. It is stored with the signature, so it holds values and no ids.
+ * @typedef {object} WorkSummary
+ * @property {string} deskName
+ * @property {string} customerName
+ * @property {string} customerAddress
+ * @property {number|null} ticketNumber null while the ticket is unsent
+ * @property {string} ticketTitle
+ * @property {string} technicianName
+ * @property {string} currency
+ * @property {{ text: string }[]} tasks
+ * @property {{ authorName: string, body: string, createdAt: string }[]} comments
+ * @property {{ memberName: string, start: string, minutes: number }[]} timeEntries
+ * @property {number} totalMinutes
+ * @property {{ description: string, quantity: string, unitPrice: string, total: string }[]} costs
+ * @property {string} costTotal
+ */
+
+/**
+ * Copies only the listed fields, so internal comments, photos, time notes and billable flags never reach the customer.
+ * @returns {WorkSummary}
+ */
+export function buildWorkSummary({ desk, customer, ticket, technician, members, tasks, comments, timeEntries, costs }) {
+  const namesByUserId = new Map(members.map(({ userId, displayName }) => [userId, displayName]));
+
+  function getMemberName(userId) {
+    return namesByUserId.get(userId) ?? '';
+  }
+
+  return {
+    deskName: desk.name,
+    customerName: customer.name,
+    customerAddress: customer.address,
+    ticketNumber: ticket.number,
+    ticketTitle: ticket.title,
+    technicianName: technician.displayName,
+    currency: desk.currency,
+    tasks: tasks.filter(({ done }) => done).map(({ text }) => ({ text })),
+    comments: comments
+      .filter(({ internal }) => !internal)
+      .map(({ authorId, body, createdAt }) => ({ authorName: getMemberName(authorId), body, createdAt })),
+    timeEntries: timeEntries.map(({ userId, start, minutes }) => ({
+      memberName: getMemberName(userId),
+      start,
+      minutes,
+    })),
+    totalMinutes: timeEntries.reduce((sum, { minutes }) => sum + minutes, 0),
+    costs: costs.map(({ description, quantity, unitPrice, total }) => ({ description, quantity, unitPrice, total })),
+    costTotal: sumCostTotals(costs),
+  };
+}

@@ -1,0 +1,115 @@
+import { format } from 'date-fns';
+
+import { parseDate } from './dateFormatters';
+import { markup } from './markup';
+import { SERVICE_REPORT_STYLES } from './serviceReportStyles';
+import { createWorkSummaryFormatters } from './workSummaryFormatters';
+
+/**
+ * Builds the printable report from the signature record alone, so later edits to the ticket cannot change it.
+ * @param {{ signature: object, imageBase64: string, t: Function, formatters: object }} options
+ *   `t` translates the `signOff` namespace
+ * @returns {{ html: string, fileName: string }}
+ */
+export function buildServiceReport({ signature, imageBase64, t, formatters }) {
+  const { workSummary, signedAt } = signature;
+  const context = { t, ...formatters, ...createWorkSummaryFormatters({ t, formatters }, workSummary) };
+  const title = [t('report.title'), workSummary.ticketNumber, format(parseDate(signedAt), 'yyyy-MM-dd')]
+    .filter(Boolean)
+    .join(' ');
+
+  const { source } = markup`<!DOCTYPE html>
+<html lang="${formatters.locale}">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <title>${title}</title>
+  ${SERVICE_REPORT_STYLES}
+</head>
+<body>
+  ${renderHeading(signature, context)}
+  ${renderSection(t('summary.tasks'), workSummary.tasks.map(renderTask))}
+  ${renderSection(t('summary.notes'), renderComments(workSummary, context))}
+  ${renderSection(t('summary.time'), renderTimeRows(workSummary, context))}
+  ${renderSection(t('summary.costs'), renderCostRows(workSummary, context))}
+  ${renderSection(t('report.signature'), [renderSignature(signature, imageBase64, context)])}
+</body>
+</html>`;
+  return { html: source, fileName: `${title}.pdf` };
+}
+
+function renderHeading({ workSummary, signedAt }, { t, formatDate, formatTicketReference }) {
+  return markup`<header>
+    <div class="main"><p class="strong">${workSummary.deskName}</p><h1>${t('report.title')}</h1></div>
+    <div class="aside">
+      <p class="strong">${formatTicketReference(workSummary.ticketNumber)}</p>
+      <p class="detail">${formatDate(signedAt)}</p>
+    </div>
+  </header>
+  <h2>${workSummary.ticketTitle}</h2>
+  <div class="columns">
+    <div class="main">
+      <p class="label">${t('words.customer')}</p>
+      <p class="strong">${workSummary.customerName}</p>
+      <p class="text">${workSummary.customerAddress}</p>
+    </div>
+    <div class="main">
+      <p class="label">${t('role.technician')}</p>
+      <p class="strong">${workSummary.technicianName}</p>
+      <p>${workSummary.deskName}</p>
+    </div>
+  </div>`;
+}
+
+// iOS ignores `page-break-after: avoid`, so the heading shares a block with the first row.
+function renderSection(title, [firstRow, ...otherRows]) {
+  if (!firstRow) return false;
+  return markup`<section><div class="unbroken"><h3>${title}</h3>${firstRow}</div>${otherRows}</section>`;
+}
+
+function renderTask({ text }) {
+  return markup`<div class="row"><p class="check">✓</p><p class="main text">${text}</p></div>`;
+}
+
+function renderComments({ comments }, { formatByline }) {
+  return comments.map(
+    ({ authorName, body, createdAt }) =>
+      markup`<div class="note"><p class="detail">${formatByline(authorName, createdAt)}</p><p class="text">${body}</p></div>`,
+  );
+}
+
+function renderTimeRows({ timeEntries, totalMinutes }, { t, formatByline, formatDuration }) {
+  const rows = timeEntries.map(
+    ({ memberName, start, minutes }) => markup`<div class="row">
+      <p class="main">${formatByline(memberName, start)}</p>
+      <p class="aside">${formatDuration(minutes)}</p>
+    </div>`,
+  );
+  return [...rows, renderTotal(t('summary.totalTime'), formatDuration(totalMinutes))];
+}
+
+function renderCostRows({ costs, costTotal }, { t, formatAmount, formatCostCalculation }) {
+  const rows = costs.map(
+    (cost) => markup`<div class="row">
+      <p class="main text">${cost.description}</p>
+      <p class="aside detail">${formatCostCalculation(cost)}</p>
+      <p class="aside amount">${formatAmount(cost.total)}</p>
+    </div>`,
+  );
+  return [...rows, renderTotal(t('summary.totalCosts'), formatAmount(costTotal))];
+}
+
+function renderTotal(label, value) {
+  return markup`<div class="row total"><p class="main">${label}</p><p class="aside">${value}</p></div>`;
+}
+
+function renderSignature({ signerName, signedAt }, imageBase64, { t, formatDateTime }) {
+  return markup`<div class="columns signature">
+    <div class="main">
+      <img src="data:image/png;base64,${imageBase64}" alt="${t('signature.imageLabel', { name: signerName })}">
+      <p class="signer strong">${signerName}</p>
+      <p class="detail">${t('signature.signedAt', { time: formatDateTime(signedAt) })}</p>
+    </div>
+    <p class="main detail">${t('report.confirmation')}</p>
+  </div>`;
+}

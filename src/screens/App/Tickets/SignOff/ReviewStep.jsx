@@ -1,0 +1,44 @@
+import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
+import { isTicketOpen, isTicketSignable } from '@waydesk/domain';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@components/atoms/Button';
+import { QueryState } from '@components/organisms/QueryState';
+import { Screen } from '@components/organisms/Screen';
+import { useAction } from '@hooks/useAction';
+import { useIsWorkDownloaded, useSignOffDraft, useStartSignOff } from '@hooks/useSignatures';
+import { DownloadPendingState } from './DownloadPendingState';
+import { FinishedTicketState } from './FinishedTicketState';
+import { WorkReview } from './WorkReview';
+
+/** The technician's screen. `onHandOver` receives the snapshot that the customer signs. */
+export function ReviewStep({ ticketId, onHandOver }) {
+  const { t } = useTranslation('signOff');
+  const isWorkDownloaded = useIsWorkDownloaded();
+  const draftQuery = useSignOffDraft(ticketId);
+  const startSignOff = useStartSignOff();
+  const handOver = useAction(async () => onHandOver(await startSignOff(ticketId)));
+  const ticket = draftQuery.data?.ticket;
+
+  const footer = isWorkDownloaded && ticket && isTicketOpen(ticket) && (
+    <Button
+      icon={faSignature}
+      label={t(isTicketSignable(ticket) ? 'review.handOver' : 'review.startAndHandOver')}
+      isLoading={handOver.isRunning}
+      onPress={handOver.run}
+    />
+  );
+
+  return (
+    <Screen variant="close" title={t('review.title')} footer={footer}>
+      {isWorkDownloaded ? (
+        <QueryState query={draftQuery}>
+          {(draft) =>
+            isTicketOpen(draft.ticket) ? <WorkReview draft={draft} /> : <FinishedTicketState ticket={draft.ticket} />
+          }
+        </QueryState>
+      ) : (
+        <DownloadPendingState />
+      )}
+    </Screen>
+  );
+}

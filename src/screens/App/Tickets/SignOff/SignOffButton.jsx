@@ -1,0 +1,24 @@
+import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@components/atoms/Button';
+import { useSignatures } from '@hooks/useSignatures';
+import { ShareReportButton } from './ShareReportButton';
+
+/** Ticket Detail's main action: Sign-off, or the service report once the ticket is signed. */
+export function SignOffButton({ ticket }) {
+  const { t } = useTranslation('signOff');
+  const navigation = useNavigation();
+  const signature = useSignatures(ticket.id).data?.find(({ id }) => id === ticket.signatureId);
+
+  if (ticket.status === 'resolved' && ticket.signatureId) {
+    return <ShareReportButton signature={signature} isDisabled={!signature} />;
+  }
+  return (
+    <Button
+      icon={faSignature}
+      label={t('title')}
+      onPress={() => navigation.navigate('SignOff', { ticketId: ticket.id })}
+    />
+  );
+}

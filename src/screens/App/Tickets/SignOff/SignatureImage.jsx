@@ -1,0 +1,44 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { Text } from '@components/atoms/Text';
+import { useTheme } from '@context/ThemeContext';
+import { useImageUri } from '@hooks/useImageUri';
+import { useStyles } from '@hooks/useStyles';
+
+export function SignatureImage({ signature }) {
+  const { t } = useTranslation('signOff');
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const { data: uri, isFetching } = useImageUri(signature.imageKey, 'signature');
+
+  return (
+    <View style={styles.paper}>
+      {Boolean(uri) && (
+        <Image
+          source={{ uri }}
+          contentFit="contain"
+          cachePolicy="none"
+          accessible
+          accessibilityLabel={t('signature.imageLabel', { name: signature.signerName })}
+          style={styles.image}
+        />
+      )}
+      {!uri && isFetching && <ActivityIndicator aria-label={t('states.loading')} color={colors.inkSubtle} />}
+      {!uri && !isFetching && (
+        <Text variant="secondary" color="inkSubtle" align="center" style={styles.message}>
+          {t('signature.imageUnavailable')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function createStyles({ colors, spacing }) {
+  const height = 128;
+  return {
+    paper: { justifyContent: 'center', minHeight: height, backgroundColor: colors.paper },
+    image: { height },
+    message: { padding: spacing.lg },
+  };
+}

@@ -1,0 +1,59 @@
+import { isTicketOpen } from '@waydesk/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@components/molecules/Notice';
+import { RowGroup } from '@components/molecules/RowGroup';
+import { SectionHeader } from '@components/molecules/SectionHeader';
+import { useFormatters } from '@hooks/useFormatters';
+import { useSignatures } from '@hooks/useSignatures';
+import { SignatureCard } from './SignatureCard';
+import { SignedSummarySheet } from './SignedSummarySheet';
+import { SignerRow } from './SignerRow';
+
+/** Ticket Detail's signatures. Renders nothing for a ticket that has never been signed. */
+export function SignatureSection({ ticket }) {
+  const { t } = useTranslation('signOff');
+  const { formatError } = useFormatters();
+  const { data: signatures = [], error, refetch } = useSignatures(ticket.id);
+  const [openSignatureId, setOpenSignatureId] = useState(null);
+  const openSignature = signatures.find(({ id }) => id === openSignatureId);
+  const currentSignatures = signatures.filter((signature) => isCurrentSignature(signature, ticket));
+  const earlierSignatures = signatures.filter((signature) => !isCurrentSignature(signature, ticket));
+
+  if (error) {
+    return <Notice type="error" message={formatError(error)} actionLabel={t('actions.retry')} onAction={refetch} />;
+  }
+  return (
+    <>
+      {currentSignatures.length > 0 && <SectionHeader title={t('title')} />}
+      {currentSignatures.map((signature) => (
+        <SignatureCard
+          key={signature.id}
+          signature={signature}
+          onOpenSummary={() => setOpenSignatureId(signature.id)}
+        />
+      ))}
+      {earlierSignatures.length > 0 && (
+        <>
+          <SectionHeader title={t('signature.earlier')} />
+          <RowGroup>
+            {earlierSignatures.map((signature) => (
+              <SignerRow
+                key={signature.id}
+                signature={signature}
+                numberOfLines={2}
+                onPress={() => setOpenSignatureId(signature.id)}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      {openSignature && <SignedSummarySheet signature={openSignature} onDismiss={() => setOpenSignatureId(null)} />}
+    </>
+  );
+}
+
+// A reopened ticket keeps its `signatureId`. A refused signature is not history: it still waits for a decision.
+function isCurrentSignature(signature, ticket) {
+  return signature.syncState === 'failed' || (signature.id === ticket.signatureId && !isTicketOpen(ticket));
+}

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import { createWorkSummaryFormatters } from '@formatters/workSummaryFormatters';
+import { useFormatters } from '@hooks/useFormatters';
+
+export function useWorkSummaryFormatters(workSummary) {
+  const { t } = useTranslation('signOff');
+  return createWorkSummaryFormatters({ t, formatters: useFormatters() }, workSummary);
+}
