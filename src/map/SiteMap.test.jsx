@@ -1,18 +1,23 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createInMemoryMapArchives } from '../../dev/fakes/inMemoryMapArchives';
 import { renderVisitDetail } from '../../dev/testing/renderVisitDetail';
+
+function getWebView() {
+  return screen.getByTestId('web-view', { includeHiddenElements: true });
+}
 
 async function renderMap() {
   const { app } = await renderVisitDetail({
     visitFields: { address: '</script> Alzaibar 1320', lat: -34.9, lng: -56.2 },
     services: { mapArchives: createInMemoryMapArchives({ region: Uint8Array.of(0, 1, 2, 255) }) },
   });
-  const webView = await screen.findByTestId('web-view', { includeHiddenElements: true });
+  const webView = await waitFor(getWebView);
   return {
     webView,
     injectedScripts: app.services.WebView.injectedScripts,
-    postFromPage: (message) => act(() => webView.props.onMessage({ nativeEvent: { data: JSON.stringify(message) } })),
+    postFromPage: (message) =>
+      act(() => getWebView().props.onMessage({ nativeEvent: { data: JSON.stringify(message) } })),
   };
 }
 

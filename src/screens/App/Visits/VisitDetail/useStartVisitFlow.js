@@ -50,6 +50,8 @@ export function useStartVisitFlow(visit) {
 
   async function offerAlwaysPermission(permission) {
     if (hasSeenAlwaysExplanation || findLocationProblem(permission) || permission.background === 'granted') return;
+    // This `updatePreferences` predates the battery warning's flag and would otherwise overwrite it.
+    await updatePreferences({ hasSeenBatteryWarning: true, hasSeenAlwaysExplanation: true });
     const isAccepted = await confirm({
       icon: faLocationCrosshairs,
       title: t('always.title'),
@@ -57,8 +59,6 @@ export function useStartVisitFlow(visit) {
       confirmLabel: t('actions.continue'),
       cancelLabel: t('notNow'),
     });
-    // This `updatePreferences` predates the battery warning's flag and would otherwise overwrite it.
-    await updatePreferences({ hasSeenBatteryWarning: true, hasSeenAlwaysExplanation: true });
     if (isAccepted) await requestBackground();
   }
 
