@@ -37,9 +37,15 @@ export function createPhone({ page, server, t }) {
     await page.getByRole('textbox', { name: t('auth:code.label') }).fill(code);
   }
 
-  async function connectDesk(deskIdentifier) {
+  async function submitDeskIdentifier(deskIdentifier) {
     await page.getByRole('textbox', { name: t('auth:connectDesk.identifier') }).fill(deskIdentifier);
     await page.getByRole('button', { name: t('auth:connectDesk.submit'), exact: true }).click();
+  }
+
+  /** Links the desk, and goes on from its confirmation to Home. */
+  async function connectDesk(deskIdentifier) {
+    await submitDeskIdentifier(deskIdentifier);
+    await page.getByRole('button', { name: t('common:actions.continue') }).click();
   }
 
   /** @param {'visits' | 'tickets' | 'customers' | 'more'} tabName */
@@ -60,6 +66,7 @@ export function createPhone({ page, server, t }) {
     restart: launch,
     requestSignInCode,
     signIn,
+    submitDeskIdentifier,
     connectDesk,
     openTab,
     expireSession,

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
 import { useWorkspace } from '@context/SessionContext';
-import { buildAccountMember, listMembers } from '@repositories/memberRepository';
+import { buildAccountMember, listMembers, updateDisplayName } from '@repositories/memberRepository';
 
-import { useWorkspaceQuery } from './useWorkspaceQuery';
+import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 /** By name, removed members included. */
 export function useMembers() {
@@ -21,4 +21,8 @@ export function useCurrentMember() {
   const workspace = useWorkspace();
   const member = useMembersById().get(workspace.userId);
   return useMemo(() => member ?? buildAccountMember(workspace), [member, workspace]);
+}
+
+export function useUpdateDisplayName() {
+  return useWorkspaceCommand(updateDisplayName);
 }

@@ -1,6 +1,6 @@
-import { ConnectDeskScreen } from '@screens/Auth/ConnectDeskScreen';
-import { CodeEntryScreen } from '@screens/Auth/CodeEntryScreen';
-import { SignInScreen } from '@screens/Auth/SignInScreen';
+import { ConnectDeskScreen } from '@screens/Auth/ConnectDesk/ConnectDeskScreen';
+import { CodeEntryScreen } from '@screens/Auth/CodeEntry/CodeEntryScreen';
+import { SignInScreen } from '@screens/Auth/SignIn/SignInScreen';
 import { Stack } from './Stack';
 
 export const signInRoutes = (

@@ -1,3 +1,5 @@
+import { requireRecord, updateRecord } from './recordOperations';
+
 /** Includes removed members, whose names stay on their past work. */
 export async function listMembers(workspace) {
   const members = await workspace.records.listRecords('members');
@@ -11,4 +13,9 @@ export async function getCurrentMember(workspace) {
 
 export function buildAccountMember({ user, desk }) {
   return { ...user, userId: user.id, deskId: desk.id, role: desk.role, removedAt: null };
+}
+
+export async function updateDisplayName(workspace, displayName) {
+  const member = await requireRecord(workspace, 'members', workspace.userId);
+  await updateRecord(workspace, 'members', member, { displayName });
 }

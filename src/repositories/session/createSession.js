@@ -7,6 +7,7 @@ import { createEmitter } from '@services/emitter';
 import { createAccountStorage } from '@services/storage/accountStorage';
 import { removeAllDownloadedData } from '@sync/workspace';
 
+import { saveUnsentWorkLabels } from '../unsentWorkLabels';
 import { createWorkspaceHolder } from './workspaceHolder';
 
 /**
@@ -56,6 +57,8 @@ export function createSession(services) {
 
   /** Leaves the screens of the open desk, then removes its downloaded data. */
   async function leaveDesk(nextState) {
+    // Unsent work is kept even without its labels, so a failure here must not keep the user on the desk.
+    if (state.workspace) await Promise.allSettled([saveUnsentWorkLabels(state.workspace)]);
     setState({ ...nextState, desk: null, workspace: null });
     // The user has left by now. If storage fails here, the next start removes the data.
     await Promise.allSettled([workspaces.closeWorkspace()]);

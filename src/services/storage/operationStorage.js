@@ -50,8 +50,10 @@ export function createOperationStorage(keyValueStorage, { userId, deskId }) {
     }
   }
 
-  function removeOperations(ids) {
-    return jsonStorage.removeValues(ids.flatMap((id) => [operationPrefix + id, statePrefix + id]));
+  async function removeOperations(ids) {
+    await jsonStorage.removeValues(ids.map((id) => operationPrefix + id));
+    // The operations are gone by now, so a failed clean-up is not a failed removal.
+    await Promise.allSettled([jsonStorage.removeValues(ids.map((id) => statePrefix + id))]);
   }
 
   async function applyJournal() {
@@ -80,5 +82,13 @@ export function createOperationStorage(keyValueStorage, { userId, deskId }) {
     return jsonStorage.writeValue(statePrefix + id, deliveryState);
   }
 
-  return { loadOperations, commitChange, writeDeliveryState };
+  /** Deletes unreadable operations too. The journal goes last, because it hides operations that were removed. */
+  async function deleteAllOperations() {
+    await jsonStorage.removeByPrefix(operationPrefix);
+    await jsonStorage.removeByPrefix(statePrefix);
+    await jsonStorage.removeValues([journalKey]);
+    journal = null;
+  }
+
+  return { loadOperations, commitChange, writeDeliveryState, deleteAllOperations };
 }

@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@context/ServicesContext';
+import { useSession } from '@context/SessionContext';
+import { createChangeFormatters } from '@formatters/changeFormatters';
+import { buildUnsentWorkItems } from '@formatters/unsentWorkItems';
+import { buildUnsentWorkReport } from '@formatters/unsentWorkReport';
+import {
+  deleteUnsentWork,
+  listDesksWithUnsentWork,
+  readImageDataUris,
+  readUnsentWork,
+} from '@repositories/unsentWorkRepository';
+
+import { useFormatters } from './useFormatters';
+
+/** `data` is the desks that the signed-in user left on this phone with unsent work. */
+export function useDesksWithUnsentWork() {
+  const services = useServices();
+  const { user } = useSession();
+  return useQuery({
+    queryKey: ['unsent-work', user.id],
+    queryFn: () => listDesksWithUnsentWork(services, user.id),
+    staleTime: 0,
+  });
+}
+
+/** The signed-in user's unsent work for `desk`, which is not open. `items` is empty while loading. */
+export function useUnsentWork(desk) {
+  const { t } = useTranslation('auth');
+  const { t: translateSync } = useTranslation('sync');
+  const formatters = useFormatters();
+  const services = useServices();
+  const { user } = useSession();
+  const scope = { userId: user.id, deskId: desk.id };
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['unsent-work', user.id, desk.id],
+    queryFn: () => readUnsentWork(services, scope),
+    staleTime: 0,
+  });
+  const changeFormatters = createChangeFormatters({ t: translateSync, formatters, currency: desk.currency });
+  const items = data ? buildUnsentWorkItems(data, { t, formatters, changeFormatters }) : [];
+
+  async function shareItems() {
+    const files = items.flatMap((item) => item.files);
+    const imageUris = await readImageDataUris(services, files);
+    await services.documentSharing.sharePdf(buildUnsentWorkReport({ t, user, desk, items, imageUris }));
+  }
+
+  async function deleteItems() {
+    await deleteUnsentWork(services, scope);
+    await refetch();
+  }
+
+  return { items, isError, refetch, shareItems, deleteItems };
+}

@@ -1,0 +1,40 @@
+import { LIMITS } from '@waydesk/domain';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { TextField } from '@components/molecules/TextField';
+import { FormSheet } from '@components/organisms/FormSheet';
+import { createTextSchema } from '@formatters/inputSchemas';
+import { useUpdateDisplayName } from '@hooks/useMembers';
+
+const displayNameSchema = object({
+  displayName: createTextSchema({ ...LIMITS.displayName, requiredKey: 'more:profile.nameRequired' }),
+});
+
+export function DisplayNameSheet({ member, onDismiss }) {
+  const { t } = useTranslation('more');
+  const updateDisplayName = useUpdateDisplayName();
+
+  return (
+    <FormSheet
+      title={t('profile.edit')}
+      initialValues={{ displayName: member.displayName }}
+      validationSchema={displayNameSchema}
+      submitLabel={t('profile.save')}
+      onSubmit={({ displayName }) => updateDisplayName(displayName)}
+      onDismiss={onDismiss}
+    >
+      {(form) => (
+        <TextField
+          name="displayName"
+          label={t('profile.name')}
+          hint={t('profile.nameHint')}
+          autoFocus
+          autoCapitalize="words"
+          autoComplete="name"
+          enterKeyHint="done"
+          onSubmitEditing={form.submit}
+        />
+      )}
+    </FormSheet>
+  );
+}

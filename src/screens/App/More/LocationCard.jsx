@@ -1,0 +1,55 @@
+import { faBatteryHalf } from '@fortawesome/free-solid-svg-icons/faBatteryHalf';
+import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '@components/atoms/IconTile';
+import { ListRow } from '@components/molecules/ListRow';
+import { RowGroup } from '@components/molecules/RowGroup';
+import { findLocationProblem } from '@calculations/trackingState';
+import { useAction } from '@hooks/useAction';
+import { useLocationPermission } from '@hooks/useLocationPermission';
+
+const ACCESS_TONES = {
+  always: 'green',
+  whileUsing: 'green',
+  notAsked: 'gray',
+  denied: 'red',
+  servicesOff: 'red',
+  approximate: 'amber',
+};
+
+function getLocationAccess(permission) {
+  if (permission.areServicesEnabled && permission.foreground === 'undetermined') return 'notAsked';
+  return findLocationProblem(permission) ?? (permission.background === 'granted' ? 'always' : 'whileUsing');
+}
+
+/** The battery warning, with the current location permission and the way to change it. */
+export function LocationCard() {
+  const { t } = useTranslation('more');
+  const { permission, canPrompt, resolveProblem } = useLocationPermission();
+  const changePermission = useAction(resolveProblem);
+  const access = permission && getLocationAccess(permission);
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon={faBatteryHalf} tone="amber" />}
+        title={t('visitDetail:battery.title')}
+        subtitle={t('location.batteryReminder')}
+      />
+      {access && (
+        <ListRow
+          leading={<IconTile icon={faLocationDot} tone={ACCESS_TONES[access]} />}
+          title={t(`location.${access}.title`)}
+          subtitle={t(`location.${access}.message`)}
+        />
+      )}
+      <ListRow
+        leading={<IconTile icon={faGear} />}
+        title={t(canPrompt ? 'location.allow' : 'actions.openSettings')}
+        titleColor="primary"
+        onPress={() => changePermission.run()}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,29 @@
+import { faRotate } from '@fortawesome/free-solid-svg-icons/faRotate';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@components/atoms/Chip';
+import { IconTile } from '@components/atoms/IconTile';
+import { ListRow } from '@components/molecules/ListRow';
+import { useSyncStatus } from '@hooks/useSyncStatus';
+
+export function SyncRow({ onPress }) {
+  const { t } = useTranslation('more');
+  const { waitingCount, failedCount, unreadableCount, isFirstSyncComplete } = useSyncStatus();
+  const problemCount = failedCount + unreadableCount;
+  const unsentCount = waitingCount + problemCount;
+
+  function getSubtitle() {
+    if (problemCount > 0) return t('sync.needsAttention', { count: problemCount });
+    if (waitingCount > 0) return t('sync:summary.unsent', { count: waitingCount });
+    return t(isFirstSyncComplete ? 'sync:empty.title' : 'sync:summary.downloading');
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile icon={faRotate} tone={problemCount > 0 ? 'red' : 'primary'} />}
+      title={t('sync.title')}
+      subtitle={getSubtitle()}
+      trailing={unsentCount > 0 && <Chip label={String(unsentCount)} tone={problemCount > 0 ? 'red' : 'amber'} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
+import { isManager } from '@waydesk/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@components/atoms/Avatar';
+import { Chip } from '@components/atoms/Chip';
+import { IconButton } from '@components/atoms/IconButton';
+import { ListRow } from '@components/molecules/ListRow';
+import { RowGroup } from '@components/molecules/RowGroup';
+import { useServices } from '@context/ServicesContext';
+import { useSession } from '@context/SessionContext';
+import { useAction } from '@hooks/useAction';
+
+export function MemberCard({ member }) {
+  const { t } = useTranslation('more');
+  const { externalLinks } = useServices();
+  const { user } = useSession();
+  const composeEmail = useAction(() => externalLinks.composeEmail(member.email));
+  const isCurrentUser = member.userId === user.id;
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Avatar name={member.displayName} size={44} />}
+        title={member.displayName}
+        subtitle={member.email}
+        actions={
+          !isCurrentUser && (
+            <IconButton
+              variant="tonal"
+              icon={faEnvelope}
+              label={t('team.email', { name: member.displayName })}
+              onPress={composeEmail.run}
+            />
+          )
+        }
+      >
+        <View style={styles.chips}>
+          <Chip label={t(`role.${member.role}`)} tone={isManager(member) ? 'violet' : 'primary'} />
+          {isCurrentUser && <Chip label={t('words.you')} />}
+        </View>
+      </ListRow>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 } });

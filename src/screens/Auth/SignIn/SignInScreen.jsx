@@ -1,0 +1,85 @@
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { LIMITS } from '@waydesk/domain';
+import { FormikProvider } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { object } from 'yup';
+import { Button } from '@components/atoms/Button';
+import { Icon } from '@components/atoms/Icon';
+import { Text } from '@components/atoms/Text';
+import { Notice } from '@components/molecules/Notice';
+import { TextField } from '@components/molecules/TextField';
+import { useSession } from '@context/SessionContext';
+import { createEmailSchema } from '@formatters/inputSchemas';
+import { useForm } from '@hooks/useForm';
+import { useStyles } from '@hooks/useStyles';
+import { useSyncStatus } from '@hooks/useSyncStatus';
+import { SignInFailure } from '../SignInFailure';
+import { KeptWork } from './KeptWork';
+import { SignInHero } from './SignInHero';
+import { SignInLayout } from './SignInLayout';
+
+const signInSchema = object({
+  email: createEmailSchema({ ...LIMITS.email, isRequired: true, requiredKey: 'auth:signIn.emailRequired' }),
+});
+
+export function SignInScreen({ navigation }) {
+  const { t } = useTranslation('auth');
+  const styles = useStyles(createStyles);
+  const { user, workspace, isExpired, requestSignInCode } = useSession();
+  const { isOnline } = useSyncStatus();
+  const form = useForm({
+    initialValues: { email: user?.email ?? '' },
+    validationSchema: signInSchema,
+    onSubmit: requestCode,
+  });
+  const isOtherAccount = Boolean(workspace) && form.values.email.trim().toLowerCase() !== user.email;
+
+  async function requestCode({ email }) {
+    await requestSignInCode(email);
+    navigation.navigate('CodeEntry', { email });
+  }
+
+  return (
+    <FormikProvider value={form}>
+      <SignInLayout hero={<SignInHero isCompact={isExpired} />}>
+        <View style={styles.heading}>
+          <Text role="heading" variant="heading">
+            {t(isExpired ? 'expired.title' : 'signIn.title')}
+          </Text>
+          {isExpired && <Text color="onSurfaceVariant">{t('expired.message')}</Text>}
+        </View>
+        <TextField
+          name="email"
+          label={t('signIn.email')}
+          hint={isOtherAccount ? t('expired.otherAccount', { email: user.email }) : undefined}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+        />
+        {form.submitError && <SignInFailure error={form.submitError} />}
+        {!isOnline && !form.submitError && <Notice type="neutral" message={t('signIn.offline')} />}
+        <Button label={t('signIn.submit')} isLoading={form.isSubmitting} onPress={form.submit} />
+        {workspace && <KeptWork />}
+        <View style={styles.note}>
+          <Icon icon={faCircleInfo} size={15} style={styles.noteIcon} />
+          <Text variant="secondary" color="onSurfaceVariant" style={styles.noteText}>
+            {t('signIn.accountNote')}
+          </Text>
+        </View>
+      </SignInLayout>
+    </FormikProvider>
+  );
+}
+
+function createStyles({ spacing }) {
+  return {
+    heading: { gap: spacing.xs, marginBottom: -spacing.xs },
+    note: { flexDirection: 'row', gap: 10 },
+    noteIcon: { marginTop: 2 },
+    noteText: { flex: 1 },
+  };
+}
