@@ -23,6 +23,15 @@ export function useCustomerRows() {
   });
 }
 
+/** Read once: a form keeps its input even if the customer is changed or deleted meanwhile. */
+export function useCustomerToEdit(customerId) {
+  return useWorkspaceQuery({
+    queryKey: ['customers', 'toEdit', customerId],
+    resources: [],
+    read: (workspace) => workspace.records.getRecord('customers', customerId),
+  });
+}
+
 export function useCreateCustomer() {
   return useWorkspaceCommand(createCustomer);
 }

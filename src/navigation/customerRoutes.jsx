@@ -1,3 +1,20 @@
-import { Stack } from './Stack';
+import { CustomerDetailScreen } from '@screens/App/Customers/CustomerDetail/CustomerDetailScreen';
+import { CustomerEditScreen } from '@screens/App/Customers/CustomerEditScreen';
+import { CustomerTicketsScreen } from '@screens/App/Customers/CustomerTicketsScreen';
+import { CustomerVisitsScreen } from '@screens/App/Customers/CustomerVisitsScreen';
+import { ContractHoursScreen } from '@screens/App/Customers/Insights/ContractHoursScreen';
+import { MonthCostsScreen } from '@screens/App/Customers/Insights/MonthCostsScreen';
+import { RecentHoursScreen } from '@screens/App/Customers/Insights/RecentHoursScreen';
+import { FORM_SCREEN_OPTIONS, Stack } from './Stack';
 
-export const customerRoutes = <Stack.Group />;
+export const customerRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
+    <Stack.Screen name="CustomerEdit" component={CustomerEditScreen} options={FORM_SCREEN_OPTIONS} />
+    <Stack.Screen name="CustomerTickets" component={CustomerTicketsScreen} />
+    <Stack.Screen name="CustomerVisits" component={CustomerVisitsScreen} />
+    <Stack.Screen name="CustomerRecentHours" component={RecentHoursScreen} />
+    <Stack.Screen name="CustomerContractHours" component={ContractHoursScreen} />
+    <Stack.Screen name="CustomerMonthCosts" component={MonthCostsScreen} />
+  </Stack.Group>
+);

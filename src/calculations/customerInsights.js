@@ -1,0 +1,86 @@
+import { isTicketOpen } from '@waydesk/domain';
+import Big from 'big.js';
+import { lastDayOfMonth, parseISO, startOfMonth } from 'date-fns';
+
+import { findContractInForce } from './contractTerm';
+import { sumCostTotals } from './costTotal';
+import { addDaysToDay, getDayRange, getLocalDay, isInRange } from './dayRange';
+import {
+  buildCostItem,
+  buildTimeItem,
+  compareByLatestOccurrence,
+  convertMinutesToHours,
+  indexById,
+  sumMinutes,
+} from './workItems';
+
+const RECENT_DAY_COUNT = 30;
+const DAYS_PER_BAR = 3;
+
+/**
+ * Each figure comes with the `items` behind it, latest first.
+ * @typedef {import('./workItems').WorkItem} WorkItem
+ * @typedef {object} CustomerInsights
+ * @property {{ count: number, urgentCount: number, highCount: number }} openTickets
+ * @property {{ firstDay: string, lastDay: string, hours: number, barMinutes: number[], items: WorkItem[] }} recentHours
+ * @property {{ contract: object, hours: number, overrunHours: number, items: WorkItem[] }|null} contractHours
+ * @property {{ firstDay: string, total: string, items: WorkItem[] }} monthCosts
+ */
+
+/**
+ * @param {{ tickets: object[], visits: object[], contracts: object[], timeEntries: object[], costs: object[] }} records
+ *   of one customer
+ * @param {string} today YYYY-MM-DD
+ * @returns {CustomerInsights}
+ */
+export function calculateCustomerInsights({ tickets, visits, contracts, timeEntries, costs }, today) {
+  const parents = { ticketsById: indexById(tickets), visitsById: indexById(visits) };
+  const timeItems = timeEntries.map((timeEntry) => buildTimeItem(timeEntry, parents)).sort(compareByLatestOccurrence);
+  const costItems = costs.map((cost) => buildCostItem(cost, parents)).sort(compareByLatestOccurrence);
+  const contract = findContractInForce(contracts, today);
+  return {
+    openTickets: countOpenTickets(tickets),
+    recentHours: calculateRecentHours(timeItems, today),
+    contractHours: contract && calculateContractHours(timeItems, contract),
+    monthCosts: calculateMonthCosts(costItems, today),
+  };
+}
+
+function countOpenTickets(tickets) {
+  const openTickets = tickets.filter(isTicketOpen);
+  return {
+    count: openTickets.length,
+    urgentCount: openTickets.filter(({ priority }) => priority === 'urgent').length,
+    highCount: openTickets.filter(({ priority }) => priority === 'high').length,
+  };
+}
+
+/** The 30 days are today and the 29 before it. */
+function calculateRecentHours(timeItems, today) {
+  const firstDay = addDaysToDay(today, 1 - RECENT_DAY_COUNT);
+  const items = selectItemsOfDays(timeItems, firstDay, today);
+  const barMinutes = Array.from({ length: RECENT_DAY_COUNT / DAYS_PER_BAR }, (_, barIndex) => {
+    const barFirstDay = addDaysToDay(firstDay, barIndex * DAYS_PER_BAR);
+    return sumMinutes(selectItemsOfDays(items, barFirstDay, addDaysToDay(barFirstDay, DAYS_PER_BAR - 1)));
+  });
+  return { firstDay, lastDay: today, hours: convertMinutesToHours(sumMinutes(items)), barMinutes, items };
+}
+
+function calculateContractHours(timeItems, contract) {
+  const billableTicketItems = timeItems.filter(({ billable, ticketId }) => billable && ticketId);
+  const items = selectItemsOfDays(billableTicketItems, contract.startDate, contract.endDate);
+  const hours = convertMinutesToHours(sumMinutes(items));
+  const excessHours = new Big(hours).minus(contract.includedHours ?? hours).toNumber();
+  return { contract, hours, overrunHours: Math.max(excessHours, 0), items };
+}
+
+function calculateMonthCosts(costItems, today) {
+  const firstDay = getLocalDay(startOfMonth(parseISO(today)));
+  const items = selectItemsOfDays(costItems, firstDay, getLocalDay(lastDayOfMonth(parseISO(today))));
+  return { firstDay, total: sumCostTotals(items), items };
+}
+
+function selectItemsOfDays(items, firstDay, lastDay) {
+  const range = getDayRange(firstDay, lastDay);
+  return items.filter(({ occurredAt }) => isInRange(occurredAt, range));
+}

@@ -1,0 +1,91 @@
+import Big from 'big.js';
+
+import { getLocalDay } from './dayRange';
+
+/**
+ * A time entry, cost or trip, in the one shape that insights, the work log and its export share.
+ * @typedef {object} WorkItem
+ * @property {string} id
+ * @property {'time'|'cost'|'trip'|'returnTrip'} kind
+ * @property {string} occurredAt the ISO instant that decides the item's day
+ * @property {string} userId
+ * @property {string} text the note, the cost's description or the trip's site address
+ * @property {string|null} visitId
+ * @property {string|null} ticketId
+ * @property {object} [ticket] absent without a ticket, or until it is downloaded
+ * @property {string} [customerId] absent until the ticket or visit is downloaded
+ * @property {'pending'|'failed'} [syncState]
+ * @property {number} [minutes] time only
+ * @property {boolean} [billable] time only
+ * @property {string} [total] costs only
+ * @property {number} [distanceKm] trips only
+ *
+ * @typedef {{ ticketsById: Map<string, object>, visitsById: Map<string, object> }} ParentIndex
+ */
+
+export function indexById(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+/** @param {ParentIndex} parents */
+export function buildTimeItem(timeEntry, parents) {
+  const { start, note, minutes, billable } = timeEntry;
+  return { ...resolveEntry(timeEntry, parents), kind: 'time', occurredAt: start, text: note, minutes, billable };
+}
+
+/** @param {ParentIndex} parents */
+export function buildCostItem(cost, parents) {
+  const { createdAt, description, total } = cost;
+  return { ...resolveEntry(cost, parents), kind: 'cost', occurredAt: createdAt, text: description, total };
+}
+
+/** Returns the visit's outbound and return trips that have a distance. A cancelled visit's trip counts. */
+export function buildTripItems(visit, parents) {
+  const { id, technicianId, address, syncState } = visit;
+  const departedAt = visit.travelStartedAt ?? visit.plannedStart;
+  const legs = [
+    { kind: 'trip', occurredAt: departedAt, distanceKm: visit.mileageKm },
+    { kind: 'returnTrip', occurredAt: visit.completedAt ?? departedAt, distanceKm: visit.returnMileageKm },
+  ];
+  return legs
+    .filter(({ distanceKm }) => distanceKm > 0)
+    .map((leg) => ({
+      ...resolveEntry({ id: `${id}:${leg.kind}`, userId: technicianId, visitId: id, syncState }, parents),
+      ...leg,
+      text: address,
+    }));
+}
+
+// An entry takes its visit's current ticket, so that it follows a link that is still unsent.
+function resolveEntry({ id, userId, visitId, ticketId: ownTicketId, syncState }, { ticketsById, visitsById }) {
+  const visit = visitsById.get(visitId);
+  const ticketId = visit ? visit.ticketId : ownTicketId;
+  const ticket = ticketsById.get(ticketId);
+  return { id, userId, visitId, ticketId, ticket, customerId: (visit ?? ticket)?.customerId, syncState };
+}
+
+export function compareByLatestOccurrence(first, second) {
+  if (first.occurredAt === second.occurredAt) return first.id < second.id ? -1 : 1;
+  return first.occurredAt > second.occurredAt ? -1 : 1;
+}
+
+/** @returns {Map<string, WorkItem[]>} by local day (YYYY-MM-DD), in the order of `items` */
+export function groupItemsByDay(items) {
+  const itemsByDay = new Map();
+  for (const item of items) {
+    const day = getLocalDay(item.occurredAt);
+    if (!itemsByDay.has(day)) itemsByDay.set(day, []);
+    itemsByDay.get(day).push(item);
+  }
+  return itemsByDay;
+}
+
+/** Items other than time count as 0. */
+export function sumMinutes(items) {
+  return items.reduce((sum, { minutes = 0 }) => sum + minutes, 0);
+}
+
+/** @returns {number} hours, rounded half up to 2 decimals */
+export function convertMinutesToHours(minutes) {
+  return new Big(minutes).div(60).round(2, Big.roundHalfUp).toNumber();
+}

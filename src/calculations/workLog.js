@@ -1,0 +1,90 @@
+import {
+  addMonths,
+  addWeeks,
+  eachDayOfInterval,
+  endOfMonth,
+  endOfWeek,
+  parseISO,
+  startOfMonth,
+  startOfWeek,
+} from 'date-fns';
+
+import { sumCostTotals } from './costTotal';
+import { getDayRange, getLocalDay, isInRange } from './dayRange';
+import {
+  buildCostItem,
+  buildTimeItem,
+  buildTripItems,
+  compareByLatestOccurrence,
+  groupItemsByDay,
+  indexById,
+  sumMinutes,
+} from './workItems';
+
+/**
+ * @typedef {object} WorkLogFilter
+ * @property {string} firstDay YYYY-MM-DD
+ * @property {string} lastDay YYYY-MM-DD, included
+ * @property {string|null} userId null for the whole team
+ * @property {string|null} customerId null for every customer
+ */
+
+/**
+ * Returns the first and last day of the week or month that contains `day`.
+ * @param {'week'|'month'} unit
+ * @param {number} weekStartsOn 0 is Sunday
+ */
+export function getPeriod(unit, day, weekStartsOn) {
+  const date = parseISO(day);
+  const [start, end] =
+    unit === 'week'
+      ? [startOfWeek(date, { weekStartsOn }), endOfWeek(date, { weekStartsOn })]
+      : [startOfMonth(date), endOfMonth(date)];
+  return { firstDay: getLocalDay(start), lastDay: getLocalDay(end) };
+}
+
+export function addPeriodsToDay(unit, day, periodCount) {
+  const addPeriods = unit === 'week' ? addWeeks : addMonths;
+  return getLocalDay(addPeriods(parseISO(day), periodCount));
+}
+
+/**
+ * @param {WorkLogFilter} filter
+ * @returns {import('./workItems').WorkItem[]} latest first
+ */
+export function selectWorkItems({ tickets, visits, timeEntries, costs }, { firstDay, lastDay, userId, customerId }) {
+  const range = getDayRange(firstDay, lastDay);
+  const parents = { ticketsById: indexById(tickets), visitsById: indexById(visits) };
+  const items = [
+    ...timeEntries.filter(({ start }) => isInRange(start, range)).map((entry) => buildTimeItem(entry, parents)),
+    ...costs.filter(({ createdAt }) => isInRange(createdAt, range)).map((cost) => buildCostItem(cost, parents)),
+    ...visits.flatMap((visit) => buildTripItems(visit, parents)).filter((trip) => isInRange(trip.occurredAt, range)),
+  ];
+  return items
+    .filter((item) => (!userId || item.userId === userId) && (!customerId || item.customerId === customerId))
+    .sort(compareByLatestOccurrence);
+}
+
+/**
+ * Each trip is converted before it is added, so that `distance` equals the sum of the rows shown and exported.
+ * @param {(distanceKm: number) => number} convertFromKm to the user's unit
+ */
+export function calculateWorkTotals(items, convertFromKm) {
+  const distance = items.reduce((sum, { distanceKm = 0 }) => sum + convertFromKm(distanceKm), 0);
+  return {
+    ...calculateMinuteTotals(items),
+    distance: Math.round(distance * 10) / 10,
+    costTotal: sumCostTotals(items.filter(({ kind }) => kind === 'cost')),
+  };
+}
+
+/** @returns {{ day: string, minutes: number, billableMinutes: number }[]} every day of the period, in order */
+export function calculateDailyMinutes(items, { firstDay, lastDay }) {
+  const itemsByDay = groupItemsByDay(items);
+  const days = eachDayOfInterval({ start: parseISO(firstDay), end: parseISO(lastDay) }).map(getLocalDay);
+  return days.map((day) => ({ day, ...calculateMinuteTotals(itemsByDay.get(day) ?? []) }));
+}
+
+function calculateMinuteTotals(items) {
+  return { minutes: sumMinutes(items), billableMinutes: sumMinutes(items.filter(({ billable }) => billable)) };
+}

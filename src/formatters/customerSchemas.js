@@ -1,0 +1,46 @@
+import { CONTRACT_TYPES, LIMITS } from '@waydesk/domain';
+import { object, string } from 'yup';
+
+import {
+  createDecimalSchema,
+  createEmailSchema,
+  createMessage,
+  createRequiredSchema,
+  createTextSchema,
+} from './inputSchemas';
+
+function convertEmptyToNull(schema) {
+  return schema.nullable().transform((text) => text || null);
+}
+
+const phoneSchema = convertEmptyToNull(createTextSchema(LIMITS.phone)).matches(/\d/, {
+  message: createMessage('customers:form.phoneInvalid'),
+});
+
+export const customerSchema = object({
+  name: createTextSchema({ ...LIMITS.customerName, requiredKey: 'customers:form.nameRequired' }),
+  address: createTextSchema(LIMITS.address),
+  phone: phoneSchema,
+  notes: createTextSchema(LIMITS.notes),
+});
+
+export const contactSchema = object({
+  name: createTextSchema({ ...LIMITS.contactName, requiredKey: 'customers:form.nameRequired' }),
+  role: createTextSchema(LIMITS.contactRole),
+  phone: phoneSchema,
+  email: convertEmptyToNull(createEmailSchema(LIMITS.email)),
+});
+
+export const contractSchema = object({
+  type: string().oneOf(CONTRACT_TYPES),
+  startDate: createRequiredSchema(),
+  endDate: string()
+    .nullable()
+    .test(
+      'order',
+      createMessage('customers:contract.endBeforeStart'),
+      (endDate, { parent }) => !endDate || endDate >= parent.startDate,
+    ),
+  includedHours: createDecimalSchema({ ...LIMITS.includedHours, isRequired: false }),
+  hourlyRate: createDecimalSchema(LIMITS.hourlyRate),
+});

@@ -1,0 +1,8 @@
+import { getLocalDay } from '@calculations/dayRange';
+
+import { useNow } from './useNow';
+
+/** Returns the phone's calendar day as YYYY-MM-DD. It changes at midnight while a screen stays open. */
+export function useToday() {
+  return getLocalDay(useNow());
+}

@@ -1,0 +1,36 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useLocales } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '@context/SessionContext';
+import { exportWorkLog, getWorkLog, WORK_LOG_RESOURCES } from '@repositories/workLogRepository';
+
+import { useFormatters } from './useFormatters';
+import { useIsDownloaded } from './useSyncStatus';
+import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
+
+/** @param {import('@calculations/workLog').WorkLogFilter} filter */
+export function useWorkLog(filter) {
+  return useWorkspaceQuery({
+    queryKey: ['workLog', filter],
+    resources: WORK_LOG_RESOURCES,
+    read: (workspace) => getWorkLog(workspace, filter),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useIsWorkLogComplete() {
+  return useIsDownloaded(WORK_LOG_RESOURCES);
+}
+
+/** Returns the function that shares the CSV file of a filter. */
+export function useExportWorkLog() {
+  const { t } = useTranslation();
+  const { distanceUnit, convertFromKm } = useFormatters();
+  const { currency } = useSession().desk;
+  // Excel reads numbers by the system's region settings, whichever language is chosen in the app.
+  const [{ decimalSeparator }] = useLocales();
+  const exportWithFormat = useWorkspaceCommand(exportWorkLog);
+  const format = { t, decimalSeparator: decimalSeparator === ',' ? ',' : '.', currency, distanceUnit, convertFromKm };
+  return (filter) => exportWithFormat(filter, format);
+}

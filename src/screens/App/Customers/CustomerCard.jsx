@@ -1,0 +1,67 @@
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@components/atoms/Avatar';
+import { Card } from '@components/atoms/Card';
+import { Chip } from '@components/atoms/Chip';
+import { IconLabel } from '@components/atoms/IconLabel';
+import { Text } from '@components/atoms/Text';
+import { SyncMark } from '@components/molecules/StatusChips';
+import { useFormatters } from '@hooks/useFormatters';
+import { useStyles } from '@hooks/useStyles';
+
+export function CustomerCard({ customer, openTicketCount }) {
+  const { t } = useTranslation('customers');
+  const { formatNumber } = useFormatters();
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const labelParts = [
+    customer.name,
+    customer.address,
+    openTicketCount > 0 && t('list.openTickets', { count: openTicketCount }),
+    customer.syncState && t(`syncState.${customer.syncState}`),
+  ];
+
+  return (
+    <Card
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
+      style={styles.card}
+    >
+      <Avatar name={customer.name} shape="square" size={44} />
+      <View style={styles.texts}>
+        <Text variant="cardTitle" numberOfLines={2}>
+          {customer.name}
+        </Text>
+        {Boolean(customer.address) && <IconLabel icon={faLocationDot} label={customer.address} />}
+      </View>
+      {Boolean(openTicketCount > 0 || customer.syncState) && (
+        <View style={styles.marks}>
+          {openTicketCount > 0 && (
+            <Chip
+              tone="blue"
+              label={t('list.open', { count: openTicketCount, total: formatNumber(openTicketCount) })}
+            />
+          )}
+          <SyncMark syncState={customer.syncState} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function createStyles({ spacing }) {
+  return {
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingHorizontal: 14,
+      paddingVertical: spacing.md,
+    },
+    texts: { flex: 1, gap: 2 },
+    marks: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '40%' },
+  };
+}

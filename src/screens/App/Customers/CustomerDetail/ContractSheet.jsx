@@ -1,0 +1,82 @@
+import { CONTRACT_TYPES } from '@waydesk/domain';
+import { useTranslation } from 'react-i18next';
+
+import { DecimalField } from '@components/molecules/DecimalField';
+import { SegmentedControl } from '@components/molecules/SegmentedControl';
+import { DateField } from '@components/organisms/DateField';
+import { DeleteButton } from '@components/organisms/DeleteButton';
+import { FormSheet } from '@components/organisms/FormSheet';
+import { useSession } from '@context/SessionContext';
+import { contractSchema } from '@formatters/customerSchemas';
+import { showToast } from '@hooks/toast';
+import { useCreateContract, useDeleteContract, useUpdateContract } from '@hooks/useContracts';
+import { useFormatters } from '@hooks/useFormatters';
+import { useToday } from '@hooks/useToday';
+
+/** Edits `contract`, or adds one without it. */
+export function ContractSheet({ customerId, contract, onDismiss }) {
+  const { t } = useTranslation('customers');
+  const { formatDecimalInput } = useFormatters();
+  const { currency } = useSession().desk;
+  const today = useToday();
+  const createContract = useCreateContract();
+  const updateContract = useUpdateContract();
+  const deleteContract = useDeleteContract();
+
+  const initialValues = {
+    type: contract?.type ?? 'time',
+    startDate: contract?.startDate ?? today,
+    endDate: contract?.endDate ?? null,
+    includedHours: formatDecimalInput(contract?.includedHours),
+    hourlyRate: formatDecimalInput(contract?.hourlyRate),
+  };
+
+  async function saveContract({ includedHours, ...otherValues }) {
+    const values = { ...otherValues, includedHours: includedHours === null ? null : Number(includedHours) };
+    await (contract ? updateContract(contract, values) : createContract(customerId, values));
+  }
+
+  async function deleteAndDismiss() {
+    await deleteContract(contract);
+    onDismiss();
+    showToast({ message: t('contract.deleted') });
+  }
+
+  return (
+    <FormSheet
+      title={t(contract ? 'contract.edit' : 'contract.add')}
+      initialValues={initialValues}
+      validationSchema={contractSchema}
+      submitLabel={t('contract.save')}
+      onSubmit={saveContract}
+      onDismiss={onDismiss}
+    >
+      {(form) => (
+        <>
+          <SegmentedControl
+            label={t('contract.type')}
+            options={CONTRACT_TYPES.map((type) => ({ value: type, label: t(`contract.types.${type}`) }))}
+            value={form.values.type}
+            onChange={(type) => form.setFieldValue('type', type)}
+          />
+          <DateField name="startDate" label={t('contract.startDate')} />
+          <DateField name="endDate" label={t('contract.endDate')} placeholder={t('contract.noEndDate')} isClearable />
+          <DecimalField name="hourlyRate" label={t('contract.hourlyRate')} suffix={currency} />
+          <DecimalField
+            name="includedHours"
+            label={t('fields.optional', { label: t('contract.includedHours') })}
+            hint={t('contract.includedHoursHint')}
+          />
+          {contract && (
+            <DeleteButton
+              label={t('contract.delete')}
+              confirmTitle={t('contract.deleteTitle')}
+              confirmMessage={t('contract.deleteMessage')}
+              onDelete={deleteAndDismiss}
+            />
+          )}
+        </>
+      )}
+    </FormSheet>
+  );
+}

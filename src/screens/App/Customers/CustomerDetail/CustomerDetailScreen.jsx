@@ -1,0 +1,72 @@
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@components/atoms/IconButton';
+import { SkeletonList } from '@components/molecules/SkeletonList';
+import { QueryState } from '@components/organisms/QueryState';
+import { Screen } from '@components/organisms/Screen';
+import { ScrollBody } from '@components/organisms/ScrollBody';
+import { FailedChanges } from '@components/organisms/sync/FailedChanges';
+import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+
+import { InsightCards } from '../Insights/InsightCards';
+import { ContactSection } from './ContactSection';
+import { ContractSection } from './ContractSection';
+import { CustomerActions } from './CustomerActions';
+import { CustomerHeading } from './CustomerHeading';
+import { DetailsSection } from './DetailsSection';
+import { TicketSection } from './TicketSection';
+import { UpcomingVisitSection } from './UpcomingVisitSection';
+import { useCustomerDeletion } from './useCustomerDeletion';
+
+export function CustomerDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const customerQuery = useRecord('customers', route.params.customerId);
+  const isDownloaded = useIsDownloaded(['customers']);
+
+  if (customerQuery.data) {
+    return <CustomerDetail key={customerQuery.data.id} customer={customerQuery.data} />;
+  }
+  return (
+    <Screen title={t('words.customer')}>
+      <QueryState query={customerQuery} unavailableState={isDownloaded ? undefined : <SkeletonList />} />
+    </Screen>
+  );
+}
+
+function CustomerDetail({ customer }) {
+  const customerId = customer.id;
+  const { t } = useTranslation('customers');
+  const navigation = useNavigation();
+  const syncNow = useSyncNow();
+  const requestDeletion = useCustomerDeletion(customer);
+
+  return (
+    <Screen
+      actions={
+        <IconButton
+          variant="appBar"
+          icon={faPen}
+          label={t('form.editTitle')}
+          onPress={() => navigation.navigate('CustomerEdit', { customerId })}
+        />
+      }
+      menuItems={[{ label: t('delete.action'), icon: faTrash, isDestructive: true, onPress: requestDeletion }]}
+      headerContent={<CustomerHeading customer={customer} />}
+    >
+      <ScrollBody onRefresh={syncNow}>
+        <FailedChanges scope={{ customerId }} />
+        <CustomerActions customer={customer} />
+        <InsightCards customerId={customerId} />
+        <ContactSection customerId={customerId} />
+        <ContractSection customerId={customerId} />
+        <DetailsSection customer={customer} />
+        <TicketSection customerId={customerId} />
+        <UpcomingVisitSection customerId={customerId} />
+      </ScrollBody>
+    </Screen>
+  );
+}

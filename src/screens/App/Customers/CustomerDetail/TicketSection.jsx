@@ -1,0 +1,43 @@
+import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { SectionHeader } from '@components/molecules/SectionHeader';
+import { SectionRows } from '@screens/App/Tickets/TicketDetail/SectionRows';
+import { TicketCard } from '@components/organisms/TicketCard';
+import { useFormatters } from '@hooks/useFormatters';
+import { useCustomerTickets } from '@hooks/useTickets';
+
+const MAX_TICKET_COUNT = 4;
+
+export function TicketSection({ customerId }) {
+  const { t } = useTranslation('customers');
+  const { formatNumber } = useFormatters();
+  const navigation = useNavigation();
+  const ticketsQuery = useCustomerTickets(customerId);
+  const tickets = ticketsQuery.data ?? [];
+
+  function openAllTickets() {
+    navigation.navigate('CustomerTickets', { customerId, view: 'all' });
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('tabs.tickets')}
+        actionLabel={t('tickets.seeAll', { total: formatNumber(tickets.length) })}
+        onAction={tickets.length > MAX_TICKET_COUNT ? openAllTickets : undefined}
+      />
+      {tickets.length === 0 && (
+        <SectionRows query={ticketsQuery} resource="tickets" emptyIcon={faTicket} emptyMessage={t('tickets.empty')} />
+      )}
+      {tickets.slice(0, MAX_TICKET_COUNT).map((ticket) => (
+        <TicketCard
+          key={ticket.id}
+          ticket={ticket}
+          onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
+        />
+      ))}
+    </>
+  );
+}

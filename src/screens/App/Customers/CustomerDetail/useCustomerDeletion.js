@@ -1,0 +1,43 @@
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '@context/ConfirmContext';
+import { showToast } from '@hooks/toast';
+import { useAction } from '@hooks/useAction';
+import { useAssertCustomerIsDeletable, useDeleteCustomer } from '@hooks/useCustomers';
+import { useFormatters } from '@hooks/useFormatters';
+
+/** Returns the function that explains why `customer` cannot be deleted, or asks and then deletes it. */
+export function useCustomerDeletion(customer) {
+  const { t } = useTranslation('customers');
+  const { formatError } = useFormatters();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const assertIsDeletable = useAssertCustomerIsDeletable();
+  const deleteCustomer = useDeleteCustomer();
+
+  async function deleteIfAllowed() {
+    try {
+      await assertIsDeletable(customer);
+    } catch (error) {
+      await confirm({ title: t('delete.blockedTitle'), message: formatError(error), icon: faLock, hasCancel: false });
+      return;
+    }
+    const isConfirmed = await confirm({
+      title: t('delete.title'),
+      message: t('delete.message', { name: customer.name }),
+      icon: faTrash,
+      confirmLabel: t('actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    // Leaving first keeps "No longer available" from showing while the screen slides out.
+    navigation.goBack();
+    await deleteCustomer(customer.id);
+    showToast({ message: t('delete.done') });
+  }
+
+  return useAction(deleteIfAllowed).run;
+}

@@ -1,0 +1,49 @@
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@components/molecules/EmptyState';
+import { List } from '@components/organisms/List';
+import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
+
+import { CustomerCard } from './CustomerCard';
+import { IncompleteNotice } from './IncompleteNotice';
+
+/** `rows` are those that match `searchText`. */
+export function CustomerList({ rows, searchText, onClearSearch }) {
+  const { t } = useTranslation('customers');
+  const isDownloaded = useIsDownloaded(['customers', 'tickets']);
+  const syncNow = useSyncNow();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText]);
+
+  return (
+    <List
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      header={isDownloaded ? null : <IncompleteNotice />}
+      emptyState={
+        <EmptyState
+          icon={faMagnifyingGlass}
+          title={t('list.noMatchTitle')}
+          message={t('list.noMatchMessage', { searchText: searchText.trim() })}
+          actionLabel={t('actions.clearSearch')}
+          actionVariant="tonal"
+          onAction={onClearSearch}
+        />
+      }
+      onRefresh={syncNow}
+      hasFloatingButton
+    />
+  );
+}
+
+function renderRow({ item: row }) {
+  return <CustomerCard customer={row.customer} openTicketCount={row.openTicketCount} />;
+}

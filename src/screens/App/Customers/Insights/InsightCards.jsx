@@ -1,0 +1,92 @@
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
+import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
+import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Skeleton } from '@components/atoms/Skeleton';
+import { Notice } from '@components/molecules/Notice';
+import { useSession } from '@context/SessionContext';
+import { useFormatters } from '@hooks/useFormatters';
+import { useAreInsightsComplete, useCustomerInsights } from '@hooks/useInsights';
+import { useStyles } from '@hooks/useStyles';
+
+import { ContractHoursCard } from './ContractHoursCard';
+import { InsightCard } from './InsightCard';
+import { MiniBarChart } from './MiniBarChart';
+
+export function InsightCards({ customerId }) {
+  const { t } = useTranslation('customers');
+  const { formatError, formatHours, formatMoney, formatNumber } = useFormatters();
+  const { currency } = useSession().desk;
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const { data: insights, error, refetch } = useCustomerInsights(customerId);
+  const isComplete = useAreInsightsComplete();
+
+  if (error) {
+    return <Notice type="error" message={formatError(error)} actionLabel={t('actions.retry')} onAction={refetch} />;
+  }
+  if (!insights) {
+    return (
+      <View accessible role="progressbar" aria-label={t('states.loading')} style={styles.grid}>
+        {Array.from({ length: 4 }, (_, index) => (
+          <Skeleton key={index} width="40%" height={96} style={styles.skeleton} />
+        ))}
+      </View>
+    );
+  }
+
+  const { openTickets, recentHours, contractHours, monthCosts } = insights;
+  return (
+    <>
+      {!isComplete && <Notice type="warning" icon={faCloudArrowDown} message={t('insights.incomplete')} />}
+      <View style={styles.grid}>
+        <InsightCard
+          icon={faTicket}
+          title={t('insights.openTickets')}
+          figure={formatNumber(openTickets.count)}
+          caption={formatPriorityCounts(openTickets, t)}
+          onPress={() => navigation.navigate('CustomerTickets', { customerId, view: 'open' })}
+        />
+        <InsightCard
+          icon={faClock}
+          title={t('insights.recentHours')}
+          figure={formatHours(recentHours.hours)}
+          onPress={() => navigation.navigate('CustomerRecentHours', { customerId })}
+        >
+          <MiniBarChart values={recentHours.barMinutes} />
+        </InsightCard>
+        <ContractHoursCard
+          contractHours={contractHours}
+          onPress={() => navigation.navigate('CustomerContractHours', { customerId })}
+        />
+        <InsightCard
+          icon={faReceipt}
+          title={t('insights.monthCosts')}
+          figure={formatMoney(monthCosts.total, currency)}
+          caption={t('insights.items', { count: monthCosts.items.length })}
+          onPress={() => navigation.navigate('CustomerMonthCosts', { customerId })}
+        />
+      </View>
+    </>
+  );
+}
+
+function formatPriorityCounts({ count, urgentCount, highCount }, t) {
+  if (count === 0) return t('insights.noneOpen');
+  const parts = [
+    urgentCount > 0 && t('insights.urgent', { count: urgentCount }),
+    highCount > 0 && t('insights.high', { count: highCount }),
+  ];
+  return parts.filter(Boolean).join(' · ') || t('insights.noneUrgent');
+}
+
+function createStyles({ radii }) {
+  return {
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+    skeleton: { flexGrow: 1, borderRadius: radii.card },
+  };
+}

@@ -1,0 +1,72 @@
+import { faClipboardList } from '@fortawesome/free-solid-svg-icons/faClipboardList';
+import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
+import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState } from '@components/molecules/EmptyState';
+import { Notice } from '@components/molecules/Notice';
+import { WorkItemList } from '@components/organisms/WorkItemList';
+import { WorkItemRow } from '@components/organisms/WorkItemRow';
+import { useStyles } from '@hooks/useStyles';
+import { useIsWorkLogComplete } from '@hooks/useWorkLog';
+
+import { WorkLogSummary } from './WorkLogSummary';
+
+export function WorkLogList({ workLog, onClearCustomer }) {
+  const { filter, items, customersById, membersById } = workLog;
+  const { t } = useTranslation('workLog');
+  const styles = useStyles(createStyles);
+  const isComplete = useIsWorkLogComplete();
+  const listRef = useRef(null);
+  const unsentCount = items.filter(({ syncState }) => syncState).length;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter.firstDay, filter.lastDay, filter.userId, filter.customerId]);
+
+  function renderWorkItem(item) {
+    return (
+      <WorkItemRow
+        item={item}
+        customerName={!filter.customerId && customersById.get(item.customerId)?.name}
+        memberName={!filter.userId && membersById.get(item.userId)?.displayName}
+      />
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {!isComplete && <Notice type="warning" icon={faCloudArrowDown} message={t('incomplete')} />}
+      {items.length > 0 && <WorkLogSummary workLog={workLog} />}
+      {unsentCount > 0 && <Notice type="neutral" icon={faCloudArrowUp} message={t('unsent', { count: unsentCount })} />}
+    </View>
+  );
+
+  return (
+    <WorkItemList
+      ref={listRef}
+      items={items}
+      renderWorkItem={renderWorkItem}
+      header={header}
+      contentStyle={styles.content}
+      emptyState={
+        isComplete && (
+          <EmptyState
+            icon={faClipboardList}
+            title={t('emptyTitle')}
+            message={t(filter.customerId ? 'emptyForCustomer' : 'emptyMessage')}
+            actionLabel={t('showAllCustomers')}
+            actionVariant="tonal"
+            onAction={filter.customerId ? onClearCustomer : undefined}
+          />
+        )
+      }
+    />
+  );
+}
+
+function createStyles({ spacing }) {
+  return { header: { gap: spacing.md }, content: { paddingTop: 0 } };
+}

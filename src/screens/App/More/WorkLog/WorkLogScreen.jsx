@@ -1,0 +1,68 @@
+import { faFileExport } from '@fortawesome/free-solid-svg-icons/faFileExport';
+import { isManager } from '@waydesk/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Button } from '@components/atoms/Button';
+import { QueryState } from '@components/organisms/QueryState';
+import { Screen } from '@components/organisms/Screen';
+import { useAction } from '@hooks/useAction';
+import { useCurrentMember } from '@hooks/useMembers';
+import { useStyles } from '@hooks/useStyles';
+import { useExportWorkLog, useWorkLog } from '@hooks/useWorkLog';
+
+import { CustomerFilter } from './CustomerFilter';
+import { MemberFilter } from './MemberFilter';
+import { PeriodPicker } from './PeriodPicker';
+import { useWorkLogPeriod } from './useWorkLogPeriod';
+import { WorkLogList } from './WorkLogList';
+
+export function WorkLogScreen() {
+  const { t } = useTranslation('workLog');
+  const styles = useStyles(createStyles);
+  const member = useCurrentMember();
+  const period = useWorkLogPeriod();
+  const [selectedUserId, setSelectedUserId] = useState(member.userId);
+  const [customerId, setCustomerId] = useState(null);
+  const userId = isManager(member) ? selectedUserId : member.userId;
+  const filter = { firstDay: period.firstDay, lastDay: period.lastDay, userId, customerId };
+  const workLogQuery = useWorkLog(filter);
+  const exportAction = useAction(useExportWorkLog());
+
+  return (
+    <Screen
+      title={t('title')}
+      headerContent={<PeriodPicker period={period} />}
+      footer={
+        <Button
+          icon={faFileExport}
+          label={t('export')}
+          isLoading={exportAction.isRunning}
+          isDisabled={!workLogQuery.data?.items.length}
+          onPress={() => exportAction.run(filter)}
+        />
+      }
+    >
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.filterBar}
+        contentContainerStyle={styles.filters}
+      >
+        {isManager(member) && <MemberFilter userId={userId} onChange={setSelectedUserId} />}
+        <CustomerFilter customerId={customerId} onChange={setCustomerId} />
+      </ScrollView>
+      <QueryState query={workLogQuery}>
+        {(workLog) => <WorkLogList workLog={workLog} onClearCustomer={() => setCustomerId(null)} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function createStyles({ spacing }) {
+  return {
+    filterBar: { flexGrow: 0, flexShrink: 0 },
+    filters: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 6 },
+  };
+}

@@ -1,0 +1,104 @@
+import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { convertMinutesToHours } from '@calculations/workItems';
+import { calculateDailyMinutes, calculateWorkTotals } from '@calculations/workLog';
+import { Card } from '@components/atoms/Card';
+import { IconLabel } from '@components/atoms/IconLabel';
+import { Text } from '@components/atoms/Text';
+import { useSession } from '@context/SessionContext';
+import { useFormatters } from '@hooks/useFormatters';
+import { useStyles } from '@hooks/useStyles';
+
+import { DailyChart } from './DailyChart';
+
+export function WorkLogSummary({ workLog: { items, filter } }) {
+  const { t } = useTranslation('workLog');
+  const { convertFromKm, distanceUnit, formatHours, formatMoney, formatNumber } = useFormatters();
+  const { currency } = useSession().desk;
+  const styles = useStyles(createStyles);
+  const totals = useMemo(() => calculateWorkTotals(items, convertFromKm), [items, convertFromKm]);
+  const days = useMemo(() => calculateDailyMinutes(items, filter), [items, filter]);
+
+  function formatMinutes(minutes) {
+    return formatHours(convertMinutesToHours(minutes));
+  }
+
+  return (
+    <>
+      <Card style={styles.timeCard}>
+        <View style={styles.timeTotals}>
+          <Total icon={faClock} label={t('totals.time')} figure={formatMinutes(totals.minutes)} variant="title" />
+          <View style={styles.legend}>
+            <LegendItem
+              swatchStyle={styles.billable}
+              label={t('totals.billable')}
+              figure={formatMinutes(totals.billableMinutes)}
+            />
+            <LegendItem
+              swatchStyle={styles.notBillable}
+              label={t('totals.notBillable')}
+              figure={formatMinutes(totals.minutes - totals.billableMinutes)}
+            />
+          </View>
+        </View>
+        <DailyChart days={days} />
+      </Card>
+      <View style={styles.cardRow}>
+        <Card style={styles.smallCard}>
+          <Total icon={faCar} label={t('totals.mileage')} figure={`${formatNumber(totals.distance)} ${distanceUnit}`} />
+        </Card>
+        <Card style={styles.smallCard}>
+          <Total icon={faReceipt} label={t('totals.costs')} figure={formatMoney(totals.costTotal, currency)} />
+        </Card>
+      </View>
+    </>
+  );
+}
+
+function Total({ icon, label, figure, variant = 'heading' }) {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${figure}`}>
+      <IconLabel icon={icon} label={label} />
+      <Text variant={variant} isTabular maxFontSizeMultiplier={1.5}>
+        {figure}
+      </Text>
+    </View>
+  );
+}
+
+function LegendItem({ swatchStyle, label, figure }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View accessible role="group" aria-label={`${label}: ${figure}`} style={styles.legendItem}>
+      <View style={[styles.swatch, swatchStyle]} />
+      <Text variant="secondary" color="onSurfaceVariant" style={styles.legendLabel}>
+        {label}
+      </Text>
+      <Text variant="secondary" weight="semibold" isTabular>
+        {figure}
+      </Text>
+    </View>
+  );
+}
+
+function createStyles({ colors, spacing }) {
+  const wrappingRow = { flexDirection: 'row', flexWrap: 'wrap' };
+  return {
+    timeCard: { gap: spacing.md },
+    timeTotals: { ...wrappingRow, alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+    legend: { gap: spacing.xs, maxWidth: '100%' },
+    legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    legendLabel: { flexGrow: 1, flexShrink: 1, paddingRight: spacing.xs },
+    swatch: { width: 9, height: 9, borderRadius: 2 },
+    billable: { backgroundColor: colors.primary },
+    notBillable: { backgroundColor: colors.outline },
+    cardRow: { ...wrappingRow, gap: spacing.md },
+    smallCard: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', paddingVertical: spacing.md },
+  };
+}
