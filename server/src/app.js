@@ -54,6 +54,9 @@ export function createApp({ pool, mailer, clock, logger, corsOrigins = [], trust
   // Level 1 costs a fraction of the default level's CPU time, for slightly larger pages.
   app.use(compression({ level: 1 }));
 
+  // Ahead of validation, which would refuse the HEAD requests that uptime monitors send.
+  app.use(createMaintenanceRoutes(context));
+
   // Access is checked first, so that no body is read for a caller who has none.
   app.use(['/me', '/desks', '/media'], requireSession(context));
   app.use('/desks/:deskId', requireDeskMember);
@@ -74,7 +77,7 @@ export function createApp({ pool, mailer, clock, logger, corsOrigins = [], trust
   app.use('/desks/:deskId/events', createEventRoutes(context));
   app.use('/auth', createAuthRoutes(context));
   app.use('/media', createMediaRoutes(context));
-  app.use(createDeskRoutes(context), createMaintenanceRoutes(context));
+  app.use(createDeskRoutes(context));
 
   app.use(rejectUnknownRoute, handleErrors(logger));
   return app;

@@ -118,6 +118,10 @@ it('acknowledges nothing when the last statement before COMMIT fails', async () 
   expect(await listRecords(technician, 'customers')).toEqual([]);
 });
 
+it('answers HEAD /health', async () => {
+  expect((await fetch(`${server.url}/health`, { method: 'HEAD' })).status).toBe(204);
+});
+
 it('names every missing variable and exits with 1', async () => {
   const { exitCode, stderr } = await runScript('src/main.js', [], {
     DATABASE_URL: undefined,

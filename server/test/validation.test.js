@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createClient, listRecords } from './support/client.js';
 import {
+  buildBody,
   createRecord,
   createTicket,
   postRecord,
@@ -108,6 +109,16 @@ it.each(['customers/1', 'customers/%00', 'customers/%E0%A4%A', '/desks/%E0%A4%A/
 
 it.each(['{"name":', '[]', 'null', ''])('returns 400 for the body %j', async (body) => {
   expect((await manager.post('customers', body, JSON_HEADER)).status).toBe(400);
+});
+
+it('returns 400 for a field that is nested 100,000 levels deep', async () => {
+  const nestedArray = `${'['.repeat(100_000)}${']'.repeat(100_000)}`;
+  const body = JSON.stringify(buildBody('comments', { photoKeys: 'PLACEHOLDER' })).replace(
+    '"PLACEHOLDER"',
+    `[${nestedArray},${nestedArray}]`,
+  );
+
+  expect((await manager.post('comments', body, JSON_HEADER)).status).toBe(400);
 });
 
 it('returns 400 for a body that is not valid gzip', async () => {
