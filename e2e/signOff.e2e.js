@@ -50,7 +50,7 @@ function samplePixels(image) {
   });
 }
 
-test('acceptance 9: a blank signature is refused, and a real one resolves the ticket', async ({
+test('Acceptance check 9: a blank signature is refused, and a real one resolves the ticket', async ({
   phone,
   page,
   desk,

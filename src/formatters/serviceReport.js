@@ -71,11 +71,12 @@ function renderTask({ text }) {
   return markup`<div class="row"><p class="check">✓</p><p class="main text">${text}</p></div>`;
 }
 
+// A comment can be longer than a page, so its body is a row of its own that may break.
 function renderComments({ comments }, { formatByline }) {
-  return comments.map(
-    ({ authorName, body, createdAt }) =>
-      markup`<div class="note"><p class="detail">${formatByline(authorName, createdAt)}</p><p class="text">${body}</p></div>`,
-  );
+  return comments.flatMap(({ authorName, body, createdAt }) => [
+    markup`<p class="byline detail">${formatByline(authorName, createdAt)}</p>`,
+    markup`<p class="note text">${body}</p>`,
+  ]);
 }
 
 function renderTimeRows({ timeEntries, totalMinutes }, { t, formatByline, formatDuration }) {
@@ -103,13 +104,20 @@ function renderTotal(label, value) {
   return markup`<div class="row total"><p class="main">${label}</p><p class="aside">${value}</p></div>`;
 }
 
-function renderSignature({ signerName, signedAt }, imageBase64, { t, formatDateTime }) {
+// The block can be alone on the last page, so it repeats what was signed.
+function renderSignature({ signerName, signedAt, workSummary }, imageBase64, context) {
+  const { t, formatAmount, formatDateTime, formatDuration, formatTicketLabel } = context;
+  const ticketLabel = formatTicketLabel({ number: workSummary.ticketNumber, title: workSummary.ticketTitle });
   return markup`<div class="columns signature">
     <div class="main">
       <img src="data:image/png;base64,${imageBase64}" alt="${t('signature.imageLabel', { name: signerName })}">
       <p class="signer strong">${signerName}</p>
       <p class="detail">${t('signature.signedAt', { time: formatDateTime(signedAt) })}</p>
     </div>
-    <p class="main detail">${t('report.confirmation')}</p>
+    <div class="main">
+      <p class="detail">${t('report.confirmation')}</p>
+      <p>${ticketLabel}</p>
+      <p class="strong">${formatDuration(workSummary.totalMinutes)} · ${formatAmount(workSummary.costTotal)}</p>
+    </div>
   </div>`;
 }

@@ -1,0 +1,34 @@
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { buildTicket } from './recordFactories';
+import { renderApp } from './renderApp';
+
+export const SIGNABLE_TICKET = buildTicket({ status: 'in_progress' });
+
+/** Opens the technician's review of SIGNABLE_TICKET. `ticket` replaces its fields; other options go to `renderApp`. */
+export function renderSignOff({ ticket, records, ...options } = {}) {
+  return renderApp({
+    records: { tickets: [{ ...SIGNABLE_TICKET, ...ticket }], ...records },
+    route: 'SignOff',
+    params: { ticketId: SIGNABLE_TICKET.id },
+    ...options,
+  });
+}
+
+/** Presses the button named `name`, and waits for the sync that it causes. */
+export async function pressButton(app, name) {
+  await app.user.press(await screen.findByRole('button', { name }));
+  await app.waitUntilIdle();
+}
+
+/** Draws one stroke of `pointCount` points on the signature pad. */
+export function drawStroke(pointCount) {
+  const events = Array.from({ length: pointCount }, (_, index) => ({ state: State.ACTIVE, x: 10 + index * 5, y: 50 }));
+  const [firstEvent] = events;
+  // The first ACTIVE event starts the gesture and is not an update.
+  return act(async () => {
+    fireGestureHandler(getByGestureTestId('signature-gesture'), [{ ...firstEvent, state: State.BEGAN }, ...events]);
+  });
+}

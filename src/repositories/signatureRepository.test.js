@@ -1,0 +1,177 @@
+import { createInterruptibleStorage } from '../../dev/testing/interruptibleStorage';
+import { openPhoneWithTicket, openTestPhone } from '../../dev/testing/openTestPhone';
+import {
+  buildComment,
+  buildCost,
+  buildTask,
+  buildTicket,
+  buildTimeEntry,
+  buildVisit,
+  MANAGER,
+} from '../../dev/testing/recordFactories';
+import { IMAGE_BASE64 } from '../../dev/testing/testImages';
+import { readImageBase64 } from './mediaRepository';
+import { getSignOffDraft, listSignatures, signOffTicket, startSignOff } from './signatureRepository';
+import { updateTicket } from './ticketRepository';
+
+const TICKET = buildTicket({ status: 'in_progress' });
+const ticketId = TICKET.id;
+const SIGNATURE = { signerName: 'Jordan Ellis', imageBase64: IMAGE_BASE64 };
+
+function openPhone({ records, ...options } = {}) {
+  return openTestPhone({ records: { tickets: [TICKET], ...records }, ...options });
+}
+
+async function readSummary(records) {
+  const { workspace } = await openPhone({ records });
+  return (await getSignOffDraft(workspace, ticketId)).workSummary;
+}
+
+async function takeSignOff(phone, signerName = SIGNATURE.signerName) {
+  const draft = await startSignOff(phone.workspace, ticketId);
+  const signatureId = await signOffTicket(phone.workspace, draft, { ...SIGNATURE, signerName });
+  await phone.waitUntilIdle();
+  return signatureId;
+}
+
+describe('getSignOffDraft', () => {
+  it('lists only done tasks', async () => {
+    const tasks = [buildTask({ ticketId, text: 'Test print', done: true }), buildTask({ ticketId })];
+
+    expect((await readSummary({ tasks })).tasks).toEqual([{ text: 'Test print' }]);
+  });
+
+  it('lists only public comments, without their photos', async () => {
+    const photoKeys = ['f0000000-0000-4000-8000-000000000001'];
+    const publicComment = buildComment({ ticketId, authorId: MANAGER.id, body: 'Fixed.', internal: false, photoKeys });
+
+    expect((await readSummary({ comments: [publicComment, buildComment({ ticketId })] })).comments).toEqual([
+      { authorName: 'Maya Reyes', body: 'Fixed.', createdAt: '2027-01-11T09:00:00.000Z' },
+    ]);
+  });
+
+  it("omits a time entry's note and billable flag", async () => {
+    const timeEntry = buildTimeEntry({ ticketId, note: 'Waited for the customer', billable: false });
+
+    expect((await readSummary({ 'time-entries': [timeEntry] })).timeEntries).toEqual([
+      { memberName: 'Sam Okoro', start: '2027-01-11T09:00:00.000Z', minutes: 30 },
+    ]);
+  });
+
+  it('counts each entry of the ticket and its visits once, and no other', async () => {
+    const [visit, otherVisit] = [buildVisit({ ticketId }), buildVisit()];
+    const parents = [{ ticketId }, { ticketId, visitId: visit.id }, { visitId: otherVisit.id }];
+
+    const summary = await readSummary({
+      visits: [visit, otherVisit],
+      'time-entries': parents.map((parent) => buildTimeEntry({ ...parent, minutes: 20 })),
+      costs: parents.map((parent) => buildCost({ ...parent, quantity: '0.5', unitPrice: '2.01' })),
+    });
+
+    expect(summary).toMatchObject({ totalMinutes: 40, costTotal: '2.02' });
+  });
+});
+
+describe('startSignOff', () => {
+  it.each([
+    ['new', 'in_progress'],
+    ['open', 'in_progress'],
+    ['on_hold', 'on_hold'],
+  ])('leaves a ticket of status %s with status %s', async (status, expectedStatus) => {
+    const { phone, ticket } = await openPhoneWithTicket({ ticket: { status } });
+
+    await startSignOff(phone.workspace, ticket.id);
+    await phone.waitUntilIdle();
+
+    expect(phone.backend.findRecord('tickets', ticket.id).status).toBe(expectedStatus);
+  });
+
+  it.each([
+    ['resolved', 'invalid_ticket_transition'],
+    ['closed', 'ticket_closed'],
+  ])('rejects a ticket of status %s with %s', async (status, code) => {
+    const { phone, ticket } = await openPhoneWithTicket({ ticket: { status } });
+
+    await expect(startSignOff(phone.workspace, ticket.id)).rejects.toMatchObject({ code });
+  });
+
+  it('rejects while the costs are not downloaded', async () => {
+    const phone = await openPhone({ records: { costs: [buildCost({ ticketId })] } });
+    phone.network.failRequests('GET /costs');
+    await phone.workspace.sync.downloadAgain();
+
+    await expect(startSignOff(phone.workspace, ticketId)).rejects.toMatchObject({ code: 'download_incomplete' });
+  });
+
+  it('rejects a summary that exceeds the request limit', async () => {
+    const comments = Array.from({ length: 110 }, () =>
+      buildComment({ ticketId, internal: false, body: 'ñ'.repeat(5000) }),
+    );
+    const phone = await openPhone({ records: { comments } });
+
+    await expect(startSignOff(phone.workspace, ticketId)).rejects.toMatchObject({ code: 'summary_too_large' });
+  });
+});
+
+describe('signOffTicket', () => {
+  it('resolves the ticket with its signature', async () => {
+    const phone = await openPhone();
+
+    const signatureId = await takeSignOff(phone);
+
+    expect(phone.backend.findRecord('tickets', ticketId)).toMatchObject({ status: 'resolved', signatureId });
+  });
+
+  it('keeps an offline signature and its image across a restart', async () => {
+    const phone = await openPhone({ isOnline: false });
+    await takeSignOff(phone);
+
+    const { workspace } = await phone.restart();
+
+    const [signature] = await listSignatures(workspace, ticketId);
+    expect(signature).toMatchObject({ signerName: 'Jordan Ellis', syncState: 'pending' });
+    expect(await readImageBase64(workspace, signature.imageKey, 'signature')).toBe(IMAGE_BASE64);
+  });
+
+  it('leaves the ticket unchanged when the operation cannot be stored', async () => {
+    const keyValueStorage = createInterruptibleStorage();
+    const phone = await openPhone({ services: { keyValueStorage } });
+    keyValueStorage.failWrites();
+
+    await expect(takeSignOff(phone)).rejects.toMatchObject({ code: 'storage_failed' });
+
+    expect(await phone.workspace.records.getRecord('tickets', ticketId)).toMatchObject({ status: 'in_progress' });
+  });
+
+  it('keeps a signature whose ticket another member signed off meanwhile', async () => {
+    const phone = await openPhone();
+    const draft = await startSignOff(phone.workspace, ticketId);
+    await takeSignOff(await openTestPhone({ backend: phone.backend, member: MANAGER }), 'Ana Silva');
+    await phone.syncNow();
+    await phone.services.clock.advance(1000);
+
+    await signOffTicket(phone.workspace, draft, SIGNATURE);
+    await phone.waitUntilIdle();
+
+    expect(phone.backend.listRecords('signatures')).toMatchObject([{ signerName: 'Ana Silva' }]);
+    expect(await listSignatures(phone.workspace, ticketId)).toMatchObject([
+      { signerName: 'Jordan Ellis', syncState: 'failed' },
+      { signerName: 'Ana Silva' },
+    ]);
+  });
+
+  it('replaces signatureId and keeps the earlier signature after a reopen', async () => {
+    const phone = await openPhone();
+    await takeSignOff(phone, 'Ana Silva');
+    await phone.services.clock.advance(1000);
+    await updateTicket(phone.workspace, phone.backend.findRecord('tickets', ticketId), { status: 'open' });
+
+    const signatureId = await takeSignOff(phone);
+
+    expect(phone.backend.findRecord('tickets', ticketId)).toMatchObject({ status: 'resolved', signatureId });
+    expect(await listSignatures(phone.workspace, ticketId)).toMatchObject([
+      { signerName: 'Jordan Ellis' },
+      { signerName: 'Ana Silva' },
+    ]);
+  });
+});

@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTimeEntry } from '@repositories/timeEntryRepository';
+
+import { buildCost, buildVisit, MANAGER } from '../../../../../dev/testing/recordFactories';
+import { pressButton, renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
+
+const ticketId = SIGNABLE_TICKET.id;
+
+describe('ReviewStep', () => {
+  it('field case 26: includes time that was added offline just before', async () => {
+    const app = await renderSignOff({ route: 'TicketDetail', isOnline: false });
+    const timeEntry = { start: '2027-01-12T08:00:00.000Z', minutes: 25, billable: true, note: '' };
+    await app.runAndSync(() => createTimeEntry(app.workspace, { ticketId }, timeEntry));
+
+    await pressButton(app, 'Sign-off');
+    await pressButton(app, 'Hand to customer');
+
+    expect(await screen.findByLabelText('Work summary')).toHaveTextContent(/Time worked25 min/);
+  });
+
+  it('adds a note to the summary as a public comment', async () => {
+    const app = await renderSignOff();
+    await pressButton(app, 'Add a note on the work done');
+    await app.user.paste(await screen.findByLabelText('Work done'), ' Replaced the toner. ');
+
+    await pressButton(app, 'Add note');
+
+    expect(await screen.findByText('Replaced the toner.')).toBeOnTheScreen();
+    expect(app.backend.listRecords('comments')).toMatchObject([{ body: 'Replaced the toner.', internal: false }]);
+  });
+
+  it("completes the user's visit that is on site, and includes its time", async () => {
+    const app = await renderSignOff({ records: { visits: [buildVisit({ ticketId, status: 'on_site' })] } });
+    await pressButton(app, 'Complete visit');
+    await screen.findByLabelText(/^Finished, time/);
+
+    await pressButton(app, 'Complete visit');
+    await pressButton(app, 'Hand to customer');
+
+    expect(await screen.findByLabelText('Work summary')).toHaveTextContent(/Time worked45 min/);
+  });
+
+  it.each([
+    ['another member', { ticketId, technicianId: MANAGER.id }],
+    ['no ticket', { ticketId: null }],
+  ])('does not offer to complete a visit of %s', async (_description, visitFields) => {
+    await renderSignOff({ records: { visits: [buildVisit({ ...visitFields, status: 'on_site' })] } });
+
+    await screen.findByText('What the customer will see');
+    expect(screen.queryByText('Your visit is still on site')).toBeNull();
+  });
+
+  it('sets an open ticket in progress and hands over with one tap', async () => {
+    const app = await renderSignOff({ ticket: { status: 'open' } });
+    await screen.findByText("This ticket isn't in progress yet");
+
+    await pressButton(app, 'Set in progress and continue');
+
+    expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+    expect(app.backend.findRecord('tickets', ticketId).status).toBe('in_progress');
+  });
+
+  it.each([
+    ['resolved', 'This ticket is already resolved'],
+    ['closed', 'This ticket is closed'],
+  ])('says why a %s ticket cannot be signed, and reopens it', async (status, expectedReason) => {
+    const app = await renderSignOff({ ticket: { status } });
+    await screen.findByText(expectedReason);
+
+    await pressButton(app, 'Reopen ticket');
+
+    expect(await screen.findByRole('button', { name: 'Set in progress and continue' })).toBeOnTheScreen();
+  });
+
+  it('withholds the summary until the costs are downloaded', async () => {
+    const app = await renderSignOff({ records: { costs: [buildCost({ ticketId })] } });
+    app.network.failRequests('GET /costs');
+    await app.runAndSync(() => app.workspace.sync.downloadAgain());
+    await screen.findByText('Waiting for the first sync');
+    expect(screen.queryByRole('button', { name: 'Hand to customer' })).toBeNull();
+
+    app.network.clearFaults();
+    await pressButton(app, 'Try again');
+
+    expect(await screen.findByRole('button', { name: 'Hand to customer' })).toBeOnTheScreen();
+  });
+
+  it('shows "No longer available" for an unknown ticket', async () => {
+    await renderSignOff({ records: { tickets: [] } });
+
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  });
+});

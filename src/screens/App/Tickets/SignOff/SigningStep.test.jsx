@@ -1,0 +1,206 @@
+import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { captureRef } from 'react-native-view-shot';
+
+import { buildComment, buildContact, buildCost, MANAGER } from '../../../../../dev/testing/recordFactories';
+import { drawStroke, pressButton, renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
+import { IMAGE_BASE64 } from '../../../../../dev/testing/testImages';
+
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+
+const ticketId = SIGNABLE_TICKET.id;
+
+async function renderSigning(options) {
+  const app = await renderSignOff(options);
+  await pressButton(app, 'Hand to customer');
+  await screen.findByRole('button', { name: 'Accept' });
+  return app;
+}
+
+async function renderSigned(options) {
+  const app = await renderSigning(options);
+  await app.user.paste(screen.getByLabelText('Signer name'), ' Jordan Ellis ');
+  await drawStroke(20);
+  return app;
+}
+
+function readInk() {
+  const paths = screen.getByLabelText(/^Signature pad/).findAllByType(Path);
+  return paths.map(({ props }) => props.d).join('');
+}
+
+function stubSvgExport(imageBase64) {
+  const svg = screen.getByLabelText(/^Signature pad/).findByType(Svg);
+  svg.instance.toDataURL = (callback) => callback(imageBase64);
+}
+
+beforeEach(() => {
+  captureRef.mockResolvedValue(IMAGE_BASE64);
+});
+
+describe('validation', () => {
+  it('shows "Signature required" for 19 points', async () => {
+    const app = await renderSigning();
+    await app.user.paste(screen.getByLabelText('Signer name'), 'Jordan Ellis');
+    await drawStroke(19);
+
+    await pressButton(app, 'Accept');
+
+    expect(await screen.findByText('Signature required')).toBeOnTheScreen();
+    expect(app.backend.findRecord('tickets', ticketId).status).toBe('in_progress');
+  });
+
+  it('asks for the name when it has only spaces', async () => {
+    const app = await renderSigning();
+    await app.user.paste(screen.getByLabelText('Signer name'), '  ');
+    await drawStroke(20);
+
+    await pressButton(app, 'Accept');
+
+    expect(await screen.findByText("Enter the signer's name")).toBeOnTheScreen();
+    expect(screen.queryByText('Signature required')).toBeNull();
+  });
+
+  it('requires a new signature after Clear', async () => {
+    const app = await renderSigned();
+
+    await pressButton(app, 'Clear');
+    await pressButton(app, 'Accept');
+
+    expect(await screen.findByText('Signature required')).toBeOnTheScreen();
+    expect(readInk()).toBe('');
+  });
+});
+
+describe('input', () => {
+  it("suggests the customer's contacts that match the typed name", async () => {
+    const app = await renderSigning({ records: { contacts: [buildContact(), buildContact({ name: 'José Pérez' })] } });
+    await app.user.paste(screen.getByLabelText('Signer name'), 'pere');
+    expect(screen.queryByRole('button', { name: 'Front Desk' })).toBeNull();
+
+    await pressButton(app, 'José Pérez');
+
+    expect(screen.getByLabelText('Signer name')).toHaveDisplayValue('José Pérez');
+  });
+
+  it('draws nothing with the touch that closes the keyboard', async () => {
+    await renderSigning();
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+
+    await drawStroke(20);
+
+    expect(readInk()).toBe('');
+  });
+
+  it('asks before discarding the strokes, and then returns to the review', async () => {
+    const app = await renderSigned();
+
+    await pressButton(app, 'Close');
+    await pressButton(app, 'Discard');
+
+    expect(await screen.findByRole('button', { name: 'Hand to customer' })).toBeOnTheScreen();
+  });
+});
+
+describe('Accept', () => {
+  it('stores 20 points and the trimmed name, and thanks the customer', async () => {
+    const app = await renderSigned();
+
+    await pressButton(app, 'Accept');
+
+    expect(await screen.findByText(/hand the phone back to Sam Okoro/)).toBeOnTheScreen();
+    expect(app.backend.listRecords('signatures')).toMatchObject([{ signerName: 'Jordan Ellis' }]);
+    expect(app.services.haptics.successCount).toBe(1);
+  });
+
+  it('shows and stores the summary as it was at the handover', async () => {
+    const cost = buildCost({ ticketId });
+    const app = await renderSigned({ records: { costs: [cost] } });
+    app.backend.actAs(MANAGER).updateRecord('costs', cost.id, { unitPrice: '99.00' });
+    await app.syncNow();
+    expect(screen.getByLabelText('Work summary')).toHaveTextContent(/\$10\.00$/);
+
+    await pressButton(app, 'Accept');
+
+    expect(app.backend.listRecords('signatures')).toMatchObject([{ workSummary: { costTotal: '10.00' } }]);
+  });
+
+  it('falls back to the SVG export when view-shot fails', async () => {
+    const app = await renderSigned();
+    captureRef.mockRejectedValue(new Error('RNViewShot is undefined'));
+    stubSvgExport(IMAGE_BASE64);
+
+    await pressButton(app, 'Accept');
+
+    expect(await screen.findByText('Thank you')).toBeOnTheScreen();
+  });
+
+  it('keeps the strokes and leaves the ticket unchanged when the capture fails', async () => {
+    const app = await renderSigned();
+    const expectedInk = readInk();
+    captureRef.mockRejectedValue(new Error('RNViewShot is undefined'));
+    stubSvgExport(undefined);
+
+    await pressButton(app, 'Accept');
+
+    expect(await screen.findByText(/^The signature couldn't be saved/)).toBeOnTheScreen();
+    expect(readInk()).toBe(expectedInk);
+    expect(await app.workspace.records.getRecord('tickets', ticketId)).toMatchObject({ status: 'in_progress' });
+  });
+
+  it('keeps the strokes and leaves the ticket unchanged when the image cannot be stored', async () => {
+    const app = await renderSigned();
+    const expectedInk = readInk();
+    jest.spyOn(app.services.fileStorage, 'writeBase64').mockRejectedValue(new Error('no space left'));
+
+    await pressButton(app, 'Accept');
+
+    expect(await screen.findByText(/^Couldn't save on this phone/)).toBeOnTheScreen();
+    expect(readInk()).toBe(expectedInk);
+    expect(await app.workspace.records.getRecord('tickets', ticketId)).toMatchObject({ status: 'in_progress' });
+  });
+
+  it('stores the same strokes on a second attempt after a failure', async () => {
+    const app = await renderSigned();
+    jest.spyOn(app.services.fileStorage, 'writeBase64').mockRejectedValueOnce(new Error('no space left'));
+    await pressButton(app, 'Accept');
+
+    await pressButton(app, 'Accept');
+
+    expect(app.backend.listRecords('signatures')).toHaveLength(1);
+  });
+});
+
+describe('privacy', () => {
+  it('field case 23: an internal comment and its photo are absent from the summary and the report', async () => {
+    const photoKeys = ['f0000000-0000-4000-8000-000000000001'];
+    const comments = [
+      buildComment({ ticketId, body: 'They never pay on time.', internal: true, photoKeys }),
+      buildComment({ ticketId, body: 'Replaced the toner.', internal: false }),
+    ];
+    const app = await renderSigned({ records: { comments } });
+    expect(screen.getByText('Replaced the toner.')).toBeOnTheScreen();
+    expect(screen.queryByText('They never pay on time.')).toBeNull();
+
+    await pressButton(app, 'Accept');
+    await pressButton(app, 'Share report');
+
+    const [{ html }] = app.services.documentSharing.sharedDocuments;
+    expect(html).toContain('Replaced the toner.');
+    expect(html).not.toContain('They never pay on time.');
+    expect(html.match(/<img /g)).toHaveLength(1);
+  });
+
+  it('holds a notice about other work until the phone is handed back', async () => {
+    const app = await renderSigned();
+    await app.runAndSync(() => app.services.pushGateway.emitMessage({ type: 'ticket_assigned', ticketId }));
+    await pressButton(app, 'Accept');
+    await screen.findByText('Thank you');
+    expect(screen.queryByText('Ticket assigned to you')).toBeNull();
+
+    await pressButton(app, 'Done');
+
+    expect(await screen.findByText('Ticket assigned to you')).toBeOnTheScreen();
+  });
+});
