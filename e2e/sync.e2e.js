@@ -18,7 +18,7 @@ test('"Reopen and send" delivers a comment that a closed ticket refused', async 
 
   await page.getByRole('button', { name: 'Reopen and send' }).click();
 
-  await expect(page.getByText('All your work is sent')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'All your work is sent' })).toBeVisible();
   expect(await desk.manager.api.listRecords('comments')).toMatchObject([{ body: 'Replaced the fuser.' }]);
 });
 

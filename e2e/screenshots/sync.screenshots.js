@@ -41,9 +41,11 @@ test('sync with a refused change', { tag: '@main' }, async ({ phone, page, desk,
 
 test('sync with waiting changes', async ({ phone, page, desk, capture, t }) => {
   await phone.launchSignedIn(desk.technician);
-  await openTicket(phone, TICKET_TITLE);
-  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await openSync(phone, t);
+  await expect(page.getByText(/^Last sync/)).toBeVisible();
   await phone.goOffline();
+  await phone.restart();
+  await openTicket(phone, TICKET_TITLE);
   await page.getByRole('checkbox').last().click();
   await openComposer(page);
   await page.getByRole('textbox', { name: 'Comment' }).fill(BODY);
