@@ -70,6 +70,15 @@ it('rolls back a write that was stored but reported a failure', async () => {
   expect(listIds(await reopenQueue())).toEqual([]);
 });
 
+it('reports a removal as done when only its delivery state stays behind', async () => {
+  const { storage, queue } = await openQueue('a');
+  storage.failWrites({ keyPrefix: 'operation-state:' });
+
+  await queue.removeOperations(['a']);
+
+  expect(listIds(queue)).toEqual([]);
+});
+
 it('replaces no operation when the journal cannot be written', async () => {
   const { storage, queue, reopenQueue } = await openQueue('a', 'b');
   storage.failWrites();

@@ -32,7 +32,8 @@ export function listRecordReducers(operation) {
     reducers.push(createTicketReducer(payload.ticketId, (ticket) => signOffTicket(ticket, payload)));
   }
   if (references.ticketId && (kind === 'complete' || TICKET_ACTIVITY_RESOURCES.includes(resource))) {
-    const updatedAt = payload?.updatedAt ?? operation.queuedAt;
+    // A deletion has no edit time. The phone's own time will not do, because the ticket's next edit is dated after it.
+    const updatedAt = payload?.updatedAt;
     reducers.push(createTicketReducer(references.ticketId, (ticket) => mergeChanges(ticket, { updatedAt })));
   }
   return reducers;

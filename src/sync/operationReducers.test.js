@@ -79,6 +79,13 @@ it('raises the updatedAt of the ticket of a new comment', () => {
   expect(reduceRecord('tickets', buildTicket(), operation).updatedAt).toBe('2027-01-12T09:00:00.000Z');
 });
 
+it("does not date a ticket by the phone's clock when one of its tasks is deleted", () => {
+  const operation = { ...buildOperation({ resource: 'tasks', kind: 'delete' }), payload: undefined };
+  const [, ticketReducer] = listRecordReducers({ ...operation, references: { ticketId: 'ticket' } });
+
+  expect(ticketReducer.reduce(buildTicket()).updatedAt).toBe('2027-01-11T09:00:00.000Z');
+});
+
 it.each([
   ['in_progress', false, 'resolved'],
   ['closed', false, 'closed'],

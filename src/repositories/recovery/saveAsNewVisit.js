@@ -39,7 +39,9 @@ export async function saveAsNewVisit(workspace, failedOperation) {
   const hasTravel = operations.some(({ kind }) => kind === 'start-travel' || kind === 'arrive');
   if (hasTravel) await copyTrack(workspace, oldVisit.id, newVisit.id);
   await requeueOperations(workspace, operations, newOperations);
-  if (hasTravel) await workspace.services.trackStorage.deleteTrack(getTrackId(workspace, oldVisit.id));
+  // The new visit is stored by now. If this fails, the tracking reconciler settles the old track.
+  const { trackStorage } = workspace.services;
+  if (hasTravel) await Promise.allSettled([trackStorage.deleteTrack(getTrackId(workspace, oldVisit.id))]);
   return newVisit.id;
 }
 
