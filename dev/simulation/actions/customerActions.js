@@ -1,0 +1,46 @@
+import * as contacts from '@repositories/contactRepository';
+import * as contracts from '@repositories/contractRepository';
+import * as customers from '@repositories/customerRepository';
+
+import { chooseRecord } from '../recordChoice';
+
+export async function createCustomer({ workspace, text }) {
+  await customers.createCustomer(workspace, { name: text });
+}
+
+export async function editCustomer(context) {
+  const values = context.random.drawItem([{ name: context.text }, { notes: context.text }]);
+  await customers.updateCustomer(context.workspace, await chooseRecord(context, 'customers'), values);
+}
+
+export async function deleteCustomer(context) {
+  await customers.deleteCustomer(context.workspace, (await chooseRecord(context, 'customers')).id);
+}
+
+export async function addContact(context) {
+  const customer = await chooseRecord(context, 'customers');
+  await contacts.createContact(context.workspace, customer.id, { name: context.text });
+}
+
+export async function editContact(context) {
+  await contacts.updateContact(context.workspace, await chooseRecord(context, 'contacts'), { role: context.text });
+}
+
+export async function deleteContact(context) {
+  await contacts.deleteContact(context.workspace, await chooseRecord(context, 'contacts'));
+}
+
+export async function addContract(context) {
+  const customer = await chooseRecord(context, 'customers');
+  const values = { type: 'time', startDate: '2027-01-01', endDate: null, includedHours: null, hourlyRate: '80.00' };
+  await contracts.createContract(context.workspace, customer.id, values);
+}
+
+export async function editContract(context) {
+  const values = { includedHours: context.random.drawInteger(1, 100) };
+  await contracts.updateContract(context.workspace, await chooseRecord(context, 'contracts'), values);
+}
+
+export async function deleteContract(context) {
+  await contracts.deleteContract(context.workspace, await chooseRecord(context, 'contracts'));
+}

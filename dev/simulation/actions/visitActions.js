@@ -1,0 +1,102 @@
+import { canEditVisit, canTransitionVisit, isManager } from '@waydesk/domain';
+
+import * as progress from '@repositories/visitProgressRepository';
+import * as visits from '@repositories/visitRepository';
+
+import { assertIsPossible, chooseRecord } from '../recordChoice';
+
+const HOUR_MS = 3_600_000;
+
+export async function createVisit(context) {
+  const { workspace, random, text } = context;
+  const ticket = random.drawChance(0.5) ? await chooseRecord(context, 'tickets') : null;
+  await visits.createVisit(workspace, {
+    customerId: ticket?.customerId ?? (await chooseRecord(context, 'customers')).id,
+    ticketId: ticket?.id ?? null,
+    technicianId: chooseTechnicianId(context),
+    address: 'Alzaibar 1320',
+    lat: null,
+    lng: null,
+    notes: text,
+    ...buildPlannedTimes(random),
+  });
+}
+
+export async function editVisit(context) {
+  const { workspace, random, text } = context;
+  const values = random.drawItem([
+    { notes: text },
+    { address: text, lat: -34.9, lng: -56.2 },
+    buildPlannedTimes(random),
+    { technicianId: chooseTechnicianId(context) },
+    { customerId: (await chooseRecord(context, 'customers')).id, ticketId: null },
+  ]);
+  await visits.updateVisit(workspace, await chooseEditableVisit(context), values);
+}
+
+export async function linkVisitTicket(context) {
+  const visit = await chooseEditableVisit(context, ({ ticketId }) => !ticketId);
+  const ticket = await chooseRecord(context, 'tickets', ({ customerId }) => customerId === visit.customerId);
+  await visits.linkVisitTicket(context.workspace, visit.id, ticket.id);
+}
+
+export async function deleteVisit(context) {
+  const visit = await chooseEditableVisit(context, ({ status }) => status === 'scheduled');
+  await visits.deleteVisit(context.workspace, visit.id);
+}
+
+export async function startTravel(context) {
+  await progress.startTravel(context.workspace, (await chooseOwnVisit(context, ['scheduled'])).id);
+}
+
+export async function arriveAtVisit(context) {
+  const { workspace, random } = context;
+  const visit = await chooseOwnVisit(context, random.drawChance(0.8) ? ['travelling'] : ['scheduled']);
+  await progress.arriveAtVisit(workspace, visit.id, { manualMileageKm: random.drawItem([null, null, 7.5]) });
+}
+
+/** The background task stores a GPS fix, which gives the visit a GPS total. */
+export async function recordPosition(context) {
+  const { workspace } = context;
+  await chooseOwnVisit(context, ['travelling']);
+  const point = { lat: -34.9, lng: -56.2, accuracyM: 5, ts: workspace.getCurrentTime() };
+  await workspace.services.locationService.emitPoints([point]);
+}
+
+export async function completeVisit(context) {
+  const visit = await chooseEditableVisit(context, ({ status }) => status === 'on_site');
+  await progress.completeVisit(context.workspace, visit.id);
+}
+
+export async function cancelVisit(context) {
+  assertIsPossible(isManager(context.member) || context.random.drawChance(0.2));
+  const visit = await chooseEditableVisit(context, ({ status }) => canTransitionVisit(status, 'cancelled'));
+  await progress.cancelVisit(context.workspace, visit.id, {
+    reason: context.random.drawItem([undefined, context.text]),
+  });
+}
+
+export async function saveMileage(context) {
+  const { workspace, random } = context;
+  const visit = await chooseEditableVisit(context, ({ status }) => status !== 'scheduled');
+  const saveFigure = random.drawItem([progress.saveManualMileage, progress.saveReturnMileage]);
+  await saveFigure(workspace, visit.id, random.drawInteger(1, 500) / 10);
+}
+
+function chooseEditableVisit(context, isSuitable = () => true) {
+  return chooseRecord(context, 'visits', (visit) => canEditVisit(context.member, visit) && isSuitable(visit));
+}
+
+function chooseOwnVisit(context, statuses) {
+  const { userId } = context.member;
+  return chooseRecord(context, 'visits', (visit) => visit.technicianId === userId && statuses.includes(visit.status));
+}
+
+function chooseTechnicianId({ member, memberIds, random }) {
+  return isManager(member) ? random.drawItem(memberIds) : member.userId;
+}
+
+function buildPlannedTimes(random) {
+  const startMs = Date.UTC(2027, 0, 12, random.drawInteger(0, 200));
+  return { plannedStart: new Date(startMs).toISOString(), plannedEnd: new Date(startMs + HOUR_MS).toISOString() };
+}

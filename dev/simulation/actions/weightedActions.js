@@ -1,0 +1,44 @@
+import * as customers from './customerActions';
+import * as entries from './entryActions';
+import * as phone from './phoneActions';
+import * as recovery from './recoveryActions';
+import * as tickets from './ticketActions';
+import * as visits from './visitActions';
+
+// An action that needs a rare state has a high weight, because most of its draws are impossible.
+const USER_ACTIONS_BY_WEIGHT = {
+  1: [...Object.values(customers), tickets.saveFilter, tickets.createTicketForVisit],
+  2: [tickets.createTicket, tickets.addTask, tickets.editTask, tickets.deleteTask, ...Object.values(entries)],
+  3: [
+    recovery.discardFailedChange,
+    tickets.editTicket,
+    entries.postComment,
+    visits.editVisit,
+    visits.linkVisitTicket,
+    visits.deleteVisit,
+    visits.saveMileage,
+  ],
+  5: [tickets.signOffTicket, tickets.changeTicketStatus, tickets.closeTicket, visits.createVisit, visits.cancelVisit],
+  10: [
+    recovery.recoverFailedChange,
+    visits.startTravel,
+    visits.arriveAtVisit,
+    visits.recordPosition,
+    visits.completeVisit,
+  ],
+};
+
+const PHONE_EVENTS_BY_WEIGHT = {
+  1: [phone.expireSession, phone.signOut, phone.downloadAgain],
+  3: [phone.terminateApp],
+  8: [phone.goOffline, phone.passTime],
+  16: [phone.goOnline, phone.receivePush],
+};
+
+/** Each action appears as often as its weight. */
+export const USER_ACTIONS = repeatByWeight(USER_ACTIONS_BY_WEIGHT);
+export const PHONE_EVENTS = repeatByWeight(PHONE_EVENTS_BY_WEIGHT);
+
+function repeatByWeight(actionsByWeight) {
+  return Object.entries(actionsByWeight).flatMap(([weight, actions]) => Array(Number(weight)).fill(actions).flat());
+}

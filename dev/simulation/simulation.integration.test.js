@@ -1,0 +1,38 @@
+import { startTestServer } from '../server/testServer.mjs';
+import { runSimulation } from './runSimulation';
+
+// `npm run simulate` sets these.
+const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
+const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 3);
+const ACTION_COUNT = Number(process.env.SIMULATION_ACTION_COUNT ?? 100);
+
+const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
+const SEED_TIMEOUT_MS = 60_000 + ACTION_COUNT * 2_000;
+
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+it.each(SEEDS)(
+  `loses and repeats no work in ${ACTION_COUNT} actions with seed %i`,
+  async (seed) => {
+    const { violations, events } = await runSimulation({ server, seed, actionCount: ACTION_COUNT });
+    if (violations.length > 0) console.info(events.map(({ phoneName, type }) => `${phoneName} ${type}`).join('\n'));
+
+    expect(violations).toEqual([]);
+  },
+  SEED_TIMEOUT_MS,
+);
+
+it(
+  'finds work that is on the server but shown as failed, when idempotency is removed',
+  async () => {
+    const { violations } = await runSimulation({ server, seed: 1, actionCount: 100, isIdempotencyRemoved: true });
+
+    expect(violations).toContainEqual(expect.stringContaining('is on the server, but still queued'));
+  },
+  SEED_TIMEOUT_MS,
+);
