@@ -53,7 +53,7 @@ async function createLongTicket(api) {
 test('sign-off', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
   await phone.launchSignedIn(desk.technician);
   await openTicket(phone, TICKET_TITLE);
-  await getButton(page, t('signOff:title')).click();
+  await getButton(page, t('signOff:ticketAction.signOff')).click();
   await expect(getButton(page, t('signOff:review.handOver'))).toBeVisible();
   await capture('sign-off-review');
 

@@ -9,7 +9,7 @@ export const SERVICE_REPORT_STYLES = markup`<style>
     @bottom-right { content: counter(page) ' / ' counter(pages); font: 8.5pt sans-serif; color: ${colors.inkSubtle}; }
   }
   * { box-sizing: border-box; }
-  html { -webkit-text-size-adjust: 100%; }
+  html { color-scheme: only light; background: ${colors.paper}; -webkit-text-size-adjust: 100%; }
   body {
     margin: 0;
     font: 10pt/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
@@ -39,6 +39,6 @@ export const SERVICE_REPORT_STYLES = markup`<style>
   .row, .unbroken { page-break-inside: avoid; }
   .byline, .unbroken { page-break-after: avoid; }
   .signature { align-items: flex-end; }
-  .signature img { display: block; height: 76pt; max-width: 100%; object-fit: contain; }
+  .signature img { display: block; height: 76pt; margin-bottom: 3pt; max-width: 100%; object-fit: contain; }
   .signer { padding-top: 4pt; border-top: 0.75pt solid ${colors.outline}; }
 </style>`;

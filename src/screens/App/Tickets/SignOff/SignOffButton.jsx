@@ -12,12 +12,19 @@ export function SignOffButton({ ticket }) {
   const signature = useSignatures(ticket.id).data?.find(({ id }) => id === ticket.signatureId);
 
   if (ticket.status === 'resolved' && ticket.signatureId) {
-    return <ShareReportButton signature={signature} isDisabled={!signature} />;
+    return (
+      <ShareReportButton
+        label={t('ticketAction.report')}
+        aria-label={t('report.share')}
+        signature={signature}
+        isDisabled={!signature}
+      />
+    );
   }
   return (
     <Button
       icon={faSignature}
-      label={t('title')}
+      label={t('ticketAction.signOff')}
       onPress={() => navigation.navigate('SignOff', { ticketId: ticket.id })}
     />
   );

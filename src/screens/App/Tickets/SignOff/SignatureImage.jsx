@@ -10,7 +10,9 @@ export function SignatureImage({ signature }) {
   const { t } = useTranslation('signOff');
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const { data: uri, isFetching } = useImageUri(signature.imageKey, 'signature');
+  const { data: uri, errorUpdatedAt } = useImageUri(signature.imageKey, 'signature');
+  // Stays true during the retry after each sync, so that the message does not flicker.
+  const hasFailed = errorUpdatedAt > 0;
 
   return (
     <View style={styles.paper}>
@@ -24,8 +26,8 @@ export function SignatureImage({ signature }) {
           style={styles.image}
         />
       )}
-      {!uri && isFetching && <ActivityIndicator aria-label={t('states.loading')} color={colors.inkSubtle} />}
-      {!uri && !isFetching && (
+      {!uri && !hasFailed && <ActivityIndicator aria-label={t('states.loading')} color={colors.inkSubtle} />}
+      {!uri && hasFailed && (
         <Text variant="secondary" color="inkSubtle" align="center" style={styles.message}>
           {t('signature.imageUnavailable')}
         </Text>

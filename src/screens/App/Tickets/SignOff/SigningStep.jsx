@@ -1,16 +1,13 @@
-import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
-import { faEraser } from '@fortawesome/free-solid-svg-icons/faEraser';
 import { FormikProvider } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
-import { Button } from '@components/atoms/Button';
+import { useWindowDimensions, View } from 'react-native';
 import { Notice } from '@components/molecules/Notice';
 import { Screen } from '@components/organisms/Screen';
-import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { SignaturePad } from './SignaturePad';
 import { SignerField } from './SignerField';
+import { SigningFooter } from './SigningFooter';
 import { useCancelGuard } from './useCancelGuard';
 import { useSignatureForm } from './useSignatureForm';
 import { WorkSummaryCard } from './WorkSummaryCard';
@@ -22,7 +19,6 @@ const COMPACT_PAD_HEIGHT = 136;
 /** The customer's screen. `draft` is a snapshot, so nothing that syncs meanwhile changes what they sign. */
 export function SigningStep({ draft, onSigned, onCancel }) {
   const { t } = useTranslation('signOff');
-  const { formatError } = useFormatters();
   const styles = useStyles(createStyles);
   const { height, fontScale } = useWindowDimensions();
   // Decided once: a pad that became smaller would cut off its strokes.
@@ -37,38 +33,14 @@ export function SigningStep({ draft, onSigned, onCancel }) {
     setPadKey(padKey + 1);
   }
 
-  function acceptSignature() {
-    // The keyboard can cover the pad and its error.
-    Keyboard.dismiss();
-    form.submit();
-  }
-
-  const footer = (
-    <>
-      {form.submitError && <Notice type="error" message={formatError(form.submitError)} />}
-      <View style={styles.buttons}>
-        <Button
-          variant="tonal"
-          icon={faEraser}
-          label={t('actions.clear')}
-          isDisabled={form.isSubmitting}
-          onPress={clearPad}
-          style={styles.clear}
-        />
-        <Button
-          icon={faCheck}
-          label={t('accept')}
-          isLoading={form.isSubmitting}
-          onPress={acceptSignature}
-          style={styles.accept}
-        />
-      </View>
-    </>
-  );
-
   return (
     <FormikProvider value={form}>
-      <Screen variant="close" title={t('title')} hasOfflineStrip={false} footer={footer}>
+      <Screen
+        variant="close"
+        title={t('title')}
+        hasOfflineStrip={false}
+        footer={<SigningFooter form={form} onClear={clearPad} />}
+      >
         <View style={[styles.body, isCompact && styles.compactBody]}>
           <WorkSummaryCard workSummary={draft.workSummary} isScrollable />
           <SignerField customerId={draft.ticket.customerId} />
@@ -93,8 +65,5 @@ function createStyles({ spacing }) {
     // With the keyboard open the summary shrinks first, and then the pad is clipped, so the name stays in view.
     body: { flex: 1, gap: spacing.md, padding: spacing.lg, overflow: 'hidden' },
     compactBody: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.sm },
-    buttons: { flexDirection: 'row', gap: spacing.md },
-    clear: { flexGrow: 1, flexShrink: 1 },
-    accept: { flexGrow: 6, flexShrink: 1 },
   };
 }
