@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useTheme } from '@context/ThemeContext';
 import { useBottomInset } from '@hooks/useBottomInset';
 import { useRefreshControl } from '@hooks/useRefreshControl';
+import { ListCell } from './ListCell';
 import { ScrollBody } from './ScrollBody';
 
 /** A virtualized list of cards. `emptyState` fills the screen when `data` is empty. Other props go to FlashList. */
@@ -24,6 +25,7 @@ export function List({ data, header, emptyState, onRefresh, hasFloatingButton = 
       data={data}
       keyExtractor={getItemId}
       refreshControl={refreshControl}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ItemSeparatorComponent={ItemGap}
       keyboardShouldPersistTaps="handled"

@@ -10,6 +10,7 @@ import { OptionRow } from '@components/molecules/OptionRow';
 import { SearchField } from '@components/molecules/SearchField';
 import { useStyles } from '@hooks/useStyles';
 import { BottomSheet } from './BottomSheet';
+import { ListCell } from './ListCell';
 
 /** A long single choice with search. It dismisses itself before it calls `onSelect(value)` or `onAction(searchText)`. */
 export function PickerSheet({
@@ -65,6 +66,7 @@ export function PickerSheet({
           renderItem={({ item }) => (
             <OptionRow option={item} isSelected={item.value === value} onSelect={selectOption} />
           )}
+          CellRendererComponent={ListCell}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={
