@@ -1,19 +1,25 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { useStyles } from '@hooks/useStyles';
 
+// On a shorter screen the illustration would push the action out of view.
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 640;
+
 export function EmptyState({ icon, title, message, actionLabel, actionIcon, actionVariant, onAction, style }) {
   const styles = useStyles(createStyles);
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
 
   return (
     <View style={[styles.container, style]}>
-      <View style={styles.circle}>
-        <View style={styles.tile}>
-          <Icon icon={icon} size={32} color="primary" />
+      {hasIllustration && (
+        <View style={styles.circle}>
+          <View style={styles.tile}>
+            <Icon icon={icon} size={32} color="primary" />
+          </View>
         </View>
-      </View>
+      )}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
