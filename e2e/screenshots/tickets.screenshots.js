@@ -19,7 +19,7 @@ async function closeSheet(page, t) {
 test('ticket list and filters', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
   await phone.launchSignedIn(desk.technician);
   await phone.openTab('tickets');
-  await expect(getTicketCard(page, 'Card terminal drops Wi-Fi')).toBeVisible();
+  await expect(getTicketCard(page, 'Restaurant orders not printing')).toBeVisible();
   await capture('tickets-list');
 
   await pressButton(page, t('tickets:filters.title'));

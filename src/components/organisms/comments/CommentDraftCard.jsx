@@ -19,15 +19,15 @@ export function CommentDraftCard({ parent, style }) {
   if (!draft) {
     return null;
   }
+  const body = draft.body.trim();
   const photoText = draft.photos.length > 0 && t('photos.count', { count: draft.photos.length });
   return (
     <Card isPadded={false} style={[styles.card, style]}>
       <ListRow
         icon={faPen}
-        label={t('draft.label')}
-        title={draft.body.trim() || photoText}
-        subtitle={draft.body.trim() && photoText}
-        numberOfLines={2}
+        label={body && photoText ? `${t('draft.label')} · ${photoText}` : t('draft.label')}
+        title={body || photoText}
+        numberOfLines={1}
         onPress={() => navigation.navigate('CommentComposer', parent)}
       />
     </Card>

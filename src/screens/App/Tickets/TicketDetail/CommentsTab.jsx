@@ -1,5 +1,6 @@
 import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
-import { useEffect, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { SkeletonList } from '@components/molecules/SkeletonList';
@@ -27,28 +28,24 @@ function CommentThread({ ticket, comments }) {
   const syncNow = useSyncNow();
   const listRef = useRef(null);
   const latestOwnCommentId = comments.findLast(({ authorId }) => authorId === userId)?.id;
-  const shownOwnCommentIdRef = useRef(latestOwnCommentId);
+  const isFocused = useIsFocused();
+  const [listKey, setListKey] = useState(latestOwnCommentId);
 
-  function scrollToNewest() {
-    listRef.current?.scrollToEnd({ animated: false });
+  // A new key opens the list at its end again. It waits for focus, since a list under the composer has no layout.
+  if (isFocused && listKey !== latestOwnCommentId) {
+    setListKey(latestOwnCommentId);
   }
-
-  useEffect(() => {
-    if (shownOwnCommentIdRef.current === latestOwnCommentId) return;
-    shownOwnCommentIdRef.current = latestOwnCommentId;
-    scrollToNewest();
-  }, [latestOwnCommentId]);
-
   if (comments.length === 0 && !isDownloaded) {
     return <SkeletonList cardCount={2} />;
   }
   return (
     <>
       <List
+        key={listKey}
         ref={listRef}
         data={comments}
         renderItem={renderComment}
-        onLoad={scrollToNewest}
+        onLoad={() => listRef.current?.scrollToEnd({ animated: false })}
         onRefresh={syncNow}
         emptyState={
           <EmptyState

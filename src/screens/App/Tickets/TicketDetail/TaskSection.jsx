@@ -2,8 +2,8 @@ import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '@components/molecules/SectionHeader';
+import { SectionRows } from '@components/organisms/SectionRows';
 import { useTasks } from '@hooks/useTasks';
-import { SectionRows } from './SectionRows';
 import { TaskRow } from './TaskRow';
 import { TaskSheet } from './TaskSheet';
 

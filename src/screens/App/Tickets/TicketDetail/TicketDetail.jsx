@@ -21,8 +21,11 @@ export function TicketDetail({ ticket }) {
   const isEditable = ticket.status !== 'closed';
 
   function openComposer() {
-    // The user returns to the thread, where the new comment is.
-    setSelectedTab('comments');
+    // The user returns to the thread, where the new comment or the draft is.
+    const unsubscribe = navigation.addListener('focus', () => {
+      unsubscribe();
+      setSelectedTab('comments');
+    });
     navigation.navigate('CommentComposer', { ticketId: ticket.id });
   }
 

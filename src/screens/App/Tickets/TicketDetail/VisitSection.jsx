@@ -2,9 +2,9 @@ import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '@components/molecules/SectionHeader';
+import { SectionRows } from '@components/organisms/SectionRows';
 import { VisitRow } from '@components/organisms/VisitRow';
 import { useTicketVisits } from '@hooks/useVisits';
-import { SectionRows } from './SectionRows';
 
 export function VisitSection({ ticketId, isReadOnly }) {
   const { t } = useTranslation('tickets');
