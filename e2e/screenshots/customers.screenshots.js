@@ -56,7 +56,7 @@ test('customer contacts and visits', async ({ phone, page, desk, capture }) => {
   await capture('customers-menu');
   await getButton(page, 'Delete customer').click();
   await capture('customers-delete-blocked');
-  await getButton(page, 'OK').click();
+  await getButton(page, /^OK$/).click();
 
   await getButton(page, /^Jordan Ellis/).click();
   await capture('customers-edit-contact');

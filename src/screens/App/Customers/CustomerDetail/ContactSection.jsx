@@ -9,7 +9,7 @@ import { IconButton } from '@components/atoms/IconButton';
 import { ListRow } from '@components/molecules/ListRow';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SyncMark } from '@components/molecules/StatusChips';
-import { SectionRows } from '@screens/App/Tickets/TicketDetail/SectionRows';
+import { SectionRows } from '@components/organisms/SectionRows';
 import { useContacts } from '@hooks/useContacts';
 
 import { ContactSheet } from './ContactSheet';

@@ -8,7 +8,7 @@ import { Chip } from '@components/atoms/Chip';
 import { ListRow } from '@components/molecules/ListRow';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SyncMark } from '@components/molecules/StatusChips';
-import { SectionRows } from '@screens/App/Tickets/TicketDetail/SectionRows';
+import { SectionRows } from '@components/organisms/SectionRows';
 import { useContracts } from '@hooks/useContracts';
 import { useCurrentMember } from '@hooks/useMembers';
 import { useToday } from '@hooks/useToday';

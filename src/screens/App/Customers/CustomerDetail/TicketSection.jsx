@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { SectionHeader } from '@components/molecules/SectionHeader';
-import { SectionRows } from '@screens/App/Tickets/TicketDetail/SectionRows';
+import { SectionRows } from '@components/organisms/SectionRows';
 import { TicketCard } from '@components/organisms/TicketCard';
 import { useFormatters } from '@hooks/useFormatters';
 import { useCustomerTickets } from '@hooks/useTickets';

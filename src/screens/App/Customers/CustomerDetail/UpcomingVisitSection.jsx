@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isVisitFinished } from '@calculations/visitOrder';
 import { SectionHeader } from '@components/molecules/SectionHeader';
-import { SectionRows } from '@screens/App/Tickets/TicketDetail/SectionRows';
+import { SectionRows } from '@components/organisms/SectionRows';
 import { VisitRow } from '@components/organisms/VisitRow';
 import { useCustomerVisits } from '@hooks/useVisits';
 

@@ -27,17 +27,22 @@ export function InsightCard({ icon, title, figure, figureSuffix, caption, isWarn
           {title}
         </Text>
       </View>
-      <Text
-        variant={figure.length > MAX_LARGE_FIGURE_LENGTH ? 'cardTitle' : 'heading'}
-        weight="bold"
-        color={isWarning ? 'error' : 'onSurface'}
-        isTabular
-      >
-        {figure}
+      <View style={styles.figureLine}>
+        <Text
+          variant={figure.length > MAX_LARGE_FIGURE_LENGTH ? 'cardTitle' : 'heading'}
+          weight="bold"
+          color={isWarning ? 'error' : 'onSurface'}
+          isTabular
+          style={styles.figure}
+        >
+          {figure}
+        </Text>
         {Boolean(figureSuffix) && (
-          <Text variant="secondary" weight="medium" color="onSurfaceVariant">{` ${figureSuffix}`}</Text>
+          <Text variant="secondary" weight="medium" color="onSurfaceVariant">
+            {figureSuffix}
+          </Text>
         )}
-      </Text>
+      </View>
       {children && (
         <View aria-hidden style={styles.graphic}>
           {children}
@@ -68,6 +73,8 @@ function createStyles({ spacing }) {
     },
     titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     title: { flex: 1 },
+    figureLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+    figure: { flexShrink: 1 },
     graphic: { justifyContent: 'center', minHeight: 16 },
   };
 }

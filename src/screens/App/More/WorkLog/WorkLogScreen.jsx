@@ -10,7 +10,7 @@ import { Screen } from '@components/organisms/Screen';
 import { useAction } from '@hooks/useAction';
 import { useCurrentMember } from '@hooks/useMembers';
 import { useStyles } from '@hooks/useStyles';
-import { useExportWorkLog, useWorkLog } from '@hooks/useWorkLog';
+import { useExportWorkLog, useIsWorkLogComplete, useWorkLog } from '@hooks/useWorkLog';
 
 import { CustomerFilter } from './CustomerFilter';
 import { MemberFilter } from './MemberFilter';
@@ -28,6 +28,8 @@ export function WorkLogScreen() {
   const userId = isManager(member) ? selectedUserId : member.userId;
   const filter = { firstDay: period.firstDay, lastDay: period.lastDay, userId, customerId };
   const workLogQuery = useWorkLog(filter);
+  // During the download the button stays enabled, so that pressing it gives the reason for the refusal.
+  const isEmpty = useIsWorkLogComplete() && workLogQuery.data?.items.length === 0;
   const exportAction = useAction(useExportWorkLog());
 
   return (
@@ -39,7 +41,7 @@ export function WorkLogScreen() {
           icon={faFileExport}
           label={t('export')}
           isLoading={exportAction.isRunning}
-          isDisabled={!workLogQuery.data?.items.length}
+          isDisabled={isEmpty}
           onPress={() => exportAction.run(filter)}
         />
       }

@@ -1,0 +1,75 @@
+import { choosePreference } from './steps/account.js';
+import { chooseOption, getButton } from './steps/scheduling.js';
+import { openWorkLog } from './steps/workLog.js';
+import { expect, test } from './support/fixtures.js';
+
+async function createWork({ manager, technician }) {
+  const ticket = await manager.api.createTicket();
+  await manager.api.createContract({ customerId: ticket.customerId, hourlyRate: '85.50' });
+  await technician.api.createTimeEntry({ ticketId: ticket.id, minutes: 90, note: '=Revisión' });
+  const visit = await technician.api.createVisit({ customerId: ticket.customerId, address: 'Alzaibar 1320' });
+  await technician.api.runVisitAction(visit.id, 'start-travel');
+  await technician.api.runVisitAction(visit.id, 'arrive', { mileageKm: 12.3 });
+
+  const otherCustomer = await manager.api.createCustomer({ name: 'Kiln Bakery' });
+  const otherTicket = await manager.api.createTicket({ customerId: otherCustomer.id });
+  await manager.api.createTimeEntry({ ticketId: otherTicket.id, minutes: 30 });
+}
+
+/** Returns the exported rows without the header and the date column. */
+async function exportRows(phone, t) {
+  await expect(phone.page.getByText(t('workLog:incomplete'))).toBeHidden();
+  await getButton(phone.page, t('workLog:export')).click();
+  await expect.poll(() => phone.devTools.getSharedDocuments()).toHaveLength(1);
+  const [{ content }] = await phone.devTools.getSharedDocuments();
+  const [, ...rows] = content.split('\r\n');
+  return rows.map((row) => row.slice('YYYY-MM-DD,'.length));
+}
+
+function getTotal(page, name) {
+  return page.getByRole('group', { name });
+}
+
+test("a manager exports the team's work for one customer", async ({ phone, page, desk, t }) => {
+  await createWork(desk);
+  await phone.launchSignedIn(desk.manager);
+  await openWorkLog(phone, t);
+  await expect(getTotal(page, 'Time logged: 0.5 h')).toBeVisible();
+
+  await chooseOption(page, /^Maya Reyes$/, 'Whole team');
+  await expect(getTotal(page, 'Time logged: 2 h')).toBeVisible();
+  await chooseOption(page, 'All customers', 'Harbor Dental');
+  await expect(getTotal(page, 'Time logged: 1.5 h')).toBeVisible();
+  await phone.expectAccessible();
+
+  expect(await exportRows(phone, t)).toEqual([
+    `Sam Okoro,Harbor Dental,1,"'=Revisión",Yes,90,85.50,,`,
+    'Sam Okoro,Harbor Dental,,Trip to site: Alzaibar 1320,,,,,12.3',
+  ]);
+});
+
+test('the log and its export follow the distance setting', async ({ phone, page, desk, t }) => {
+  await createWork(desk);
+  await phone.launchSignedIn(desk.technician);
+  await phone.openTab('more');
+  await choosePreference(page, 'Distance', 'Miles');
+  await openWorkLog(phone, t);
+
+  await expect(getTotal(page, 'Mileage: 7.6 mi')).toBeVisible();
+  expect((await exportRows(phone, t))[1]).toBe('Sam Okoro,Harbor Dental,,Trip to site: Alzaibar 1320,,,,,7.6');
+});
+
+test.describe('on a Spanish phone', () => {
+  test.use({ locale: 'es-ES' });
+
+  test('the export has semicolons and decimal commas', async ({ phone, desk, t }) => {
+    await createWork(desk);
+    await phone.launchSignedIn(desk.technician);
+    await openWorkLog(phone, t);
+
+    expect(await exportRows(phone, t)).toEqual([
+      `Sam Okoro;Harbor Dental;1;"'=Revisión";Sí;90;85,50;;`,
+      'Sam Okoro;Harbor Dental;;Viaje de ida: Alzaibar 1320;;;;;12,3',
+    ]);
+  });
+});
