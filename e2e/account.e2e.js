@@ -53,6 +53,20 @@ test('a wrong code is refused, and the mailed code works when pasted with its se
   await expect(page.getByRole('tab', { name: 'Visits' })).toBeVisible();
 });
 
+test('sign-in fails after 15 s without a response', async ({ phone, page, desk }) => {
+  await page.clock.install();
+  await phone.launch();
+  const heldRequest = new Promise((resolve) => page.route('**/auth/start', resolve));
+  await page.getByRole('textbox', { name: 'Work email' }).fill(desk.technician.email);
+  await page.getByRole('button', { name: 'Sign in with platform account' }).click();
+  await heldRequest;
+
+  await page.clock.fastForward(15_000);
+
+  await expect(page.getByText('Sign-in failed, try again')).toBeVisible();
+  await expect(page.getByText('The connection is too slow.')).toBeVisible();
+});
+
 test("another desk's identifier finds no service desk", async ({ phone, page, server, desk: otherDesk }) => {
   const desk = await server.createDesk({ isLinked: false });
   await phone.launchSignedIn(desk.technician);
@@ -223,10 +237,12 @@ test('the distance unit changes at once and survives a restart', async ({ phone,
 
   await choosePreference(page, 'Distance', 'Miles');
   await phone.openTab('visits');
-  await expect(page.getByRole('button', { name: 'Harbor Dental' })).toContainText('10.0 mi');
+  await openVisit(page, 'Harbor Dental');
+  await expect(page.getByText('10.0 mi').first()).toBeVisible();
 
   await phone.restart();
-  await expect(page.getByRole('button', { name: 'Harbor Dental' })).toContainText('10.0 mi');
+  await openVisit(page, 'Harbor Dental');
+  await expect(page.getByText('10.0 mi').first()).toBeVisible();
 });
 
 test('storage that cannot be read shows an error, and a retry opens the desk', async ({ phone, page, desk }) => {

@@ -2,10 +2,12 @@ import { faBatteryHalf } from '@fortawesome/free-solid-svg-icons/faBatteryHalf';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@components/atoms/Button';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { findLocationProblem } from '@calculations/trackingState';
+import { useServices } from '@context/ServicesContext';
 import { useAction } from '@hooks/useAction';
 import { useLocationPermission } from '@hooks/useLocationPermission';
 
@@ -26,8 +28,10 @@ function getLocationAccess(permission) {
 /** The battery warning, with the current location permission and the way to change it. */
 export function LocationCard() {
   const { t } = useTranslation('more');
-  const { permission, canPrompt, resolveProblem } = useLocationPermission();
-  const changePermission = useAction(resolveProblem);
+  const { permission, canPrompt, requestForeground } = useLocationPermission();
+  const { externalLinks } = useServices();
+  const requestPermission = useAction(requestForeground);
+  const openSettings = useAction(() => externalLinks.openSettings());
   const access = permission && getLocationAccess(permission);
 
   return (
@@ -42,13 +46,18 @@ export function LocationCard() {
           leading={<IconTile icon={faLocationDot} tone={ACCESS_TONES[access]} />}
           title={t(`location.${access}.title`)}
           subtitle={t(`location.${access}.message`)}
+          actions={
+            canPrompt && (
+              <Button variant="tonal" size="small" label={t('location.allow')} onPress={requestPermission.run} />
+            )
+          }
         />
       )}
       <ListRow
         leading={<IconTile icon={faGear} />}
-        title={t(canPrompt ? 'location.allow' : 'actions.openSettings')}
+        title={t('actions.openSettings')}
         titleColor="primary"
-        onPress={() => changePermission.run()}
+        onPress={openSettings.run}
       />
     </RowGroup>
   );

@@ -1,5 +1,5 @@
-import { faEnvelopeOpenText } from '@fortawesome/free-solid-svg-icons/faEnvelopeOpenText';
-import { useTranslation } from 'react-i18next';
+import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
+import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { Text } from '@components/atoms/Text';
@@ -14,6 +14,9 @@ export function CodeEntryScreen({ navigation, route }) {
   const { email } = route.params;
   const { t } = useTranslation('auth');
   const { code, error, isMalformed, isVerifying, changeText, submitCode, resendCode } = useCodeEntry(email);
+  const message = (
+    <Trans t={t} i18nKey="code.message" values={{ email }} components={{ email: <Text weight="semibold" /> }} />
+  );
 
   return (
     <Screen
@@ -21,7 +24,7 @@ export function CodeEntryScreen({ navigation, route }) {
       hasOfflineStrip={false}
       footer={<Button label={t('code.submit')} isLoading={isVerifying} onPress={submitCode} />}
     >
-      <StepBody icon={faEnvelopeOpenText} title={t('code.title')} message={t('code.message', { email })}>
+      <StepBody icon={faEnvelope} title={t('code.title')} message={message}>
         <CodeInput
           label={t('code.label')}
           code={code}

@@ -13,7 +13,7 @@ import { useAction } from '@hooks/useAction';
 import { useStyles } from '@hooks/useStyles';
 import { useUnsentWork } from '@hooks/useUnsentWork';
 
-const PREVIEW_COUNT = 4;
+const PREVIEW_COUNT = 3;
 
 /** The work on this phone for a desk that is not open, with Share and Delete. It is null when there is none. */
 export function UnsentWorkCard({ desk, message }) {
@@ -53,9 +53,14 @@ export function UnsentWorkCard({ desk, message }) {
       </Text>
       <View style={styles.preview}>
         {items.slice(0, PREVIEW_COUNT).map((item) => (
-          <Text key={item.id} variant="secondary" weight="medium" numberOfLines={2}>
-            {item.title}
-          </Text>
+          <View key={item.id}>
+            <Text variant="secondary" weight="medium" numberOfLines={2}>
+              {item.title}
+            </Text>
+            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+              {item.content || item.context}
+            </Text>
+          </View>
         ))}
         {items.length > PREVIEW_COUNT && (
           <Text variant="secondary" color="onSurfaceVariant">

@@ -1,0 +1,33 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+export async function pressButton(app, name) {
+  await app.user.press(await screen.findByRole('button', { name }));
+}
+
+export async function replaceText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function requestSignInCode(app, email) {
+  await replaceText('Work email', email);
+  await pressButton(app, 'Sign in with platform account');
+  await screen.findByLabelText('Sign-in code');
+}
+
+export async function signIn(app, { email }) {
+  await requestSignInCode(app, email);
+  await replaceText('Sign-in code', app.backend.getSignInCode(email));
+}
+
+/** Presses a row of the More tab, and returns the queries of the dialog that it opens. */
+export async function openDialog(app, rowName) {
+  await pressButton(app, rowName);
+  return within(await screen.findByRole('dialog'));
+}
+
+export async function signOut(app) {
+  await app.navigate('More');
+  const dialog = await openDialog(app, 'Sign out');
+  await app.user.press(dialog.getByRole('button', { name: 'Sign out' }));
+  await screen.findByLabelText('Work email');
+}

@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, replaceText, requestSignInCode } from '../../../../dev/testing/accountSteps';
+import { TECHNICIAN } from '../../../../dev/testing/recordFactories';
+import { renderSignedOutApp } from '../../../../dev/testing/renderApp';
+
+async function renderCodeEntry() {
+  const app = await renderSignedOutApp();
+  await requestSignInCode(app, TECHNICIAN.email);
+  return { app, code: app.backend.getSignInCode(TECHNICIAN.email) };
+}
+
+function findConnectDeskHeading() {
+  return screen.findByRole('heading', { name: 'Link your service desk' });
+}
+
+it('asks the system to autofill a one-time code', async () => {
+  await renderCodeEntry();
+
+  expect(screen.getByLabelText('Sign-in code')).toHaveProp('autoComplete', 'one-time-code');
+});
+
+it('signs in once the sixth digit is typed', async () => {
+  const { app, code } = await renderCodeEntry();
+
+  await app.user.type(screen.getByLabelText('Sign-in code'), code, { skipBlur: true });
+
+  expect(await findConnectDeskHeading()).toBeOnTheScreen();
+});
+
+it('refuses a wrong code and clears it', async () => {
+  const { code } = await renderCodeEntry();
+
+  await replaceText('Sign-in code', code === '000000' ? '111111' : '000000');
+
+  expect(await screen.findByText('Sign-in failed, try again')).toBeOnTheScreen();
+  expect(screen.getByText('That code is wrong or has expired.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+});
+
+it('keeps the code after a network error, so that one tap repeats it', async () => {
+  const { app, code } = await renderCodeEntry();
+  app.network.failRequests('POST /auth/verify', { count: 1 });
+  await replaceText('Sign-in code', code);
+  await screen.findByText('No connection. Check your signal and try again.');
+
+  await pressButton(app, 'Verify code');
+
+  expect(await findConnectDeskHeading()).toBeOnTheScreen();
+});
+
+it('does not use up an attempt on an incomplete code', async () => {
+  const { app } = await renderCodeEntry();
+  await replaceText('Sign-in code', '123');
+
+  await pressButton(app, 'Verify code');
+
+  expect(screen.getByText('Enter the 6-digit code from the email')).toBeOnTheScreen();
+  expect(app.network.listRequests('POST /auth/verify')).toEqual([]);
+});
+
+it('counts down to a new code', async () => {
+  const { app } = await renderCodeEntry();
+
+  await app.advanceClock(29_000);
+
+  expect(screen.getByText('New code available in 1 s')).toBeOnTheScreen();
+});
+
+it('sends a new code after 30 s, and restarts the countdown', async () => {
+  const { app } = await renderCodeEntry();
+  await app.advanceClock(30_000);
+
+  await pressButton(app, 'Send a new code');
+
+  expect(await screen.findByText('New code available in 30 s')).toBeOnTheScreen();
+  expect(app.network.listRequests('POST /auth/start')).toHaveLength(2);
+});
+
+it('returns to the typed email for "Use another email"', async () => {
+  const { app } = await renderCodeEntry();
+
+  await pressButton(app, 'Use another email');
+
+  expect(await screen.findByLabelText('Work email')).toHaveDisplayValue('sam@example.com');
+});
