@@ -3,6 +3,7 @@ import { canEditTimeEntry } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { sumMinutes } from '@calculations/workItems';
 import { ValueRow } from '@components/molecules/ValueRow';
 import { useEntries } from '@hooks/useEntries';
 import { useFormatters } from '@hooks/useFormatters';
@@ -12,10 +13,6 @@ import { useRecord } from '@hooks/useWorkspaceQuery';
 import { EntryRow } from './EntryRow';
 import { EntrySection } from './EntrySection';
 import { TimeEntrySheet } from './TimeEntrySheet';
-
-function sumMinutes(timeEntries) {
-  return timeEntries.reduce((sum, timeEntry) => sum + timeEntry.minutes, 0);
-}
 
 /**
  * The time of a visit, or of a ticket and its visits.

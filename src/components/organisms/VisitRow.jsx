@@ -1,5 +1,6 @@
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { useNavigation } from '@react-navigation/native';
+import { isSameDay } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,16 +13,18 @@ import { useStyles } from '@hooks/useStyles';
 /** A visit in a RowGroup of a ticket or customer. It opens the visit. */
 export function VisitRow({ visit }) {
   const { t } = useTranslation();
-  const { formatDayAndTimeRange } = useFormatters();
+  const { formatDayAndTimeRange, formatDayLabel, formatTimeRange } = useFormatters();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const technician = useMembersById().get(visit.technicianId);
+  const formatRange = isSameDay(visit.plannedStart, visit.plannedEnd) ? formatTimeRange : formatDayAndTimeRange;
 
   return (
     <ListRow
       icon={faRoute}
       label={technician?.displayName ?? t('words.formerMember')}
-      title={formatDayAndTimeRange(visit.plannedStart, visit.plannedEnd)}
+      title={formatDayLabel(visit.plannedStart)}
+      subtitle={formatRange(visit.plannedStart, visit.plannedEnd)}
       trailing={
         <View style={styles.marks}>
           <VisitStatusChip status={visit.status} />
