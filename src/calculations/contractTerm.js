@@ -1,3 +1,5 @@
+import { compareStrings } from './compareStrings';
+
 /**
  * @param {string} day YYYY-MM-DD. Both end dates belong to the term.
  * @returns {'upcoming'|'active'|'ended'}
@@ -9,8 +11,7 @@ export function getContractStatus({ startDate, endDate }, day) {
 
 /** The id breaks a tie, so that every phone chooses the same contract. */
 export function compareByLatestStart(first, second) {
-  if (first.startDate === second.startDate) return first.id < second.id ? -1 : 1;
-  return first.startDate > second.startDate ? -1 : 1;
+  return compareStrings(second.startDate, first.startDate) || compareStrings(first.id, second.id);
 }
 
 /** Returns the contract in force on `day` (YYYY-MM-DD), the later start if there are several, or null. */

@@ -10,9 +10,9 @@ import {
   buildTimeItem,
   compareByLatestOccurrence,
   convertMinutesToHours,
-  indexById,
   sumMinutes,
 } from './workItems';
+import { indexById } from './indexById';
 
 const RECENT_DAY_COUNT = 30;
 const DAYS_PER_BAR = 3;

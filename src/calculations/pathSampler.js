@@ -1,6 +1,6 @@
 import { calculateDistanceM } from './distance';
 
-export const MAX_VERTEX_COUNT = 1000;
+const MAX_VERTEX_COUNT = 1000;
 const INITIAL_SPACING_M = 10;
 
 /**

@@ -7,3 +7,9 @@ export function normalizeSearchText(text) {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Returns a function that tells whether a normalized search key contains every word of `searchText`. */
+export function createSearchPredicate(searchText) {
+  const words = normalizeSearchText(searchText).split(' ');
+  return (searchKey) => words.every((word) => searchKey.includes(word));
+}

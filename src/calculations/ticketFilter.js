@@ -1,6 +1,6 @@
 import { endOfDay, parseISO } from 'date-fns';
 
-import { normalizeSearchText } from './searchText';
+import { createSearchPredicate, normalizeSearchText } from './searchText';
 
 /**
  * @typedef {object} TicketFilter
@@ -40,13 +40,10 @@ export function clearFilterCriteria({ sort }) {
  * @returns {import('./ticketIndex').TicketRow[]} in the filter's order, after a ticket whose number was typed in full
  */
 export function filterTickets(index, { filter, searchText, userId }) {
-  const searchKey = normalizeSearchText(searchText);
-  const terms = searchKey.split(' ').filter(Boolean);
+  const matchesSearch = createSearchPredicate(searchText);
   const matchesFilter = createFilterPredicate(filter, userId);
-  const rows = index[filter.sort].filter(
-    (row) => matchesFilter(row.ticket) && terms.every((term) => row.searchKey.includes(term)),
-  );
-  return moveNumberMatchFirst(rows, searchKey);
+  const rows = index[filter.sort].filter((row) => matchesFilter(row.ticket) && matchesSearch(row.searchKey));
+  return moveNumberMatchFirst(rows, normalizeSearchText(searchText));
 }
 
 function createFilterPredicate({ statuses, priorities, assignee, customerId, from, to }, userId) {

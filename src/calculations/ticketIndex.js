@@ -1,6 +1,8 @@
 import { TICKET_PRIORITIES } from '@waydesk/domain';
 
 import { normalizeSearchText } from './searchText';
+import { indexById } from './indexById';
+import { compareStrings } from './compareStrings';
 
 /**
  * @typedef {{ id: string, ticket: object, customer: object|undefined, searchKey: string }} TicketRow
@@ -15,7 +17,7 @@ const rowsByTicket = new WeakMap();
  * @returns {TicketIndex}
  */
 export function buildTicketIndex(tickets, customers) {
-  const customersById = new Map(customers.map((customer) => [customer.id, customer]));
+  const customersById = indexById(customers);
   const rows = [...tickets].sort(compareByLatestUpdate).map((ticket) => getRow(ticket, customersById));
   const descendingPriorities = [...TICKET_PRIORITIES].reverse();
   return {
@@ -25,8 +27,7 @@ export function buildTicketIndex(tickets, customers) {
 }
 
 export function compareByLatestUpdate(first, second) {
-  if (first.updatedAt === second.updatedAt) return second.number - first.number;
-  return first.updatedAt > second.updatedAt ? -1 : 1;
+  return compareStrings(second.updatedAt, first.updatedAt) || second.number - first.number;
 }
 
 function getRow(ticket, customersById) {

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import { getLocalDay } from './dayRange';
+import { compareStrings } from './compareStrings';
 
 /**
  * A time entry, cost or trip, in the one shape that insights, the work log and its export share.
@@ -22,10 +23,6 @@ import { getLocalDay } from './dayRange';
  *
  * @typedef {{ ticketsById: Map<string, object>, visitsById: Map<string, object> }} ParentIndex
  */
-
-export function indexById(records) {
-  return new Map(records.map((record) => [record.id, record]));
-}
 
 /** @param {ParentIndex} parents */
 export function buildTimeItem(timeEntry, parents) {
@@ -65,8 +62,7 @@ function resolveEntry({ id, userId, visitId, ticketId: ownTicketId, syncState },
 }
 
 export function compareByLatestOccurrence(first, second) {
-  if (first.occurredAt === second.occurredAt) return first.id < second.id ? -1 : 1;
-  return first.occurredAt > second.occurredAt ? -1 : 1;
+  return compareStrings(second.occurredAt, first.occurredAt) || compareStrings(first.id, second.id);
 }
 
 /** @returns {Map<string, WorkItem[]>} by local day (YYYY-MM-DD), in the order of `items` */

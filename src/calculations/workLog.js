@@ -17,9 +17,9 @@ import {
   buildTripItems,
   compareByLatestOccurrence,
   groupItemsByDay,
-  indexById,
   sumMinutes,
 } from './workItems';
+import { indexById } from './indexById';
 
 /**
  * @typedef {object} WorkLogFilter

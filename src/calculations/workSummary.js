@@ -1,4 +1,5 @@
 import { sumCostTotals } from './costTotal';
+import { sumMinutes } from './workItems';
 
 /**
  * What the customer is shown and signs. It is stored with the signature, so it holds values and no ids.
@@ -46,7 +47,7 @@ export function buildWorkSummary({ desk, customer, ticket, technician, members, 
       start,
       minutes,
     })),
-    totalMinutes: timeEntries.reduce((sum, { minutes }) => sum + minutes, 0),
+    totalMinutes: sumMinutes(timeEntries),
     costs: costs.map(({ description, quantity, unitPrice, total }) => ({ description, quantity, unitPrice, total })),
     costTotal: sumCostTotals(costs),
   };

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useWorkspace } from '@context/SessionContext';
+import { findRecord } from '@repositories/recordQueries';
 
 /**
  * Reads from the open workspace, and reads again whenever one of `resources` changes.
@@ -25,7 +26,7 @@ export function useRecord(resource, id) {
   return useWorkspaceQuery({
     queryKey: [resource, 'record', id],
     resources: [resource],
-    read: async (workspace) => (id ? workspace.records.getRecord(resource, id) : null),
+    read: (workspace) => findRecord(workspace, resource, id),
   });
 }
 

@@ -1,4 +1,5 @@
 import { getOperationTicketId, getOperationVisitId } from '@sync/operation';
+import { findRecord } from './recordQueries';
 
 /**
  * The records that name an operation for the user. Each is null when it is unknown.
@@ -7,14 +8,13 @@ import { getOperationTicketId, getOperationVisitId } from '@sync/operation';
 
 /** @returns {Promise<ChangeSubject>} */
 export async function getChangeSubject(workspace, operation) {
-  const findRecord = (resource, id) => (id ? workspace.records.getRecord(resource, id) : null);
   const visitId = getOperationVisitId(operation);
-  const visit = await findRecord('visits', visitId);
+  const visit = await findRecord(workspace, 'visits', visitId);
   // The queued copy comes first, because the visit may since have been deleted or moved to another customer.
   const customerId = operation.references.customerId ?? operation.baseRecord?.customerId ?? visit?.customerId;
   return {
     visit,
-    ticket: await findRecord('tickets', getOperationTicketId(operation)),
-    customer: await findRecord('customers', customerId),
+    ticket: await findRecord(workspace, 'tickets', getOperationTicketId(operation)),
+    customer: await findRecord(workspace, 'customers', customerId),
   };
 }

@@ -2,6 +2,7 @@ import { createCommentDraftStorage } from '@services/storage/commentDraftStorage
 
 import { addComment } from './commentRepository';
 import { createId } from './recordOperations';
+import { filterExistingFiles } from './mediaRepository';
 
 /** @typedef {import('@services/storage/commentDraftStorage').CommentDraft} CommentDraft */
 
@@ -18,7 +19,7 @@ export function readCommentDraft(workspace, parent) {
     const draft = await getDraftStorage(workspace).readDraft(parent);
     // The app can be terminated between queueing a comment and deleting its draft.
     if (!draft || (await isDraftPosted(workspace, draft))) return createEmptyDraft(createId(), parent);
-    return { ...draft, photos: await filterExistingPhotos(workspace, draft.photos) };
+    return { ...draft, photos: await filterExistingFiles(workspace, draft.photos) };
   });
 }
 
@@ -69,15 +70,10 @@ function createEmptyDraft(id, parent) {
 async function readStoredState(workspace, { id, parent }) {
   const storedDraft = await getDraftStorage(workspace).readDraft(parent);
   if (storedDraft?.id !== id) return createEmptyDraft(id, parent);
-  return { ...storedDraft, photos: await filterExistingPhotos(workspace, storedDraft.photos) };
+  return { ...storedDraft, photos: await filterExistingFiles(workspace, storedDraft.photos) };
 }
 
 async function isDraftPosted(workspace, { id, parent }) {
   const comments = await workspace.records.listChildRecords('comments', [parent.visitId ?? parent.ticketId]);
   return comments.some((comment) => comment.id === id);
-}
-
-async function filterExistingPhotos(workspace, photos) {
-  const uris = await Promise.all(photos.map(({ path }) => workspace.services.fileStorage.getFileUri(path)));
-  return photos.filter((photo, index) => uris[index] !== null);
 }

@@ -1,7 +1,7 @@
 /** @typedef {{ name: string, role?: string, phone?: string|null, email?: string|null }} ContactValues */
 
-import { listCustomerRecords } from './customerRepository';
-import { createRecord, deleteRecord, requireRecord, updateRecord } from './recordOperations';
+import { createRecord, deleteRecord, updateRecord } from './recordOperations';
+import { listCustomerRecords, requireRecord } from './recordQueries';
 
 /** Lists a customer's contacts by name. */
 export async function listContacts(workspace, customerId) {

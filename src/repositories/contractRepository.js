@@ -12,9 +12,9 @@ import Big from 'big.js';
 
 import { compareByLatestStart } from '@calculations/contractTerm';
 
-import { listCustomerRecords } from './customerRepository';
 import { getCurrentMember } from './memberRepository';
-import { createRecord, deleteRecord, getChangedFields, requireRecord, updateRecord } from './recordOperations';
+import { createRecord, deleteRecord, getChangedFields, updateRecord } from './recordOperations';
+import { listCustomerRecords, requireRecord } from './recordQueries';
 
 /** Lists a customer's contracts, the latest start first. */
 export async function listContracts(workspace, customerId) {

@@ -1,10 +1,11 @@
 /** @typedef {{ name: string, address?: string, phone?: string|null, notes?: string }} CustomerValues */
 
-import { assertCanDeleteCustomer, isTicketOpen, RuleError } from '@waydesk/domain';
+import { assertCanDeleteCustomer, isTicketOpen } from '@waydesk/domain';
 
 import { normalizeSearchText } from '@calculations/searchText';
 
-import { createRecord, deleteRecord, requireRecord, updateRecord } from './recordOperations';
+import { createRecord, deleteRecord, updateRecord } from './recordOperations';
+import { assertResourcesAreDownloaded, listCustomerRecords, requireRecord } from './recordQueries';
 
 // `listRecords` returns the same array until a customer changes, so a ticket change does not repeat the sort.
 const sortedCustomersByList = new WeakMap();
@@ -34,12 +35,6 @@ export async function listCustomerRows(workspace) {
   }));
 }
 
-/** Lists the contacts, contracts, tickets or visits of one customer, in no particular order. */
-export async function listCustomerRecords(workspace, resource, customerId) {
-  const records = await workspace.records.listRecords(resource);
-  return records.filter((record) => record.customerId === customerId);
-}
-
 /**
  * @param {CustomerValues} values
  * @returns {Promise<string>} the new customer's id
@@ -59,9 +54,7 @@ export async function updateCustomer(workspace, customer, values) {
 
 /** Rejects with `customer_in_use`, or with `download_incomplete` while the counts cannot be known. */
 export async function assertCustomerIsDeletable(workspace, customer) {
-  if (!['tickets', 'visits'].every(workspace.records.isComplete)) {
-    throw new RuleError('download_incomplete', `tickets and visits of customer ${customer.id} are not downloaded`);
-  }
+  assertResourcesAreDownloaded(workspace, ['tickets', 'visits']);
   const [tickets, visits] = await Promise.all([
     listCustomerRecords(workspace, 'tickets', customer.id),
     listCustomerRecords(workspace, 'visits', customer.id),

@@ -5,7 +5,8 @@
 
 import { assertCanChangeEntry } from '@waydesk/domain';
 
-import { requireRecord } from './recordOperations';
+import { compareStrings } from '@calculations/compareStrings';
+import { requireRecord } from './recordQueries';
 
 export const ENTRY_RESOURCES = ['comments', 'time-entries', 'costs'];
 
@@ -31,7 +32,7 @@ export async function listEntries(workspace, resource, { ticketId, visitId }) {
   const allVisits = await workspace.records.listRecords('visits');
   const visits = allVisits.filter((visit) => (visitId ? visit.id === visitId : visit.ticketId === ticketId));
   const entries = await listEntriesOf(workspace, resource, { tickets: visitId ? [] : [{ id: ticketId }], visits });
-  return entries.sort((first, second) => (getEntryTime(first) < getEntryTime(second) ? -1 : 1));
+  return entries.sort((first, second) => compareStrings(getEntryTime(first), getEntryTime(second)));
 }
 
 export async function hasVisitEntries(workspace, visitId) {

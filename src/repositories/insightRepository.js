@@ -1,7 +1,7 @@
 import { calculateCustomerInsights } from '@calculations/customerInsights';
 
-import { listCustomerRecords } from './customerRepository';
 import { listEntriesOf } from './entryRepository';
+import { listCustomerRecords } from './recordQueries';
 
 export const INSIGHT_RESOURCES = ['tickets', 'visits', 'contracts', 'time-entries', 'costs'];
 

@@ -9,3 +9,9 @@ export async function getImageUri(workspace, key, variant) {
 export async function readImageBase64(workspace, key, variant) {
   return workspace.services.fileStorage.readBase64(await workspace.media.getImagePath(key, variant));
 }
+
+/** @param {import('@sync/operation').QueuedFile[]} files */
+export async function filterExistingFiles(workspace, files) {
+  const uris = await Promise.all(files.map(({ path }) => workspace.services.fileStorage.getFileUri(path)));
+  return files.filter((_, index) => uris[index] !== null);
+}

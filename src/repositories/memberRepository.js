@@ -1,4 +1,5 @@
-import { requireRecord, updateRecord } from './recordOperations';
+import { updateRecord } from './recordOperations';
+import { requireRecord } from './recordQueries';
 
 /** Includes removed members, whose names stay on their past work. */
 export async function listMembers(workspace) {

@@ -1,4 +1,4 @@
-import { getFieldGroup, RuleError } from '@waydesk/domain';
+import { getFieldGroup } from '@waydesk/domain';
 import { v4 as createUuid } from 'uuid';
 
 const RESOURCES_WITH_CREATION_TIME = ['customers', 'tickets', 'comments', 'costs'];
@@ -45,7 +45,7 @@ export function buildUpdateOperation(workspace, resource, baseRecord, changes) {
   return buildOperation(workspace, { kind: 'update', resource, record, baseRecord, payload });
 }
 
-export function buildDeleteOperation(workspace, resource, baseRecord) {
+function buildDeleteOperation(workspace, resource, baseRecord) {
   return buildOperation(workspace, { kind: 'delete', resource, record: baseRecord, baseRecord });
 }
 
@@ -80,11 +80,4 @@ export async function updateRecord(workspace, resource, record, values) {
 
 export async function deleteRecord(workspace, resource, record) {
   await workspace.queue.enqueueOperations([buildDeleteOperation(workspace, resource, record)]);
-}
-
-/** Rejects with `record_not_found` for a record that has been deleted since the screen showed it. */
-export async function requireRecord(workspace, resource, id) {
-  const record = await workspace.records.getRecord(resource, id);
-  if (!record) throw new RuleError('record_not_found', `${resource} has no record with id ${id}`, { resource });
-  return record;
 }

@@ -5,9 +5,11 @@ import { StorageError } from '@services/storage/storageError';
 
 import { ENTRY_RESOURCES, listEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
-import { createId, createRecord, requireRecord } from './recordOperations';
+import { createId, createRecord } from './recordOperations';
 import { listTasks } from './taskRepository';
 import { updateTicket } from './ticketRepository';
+import { compareStrings } from '@calculations/compareStrings';
+import { assertResourcesAreDownloaded, requireRecord } from './recordQueries';
 
 /** @typedef {{ ticket: object, workSummary: import('@calculations/workSummary').WorkSummary }} SignOffDraft */
 
@@ -19,7 +21,7 @@ const MAX_WORK_SUMMARY_BYTES = LIMITS.jsonBodyBytes.max - 4096;
 /** Newest first. */
 export async function listSignatures(workspace, ticketId) {
   const signatures = await workspace.records.listChildRecords('signatures', [ticketId]);
-  return signatures.sort((first, second) => (first.signedAt < second.signedAt ? 1 : -1));
+  return signatures.sort((first, second) => compareStrings(first.signedAt, second.signedAt)).reverse();
 }
 
 /** @returns {Promise<SignOffDraft|null>} the ticket's current work, unsent changes included; null without the ticket */
@@ -44,7 +46,7 @@ export async function getSignOffDraft(workspace, ticketId) {
  * @returns {Promise<SignOffDraft>}
  */
 export async function startSignOff(workspace, ticketId) {
-  assertWorkIsDownloaded(workspace);
+  assertResourcesAreDownloaded(workspace, WORK_SUMMARY_RESOURCES);
   await requireRecord(workspace, 'tickets', ticketId);
   const { ticket, workSummary } = await getSignOffDraft(workspace, ticketId);
   assertSummaryFitsRequest(workSummary);
@@ -78,16 +80,6 @@ async function storeImage(workspace, imageBase64) {
     return { key, path, mimeType: 'image/png', byteSize: await fileStorage.getFileSize(path) };
   } catch (error) {
     throw new StorageError(`could not write the signature image to ${path}`, error);
-  }
-}
-
-function assertWorkIsDownloaded(workspace) {
-  const incompleteResources = WORK_SUMMARY_RESOURCES.filter((resource) => !workspace.records.isComplete(resource));
-  if (incompleteResources.length > 0) {
-    throw new RuleError(
-      'download_incomplete',
-      `sign-off requires a full download of ${incompleteResources.join(', ')}`,
-    );
   }
 }
 

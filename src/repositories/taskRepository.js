@@ -1,11 +1,15 @@
 import { assertCanChangeTask } from '@waydesk/domain';
 
-import { createRecord, deleteRecord, requireRecord, updateRecord } from './recordOperations';
+import { createRecord, deleteRecord, updateRecord } from './recordOperations';
+import { compareStrings } from '@calculations/compareStrings';
+import { requireRecord } from './recordQueries';
 
 /** In the order in which they were added. */
 export async function listTasks(workspace, ticketId) {
   const tasks = await workspace.records.listChildRecords('tasks', [ticketId]);
-  return tasks.sort((first, second) => (first.createdAt + first.id < second.createdAt + second.id ? -1 : 1));
+  return tasks.sort(
+    (first, second) => compareStrings(first.createdAt, second.createdAt) || compareStrings(first.id, second.id),
+  );
 }
 
 /** @returns {Promise<string>} the task's id */

@@ -4,13 +4,8 @@ import { buildTicketIndex, compareByLatestUpdate } from '@calculations/ticketInd
 
 import { hasVisitEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
-import {
-  buildCreateOperation,
-  buildUpdateOperation,
-  getChangedFields,
-  requireRecord,
-  updateRecord,
-} from './recordOperations';
+import { buildCreateOperation, buildUpdateOperation, getChangedFields, updateRecord } from './recordOperations';
+import { listCustomerRecords, requireRecord } from './recordQueries';
 
 export async function getTicketIndex(workspace) {
   const [tickets, customers] = await Promise.all([
@@ -22,10 +17,10 @@ export async function getTicketIndex(workspace) {
 
 /** Open tickets come first; within each group, the latest update. */
 export async function listCustomerTickets(workspace, customerId) {
-  const tickets = await workspace.records.listRecords('tickets');
-  return tickets
-    .filter((ticket) => ticket.customerId === customerId)
-    .sort((first, second) => isTicketOpen(second) - isTicketOpen(first) || compareByLatestUpdate(first, second));
+  const tickets = await listCustomerRecords(workspace, 'tickets', customerId);
+  return tickets.sort(
+    (first, second) => isTicketOpen(second) - isTicketOpen(first) || compareByLatestUpdate(first, second),
+  );
 }
 
 /**

@@ -4,7 +4,8 @@ import { assertCanChangeTimeEntry } from '@waydesk/domain';
 
 import { resolveEntryParent } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
-import { createRecord, deleteRecord, requireRecord, updateRecord } from './recordOperations';
+import { createRecord, deleteRecord, updateRecord } from './recordOperations';
+import { requireRecord } from './recordQueries';
 
 /**
  * @param {import('./entryRepository').EntryParent} parent

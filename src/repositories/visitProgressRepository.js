@@ -11,14 +11,9 @@ import { getVisitPin } from '@calculations/visitPin';
 import { clampEventTime } from '@calculations/visitTimes';
 
 import { getCurrentMember } from './memberRepository';
-import {
-  buildCreateOperation,
-  buildUpdateOperation,
-  buildVisitActionOperation,
-  createId,
-  requireRecord,
-} from './recordOperations';
+import { buildCreateOperation, buildUpdateOperation, buildVisitActionOperation, createId } from './recordOperations';
 import { readGpsMileageKm } from './trackRepository';
+import { requireRecord } from './recordQueries';
 
 /** Resolves to the user's visit that is travelling or on site, or to null. */
 export async function findActiveVisit(workspace) {

@@ -17,9 +17,11 @@ import { sortUnfinishedFirst } from '@calculations/visitOrder';
 
 import { hasVisitEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
-import { createRecord, deleteRecord, getChangedFields, requireRecord, updateRecord } from './recordOperations';
+import { createRecord, deleteRecord, getChangedFields, updateRecord } from './recordOperations';
+import { indexById } from '@calculations/indexById';
+import { findRecord, listCustomerRecords, requireRecord } from './recordQueries';
 
-export function listVisits(workspace) {
+function listVisits(workspace) {
   return workspace.records.listRecords('visits');
 }
 
@@ -29,14 +31,13 @@ export async function listTicketVisits(workspace, ticketId) {
 }
 
 export async function listCustomerVisits(workspace, customerId) {
-  const visits = await listVisits(workspace);
-  return sortUnfinishedFirst(visits.filter((visit) => visit.customerId === customerId));
+  return sortUnfinishedFirst(await listCustomerRecords(workspace, 'visits', customerId));
 }
 
 /** @returns {Promise<{ visits: object[], customersById: Map<string, object> }>} */
 export async function getVisitSchedule(workspace) {
   const [visits, customers] = await Promise.all([listVisits(workspace), workspace.records.listRecords('customers')]);
-  return { visits, customersById: new Map(customers.map((customer) => [customer.id, customer])) };
+  return { visits, customersById: indexById(customers) };
 }
 
 /** Reads the records that Visit Edit starts from. Resolves to null when the visit to edit or copy is gone. */
@@ -92,8 +93,4 @@ export async function deleteVisit(workspace, visitId) {
   const member = await getCurrentMember(workspace);
   assertCanDeleteVisit({ member, visit, hasEntries: await hasVisitEntries(workspace, visitId) });
   await deleteRecord(workspace, 'visits', visit);
-}
-
-async function findRecord(workspace, resource, id) {
-  return id ? workspace.records.getRecord(resource, id) : null;
 }

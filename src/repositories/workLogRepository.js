@@ -2,11 +2,12 @@
 
 import { isManager, RuleError } from '@waydesk/domain';
 
-import { indexById } from '@calculations/workItems';
 import { selectWorkItems } from '@calculations/workLog';
 import { buildWorkLogCsv, buildWorkLogFileName } from '@formatters/workLogCsv';
 
 import { getCurrentMember } from './memberRepository';
+import { indexById } from '@calculations/indexById';
+import { assertResourcesAreDownloaded } from './recordQueries';
 
 export const WORK_LOG_RESOURCES = ['members', 'customers', 'contracts', 'tickets', 'visits', 'time-entries', 'costs'];
 
@@ -44,10 +45,7 @@ export async function getWorkLog(workspace, filter) {
  * @param {import('@formatters/workLogCsv').CsvFormat} format
  */
 export async function exportWorkLog(workspace, filter, format) {
-  const incompleteResources = WORK_LOG_RESOURCES.filter((resource) => !workspace.records.isComplete(resource));
-  if (incompleteResources.length > 0) {
-    throw new RuleError('download_incomplete', `resources not downloaded: ${incompleteResources.join(', ')}`);
-  }
+  assertResourcesAreDownloaded(workspace, WORK_LOG_RESOURCES);
   const workLog = await getWorkLog(workspace, filter);
   await workspace.services.documentSharing.shareTextFile({
     content: buildWorkLogCsv(workLog, format),

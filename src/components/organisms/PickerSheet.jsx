@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { normalizeSearchText } from '@calculations/searchText';
+import { createSearchPredicate, normalizeSearchText } from '@calculations/searchText';
 import { Button } from '@components/atoms/Button';
 import { Text } from '@components/atoms/Text';
 import { OptionRow } from '@components/molecules/OptionRow';
@@ -31,8 +31,8 @@ export function PickerSheet({
     () => options.map((option) => normalizeSearchText(`${option.label} ${option.description ?? ''}`)),
     [options],
   );
-  const searchKey = normalizeSearchText(searchText);
-  const matchingOptions = options.filter((option, index) => searchKeys[index].includes(searchKey));
+  const matchesSearch = createSearchPredicate(searchText);
+  const matchingOptions = options.filter((option, index) => matchesSearch(searchKeys[index]));
 
   function selectOption(selectedValue) {
     onDismiss();

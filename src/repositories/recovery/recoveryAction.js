@@ -28,7 +28,7 @@ export function isRefusedByClosedTicket({ isFailed, lastError }) {
 }
 
 /** Whether the user's own work was refused because its visit was cancelled, reassigned, changed or deleted. */
-export function isWorkOnLostVisit(operation) {
+function isWorkOnLostVisit(operation) {
   const { kind, baseRecord, userId, isFailed, lastError } = operation;
   if (!isFailed || !getOperationVisitId(operation) || !baseRecord) return false;
   if (kind === 'create') return lastError.code === 'reference_not_found' && lastError.details.field === 'visitId';

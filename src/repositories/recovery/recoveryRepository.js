@@ -6,6 +6,7 @@ import { changePayload, listWithDependents, requeueOperations } from './operatio
 import { getRecoveryAction } from './recoveryAction';
 import { reopenAndSend } from './reopenAndSend';
 import { saveAsNewVisit } from './saveAsNewVisit';
+import { filterExistingFiles } from '../mediaRepository';
 
 /**
  * Names the one record whose changes to list.
@@ -75,8 +76,7 @@ export function discardOperation(workspace, operationId) {
 }
 
 async function removeMissingPhotos(workspace, operation) {
-  const uris = await Promise.all(operation.files.map(({ path }) => workspace.services.fileStorage.getFileUri(path)));
-  const files = operation.files.filter((_, index) => uris[index]);
+  const files = await filterExistingFiles(workspace, operation.files);
   return changePayload({ ...operation, files }, { photoKeys: files.map(({ key }) => key) });
 }
 

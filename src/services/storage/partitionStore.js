@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import { splitIntoBatches } from './jsonStorage';
 import { isChildResource } from './partitioning';
+import { indexById } from '@calculations/indexById';
 
 // Reads can run between two batches, so a screen does not wait for a whole download to be stored.
 const BATCH_PARTITION_COUNT = 32;
@@ -46,11 +47,11 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
   async function updateBatch(resource, indexes, updatePartition) {
     const keys = getKeys(resource, indexes);
     const partitions = (await loadPartitions(resource, keys)).map((partition) => new Map(partition));
-    partitions.forEach((partition, position) => updatePartition(partition, indexes[position]));
-    await jsonStorage.writeValues(keys.map((key, position) => [key, [...partitions[position].values()]]));
-    keys.forEach((key, position) => {
+    partitions.forEach((partition, keyIndex) => updatePartition(partition, indexes[keyIndex]));
+    await jsonStorage.writeValues(keys.map((key, keyIndex) => [key, [...partitions[keyIndex].values()]]));
+    keys.forEach((key, keyIndex) => {
       // Child records stay out of memory until a screen asks for them.
-      if (loadedPartitions.has(key) || !isChildResource(resource)) loadedPartitions.set(key, partitions[position]);
+      if (loadedPartitions.has(key) || !isChildResource(resource)) loadedPartitions.set(key, partitions[keyIndex]);
     });
   }
 
@@ -73,8 +74,4 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
 
 function isReadable(result) {
   return result.status === 'fulfilled' && (result.value === null || Array.isArray(result.value));
-}
-
-function indexById(records) {
-  return new Map(records.map((record) => [record.id, record]));
 }

@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { normalizeSearchText } from '@calculations/searchText';
+import { createSearchPredicate } from '@calculations/searchText';
 import { FloatingButton } from '@components/atoms/FloatingButton';
 import { Text } from '@components/atoms/Text';
 import { SearchField } from '@components/molecules/SearchField';
@@ -52,6 +52,6 @@ export function CustomersScreen({ navigation }) {
 }
 
 function filterRows(rows, searchText) {
-  const searchWords = normalizeSearchText(searchText).split(' ');
-  return rows.filter(({ searchKey }) => searchWords.every((word) => searchKey.includes(word)));
+  const matchesSearch = createSearchPredicate(searchText);
+  return rows.filter(({ searchKey }) => matchesSearch(searchKey));
 }

@@ -9,6 +9,7 @@ import { Touchable } from '@components/atoms/Touchable';
 import { useEntries } from '@hooks/useEntries';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
+import { sumMinutes } from '@calculations/workItems';
 
 const NO_VALUE = '–';
 
@@ -18,7 +19,7 @@ export function VisitTotals({ visit, mileageKm, nowMs, onEditMileage }) {
   const styles = useStyles(createStyles);
   const { distanceUnit, formatDistance, formatDuration } = useFormatters();
   const { data: timeEntries = [] } = useEntries('time-entries', { visitId: visit.id });
-  const loggedMinutes = timeEntries.reduce((sum, { minutes }) => sum + minutes, 0);
+  const loggedMinutes = sumMinutes(timeEntries);
   const mileage = mileageKm === null ? `${NO_VALUE} ${distanceUnit}` : formatDistance(mileageKm);
 
   return (

@@ -61,10 +61,10 @@ function PinInputs({ lastPin, address, onRemove }) {
   const styles = useStyles(createStyles);
   const field = useFormField('coordinates');
   const { pin = null } = parseCoordinates(field.value);
-  const { locate, isLocating, problem } = useCurrentPosition(placePin);
+  const { requestPosition, isLocating, problem } = useCurrentPosition(setPin);
   const openSettings = useAction(() => externalLinks.openSettings());
 
-  function placePin(nextPin) {
+  function setPin(nextPin) {
     field.setValue(formatCoordinates(nextPin));
   }
 
@@ -89,7 +89,7 @@ function PinInputs({ lastPin, address, onRemove }) {
         />
       )}
       <View style={[styles.map, { height: windowHeight * MAP_HEIGHT_FRACTION }]}>
-        <SiteMap pin={pin} address={address} onPinChange={placePin} />
+        <SiteMap pin={pin} address={address} onPinChange={setPin} />
       </View>
       <ButtonRow>
         <Button
@@ -98,7 +98,7 @@ function PinInputs({ lastPin, address, onRemove }) {
           icon={faLocationCrosshairs}
           label={t('pin.useMyLocation')}
           isLoading={isLocating}
-          onPress={locate}
+          onPress={requestPosition}
         />
         {lastPin && !isSamePin(pin, lastPin) && (
           <Button
@@ -106,7 +106,7 @@ function PinInputs({ lastPin, address, onRemove }) {
             size="small"
             icon={faClockRotateLeft}
             label={t('pin.useLastVisit')}
-            onPress={() => placePin(lastPin)}
+            onPress={() => setPin(lastPin)}
           />
         )}
         {onRemove && <Button variant="tonal" size="small" icon={faXmark} label={t('pin.remove')} onPress={onRemove} />}

@@ -3,30 +3,25 @@ import { useState } from 'react';
 import { useServices } from '@context/ServicesContext';
 import { useAction } from '@hooks/useAction';
 import { useLocationPermission } from '@hooks/useLocationPermission';
-
-function findLocationProblem({ areServicesEnabled, foreground, isPrecise }) {
-  if (!areServicesEnabled) return 'servicesOff';
-  if (foreground !== 'granted') return 'denied';
-  return isPrecise ? 'unavailable' : 'approximate';
-}
+import { findLocationProblem } from '@calculations/trackingState';
 
 /**
- * `locate()` asks for the foreground permission if needed, then calls `onPosition({ lat, lng })` or sets `problem`
+ * `requestPosition()` asks for the foreground permission if needed, then calls `onPosition({ lat, lng })` or sets `problem`
  * to 'servicesOff', 'denied', 'approximate' or 'unavailable'.
  */
 export function useCurrentPosition(onPosition) {
   const { locationService } = useServices();
   const { requestForeground } = useLocationPermission();
   const [problem, setProblem] = useState(null);
-  const { run: locate, isRunning: isLocating } = useAction(readPosition);
+  const { run: requestPosition, isRunning: isLocating } = useAction(readPosition);
 
   async function readPosition() {
     setProblem(null);
     const permission = await requestForeground();
     const position = await locationService.getCurrentPosition();
     if (position) onPosition(position);
-    else setProblem(findLocationProblem(permission));
+    else setProblem(findLocationProblem(permission) ?? 'unavailable');
   }
 
-  return { locate, isLocating, problem };
+  return { requestPosition, isLocating, problem };
 }

@@ -1,0 +1,4 @@
+/** @returns {Map<string, object>} */
+export function indexById(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}
