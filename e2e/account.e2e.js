@@ -237,12 +237,10 @@ test('the distance unit changes at once and survives a restart', async ({ phone,
 
   await choosePreference(page, 'Distance', 'Miles');
   await phone.openTab('visits');
-  await openVisit(page, 'Harbor Dental');
-  await expect(page.getByText('10.0 mi').first()).toBeVisible();
+  await expect(page.getByText('1 visit · 10.0 mi')).toBeVisible();
 
   await phone.restart();
-  await openVisit(page, 'Harbor Dental');
-  await expect(page.getByText('10.0 mi').first()).toBeVisible();
+  await expect(page.getByText('1 visit · 10.0 mi')).toBeVisible();
 });
 
 test('storage that cannot be read shows an error, and a retry opens the desk', async ({ phone, page, desk }) => {

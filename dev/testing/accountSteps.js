@@ -19,10 +19,10 @@ export async function signIn(app, { email }) {
   await replaceText('Sign-in code', app.backend.getSignInCode(email));
 }
 
-/** Presses a row of the More tab, and returns the queries of the dialog that it opens. */
-export async function openDialog(app, rowName) {
-  await pressButton(app, rowName);
-  return within(await screen.findByRole('dialog'));
+/** Presses a button, and returns the queries of the confirmation that it opens, whose label is a question. */
+export async function openDialog(app, buttonName) {
+  await pressButton(app, buttonName);
+  return within(await screen.findByLabelText(/\?$/));
 }
 
 export async function signOut(app) {

@@ -14,7 +14,10 @@
  * @param {Function} options.t translates the `auth` namespace
  * @returns {UnsentWorkItem[]}
  */
-export function buildUnsentWorkItems({ operations, drafts, drive, subjects }, { t, formatters, changeFormatters }) {
+export function buildUnsentWorkItems(
+  { operations, drafts, drive, subjects },
+  { t, formatters, changeFormatters, currency },
+) {
   const { formatChangeTitle, formatChangeContent } = changeFormatters;
 
   function formatContext(id, time) {
@@ -31,7 +34,7 @@ export function buildUnsentWorkItems({ operations, drafts, drive, subjects }, { 
     return t(internal ? 'words.internal' : 'words.public');
   }
 
-  function listSignedLines({ tasks, comments, totalMinutes, costs, costTotal, currency }) {
+  function listSignedLines({ tasks, comments, totalMinutes, costs, costTotal }) {
     return [
       t('unsentWork.report.signedWork'),
       ...tasks.map(({ text }) => `✓ ${text}`),
@@ -44,13 +47,24 @@ export function buildUnsentWorkItems({ operations, drafts, drive, subjects }, { 
     ];
   }
 
+  function listContractLines({ startDate, endDate, includedHours, hourlyRate }) {
+    return [
+      startDate && t('unsentWork.report.startDate', { date: formatters.formatDate(startDate) }),
+      endDate && t('unsentWork.report.endDate', { date: formatters.formatDate(endDate) }),
+      includedHours && t('unsentWork.report.includedHours', { hours: formatters.formatHours(includedHours) }),
+      hourlyRate && t('unsentWork.report.hourlyRate', { rate: formatters.formatMoney(hourlyRate, currency) }),
+    ];
+  }
+
   function buildOperationItem(operation) {
-    const { id, resource, payload, queuedAt, files } = operation;
+    const { id, resource, payload = {}, queuedAt, files } = operation;
     const lines = [
       formatChangeContent(operation),
       resource === 'comments' && `(${formatVisibility(payload)})`,
-      payload?.billable === false && `(${t('unsentWork.report.notBillable')})`,
-      ...(payload?.workSummary ? listSignedLines(payload.workSummary) : []),
+      payload.billable === false && `(${t('unsentWork.report.notBillable')})`,
+      payload.priority && t('unsentWork.report.priority', { priority: t(`priority.${payload.priority}`) }),
+      ...(resource === 'contracts' ? listContractLines(payload) : []),
+      ...(payload.workSummary ? listSignedLines(payload.workSummary) : []),
     ];
     const title = formatChangeTitle(operation, subjects[id]);
     return { id, title, context: formatContext(id, queuedAt), content: lines.filter(Boolean).join('\n'), files };

@@ -1,5 +1,5 @@
 import { markup } from './markup';
-import { SERVICE_REPORT_STYLES } from './serviceReportStyles';
+import { buildPrintDocument } from './printDocument';
 
 // An item can be longer than a page, so only its images are kept whole.
 const ITEM_STYLES = markup`<style>
@@ -8,7 +8,7 @@ const ITEM_STYLES = markup`<style>
 </style>`;
 
 /**
- * Builds the printable copy of a user's unsent work. It loads nothing from a network.
+ * Builds the printable copy of a user's unsent work.
  * @param {object} report
  * @param {Function} report.t translates the `auth` namespace
  * @param {import('./unsentWorkItems').UnsentWorkItem[]} report.items
@@ -32,20 +32,13 @@ export function buildUnsentWorkReport({ t, user, desk, items, imageUris }) {
     </section>`;
   }
 
-  const { source } = markup`<!DOCTYPE html>
-<html>
-<head>
-  <meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1">
-  <title>${title}</title>
-  ${SERVICE_REPORT_STYLES}
-  ${ITEM_STYLES}
-</head>
-<body>
+  const body = markup`
   <header><div class="main"><p class="strong">${desk.name}</p><h1>${title}</h1></div></header>
   <p class="note detail">${t('unsentWork.report.intro', { name: user.displayName, email: user.email })}</p>
   ${items.map(renderItem)}
-</body>
-</html>`;
-  return { html: source, fileName: `${title} ${desk.identifier}.pdf` };
+`;
+  return {
+    html: buildPrintDocument({ title, styles: ITEM_STYLES, body }),
+    fileName: `${title} ${desk.identifier}.pdf`,
+  };
 }

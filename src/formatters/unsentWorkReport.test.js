@@ -17,7 +17,7 @@ function buildHtml({ imageUris = new Map(), ...work }) {
   const changeFormatters = createChangeFormatters({ t: i18n.getFixedT(null, 'sync'), formatters, currency: 'USD' });
   const items = buildUnsentWorkItems(
     { operations: [], drafts: [], drive: null, subjects: { item: SUBJECT }, ...work },
-    { t, formatters, changeFormatters },
+    { t, formatters, changeFormatters, currency: 'USD' },
   );
   return buildUnsentWorkReport({ t, user: TECHNICIAN, desk: DESK, items, imageUris }).html;
 }
@@ -63,4 +63,12 @@ it('holds the distance of an unfinished drive', () => {
   const html = buildHtml({ drive: { id: 'item', startedAt: '2027-01-12T08:00:00.000Z', mileageKm: 6.2 } });
 
   expect(html).toContain('6.2 km driven on an unfinished trip');
+});
+
+it('holds the terms of a contract', () => {
+  const terms = { startDate: '2027-01-01', endDate: null, includedHours: 50, hourlyRate: '80.00' };
+
+  const html = buildHtml({ operations: [buildCreation('contracts', terms)] });
+
+  expect(html).toContain('From Jan 1, 2027\n50 h included\n$80.00 an hour');
 });

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 
-import { useWorkspace } from '@context/SessionContext';
 import { buildAccountMember, listMembers, updateDisplayName } from '@repositories/memberRepository';
 
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@context/WorkspaceContext';
 
 /** By name, removed members included. */
 export function useMembers() {
@@ -14,6 +15,13 @@ export function useMembers() {
 export function useMembersById() {
   const { data: members } = useMembers();
   return useMemo(() => new Map(members?.map((member) => [member.userId, member])), [members]);
+}
+
+/** Returns a function that gives the display name for a user id. */
+export function useFormatMemberName() {
+  const { t } = useTranslation();
+  const membersById = useMembersById();
+  return (userId) => membersById.get(userId)?.displayName ?? t('words.formerMember');
 }
 
 /** Returns the signed-in member itself, not a query. */

@@ -39,8 +39,9 @@ export function useUnsentWork(desk) {
     queryFn: () => readUnsentWork(services, scope),
     staleTime: 0,
   });
-  const changeFormatters = createChangeFormatters({ t: translateSync, formatters, currency: desk.currency });
-  const items = data ? buildUnsentWorkItems(data, { t, formatters, changeFormatters }) : [];
+  const { currency } = desk;
+  const changeFormatters = createChangeFormatters({ t: translateSync, formatters, currency });
+  const items = data ? buildUnsentWorkItems(data, { t, formatters, changeFormatters, currency }) : [];
 
   async function shareItems() {
     const files = items.flatMap((item) => item.files);

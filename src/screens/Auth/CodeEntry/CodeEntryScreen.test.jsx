@@ -22,8 +22,9 @@ it('asks the system to autofill a one-time code', async () => {
 
 it('signs in once the sixth digit is typed', async () => {
   const { app, code } = await renderCodeEntry();
+  await app.user.type(screen.getByLabelText('Sign-in code'), code.slice(0, 5), { skipBlur: true });
 
-  await app.user.type(screen.getByLabelText('Sign-in code'), code, { skipBlur: true });
+  await replaceText('Sign-in code', code);
 
   expect(await findConnectDeskHeading()).toBeOnTheScreen();
 });

@@ -4,9 +4,9 @@ import { Card } from '@components/atoms/Card';
 import { ProgressBar } from '@components/atoms/ProgressBar';
 import { Text } from '@components/atoms/Text';
 import { Notice } from '@components/molecules/Notice';
-import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
+import { ErrorNotice } from '@components/molecules/ErrorNotice';
 
 function getStage({ isFirstSyncComplete, hasEssentialData }) {
   if (isFirstSyncComplete) return 'complete';
@@ -16,7 +16,7 @@ function getStage({ isFirstSyncComplete, hasEssentialData }) {
 export function FirstSyncProgress() {
   const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
-  const { formatError } = useFormatters();
+
   const status = useSyncStatus();
   const syncNow = useSyncNow();
   const { isOnline, lastError, isFirstSyncComplete, firstSyncFraction, downloadProgress } = status;
@@ -45,13 +45,7 @@ export function FirstSyncProgress() {
       </Card>
       {!isFirstSyncComplete && !isOnline && <Notice type="warning" message={t('firstSync.offline')} />}
       {!isFirstSyncComplete && hasFailed && (
-        <Notice
-          type="error"
-          title={t('firstSync.failed')}
-          message={formatError(lastError)}
-          actionLabel={t('actions.retry')}
-          onAction={syncNow}
-        />
+        <ErrorNotice title={t('firstSync.failed')} error={lastError} onRetry={syncNow} />
       )}
     </>
   );

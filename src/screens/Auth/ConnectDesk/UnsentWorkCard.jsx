@@ -1,5 +1,4 @@
 import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
-import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@components/atoms/Button';
@@ -7,11 +6,11 @@ import { Card } from '@components/atoms/Card';
 import { Text } from '@components/atoms/Text';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { Notice } from '@components/molecules/Notice';
-import { useConfirm } from '@context/ConfirmContext';
 import { showToast } from '@hooks/toast';
 import { useAction } from '@hooks/useAction';
 import { useStyles } from '@hooks/useStyles';
 import { useUnsentWork } from '@hooks/useUnsentWork';
+import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
 
 const PREVIEW_COUNT = 3;
 
@@ -19,18 +18,15 @@ const PREVIEW_COUNT = 3;
 export function UnsentWorkCard({ desk, message }) {
   const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { items, isError, refetch, shareItems, deleteItems } = useUnsentWork(desk);
   const share = useAction(shareItems);
   const deletion = useAction(confirmAndDelete);
 
   async function confirmAndDelete() {
-    const isConfirmed = await confirm({
-      icon: faTrash,
+    const isConfirmed = await confirmDeletion({
       title: t('unsentWork.deleteQuestion', { count: items.length }),
       message: t('unsentWork.deleteMessage'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteItems();

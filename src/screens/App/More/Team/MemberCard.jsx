@@ -7,15 +7,14 @@ import { Chip } from '@components/atoms/Chip';
 import { IconButton } from '@components/atoms/IconButton';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
-import { useServices } from '@context/ServicesContext';
 import { useSession } from '@context/SessionContext';
-import { useAction } from '@hooks/useAction';
+import { useContactLinks } from '@hooks/useContactLinks';
 
 export function MemberCard({ member }) {
   const { t } = useTranslation('more');
-  const { externalLinks } = useServices();
+  const { composeEmail } = useContactLinks();
   const { user } = useSession();
-  const composeEmail = useAction(() => externalLinks.composeEmail(member.email));
+
   const isCurrentUser = member.userId === user.id;
 
   return (
@@ -30,7 +29,7 @@ export function MemberCard({ member }) {
               variant="tonal"
               icon={faEnvelope}
               label={t('team.email', { name: member.displayName })}
-              onPress={composeEmail.run}
+              onPress={() => composeEmail(member.email)}
             />
           )
         }
