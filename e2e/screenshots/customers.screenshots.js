@@ -22,7 +22,7 @@ test('customers and a customer', { tag: '@main' }, async ({ phone, page, desk, c
   await phone.launchSignedIn(desk.manager);
   await phone.openTab('customers');
   await expect(getButton(page, /^Alder Legal/)).toBeVisible();
-  await expect(page.getByText(t('customers:list.downloading'))).toBeHidden();
+  await expect(page.getByText(t('states.incompleteList'))).toBeHidden();
   await capture('customers-list');
 
   await openCustomer(phone, 'Harbor Dental');
@@ -160,6 +160,15 @@ test('a customer with very long text', { tag: '@main' }, async ({ phone, page, s
   await captureInsight({ page, capture, t }, 'monthCosts', 'customers-long-month-costs');
   await scrollToHeading(page, t('customers:contact.title'));
   await capture('customers-long-detail-contacts');
+});
+
+test('customers while loading', async ({ phone, page, desk, capture }) => {
+  // A request that is never answered keeps the download in progress.
+  await page.route('**/customers?*', () => {});
+  await phone.launchSignedIn(desk.technician);
+  await phone.openTab('customers');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await capture('customers-loading');
 });
 
 test('customers during an interrupted download', async ({ phone, page, desk, capture }) => {

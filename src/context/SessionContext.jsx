@@ -5,8 +5,6 @@ import { createSession } from '@repositories/session/createSession';
 import { useServices } from './ServicesContext';
 import { WorkspaceProvider } from './WorkspaceContext';
 
-export { useWorkspace } from './WorkspaceContext';
-
 const SessionContext = createContext(null);
 
 export function SessionProvider({ children }) {

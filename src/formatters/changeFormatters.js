@@ -45,14 +45,14 @@ export function createChangeFormatters({ t, formatters, currency }) {
     const values = { ...(isNamedByBaseRecord && baseRecord), ...payload };
     const time = values.occurredAt ?? values.signedAt ?? values.start;
     const distanceKm = values.mileageKm ?? values.returnMileageKm;
-    const unitPrice = values.unitPrice && formatters.formatMoney(values.unitPrice, currency);
+
     const figures = [
       time && formatters.formatDateTime(time),
       values.plannedStart && formatters.formatDayAndTimeRange(values.plannedStart, values.plannedEnd),
       values.minutes && formatters.formatDuration(values.minutes),
       distanceKm && formatters.formatDistance(distanceKm),
       resource === 'comments' && files.length > 0 && t('photoCount', { count: files.length }),
-      unitPrice && `${formatters.formatQuantity(values.quantity)} × ${unitPrice}`,
+      values.unitPrice && formatters.formatCostCalculation(values, currency),
     ];
     const lines = [
       ...TEXT_FIELDS.map((field) => values[field]),

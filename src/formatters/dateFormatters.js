@@ -4,7 +4,7 @@ const MINUTE_MS = 60_000;
 const RELATIVE_DAY_KEYS = { '-1': 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' };
 
 /** Converts a Date, milliseconds, an ISO instant or a `YYYY-MM-DD` date (as local midnight) to a Date. */
-export function parseDate(value) {
+function parseDate(value) {
   return typeof value === 'string' ? parseISO(value) : new Date(value);
 }
 

@@ -31,6 +31,10 @@ export function createNumberFormatters({ locale, distanceUnit }) {
     return formatWithOptions(amount, { style: 'currency', currency, maximumFractionDigits: 4 });
   }
 
+  function formatCostCalculation({ quantity, unitPrice }, currency) {
+    return `${formatQuantity(quantity)} × ${formatMoney(unitPrice, currency)}`;
+  }
+
   function formatHours(hours) {
     return `${formatNumber(hours)} h`;
   }
@@ -79,6 +83,7 @@ export function createNumberFormatters({ locale, distanceUnit }) {
     formatNumber,
     formatQuantity,
     formatMoney,
+    formatCostCalculation,
     formatHours,
     formatDuration,
     convertFromKm,

@@ -1,9 +1,7 @@
-import { format } from 'date-fns';
-
-import { parseDate } from './dateFormatters';
 import { markup } from './markup';
-import { SERVICE_REPORT_STYLES } from './serviceReportStyles';
 import { createWorkSummaryFormatters } from './workSummaryFormatters';
+import { buildPrintDocument } from './printDocument';
+import { getLocalDay } from '@calculations/dayRange';
 
 /**
  * Builds the printable report from the signature record alone, so later edits to the ticket cannot change it.
@@ -14,28 +12,17 @@ import { createWorkSummaryFormatters } from './workSummaryFormatters';
 export function buildServiceReport({ signature, imageBase64, t, formatters }) {
   const { workSummary, signedAt } = signature;
   const context = { t, ...formatters, ...createWorkSummaryFormatters({ t, formatters }, workSummary) };
-  const title = [t('report.title'), workSummary.ticketNumber, format(parseDate(signedAt), 'yyyy-MM-dd')]
-    .filter(Boolean)
-    .join(' ');
+  const title = [t('report.title'), workSummary.ticketNumber, getLocalDay(signedAt)].filter(Boolean).join(' ');
 
-  const { source } = markup`<!DOCTYPE html>
-<html lang="${formatters.locale}">
-<head>
-  <meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1">
-  <title>${title}</title>
-  ${SERVICE_REPORT_STYLES}
-</head>
-<body>
+  const body = markup`
   ${renderHeading(signature, context)}
   ${renderSection(t('summary.tasks'), workSummary.tasks.map(renderTask))}
   ${renderSection(t('summary.notes'), renderComments(workSummary, context))}
   ${renderSection(t('summary.time'), renderTimeRows(workSummary, context))}
   ${renderSection(t('summary.costs'), renderCostRows(workSummary, context))}
   ${renderSection(t('report.signature'), [renderSignature(signature, imageBase64, context)])}
-</body>
-</html>`;
-  return { html: source, fileName: `${title}.pdf` };
+`;
+  return { html: buildPrintDocument({ title, locale: formatters.locale, body }), fileName: `${title}.pdf` };
 }
 
 function renderHeading({ workSummary, signedAt }, { t, formatDate, formatTicketReference }) {

@@ -4,8 +4,8 @@ export function createWorkSummaryFormatters({ t, formatters }, { currency }) {
     return formatters.formatMoney(amount, currency);
   }
 
-  function formatCostCalculation({ quantity, unitPrice }) {
-    return `${formatters.formatQuantity(quantity)} × ${formatAmount(unitPrice)}`;
+  function formatCostCalculation(cost) {
+    return formatters.formatCostCalculation(cost, currency);
   }
 
   function formatByline(memberName, instant) {

@@ -6,11 +6,10 @@ import { createChangeFormatters } from '@formatters/changeFormatters';
 
 import { useFormatters } from './useFormatters';
 
-/** Describes the queued operations of the open desk, or of the desk that removed the user. */
+/** Describes the queued operations of the open desk. */
 export function useChangeFormatters() {
   const { t } = useTranslation('sync');
   const formatters = useFormatters();
-  const { desk, removedDesk } = useSession();
-  const { currency } = desk ?? removedDesk;
+  const { currency } = useSession().desk;
   return useMemo(() => createChangeFormatters({ t, formatters, currency }), [t, formatters, currency]);
 }

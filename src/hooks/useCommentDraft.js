@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { isDraftEmpty } from '@calculations/commentDraft';
-import { useWorkspace } from '@context/SessionContext';
 import {
   discardCommentDraft,
   postCommentDraft,
@@ -12,6 +11,7 @@ import {
 import { getDraftPhotoUri, pickDraftPhotos, removeDraftPhoto } from '@repositories/draftPhotoRepository';
 
 import { useWorkspaceQuery } from './useWorkspaceQuery';
+import { useWorkspace } from '@context/WorkspaceContext';
 
 const DRAFT_QUERY_KEY = 'comment-drafts';
 

@@ -1,9 +1,9 @@
-import { useWorkspace } from '@context/SessionContext';
 import { addComment, getUploadProgress } from '@repositories/commentRepository';
 
 import { useEntries } from './useEntries';
 import { useSyncStatus } from './useSyncStatus';
 import { useWorkspaceCommand } from './useWorkspaceQuery';
+import { useWorkspace } from '@context/WorkspaceContext';
 
 /** @param {import('@repositories/entryRepository').EntryParent} parent */
 export function useComments(parent) {

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { getImageUri } from '@repositories/mediaRepository';
 
-import { useSyncStatus } from './useSyncStatus';
+import { useLastSyncedAt } from './useSyncStatus';
 import { useWorkspaceQuery } from './useWorkspaceQuery';
 
 /**
@@ -10,7 +10,7 @@ import { useWorkspaceQuery } from './useWorkspaceQuery';
  * @param {import('@sync/mediaCache').ImageVariant} variant
  */
 export function useImageUri(key, variant) {
-  const { lastSyncedAt } = useSyncStatus();
+  const lastSyncedAt = useLastSyncedAt();
   const query = useWorkspaceQuery({
     queryKey: ['image', key, variant],
     // The image moves from the outbox to the media cache when its record is sent.

@@ -30,8 +30,6 @@ export function useSignOffDraft(ticketId) {
     queryKey: ['signOffDraft', ticketId],
     resources: WORK_SUMMARY_RESOURCES,
     read: (workspace) => getSignOffDraft(workspace, ticketId),
-    // A summary cached by an earlier visit to the screen would flash outdated totals.
-    gcTime: 0,
   });
 }
 

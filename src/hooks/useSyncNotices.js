@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWorkspace } from '@context/SessionContext';
 import { getChangeSubject } from '@repositories/changeSubjectRepository';
 
 import { showToast } from './toast';
 import { useChangeFormatters } from './useChangeFormatters';
 import { useFormatters } from './useFormatters';
+import { useWorkspace } from '@context/WorkspaceContext';
 
 /** Shows assignments, refusals and replaced edits as toasts. They wait while a customer holds the phone to sign. */
 export function useSyncNotices() {
@@ -24,7 +24,7 @@ export function useSyncNotices() {
 
     function showHeldNotices() {
       if (navigation.getState().routes.some(({ name }) => name === 'SignOff')) return;
-      // A notice is only a courtesy, so one whose record cannot be read is dropped.
+      // Notices are informational, so one whose record cannot be read is dropped.
       Promise.allSettled(heldNotices.map((notice) => showNotice(notice)));
       heldNotices = [];
     }

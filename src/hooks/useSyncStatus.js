@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { useServices } from '@context/ServicesContext';
-import { useWorkspace } from '@context/SessionContext';
+import { useWorkspace } from '@context/WorkspaceContext';
 
 const NO_DESK_STATUS = { waitingCount: 0, failedCount: 0, lastSyncedAt: null, isFirstSyncComplete: false };
 
@@ -21,6 +21,12 @@ export function useSyncStatus() {
 export function useIsDownloaded(resources) {
   const { sync, records } = useWorkspace();
   return useSyncExternalStore(sync.subscribeToStatus, () => resources.every(records.isComplete));
+}
+
+/** Unlike `useSyncStatus`, it does not render again on upload or download progress. */
+export function useLastSyncedAt() {
+  const { sync } = useWorkspace();
+  return useSyncExternalStore(sync.subscribeToStatus, () => sync.getStatus().lastSyncedAt);
 }
 
 /** Returns the function behind pull-to-refresh and "Sync now". It never rejects. */

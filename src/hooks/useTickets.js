@@ -1,10 +1,12 @@
-import { createTicket, getTicketIndex, listCustomerTickets, updateTicket } from '@repositories/ticketRepository';
+import {
+  createTicket,
+  getTicketIndex,
+  listCustomerTickets,
+  reopenTicket,
+  updateTicket,
+} from '@repositories/ticketRepository';
 
-import { useRecord, useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
-
-export function useTicket(ticketId) {
-  return useRecord('tickets', ticketId);
-}
+import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 /** Reads the input of `filterTickets`. */
 export function useTicketIndex() {
@@ -30,4 +32,8 @@ export function useCreateTicket() {
 
 export function useUpdateTicket() {
   return useWorkspaceCommand(updateTicket);
+}
+
+export function useReopenTicket() {
+  return useWorkspaceCommand(reopenTicket);
 }

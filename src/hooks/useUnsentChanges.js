@@ -1,6 +1,5 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { useWorkspace } from '@context/SessionContext';
 import { getChangeSubject } from '@repositories/changeSubjectRepository';
 import { getQueuedPhotoBytes } from '@repositories/commentRepository';
 import {
@@ -11,6 +10,7 @@ import {
 } from '@repositories/recovery/recoveryRepository';
 
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
+import { useWorkspace } from '@context/WorkspaceContext';
 
 function useOperations() {
   const { queue } = useWorkspace();

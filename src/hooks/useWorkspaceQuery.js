@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { useWorkspace } from '@context/SessionContext';
 import { findRecord } from '@repositories/recordQueries';
+import { useWorkspace } from '@context/WorkspaceContext';
 
 /**
  * Reads from the open workspace, and reads again whenever one of `resources` changes.

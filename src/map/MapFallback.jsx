@@ -6,7 +6,7 @@ import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { useStyles } from '@hooks/useStyles';
 
-/** Takes the map's place on a phone whose WebView has no WebGL. */
+/** Replaces the map on a phone whose WebView has no WebGL. */
 export function MapFallback({ pin, address, style }) {
   const { t } = useTranslation('visitDetail');
   const styles = useStyles(createStyles);

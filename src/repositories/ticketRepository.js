@@ -55,6 +55,10 @@ export function updateTicket(workspace, ticket, values) {
   });
 }
 
+export function reopenTicket(workspace, ticket) {
+  return updateTicket(workspace, ticket, { status: 'open' });
+}
+
 async function buildVisitLinkOperation(workspace, visit, ticket) {
   const changes = { ticketId: ticket.id };
   const [member, hasEntries] = await Promise.all([getCurrentMember(workspace), hasVisitEntries(workspace, visit.id)]);

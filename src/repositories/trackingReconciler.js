@@ -21,7 +21,7 @@ export async function stopTracking({ locationService, trackStorage }) {
 export function startTrackingReconciler(workspace) {
   const { appLifecycle, clock, locationService, trackStorage } = workspace.services;
   // A failed run is repeated. Meanwhile the screen reports the missing GPS signal.
-  const task = createCoalescedTask(reconcile, scheduleRecheck);
+  const task = createCoalescedTask(reconcileTracking, scheduleRecheck);
   let trackedVisitId = null;
   let isKnownStopped = false;
   let isDetached = false;
@@ -53,7 +53,7 @@ export function startTrackingReconciler(workspace) {
     }
   }
 
-  async function reconcile() {
+  async function reconcileTracking() {
     if (isDetached) return;
     const visit = await findActiveVisit(workspace);
     if (visit?.status === 'travelling') await ensureTracking(visit.id);

@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { getEventStreamPath } from '@services/api/deskApi';
 import { sendWrite } from '@services/api/recordApi';
 
-/** Keeps the event stream open while sync wants it, and stores its endpoint on the member. Sync works without it. */
+/** Opens and closes the event stream, and stores its endpoint on the member. Sync works without it. */
 export function createPushSubscription({ pushGateway, apiClient, cache, deskId, getEditTime, onMessage }) {
   let unsubscribe = null;
   let registration = null;

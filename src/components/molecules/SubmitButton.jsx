@@ -1,13 +1,11 @@
 import { Button } from '@components/atoms/Button';
-import { useFormatters } from '@hooks/useFormatters';
-import { Notice } from './Notice';
+import { ErrorNotice } from './ErrorNotice';
 
 /** The form's main button, below the reason for the last failed save. */
 export function SubmitButton({ form, ...buttonProps }) {
-  const { formatError } = useFormatters();
   return (
     <>
-      {form.submitError && <Notice type="error" message={formatError(form.submitError)} />}
+      {form.submitError && <ErrorNotice error={form.submitError} />}
       <Button isLoading={form.isSubmitting} onPress={form.submit} {...buttonProps} />
     </>
   );

@@ -10,9 +10,9 @@ export function ActionSheet({ title, items, onDismiss }) {
 
   return (
     <BottomSheet title={title} onDismiss={onDismiss} isPadded={false}>
-      {items.map((item) => (
+      {items.map((item, index) => (
         <ListRow
-          key={item.label}
+          key={index}
           icon={item.icon}
           title={item.label}
           subtitle={item.description}

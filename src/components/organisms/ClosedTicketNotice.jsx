@@ -2,13 +2,13 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
 import { useAction } from '@hooks/useAction';
-import { useUpdateTicket } from '@hooks/useTickets';
+import { useReopenTicket } from '@hooks/useTickets';
 
 /** For a form whose ticket was closed while it was open. Renders nothing for any other status. */
 export function ClosedTicketNotice({ ticket }) {
   const { t } = useTranslation('tickets');
-  const updateTicket = useUpdateTicket();
-  const reopening = useAction(() => updateTicket(ticket, { status: 'open' }));
+  const reopenTicket = useReopenTicket();
+  const reopening = useAction(() => reopenTicket(ticket));
 
   if (ticket.status !== 'closed') {
     return null;

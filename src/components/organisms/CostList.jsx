@@ -18,7 +18,7 @@ import { EntrySection } from './EntrySection';
  */
 export function CostList({ ticketId, visitId, canAdd = true }) {
   const { t } = useTranslation('entries');
-  const { formatMoney, formatQuantity } = useFormatters();
+  const { formatCostCalculation, formatMoney } = useFormatters();
   const { currency } = useSession().desk;
   const query = useEntries('costs', { ticketId, visitId });
   const isTicketClosed = useRecord('tickets', visitId ? null : ticketId).data?.status === 'closed';
@@ -26,7 +26,7 @@ export function CostList({ ticketId, visitId, canAdd = true }) {
   const costs = query.data ?? [];
 
   function renderCost(cost) {
-    const priceText = `${formatQuantity(cost.quantity)} × ${formatMoney(cost.unitPrice, currency)}`;
+    const priceText = formatCostCalculation(cost, currency);
     return (
       <EntryRow
         key={cost.id}

@@ -7,19 +7,18 @@ import { Card } from '@components/atoms/Card';
 import { Skeleton } from '@components/atoms/Skeleton';
 import { Text } from '@components/atoms/Text';
 import { ListRow } from '@components/molecules/ListRow';
-import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
-import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { useIsDownloaded } from '@hooks/useSyncStatus';
+import { ErrorNotice } from '@components/molecules/ErrorNotice';
 
 const COLLAPSED_ROW_COUNT = 20;
 
 /** The layout and states that TimeEntryList and CostList share. `query` comes from `useEntries(resource, …)`. */
 export function EntrySection({ resource, query, title, totalText, addLabel, onAdd, ...rowsProps }) {
   const { t } = useTranslation('entries');
-  const { formatError } = useFormatters();
+
   const styles = useStyles(createStyles);
   const isDownloaded = useIsDownloaded([resource]);
   const entries = query.data ?? [];
@@ -29,14 +28,7 @@ export function EntrySection({ resource, query, title, totalText, addLabel, onAd
   return (
     <View style={styles.section}>
       <SectionHeader title={hasEntries ? `${title} · ${totalText}` : title} actionLabel={addLabel} onAction={onAdd} />
-      {query.isError && (
-        <Notice
-          type="error"
-          message={formatError(query.error)}
-          actionLabel={t('actions.retry')}
-          onAction={query.refetch}
-        />
-      )}
+      {query.isError && <ErrorNotice error={query.error} onRetry={query.refetch} />}
       {!query.isError && isLoading && (
         <Card accessible role="progressbar" aria-label={t('states.loading')} style={styles.skeleton}>
           <Skeleton width="70%" />

@@ -2,29 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@components/atoms/Card';
 import { Skeleton } from '@components/atoms/Skeleton';
 import { ListRow } from '@components/molecules/ListRow';
-import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
-import { useFormatters } from '@hooks/useFormatters';
 import { useIsDownloaded } from '@hooks/useSyncStatus';
+import { ErrorNotice } from '@components/molecules/ErrorNotice';
 
 /** The records of `query` as a card of rows, or that card's loading, error or empty state. */
 export function SectionRows({ query, resource, emptyIcon, emptyMessage, renderRow }) {
   const { t } = useTranslation();
-  const { formatError } = useFormatters();
+
   const isDownloaded = useIsDownloaded([resource]);
 
   if (query.data?.length > 0) {
     return <RowGroup>{query.data.map(renderRow)}</RowGroup>;
   }
   if (query.isError) {
-    return (
-      <Notice
-        type="error"
-        message={formatError(query.error)}
-        actionLabel={t('actions.retry')}
-        onAction={query.refetch}
-      />
-    );
+    return <ErrorNotice error={query.error} onRetry={query.refetch} />;
   }
   if (query.isPending || !isDownloaded) {
     return (

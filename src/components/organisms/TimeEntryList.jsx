@@ -7,7 +7,7 @@ import { sumMinutes } from '@calculations/workItems';
 import { ValueRow } from '@components/molecules/ValueRow';
 import { useEntries } from '@hooks/useEntries';
 import { useFormatters } from '@hooks/useFormatters';
-import { useCurrentMember, useMembersById } from '@hooks/useMembers';
+import { useCurrentMember, useFormatMemberName } from '@hooks/useMembers';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 
 import { EntryRow } from './EntryRow';
@@ -22,7 +22,7 @@ export function TimeEntryList({ ticketId, visitId, canAdd = true }) {
   const { t } = useTranslation('entries');
   const { formatDayAndTime, formatDuration } = useFormatters();
   const member = useCurrentMember();
-  const membersById = useMembersById();
+  const formatMemberName = useFormatMemberName();
   const query = useEntries('time-entries', { ticketId, visitId });
   const isTicketClosed = useRecord('tickets', visitId ? null : ticketId).data?.status === 'closed';
   const [sheet, setSheet] = useState(null);
@@ -37,7 +37,7 @@ export function TimeEntryList({ ticketId, visitId, canAdd = true }) {
     return (
       <EntryRow
         key={timeEntry.id}
-        title={membersById.get(timeEntry.userId)?.displayName ?? t('words.formerMember')}
+        title={formatMemberName(timeEntry.userId)}
         note={timeEntry.note}
         detail={timeEntry.visitId && !visitId ? `${startText} · ${t('words.visit')}` : startText}
         amountText={formatDuration(timeEntry.minutes)}

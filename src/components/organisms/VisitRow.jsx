@@ -1,28 +1,26 @@
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow } from '@components/molecules/ListRow';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';
-import { useMembersById } from '@hooks/useMembers';
+import { useFormatMemberName } from '@hooks/useMembers';
 import { useStyles } from '@hooks/useStyles';
 
 /** A visit in a RowGroup of a ticket or customer. It opens the visit. */
 export function VisitRow({ visit }) {
-  const { t } = useTranslation();
   const { formatDayAndTimeRange, formatDayLabel, formatTimeRange } = useFormatters();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const technician = useMembersById().get(visit.technicianId);
+  const formatMemberName = useFormatMemberName();
   const formatRange = isSameDay(visit.plannedStart, visit.plannedEnd) ? formatTimeRange : formatDayAndTimeRange;
 
   return (
     <ListRow
       icon={faRoute}
-      label={technician?.displayName ?? t('words.formerMember')}
+      label={formatMemberName(visit.technicianId)}
       title={formatDayLabel(visit.plannedStart)}
       subtitle={formatRange(visit.plannedStart, visit.plannedEnd)}
       trailing={

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 
 import { groupItemsByDay } from '@calculations/workItems';
 import { calculateWorkTotals } from '@calculations/workLog';
@@ -10,13 +9,13 @@ import { useStyles } from '@hooks/useStyles';
 import { useSyncNow } from '@hooks/useSyncStatus';
 
 import { List } from './List';
+import { JoinedRow } from '@components/molecules/JoinedRow';
 
 /**
  * Work items under a heading per day. Each item is a list row of its own, because a team's day can have hundreds.
  * Other props go to List.
  */
 export function WorkItemList({ items, renderWorkItem, ...listProps }) {
-  const styles = useStyles(createStyles);
   const syncNow = useSyncNow();
   const rows = useMemo(() => buildRows(items), [items]);
 
@@ -25,9 +24,9 @@ export function WorkItemList({ items, renderWorkItem, ...listProps }) {
       return <DayHeading day={row.id} items={row.items} />;
     }
     return (
-      <View style={[styles.row, row.isFirst && styles.firstRow, row.isLast && styles.lastRow]}>
+      <JoinedRow isFirst={row.isFirst} isLast={row.isLast}>
         {renderWorkItem(row.item)}
-      </View>
+      </JoinedRow>
     );
   }
 
@@ -76,11 +75,6 @@ function getRowType(row) {
   return row.type;
 }
 
-function createStyles({ colors, radii, spacing }) {
-  return {
-    heading: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-    row: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.outlineVariant, backgroundColor: colors.surface },
-    firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-    lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  };
+function createStyles({ spacing }) {
+  return { heading: { paddingTop: spacing.lg, paddingBottom: spacing.sm } };
 }

@@ -14,14 +14,14 @@ export function openEventStream({ url, getSessionToken, fetch, clock, onOpen, on
   const { signal } = abortController;
   let heartbeatTimer = null;
 
-  function close() {
+  function closeStream() {
     clock.clearTimeout(heartbeatTimer);
     abortController.abort();
   }
 
   function closeWithReason(reason) {
     if (signal.aborted) return;
-    close();
+    closeStream();
     onClose(reason);
   }
 
@@ -55,5 +55,5 @@ export function openEventStream({ url, getSessionToken, fetch, clock, onOpen, on
 
   restartHeartbeatTimer();
   readStream().then(closeWithReason, () => closeWithReason('failed'));
-  return close;
+  return closeStream;
 }

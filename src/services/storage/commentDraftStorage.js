@@ -23,7 +23,7 @@ export function createCommentDraftStorage(keyValueStorage, { userId, deskId }) {
 
   async function readValue(key) {
     const [result] = await jsonStorage.readValues([key]);
-    // An unreadable value counts as absent; otherwise it would block the composer for good.
+    // An unreadable value counts as absent; otherwise it would block the composer permanently.
     return result.value?.content ?? null;
   }
 

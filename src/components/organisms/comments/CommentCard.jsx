@@ -8,7 +8,7 @@ import { Chip } from '@components/atoms/Chip';
 import { Text } from '@components/atoms/Text';
 import { SyncMark } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';
-import { useMembersById } from '@hooks/useMembers';
+import { useFormatMemberName } from '@hooks/useMembers';
 import { useStyles } from '@hooks/useStyles';
 import { CommentPhotos } from './CommentPhotos';
 
@@ -16,7 +16,8 @@ export function CommentCard({ comment }) {
   const { t } = useTranslation('comments');
   const styles = useStyles(createStyles);
   const { formatDayAndTime } = useFormatters();
-  const authorName = useMembersById().get(comment.authorId)?.displayName ?? t('words.formerMember');
+  const formatMemberName = useFormatMemberName();
+  const authorName = formatMemberName(comment.authorId);
   const { internal } = comment;
 
   return (

@@ -14,10 +14,10 @@ import { ActionSheet } from '@components/organisms/ActionSheet';
 import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
-import { useTicket } from '@hooks/useTickets';
 import { DraftPhotos } from './DraftPhotos';
 import { useCommentComposer } from './useCommentComposer';
 import { usePhotoPicking } from './usePhotoPicking';
+import { useRecord } from '@hooks/useWorkspaceQuery';
 
 export function CommentComposer({ storedDraft, isPublicByDefault }) {
   const { t } = useTranslation('comments');
@@ -25,7 +25,7 @@ export function CommentComposer({ storedDraft, isPublicByDefault }) {
   const { form, draft } = composer;
   const picking = usePhotoPicking(draft);
   // A visit accepts comments even when its ticket is closed.
-  const { data: ticket } = useTicket(draft.parent.visitId ? null : draft.parent.ticketId);
+  const { data: ticket } = useRecord('tickets', draft.parent.visitId ? null : draft.parent.ticketId);
   const visibility = draft.internal ? 'internal' : 'public';
   const footer = (
     <SubmitButton

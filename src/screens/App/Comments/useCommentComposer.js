@@ -34,7 +34,7 @@ export function useCommentComposer({ storedDraft, isPublicByDefault }) {
   const draft = { ...initialDraft, ...form.values, photos: storedDraft.photos };
   const autosave = useAutosave(initialDraft, form.values, isFinishedRef);
 
-  async function finishWith(command) {
+  async function runFinalCommand(command) {
     autosave.flush();
     await command();
     autosave.cancel();
@@ -42,17 +42,17 @@ export function useCommentComposer({ storedDraft, isPublicByDefault }) {
   }
 
   async function postComment(values) {
-    await finishWith(() => postDraft(draft, values));
+    await runFinalCommand(() => postDraft(draft, values));
     navigation.goBack();
   }
 
-  async function leaveAfter(command) {
-    await finishWith(command);
+  async function runCommandAndLeave(command) {
+    await runFinalCommand(command);
     navigation.dispatch(blockedAction);
   }
 
-  const keeping = useAction(() => leaveAfter(() => saveText(draft, form.values)));
-  const discarding = useAction(() => leaveAfter(() => discardDraft(draft)));
+  const keeping = useAction(() => runCommandAndLeave(() => saveText(draft, form.values)));
+  const discarding = useAction(() => runCommandAndLeave(() => discardDraft(draft)));
 
   usePreventRemove(!isDraftEmpty(draft), ({ data }) => {
     if (isFinishedRef.current) {

@@ -1,6 +1,4 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@components/molecules/EmptyState';
@@ -8,26 +6,22 @@ import { List } from '@components/organisms/List';
 import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
 
 import { CustomerCard } from './CustomerCard';
-import { IncompleteNotice } from './IncompleteNotice';
+import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
+import { useListRef } from '@hooks/useListRef';
 
 /** `rows` are those that match `searchText`. */
 export function CustomerList({ rows, searchText, onClearSearch }) {
   const { t } = useTranslation('customers');
   const isDownloaded = useIsDownloaded(['customers', 'tickets']);
   const syncNow = useSyncNow();
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchText]);
+  const listRef = useListRef(searchText);
 
   return (
     <List
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      header={isDownloaded ? null : <IncompleteNotice />}
+      header={isDownloaded ? null : <IncompleteListNotice />}
       emptyState={
         <EmptyState
           icon={faMagnifyingGlass}

@@ -15,7 +15,7 @@ import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
 import { useCustomerTickets } from '@hooks/useTickets';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 
-import { IncompleteNotice } from './IncompleteNotice';
+import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 
 /** Route parameters: `customerId`, and `view`, which is "open" or "all". */
 export function CustomerTicketsScreen({ navigation, route }) {
@@ -60,7 +60,7 @@ export function CustomerTicketsScreen({ navigation, route }) {
             key={view}
             data={ticketsByView[view]}
             renderItem={renderTicket}
-            header={isDownloaded ? null : <IncompleteNotice />}
+            header={isDownloaded ? null : <IncompleteListNotice />}
             onRefresh={syncNow}
             emptyState={
               <EmptyState

@@ -12,7 +12,7 @@ import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
 import { useCustomerVisits } from '@hooks/useVisits';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 
-import { IncompleteNotice } from './IncompleteNotice';
+import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 
 export function CustomerVisitsScreen({ navigation, route }) {
   const { customerId } = route.params;
@@ -29,7 +29,7 @@ export function CustomerVisitsScreen({ navigation, route }) {
           <List
             data={visits}
             renderItem={renderVisit}
-            header={isDownloaded ? null : <IncompleteNotice />}
+            header={isDownloaded ? null : <IncompleteListNotice />}
             onRefresh={syncNow}
             emptyState={
               <EmptyState

@@ -1,25 +1,18 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Notice } from '@components/molecules/Notice';
+import { useNavigation } from '@react-navigation/native';
 import { List } from '@components/organisms/List';
 import { TicketCard } from '@components/organisms/TicketCard';
 import { useStyles } from '@hooks/useStyles';
 import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
+import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
+import { useListRef } from '@hooks/useListRef';
 
 /** Scrolls back to the first row when `queryId` changes. */
 export function TicketList({ rows, queryId, emptyState }) {
-  const { t } = useTranslation('tickets');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const syncNow = useSyncNow();
   const isDownloaded = useIsDownloaded(['tickets']);
-  const listRef = useRef(null);
-
-  useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [queryId]);
+  const listRef = useListRef(queryId);
 
   function renderRow({ item: { ticket, customer } }) {
     return (
@@ -36,7 +29,7 @@ export function TicketList({ rows, queryId, emptyState }) {
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      header={isDownloaded ? null : <Notice message={t('list.downloading')} style={styles.notice} />}
+      header={isDownloaded ? null : <IncompleteListNotice />}
       emptyState={emptyState}
       onRefresh={syncNow}
       hasFloatingButton
@@ -46,5 +39,5 @@ export function TicketList({ rows, queryId, emptyState }) {
 }
 
 function createStyles({ spacing }) {
-  return { content: { paddingTop: spacing.xs }, notice: { marginBottom: spacing.md } };
+  return { content: { paddingTop: spacing.xs } };
 }

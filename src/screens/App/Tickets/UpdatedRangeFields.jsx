@@ -1,14 +1,14 @@
-import { format, parseISO } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeader } from '@components/molecules/SectionHeader';
-import { DateTimeInput } from '@components/organisms/DateTimeInput';
 import { useStyles } from '@hooks/useStyles';
+import { DayInput } from '@components/organisms/DayInput';
 
 /** `from` and `to` are `YYYY-MM-DD` or null. A day that would reverse the range moves the other end with it. */
 export function UpdatedRangeFields({ from, to, onChange }) {
   const { t } = useTranslation('tickets');
   const styles = useStyles(createStyles);
+  const inputProps = { isClearable: true, placeholder: t('filters.anyDay'), style: styles.field };
 
   function changeFirstDay(day) {
     onChange({ from: day, to: day && to && to < day ? day : to });
@@ -22,25 +22,10 @@ export function UpdatedRangeFields({ from, to, onChange }) {
     <>
       <SectionHeader title={t('filters.updated')} />
       <View style={styles.fields}>
-        <DayInput label={t('filters.from')} day={from} onChange={changeFirstDay} style={styles.field} />
-        <DayInput label={t('filters.to')} day={to} onChange={changeLastDay} style={styles.field} />
+        <DayInput label={t('filters.from')} day={from} onChange={changeFirstDay} {...inputProps} />
+        <DayInput label={t('filters.to')} day={to} onChange={changeLastDay} {...inputProps} />
       </View>
     </>
-  );
-}
-
-function DayInput({ day, onChange, ...inputProps }) {
-  const { t } = useTranslation('tickets');
-  return (
-    <DateTimeInput
-      mode="date"
-      hasYear
-      placeholder={t('filters.anyDay')}
-      value={day && parseISO(day)}
-      onChange={(date) => onChange(format(date, 'yyyy-MM-dd'))}
-      onClear={() => onChange(null)}
-      {...inputProps}
-    />
   );
 }
 

@@ -13,7 +13,7 @@ import { SectionRows } from '@components/organisms/SectionRows';
 import { useContacts } from '@hooks/useContacts';
 
 import { ContactSheet } from './ContactSheet';
-import { useContactLinks } from './useContactLinks';
+import { useContactLinks } from '@hooks/useContactLinks';
 
 export function ContactSection({ customerId }) {
   const { t } = useTranslation('customers');

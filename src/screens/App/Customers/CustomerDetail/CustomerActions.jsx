@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 
-import { useContactLinks } from './useContactLinks';
+import { useContactLinks } from '@hooks/useContactLinks';
 
 export function CustomerActions({ customer }) {
   const { t } = useTranslation('customers');

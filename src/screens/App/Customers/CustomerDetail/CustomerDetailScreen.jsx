@@ -4,13 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@components/atoms/IconButton';
-import { SkeletonList } from '@components/molecules/SkeletonList';
-import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
-import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useSyncNow } from '@hooks/useSyncStatus';
 
 import { InsightCards } from '../Insights/InsightCards';
 import { ContactSection } from './ContactSection';
@@ -21,19 +18,14 @@ import { DetailsSection } from './DetailsSection';
 import { TicketSection } from './TicketSection';
 import { UpcomingVisitSection } from './UpcomingVisitSection';
 import { useCustomerDeletion } from './useCustomerDeletion';
+import { RecordLoader } from '@components/organisms/RecordLoader';
 
 export function CustomerDetailScreen({ route }) {
   const { t } = useTranslation();
-  const customerQuery = useRecord('customers', route.params.customerId);
-  const isDownloaded = useIsDownloaded(['customers']);
-
-  if (customerQuery.data) {
-    return <CustomerDetail key={customerQuery.data.id} customer={customerQuery.data} />;
-  }
   return (
-    <Screen title={t('words.customer')}>
-      <QueryState query={customerQuery} unavailableState={isDownloaded ? undefined : <SkeletonList />} />
-    </Screen>
+    <RecordLoader resource="customers" recordId={route.params.customerId} title={t('words.customer')}>
+      {(customer) => <CustomerDetail key={customer.id} customer={customer} />}
+    </RecordLoader>
   );
 }
 

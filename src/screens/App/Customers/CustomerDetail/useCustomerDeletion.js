@@ -1,5 +1,4 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
-import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { showToast } from '@hooks/toast';
 import { useAction } from '@hooks/useAction';
 import { useAssertCustomerIsDeletable, useDeleteCustomer } from '@hooks/useCustomers';
 import { useFormatters } from '@hooks/useFormatters';
+import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
 
 /** Returns the function that explains why `customer` cannot be deleted, or asks and then deletes it. */
 export function useCustomerDeletion(customer) {
@@ -15,6 +15,7 @@ export function useCustomerDeletion(customer) {
   const { formatError } = useFormatters();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const assertIsDeletable = useAssertCustomerIsDeletable();
   const deleteCustomer = useDeleteCustomer();
 
@@ -25,12 +26,9 @@ export function useCustomerDeletion(customer) {
       await confirm({ title: t('delete.blockedTitle'), message: formatError(error), icon: faLock, hasCancel: false });
       return;
     }
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDeletion({
       title: t('delete.title'),
       message: t('delete.message', { name: customer.name }),
-      icon: faTrash,
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     // Leaving first keeps "No longer available" from showing while the screen slides out.

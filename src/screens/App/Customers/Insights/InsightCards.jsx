@@ -16,10 +16,11 @@ import { useStyles } from '@hooks/useStyles';
 import { ContractHoursCard } from './ContractHoursCard';
 import { InsightCard } from './InsightCard';
 import { MiniBarChart } from './MiniBarChart';
+import { ErrorNotice } from '@components/molecules/ErrorNotice';
 
 export function InsightCards({ customerId }) {
   const { t } = useTranslation('customers');
-  const { formatError, formatHours, formatMoney, formatNumber } = useFormatters();
+  const { formatHours, formatMoney, formatNumber } = useFormatters();
   const { currency } = useSession().desk;
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
@@ -27,7 +28,7 @@ export function InsightCards({ customerId }) {
   const isComplete = useAreInsightsComplete();
 
   if (error) {
-    return <Notice type="error" message={formatError(error)} actionLabel={t('actions.retry')} onAction={refetch} />;
+    return <ErrorNotice error={error} onRetry={refetch} />;
   }
   if (!insights) {
     return (

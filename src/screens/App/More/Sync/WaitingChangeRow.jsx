@@ -8,15 +8,14 @@ import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
-import { View } from 'react-native';
 
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { useChangeFormatters } from '@hooks/useChangeFormatters';
-import { useStyles } from '@hooks/useStyles';
 import { useChangeSubject } from '@hooks/useUnsentChanges';
 
 import { WaitingChangeStatus } from './WaitingChangeStatus';
+import { JoinedRow } from '@components/molecules/JoinedRow';
 
 const RESOURCE_ICONS = {
   members: faUser,
@@ -32,15 +31,14 @@ const RESOURCE_ICONS = {
   signatures: faSignature,
 };
 
-/** The rows of the virtualised list join up into one card. */
 export function WaitingChangeRow({ change, isFirst, isLast }) {
   const { operation, isHeld } = change;
-  const styles = useStyles(createStyles);
+
   const { formatChangeTitle } = useChangeFormatters();
   const subject = useChangeSubject(operation);
 
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <JoinedRow isFirst={isFirst} isLast={isLast}>
       <ListRow
         leading={<IconTile icon={RESOURCE_ICONS[operation.resource]} />}
         title={subject ? formatChangeTitle(operation, subject) : ' '}
@@ -48,14 +46,6 @@ export function WaitingChangeRow({ change, isFirst, isLast }) {
       >
         <WaitingChangeStatus operation={operation} isHeld={isHeld} />
       </ListRow>
-    </View>
+    </JoinedRow>
   );
-}
-
-function createStyles({ colors, radii }) {
-  return {
-    row: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.outlineVariant, backgroundColor: colors.surface },
-    firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-    lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  };
 }

@@ -1,7 +1,6 @@
 import { faClipboardList } from '@fortawesome/free-solid-svg-icons/faClipboardList';
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,18 +12,15 @@ import { useStyles } from '@hooks/useStyles';
 import { useIsWorkLogComplete } from '@hooks/useWorkLog';
 
 import { WorkLogSummary } from './WorkLogSummary';
+import { useListRef } from '@hooks/useListRef';
 
 export function WorkLogList({ workLog, onClearCustomer }) {
   const { filter, items, customersById, membersById } = workLog;
   const { t } = useTranslation('workLog');
   const styles = useStyles(createStyles);
   const isComplete = useIsWorkLogComplete();
-  const listRef = useRef(null);
+  const listRef = useListRef(JSON.stringify(filter));
   const unsentCount = items.filter(({ syncState }) => syncState).length;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter.firstDay, filter.lastDay, filter.userId, filter.customerId]);
 
   function renderWorkItem(item) {
     return (

@@ -5,7 +5,7 @@ import { EmptyState } from '@components/molecules/EmptyState';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
 
-/** Stands in for the summary during the first sync, when its totals could be partial. */
+/** Replaces the summary during the first sync, when its totals could be partial. */
 export function DownloadPendingState() {
   const { t } = useTranslation('signOff');
   const { isOnline, lastError, firstSyncFraction } = useSyncStatus();

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { useAction } from '@hooks/useAction';
-import { useUpdateTicket } from '@hooks/useTickets';
+import { useReopenTicket } from '@hooks/useTickets';
 
 /** Says why a resolved or closed ticket cannot be signed, and offers to reopen it. */
 export function FinishedTicketState({ ticket }) {
   const { t } = useTranslation('signOff');
-  const updateTicket = useUpdateTicket();
-  const reopening = useAction(() => updateTicket(ticket, { status: 'open' }));
+  const reopenTicket = useReopenTicket();
+  const reopening = useAction(() => reopenTicket(ticket));
 
   return (
     <ScrollBody>

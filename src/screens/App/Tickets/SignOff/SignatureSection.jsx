@@ -1,19 +1,18 @@
 import { isTicketOpen } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
-import { useFormatters } from '@hooks/useFormatters';
 import { useSignatures } from '@hooks/useSignatures';
 import { SignatureCard } from './SignatureCard';
 import { SignedSummarySheet } from './SignedSummarySheet';
 import { SignerRow } from './SignerRow';
+import { ErrorNotice } from '@components/molecules/ErrorNotice';
 
 /** Ticket Detail's signatures. Renders nothing for a ticket that has never been signed. */
 export function SignatureSection({ ticket }) {
   const { t } = useTranslation('signOff');
-  const { formatError } = useFormatters();
+
   const { data: signatures = [], error, refetch } = useSignatures(ticket.id);
   const [openSignatureId, setOpenSignatureId] = useState(null);
   const openSignature = signatures.find(({ id }) => id === openSignatureId);
@@ -21,7 +20,7 @@ export function SignatureSection({ ticket }) {
   const earlierSignatures = signatures.filter((signature) => !isCurrentSignature(signature, ticket));
 
   if (error) {
-    return <Notice type="error" message={formatError(error)} actionLabel={t('actions.retry')} onAction={refetch} />;
+    return <ErrorNotice error={error} onRetry={refetch} />;
   }
   return (
     <>

@@ -3,16 +3,15 @@ import { faEraser } from '@fortawesome/free-solid-svg-icons/faEraser';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Button } from '@components/atoms/Button';
-import { Notice } from '@components/molecules/Notice';
-import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
+import { ErrorNotice } from '@components/molecules/ErrorNotice';
 
 const MAX_FONT_SCALE_WITH_ICONS = 1.3;
 
 /** The buttons stay on one line at every text size, because a second line would take its height from the summary. */
 export function SigningFooter({ form, onClear }) {
   const { t } = useTranslation('signOff');
-  const { formatError } = useFormatters();
+
   const styles = useStyles(createStyles);
   const hasIcons = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICONS;
 
@@ -24,7 +23,7 @@ export function SigningFooter({ form, onClear }) {
 
   return (
     <>
-      {form.submitError && <Notice type="error" message={formatError(form.submitError)} />}
+      {form.submitError && <ErrorNotice error={form.submitError} />}
       <View style={styles.buttons}>
         <Button
           variant="tonal"

@@ -19,7 +19,7 @@ export function CommentsTab({ ticket, commentsQuery }) {
   );
 }
 
-/** Oldest first, opened at the newest. It follows the user's own new comment, and stays put for anyone else's. */
+/** Oldest first, opened at the newest. It scrolls to a new comment only if the user wrote it. */
 function CommentThread({ ticket, comments }) {
   const { t } = useTranslation('comments');
   const styles = useStyles(createStyles);

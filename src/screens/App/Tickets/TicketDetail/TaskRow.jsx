@@ -4,26 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { CheckboxRow } from '@components/molecules/CheckboxRow';
 import { SyncMark } from '@components/molecules/StatusChips';
 import { OverflowMenu } from '@components/organisms/OverflowMenu';
-import { useConfirm } from '@context/ConfirmContext';
 import { useAction } from '@hooks/useAction';
 import { useTaskCommands } from '@hooks/useTasks';
+import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
 
 export function TaskRow({ task, isReadOnly, onRename }) {
   const { t } = useTranslation('tickets');
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { setTaskDone, deleteTask } = useTaskCommands();
   const toggling = useAction((isDone) => setTaskDone(task, isDone));
   const deletion = useAction(deleteIfConfirmed);
 
   async function deleteIfConfirmed() {
-    const isConfirmed = await confirm({
-      title: t('tasks.deleteTitle'),
-      message: task.text,
-      icon: faTrash,
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deleteTask(task);
+    if (await confirmDeletion({ title: t('tasks.deleteTitle'), message: task.text })) await deleteTask(task);
   }
 
   const menu = (

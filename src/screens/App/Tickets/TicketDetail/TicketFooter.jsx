@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { useAction } from '@hooks/useAction';
-import { useUpdateTicket } from '@hooks/useTickets';
+import { useReopenTicket } from '@hooks/useTickets';
 import { SignOffButton } from '../SignOff/SignOffButton';
 
 export function TicketFooter({ ticket, onComment }) {
   const { t } = useTranslation('tickets');
-  const updateTicket = useUpdateTicket();
-  const reopening = useAction(() => updateTicket(ticket, { status: 'open' }));
+  const reopenTicket = useReopenTicket();
+  const reopening = useAction(() => reopenTicket(ticket));
 
   if (ticket.status === 'closed') {
     return <Button icon={faLockOpen} label={t('detail.reopen')} onPress={reopening.run} />;

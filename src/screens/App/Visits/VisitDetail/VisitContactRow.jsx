@@ -6,14 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@components/atoms/IconButton';
 import { ListRow } from '@components/molecules/ListRow';
 import { ActionSheet } from '@components/organisms/ActionSheet';
-import { useServices } from '@context/ServicesContext';
-import { useAction } from '@hooks/useAction';
+import { useContactLinks } from '@hooks/useContactLinks';
 
 /** Calls the only number at once, and otherwise asks whom to call. `contacts` all have a `phone`. */
 export function VisitContactRow({ contacts }) {
   const { t } = useTranslation('visitDetail');
-  const { externalLinks } = useServices();
-  const call = useAction((phone) => externalLinks.callPhone(phone));
+  const { callPhone } = useContactLinks();
   const [isChoosing, setIsChoosing] = useState(false);
   const [firstContact, ...otherContacts] = contacts;
   const hasChoice = otherContacts.length > 0;
@@ -31,7 +29,7 @@ export function VisitContactRow({ contacts }) {
             variant="tonal"
             icon={faPhone}
             label={hasChoice ? t('contact.choose') : t('contact.call', { name: firstContact.name })}
-            onPress={() => (hasChoice ? setIsChoosing(true) : call.run(firstContact.phone))}
+            onPress={() => (hasChoice ? setIsChoosing(true) : callPhone(firstContact.phone))}
           />
         }
       />
@@ -42,7 +40,7 @@ export function VisitContactRow({ contacts }) {
             icon: faPhone,
             label: name,
             description: [role, phone].filter(Boolean).join(' · '),
-            onPress: () => call.run(phone),
+            onPress: () => callPhone(phone),
           }))}
           onDismiss={() => setIsChoosing(false)}
         />

@@ -1,8 +1,12 @@
 import { VisitDetail } from './VisitDetail';
-import { VisitLoader } from './VisitLoader';
+import { useTranslation } from 'react-i18next';
+import { RecordLoader } from '@components/organisms/RecordLoader';
 
 export function VisitDetailScreen({ route }) {
+  const { t } = useTranslation();
   return (
-    <VisitLoader visitId={route.params.visitId}>{(visit) => <VisitDetail key={visit.id} visit={visit} />}</VisitLoader>
+    <RecordLoader resource="visits" recordId={route.params.visitId} title={t('words.visit')}>
+      {(visit) => <VisitDetail key={visit.id} visit={visit} />}
+    </RecordLoader>
   );
 }

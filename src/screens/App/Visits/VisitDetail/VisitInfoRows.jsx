@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useContacts } from '@hooks/useContacts';
-import { useCurrentMember, useMembersById } from '@hooks/useMembers';
+import { useCurrentMember, useFormatMemberName } from '@hooks/useMembers';
 
 import { ReturnTripRow } from './ReturnTripRow';
 import { VisitContactRow } from './VisitContactRow';
@@ -14,7 +14,7 @@ import { VisitTicketRow } from './VisitTicketRow';
 export function VisitInfoRows({ visit, customer, canEdit }) {
   const { t } = useTranslation('visitDetail');
   const member = useCurrentMember();
-  const technician = useMembersById().get(visit.technicianId);
+  const formatMemberName = useFormatMemberName();
   const { data: contacts = [] } = useContacts(visit.customerId);
   const callableContacts = [...contacts, customer].filter((contact) => contact?.phone);
   const hasReturnRow = visit.returnMileageKm !== null || (canEdit && visit.status === 'completed');
@@ -25,11 +25,7 @@ export function VisitInfoRows({ visit, customer, canEdit }) {
       {(canEdit || Boolean(visit.ticketId)) && <VisitTicketRow visit={visit} />}
       {callableContacts.length > 0 && <VisitContactRow contacts={callableContacts} />}
       {visit.technicianId !== member.userId && (
-        <ListRow
-          icon={faHelmetSafety}
-          label={t('role.technician')}
-          title={technician?.displayName ?? t('words.formerMember')}
-        />
+        <ListRow icon={faHelmetSafety} label={t('role.technician')} title={formatMemberName(visit.technicianId)} />
       )}
       {Boolean(visit.notes) && <ListRow icon={faNoteSticky} label={t('words.notes')} title={visit.notes} />}
     </RowGroup>

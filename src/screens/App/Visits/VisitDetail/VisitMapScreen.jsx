@@ -9,10 +9,15 @@ import { useRecord } from '@hooks/useWorkspaceQuery';
 import { SiteMap } from '@map/SiteMap';
 
 import { useOpenInMaps } from './useOpenInMaps';
-import { VisitLoader } from './VisitLoader';
+import { RecordLoader } from '@components/organisms/RecordLoader';
 
 export function VisitMapScreen({ route }) {
-  return <VisitLoader visitId={route.params.visitId}>{(visit) => <VisitMap visit={visit} />}</VisitLoader>;
+  const { t } = useTranslation();
+  return (
+    <RecordLoader resource="visits" recordId={route.params.visitId} title={t('words.visit')}>
+      {(visit) => <VisitMap visit={visit} />}
+    </RecordLoader>
+  );
 }
 
 function VisitMap({ visit }) {

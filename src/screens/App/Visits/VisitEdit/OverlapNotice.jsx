@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { findOverlappingVisits } from '@calculations/visitOverlap';
 import { Notice } from '@components/molecules/Notice';
 import { useFormatters } from '@hooks/useFormatters';
-import { useCurrentMember, useMembersById } from '@hooks/useMembers';
+import { useCurrentMember, useFormatMemberName } from '@hooks/useMembers';
 import { useVisitSchedule } from '@hooks/useVisits';
 
 export function OverlapNotice({ visitId, technicianId, plannedStart, plannedEnd }) {
   const { t } = useTranslation('visits');
   const { formatDayAndTime, formatTime } = useFormatters();
   const { userId } = useCurrentMember();
-  const membersById = useMembersById();
+  const formatMemberName = useFormatMemberName();
   const { data: schedule } = useVisitSchedule();
   const overlappingVisits = useMemo(
     () => findOverlappingVisits(schedule?.visits ?? [], { id: visitId, technicianId, plannedStart, plannedEnd }),
@@ -23,7 +23,7 @@ export function OverlapNotice({ visitId, technicianId, plannedStart, plannedEnd 
   const [firstVisit, ...otherVisits] = overlappingVisits;
   const formatStart = isSameDay(firstVisit.plannedStart, plannedStart) ? formatTime : formatDayAndTime;
   const first = t(technicianId === userId ? 'overlap.own' : 'overlap.other', {
-    name: membersById.get(technicianId)?.displayName ?? t('words.formerMember'),
+    name: formatMemberName(technicianId),
     time: formatStart(firstVisit.plannedStart),
     customer: schedule.customersById.get(firstVisit.customerId)?.name ?? t('words.customer'),
   });

@@ -13,8 +13,8 @@ import { Text } from '@components/atoms/Text';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
-import { useTicket } from '@hooks/useTickets';
 import { VISIT_STATUS_TONES } from '@themes/statusTones';
+import { useRecord } from '@hooks/useWorkspaceQuery';
 
 const TWENTY_FOUR_HOUR_TEXT_LENGTH = '00:00'.length;
 
@@ -24,7 +24,7 @@ export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
   const { formatDayLabel, formatTicketLabel, formatTime } = useFormatters();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const { data: ticket } = useTicket(visit.ticketId);
+  const { data: ticket } = useRecord('tickets', visit.ticketId);
   const { plannedStart, plannedEnd } = visit;
   const startText = formatTime(plannedStart);
   const startDayText = formatDayLabel(plannedStart);

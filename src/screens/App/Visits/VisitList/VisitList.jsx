@@ -3,9 +3,8 @@ import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupVisitsByDay } from '@calculations/visitGroups';
-import { Notice } from '@components/molecules/Notice';
 import { List } from '@components/organisms/List';
-import { useCurrentMember, useMembersById } from '@hooks/useMembers';
+import { useCurrentMember, useFormatMemberName } from '@hooks/useMembers';
 import { useStyles } from '@hooks/useStyles';
 import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
 
@@ -13,12 +12,13 @@ import { EmptyVisitList } from './EmptyVisitList';
 import { VisitCard } from './VisitCard';
 import { EmptyTodayRow, PastDivider, VisitGroupHeader } from './VisitGroupRows';
 import { buildVisitListRows } from './visitListRows';
+import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 
 export function VisitList({ visits, customersById, isTeamView, todayMs }) {
   const { t } = useTranslation('visits');
   const styles = useStyles(createStyles);
   const { userId } = useCurrentMember();
-  const membersById = useMembersById();
+  const formatMemberName = useFormatMemberName();
   const isDownloaded = useIsDownloaded(['visits']);
   const syncNow = useSyncNow();
   const listRef = useRef(null);
@@ -31,7 +31,7 @@ export function VisitList({ visits, customersById, isTeamView, todayMs }) {
 
   function getTechnicianName({ technicianId }) {
     if (technicianId === userId) return t('words.you');
-    return membersById.get(technicianId)?.displayName ?? t('words.formerMember');
+    return formatMemberName(technicianId);
   }
 
   function renderRow({ item: { type, group, visit } }) {
@@ -55,7 +55,7 @@ export function VisitList({ visits, customersById, isTeamView, todayMs }) {
       data={rows}
       renderItem={renderRow}
       getItemType={getRowType}
-      header={isPartial ? <Notice type="neutral" message={t('list.downloading')} style={styles.notice} /> : null}
+      header={isPartial ? <IncompleteListNotice /> : null}
       emptyState={<EmptyVisitList hasTeamVisits={visits.length > 0} />}
       onRefresh={syncNow}
       hasFloatingButton
@@ -69,5 +69,5 @@ function getRowType(row) {
 }
 
 function createStyles({ spacing }) {
-  return { content: { paddingTop: spacing.md }, notice: { marginBottom: spacing.sm } };
+  return { content: { paddingTop: spacing.md } };
 }

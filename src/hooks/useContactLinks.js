@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@context/ServicesContext';
-import { showToast } from '@hooks/toast';
+import { showToast } from './toast';
 
-/** Opens the dialler or the mail app, and says so when the phone has none. */
+/** Opens the dialer or the mail app, and says so when the phone has none. */
 export function useContactLinks() {
-  const { t } = useTranslation('customers');
+  const { t } = useTranslation();
   const { externalLinks } = useServices();
 
   async function openLink(open, failureKey) {
@@ -17,7 +17,7 @@ export function useContactLinks() {
   }
 
   return {
-    callPhone: (phone) => openLink(() => externalLinks.callPhone(phone), 'detail.callFailed'),
-    composeEmail: (email) => openLink(() => externalLinks.composeEmail(email), 'detail.emailFailed'),
+    callPhone: (phone) => openLink(() => externalLinks.callPhone(phone), 'links.callFailed'),
+    composeEmail: (email) => openLink(() => externalLinks.composeEmail(email), 'links.emailFailed'),
   };
 }

@@ -1,18 +1,17 @@
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { useTranslation } from 'react-i18next';
-
-import { Notice } from '@components/molecules/Notice';
 import { useTheme } from '@context/ThemeContext';
+import { Notice } from './Notice';
 
 /** The header of a list whose records are still being downloaded. */
-export function IncompleteNotice() {
-  const { t } = useTranslation('customers');
+export function IncompleteListNotice() {
+  const { t } = useTranslation();
   const { spacing } = useTheme();
   return (
     <Notice
       type="neutral"
       icon={faCloudArrowDown}
-      message={t('list.downloading')}
+      message={t('states.incompleteList')}
       style={{ marginBottom: spacing.md }}
     />
   );

@@ -3,7 +3,7 @@ import { lightColors as colors } from '@themes/colors';
 import { markup } from './markup';
 
 // iOS ignores @page, breaks pages inside table rows and may omit backgrounds, so rows are blocks and rules are borders.
-export const SERVICE_REPORT_STYLES = markup`<style>
+const PRINT_STYLES = markup`<style>
   @page {
     margin: 14mm 16mm 16mm;
     @bottom-right { content: counter(page) ' / ' counter(pages); font: 8.5pt sans-serif; color: ${colors.inkSubtle}; }
@@ -42,3 +42,21 @@ export const SERVICE_REPORT_STYLES = markup`<style>
   .signature img { display: block; height: 76pt; margin-bottom: 3pt; max-width: 100%; object-fit: contain; }
   .signer { padding-top: 4pt; border-top: 0.75pt solid ${colors.outline}; }
 </style>`;
+
+/**
+ * Returns the HTML of a PDF. It loads nothing from a network.
+ * @param {{ title: string, locale?: string, styles?: object, body: object }} document `styles` and `body` are `markup`
+ */
+export function buildPrintDocument({ title, locale = '', styles = false, body }) {
+  return markup`<!DOCTYPE html>
+<html lang="${locale}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${title}</title>
+${PRINT_STYLES}
+${styles}
+</head>
+<body>${body}</body>
+</html>`.source;
+}

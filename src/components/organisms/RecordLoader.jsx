@@ -1,0 +1,18 @@
+import { SkeletonList } from '@components/molecules/SkeletonList';
+import { useIsDownloaded } from '@hooks/useSyncStatus';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+import { QueryState } from './QueryState';
+import { Screen } from './Screen';
+
+/** Renders `children(record)`, or a screen named `title` with the loading, error or unavailable state. */
+export function RecordLoader({ resource, recordId, title, children }) {
+  const recordQuery = useRecord(resource, recordId);
+  const isDownloaded = useIsDownloaded([resource]);
+
+  if (recordQuery.data) return children(recordQuery.data);
+  return (
+    <Screen title={title}>
+      <QueryState query={recordQuery} unavailableState={isDownloaded ? undefined : <SkeletonList />} />
+    </Screen>
+  );
+}
