@@ -122,6 +122,18 @@ test('field case 25: a signature taken in dark mode reaches the server as dark i
   });
 });
 
+test('the pad and Accept are in view on a 320 × 568 phone with a long summary', async ({ phone, page, desk }) => {
+  const { id: ticketId } = await createSignableTicket(desk);
+  await desk.technician.api.createComment({ ticketId, internal: false, body: 'Replaced the toner.\n'.repeat(40) });
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openSigning(phone, desk.technician);
+
+  await expect(getSignaturePad(page)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Total costs')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Accept' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a stroke that leaves the pad keeps its ink inside', async ({ phone, page, desk }) => {
   await createSignableTicket(desk);
   await openSigning(phone, desk.technician);
@@ -150,6 +162,8 @@ test('a cost edited after signing changes neither the signed summary nor the rep
   await openReview(phone, desk.technician);
   await takeSignOff(page, SIGNER_NAME);
   await expect.poll(() => desk.manager.api.listRecords('signatures')).toHaveLength(1);
+  // Once the signature is sent, the server's re-encoded image replaces the queued file.
+  await expect(page.getByText('Pending').filter({ visible: true })).toHaveCount(0);
   const expectedReport = await shareReport(phone);
 
   await desk.manager.api.updateRecord('costs', cost.id, { unitPrice: '99.00' });

@@ -96,10 +96,10 @@ test('sign-off preparation', async ({ phone, page, desk, capture }) => {
   await expect(getButton(page, 'Complete visit')).toBeVisible();
   await capture('sign-off-review-not-ready');
 
-  await getButton(page, 'Add a note on the work done').click();
+  await getButton(page, 'Add note').click();
   await page.getByRole('textbox', { name: 'Work done' }).fill('Cleaned the rollers and replaced the separation pad.');
   await capture('sign-off-note');
-  await getButton(page, 'Add note').click();
+  await getButton(page, 'Save note').click();
   await handToCustomer(page);
   await fillSignature(page, SIGNER_NAME);
   await page.evaluate(() => {

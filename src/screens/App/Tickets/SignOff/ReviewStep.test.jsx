@@ -21,10 +21,10 @@ describe('ReviewStep', () => {
 
   it('adds a note to the summary as a public comment', async () => {
     const app = await renderSignOff();
-    await pressButton(app, 'Add a note on the work done');
+    await pressButton(app, 'Add note');
     await app.user.paste(await screen.findByLabelText('Work done'), ' Replaced the toner. ');
 
-    await pressButton(app, 'Add note');
+    await pressButton(app, 'Save note');
 
     expect(await screen.findByText('Replaced the toner.')).toBeOnTheScreen();
     expect(app.backend.listRecords('comments')).toMatchObject([{ body: 'Replaced the toner.', internal: false }]);

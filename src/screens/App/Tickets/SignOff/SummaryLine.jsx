@@ -12,7 +12,7 @@ export function SummaryLine({ label, detail, value, ...textProps }) {
         {label}
         {Boolean(detail) && (
           // No-break spaces keep the calculation on one line.
-          <Text {...textProps} color="onSurfaceSubtle">{` · ${detail.replaceAll(' ', '\u00a0')}`}</Text>
+          <Text {...textProps} color="onSurfaceSubtle">{` (${detail.replaceAll(' ', '\u00a0')})`}</Text>
         )}
       </Text>
       <Text {...textProps} isTabular align="right" style={styles.value}>

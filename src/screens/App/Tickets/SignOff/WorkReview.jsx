@@ -1,8 +1,6 @@
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { isTicketSignable } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@components/atoms/Button';
 import { Notice } from '@components/molecules/Notice';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { ScrollBody } from '@components/organisms/ScrollBody';
@@ -20,15 +18,12 @@ export function WorkReview({ draft: { ticket, workSummary } }) {
         <Notice title={t(`notSignable.${ticket.status}`)} message={t('errors.ticket_not_signable')} />
       )}
       <OnSiteVisitNotice ticketId={ticket.id} />
-      <SectionHeader title={t('review.heading')} />
-      <WorkSummaryCard workSummary={workSummary} />
-      <Button
-        variant="tonal"
-        size="small"
-        icon={faPlus}
-        label={t('note.add')}
-        onPress={() => setIsNoteSheetOpen(true)}
+      <SectionHeader
+        title={t('review.heading')}
+        actionLabel={t('note.add')}
+        onAction={() => setIsNoteSheetOpen(true)}
       />
+      <WorkSummaryCard workSummary={workSummary} />
       {isNoteSheetOpen && <PublicNoteSheet ticketId={ticket.id} onDismiss={() => setIsNoteSheetOpen(false)} />}
     </ScrollBody>
   );
