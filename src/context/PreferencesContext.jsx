@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { readPreferences, writePreferences } from '@services/storage/preferenceStorage';
 import { useServices } from './ServicesContext';
 
@@ -9,6 +9,8 @@ const PreferencesContext = createContext(null);
 export function PreferencesProvider({ children }) {
   const { keyValueStorage } = useServices();
   const [storedPreferences, setStoredPreferences] = useState(null);
+  // An async flow can call an `updatePreferences` from an earlier render, so changes are merged into the latest value.
+  const latestPreferencesRef = useRef(null);
 
   useEffect(() => {
     readPreferences(keyValueStorage).then(setStoredPreferences);
@@ -16,7 +18,8 @@ export function PreferencesProvider({ children }) {
 
   const value = useMemo(() => {
     async function updatePreferences(changes) {
-      const nextPreferences = { ...storedPreferences, ...changes };
+      const nextPreferences = { ...storedPreferences, ...latestPreferencesRef.current, ...changes };
+      latestPreferencesRef.current = nextPreferences;
       setStoredPreferences(nextPreferences);
       await writePreferences(keyValueStorage, nextPreferences);
     }

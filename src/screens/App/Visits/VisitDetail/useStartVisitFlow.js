@@ -50,8 +50,7 @@ export function useStartVisitFlow(visit) {
 
   async function offerAlwaysPermission(permission) {
     if (hasSeenAlwaysExplanation || findLocationProblem(permission) || permission.background === 'granted') return;
-    // This `updatePreferences` predates the battery warning's flag and would otherwise overwrite it.
-    await updatePreferences({ hasSeenBatteryWarning: true, hasSeenAlwaysExplanation: true });
+    await updatePreferences({ hasSeenAlwaysExplanation: true });
     const isAccepted = await confirm({
       icon: faLocationCrosshairs,
       title: t('always.title'),
