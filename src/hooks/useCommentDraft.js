@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { isDraftEmpty } from '@calculations/commentDraft';
 import {
   discardCommentDraft,
+  listOrphanedDrafts,
   postCommentDraft,
   readCommentDraft,
   saveDraftText,
@@ -24,6 +25,16 @@ export function useCommentDraft(parent) {
 export function useUnpostedDraft(parent) {
   const { data: draft } = useDraftQuery(parent, 'preview');
   return draft && !isDraftEmpty(draft) ? draft : null;
+}
+
+/** @returns {import('@repositories/commentDraftRepository').CommentDraft[]} empty while loading */
+export function useOrphanedDrafts() {
+  const { data: drafts = [] } = useWorkspaceQuery({
+    queryKey: [DRAFT_QUERY_KEY, 'orphaned'],
+    resources: ['tickets', 'visits'],
+    read: listOrphanedDrafts,
+  });
+  return drafts;
 }
 
 export function useDraftPhotoUri(photo) {

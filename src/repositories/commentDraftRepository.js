@@ -3,6 +3,7 @@ import { createCommentDraftStorage } from '@services/storage/commentDraftStorage
 import { addComment } from './commentRepository';
 import { createId } from './recordOperations';
 import { filterExistingFiles } from './mediaRepository';
+import { isDraftEmpty } from '@calculations/commentDraft';
 
 /** @typedef {import('@services/storage/commentDraftStorage').CommentDraft} CommentDraft */
 
@@ -61,6 +62,21 @@ export function discardCommentDraft(workspace, draft) {
     await getDraftStorage(workspace).deleteDraft(draft.parent);
     await Promise.all(photos.map(({ path }) => workspace.services.fileStorage.deleteFile(path)));
   });
+}
+
+/** @returns {Promise<CommentDraft[]>} the drafts whose ticket or visit has been deleted, which no other screen shows */
+export async function listOrphanedDrafts(workspace) {
+  const drafts = await getDraftStorage(workspace).listDrafts();
+  const orphanFlags = await Promise.all(drafts.map((draft) => isDraftOrphaned(workspace, draft)));
+  return drafts.filter((_, index) => orphanFlags[index]);
+}
+
+async function isDraftOrphaned(workspace, draft) {
+  const { ticketId, visitId } = draft.parent;
+  const resource = visitId ? 'visits' : 'tickets';
+  if (isDraftEmpty(draft) || !workspace.records.isComplete(resource)) return false;
+  const parentRecord = await workspace.records.getRecord(resource, visitId ?? ticketId);
+  return parentRecord === null && !(await isDraftPosted(workspace, draft));
 }
 
 function createEmptyDraft(id, parent) {

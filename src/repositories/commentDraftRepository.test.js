@@ -1,6 +1,12 @@
 import { listOutboxFileNames, openDraftPhone } from '../../dev/testing/openDraftPhone';
 import { MANAGER, TECHNICIAN } from '../../dev/testing/recordFactories';
-import { discardCommentDraft, postCommentDraft, readCommentDraft, saveDraftText } from './commentDraftRepository';
+import {
+  discardCommentDraft,
+  listOrphanedDrafts,
+  postCommentDraft,
+  readCommentDraft,
+  saveDraftText,
+} from './commentDraftRepository';
 import { addComment } from './commentRepository';
 import { pickDraftPhotos } from './draftPhotoRepository';
 
@@ -93,4 +99,11 @@ it('deletes the text and files of a discarded draft', async () => {
 
   expect((await readCommentDraft(workspace, parent)).body).toBe('');
   expect(await listOutboxFileNames(workspace)).toEqual([]);
+});
+
+it('does not list a draft as orphaned while its ticket exists', async () => {
+  const { workspace, draft } = await openDraftPhone();
+  await saveDraftText(workspace, draft, TEXT);
+
+  expect(await listOrphanedDrafts(workspace)).toEqual([]);
 });

@@ -4,11 +4,12 @@ import { Chip } from '@components/atoms/Chip';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { useSyncStatus } from '@hooks/useSyncStatus';
+import { useOrphanedDrafts } from '@hooks/useCommentDraft';
 
 export function SyncRow({ onPress }) {
   const { t } = useTranslation('more');
   const { waitingCount, failedCount, unreadableCount, isFirstSyncComplete } = useSyncStatus();
-  const problemCount = failedCount + unreadableCount;
+  const problemCount = failedCount + unreadableCount + useOrphanedDrafts().length;
   const unsentCount = waitingCount + problemCount;
 
   function getSubtitle() {

@@ -14,20 +14,26 @@ import { useFailedChanges, useWaitingChanges } from '@hooks/useUnsentChanges';
 import { SyncFooter } from './SyncFooter';
 import { SyncSummaryCard } from './SyncSummaryCard';
 import { WaitingChangeRow } from './WaitingChangeRow';
+import { useOrphanedDrafts } from '@hooks/useCommentDraft';
+import { OrphanedDraftCard } from './OrphanedDraftCard';
 
 export function SyncScreen() {
   const { t } = useTranslation('sync');
   const styles = useStyles(createStyles);
   const syncNow = useSyncNow();
   const waitingChanges = useWaitingChanges();
-  const hasFailedChanges = useFailedChanges().length > 0;
+  const orphanedDrafts = useOrphanedDrafts();
+  const needsAttention = useFailedChanges().length + orphanedDrafts.length > 0;
   const hasWaitingChanges = waitingChanges.length > 0;
 
   const header = (
     <View style={[styles.header, hasWaitingChanges && styles.headerAboveRows]}>
       <SyncSummaryCard />
-      {hasFailedChanges && <SectionHeader title={t('needsAttention')} />}
+      {needsAttention && <SectionHeader title={t('needsAttention')} />}
       <FailedChanges />
+      {orphanedDrafts.map((draft) => (
+        <OrphanedDraftCard key={draft.id} draft={draft} />
+      ))}
       {hasWaitingChanges && <SectionHeader title={t('waiting')} />}
     </View>
   );
@@ -44,7 +50,7 @@ export function SyncScreen() {
         ListFooterComponent={<SyncFooter />}
         emptyState={
           <>
-            {!hasFailedChanges && (
+            {!needsAttention && (
               <EmptyState icon={faCircleCheck} title={t('empty.title')} message={t('empty.message')} />
             )}
             <SyncFooter />
