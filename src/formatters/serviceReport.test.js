@@ -73,7 +73,7 @@ describe('buildServiceReport', () => {
   it("is written in the user's language, with the signed currency", () => {
     const report = buildReport({ ...buildWork('Tóner'), language: 'es', locale: 'es-ES', currency: 'EUR' });
 
-    expect(getBodyText(report)).toContain('Costes Tóner 3 × 12,50 € 37,50 € Total de costes 37,50 €');
+    expect(getBodyText(report)).toContain('Costos Tóner 3 × 12,50 € 37,50 € Total de costos 37,50 €');
   });
 
   it.each([

@@ -60,7 +60,7 @@ it('starts unpaused high-accuracy updates in a foreground service, announced in 
     showsBackgroundLocationIndicator: true,
     foregroundService: {
       notificationTitle: 'Registrando el kilometraje',
-      notificationBody: 'El GPS se apaga cuando pulsas Llegar.',
+      notificationBody: 'El GPS se apaga cuando tocas Llegar.',
     },
   });
 });
