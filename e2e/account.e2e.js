@@ -14,7 +14,7 @@ async function launchWithUnsentComment({ phone, page, desk, t }) {
   return allowUploads;
 }
 
-test('acceptance 1: a first sign-in leads to Connect Desk, and an empty desk has no customers', async ({
+test('Acceptance check 1: a first sign-in leads to Connect Desk, and an empty desk has no customers', async ({
   phone,
   page,
   server,
@@ -51,6 +51,16 @@ test('a wrong code is refused, and the mailed code works when pasted with its se
   await page.keyboard.insertText(`Your code is ${code.slice(0, 3)} ${code.slice(3)}. It works for 10 minutes.`);
 
   await expect(page.getByRole('tab', { name: 'Visits' })).toBeVisible();
+});
+
+test('the sign-in form stays in view when the keyboard takes half of the screen', async ({ phone, page }) => {
+  await phone.launch();
+  await page.getByRole('textbox', { name: 'Work email' }).click();
+
+  await page.setViewportSize({ width: 390, height: 320 });
+
+  await expect(page.getByRole('textbox', { name: 'Work email' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Sign in with platform account' })).toBeInViewport({ ratio: 1 });
 });
 
 test('sign-in fails after 15 s without a response', async ({ phone, page, desk }) => {

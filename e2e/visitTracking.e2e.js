@@ -32,7 +32,7 @@ test('Acceptance check 6: a tracked 12.3 km drive ends on site with its mileage'
   await phone.expectAccessible();
 });
 
-test('Acceptance check 6: the battery warning shows only once', async ({ phone, page, desk, t }) => {
+test('the battery warning shows only once', async ({ phone, page, desk, t }) => {
   const { api } = desk.technician;
   const firstVisit = await api.createVisit();
   const bakery = await api.createCustomer({ name: 'Kiln Bakery' });
