@@ -1,10 +1,8 @@
 import { addContact, addCustomer, openCustomer, requestCustomerDeletion } from './steps/customers.js';
-import { deleteAndConfirm, fillCost, getButton, getSheet, pickDateOrTime, saveSheet } from './steps/scheduling.js';
 import { expect, test } from './support/fixtures.js';
-
-function pollRecords(desk, resource) {
-  return expect.poll(() => desk.manager.api.listRecords(resource));
-}
+import { deleteAndConfirm, getButton, getSheet, pickDateOrTime, saveSheet } from './steps/controls.js';
+import { fillCost } from './steps/entries.js';
+import { pollRecords } from './steps/server.js';
 
 /** Opens Harbor Dental and waits until its figures are final. */
 async function launchOnCustomer(phone, member) {

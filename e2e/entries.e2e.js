@@ -1,19 +1,10 @@
-import { deleteAndConfirm, fillCost, getButton, getSheet, saveSheet } from './steps/scheduling.js';
-import { openTicket } from './steps/tickets.js';
 import { expect, test } from './support/fixtures.js';
+import { deleteAndConfirm, getButton, getSheet, saveSheet } from './steps/controls.js';
+import { fillCost, openTimeAndCosts } from './steps/entries.js';
+import { pollRecords } from './steps/server.js';
 
 const LONG_DESCRIPTION =
   'Replacement network interface card for the reception printer, with mounting bracket and a shielded two-metre patch cable';
-
-async function openTimeAndCosts(phone, member) {
-  await phone.launchSignedIn(member);
-  await openTicket(phone, 'Printer offline');
-  await phone.page.getByRole('tab', { name: 'Time & costs' }).click();
-}
-
-function pollRecords(desk, resource) {
-  return expect.poll(() => desk.manager.api.listRecords(resource));
-}
 
 /** Fails when the element is cut off by the viewport or an ancestor, or when its own content overflows it. */
 async function expectFullyVisible(locator) {
@@ -22,9 +13,9 @@ async function expectFullyVisible(locator) {
   expect(await locator.evaluate((element) => element.scrollWidth - element.clientWidth)).toBeLessThanOrEqual(0);
 }
 
-test('time is added to a ticket, edited and deleted', async ({ phone, page, desk }) => {
+test('time is added to a ticket, edited and deleted', async ({ phone, page, desk, t }) => {
   const ticket = await desk.manager.api.createTicket();
-  await openTimeAndCosts(phone, desk.technician);
+  await openTimeAndCosts(phone, desk.technician, t);
 
   await getButton(page, 'Add time').click();
   await page.getByRole('textbox', { name: 'Duration' }).fill('1h30');
@@ -72,11 +63,11 @@ test('a cost is added to a visit, edited and deleted', async ({ phone, page, des
 test.describe('on a 320 pt screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
-  test('field case 19: a 120-character description hides no amount or control', async ({ phone, page, desk }) => {
+  test('Field case 19: a 120-character description hides no amount or control', async ({ phone, page, desk, t }) => {
     const { api } = desk.technician;
     const ticket = await api.createTicket();
     await api.createCost({ ticketId: ticket.id, description: LONG_DESCRIPTION, quantity: '12', unitPrice: '1049.95' });
-    await openTimeAndCosts(phone, desk.technician);
+    await openTimeAndCosts(phone, desk.technician, t);
 
     const row = getButton(page, LONG_DESCRIPTION);
     await expectFullyVisible(row.getByText(LONG_DESCRIPTION));

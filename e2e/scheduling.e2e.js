@@ -1,11 +1,8 @@
-import { chooseOption, deleteAndConfirm, getButton, getSheet, pickDateOrTime, saveSheet } from './steps/scheduling.js';
 import { expect, test } from './support/fixtures.js';
+import { chooseOption, deleteAndConfirm, getButton, getSheet, pickDateOrTime, saveSheet } from './steps/controls.js';
+import { pollRecords } from './steps/server.js';
 
 test.use({ timezoneId: 'America/Montevideo' });
-
-function pollVisits(desk) {
-  return expect.poll(() => desk.manager.api.listRecords('visits'));
-}
 
 async function openNewVisit(phone, member) {
   await phone.launchSignedIn(member);
@@ -31,7 +28,7 @@ test('a technician schedules a visit for a ticket', async ({ phone, page, desk }
   await getButton(page, 'Save visit').click();
 
   await expect(getButton(page, /2:15\sPM.*Harbor Dental.*Scheduled.*#1 Printer offline/)).toBeVisible();
-  await pollVisits(desk).toMatchObject([
+  await pollRecords(desk, 'visits').toMatchObject([
     {
       ticketId: ticket.id,
       technicianId: desk.technician.id,
@@ -59,7 +56,7 @@ test('a visit and its new customer, entered offline, arrive after a restart', as
   await phone.restart();
   await phone.goOnline();
 
-  await pollVisits(desk).toMatchObject([{ address: 'José Martí 3240' }]);
+  await pollRecords(desk, 'visits').toMatchObject([{ address: 'José Martí 3240' }]);
 });
 
 test("a manager's visit for a technician appears on that technician's phone", async ({ phone, secondPhone, desk }) => {
@@ -75,14 +72,14 @@ test("a manager's visit for a technician appears on that technician's phone", as
   await secondPhone.expectAccessible();
 });
 
-test('field case 2: a double tap on Save visit creates one visit', async ({ phone, page, desk }) => {
+test('Field case 2: a double tap on Save visit creates one visit', async ({ phone, page, desk }) => {
   await desk.manager.api.createCustomer();
   await openNewVisit(phone, desk.technician);
   await chooseOption(page, /^Customer/, 'Harbor Dental');
 
   await getButton(page, 'Save visit').dblclick();
 
-  await pollVisits(desk).toHaveLength(1);
+  await pollRecords(desk, 'visits').toHaveLength(1);
   await phone.openTab('visits');
   await expect(getButton(page, /Harbor Dental.*Scheduled/)).toHaveCount(1);
 });
@@ -97,7 +94,7 @@ test('editing a visit moves it and keeps its duration', async ({ phone, page, de
   await pickDateOrTime(page, 'Starts, time', '16:00');
   await getButton(page, 'Save visit').click();
 
-  await pollVisits(desk).toMatchObject([
+  await pollRecords(desk, 'visits').toMatchObject([
     { plannedStart: '2040-03-05T19:00:00.000Z', plannedEnd: '2040-03-05T20:30:00.000Z' },
   ]);
 });
@@ -114,7 +111,7 @@ test('a tap on the map sets the pin', async ({ phone, page, desk }) => {
   await saveSheet(page, 'Use this pin');
   await getButton(page, 'Save visit').click();
 
-  await pollVisits(desk).toMatchObject([{ lat: expect.closeTo(-34.9, 0), lng: expect.closeTo(-56.2, 0) }]);
+  await pollRecords(desk, 'visits').toMatchObject([{ lat: expect.closeTo(-34.9, 0), lng: expect.closeTo(-56.2, 0) }]);
 });
 
 test('deleting a scheduled visit returns to the list', async ({ phone, page, desk }) => {
@@ -125,5 +122,5 @@ test('deleting a scheduled visit returns to the list', async ({ phone, page, des
   await deleteAndConfirm(page, 'Delete visit');
 
   await expect(page.getByRole('heading', { name: 'No visits scheduled' })).toBeVisible();
-  await pollVisits(desk).toEqual([]);
+  await pollRecords(desk, 'visits').toEqual([]);
 });

@@ -75,7 +75,7 @@ test('Acceptance check 9: a blank signature is refused, and a real one resolves 
   await phone.expectAccessible();
 });
 
-test('field case 24: scrolling the summary and opening the keyboard leave the strokes unchanged', async ({
+test('Field case 24: scrolling the summary and opening the keyboard leave the strokes unchanged', async ({
   phone,
   page,
   desk,
@@ -102,7 +102,7 @@ test('field case 24: scrolling the summary and opening the keyboard leave the st
   await expect.poll(() => getSignaturePad(page).boundingBox()).toEqual(expectedPadBox);
 });
 
-test('field case 25: a signature taken in dark mode reaches the server as dark ink on white', async ({
+test('Field case 25: a signature taken in dark mode reaches the server as dark ink on white', async ({
   phone,
   page,
   secondPhone,

@@ -1,7 +1,7 @@
 import { choosePreference } from './steps/account.js';
-import { chooseOption, getButton } from './steps/scheduling.js';
-import { openWorkLog } from './steps/workLog.js';
+import { openCompleteWorkLog } from './steps/workLog.js';
 import { expect, test } from './support/fixtures.js';
+import { chooseOption, getButton } from './steps/controls.js';
 
 async function createWork({ manager, technician }) {
   const ticket = await manager.api.createTicket();
@@ -18,7 +18,6 @@ async function createWork({ manager, technician }) {
 
 /** Returns the exported rows without the header and the date column. */
 async function exportRows(phone, t) {
-  await expect(phone.page.getByText(t('workLog:incomplete'))).toBeHidden();
   await getButton(phone.page, t('workLog:export')).click();
   await expect.poll(() => phone.devTools.getSharedDocuments()).toHaveLength(1);
   const [{ content }] = await phone.devTools.getSharedDocuments();
@@ -33,7 +32,7 @@ function getTotal(page, name) {
 test("a manager exports the team's work for one customer", async ({ phone, page, desk, t }) => {
   await createWork(desk);
   await phone.launchSignedIn(desk.manager);
-  await openWorkLog(phone, t);
+  await openCompleteWorkLog(phone, t);
   await expect(getTotal(page, 'Time logged: 0.5 h')).toBeVisible();
 
   await chooseOption(page, /^Maya Reyes$/, 'Whole team');
@@ -53,7 +52,7 @@ test('the log and its export follow the distance setting', async ({ phone, page,
   await phone.launchSignedIn(desk.technician);
   await phone.openTab('more');
   await choosePreference(page, 'Distance', 'Miles');
-  await openWorkLog(phone, t);
+  await openCompleteWorkLog(phone, t);
 
   await expect(getTotal(page, 'Mileage: 7.6 mi')).toBeVisible();
   expect((await exportRows(phone, t))[1]).toBe('Sam Okoro,Harbor Dental,,Trip to site: Alzaibar 1320,,,,,7.6');
@@ -65,7 +64,7 @@ test.describe('on a Spanish phone', () => {
   test('the export has semicolons and decimal commas', async ({ phone, desk, t }) => {
     await createWork(desk);
     await phone.launchSignedIn(desk.technician);
-    await openWorkLog(phone, t);
+    await openCompleteWorkLog(phone, t);
 
     expect(await exportRows(phone, t)).toEqual([
       `Sam Okoro;Harbor Dental;1;"'=Revisión";Sí;90;85,50;;`,

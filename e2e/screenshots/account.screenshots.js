@@ -1,14 +1,11 @@
-import { blockCommentUploads, failNextAccountRead, goBack, leaveDesk, openLeaveDialog } from '../steps/account.js';
+import { blockCommentUploads, failNextAccountRead, leaveDesk, openLeaveDialog } from '../steps/account.js';
 import { openTicket, postComment } from '../steps/tickets.js';
 import { expect, test } from '../support/screenshotFixtures.js';
+import { getExactButton, goBack } from '../steps/controls.js';
 
 const LONG_DESK_NAME = 'Servicios Informáticos y de Telecomunicaciones del Litoral Norte Sociedad Anónima';
 const LONG_MEMBER_NAME = 'María de los Ángeles Fernández-Etchegaray de Wolfeschlegelsteinhausen';
 const LONG_EMAIL = 'maria.de.los.angeles.fernandez-etchegaray@servicios-informaticos-del-litoral.example.com';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Signs Sam in, on his way to a customer, with a comment that cannot be sent. */
 async function launchWithWorkInProgress({ phone, page, desk, t }) {
@@ -38,7 +35,7 @@ test('sign-in', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
   await codeField.fill('000000');
   await phone.devTools.advanceClock(30_000);
   await expect(page.getByText(t('auth:failed'))).toBeVisible();
-  await expect(getButton(page, t('auth:code.resend'))).toBeVisible();
+  await expect(getExactButton(page, t('auth:code.resend'))).toBeVisible();
   await capture('sign-in-code-refused');
 });
 
@@ -46,7 +43,7 @@ test('sign-in problems', async ({ phone, page, capture, t }) => {
   await phone.launch();
   const emailField = page.getByRole('textbox', { name: t('auth:signIn.email') });
   await emailField.fill('sam@');
-  await getButton(page, t('auth:signIn.submit')).click();
+  await getExactButton(page, t('auth:signIn.submit')).click();
   await expect(page.getByText(t('validation.email'))).toBeVisible();
   await capture('sign-in-invalid-email');
 
@@ -54,19 +51,19 @@ test('sign-in problems', async ({ phone, page, capture, t }) => {
   await phone.goOffline();
   await expect(page.getByText(t('auth:signIn.offline'))).toBeVisible();
   await capture('sign-in-offline');
-  await getButton(page, t('auth:signIn.submit')).click();
+  await getExactButton(page, t('auth:signIn.submit')).click();
   await expect(page.getByText(t('auth:failed'))).toBeVisible();
   await capture('sign-in-failed');
 
   await phone.goOnline();
-  await getButton(page, t('auth:signIn.submit')).click();
-  await getButton(page, t('auth:code.submit')).click();
+  await getExactButton(page, t('auth:signIn.submit')).click();
+  await getExactButton(page, t('auth:code.submit')).click();
   await expect(page.getByText(t('auth:code.malformed'))).toBeVisible();
   await capture('sign-in-code-long-email');
 
   await failNextAccountRead(page);
   await phone.restart();
-  await expect(getButton(page, t('actions.retry'))).toBeVisible();
+  await expect(getExactButton(page, t('actions.retry'))).toBeVisible();
   await capture('sign-in-storage-error');
 });
 
@@ -94,7 +91,7 @@ test('connect desk', { tag: '@main' }, async ({ phone, page, desk, capture, t })
   await expect(page.getByText(t('auth:firstSync.failed'))).toBeVisible();
   await capture('connect-desk-download-failed');
   await page.unroute('**/comments?*');
-  await getButton(page, t('actions.retry')).click();
+  await getExactButton(page, t('actions.retry')).click();
   await expect(page.getByText(t('auth:firstSync.complete.title'))).toBeVisible();
   await capture('connect-desk-connected');
 });
@@ -109,7 +106,7 @@ test('work in progress when leaving or losing the session', async ({ phone, page
   ]) {
     const dialog = await openLeaveDialog(phone, t, action);
     await capture(name);
-    await getButton(dialog, t('actions.cancel')).click();
+    await getExactButton(dialog, t('actions.cancel')).click();
   }
 
   await phone.expireSession(desk.technician);
@@ -122,16 +119,16 @@ test('work in progress when leaving or losing the session', async ({ phone, page
 test('removed member', async ({ phone, page, server, desk, capture, t }) => {
   await launchWithWorkInProgress({ phone, page, desk, t });
   await server.runAdminCommand('remove-member', { desk: desk.identifier, email: desk.technician.email });
-  await expect(getButton(page, t('auth:unsentWork.share'))).toBeVisible();
+  await expect(getExactButton(page, t('auth:unsentWork.share'))).toBeVisible();
   await capture('removed-member');
-  await getButton(page, t('auth:unsentWork.share')).click();
+  await getExactButton(page, t('auth:unsentWork.share')).click();
   await expect.poll(() => phone.devTools.getSharedDocuments()).toHaveLength(1);
   const [report] = await phone.devTools.getSharedDocuments();
 
-  await getButton(page, t('actions.delete')).click();
+  await getExactButton(page, t('actions.delete')).click();
   await capture('removed-member-delete');
-  await getButton(page, t('actions.cancel')).click();
-  await getButton(page, t('auth:removed.dismiss')).click();
+  await getExactButton(page, t('actions.cancel')).click();
+  await getExactButton(page, t('auth:removed.dismiss')).click();
   await expect(page.getByText('This work is for')).toBeVisible();
   await capture('connect-desk-unsent-work');
 
@@ -147,9 +144,9 @@ test('more', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
   await phone.openTab('more');
   await expect(page.getByText(t('sync:empty.title'))).toBeVisible();
   await capture('more');
-  await getButton(page, t('more:profile.edit')).click();
+  await getExactButton(page, t('more:profile.edit')).click();
   await capture('more-edit-name');
-  await getButton(page, t('actions.close')).click();
+  await getExactButton(page, t('actions.close')).click();
 
   await page.getByRole('button', { name: desk.name }).click();
   await expect(page.getByText(desk.manager.email)).toBeVisible();
@@ -159,7 +156,7 @@ test('more', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
   await capture('more-about');
   await goBack(page, t);
 
-  await getButton(page, t('more:signOut.title')).scrollIntoViewIfNeeded();
+  await getExactButton(page, t('more:signOut.title')).scrollIntoViewIfNeeded();
   await capture('more-end');
   for (const [preference, name] of [
     ['appearance', 'appearance'],
@@ -168,7 +165,7 @@ test('more', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
   ]) {
     await page.getByRole('button', { name: `${t(`more:preferences.${preference}.title`)}: ` }).click();
     await capture(`more-${name}`);
-    await getButton(page, t('actions.close')).click();
+    await getExactButton(page, t('actions.close')).click();
   }
   await openLeaveDialog(phone, t, 'signOut');
   await capture('more-sign-out-all-sent');
@@ -177,7 +174,7 @@ test('more', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
 test('location permission', async ({ phone, page, desk, capture, t }) => {
   await phone.launchSignedIn(desk.technician);
   await phone.openTab('more');
-  await getButton(page, t('more:location.allow')).click();
+  await getExactButton(page, t('more:location.allow')).click();
   await expect(page.getByText(t('more:location.whileUsing.title'))).toBeVisible();
   await capture('more-location-while-using');
   for (const [scenario, name] of [
@@ -199,7 +196,7 @@ test('very long names', { tag: '@main' }, async ({ phone, page, server, capture,
   await expect(page.getByText(t('auth:firstSync.complete.title'))).toBeVisible();
   await capture('connect-desk-long-name');
 
-  await getButton(page, t('actions.continue')).click();
+  await getExactButton(page, t('actions.continue')).click();
   await phone.openTab('more');
   await page.getByRole('button', { name: LONG_DESK_NAME }).waitFor();
   await capture('more-long-names');
@@ -211,6 +208,6 @@ test('very long names', { tag: '@main' }, async ({ phone, page, server, capture,
   await capture('more-disconnect-long-name');
 
   await desk.removeMember(member);
-  await expect(getButton(page, t('auth:removed.dismiss'))).toBeVisible();
+  await expect(getExactButton(page, t('auth:removed.dismiss'))).toBeVisible();
   await capture('removed-member-long-name');
 });

@@ -1,15 +1,9 @@
-import { fillCost, getButton, saveSheet } from '../steps/scheduling.js';
-import { openTicket } from '../steps/tickets.js';
 import { expect, test } from '../support/screenshotFixtures.js';
+import { getButton, saveSheet } from '../steps/controls.js';
+import { fillCost, openTimeAndCosts } from '../steps/entries.js';
 
 const LONG_TEXT =
   'Replacement network interface card for the reception printer, with mounting bracket and a shielded two-metre patch cable';
-
-async function openTimeAndCosts(phone, member, t) {
-  await phone.launchSignedIn(member);
-  await openTicket(phone, 'Printer offline');
-  await phone.page.getByRole('tab', { name: t('tickets:detail.timeAndCosts') }).click();
-}
 
 async function createTicketWithEntries({ technician, manager }) {
   const { id: ticketId } = await manager.api.createTicket();

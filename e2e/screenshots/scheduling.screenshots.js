@@ -1,7 +1,7 @@
 import { addDays, addHours, format, startOfHour } from 'date-fns';
 
-import { chooseOption, getButton, getSheet, pickDateOrTime, saveSheet } from '../steps/scheduling.js';
 import { expect, test } from '../support/screenshotFixtures.js';
+import { chooseOption, getButton, getSheet, pickDateOrTime, saveSheet } from '../steps/controls.js';
 
 const LONG_NAME = 'Cooperativa Nacional de Productores y Distribuidores de Equipamiento Odontológico del Litoral';
 const LONG_ADDRESS =

@@ -11,15 +11,12 @@ import {
 } from '../steps/signOff.js';
 import { changeTicketStatus, openTicket } from '../steps/tickets.js';
 import { expect, test } from '../support/screenshotFixtures.js';
+import { getExactButton } from '../steps/controls.js';
 
 const TICKET_TITLE = 'Printer offline at reception';
 const SIGNER_NAME = 'Jordan Ellis';
 const LONG_SIGNER_NAME = 'María de los Ángeles Fernández-Etcheverry y Rodríguez de la Vega';
 const KEYBOARD_HEIGHT_FRACTION = 0.42;
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function createLongTicket(api) {
   const customer = await api.createCustomer({
@@ -53,14 +50,14 @@ async function createLongTicket(api) {
 test('sign-off', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
   await phone.launchSignedIn(desk.technician);
   await openTicket(phone, TICKET_TITLE);
-  await getButton(page, t('signOff:ticketAction.signOff')).click();
-  await expect(getButton(page, t('signOff:review.handOver'))).toBeVisible();
+  await getExactButton(page, t('signOff:ticketAction.signOff')).click();
+  await expect(getExactButton(page, t('signOff:review.handOver'))).toBeVisible();
   await capture('sign-off-review');
 
-  await getButton(page, t('signOff:review.handOver')).click();
-  await expect(getButton(page, SIGNER_NAME)).toBeVisible();
+  await getExactButton(page, t('signOff:review.handOver')).click();
+  await expect(getExactButton(page, SIGNER_NAME)).toBeVisible();
   await capture('sign-off-blank');
-  await getButton(page, t('signOff:accept')).click();
+  await getExactButton(page, t('signOff:accept')).click();
   await expect(page.getByText(t('signOff:pad.required'))).toBeVisible();
   await capture('sign-off-invalid');
 
@@ -69,14 +66,14 @@ test('sign-off', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => 
   await page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_FRACTION)) });
   await capture('sign-off-keyboard');
   await page.setViewportSize({ width, height });
-  await getButton(page, SIGNER_NAME).click();
+  await getExactButton(page, SIGNER_NAME).click();
   await drawSignature(page);
   await capture('sign-off');
 
-  await getButton(page, t('signOff:accept')).click();
+  await getExactButton(page, t('signOff:accept')).click();
   await expect(page.getByRole('heading', { name: t('signOff:thankYou.title') })).toBeVisible();
   await capture('sign-off-thank-you');
-  await getButton(page, t('common:actions.done')).click();
+  await getExactButton(page, t('common:actions.done')).click();
   const summaryRow = page.getByRole('button', { name: t('signOff:signature.summary') });
   await summaryRow.scrollIntoViewIfNeeded();
   await capture('ticket-signed');
@@ -93,27 +90,27 @@ test('sign-off preparation', async ({ phone, page, desk, capture }) => {
   await phone.launchSignedIn(desk.technician);
   await openTicket(phone, ticket.title);
   await openSignOff(page);
-  await expect(getButton(page, 'Complete visit')).toBeVisible();
+  await expect(getExactButton(page, 'Complete visit')).toBeVisible();
   await capture('sign-off-review-not-ready');
 
-  await getButton(page, 'Add note').click();
+  await getExactButton(page, 'Add note').click();
   await page.getByRole('textbox', { name: 'Work done' }).fill('Cleaned the rollers and replaced the separation pad.');
   await capture('sign-off-note');
-  await getButton(page, 'Save note').click();
+  await getExactButton(page, 'Save note').click();
   await handToCustomer(page);
   await fillSignature(page, SIGNER_NAME);
   await page.evaluate(() => {
     globalThis.waydeskDevTools.services.fileStorage.writeBase64 = () => Promise.reject(new Error('no space left'));
   });
-  await getButton(page, 'Accept').click();
+  await getExactButton(page, 'Accept').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('sign-off-storage-failed');
 
-  await getButton(page, 'Close').click();
+  await getExactButton(page, 'Close').click();
   await capture('sign-off-discard');
   await api.updateRecord('tickets', ticket.id, { status: 'closed' });
-  await getButton(page, 'Discard').click();
-  await expect(getButton(page, 'Reopen ticket')).toBeVisible();
+  await getExactButton(page, 'Discard').click();
+  await expect(getExactButton(page, 'Reopen ticket')).toBeVisible();
   await capture('sign-off-closed');
 });
 
@@ -122,7 +119,7 @@ test('sign-off during the first sync', async ({ phone, page, desk, capture }) =>
   await phone.launchSignedIn(desk.technician);
   await openTicket(phone, TICKET_TITLE);
   await openSignOff(page);
-  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(getExactButton(page, 'Try again')).toBeVisible();
   await capture('sign-off-first-sync');
 });
 
@@ -140,11 +137,11 @@ test('unsent and earlier signatures', async ({ phone, page, desk, capture }) => 
 
   await desk.manager.api.updateRecord('tickets', ticket.id, { status: 'closed' });
   await phone.goOnline();
-  await expect(getButton(page, 'Reopen and send')).toBeVisible();
+  await expect(getExactButton(page, 'Reopen and send')).toBeVisible();
   await page.getByRole('button', { name: 'Signed summary' }).scrollIntoViewIfNeeded();
   await capture('ticket-signature-not-sent');
 
-  await getButton(page, 'Reopen and send').click();
+  await getExactButton(page, 'Reopen and send').click();
   await expect.poll(() => desk.manager.api.findRecord('tickets', ticket.id)).toMatchObject({ status: 'resolved' });
   await changeTicketStatus(page, 'Open');
   await openSignOff(page);

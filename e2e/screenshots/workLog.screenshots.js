@@ -1,13 +1,13 @@
-import { chooseOption, fillCost, getButton, saveSheet } from '../steps/scheduling.js';
-import { openWorkLog } from '../steps/workLog.js';
+import { openCompleteWorkLog, openWorkLog } from '../steps/workLog.js';
 import { expect, test } from '../support/screenshotFixtures.js';
+import { chooseOption, getButton, saveSheet } from '../steps/controls.js';
+import { fillCost } from '../steps/entries.js';
 
 const LONG_TEXT = 'Cooperativa Agropecuaria y de Servicios Múltiples de Productores del Litoral Norte y Asociados';
 
 async function launchOnWorkLog(phone, member, t) {
   await phone.launchSignedIn(member);
-  await openWorkLog(phone, t);
-  await expect(phone.page.getByText(t('workLog:incomplete'))).toBeHidden();
+  await openCompleteWorkLog(phone, t);
 }
 
 test('work log', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {

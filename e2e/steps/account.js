@@ -7,10 +7,6 @@ export async function blockCommentUploads(page) {
   return () => page.unroute('**/comments', abortUpload);
 }
 
-export async function goBack(page, t) {
-  await page.getByRole('button', { name: t('common:actions.back'), exact: true }).click();
-}
-
 /** @param {'signOut'|'disconnect'} action */
 export async function openLeaveDialog(phone, t, action) {
   await phone.openTab('more');

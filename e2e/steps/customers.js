@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getButton, saveSheet } from './scheduling.js';
+import { getButton, saveSheet } from './controls.js';
 
 /** Opens the Customers tab and then the customer named `name`. */
 export async function openCustomer(phone, name) {

@@ -1,10 +1,8 @@
+import { pressInDialog } from './controls.js';
+
 /** Opens the first visit to `customerName` on the Visits tab. */
 export async function openVisit(page, customerName) {
   await page.getByRole('button', { name: customerName }).first().click();
-}
-
-export async function pressInDialog(page, title, name) {
-  await page.getByRole('dialog', { name: title }).getByRole('button', { name, exact: true }).click();
 }
 
 /** Starts the first drive of an installation, through the battery warning. */

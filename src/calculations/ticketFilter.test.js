@@ -16,7 +16,7 @@ function buildUpdatedAt(localTime) {
 }
 
 describe('search', () => {
-  it('finds "Catégorie" for "catego" (field case 8)', () => {
+  it('Field case 8: finds "Catégorie" for "catego"', () => {
     expect(findNumbers([{ title: 'Catégorie' }, { title: 'Printer' }], { searchText: 'catego' })).toEqual([1]);
   });
 

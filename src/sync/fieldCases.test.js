@@ -11,7 +11,7 @@ const MEGABYTE = 1024 * 1024;
 // plugins/withAsyncStorageSize.js raises Android's default of 6 MB to this.
 const ANDROID_DATABASE_BYTES = 200 * MEGABYTE;
 
-it('field case 1: a comment with 2 photos whose response is lost is stored once', async () => {
+it('Field case 1: a comment with 2 photos whose response is lost is stored once', async () => {
   const { phone, ticket } = await openPhoneWithTicket();
   phone.network.loseResponses('POST /comments');
   await addPhotoComment(phone.workspace, ticket, 2);
@@ -24,7 +24,7 @@ it('field case 1: a comment with 2 photos whose response is lost is stored once'
   expect(phone.workspace.queue.listOperations()).toEqual([]);
 });
 
-it('field case 2: posting a comment twice stores one record', async () => {
+it('Field case 2: posting a comment twice stores one record', async () => {
   const { phone, ticket } = await openPhoneWithTicket();
   const draft = await readCommentDraft(phone.workspace, { ticketId: ticket.id });
   const post = () => postCommentDraft(phone.workspace, draft, { body: 'Note', internal: true });
@@ -39,7 +39,7 @@ it.each([
   [500, 'internal_error', { isFailed: false }],
   [401, 'unauthenticated', { isFailed: false }],
   [422, 'reference_not_found', { isFailed: true, lastError: { code: 'reference_not_found' } }],
-])('field case 3: a write that gets %i remains with its files after a restart', async (status, code, expectedState) => {
+])('Field case 3: a write that gets %i remains with its files after a restart', async (status, code, expectedState) => {
   const { phone, ticket } = await openPhoneWithTicket();
   phone.network.failRequests('POST /comments', { status, code });
   const [photo] = await addPhotoComment(phone.workspace, ticket);
@@ -54,7 +54,7 @@ it.each([
   expect(await services.fileStorage.getFileUri(photo.path)).not.toBeNull();
 });
 
-it('field case 4: 3 queued writes arrive in order within 30 s of the network returning', async () => {
+it('Field case 4: 3 queued writes arrive in order within 30 s of the network returning', async () => {
   const phone = await openTestPhone({ isOnline: false });
   const customerId = await createCustomer(phone.workspace, { name: 'Kiln Bakery' });
   const ticketId = await createTicket(phone.workspace, { customerId, title: 'Oven sensor' });
@@ -70,7 +70,7 @@ it('field case 4: 3 queued writes arrive in order within 30 s of the network ret
   expect(phone.workspace.queue.listOperations()).toEqual([]);
 });
 
-it('field case 5: an offline status change and a later priority change both survive', async () => {
+it('Field case 5: an offline status change and a later priority change both survive', async () => {
   const { phone, ticket } = await openPhoneWithTicket({ isOnline: false });
   const otherPhone = await openTestPhone({ backend: phone.backend, member: MANAGER });
   await updateTicket(phone.workspace, ticket, { status: 'on_hold' });
@@ -86,7 +86,7 @@ it('field case 5: an offline status change and a later priority change both surv
   }
 });
 
-it("field case 6: 10,000 tickets and the queue load after a restart, within Android's storage limits", async () => {
+it("Field case 6: 10,000 tickets and the queue load after a restart, within Android's storage limits", async () => {
   const description = 'La impresora no responde. '.repeat(100);
   const tickets = Array.from({ length: 10_000 }, (_, index) => buildTicket({ number: index + 1, description }));
   const phone = await openTestPhone({ records: { tickets }, isOnline: false });

@@ -54,7 +54,7 @@ describe('TimeEntrySheet', () => {
     expect(screen.getByText('Enter between 1 minute and 24 hours')).toBeOnTheScreen();
   });
 
-  it('field case 2: saves one entry when Save is tapped twice', async () => {
+  it('Field case 2: saves one entry when Save is tapped twice', async () => {
     const app = await openAddTime();
     await app.user.press(screen.getByRole('radio', { name: '30 min' }));
     const saveButton = screen.getByRole('button', { name: 'Save time' });

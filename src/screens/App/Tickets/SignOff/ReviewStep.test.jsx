@@ -3,28 +3,29 @@ import { screen } from '@testing-library/react-native';
 import { createTimeEntry } from '@repositories/timeEntryRepository';
 
 import { buildCost, buildVisit, MANAGER } from '../../../../../dev/testing/recordFactories';
-import { pressButton, renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
+import { renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
+import { pressButtonAndSync } from '../../../../../dev/testing/screenSteps';
 
 const ticketId = SIGNABLE_TICKET.id;
 
 describe('ReviewStep', () => {
-  it('field case 26: includes time that was added offline just before', async () => {
+  it('Field case 26: includes time that was added offline just before', async () => {
     const app = await renderSignOff({ route: 'TicketDetail', isOnline: false });
     const timeEntry = { start: '2027-01-12T08:00:00.000Z', minutes: 25, billable: true, note: '' };
     await app.runAndSync(() => createTimeEntry(app.workspace, { ticketId }, timeEntry));
 
-    await pressButton(app, 'Sign-off');
-    await pressButton(app, 'Hand to customer');
+    await pressButtonAndSync(app, 'Sign-off');
+    await pressButtonAndSync(app, 'Hand to customer');
 
     expect(await screen.findByLabelText('Work summary')).toHaveTextContent(/Time worked25 min/);
   });
 
   it('adds a note to the summary as a public comment', async () => {
     const app = await renderSignOff();
-    await pressButton(app, 'Add note');
+    await pressButtonAndSync(app, 'Add note');
     await app.user.paste(await screen.findByLabelText('Work done'), ' Replaced the toner. ');
 
-    await pressButton(app, 'Save note');
+    await pressButtonAndSync(app, 'Save note');
 
     expect(await screen.findByText('Replaced the toner.')).toBeOnTheScreen();
     expect(app.backend.listRecords('comments')).toMatchObject([{ body: 'Replaced the toner.', internal: false }]);
@@ -32,11 +33,11 @@ describe('ReviewStep', () => {
 
   it("completes the user's visit that is on site, and includes its time", async () => {
     const app = await renderSignOff({ records: { visits: [buildVisit({ ticketId, status: 'on_site' })] } });
-    await pressButton(app, 'Complete visit');
+    await pressButtonAndSync(app, 'Complete visit');
     await screen.findByLabelText(/^Finished, time/);
 
-    await pressButton(app, 'Complete visit');
-    await pressButton(app, 'Hand to customer');
+    await pressButtonAndSync(app, 'Complete visit');
+    await pressButtonAndSync(app, 'Hand to customer');
 
     expect(await screen.findByLabelText('Work summary')).toHaveTextContent(/Time worked45 min/);
   });
@@ -55,7 +56,7 @@ describe('ReviewStep', () => {
     const app = await renderSignOff({ ticket: { status: 'open' } });
     await screen.findByText("This ticket isn't in progress yet");
 
-    await pressButton(app, 'Set in progress and continue');
+    await pressButtonAndSync(app, 'Set in progress and continue');
 
     expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
     expect(app.backend.findRecord('tickets', ticketId).status).toBe('in_progress');
@@ -68,7 +69,7 @@ describe('ReviewStep', () => {
     const app = await renderSignOff({ ticket: { status } });
     await screen.findByText(expectedReason);
 
-    await pressButton(app, 'Reopen ticket');
+    await pressButtonAndSync(app, 'Reopen ticket');
 
     expect(await screen.findByRole('button', { name: 'Set in progress and continue' })).toBeOnTheScreen();
   });
@@ -81,7 +82,7 @@ describe('ReviewStep', () => {
     expect(screen.queryByRole('button', { name: 'Hand to customer' })).toBeNull();
 
     app.network.clearFaults();
-    await pressButton(app, 'Try again');
+    await pressButtonAndSync(app, 'Try again');
 
     expect(await screen.findByRole('button', { name: 'Hand to customer' })).toBeOnTheScreen();
   });

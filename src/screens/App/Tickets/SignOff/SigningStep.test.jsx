@@ -4,8 +4,9 @@ import Svg, { Path } from 'react-native-svg';
 import { captureRef } from 'react-native-view-shot';
 
 import { buildComment, buildContact, buildCost, MANAGER } from '../../../../../dev/testing/recordFactories';
-import { drawStroke, pressButton, renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
+import { drawStroke, renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
 import { IMAGE_BASE64 } from '../../../../../dev/testing/testImages';
+import { pressButtonAndSync } from '../../../../../dev/testing/screenSteps';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
@@ -13,7 +14,7 @@ const ticketId = SIGNABLE_TICKET.id;
 
 async function renderSigning(options) {
   const app = await renderSignOff(options);
-  await pressButton(app, 'Hand to customer');
+  await pressButtonAndSync(app, 'Hand to customer');
   await screen.findByRole('button', { name: 'Accept' });
   return app;
 }
@@ -45,7 +46,7 @@ describe('validation', () => {
     await app.user.paste(screen.getByLabelText('Signer name'), 'Jordan Ellis');
     await drawStroke(19);
 
-    await pressButton(app, 'Accept');
+    await pressButtonAndSync(app, 'Accept');
 
     expect(await screen.findByText('Signature required')).toBeOnTheScreen();
     expect(app.backend.findRecord('tickets', ticketId).status).toBe('in_progress');
@@ -56,7 +57,7 @@ describe('validation', () => {
     await app.user.paste(screen.getByLabelText('Signer name'), '  ');
     await drawStroke(20);
 
-    await pressButton(app, 'Accept');
+    await pressButtonAndSync(app, 'Accept');
 
     expect(await screen.findByText("Enter the signer's name")).toBeOnTheScreen();
     expect(screen.queryByText('Signature required')).toBeNull();
@@ -65,8 +66,8 @@ describe('validation', () => {
   it('requires a new signature after Clear', async () => {
     const app = await renderSigned();
 
-    await pressButton(app, 'Clear');
-    await pressButton(app, 'Accept');
+    await pressButtonAndSync(app, 'Clear');
+    await pressButtonAndSync(app, 'Accept');
 
     expect(await screen.findByText('Signature required')).toBeOnTheScreen();
     expect(readInk()).toBe('');
@@ -79,7 +80,7 @@ describe('input', () => {
     await app.user.paste(screen.getByLabelText('Signer name'), 'pere');
     expect(screen.queryByRole('button', { name: 'Front Desk' })).toBeNull();
 
-    await pressButton(app, 'José Pérez');
+    await pressButtonAndSync(app, 'José Pérez');
 
     expect(screen.getByLabelText('Signer name')).toHaveDisplayValue('José Pérez');
   });
@@ -96,21 +97,29 @@ describe('input', () => {
   it('asks before discarding the strokes, and then returns to the review', async () => {
     const app = await renderSigned();
 
-    await pressButton(app, 'Close');
-    await pressButton(app, 'Discard');
+    await pressButtonAndSync(app, 'Close');
+    await pressButtonAndSync(app, 'Discard');
 
     expect(await screen.findByRole('button', { name: 'Hand to customer' })).toBeOnTheScreen();
   });
 });
 
 describe('Accept', () => {
-  it('stores 20 points and the trimmed name, and thanks the customer', async () => {
+  it('stores 20 points and the trimmed name', async () => {
     const app = await renderSigned();
 
-    await pressButton(app, 'Accept');
+    await pressButtonAndSync(app, 'Accept');
+
+    await screen.findByRole('heading', { name: 'Thank you' });
+    expect(app.backend.listRecords('signatures')).toMatchObject([{ signerName: 'Jordan Ellis' }]);
+  });
+
+  it('confirms an accepted signature to the customer', async () => {
+    const app = await renderSigned();
+
+    await pressButtonAndSync(app, 'Accept');
 
     expect(await screen.findByText(/hand the phone back to Sam Okoro/)).toBeOnTheScreen();
-    expect(app.backend.listRecords('signatures')).toMatchObject([{ signerName: 'Jordan Ellis' }]);
     expect(app.services.haptics.successCount).toBe(1);
   });
 
@@ -121,7 +130,7 @@ describe('Accept', () => {
     await app.syncNow();
     expect(screen.getByLabelText('Work summary')).toHaveTextContent(/\$10\.00$/);
 
-    await pressButton(app, 'Accept');
+    await pressButtonAndSync(app, 'Accept');
 
     expect(app.backend.listRecords('signatures')).toMatchObject([{ workSummary: { costTotal: '10.00' } }]);
   });
@@ -131,7 +140,7 @@ describe('Accept', () => {
     captureRef.mockRejectedValue(new Error('RNViewShot is undefined'));
     stubSvgExport(IMAGE_BASE64);
 
-    await pressButton(app, 'Accept');
+    await pressButtonAndSync(app, 'Accept');
 
     expect(await screen.findByText('Thank you')).toBeOnTheScreen();
   });
@@ -142,7 +151,7 @@ describe('Accept', () => {
     captureRef.mockRejectedValue(new Error('RNViewShot is undefined'));
     stubSvgExport(undefined);
 
-    await pressButton(app, 'Accept');
+    await pressButtonAndSync(app, 'Accept');
 
     expect(await screen.findByText(/^The signature couldn't be saved/)).toBeOnTheScreen();
     expect(readInk()).toBe(expectedInk);
@@ -154,7 +163,7 @@ describe('Accept', () => {
     const expectedInk = readInk();
     jest.spyOn(app.services.fileStorage, 'writeBase64').mockRejectedValue(new Error('no space left'));
 
-    await pressButton(app, 'Accept');
+    await pressButtonAndSync(app, 'Accept');
 
     expect(await screen.findByText(/^Couldn't save on this phone/)).toBeOnTheScreen();
     expect(readInk()).toBe(expectedInk);
@@ -164,16 +173,16 @@ describe('Accept', () => {
   it('stores the same strokes on a second attempt after a failure', async () => {
     const app = await renderSigned();
     jest.spyOn(app.services.fileStorage, 'writeBase64').mockRejectedValueOnce(new Error('no space left'));
-    await pressButton(app, 'Accept');
+    await pressButtonAndSync(app, 'Accept');
 
-    await pressButton(app, 'Accept');
+    await pressButtonAndSync(app, 'Accept');
 
     expect(app.backend.listRecords('signatures')).toHaveLength(1);
   });
 });
 
 describe('privacy', () => {
-  it('field case 23: an internal comment and its photo are absent from the summary and the report', async () => {
+  it('Field case 23: an internal comment and its photo are absent from the summary and the report', async () => {
     const photoKeys = ['f0000000-0000-4000-8000-000000000001'];
     const comments = [
       buildComment({ ticketId, body: 'They never pay on time.', internal: true, photoKeys }),
@@ -183,8 +192,8 @@ describe('privacy', () => {
     expect(screen.getByText('Replaced the toner.')).toBeOnTheScreen();
     expect(screen.queryByText('They never pay on time.')).toBeNull();
 
-    await pressButton(app, 'Accept');
-    await pressButton(app, 'Share report');
+    await pressButtonAndSync(app, 'Accept');
+    await pressButtonAndSync(app, 'Share report');
 
     const [{ html }] = app.services.documentSharing.sharedDocuments;
     expect(html).toContain('Replaced the toner.');
@@ -195,11 +204,11 @@ describe('privacy', () => {
   it('holds a notice about other work until the phone is handed back', async () => {
     const app = await renderSigned();
     await app.runAndSync(() => app.services.pushGateway.emitMessage({ type: 'ticket_assigned', ticketId }));
-    await pressButton(app, 'Accept');
+    await pressButtonAndSync(app, 'Accept');
     await screen.findByText('Thank you');
     expect(screen.queryByText('Ticket assigned to you')).toBeNull();
 
-    await pressButton(app, 'Done');
+    await pressButtonAndSync(app, 'Done');
 
     expect(await screen.findByText('Ticket assigned to you')).toBeOnTheScreen();
   });

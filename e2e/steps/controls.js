@@ -21,12 +21,6 @@ export async function pickDateOrTime(page, fieldName, value) {
   await getButton(page, 'Done').click();
 }
 
-export async function fillCost(page, { description, quantity, unitPrice }) {
-  await page.getByRole('textbox', { name: 'Description' }).fill(description);
-  await page.getByRole('textbox', { name: 'Quantity' }).fill(quantity);
-  await page.getByRole('textbox', { name: 'Unit price' }).fill(unitPrice);
-}
-
 /** Presses a sheet's submit button and waits until the sheet has closed. */
 export async function saveSheet(page, submitLabel) {
   await getButton(page, submitLabel).click();
@@ -39,4 +33,16 @@ export async function deleteAndConfirm(page, deleteLabel) {
   await getSheet(page, /^Delete this/)
     .getByRole('button', { name: 'Delete' })
     .click();
+}
+
+export async function pressInDialog(page, title, name) {
+  await page.getByRole('dialog', { name: title }).getByRole('button', { name, exact: true }).click();
+}
+
+export async function goBack(page, t) {
+  await page.getByRole('button', { name: t('common:actions.back'), exact: true }).click();
+}
+
+export function getExactButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
 }
