@@ -1,5 +1,5 @@
 export const DEMO_DESK_NAME = 'Northside IT';
-export const EMPTY_DESK_NAME = 'Quayside Systems';
+const EMPTY_DESK_NAME = 'Quayside Systems';
 
 export const TEST_LOGINS = {
   sam: {

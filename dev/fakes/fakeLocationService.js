@@ -11,8 +11,6 @@ const SCENARIO_SETTINGS = {
   servicesOff: { ...ALL_GRANTED, areServicesEnabled: false },
 };
 
-export const LOCATION_SCENARIOS = Object.keys(SCENARIO_SETTINGS);
-
 const APPROXIMATE_ACCURACY_M = 3000;
 
 /**
@@ -20,7 +18,7 @@ const APPROXIMATE_ACCURACY_M = 3000;
  *
  * @param {object} options
  * @param {object} options.trackStorage
- * @param {string} [options.scenario] One of LOCATION_SCENARIOS.
+ * @param {string} [options.scenario] A key of SCENARIO_SETTINGS.
  * @param {string[]} [options.answeredPrompts] The prompts, 'foreground' and 'background', that were already shown.
  */
 export function createFakeLocationService({ trackStorage, scenario = 'granted', answeredPrompts = [] }) {

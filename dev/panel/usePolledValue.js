@@ -7,15 +7,15 @@ export function usePolledValue(readValue) {
   const [result, setResult] = useState({});
 
   useEffect(() => {
-    async function poll() {
+    async function updateResult() {
       try {
         setResult({ value: await readValue() });
       } catch (error) {
         setResult({ error });
       }
     }
-    poll();
-    const intervalId = setInterval(poll, POLL_INTERVAL_MS);
+    updateResult();
+    const intervalId = setInterval(updateResult, POLL_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [readValue]);
 

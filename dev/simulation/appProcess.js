@@ -18,7 +18,7 @@ export const INJECTED_STORAGE_ERROR_CODE = 'injected_storage_failure';
 export function createAppProcess(phone, { server, ledger, isIdempotencyRemoved }) {
   let isTerminated = false;
 
-  function beforeWrite(key) {
+  function checkWrite(key) {
     if (!isTerminated && phone.drawFault('termination', ['terminated'])) terminate();
     if (isTerminated || phone.drawFault('storage', ['write_failed'])) {
       throw Object.assign(new Error(`injected failure while writing ${key}`), { code: INJECTED_STORAGE_ERROR_CODE });
@@ -26,10 +26,10 @@ export function createAppProcess(phone, { server, ledger, isIdempotencyRemoved }
   }
 
   const services = createInMemoryServices({
-    keyValueStorage: createFakeKeyValueStorage(interceptWrites(phone.stores.values, beforeWrite)),
-    tokenStorage: createFakeTokenStorage(interceptWrites(phone.stores.tokens, beforeWrite)),
+    keyValueStorage: createFakeKeyValueStorage(interceptWrites(phone.stores.values, checkWrite)),
+    tokenStorage: createFakeTokenStorage(interceptWrites(phone.stores.tokens, checkWrite)),
     fileStorage: createFakeFileStorage({
-      store: interceptWrites(phone.stores.files, beforeWrite),
+      store: interceptWrites(phone.stores.files, checkWrite),
       createUri: (path) => `memory:///${path}`,
       readUri: async (uri) => decodeBase64(uri.split(';base64,')[1]),
     }),

@@ -1,12 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-
-export async function pressButton(app, name) {
-  await app.user.press(await screen.findByRole('button', { name }));
-}
-
-export async function replaceText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { screen, within } from '@testing-library/react-native';
+import { pressButton, replaceText } from './screenSteps';
 
 export async function requestSignInCode(app, email) {
   await replaceText('Work email', email);

@@ -3,20 +3,20 @@ import { createMemoryStore } from '../fakes/createMemoryStore';
 
 /**
  * Wraps a Store so that it writes key by key, as iOS does.
- * @param {(key: string) => void} beforeWrite throws to fail the write of `key` and the rest of its batch
+ * @param {(key: string) => void} checkWrite throws to fail the write of `key` and the rest of its batch
  * @returns {import('../fakes/createMemoryStore').Store}
  */
-export function interceptWrites(store, beforeWrite) {
+export function interceptWrites(store, checkWrite) {
   async function setMany(entries) {
     for (const entry of entries) {
-      beforeWrite(entry[0]);
+      checkWrite(entry[0]);
       await store.setMany([entry]);
     }
   }
 
   async function deleteMany(keys) {
     for (const key of keys) {
-      beforeWrite(key);
+      checkWrite(key);
       await store.deleteMany([key]);
     }
   }
@@ -28,7 +28,7 @@ export function interceptWrites(store, beforeWrite) {
 export function createInterruptibleStorage() {
   let failure = null;
 
-  function beforeWrite(key) {
+  function checkWrite(key) {
     if (!failure || !key.startsWith(failure.keyPrefix)) return;
     if (failure.remainingWriteCount === 0) throw new Error(`injected failure while writing key ${key}`);
     failure.remainingWriteCount -= 1;
@@ -43,7 +43,7 @@ export function createInterruptibleStorage() {
     failure = null;
   }
 
-  return { ...createFakeKeyValueStorage(interceptWrites(createMemoryStore(), beforeWrite)), failWrites, allowWrites };
+  return { ...createFakeKeyValueStorage(interceptWrites(createMemoryStore(), checkWrite)), failWrites, allowWrites };
 }
 
 /** Makes the value of every key with `keyPrefix` unparsable. */

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -15,12 +15,6 @@ export function renderSignOff({ ticket, records, ...options } = {}) {
     params: { ticketId: SIGNABLE_TICKET.id },
     ...options,
   });
-}
-
-/** Presses the button named `name`, and waits for the sync that it causes. */
-export async function pressButton(app, name) {
-  await app.user.press(await screen.findByRole('button', { name }));
-  await app.waitUntilIdle();
 }
 
 /** Draws one stroke of `pointCount` points on the signature pad. */

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { replayRoute } from '../fakes/routeReplay';
 import { buildVisit } from './recordFactories';
 import { renderApp } from './renderApp';
+import { pressButtonAndSync } from './screenSteps';
 
 /** Renders Visit Detail for a new visit with `visitFields`. The other options are those of `renderApp`. */
 export async function renderVisitDetail({ visitFields, records = {}, scenario = 'granted', ...options } = {}) {
@@ -15,9 +16,8 @@ export async function renderVisitDetail({ visitFields, records = {}, scenario = 
   });
   app.services.locationService.setScenario(scenario);
 
-  async function pressButton(name) {
-    await app.user.press(await screen.findByRole('button', { name }));
-    await app.waitUntilIdle();
+  function pressButton(name) {
+    return pressButtonAndSync(app, name);
   }
 
   async function pressInDialog(title, name) {

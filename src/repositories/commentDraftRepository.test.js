@@ -52,7 +52,7 @@ it('shows a draft again when its author signs back in', async () => {
   expect(await readCommentDraft(workspace, parent)).toMatchObject({ ...TEXT, photos: [{}] });
 });
 
-it('delivers the text and photos of a posted draft, and leaves no local file', async () => {
+it('delivers the text and photos of a posted draft', async () => {
   const { phone, workspace, draft } = await openDraftPhone();
   await pickDraftPhotos(workspace, draft, 'gallery');
 
@@ -61,6 +61,15 @@ it('delivers the text and photos of a posted draft, and leaves no local file', a
 
   expect(phone.backend.listRecords('comments')).toMatchObject([{ ...TEXT, photoKeys: phone.backend.listImageKeys() }]);
   expect(phone.backend.listImageKeys()).toHaveLength(2);
+});
+
+it('deletes the local files of a delivered draft', async () => {
+  const { phone, workspace, draft } = await openDraftPhone();
+  await pickDraftPhotos(workspace, draft, 'gallery');
+
+  await postCommentDraft(workspace, draft, TEXT);
+  await phone.waitUntilIdle();
+
   expect(await listOutboxFileNames(workspace)).toEqual([]);
 });
 

@@ -1,5 +1,5 @@
 /**
- * One unsent write: the specification's PendingOp.
+ * One unsent write.
  * @typedef {object} Operation
  * @property {string} id sent as the Idempotency-Key
  * @property {number} sequence its position in the queue

@@ -5,12 +5,12 @@ export function dependsOn(operation, earlier) {
   const isVisitProgress = isVisitAction(earlier) && earlier.kind !== 'cancel';
   if ((earlier.kind === 'create' || isVisitProgress) && involvesRecordOf(operation, earlier)) return true;
   const isReopen = operation.payload?.status === 'open';
-  return changesSameTicketStatus(operation, earlier) && !isReopen;
+  return isSameTicketStatusChange(operation, earlier) && !isReopen;
 }
 
 /** Whether `operation` must not overtake `earlier` while that can still be delivered. */
 export function mustFollow(operation, earlier) {
-  if (involvesRecordOf(operation, earlier) || changesSameTicketStatus(operation, earlier)) return true;
+  if (involvesRecordOf(operation, earlier) || isSameTicketStatusChange(operation, earlier)) return true;
   if (operation.kind === 'start-travel' && isVisitAction(earlier)) return true;
   const endsRecord = operation.kind === 'delete' || operation.payload?.status === 'closed';
   return endsRecord && involvesRecordOf(earlier, operation);
@@ -41,7 +41,7 @@ function involvesRecordOf(operation, other) {
   return isSameRecord || Object.values(operation.references).includes(other.recordId);
 }
 
-function changesSameTicketStatus(operation, other) {
+function isSameTicketStatusChange(operation, other) {
   const ticketId = getStatusChangeTicketId(other);
   return ticketId !== null && ticketId === getStatusChangeTicketId(operation);
 }

@@ -11,7 +11,7 @@ export function goOnline({ phone }) {
 }
 
 /** Fires the retry and poll timers. */
-export async function passTime({ workspace, random }) {
+export async function advanceClock({ workspace, random }) {
   await workspace.services.clock.advance(random.drawItem([5_000, 30_000, 120_000]));
 }
 

@@ -3,7 +3,7 @@ import { findHeldOperationIds } from '@sync/operationDependencies';
 
 import { chooseItem } from '../recordChoice';
 
-// The ledger hears of a decision first, because the app may be terminated right after it has carried it out.
+// A decision is recorded in the ledger first, because the app may be terminated right after it has carried it out.
 
 export async function discardFailedChange({ workspace, random, ledger }) {
   const { operation, dependents } = chooseItem(random, listFailedChanges(workspace.queue.listOperations()));

@@ -31,7 +31,7 @@ const USER_ACTIONS_BY_WEIGHT = {
 const PHONE_EVENTS_BY_WEIGHT = {
   1: [phone.expireSession, phone.signOut, phone.downloadAgain],
   3: [phone.terminateApp],
-  8: [phone.goOffline, phone.passTime],
+  8: [phone.goOffline, phone.advanceClock],
   16: [phone.goOnline, phone.receivePush],
 };
 

@@ -18,7 +18,7 @@ export function addMember(context, deskId, { email, name: displayName, role }) {
       return { member, isNew: true };
     }
 
-    if (role !== 'manager') await handOverManagement(write, row.record);
+    if (role !== 'manager') await transferManagement(write, row.record);
     const changes = { displayName, role, removedAt: null };
     const member = await updateRecord(write, MEMBERS, row.record, { changes, updatedAt: write.now });
     return { member, isNew: row.record.removedAt !== null };
@@ -32,7 +32,7 @@ export function removeMember(context, deskId, email) {
     if (!member) throw new Error(`${email} is not a member of this desk; list-members shows them`);
     if (member.removedAt) return member;
 
-    await handOverManagement(write, member);
+    await transferManagement(write, member);
     await deleteDeskLink(write.client, member);
     write.events.unshift({ type: 'access_revoked', recipientId: member.userId });
     const changes = { removedAt: write.now, pushEndpoint: null };
@@ -41,7 +41,7 @@ export function removeMember(context, deskId, email) {
 }
 
 /** A desk always has a manager, and its owner is always one of its managers. */
-async function handOverManagement(write, member) {
+async function transferManagement(write, member) {
   const members = await listDeskMembers(write.client, write.deskId);
   const successor = members.find((other) => isManager(other) && !other.removedAt && other.id !== member.id);
   if (!successor) throw new Error(`${member.email} is the desk's only manager; add another manager first`);

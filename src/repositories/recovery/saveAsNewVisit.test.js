@@ -15,7 +15,7 @@ function openOfflinePhone(visit) {
   return openTestPhone({ records: { visits: [visit], customers: [CUSTOMER, otherCustomer] }, isOnline: false });
 }
 
-async function workWholeVisit({ workspace, services }, visitId) {
+async function performVisit({ workspace, services }, visitId) {
   await startTravel(workspace, visitId);
   await services.clock.advance(20 * 60_000);
   await arriveAtVisit(workspace, visitId, { manualMileageKm: 8.4 });
@@ -43,7 +43,7 @@ describe.each([
     const visit = buildVisit();
     phone = await openOfflinePhone(visit);
     changeVisit(phone.backend.actAs(MANAGER), visit.id);
-    await workWholeVisit(phone, visit.id);
+    await performVisit(phone, visit.id);
     newVisit = await saveNewVisit(phone);
   });
 

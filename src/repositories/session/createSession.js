@@ -127,7 +127,7 @@ export function createSession(services) {
 
   async function signOut() {
     await clearAccount();
-    // Signing out works without a network: the tokens are deleted whether or not the server hears of it.
+    // Signing out works without a network: the tokens are deleted whether or not the request reaches the server.
     if (connectivityService.isOnline()) await Promise.allSettled([revokeSession(apiClient)]);
     apiClient.abortRequests();
     apiClient = null;

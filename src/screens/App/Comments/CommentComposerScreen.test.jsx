@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildTicket, buildVisit } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { pressButtonAndSync } from '../../../../dev/testing/screenSteps';
 
 const TICKET = buildTicket();
 
@@ -25,14 +26,9 @@ async function enterBody(body) {
   await act(async () => fireEvent.changeText(bodyField, body));
 }
 
-async function pressButton(app, name) {
-  await app.user.press(await screen.findByRole('button', { name }));
-  await app.waitUntilIdle();
-}
-
 async function leaveComposer(app, choice) {
-  await pressButton(app, 'Close');
-  await pressButton(app, choice);
+  await pressButtonAndSync(app, 'Close');
+  await pressButtonAndSync(app, choice);
   await waitFor(() => expect(screen.queryByLabelText('Comment')).toBeNull());
 }
 
@@ -41,7 +37,7 @@ describe('posting', () => {
     const app = await renderComposer();
     await enterBody('  Replaced the cable\n');
 
-    await pressButton(app, 'Post internal comment');
+    await pressButtonAndSync(app, 'Post internal comment');
 
     expect(app.backend.listRecords('comments')).toMatchObject([{ body: 'Replaced the cable', internal: true }]);
   });
@@ -51,7 +47,7 @@ describe('posting', () => {
     await enterBody('Replaced the cable');
     await app.user.press(screen.getByRole('radio', { name: 'Public' }));
 
-    await pressButton(app, 'Post public comment');
+    await pressButtonAndSync(app, 'Post public comment');
 
     expect(app.backend.listRecords('comments')).toMatchObject([{ internal: false }]);
   });
@@ -63,7 +59,7 @@ describe('posting', () => {
     const app = await renderComposer();
     await enterBody(body);
 
-    await pressButton(app, 'Post internal comment');
+    await pressButtonAndSync(app, 'Post internal comment');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -77,7 +73,7 @@ describe('posting', () => {
     });
     await enterBody('Replaced the cable');
 
-    await pressButton(app, 'Post internal comment');
+    await pressButtonAndSync(app, 'Post internal comment');
 
     expect(app.backend.listRecords('comments')).toMatchObject([{ visitId: visit.id, ticketId: ticket.id }]);
   });
@@ -87,7 +83,7 @@ describe('posting', () => {
     await enterBody('Replaced the cable');
     jest.spyOn(app.services.keyValueStorage, 'multiSet').mockRejectedValue(new Error('database or disk is full'));
 
-    await pressButton(app, 'Post internal comment');
+    await pressButtonAndSync(app, 'Post internal comment');
 
     expect(await screen.findByText(/Couldn't save on this phone/)).toBeOnTheScreen();
     expect(await findBodyField()).toHaveDisplayValue('Replaced the cable');
@@ -96,7 +92,7 @@ describe('posting', () => {
   it('starts empty after a comment was posted', async () => {
     const app = await renderComposer();
     await enterBody('Replaced the cable');
-    await pressButton(app, 'Post internal comment');
+    await pressButtonAndSync(app, 'Post internal comment');
 
     await app.navigate('CommentComposer', { ticketId: TICKET.id });
 
@@ -132,7 +128,7 @@ describe('drafts', () => {
     imagePicker.pendingPhotoUris.push(...(await imagePicker.takePhoto()).uris);
     jest.spyOn(imagePicker, 'takePhoto').mockReturnValue(new Promise(() => {}));
     await enterBody('The cable is crushed');
-    await pressButton(app, 'Camera');
+    await pressButtonAndSync(app, 'Camera');
 
     await app.restart();
 
@@ -147,7 +143,7 @@ describe('a denied camera', () => {
   it('is hidden, with a link to the settings', async () => {
     const app = await renderComposer({ prepare });
 
-    await pressButton(app, 'Allow camera in settings');
+    await pressButtonAndSync(app, 'Allow camera in settings');
 
     expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull();
     expect(app.services.externalLinks.openedLinks).toMatchObject([{ type: 'settings' }]);

@@ -2,10 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCustomer, buildTicket, CUSTOMER, MANAGER } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
-}
+import { findButton } from '../../../../dev/testing/screenSteps';
 
 describe('the list', () => {
   const records = { customers: [CUSTOMER, buildCustomer({ name: 'Café Aguada' })], tickets: [buildTicket()] };

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { openDialog, pressButton, replaceText } from '../../../../dev/testing/accountSteps';
+import { openDialog } from '../../../../dev/testing/accountSteps';
 import { buildMember, buildTicket, buildVisit } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { queueUnsentComment } from '../../../../dev/testing/unsentWorkScenarios';
+import { pressButton, replaceText } from '../../../../dev/testing/screenSteps';
 
 function renderMore(options) {
   return renderApp({ route: 'More', ...options });

@@ -3,12 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { createManualClock } from '../../../../dev/fakes/createManualClock';
 import { buildCustomer, buildTicket, buildVisit, CUSTOMER, MANAGER } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { getLocalInstant } from '../../../../dev/testing/getLocalInstant';
 
 const HOUR_MS = 3_600_000;
-
-function getLocalInstant(day, hours) {
-  return new Date(2027, 0, day, hours).toISOString();
-}
 
 function renderVisits(records, options) {
   return renderApp({ records, services: { clock: createManualClock(getLocalInstant(12, 23)) }, ...options });
@@ -19,6 +16,12 @@ describe('VisitsScreen', () => {
     await renderVisits({});
 
     expect(await screen.findByText('No visits scheduled')).toBeOnTheScreen();
+  });
+
+  it('keeps the scope control from growing over the title', async () => {
+    await renderVisits({});
+
+    expect(await screen.findByRole('radio', { name: 'Mine' })).not.toHaveStyle({ flexGrow: 1 });
   });
 
   it("shows a visit's customer, status and ticket", async () => {

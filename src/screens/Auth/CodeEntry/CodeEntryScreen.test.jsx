@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, replaceText, requestSignInCode } from '../../../../dev/testing/accountSteps';
+import { requestSignInCode } from '../../../../dev/testing/accountSteps';
 import { TECHNICIAN } from '../../../../dev/testing/recordFactories';
 import { renderSignedOutApp } from '../../../../dev/testing/renderApp';
+import { pressButton, replaceText } from '../../../../dev/testing/screenSteps';
 
 async function renderCodeEntry() {
   const app = await renderSignedOutApp();

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, replaceText, signIn } from '../../../../dev/testing/accountSteps';
+import { signIn } from '../../../../dev/testing/accountSteps';
 import { buildTicket, DESK, MANAGER, TECHNICIAN } from '../../../../dev/testing/recordFactories';
 import { renderSignedOutApp } from '../../../../dev/testing/renderApp';
+import { pressButton, replaceText } from '../../../../dev/testing/screenSteps';
 
 async function renderConnectDesk(member = TECHNICIAN) {
   const app = await renderSignedOutApp({ records: { tickets: [buildTicket()] } });

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, replaceText, requestSignInCode, signIn, signOut } from '../../../../dev/testing/accountSteps';
+import { requestSignInCode, signIn, signOut } from '../../../../dev/testing/accountSteps';
 import { buildTicket, buildVisit, MANAGER, TECHNICIAN } from '../../../../dev/testing/recordFactories';
 import { renderApp, renderSignedOutApp } from '../../../../dev/testing/renderApp';
 import { queueUnsentComment } from '../../../../dev/testing/unsentWorkScenarios';
+import { pressButton, replaceText } from '../../../../dev/testing/screenSteps';
 
 async function submitEmail(app, email) {
   await replaceText('Work email', email);

@@ -11,6 +11,7 @@ import {
   MANAGER,
 } from '../../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../../dev/testing/renderApp';
+import { findButton } from '../../../../../dev/testing/screenSteps';
 
 const TICKET = buildTicket();
 const ticketId = TICKET.id;
@@ -19,10 +20,6 @@ const DAY_MS = 86_400_000;
 function renderCustomer(records, options) {
   const params = { customerId: CUSTOMER.id };
   return renderApp({ records: { customers: [CUSTOMER], ...records }, route: 'CustomerDetail', params, ...options });
-}
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
 }
 
 describe('insights', () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMember, buildTicket, buildTimeEntry, MANAGER } from '../../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../../dev/testing/renderApp';
+import { findButton } from '../../../../../dev/testing/screenSteps';
 
 const TICKET = buildTicket();
 const ticketId = TICKET.id;
@@ -21,10 +22,6 @@ const RECORDS = {
 
 function renderWorkLog(options) {
   return renderApp({ records: RECORDS, route: 'WorkLog', ...options });
-}
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
 }
 
 it("opens on the member's own week, with billable time apart", async () => {

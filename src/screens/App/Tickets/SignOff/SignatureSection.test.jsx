@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { signOffTicket, startSignOff } from '@repositories/signatureRepository';
 
 import { buildSignature, buildWorkSummary } from '../../../../../dev/testing/recordFactories';
-import { pressButton, renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
+import { renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
 import { IMAGE_BASE64 } from '../../../../../dev/testing/testImages';
+import { pressButtonAndSync } from '../../../../../dev/testing/screenSteps';
 
 const ticketId = SIGNABLE_TICKET.id;
 const SIGNATURE = buildSignature({
@@ -38,7 +39,7 @@ describe('SignatureSection', () => {
     const app = await renderSignedTicket('open');
     await screen.findByText('Earlier signatures');
 
-    await pressButton(app, /Ana Silva/);
+    await pressButtonAndSync(app, /Ana Silva/);
 
     expect(await screen.findByText('Test print')).toBeOnTheScreen();
   });
@@ -53,7 +54,7 @@ describe('SignatureSection', () => {
     const app = await renderTicketSignedOffline();
     await screen.findByText('Jordan Ellis');
 
-    await pressButton(app, 'Share report');
+    await pressButtonAndSync(app, 'Share report');
 
     expect(app.services.documentSharing.sharedDocuments).toMatchObject([
       { fileName: 'Service report 1 2027-01-12.pdf', html: expect.stringContaining(IMAGE_BASE64) },

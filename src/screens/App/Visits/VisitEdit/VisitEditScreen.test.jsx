@@ -9,6 +9,7 @@ import {
   TECHNICIAN,
 } from '../../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../../dev/testing/screenSteps';
 
 const LAST_VISIT = buildVisit({
   plannedStart: '2027-01-05T10:00:00.000Z',
@@ -26,10 +27,6 @@ async function renderVisitEdit(params, records, options) {
   });
   await screen.findByRole('button', { name: 'Save visit' });
   return app;
-}
-
-async function pressButton(app, name) {
-  await app.user.press(await screen.findByRole('button', { name }));
 }
 
 async function pickInstant(app, fieldName, instant) {

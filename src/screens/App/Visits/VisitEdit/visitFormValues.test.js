@@ -10,15 +10,12 @@ import {
   TECHNICIAN,
 } from '../../../../../dev/testing/recordFactories';
 import { buildInitialValues, changeAddress, changeCustomer, moveStart } from './visitFormValues';
+import { getLocalInstant } from '../../../../../dev/testing/getLocalInstant';
 
 const LAST_PIN = { lat: -34.9, lng: -56.2 };
 const PLACED_PIN = { lat: 1, lng: 2, isReused: false, address: CUSTOMER.address };
 const BAKERY = buildCustomer({ name: 'Kiln Bakery', address: 'José Martí 3240' });
 const findLastPin = createPinFinder([buildVisit(LAST_PIN)]);
-
-function getLocalInstant(day, hours, minutes = 0) {
-  return new Date(2027, 0, day, hours, minutes).toISOString();
-}
 
 function buildValues(records) {
   const context = { findLastPin, nowMs: Date.parse(getLocalInstant(12, 9, 10)) };
