@@ -1,5 +1,4 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { notifyManager } from '@tanstack/react-query';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { WorkspaceProvider } from '@context/WorkspaceContext';
@@ -10,15 +9,6 @@ import { createTestDevice, openTestPhone } from './openTestPhone';
 
 const TAB_ROUTES = ['Visits', 'Tickets', 'Customers', 'More'];
 const START_TIMEOUT_MS = 30_000;
-
-// React Query delivers results from a timer, outside any `act`, and tests wait for them with `findBy`. Like `findBy`,
-// this leaves the act environment meanwhile, so that React does not warn about each result.
-notifyManager.setNotifyFunction((notify) => {
-  const wasActEnvironment = globalThis.IS_REACT_ACT_ENVIRONMENT;
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  notify();
-  globalThis.IS_REACT_ACT_ENVIRONMENT = wasActEnvironment;
-});
 
 /**
  * Renders the whole app, signed in and synced, and opens a route. It also takes the options of `openTestPhone`.
