@@ -32,8 +32,6 @@ export function createBrowserServices({ apiUrl, settings }) {
     apiUrl,
     fetch: (url, options) => window.fetch(url, options),
     clock: createSystemClock(),
-    connectivityService,
-    appLifecycle,
   });
   let photoCount = 0;
 

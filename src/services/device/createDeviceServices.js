@@ -29,8 +29,6 @@ import { SystemDateTimePicker } from './SystemDateTimePicker';
 export function createDeviceServices(serverUrl) {
   const apiUrl = serverUrl.trim().replace(/\/+$/, '');
   const clock = createSystemClock();
-  const connectivityService = createConnectivityService({ apiUrl });
-  const appLifecycle = createAppLifecycle();
   const trackStorage = createTrackStorage(AsyncStorage);
   defineLocationTask(trackStorage);
 
@@ -40,13 +38,13 @@ export function createDeviceServices(serverUrl) {
     trackStorage,
     tokenStorage: createTokenStorage(),
     fileStorage: createFileStorage(),
-    connectivityService,
-    appLifecycle,
+    connectivityService: createConnectivityService({ apiUrl }),
+    appLifecycle: createAppLifecycle(),
     clock,
     imagePicker: createImagePicker(),
     locationService: createLocationService({ keyValueStorage: AsyncStorage }),
     mapArchives: createMapArchives(),
-    pushGateway: createPushGateway({ apiUrl, fetch, clock, connectivityService, appLifecycle }),
+    pushGateway: createPushGateway({ apiUrl, fetch, clock }),
     documentSharing: createDocumentSharing(),
     externalLinks: createExternalLinks(),
     haptics: { notifySuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success) },

@@ -7,19 +7,19 @@ const MAX_RECONNECT_DELAY_MS = 60_000;
 const STABLE_CONNECTION_MS = 30_000;
 
 /**
- * The PushGateway on the server's event stream. It is connected only while the phone is online and the app is in the
- * foreground. `fetch` must support streaming response bodies.
+ * The PushGateway on the server's event stream. It reconnects until `unregister`, which the sync engine calls while the
+ * phone is offline or the app is in the background. `fetch` must support streaming response bodies.
  *
  * @returns {import('./interfaces').PushGateway}
  */
-export function createPushGateway({ apiUrl, ...dependencies }) {
+export function createPushGateway({ apiUrl, fetch, clock }) {
   const handlers = createEmitter();
   let stopConnectionLoop = null;
 
   async function register({ path, getSessionToken }) {
     unregister();
     const url = `${apiUrl}${path}`;
-    stopConnectionLoop = startConnectionLoop({ ...dependencies, url, getSessionToken, onMessage: handlers.emit });
+    stopConnectionLoop = startConnectionLoop({ url, getSessionToken, onMessage: handlers.emit, fetch, clock });
     return url;
   }
 
@@ -31,14 +31,13 @@ export function createPushGateway({ apiUrl, ...dependencies }) {
   return { register, unregister, onMessage: handlers.subscribe };
 }
 
-function startConnectionLoop({ url, getSessionToken, onMessage, fetch, clock, connectivityService, appLifecycle }) {
+function startConnectionLoop({ url, getSessionToken, onMessage, fetch, clock }) {
   let closeStream = null;
   let reconnectTimer = null;
   let openedAt = null;
   let failureCount = 0;
 
   function connect() {
-    if (!connectivityService.isOnline() || !appLifecycle.isActive()) return;
     openedAt = null;
     closeStream = openEventStream({
       url,
@@ -49,17 +48,6 @@ function startConnectionLoop({ url, getSessionToken, onMessage, fetch, clock, co
       onOpen: handleOpen,
       onClose: handleClose,
     });
-  }
-
-  function disconnect() {
-    closeStream?.();
-    clock.clearTimeout(reconnectTimer);
-  }
-
-  function reconnectNow() {
-    disconnect();
-    failureCount = 0;
-    connect();
   }
 
   function handleOpen() {
@@ -76,12 +64,11 @@ function startConnectionLoop({ url, getSessionToken, onMessage, fetch, clock, co
     if (reason === 'refused' || reason === 'ended') onMessage({ type: 'changed' });
   }
 
-  const unsubscribers = [connectivityService.subscribe(reconnectNow), appLifecycle.subscribe(reconnectNow)];
   connect();
 
   return function stopConnectionLoop() {
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
-    disconnect();
+    closeStream();
+    clock.clearTimeout(reconnectTimer);
   };
 }
 
