@@ -9,8 +9,12 @@ const SEGMENT_COLORS = {
   appBar: { selected: 'brand', unselected: 'onAppBar' },
 };
 
-/** @param {{options: {value: string, label: string, icon?: object}[]}} props */
-export function SegmentedControl({ label, options, value, onChange, variant = 'surface', style }) {
+/**
+ * It fills the available width. Pass `isCompact` inside a row: on phones, a view with growing children takes the whole
+ * row, although a browser sizes it to its content.
+ * @param {{options: {value: string, label: string, icon?: object}[]}} props
+ */
+export function SegmentedControl({ label, options, value, onChange, variant = 'surface', isCompact = false, style }) {
   const styles = useStyles(createStyles);
 
   return (
@@ -25,7 +29,7 @@ export function SegmentedControl({ label, options, value, onChange, variant = 's
             aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isCompact && styles.growingTarget]}
           >
             <View style={[styles.segment, isSelected && styles[`${variant}Selected`]]}>
               {option.icon && <Icon icon={option.icon} size={13} color={color} />}
@@ -45,7 +49,8 @@ function createStyles({ colors, radii, shadows, sizes, spacing }) {
     track: { flexDirection: 'row', borderRadius: radii.card },
     surfaceTrack: { backgroundColor: colors.surfaceVariant },
     appBarTrack: { backgroundColor: colors.appBarField },
-    target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: 3 },
+    target: { flexShrink: 1, minHeight: sizes.touchTarget, padding: 3 },
+    growingTarget: { flexGrow: 1 },
     segment: {
       flexGrow: 1,
       flexDirection: 'row',

@@ -25,6 +25,7 @@ export function VisitsScreen({ navigation }) {
   const scopeControl = (
     <SegmentedControl
       variant="appBar"
+      isCompact
       label={t('list.scope')}
       options={[
         { value: 'mine', label: t('list.mine') },
