@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@components/organisms/ErrorBoundary';
-import { ToastHost } from '@components/organisms/ToastHost';
 import { LocaleProvider } from '@context/LocaleContext';
 import { PreferencesProvider } from '@context/PreferencesContext';
 import { ServicesProvider } from '@context/ServicesContext';
@@ -32,7 +31,6 @@ export function App({ services }) {
                     {(areFontsLoaded || fontError) && <RootNavigator />}
                   </ErrorBoundary>
                 </SessionProvider>
-                <ToastHost />
               </ThemeProvider>
             </LocaleProvider>
           </PreferencesProvider>

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { ConfirmProvider, PendingConfirmDialog } from '@context/ConfirmContext';
 import { SetOverlayCountContext } from './OverlayPortal';
+import { ToastHost } from './ToastHost';
 
-/** Draws sheets and dialogs above `children`, and hides `children` from screen readers while one is open. */
+/** Draws sheets, dialogs and toasts above `children`, which a sheet or dialog also hides from screen readers. */
 export function OverlayHost({ children }) {
   const [overlayCount, setOverlayCount] = useState(0);
   const isCovered = overlayCount > 0;
@@ -24,6 +25,8 @@ export function OverlayHost({ children }) {
           <PendingConfirmDialog />
         </Portal.Host>
       </ConfirmProvider>
+      {/* Pressing a toast navigates, which would change the screen under an open sheet or dialog. */}
+      <ToastHost isPressable={!isCovered} />
     </SetOverlayCountContext.Provider>
   );
 }

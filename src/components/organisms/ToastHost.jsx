@@ -2,7 +2,7 @@ import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { Icon } from '@components/atoms/Icon';
@@ -21,12 +21,27 @@ const TOAST_TYPES = {
 // Clears the footer button and the tab bar.
 const BOTTOM_CLEARANCE = 88;
 
-const toastConfig = { message: ({ props, isVisible }) => isVisible && <ToastCard {...props} /> };
-
-export function ToastHost() {
+export function ToastHost({ isPressable }) {
+  const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+
+  function renderToast({ props, isVisible }) {
+    return isVisible && <ToastCard {...props} onPress={isPressable ? props.onPress : undefined} />;
+  }
+
+  // The library avoids the keyboard only on iOS, and there it would cover the footer button above the keyboard.
   return (
-    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_CLEARANCE} swipeable={false} />
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.host}>
+      <View style={styles.area}>
+        <Toast
+          config={{ message: renderToast }}
+          position="bottom"
+          bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+          avoidKeyboard={false}
+          swipeable={false}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -64,6 +79,8 @@ function ToastCard({ type, title, message, onPress }) {
 
 function createStyles({ colors, radii, shadows, spacing }) {
   return {
+    host: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+    area: { flex: 1, pointerEvents: 'box-none' },
     toast: {
       ...shadows.floating,
       flexDirection: 'row',
