@@ -14,15 +14,18 @@ export function Overlay({ label, position, onDismiss, style, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [maxHeight, setMaxHeight] = useState();
+  const isSheet = position === 'bottom';
 
   function updateMaxHeight({ nativeEvent }) {
-    setMaxHeight(nativeEvent.layout.height - insets.top - TOP_CLEARANCE);
+    // A sheet extends under the home indicator and pads its own content.
+    const bottomInset = isSheet ? 0 : insets.bottom;
+    setMaxHeight(nativeEvent.layout.height - insets.top - bottomInset - TOP_CLEARANCE);
   }
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={position === 'bottom' ? -insets.bottom : 0}
+      keyboardVerticalOffset={isSheet ? -insets.bottom : 0}
       style={StyleSheet.absoluteFill}
     >
       <View onLayout={updateMaxHeight} style={styles.area}>
@@ -45,6 +48,6 @@ export function Overlay({ label, position, onDismiss, style, children }) {
 const styles = StyleSheet.create({
   area: { flex: 1, overflow: 'hidden' },
   bottom: { justifyContent: 'flex-end', marginBottom: 0 },
-  center: { marginBottom: 0, paddingHorizontal: 24 },
+  center: { paddingHorizontal: 24 },
   surface: { shadowOpacity: 0, elevation: 0 },
 });
