@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { KeyboardScrollView } from '@components/molecules/KeyboardScrollView';
 import { useTheme } from '@context/ThemeContext';
 import { useBottomInset } from '@hooks/useBottomInset';
 import { useRefreshControl } from '@hooks/useRefreshControl';
@@ -11,14 +11,13 @@ export function ScrollBody({ onRefresh, isPadded = true, contentStyle, children,
   const paddingBottom = useBottomInset() + spacing.lg;
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <KeyboardScrollView
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, isPadded && styles.padded, { paddingBottom }, contentStyle]}
       {...scrollViewProps}
     >
       {children}
-    </ScrollView>
+    </KeyboardScrollView>
   );
 }
 

@@ -1,10 +1,11 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Animated, Easing, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
+import { KeyboardScrollView } from '@components/molecules/KeyboardScrollView';
 import { useStyles } from '@hooks/useStyles';
 import { Overlay } from './Overlay';
 
@@ -55,13 +56,12 @@ export function SheetFrame({
           <IconButton icon={faXmark} label={t('actions.close')} onPress={onDismiss} />
         </View>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <KeyboardScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={[styles.content, isPadded && styles.paddedContent]}
           >
             {children}
-          </ScrollView>
+          </KeyboardScrollView>
         ) : (
           children
         )}
