@@ -1,5 +1,7 @@
 import { useFormik, yupToFormErrors } from 'formik';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { ValidationError } from 'yup';
 import { useServices } from '@context/ServicesContext';
 import { useFormatters } from './useFormatters';
@@ -13,8 +15,9 @@ const REPEAT_SUBMIT_WINDOW_MS = 1500;
  * rejects, the input stays and `submitError` is set. It returns false when it did not save.
  */
 export function useForm({ initialValues, validationSchema, onSubmit }) {
+  const { t } = useTranslation();
   const { clock } = useServices();
-  const { decimalSeparator } = useFormatters();
+  const { decimalSeparator, formatError } = useFormatters();
   const [submitError, setSubmitError] = useState(null);
   const isSubmittingRef = useRef(false);
   const lastSaveRef = useRef(null);
@@ -50,10 +53,16 @@ export function useForm({ initialValues, validationSchema, onSubmit }) {
     }
     isSubmittingRef.current = true;
     setSubmitError(null);
+    // The keyboard can cover an error, and the next screen does not avoid a keyboard that opened before it mounted.
+    Keyboard.dismiss();
     try {
+      // `aria-live` has no effect on iOS, or on a Text on Android, so errors are announced.
+      const isInvalid = Object.keys(validateValues(formik.values)).length > 0;
+      if (isInvalid) AccessibilityInfo.announceForAccessibility(t('validation.checkFields'));
       await formik.submitForm();
     } catch (error) {
       setSubmitError(error);
+      AccessibilityInfo.announceForAccessibility(formatError(error));
     } finally {
       isSubmittingRef.current = false;
     }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 import { LIMITS } from '@waydesk/domain';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { object } from 'yup';
 import { DecimalField } from '@components/molecules/DecimalField';
 import { createDecimalSchema } from '@formatters/inputSchemas';
@@ -60,6 +61,24 @@ it('shows the error of an empty required field on submit', async () => {
   await pressButton('Save');
 
   expect(screen.getByText('This field is required')).toBeOnTheScreen();
+});
+
+it('announces invalid input to screen readers', async () => {
+  const { pressButton } = await renderForm({ quantity: '' });
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressButton('Save');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Check the fields marked in red');
+});
+
+it('closes the keyboard on submit', async () => {
+  const { pressButton } = await renderForm({ quantity: '2' });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Save');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it('keeps the input and shows the reason when the save fails', async () => {

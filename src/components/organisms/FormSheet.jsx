@@ -53,6 +53,8 @@ function FormSheetContent({
   }
 
   async function requestDismiss() {
+    // The sheet moves as the keyboard closes, so a second tap can hit the backdrop while the save can still fail.
+    if (form.isSubmitting) return;
     if (!form.hasUnsavedInput() || (await confirmDiscard())) {
       onDismiss();
     }

@@ -41,6 +41,15 @@ it('stays open when the save fails', async () => {
   expect(onDismiss).not.toHaveBeenCalled();
 });
 
+it('stays open while a save is in progress', async () => {
+  const { user, onDismiss } = await renderSheet({ onSubmit: () => new Promise(() => {}) });
+
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(onDismiss).not.toHaveBeenCalled();
+});
+
 it('asks before it discards input', async () => {
   const { user, onDismiss } = await renderSheet();
 

@@ -1,7 +1,7 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faEraser } from '@fortawesome/free-solid-svg-icons/faEraser';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { useStyles } from '@hooks/useStyles';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
@@ -14,12 +14,6 @@ export function SigningFooter({ form, onClear }) {
 
   const styles = useStyles(createStyles);
   const hasIcons = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICONS;
-
-  function acceptSignature() {
-    // The keyboard can cover the pad and its error.
-    Keyboard.dismiss();
-    form.submit();
-  }
 
   return (
     <>
@@ -37,7 +31,7 @@ export function SigningFooter({ form, onClear }) {
           icon={hasIcons ? faCheck : undefined}
           label={t('accept')}
           isLoading={form.isSubmitting}
-          onPress={acceptSignature}
+          onPress={form.submit}
           style={styles.accept}
         />
       </View>
