@@ -5,6 +5,11 @@ export function getAddressKey(address) {
   return normalizeSearchText(address.replace(/[.,]/g, ' '));
 }
 
+/** Returns the visit's `{lat, lng}`, or null when it has no pin. */
+export function getVisitPin({ lat, lng }) {
+  return Number.isFinite(lat) && Number.isFinite(lng) ? { lat, lng } : null;
+}
+
 export function isSamePin(first, second) {
   return first?.lat === second?.lat && first?.lng === second?.lng;
 }

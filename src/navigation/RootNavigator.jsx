@@ -11,26 +11,21 @@ import { customerRoutes } from './customerRoutes';
 import { HomeTabs } from './HomeTabs';
 import { moreRoutes } from './moreRoutes';
 import { SessionLoadError } from './SessionLoadError';
-import { signOffRoutes } from './signOffRoutes';
 import { Stack } from './Stack';
-import { syncRoutes } from './syncRoutes';
 import { ticketRoutes } from './ticketRoutes';
-import { visitDetailRoutes } from './visitDetailRoutes';
 import { visitRoutes } from './visitRoutes';
-import { workLogRoutes } from './workLogRoutes';
 
 const deskRoutes = (
   <Stack.Group>
     <Stack.Screen name="Home" component={HomeTabs} />
     {visitRoutes}
-    {visitDetailRoutes}
+
     {ticketRoutes}
     {commentRoutes}
-    {signOffRoutes}
+
     {customerRoutes}
-    {workLogRoutes}
+
     {moreRoutes}
-    {syncRoutes}
   </Stack.Group>
 );
 
@@ -42,7 +37,7 @@ export function RootNavigator() {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   if (status === 'loading') {
-    return loadError && <SessionLoadError error={loadError} onRetry={restoreSession} />;
+    return loadError && <SessionLoadError onRetry={restoreSession} />;
   }
   // The key unmounts every screen, sheet and dialog of the previous status before its workspace is gone.
   return (

@@ -1,9 +1,13 @@
 import { VisitEditScreen } from '@screens/App/Visits/VisitEdit/VisitEditScreen';
-
+import { VisitDetailScreen } from '@screens/App/Visits/VisitDetail/VisitDetailScreen';
+import { VisitMapScreen } from '@screens/App/Visits/VisitDetail/VisitMapScreen';
 import { FORM_SCREEN_OPTIONS, Stack } from './Stack';
 
 export const visitRoutes = (
   <Stack.Group>
     <Stack.Screen name="VisitEdit" component={VisitEditScreen} options={FORM_SCREEN_OPTIONS} />
+    <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+    {/* On iOS 26 the back gesture covers the whole screen and would take every drag from the map. */}
+    <Stack.Screen name="VisitMap" component={VisitMapScreen} options={{ fullScreenGestureEnabled: false }} />
   </Stack.Group>
 );

@@ -7,7 +7,7 @@ import {
   isVisitActive,
 } from '@waydesk/domain';
 
-import { getVisitPin } from '@calculations/visitPin';
+import { getVisitPin } from '@calculations/sitePin';
 import { clampEventTime } from '@calculations/visitTimes';
 
 import { getCurrentMember } from './memberRepository';

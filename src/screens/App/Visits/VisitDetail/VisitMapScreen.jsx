@@ -1,7 +1,7 @@
 import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
 import { useTranslation } from 'react-i18next';
 
-import { getVisitPin } from '@calculations/visitPin';
+import { getVisitPin } from '@calculations/sitePin';
 import { Button } from '@components/atoms/Button';
 import { Screen } from '@components/organisms/Screen';
 import { useTrack } from '@hooks/useVisitTracking';

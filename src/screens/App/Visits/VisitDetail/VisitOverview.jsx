@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getVisitPin } from '@calculations/visitPin';
+import { getVisitPin } from '@calculations/sitePin';
 import { getLastEventTime, isActiveSinceEarlierDay } from '@calculations/visitTimes';
 import { Notice } from '@components/molecules/Notice';
 import { useFormatters } from '@hooks/useFormatters';

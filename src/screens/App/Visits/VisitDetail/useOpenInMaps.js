@@ -1,4 +1,4 @@
-import { getVisitPin } from '@calculations/visitPin';
+import { getVisitPin } from '@calculations/sitePin';
 import { useServices } from '@context/ServicesContext';
 import { useAction } from '@hooks/useAction';
 
