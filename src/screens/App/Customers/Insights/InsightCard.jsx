@@ -74,7 +74,7 @@ function createStyles({ spacing }) {
     titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     title: { flex: 1 },
     figureLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
-    figure: { flexShrink: 1 },
+    figure: { maxWidth: '100%' },
     graphic: { justifyContent: 'center', minHeight: 16 },
   };
 }

@@ -2,7 +2,7 @@ import { faFileExport } from '@fortawesome/free-solid-svg-icons/faFileExport';
 import { isManager } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@components/atoms/Button';
 import { QueryState } from '@components/organisms/QueryState';
@@ -46,15 +46,10 @@ export function WorkLogScreen() {
         />
       }
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.filterBar}
-        contentContainerStyle={styles.filters}
-      >
+      <View style={styles.filters}>
         {isManager(member) && <MemberFilter userId={userId} onChange={setSelectedUserId} />}
         <CustomerFilter customerId={customerId} onChange={setCustomerId} />
-      </ScrollView>
+      </View>
       <QueryState query={workLogQuery}>
         {(workLog) => <WorkLogList workLog={workLog} onClearCustomer={() => setCustomerId(null)} />}
       </QueryState>
@@ -64,7 +59,12 @@ export function WorkLogScreen() {
 
 function createStyles({ spacing }) {
   return {
-    filterBar: { flexGrow: 0, flexShrink: 0 },
-    filters: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 6 },
+    filters: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: 6,
+    },
   };
 }
