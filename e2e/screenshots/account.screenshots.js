@@ -16,9 +16,9 @@ async function launchWithWorkInProgress({ phone, page, desk, t }) {
   await api.runVisitAction(visit.id, 'start-travel');
   await phone.launchSignedIn(desk.technician);
   await blockCommentUploads(page);
-  await openTicket(phone, 'Card terminal drops Wi-Fi');
+  await openTicket(phone, 'Restaurant orders not printing in the kitchen');
   await postComment(page, { body: 'Moved the access point away from the ovens.', photoCount: 2 });
-  await postComment(page, { body: 'Ten test payments went through.' });
+  await postComment(page, { body: 'Ten test orders printed.' });
   await goBack(page, t);
 }
 

@@ -1,5 +1,8 @@
 import { useRef } from 'react';
 
+// Room for the field, its error and the button below it.
+const VISIBLE_FORM_HEIGHT = 220;
+
 /**
  * Keeps a form in view when the keyboard shrinks its ScrollView. Spread `scrollViewProps` on the ScrollView, and
  * pass `onFormLayout` as `onLayout` of the direct child that holds the field.
@@ -10,7 +13,9 @@ export function useKeyboardScroll() {
   const heightRef = useRef(0);
 
   function scrollToFormOnShrink({ nativeEvent: { layout } }) {
-    if (layout.height < heightRef.current) scrollViewRef.current.scrollTo({ y: formTopRef.current });
+    const heightAboveForm = Math.max(0, layout.height - VISIBLE_FORM_HEIGHT);
+    const y = formTopRef.current - heightAboveForm;
+    if (layout.height < heightRef.current && y > 0) scrollViewRef.current.scrollTo({ y });
     heightRef.current = layout.height;
   }
 

@@ -10,6 +10,7 @@ import { findLocationProblem } from '@calculations/trackingState';
 import { useServices } from '@context/ServicesContext';
 import { useAction } from '@hooks/useAction';
 import { useLocationPermission } from '@hooks/useLocationPermission';
+import { useStyles } from '@hooks/useStyles';
 
 const ACCESS_TONES = {
   always: 'green',
@@ -28,6 +29,7 @@ function getLocationAccess(permission) {
 /** The battery warning, with the current location permission and the way to change it. */
 export function LocationCard() {
   const { t } = useTranslation('more');
+  const styles = useStyles(createStyles);
   const { permission, canPrompt, requestForeground } = useLocationPermission();
   const { externalLinks } = useServices();
   const requestPermission = useAction(requestForeground);
@@ -46,12 +48,17 @@ export function LocationCard() {
           leading={<IconTile icon={faLocationDot} tone={ACCESS_TONES[access]} />}
           title={t(`location.${access}.title`)}
           subtitle={t(`location.${access}.message`)}
-          actions={
-            canPrompt && (
-              <Button variant="tonal" size="small" label={t('location.allow')} onPress={requestPermission.run} />
-            )
-          }
-        />
+        >
+          {canPrompt && (
+            <Button
+              variant="tonal"
+              size="small"
+              label={t('location.allow')}
+              onPress={requestPermission.run}
+              style={styles.allowButton}
+            />
+          )}
+        </ListRow>
       )}
       <ListRow
         leading={<IconTile icon={faGear} />}
@@ -61,4 +68,8 @@ export function LocationCard() {
       />
     </RowGroup>
   );
+}
+
+function createStyles({ spacing }) {
+  return { allowButton: { alignSelf: 'flex-start', marginTop: spacing.sm, paddingHorizontal: spacing.lg } };
 }

@@ -1,16 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Logo } from '@components/atoms/Logo';
 import { Text } from '@components/atoms/Text';
 import { useStyles } from '@hooks/useStyles';
 import { RouteDrawing } from './RouteDrawing';
 
 const MAX_FONT_SCALE = 1.3;
+const MIN_FULL_HERO_WINDOW_HEIGHT = 660;
 
-/** `isCompact` leaves out the tagline, to make room for the notices of an expired session. */
-export function SignInHero({ isCompact }) {
+/** It leaves out the tagline on a short screen, and when the panel below `hasNotices`. */
+export function SignInHero({ hasNotices }) {
   const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
+  const { height } = useWindowDimensions();
+  const isCompact = hasNotices || height < MIN_FULL_HERO_WINDOW_HEIGHT;
 
   return (
     <View style={styles.hero}>

@@ -42,7 +42,7 @@ export function SignInScreen({ navigation }) {
 
   return (
     <FormikProvider value={form}>
-      <SignInLayout hero={<SignInHero isCompact={isExpired} />}>
+      <SignInLayout hero={<SignInHero hasNotices={isExpired} />}>
         <View style={styles.heading}>
           <Text role="heading" variant="heading">
             {t(isExpired ? 'expired.title' : 'signIn.title')}
