@@ -55,7 +55,8 @@ function createStyles({ sizes, spacing }) {
   return {
     card: { gap: spacing.md },
     header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
-    schedule: { flexGrow: 1, flexShrink: 1 },
+    // With flexShrink as well, Yoga would squeeze this text instead of wrapping the chip.
+    schedule: { flexGrow: 1, maxWidth: '100%' },
     details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     // The negative margins keep the 44 pt target from making the card taller.
     addressButton: {

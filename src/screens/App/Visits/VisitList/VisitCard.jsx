@@ -80,6 +80,7 @@ function createStyles({ spacing }) {
     details: { flex: 1, gap: spacing.xs },
     // On a narrow screen or with large text, the chip moves below the name.
     titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.xs },
-    title: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingTop: 1 },
+    // No flexShrink: Yoga gives the only growing and shrinking child a basis of 0, so the row would never wrap.
+    title: { flexGrow: 1, flexBasis: 110, maxWidth: '100%', paddingTop: 1 },
   };
 }
