@@ -1,9 +1,6 @@
-import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { EmptyState } from '@components/molecules/EmptyState';
-import { useStyles } from '@hooks/useStyles';
+import { FailureScreen } from './FailureScreen';
 
 /** Catches a render error. Its button mounts `children` again, which returns the navigator to its first screen. */
 export class ErrorBoundary extends Component {
@@ -27,21 +24,13 @@ export class ErrorBoundary extends Component {
 
 function ErrorFallback({ onReset }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
 
   return (
-    <View style={styles.screen}>
-      <EmptyState
-        icon={faTriangleExclamation}
-        title={t('states.crashTitle')}
-        message={t('states.crashMessage')}
-        actionLabel={t('states.crashAction')}
-        onAction={onReset}
-      />
-    </View>
+    <FailureScreen
+      title={t('states.crashTitle')}
+      message={t('states.crashMessage')}
+      actionLabel={t('states.crashAction')}
+      onAction={onReset}
+    />
   );
-}
-
-function createStyles({ colors }) {
-  return { screen: { flex: 1, backgroundColor: colors.background } };
 }
