@@ -83,6 +83,8 @@ const MISSING_IN_HERMES = [
   { object: 'Intl', property: 'supportedValuesOf' },
   { object: 'crypto', property: 'randomUUID' },
   { property: 'formatRange' },
+  // NumberFormat lacks it on iOS.
+  { property: 'formatToParts' },
   { property: 'isSubsetOf' },
   { property: 'symmetricDifference' },
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
