@@ -3,14 +3,20 @@ import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 import { TicketForm } from './TicketForm';
+import { useState } from 'react';
 
 /** Edits `ticketId`, or creates a ticket: for `customerId`, for the customer of `visitId`, or for one to choose. */
 export function TicketEditScreen({ route }) {
   const { ticketId, customerId, visitId } = route.params ?? {};
   const { t } = useTranslation('tickets');
   const sourceQuery = useRecord(ticketId ? 'tickets' : 'visits', ticketId ?? visitId);
-  const source = sourceQuery.data;
+  const [source, setSource] = useState(null);
   const title = t(ticketId ? 'form.editTitle' : 'form.newTitle');
+
+  // The last loaded copy stays, so that the form keeps its input if the record leaves the cache.
+  if (sourceQuery.data && sourceQuery.data !== source) {
+    setSource(sourceQuery.data);
+  }
 
   if (!ticketId && !visitId) {
     return <TicketForm title={title} customerId={customerId} />;

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTicket, buildVisit, CUSTOMER, MANAGER, TECHNICIAN } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/screenSteps';
 
 function renderNewTicket(params) {
   return renderApp({ records: { customers: [CUSTOMER] }, route: 'TicketEdit', params });
@@ -58,4 +59,17 @@ it('keeps a priority that a colleague changed while the form was open', async ()
   await app.waitUntilIdle();
 
   expect(app.backend.findRecord('tickets', ticket.id)).toMatchObject({ title: 'Printer jams', priority: 'urgent' });
+});
+
+it('keeps the typed title when the visit is deleted meanwhile', async () => {
+  const visit = buildVisit();
+  const app = await renderApp({ records: { visits: [visit] }, route: 'TicketEdit', params: { visitId: visit.id } });
+  await enterTitle('Router reboots');
+
+  app.backend.actAs(MANAGER).deleteRecord('visits', visit.id);
+  await app.syncNow();
+  await pressButton(app, 'Create ticket');
+
+  expect(await screen.findByText('This no longer exists. Someone may have deleted it.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Router reboots');
 });
