@@ -1,6 +1,8 @@
 import { openSync } from '../steps/sync.js';
 import { openComposer, openTicket, takePhotos } from '../steps/tickets.js';
 import { expect, test } from '../support/screenshotFixtures.js';
+import { openVisit } from '../steps/visitDetail.js';
+import { getExactButton } from '../steps/controls.js';
 
 const TICKET_TITLE = 'Printer offline at reception';
 const BODY = 'Patch cable was crushed behind the desk. Replaced and rerouted it.';
@@ -61,4 +63,21 @@ test('sync with waiting changes', async ({ phone, page, desk, capture, t }) => {
   await phone.goOnline();
   await expect(page.getByText('Uploading photo 1 of 2')).toBeVisible();
   await capture('sync-uploading');
+});
+
+test('sync with the draft of a deleted visit', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
+  const customer = await desk.manager.api.createCustomer({ name: 'Quay Books' });
+  const visit = await desk.technician.api.createVisit({ customerId: customer.id });
+  await phone.launchSignedIn(desk.technician);
+  await openVisit(page, customer.name);
+  await getExactButton(page, t('visitDetail:entries.addComment')).click();
+  await page.getByRole('textbox', { name: t('comments:composer.body') }).fill(BODY);
+  await getExactButton(page, t('comments:photos.camera')).click();
+  await expect(getExactButton(page, t('comments:photos.remove', { number: 1 }))).toBeVisible();
+  await desk.manager.api.deleteRecord('visits', visit.id);
+
+  await phone.restart();
+  await openSync(phone, t);
+  await expect(getExactButton(page, t('sync:orphanedDraft.delete'))).toBeVisible();
+  await capture('sync-orphaned-draft');
 });
