@@ -53,6 +53,7 @@ export async function startLocalServer(baseEnvironment) {
     apiPort: Number(environment.PORT),
     databaseUrl,
     mailReceiver,
+    processId: serverProcess.processId,
     exitEvent: serverProcess.exitEvent,
     runAdminCommand: (command, options) => runAdminCommand(environment, command, options),
     resetRateLimits,

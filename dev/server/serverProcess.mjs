@@ -56,6 +56,7 @@ export async function startServerProcess(environment) {
 
   return {
     apiUrl,
+    processId: childProcess.pid,
     exitEvent,
     async stop() {
       killServer();
