@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import {
   assertCustomerIsDeletable,
   createCustomer,
@@ -14,12 +16,13 @@ export function useCustomers() {
   return useWorkspaceQuery({ queryKey: ['customers'], resources: ['customers'], read: listCustomers });
 }
 
-/** In alphabetical order, with search keys and open-ticket counts. */
+/** In alphabetical order, with search keys and open-ticket counts. A recount waits until the screen is in view. */
 export function useCustomerRows() {
   return useWorkspaceQuery({
     queryKey: ['customers', 'rows'],
     resources: ['customers', 'tickets'],
     read: listCustomerRows,
+    enabled: useIsFocused(),
   });
 }
 

@@ -29,6 +29,15 @@ export function useLastSyncedAt() {
   return useSyncExternalStore(sync.subscribeToStatus, () => sync.getStatus().lastSyncedAt);
 }
 
+/** Counts waiting and failed changes, and renders again only when that count changes. */
+export function useUnsentCount() {
+  const { sync } = useWorkspace();
+  return useSyncExternalStore(sync.subscribeToStatus, () => {
+    const { waitingCount, failedCount } = sync.getStatus();
+    return waitingCount + failedCount;
+  });
+}
+
 /** Returns the function behind pull-to-refresh and "Sync now". It never rejects. */
 export function useSyncNow() {
   return useWorkspace().sync.syncNow;

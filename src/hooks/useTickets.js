@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import {
   createTicket,
   getTicketIndex,
@@ -8,12 +10,13 @@ import {
 
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
-/** Reads the input of `filterTickets`. */
+/** Reads the input of `filterTickets`. Sorting every ticket again waits until the screen is in view. */
 export function useTicketIndex() {
   return useWorkspaceQuery({
     queryKey: ['tickets', 'index'],
     resources: ['tickets', 'customers'],
     read: getTicketIndex,
+    enabled: useIsFocused(),
   });
 }
 

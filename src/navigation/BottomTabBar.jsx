@@ -4,10 +4,11 @@ import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
+import { useUnsentCount } from '@hooks/useSyncStatus';
 
 const MAX_BADGE_COUNT = 99;
 
-/** Reads `title`, `tabBarBadge` and `icon` (a FontAwesome definition) from each screen's options. */
+/** Reads `title`, `hasUnsentBadge` and `icon` (a FontAwesome definition) from each screen's options. */
 export function BottomTabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles(createStyles);
 
@@ -31,9 +32,11 @@ export function BottomTabBar({ state, descriptors, navigation, insets }) {
   );
 }
 
-function Tab({ options: { title, icon, tabBarBadge: badgeCount }, isSelected, onPress }) {
+function Tab({ options: { title, icon, hasUnsentBadge }, isSelected, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const unsentCount = useUnsentCount();
+  const badgeCount = hasUnsentBadge ? unsentCount : 0;
   const color = isSelected ? 'primary' : 'onSurfaceSubtle';
   const label = badgeCount > 0 ? t('tabs.withUnsentChanges', { title, count: badgeCount }) : title;
 

@@ -6,7 +6,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useDraftRecovery } from '@hooks/useDraftRecovery';
 import { useSyncNotices } from '@hooks/useSyncNotices';
-import { useSyncStatus } from '@hooks/useSyncStatus';
 import { CustomersScreen } from '@screens/App/Customers/CustomersScreen';
 import { MoreScreen } from '@screens/App/More/MoreScreen';
 import { TicketsScreen } from '@screens/App/Tickets/TicketsScreen';
@@ -17,7 +16,6 @@ const Tabs = createBottomTabNavigator();
 
 export function HomeTabs() {
   const { t } = useTranslation();
-  const { waitingCount, failedCount } = useSyncStatus();
   useDraftRecovery();
   useSyncNotices();
 
@@ -33,7 +31,7 @@ export function HomeTabs() {
       <Tabs.Screen
         name="More"
         component={MoreScreen}
-        options={{ title: t('tabs.more'), icon: faEllipsis, tabBarBadge: waitingCount + failedCount }}
+        options={{ title: t('tabs.more'), icon: faEllipsis, hasUnsentBadge: true }}
       />
     </Tabs.Navigator>
   );

@@ -6,6 +6,9 @@ import { useRefreshControl } from '@hooks/useRefreshControl';
 import { ListCell } from './ListCell';
 import { ScrollBody } from './ScrollBody';
 
+// How far beyond the screen rows stay mounted, in points: about two cards.
+const DRAW_DISTANCE = 250;
+
 /** A virtualized list of cards. `emptyState` fills the screen when `data` is empty. Other props go to FlashList. */
 export function List({ data, header, emptyState, onRefresh, hasFloatingButton = false, contentStyle, ...listProps }) {
   const { sizes, spacing } = useTheme();
@@ -26,6 +29,7 @@ export function List({ data, header, emptyState, onRefresh, hasFloatingButton = 
       keyExtractor={getItemId}
       refreshControl={refreshControl}
       CellRendererComponent={ListCell}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       ItemSeparatorComponent={ItemGap}
       keyboardShouldPersistTaps="handled"

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@components/atoms/Avatar';
@@ -10,8 +12,10 @@ import { useNow } from '@hooks/useNow';
 import { useStyles } from '@hooks/useStyles';
 import { TICKET_STATUS_TONES } from '@themes/statusTones';
 
-export function TicketCard({ ticket, customerName, onPress }) {
+/** Opens the ticket. An unchanged record keeps its identity, so a change to the list renders only the changed cards. */
+export const TicketCard = memo(function TicketCard({ ticket, customerName }) {
   const { t } = useTranslation('tickets');
+  const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const { formatRelativeTime, formatTicketLabel, formatTicketNumber } = useFormatters();
   const updatedText = formatRelativeTime(ticket.updatedAt, useNow());
@@ -31,7 +35,7 @@ export function TicketCard({ ticket, customerName, onPress }) {
     <Card
       aria-label={labelParts.filter(Boolean).join(', ')}
       stripeTone={TICKET_STATUS_TONES[ticket.status]}
-      onPress={() => onPress()}
+      onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
       style={styles.card}
     >
       <View style={styles.row}>
@@ -66,7 +70,7 @@ export function TicketCard({ ticket, customerName, onPress }) {
       </View>
     </Card>
   );
-}
+});
 
 function createStyles({ spacing }) {
   return {

@@ -36,10 +36,6 @@ export function CustomerTicketsScreen({ navigation, route }) {
     label: `${t(`tickets.${value}`)} · ${formatNumber(tickets.length)}`,
   }));
 
-  function renderTicket({ item: ticket }) {
-    return <TicketCard ticket={ticket} onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })} />;
-  }
-
   return (
     <Screen
       title={t('tabs.tickets')}
@@ -77,4 +73,8 @@ export function CustomerTicketsScreen({ navigation, route }) {
       </QueryState>
     </Screen>
   );
+}
+
+function renderTicket({ item: ticket }) {
+  return <TicketCard ticket={ticket} />;
 }

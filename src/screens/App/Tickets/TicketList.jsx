@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { List } from '@components/organisms/List';
 import { TicketCard } from '@components/organisms/TicketCard';
 import { useStyles } from '@hooks/useStyles';
@@ -9,20 +8,9 @@ import { useListRef } from '@hooks/useListRef';
 /** Scrolls back to the first row when `queryId` changes. */
 export function TicketList({ rows, queryId, emptyState }) {
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
   const syncNow = useSyncNow();
   const isDownloaded = useIsDownloaded(['tickets']);
   const listRef = useListRef(queryId);
-
-  function renderRow({ item: { ticket, customer } }) {
-    return (
-      <TicketCard
-        ticket={ticket}
-        customerName={customer?.name}
-        onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
-      />
-    );
-  }
 
   return (
     <List
@@ -36,6 +24,10 @@ export function TicketList({ rows, queryId, emptyState }) {
       contentStyle={styles.content}
     />
   );
+}
+
+function renderRow({ item: { ticket, customer } }) {
+  return <TicketCard ticket={ticket} customerName={customer?.name} />;
 }
 
 function createStyles({ spacing }) {

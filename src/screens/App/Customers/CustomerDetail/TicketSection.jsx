@@ -32,11 +32,7 @@ export function TicketSection({ customerId }) {
         <SectionRows query={ticketsQuery} resource="tickets" emptyIcon={faTicket} emptyMessage={t('tickets.empty')} />
       )}
       {tickets.slice(0, MAX_TICKET_COUNT).map((ticket) => (
-        <TicketCard
-          key={ticket.id}
-          ticket={ticket}
-          onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
-        />
+        <TicketCard key={ticket.id} ticket={ticket} />
       ))}
     </>
   );
