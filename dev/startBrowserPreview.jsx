@@ -9,6 +9,12 @@ import { registerApp } from './registerApp';
 
 const MIN_FRAMED_WIDTH_PX = 820;
 const SETTINGS_KEY = 'waydesk-dev-settings';
+// A phone's screen cannot scroll, but the page could, to the toast that waits below its edge.
+// On a phone a covered screen keeps its size. Under `display: none` its rows measure 0, and FlashList mounts them all.
+const PHONE_LAYOUT_CSS = `
+  #root { overflow: clip }
+  #root [aria-hidden='true'][style*='display: none'] { display: flex !important; content-visibility: hidden }
+`;
 
 /**
  * A wide window shows the panel beside an iframe that loads this page again with `panel=off`, so the app has a
@@ -32,8 +38,7 @@ export function startBrowserPreview() {
     toolsUrl: buildLocalUrl(query.get('toolsPort') ?? TOOLS_PORT),
   });
   globalThis.waydeskDevTools = devTools;
-  // A phone's screen cannot scroll, but the page could, to the toast that waits below its edge.
-  document.getElementById('root').style.overflow = 'clip';
+  document.head.appendChild(document.createElement('style')).textContent = PHONE_LAYOUT_CSS;
   registerApp(services);
 
   if (hasPanel) {

@@ -26,6 +26,8 @@ export function createFakeKeyValueStorage(store) {
 
 function assertStorable(key, value) {
   if (typeof value !== 'string') throw new TypeError(`value of key ${key} must be a string, not ${typeof value}`);
+  // A UTF-16 code unit takes at most 3 bytes, so a short value needs no encoding.
+  if (value.length * 3 <= MAX_VALUE_BYTES) return;
   const byteCount = new TextEncoder().encode(value).length;
   if (byteCount > MAX_VALUE_BYTES) {
     throw new RangeError(`value of key ${key} has ${byteCount} bytes; the maximum is ${MAX_VALUE_BYTES}`);
