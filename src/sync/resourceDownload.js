@@ -3,7 +3,6 @@ import { isChildResource } from '@services/storage/partitioning';
 
 // Storing a batch rewrites nearly every partition. Batches double in size, which keeps the total work linear.
 const MIN_BATCH_RECORD_COUNT = 10_000;
-const MAX_BATCH_RECORD_COUNT = 60_000;
 
 /**
  * Downloads one resource's changes from its cursor to the end.
@@ -13,7 +12,7 @@ export async function downloadResource({ apiClient, cache, deskId, resource, can
   let storedRecordCount = 0;
   let hasMore = true;
   while (hasMore && canContinue()) {
-    const batchSize = Math.min(Math.max(storedRecordCount, MIN_BATCH_RECORD_COUNT), MAX_BATCH_RECORD_COUNT);
+    const batchSize = Math.max(storedRecordCount, MIN_BATCH_RECORD_COUNT);
     const batch = createBatch(cache.getCursor(resource));
     try {
       while (batch.hasMore && batch.itemsById.size < batchSize && canContinue()) {
