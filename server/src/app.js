@@ -1,7 +1,6 @@
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
-import helmet from 'helmet';
 import { requireSession } from './auth/middleware.js';
 import { createAuthRoutes } from './auth/routes.js';
 import { createCommentRoutes } from './comments/routes.js';
@@ -12,7 +11,7 @@ import { createCustomerRoutes } from './customers/routes.js';
 import { requireDeskMember } from './desks/middleware.js';
 import { createDeskRoutes } from './desks/routes.js';
 import { createEventRoutes } from './events/routes.js';
-import { setCommonHeaders } from './http/headers.js';
+import { setCommonHeaders, setSecurityHeaders } from './http/headers.js';
 import { handleErrors, rejectUnknownRoute } from './http/problems.js';
 import { logRequests } from './http/requestLog.js';
 import { validateRequests } from './http/validation.js';
@@ -43,7 +42,7 @@ export function createApp({ pool, mailer, clock, logger, corsOrigins = [], trust
   app.set('etag', false);
   app.set('case sensitive routing', true);
 
-  app.use(logRequests(logger), setCommonHeaders(clock), helmet());
+  app.use(logRequests(logger), setCommonHeaders(clock), setSecurityHeaders());
   app.use(
     cors({
       origin: corsOrigins.includes('*') ? '*' : corsOrigins,

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import { Router } from 'express';
 import { findUserDesk, linkDesk } from './rules.js';
 import { deleteDeskLink, getChangeCursors } from './sql.js';
@@ -23,7 +24,8 @@ export function createDeskRoutes({ pool }) {
     response.status(204).end();
   });
 
-  router.get('/desks/:deskId/change-cursors', async (request, response) => {
+  // Below the default threshold, but every open app polls it, and gzip halves it.
+  router.get('/desks/:deskId/change-cursors', compression({ threshold: 0 }), async (request, response) => {
     response.json(await getChangeCursors(pool, response.locals.member));
   });
 

@@ -1,3 +1,5 @@
+import helmet from 'helmet';
+
 export function setCommonHeaders(clock) {
   return (request, response, next) => {
     // Phones measure their clock offset with this.
@@ -5,4 +7,18 @@ export function setCommonHeaders(clock) {
     response.setHeader('Cache-Control', 'no-store');
     next();
   };
+}
+
+/** The API serves no documents. Helmet's defaults for them would double the headers of each phone's poll. */
+export function setSecurityHeaders() {
+  return helmet({
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } },
+    xFrameOptions: { action: 'deny' },
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
 }
