@@ -1,5 +1,6 @@
 import { createI18n } from '@i18n/createI18n';
 import { createFormatters } from './createFormatters';
+import { formatInitials } from './textFormatters';
 
 // Instants have no offset, so they are local times and the tests pass in any time zone.
 const NOW_MS = new Date('2027-01-12T10:00:00').getTime();
@@ -88,7 +89,7 @@ describe('text', () => {
     ['Smith & Sons', 'SS'],
     ['', ''],
   ])('takes the initials of "%s"', (name, expectedInitials) => {
-    expect(buildFormatters().formatInitials(name)).toBe(expectedInitials);
+    expect(formatInitials(name)).toBe(expectedInitials);
   });
 
   it('shows "Pending" for a ticket without a number', () => {

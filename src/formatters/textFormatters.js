@@ -39,5 +39,5 @@ export function createTextFormatters({ t }) {
     return t([`errors.${error?.code}`, 'errors.unknown']);
   }
 
-  return { formatInitials, formatTicketNumber, formatTicketLabel, formatError };
+  return { formatTicketNumber, formatTicketLabel, formatError };
 }

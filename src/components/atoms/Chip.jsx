@@ -4,12 +4,12 @@ import { useStyles } from '@hooks/useStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Chip({ label, tone = 'gray', icon, style }) {
+export function Chip({ label, tone = 'gray', icon }) {
   const { tones } = useTheme();
   const styles = useStyles(createStyles);
 
   return (
-    <View style={[styles.chip, { backgroundColor: tones[tone].fill }, style]}>
+    <View style={[styles.chip, { backgroundColor: tones[tone].fill }]}>
       {icon && <Icon icon={icon} size={11} color={tone} />}
       <Text variant="caption" weight="semibold" color={tone} numberOfLines={1} style={styles.label}>
         {label}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useTheme } from '@context/ThemeContext';
 
-export function Divider({ style }) {
+export function Divider() {
   const { colors } = useTheme();
-  return <View style={[{ height: 1, backgroundColor: colors.outlineVariant }, style]} />;
+  return <View style={{ height: 1, backgroundColor: colors.outlineVariant }} />;
 }

@@ -4,13 +4,13 @@ import { useStyles } from '@hooks/useStyles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function FloatingButton({ label, icon = faPlus, onPress }) {
+export function FloatingButton({ label, onPress }) {
   const styles = useStyles(createStyles);
   const bottomInset = useBottomInset();
 
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, { marginBottom: bottomInset }]}>
-      <Icon icon={icon} size={20} color="onPrimary" />
+      <Icon icon={faPlus} size={20} color="onPrimary" />
     </Touchable>
   );
 }

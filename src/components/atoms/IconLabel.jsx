@@ -10,10 +10,9 @@ export function IconLabel({
   variant = 'secondary',
   weight,
   numberOfLines = 1,
-  style,
 }) {
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <Icon icon={icon} size={12} color={color} />
       <Text variant={variant} weight={weight} color={color} numberOfLines={numberOfLines} style={styles.label}>
         {label}

@@ -1,8 +1,6 @@
 import { TextField } from './TextField';
 
 /** Validate it with `createDecimalSchema`. */
-export function DecimalField({ isInteger = false, ...fieldProps }) {
-  return (
-    <TextField inputMode={isInteger ? 'numeric' : 'decimal'} autoCorrect={false} selectTextOnFocus {...fieldProps} />
-  );
+export function DecimalField(fieldProps) {
+  return <TextField inputMode="decimal" autoCorrect={false} selectTextOnFocus {...fieldProps} />;
 }

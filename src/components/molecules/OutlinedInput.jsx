@@ -16,10 +16,8 @@ export function OutlinedInput({
   suffix,
   characterLimit,
   lineCount = 1,
-  onFocus,
   onBlur,
   style,
-  inputStyle,
   ...inputProps
 }) {
   const { colors, isDark, spacing, typography } = useTheme();
@@ -28,11 +26,6 @@ export function OutlinedInput({
   const isMultiline = lineCount > 1;
   const minHeight = lineCount * typography.input.lineHeight + (isMultiline ? spacing.sm : spacing.lg) * 2;
   const counter = characterLimit && `${value.length} / ${characterLimit}`;
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -47,13 +40,13 @@ export function OutlinedInput({
         accessibilityHint={error || hint}
         value={value}
         multiline={isMultiline}
-        onFocus={handleFocus}
+        onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         placeholderTextColor={colors.onSurfaceSubtle}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}
-        style={[styles.input, { minHeight }, isMultiline && styles.multiline, inputStyle]}
+        style={[styles.input, { minHeight }, isMultiline && styles.multiline]}
         {...inputProps}
       />
       {Boolean(suffix) && (

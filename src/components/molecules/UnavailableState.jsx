@@ -3,15 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 
-export function UnavailableState({ title, message }) {
+export function UnavailableState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <EmptyState
       icon={faBoxOpen}
-      title={title ?? t('states.unavailableTitle')}
-      message={message ?? t('states.unavailableMessage')}
+      title={t('states.unavailableTitle')}
+      message={t('states.unavailableMessage')}
       actionLabel={t('actions.goBack')}
       actionVariant="tonal"
       onAction={navigation.goBack}

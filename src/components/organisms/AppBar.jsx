@@ -13,22 +13,22 @@ import { OverflowMenu } from './OverflowMenu';
 const MAX_TITLE_FONT_SCALE = 1.4;
 
 /** `variant` is "tab" (large title), "back", "close" or "plain" (no navigation button, optional `icon`). */
-export function AppBar({ variant = 'back', title, subtitle, icon, actions, menuItems, onBack, children }) {
+export function AppBar({ variant = 'back', title, subtitle, icon, actions, menuItems, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const goBack = onBack ?? navigation.goBack;
+
   const isTab = variant === 'tab';
 
   return (
     <View style={[styles.bar, { paddingTop: insets.top }]}>
       <View style={[styles.row, isTab && styles.tabRow, isTab && children && styles.tabRowAboveContent]}>
         {variant === 'back' && (
-          <IconButton variant="appBar" icon={faArrowLeft} label={t('actions.back')} onPress={goBack} />
+          <IconButton variant="appBar" icon={faArrowLeft} label={t('actions.back')} onPress={navigation.goBack} />
         )}
         {variant === 'close' && (
-          <IconButton variant="appBar" icon={faXmark} label={t('actions.close')} onPress={goBack} />
+          <IconButton variant="appBar" icon={faXmark} label={t('actions.close')} onPress={navigation.goBack} />
         )}
         {icon && <Icon icon={icon} size={19} color="onAppBar" style={styles.icon} />}
         <View style={[styles.titles, variant === 'plain' && !icon && styles.indentedTitles]}>

@@ -8,12 +8,11 @@ import { NewCustomerSheet } from './NewCustomerSheet';
 import { SelectField } from './SelectField';
 
 /** The form value is a customer id. `onValueChange` receives the id and the customer. */
-export function CustomerField({ name, canAdd = true, onValueChange, ...fieldProps }) {
+export function CustomerField({ name, onValueChange, ...fieldProps }) {
   const { t } = useTranslation('visits');
   const field = useFormField(name);
   const picker = useCustomerPicker();
   const [newCustomerName, setNewCustomerName] = useState(null);
-  const addProps = canAdd && { actionLabel: t('pickers.newCustomer'), onAction: setNewCustomerName };
 
   function reportSelection(customerId) {
     onValueChange?.(customerId, picker.options.find((option) => option.value === customerId)?.customer);
@@ -31,7 +30,7 @@ export function CustomerField({ name, canAdd = true, onValueChange, ...fieldProp
         label={picker.title}
         placeholder={t('pickers.chooseCustomer')}
         options={picker.options}
-        pickerProps={{ ...picker, ...addProps }}
+        pickerProps={{ ...picker, actionLabel: t('pickers.newCustomer'), onAction: setNewCustomerName }}
         onValueChange={reportSelection}
         {...fieldProps}
       />

@@ -10,7 +10,7 @@ const DATE_WIDTH = 150;
 const TIME_WIDTH = 128;
 
 /** An instant, as a day and a time side by side. The form value is an ISO string. */
-export function DateTimeField({ name, label, hint, onValueChange, minimumDate, maximumDate, isDisabled }) {
+export function DateTimeField({ name, label, hint, onValueChange }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
@@ -19,7 +19,6 @@ export function DateTimeField({ name, label, hint, onValueChange, minimumDate, m
   const inputProps = {
     value: field.value ? new Date(field.value) : null,
     isInvalid: Boolean(field.error),
-    isDisabled,
     onChange: changeDate,
   };
 
@@ -37,8 +36,7 @@ export function DateTimeField({ name, label, hint, onValueChange, minimumDate, m
           mode="date"
           label={label}
           accessibleLabel={t('fields.dateOf', { label })}
-          minimumDate={minimumDate}
-          maximumDate={maximumDate}
+
           style={[styles.date, { flexBasis: DATE_WIDTH * fontScale }]}
         />
         <DateTimeInput

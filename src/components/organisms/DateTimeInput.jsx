@@ -28,8 +28,7 @@ export function DateTimeInput({
   mode,
   value,
   onChange,
-  minimumDate,
-  maximumDate,
+
   hasYear = false,
   label,
   accessibleLabel = label,
@@ -44,8 +43,7 @@ export function DateTimeInput({
   const formatValue = mode === 'time' ? formatTime : formatDay;
   const pickerProps = {
     mode,
-    minimumDate,
-    maximumDate,
+
     locale,
     value: draftDate,
     themeVariant: isDark ? 'dark' : 'light',

@@ -7,7 +7,7 @@ import { Screen } from './Screen';
 import { ScrollBody } from './ScrollBody';
 
 /** A Screen for a `useForm` form: scrolling fields, a fixed submit button, and a question before input is discarded. */
-export function FormScreen({ form, submitLabel, submitIcon, children, ...screenProps }) {
+export function FormScreen({ form, submitLabel, children, ...screenProps }) {
   const { t } = useTranslation();
   useDiscardGuard(form.dirty, form.hasUnsavedInput);
 
@@ -18,7 +18,7 @@ export function FormScreen({ form, submitLabel, submitIcon, children, ...screenP
           {t('validation.checkFields')}
         </Text>
       )}
-      <SubmitButton form={form} label={submitLabel} icon={submitIcon} />
+      <SubmitButton form={form} label={submitLabel} />
     </>
   );
 

@@ -4,7 +4,7 @@ import { UnavailableState } from '@components/molecules/UnavailableState';
 import { ScrollBody } from './ScrollBody';
 
 /** Renders `children(data)` once the React Query result `query` has data. Null data means the record is gone. */
-export function QueryState({ query, skeleton = <SkeletonList />, unavailableState = <UnavailableState />, children }) {
+export function QueryState({ query, unavailableState = <UnavailableState />, children }) {
   if (query.data === null) {
     return <ScrollBody>{unavailableState}</ScrollBody>;
   }
@@ -18,5 +18,5 @@ export function QueryState({ query, skeleton = <SkeletonList />, unavailableStat
       </ScrollBody>
     );
   }
-  return skeleton;
+  return <SkeletonList />;
 }
