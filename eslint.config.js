@@ -1,6 +1,12 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
+const { compilerOptions } = require('./jsconfig.json');
+
+const INTERNAL_IMPORT_PREFIXES = [
+  ...Object.keys(compilerOptions.paths).map((alias) => alias.replace('*', '')),
+  '@waydesk/',
+];
 
 const TEST_FILES = ['**/*.test.{js,jsx}'];
 
@@ -105,8 +111,20 @@ module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '**/*.d.ts', 'android/', 'ios/', 'coverage/', 'test-results/']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
+    settings: {
+      'import/resolver': { typescript: { project: './jsconfig.json' } },
+      'import/internal-regex': `^(${INTERNAL_IMPORT_PREFIXES.join('|')})`,
+    },
     rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          'newlines-between': 'never',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          named: true,
+        },
+      ],
       'no-empty': 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],

@@ -1,8 +1,8 @@
 import { blockCommentUploads, failNextAccountRead, leaveDesk } from './steps/account.js';
+import { goBack } from './steps/controls.js';
 import { getTicketCard, openTicket, postComment } from './steps/tickets.js';
 import { allowBackgroundLocation, openVisit, startFirstTravel } from './steps/visitDetail.js';
 import { expect, test } from './support/fixtures.js';
-import { goBack } from './steps/controls.js';
 
 /** Signs the technician in, and leaves one comment with a photo in their queue. */
 async function launchWithUnsentComment({ phone, page, desk, t }) {

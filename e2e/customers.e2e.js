@@ -1,8 +1,8 @@
-import { addContact, addCustomer, openCustomer, requestCustomerDeletion } from './steps/customers.js';
-import { expect, test } from './support/fixtures.js';
 import { deleteAndConfirm, getButton, getSheet, pickDateOrTime, saveSheet } from './steps/controls.js';
+import { addContact, addCustomer, openCustomer, requestCustomerDeletion } from './steps/customers.js';
 import { fillCost } from './steps/entries.js';
 import { pollRecords } from './steps/server.js';
+import { expect, test } from './support/fixtures.js';
 
 /** Opens Harbor Dental and waits until its figures are final. */
 async function launchOnCustomer(phone, member) {

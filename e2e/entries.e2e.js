@@ -1,7 +1,7 @@
-import { expect, test } from './support/fixtures.js';
 import { deleteAndConfirm, getButton, getSheet, saveSheet } from './steps/controls.js';
 import { fillCost, openTimeAndCosts } from './steps/entries.js';
 import { pollRecords } from './steps/server.js';
+import { expect, test } from './support/fixtures.js';
 
 const LONG_DESCRIPTION =
   'Replacement network interface card for the reception printer, with mounting bracket and a shielded two-metre patch cable';

@@ -1,10 +1,10 @@
+import { getButton, goBack, pressInDialog, saveSheet } from './steps/controls.js';
 import { addCustomer } from './steps/customers.js';
 import { getSignatureImage, openSignOff, shareReport, takeSignOff } from './steps/signOff.js';
 import { openSync } from './steps/sync.js';
 import { changeTicketStatus, openTicket } from './steps/tickets.js';
 import { allowBackgroundLocation, openVisit, startFirstTravel } from './steps/visitDetail.js';
 import { expect, test } from './support/fixtures.js';
-import { getButton, goBack, pressInDialog, saveSheet } from './steps/controls.js';
 
 const CUSTOMER_NAME = 'Harbor Dental';
 const TICKET_TITLE = 'Printer offline';

@@ -1,6 +1,6 @@
-import { expect, test } from './support/fixtures.js';
 import { chooseOption, deleteAndConfirm, getButton, getSheet, pickDateOrTime, saveSheet } from './steps/controls.js';
 import { pollRecords } from './steps/server.js';
+import { expect, test } from './support/fixtures.js';
 
 test.use({ timezoneId: 'America/Montevideo' });
 

@@ -1,8 +1,8 @@
+import { pressInDialog } from './steps/controls.js';
 import { openSync } from './steps/sync.js';
 import { openTicket, postComment } from './steps/tickets.js';
 import { openVisit } from './steps/visitDetail.js';
 import { expect, test } from './support/fixtures.js';
-import { pressInDialog } from './steps/controls.js';
 
 test('"Reopen and send" delivers a comment that a closed ticket refused', async ({ phone, page, desk, t }) => {
   const ticket = await desk.manager.api.createTicket({ status: 'in_progress' });

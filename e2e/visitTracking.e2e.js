@@ -1,6 +1,6 @@
+import { pressInDialog } from './steps/controls.js';
 import { allowBackgroundLocation, openVisit, startFirstTravel, waitForMap } from './steps/visitDetail.js';
 import { expect, test } from './support/fixtures.js';
-import { pressInDialog } from './steps/controls.js';
 
 const ROUTE_END = { lat: -34.909711, lng: -56.207242 };
 const MINUTE_MS = 60_000;

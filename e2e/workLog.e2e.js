@@ -1,7 +1,7 @@
 import { choosePreference } from './steps/account.js';
+import { chooseOption, getButton } from './steps/controls.js';
 import { openCompleteWorkLog } from './steps/workLog.js';
 import { expect, test } from './support/fixtures.js';
-import { chooseOption, getButton } from './steps/controls.js';
 
 async function createWork({ manager, technician }) {
   const ticket = await manager.api.createTicket();

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { addRecordFactories } from '../server/recordFactories.mjs';
 
 /**

@@ -1,5 +1,4 @@
 import axios from 'axios';
-
 import { startTestServer } from '../server/testServer.mjs';
 import { createTestBackend } from '../testing/createTestBackend';
 import { buildMember, MANAGER, TECHNICIAN } from '../testing/recordFactories';

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import * as factories from '../testing/recordFactories';
 
 const EARLIER = '2020-01-01T10:00:00.000Z';

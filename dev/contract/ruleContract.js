@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { decodeBase64 } from '../fakes/base64';
 import { buildWorkSummary } from '../testing/recordFactories';
 import { IMAGE_BASE64 } from '../testing/testImages';

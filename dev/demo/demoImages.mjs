@@ -1,7 +1,5 @@
 import path from 'node:path';
-
 import sharp from 'sharp';
-
 import { ROOT_DIRECTORY } from '../server/directories.cjs';
 
 /** Returns dev/demo/images/`imageName`.svg as PNG bytes, since the server accepts only PNG and JPEG. */

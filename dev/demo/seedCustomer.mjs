@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { ROOT_DIRECTORY } from '../server/directories.cjs';
 import { formatDay, getLocalTime } from './demoTime.mjs';
 

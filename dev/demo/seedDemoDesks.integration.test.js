@@ -1,5 +1,4 @@
 import { isToday } from 'date-fns';
-
 import { fetchLinkedDesk } from '../server/apiClient.mjs';
 import { startTestServer } from '../server/testServer.mjs';
 import { seedDemoDesks } from './seedDemoDesks.mjs';

@@ -1,5 +1,4 @@
 import { v5 as createNameBasedUuid } from 'uuid';
-
 import { ACTIVE_TICKETS } from './activeTickets.mjs';
 import { DEMO_CUSTOMERS } from './demoCustomers.mjs';
 import { OLDER_TICKETS } from './olderTickets.mjs';

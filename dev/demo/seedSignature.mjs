@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import { DEMO_DESK_NAME } from './testLogins.mjs';
 
 async function buildWorkSummary(members, technician, ticket) {

@@ -1,5 +1,4 @@
 import { min, subMinutes } from 'date-fns';
-
 import { createTimeline, getLocalTime } from './demoTime.mjs';
 import { seedSignature } from './seedSignature.mjs';
 import { seedVisit } from './seedVisit.mjs';

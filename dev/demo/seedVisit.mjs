@@ -1,5 +1,4 @@
 import { addMinutes, min, subMinutes } from 'date-fns';
-
 import { getLocalTime } from './demoTime.mjs';
 
 const TRAVEL_MINUTES_PER_KM = 1.8;

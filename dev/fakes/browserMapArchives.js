@@ -1,5 +1,4 @@
 import { Asset } from 'expo-asset';
-
 import { MAP_ASSETS } from '@services/device/mapAssets';
 
 /** Reads the real map page and archives from the server that serves the browser preview. */

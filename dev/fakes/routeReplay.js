@@ -1,5 +1,4 @@
 import { calculateDistanceM } from '@calculations/distance';
-
 import demoRoute from '../demo/demo-route.json';
 
 const SPEED_M_PER_MS = 35 / 3600;

@@ -1,7 +1,6 @@
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
 import { runExpoExport } from './expoProcess.mjs';
 
 const PLATFORMS = ['ios', 'android'];

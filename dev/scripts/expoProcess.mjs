@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-
 import { ROOT_DIRECTORY } from '../server/directories.cjs';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');

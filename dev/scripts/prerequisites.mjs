@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-
 import { createDatabaseIfMissing } from '../server/database.mjs';
 import { SERVER_DIRECTORY } from '../server/directories.cjs';
 import { probePort } from '../server/ports.mjs';

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-
 import { seedDemoDesks } from '../demo/seedDemoDesks.mjs';
 import { TEST_LOGINS } from '../demo/testLogins.mjs';
 import { createDatabaseIfMissing, dropDatabase } from '../server/database.mjs';

@@ -1,6 +1,5 @@
 import { spawnSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
-
 import { ROOT_DIRECTORY } from '../server/directories.cjs';
 
 const { values } = parseArgs({

@@ -1,7 +1,5 @@
 import { randomBytes } from 'node:crypto';
-
 import pg from 'pg';
-
 import { readDevelopmentEnvironment } from './environment.mjs';
 
 const CONNECTION_TIMEOUT_MS = 10_000;

@@ -2,7 +2,6 @@ import { existsSync, readFileSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
-
 import { ROOT_DIRECTORY } from './directories.cjs';
 
 /** Returns the development defaults, overridden by .env and then by the process environment. */

@@ -1,5 +1,4 @@
 import { EventEmitter, once } from 'node:events';
-
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 

@@ -2,7 +2,6 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
-
 import { SERVER_DIRECTORY } from './directories.cjs';
 
 const STARTUP_TIMEOUT_MS = 60_000;

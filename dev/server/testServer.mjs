@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-
 import { createTemporaryDatabase, dropDatabase } from './database.mjs';
 import { readDevelopmentEnvironment } from './environment.mjs';
 import { startLocalServer } from './localServer.mjs';

@@ -1,5 +1,4 @@
 import { createSession } from '@repositories/session/createSession';
-
 import { decodeBase64 } from '../fakes/base64';
 import { createFakeFileStorage } from '../fakes/createFakeFileStorage';
 import { createFakeKeyValueStorage } from '../fakes/createFakeKeyValueStorage';

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-
 import { findHeldOperationIds } from '@sync/operationDependencies';
 
 const ACTION_TEXT = /Action #\d+#/;

@@ -1,5 +1,4 @@
 import axios from 'axios';
-
 import { createProblemError } from '../fakes/backend/problemResponse';
 import { createNetworkError } from '../testing/createTestNetwork';
 

@@ -1,10 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-
-import { RESOURCES } from '@waydesk/domain';
-
-import { getDraftStorage } from '@repositories/commentDraftRepository';
+import { getDraftStorage } from '@repositories/comments/commentDraftRepository';
 import { openRecordCache } from '@services/storage/recordCache';
 import { openOperationQueue } from '@sync/operationQueue';
+import { RESOURCES } from '@waydesk/domain';
 
 /**
  * The phone shows and stores what the server has, and after a restart, which this causes, it holds exactly the files

@@ -1,7 +1,5 @@
-import { RESOURCES, RuleError } from '@waydesk/domain';
-
 import { getCurrentMember } from '@repositories/memberRepository';
-
+import { RESOURCES, RuleError } from '@waydesk/domain';
 import { PHONE_EVENTS, USER_ACTIONS } from './actions/weightedActions';
 import { INJECTED_STORAGE_ERROR_CODE } from './appProcess';
 import { findDeliveryViolations } from './deliveryInvariants';

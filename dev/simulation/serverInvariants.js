@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-
 import { describeOperation } from './deliveryInvariants';
 
 // An edit is dated 1 ms after the one that it builds on, which the server may clamp.

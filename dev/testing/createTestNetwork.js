@@ -1,5 +1,4 @@
 import { AxiosError, CanceledError } from 'axios';
-
 import { createProblemError } from '../fakes/backend/problemResponse';
 
 /**

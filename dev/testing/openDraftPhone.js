@@ -1,5 +1,4 @@
-import { readCommentDraft } from '@repositories/commentDraftRepository';
-
+import { readCommentDraft } from '@repositories/comments/commentDraftRepository';
 import { openTestPhone } from './openTestPhone';
 import { buildTicket } from './recordFactories';
 

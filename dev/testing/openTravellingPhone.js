@@ -1,6 +1,5 @@
-import { getTrackId } from '@repositories/trackRepository';
+import { getTrackId } from '@repositories/tracking/trackRepository';
 import { startTravel } from '@repositories/visitProgressRepository';
-
 import { replayRoute } from '../fakes/routeReplay';
 import { openTestPhone } from './openTestPhone';
 import { buildVisit } from './recordFactories';

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
-import { addComment } from '@repositories/commentRepository';
-
+import { addComment } from '@repositories/comments/commentRepository';
 import { DESK, TECHNICIAN } from './recordFactories';
 import { writeOutboxImage } from './testImages';
 

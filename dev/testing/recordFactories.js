@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { calculateCostTotal } from '@calculations/costTotal';
 
 // One day before the manual clock starts.

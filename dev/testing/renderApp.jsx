@@ -1,9 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
-
 import { WorkspaceProvider } from '@context/WorkspaceContext';
 import { HomeTabs } from '@navigation/HomeTabs';
-
 import { App } from '../../App';
 import { createTestDevice, openTestPhone } from './openTestPhone';
 

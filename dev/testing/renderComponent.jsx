@@ -1,7 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, render, userEvent } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { OverlayHost } from '@components/organisms/OverlayHost';
+import { OverlayHost } from '@components/organisms/overlays/OverlayHost';
 import { LocaleProvider } from '@context/LocaleContext';
 import { PreferencesProvider } from '@context/PreferencesContext';
 import { ServicesProvider } from '@context/ServicesContext';

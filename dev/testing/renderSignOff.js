@@ -1,7 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-
 import { buildTicket } from './recordFactories';
 import { renderApp } from './renderApp';
 

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { replayRoute } from '../fakes/routeReplay';
 import { buildVisit } from './recordFactories';
 import { renderApp } from './renderApp';

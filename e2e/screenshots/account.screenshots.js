@@ -1,7 +1,7 @@
 import { blockCommentUploads, failNextAccountRead, leaveDesk, openLeaveDialog } from '../steps/account.js';
+import { getExactButton, goBack } from '../steps/controls.js';
 import { openTicket, postComment } from '../steps/tickets.js';
 import { expect, test } from '../support/screenshotFixtures.js';
-import { getExactButton, goBack } from '../steps/controls.js';
 
 const LONG_DESK_NAME = 'Servicios Informáticos y de Telecomunicaciones del Litoral Norte Sociedad Anónima';
 const LONG_MEMBER_NAME = 'María de los Ángeles Fernández-Etchegaray de Wolfeschlegelsteinhausen';

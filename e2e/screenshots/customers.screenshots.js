@@ -1,6 +1,6 @@
+import { getButton, getSheet, pickDateOrTime, saveSheet } from '../steps/controls.js';
 import { addContact, openCustomer, requestCustomerDeletion } from '../steps/customers.js';
 import { expect, test } from '../support/screenshotFixtures.js';
-import { getButton, getSheet, pickDateOrTime, saveSheet } from '../steps/controls.js';
 
 const LONG_NAME =
   'Cooperativa Agropecuaria y de Servicios Múltiples de Productores del Litoral Norte y Asociados, Sucursal Paysandú';

@@ -1,6 +1,6 @@
-import { expect, test } from '../support/screenshotFixtures.js';
 import { getButton, saveSheet } from '../steps/controls.js';
 import { fillCost, openTimeAndCosts } from '../steps/entries.js';
+import { expect, test } from '../support/screenshotFixtures.js';
 
 const LONG_TEXT =
   'Replacement network interface card for the reception printer, with mounting bracket and a shielded two-metre patch cable';

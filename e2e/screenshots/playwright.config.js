@@ -1,5 +1,4 @@
 import { defineConfig } from '@playwright/test';
-
 import { baseConfig } from '../support/baseConfig.js';
 
 const MAIN_SCREEN_TAG = /@main/;

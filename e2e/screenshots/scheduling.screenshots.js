@@ -1,7 +1,6 @@
 import { addDays, addHours, format, startOfHour } from 'date-fns';
-
-import { expect, test } from '../support/screenshotFixtures.js';
 import { chooseOption, getButton, getSheet, pickDateOrTime, saveSheet } from '../steps/controls.js';
+import { expect, test } from '../support/screenshotFixtures.js';
 
 const LONG_NAME = 'Cooperativa Nacional de Productores y Distribuidores de Equipamiento Odontológico del Litoral';
 const LONG_ADDRESS =

@@ -1,3 +1,4 @@
+import { getExactButton } from '../steps/controls.js';
 import {
   acceptSignature,
   drawSignature,
@@ -11,7 +12,6 @@ import {
 } from '../steps/signOff.js';
 import { changeTicketStatus, openTicket } from '../steps/tickets.js';
 import { expect, test } from '../support/screenshotFixtures.js';
-import { getExactButton } from '../steps/controls.js';
 
 const TICKET_TITLE = 'Printer offline at reception';
 const SIGNER_NAME = 'Jordan Ellis';

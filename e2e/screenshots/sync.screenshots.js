@@ -1,8 +1,8 @@
+import { getExactButton } from '../steps/controls.js';
 import { openSync } from '../steps/sync.js';
 import { openComposer, openTicket, takePhotos } from '../steps/tickets.js';
-import { expect, test } from '../support/screenshotFixtures.js';
 import { openVisit } from '../steps/visitDetail.js';
-import { getExactButton } from '../steps/controls.js';
+import { expect, test } from '../support/screenshotFixtures.js';
 
 const TICKET_TITLE = 'Printer offline at reception';
 const BODY = 'Patch cable was crushed behind the desk. Replaced and rerouted it.';

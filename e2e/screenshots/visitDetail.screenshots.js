@@ -1,6 +1,6 @@
+import { pressInDialog } from '../steps/controls.js';
 import { allowBackgroundLocation, openVisit, startFirstTravel, waitForMap } from '../steps/visitDetail.js';
 import { expect, test } from '../support/screenshotFixtures.js';
-import { pressInDialog } from '../steps/controls.js';
 
 const MINUTE_MS = 60_000;
 

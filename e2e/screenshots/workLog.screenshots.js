@@ -1,7 +1,7 @@
-import { openCompleteWorkLog, openWorkLog } from '../steps/workLog.js';
-import { expect, test } from '../support/screenshotFixtures.js';
 import { chooseOption, getButton, saveSheet } from '../steps/controls.js';
 import { fillCost } from '../steps/entries.js';
+import { openCompleteWorkLog, openWorkLog } from '../steps/workLog.js';
+import { expect, test } from '../support/screenshotFixtures.js';
 
 const LONG_TEXT = 'Cooperativa Agropecuaria y de Servicios Múltiples de Productores del Litoral Norte y Asociados';
 

@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-
 import { getButton, saveSheet } from './controls.js';
 
 /** Opens the Customers tab and then the customer named `name`. */

@@ -1,5 +1,4 @@
 import path from 'node:path';
-
 import { findChromium } from '../../dev/scripts/findChromium.mjs';
 import { ROOT_DIRECTORY } from '../../dev/server/directories.cjs';
 import { getMorningTimeZone } from './morningTimeZone.js';

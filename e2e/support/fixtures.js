@@ -1,5 +1,4 @@
 import { test as baseTest } from '@playwright/test';
-
 import { startTestServer } from '../../dev/server/testServer.mjs';
 import { phoneFixtures } from './phoneFixtures.js';
 

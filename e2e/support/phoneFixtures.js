@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-
 import { collectPageErrors } from './pageErrors.js';
 import { createPhone } from './phone.js';
 import { createTranslator } from './translator.js';

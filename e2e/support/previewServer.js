@@ -3,9 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
 import serveStatic from 'serve-static';
-
 import { runExpoExport } from '../../dev/scripts/expoProcess.mjs';
 
 /** Exports the browser preview in production mode and serves it on a free loopback port. */

@@ -1,8 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import { test as baseTest } from '@playwright/test';
-
 import { TEST_LOGINS } from '../../dev/demo/testLogins.mjs';
 import { fetchLinkedDesk } from '../../dev/server/apiClient.mjs';
 import { ROOT_DIRECTORY } from '../../dev/server/directories.cjs';

@@ -1,8 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import { createInstance } from 'i18next';
-
 import { ROOT_DIRECTORY } from '../../dev/server/directories.cjs';
 
 /** Returns i18next's `t` on the app's own text, so that one scenario finds its controls in every language. */

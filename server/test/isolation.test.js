@@ -1,5 +1,5 @@
-import { RESOURCES } from '@waydesk/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { RESOURCES } from '@waydesk/domain';
 import { createClient, listRecords } from './support/client.js';
 import { OPERATIONS } from './support/openapi.js';
 import { createPopulatedDesk, fetchCursors, listReferenceFields, sendOperation } from './support/operations.js';

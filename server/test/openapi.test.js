@@ -1,5 +1,5 @@
-import { LIMITS, PROBLEM_CODES, RESOURCES, TICKET_STATUSES, TICKET_PRIORITIES, VISIT_STATUSES } from '@waydesk/domain';
 import { expect, it } from 'vitest';
+import { LIMITS, PROBLEM_CODES, RESOURCES, TICKET_PRIORITIES, TICKET_STATUSES, VISIT_STATUSES } from '@waydesk/domain';
 import { apiDocument } from './support/openapi.js';
 
 const { schemas } = apiDocument.components;

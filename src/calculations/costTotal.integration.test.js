@@ -1,7 +1,6 @@
-import { LIMITS } from '@waydesk/domain';
 import Big from 'big.js';
 import fc from 'fast-check';
-
+import { LIMITS } from '@waydesk/domain';
 import { queryDatabase } from '../../dev/server/database.mjs';
 import { startTestServer } from '../../dev/server/testServer.mjs';
 import { calculateCostTotal, sumCostTotals } from './costTotal';

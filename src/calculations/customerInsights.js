@@ -1,10 +1,10 @@
-import { isTicketOpen } from '@waydesk/domain';
 import Big from 'big.js';
 import { lastDayOfMonth, parseISO, startOfMonth } from 'date-fns';
-
+import { isTicketOpen } from '@waydesk/domain';
 import { findContractInForce } from './contractTerm';
 import { sumCostTotals } from './costTotal';
 import { addDaysToDay, getDayRange, getLocalDay, isInRange } from './dayRange';
+import { indexById } from './indexById';
 import {
   buildCostItem,
   buildTimeItem,
@@ -12,7 +12,6 @@ import {
   convertMinutesToHours,
   sumMinutes,
 } from './workItems';
-import { indexById } from './indexById';
 
 const RECENT_DAY_COUNT = 30;
 const DAYS_PER_BAR = 3;

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-
 import { buildDrive, buildPoint, START_TIME } from '../../dev/testing/trackFactories';
 import * as distance from './distance';
 import { createLiveTrack } from './liveTrack';

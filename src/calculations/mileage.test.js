@@ -1,5 +1,5 @@
-import { buildDrive, buildPoint, START_MS, START_TIME } from '../../dev/testing/trackFactories';
 import { createRoutePoints } from '../../dev/fakes/routeReplay';
+import { buildDrive, buildPoint, START_MS, START_TIME } from '../../dev/testing/trackFactories';
 import { calculateMileageKm, isTrackIncomplete, summarizeTrack } from './mileage';
 
 const TRAVELLING = { travelStartedAt: START_TIME, arrivedAt: null };

@@ -1,5 +1,4 @@
 import { endOfDay, parseISO } from 'date-fns';
-
 import { createSearchPredicate, normalizeSearchText } from './searchText';
 
 /**

@@ -1,8 +1,7 @@
 import { TICKET_PRIORITIES } from '@waydesk/domain';
-
-import { normalizeSearchText } from './searchText';
-import { indexById } from './indexById';
 import { compareStrings } from './compareStrings';
+import { indexById } from './indexById';
+import { normalizeSearchText } from './searchText';
 
 /**
  * @typedef {{ id: string, ticket: object, customer: object|undefined, searchKey: string }} TicketRow

@@ -1,5 +1,4 @@
 import { addDays, startOfDay } from 'date-fns';
-
 import { compareByPlannedStart, isVisitFinished } from './visitOrder';
 
 /**

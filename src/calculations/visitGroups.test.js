@@ -1,6 +1,6 @@
+import { getLocalInstant } from '../../dev/testing/getLocalInstant';
 import { buildVisit } from '../../dev/testing/recordFactories';
 import { groupVisitsByDay } from './visitGroups';
-import { getLocalInstant } from '../../dev/testing/getLocalInstant';
 
 const NOW_MS = Date.parse(getLocalInstant(12, 9));
 

@@ -1,5 +1,5 @@
-import { calculateWorkMinutes, isVisitActive } from '@waydesk/domain';
 import { differenceInCalendarDays } from 'date-fns';
+import { calculateWorkMinutes, isVisitActive } from '@waydesk/domain';
 
 /** Returns the time of the visit's latest step, or null while it is scheduled. */
 export function getLastEventTime(visit) {

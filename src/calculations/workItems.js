@@ -1,7 +1,6 @@
 import Big from 'big.js';
-
-import { getLocalDay } from './dayRange';
 import { compareStrings } from './compareStrings';
+import { getLocalDay } from './dayRange';
 
 /**
  * A time entry, cost or trip, in the one shape that insights, the work log and its export share.

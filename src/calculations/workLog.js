@@ -8,9 +8,9 @@ import {
   startOfMonth,
   startOfWeek,
 } from 'date-fns';
-
 import { sumCostTotals } from './costTotal';
 import { getDayRange, getLocalDay, isInRange } from './dayRange';
+import { indexById } from './indexById';
 import {
   buildCostItem,
   buildTimeItem,
@@ -19,7 +19,6 @@ import {
   groupItemsByDay,
   sumMinutes,
 } from './workItems';
-import { indexById } from './indexById';
 
 /**
  * @typedef {object} WorkLogFilter

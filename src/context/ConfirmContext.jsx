@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { ConfirmDialog } from '@components/organisms/ConfirmDialog';
+import { ConfirmDialog } from '@components/organisms/overlays/ConfirmDialog';
 
 const ConfirmContext = createContext(null);
 const DialogPropsContext = createContext(null);

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-
 import { formatCoordinates, parseCoordinates } from './coordinateInput';
 
 describe('parseCoordinates', () => {

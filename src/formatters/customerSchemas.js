@@ -1,6 +1,5 @@
-import { CONTRACT_TYPES, LIMITS } from '@waydesk/domain';
 import { object, string } from 'yup';
-
+import { CONTRACT_TYPES, LIMITS } from '@waydesk/domain';
 import {
   createDecimalSchema,
   createEmailSchema,

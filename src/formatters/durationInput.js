@@ -1,6 +1,5 @@
-import { LIMITS } from '@waydesk/domain';
 import { mixed } from 'yup';
-
+import { LIMITS } from '@waydesk/domain';
 import { createMessage } from './inputSchemas';
 
 const HOUR_UNIT = '(?:h|hrs?|hs|hours?|horas?)\\.?';

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-
 import { createDurationSchema, parseDuration } from './durationInput';
 import { createNumberFormatters } from './numberFormatters';
 

@@ -1,6 +1,6 @@
-import { LIMITS } from '@waydesk/domain';
 import { object } from 'yup';
 import { createI18n } from '@i18n/createI18n';
+import { LIMITS } from '@waydesk/domain';
 import { createDecimalSchema, createEmailSchema, createTextSchema } from './inputSchemas';
 
 const { t } = createI18n('en');

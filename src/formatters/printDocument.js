@@ -1,5 +1,4 @@
 import { lightColors as colors } from '@themes/colors';
-
 import { markup } from './markup';
 
 // iOS ignores @page, breaks pages inside table rows and may omit backgrounds, so rows are blocks and rules are borders.

@@ -1,7 +1,7 @@
-import { markup } from './markup';
-import { createWorkSummaryFormatters } from './workSummaryFormatters';
-import { buildPrintDocument } from './printDocument';
 import { getLocalDay } from '@calculations/dayRange';
+import { markup } from './markup';
+import { buildPrintDocument } from './printDocument';
+import { createWorkSummaryFormatters } from './workSummaryFormatters';
 
 /**
  * Builds the printable report from the signature record alone, so later edits to the ticket cannot change it.

@@ -1,5 +1,4 @@
 import { createI18n } from '@i18n/createI18n';
-
 import { buildSignature, buildWorkSummary } from '../../dev/testing/recordFactories';
 import { createFormatters } from './createFormatters';
 import { buildServiceReport } from './serviceReport';

@@ -9,7 +9,7 @@
  */
 
 /**
- * @param {import('@repositories/unsentWorkRepository').UnsentWork} work
+ * @param {import('@repositories/session/unsentWorkRepository').UnsentWork} work
  * @param {object} options
  * @param {Function} options.t translates the `auth` namespace
  * @returns {UnsentWorkItem[]}

@@ -1,5 +1,4 @@
 import { createI18n } from '@i18n/createI18n';
-
 import { createManualClock } from '../../dev/fakes/createManualClock';
 import { buildOperation } from '../../dev/testing/operationFactories';
 import { buildWorkSummary, DESK, TECHNICIAN } from '../../dev/testing/recordFactories';

@@ -1,9 +1,7 @@
-import { LIMITS } from '@waydesk/domain';
 import { startOfMinute } from 'date-fns';
 import { string } from 'yup';
-
 import { clampEventTime, getLastEventTime } from '@calculations/visitTimes';
-
+import { LIMITS } from '@waydesk/domain';
 import { createDecimalSchema, createMessage } from './inputSchemas';
 
 /** Validates the time of a visit's next step, and casts it to an instant that the server accepts. */

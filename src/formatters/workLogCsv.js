@@ -1,9 +1,7 @@
 import Big from 'big.js';
 import Papa from 'papaparse';
-
 import { findContractInForce } from '@calculations/contractTerm';
 import { getLocalDay } from '@calculations/dayRange';
-
 import { formatWorkItemText } from './workItemText';
 
 /**

@@ -1,7 +1,5 @@
 import { useEffect } from 'react';
-
 import { useServices } from '@context/ServicesContext';
-
 import { useWorkspaceQuery } from './useWorkspaceQuery';
 
 /** Reads the permission again when the user returns from the system settings. */

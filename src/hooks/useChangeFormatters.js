@@ -1,9 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useSession } from '@context/SessionContext';
 import { createChangeFormatters } from '@formatters/changeFormatters';
-
 import { useFormatters } from './useFormatters';
 
 /** Describes the queued operations of the open desk. */

@@ -1,18 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-
 import { isDraftEmpty } from '@calculations/commentDraft';
+import { useWorkspace } from '@context/WorkspaceContext';
 import {
   discardCommentDraft,
   listOrphanedDrafts,
   postCommentDraft,
   readCommentDraft,
   saveDraftText,
-} from '@repositories/commentDraftRepository';
-import { getDraftPhotoUri, pickDraftPhotos, removeDraftPhoto } from '@repositories/draftPhotoRepository';
-
+} from '@repositories/comments/commentDraftRepository';
+import { getDraftPhotoUri, pickDraftPhotos, removeDraftPhoto } from '@repositories/comments/draftPhotoRepository';
 import { useWorkspaceQuery } from './useWorkspaceQuery';
-import { useWorkspace } from '@context/WorkspaceContext';
 
 const DRAFT_QUERY_KEY = 'comment-drafts';
 
@@ -21,13 +19,13 @@ export function useCommentDraft(parent) {
   return useDraftQuery(parent, 'composer');
 }
 
-/** @returns {import('@repositories/commentDraftRepository').CommentDraft|null} null unless it has text or a photo */
+/** @returns {import('@repositories/comments/commentDraftRepository').CommentDraft|null} null unless it has text or a photo */
 export function useUnpostedDraft(parent) {
   const { data: draft } = useDraftQuery(parent, 'preview');
   return draft && !isDraftEmpty(draft) ? draft : null;
 }
 
-/** @returns {import('@repositories/commentDraftRepository').CommentDraft[]} empty while loading */
+/** @returns {import('@repositories/comments/commentDraftRepository').CommentDraft[]} empty while loading */
 export function useOrphanedDrafts() {
   const { data: drafts = [] } = useWorkspaceQuery({
     queryKey: [DRAFT_QUERY_KEY, 'orphaned'],

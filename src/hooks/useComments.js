@@ -1,9 +1,8 @@
-import { addComment, getUploadProgress } from '@repositories/commentRepository';
-
+import { useWorkspace } from '@context/WorkspaceContext';
+import { addComment, getUploadProgress } from '@repositories/comments/commentRepository';
 import { useEntries } from './useEntries';
 import { useSyncStatus } from './useSyncStatus';
 import { useWorkspaceCommand } from './useWorkspaceQuery';
-import { useWorkspace } from '@context/WorkspaceContext';
 
 /** @param {import('@repositories/entryRepository').EntryParent} parent */
 export function useComments(parent) {

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { useServices } from '@context/ServicesContext';
 import { showToast } from './toast';
 

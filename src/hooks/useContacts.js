@@ -1,5 +1,4 @@
 import { createContact, deleteContact, listContacts, updateContact } from '@repositories/contactRepository';
-
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 export function useContacts(customerId) {

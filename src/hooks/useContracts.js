@@ -1,5 +1,4 @@
 import { createContract, deleteContract, listContracts, updateContract } from '@repositories/contractRepository';
-
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 export function useContracts(customerId) {

@@ -1,5 +1,4 @@
 import { createCost, deleteCost, updateCost } from '@repositories/costRepository';
-
 import { useWorkspaceCommand } from './useWorkspaceQuery';
 
 export function useCreateCost() {

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-
 import {
   assertCustomerIsDeletable,
   createCustomer,
@@ -8,7 +7,6 @@ import {
   listCustomers,
   updateCustomer,
 } from '@repositories/customerRepository';
-
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 /** In alphabetical order. */

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-
-import { findInterruptedDraftParent, recoverPickedPhotos } from '@repositories/draftPhotoRepository';
-
-import { useAction } from './useAction';
 import { useWorkspace } from '@context/WorkspaceContext';
+import { findInterruptedDraftParent, recoverPickedPhotos } from '@repositories/comments/draftPhotoRepository';
+import { useAction } from './useAction';
 
 /** Android can terminate the app while the camera is open. At the next launch this reopens the draft, with the photo. */
 export function useDraftRecovery() {

@@ -1,5 +1,4 @@
 import { listEntries } from '@repositories/entryRepository';
-
 import { useWorkspaceQuery } from './useWorkspaceQuery';
 
 /**

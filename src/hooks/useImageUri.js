@@ -1,7 +1,5 @@
 import { useEffect } from 'react';
-
 import { getImageUri } from '@repositories/mediaRepository';
-
 import { useLastSyncedAt } from './useSyncStatus';
 import { useWorkspaceQuery } from './useWorkspaceQuery';
 

@@ -1,5 +1,4 @@
 import { getCustomerInsights, INSIGHT_RESOURCES } from '@repositories/insightRepository';
-
 import { useIsDownloaded } from './useSyncStatus';
 import { useToday } from './useToday';
 import { useWorkspaceQuery } from './useWorkspaceQuery';

@@ -1,11 +1,9 @@
 import { faArrowRightFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowRightFromBracket';
 import { faLinkSlash } from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import { useTranslation } from 'react-i18next';
-
 import { useConfirm } from '@context/ConfirmContext';
 import { useServices } from '@context/ServicesContext';
 import { useSession } from '@context/SessionContext';
-
 import { showToast } from './toast';
 import { useAction } from './useAction';
 import { useWorkInProgress } from './useWorkInProgress';

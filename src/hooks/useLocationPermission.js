@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-
 import { useServices } from '@context/ServicesContext';
 
 const POLL_INTERVAL_MS = 10_000;

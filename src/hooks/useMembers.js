@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
-
-import { buildAccountMember, listMembers, updateDisplayName } from '@repositories/memberRepository';
-
-import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@context/WorkspaceContext';
+import { buildAccountMember, listMembers, updateDisplayName } from '@repositories/memberRepository';
+import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 /** By name, removed members included. */
 export function useMembers() {

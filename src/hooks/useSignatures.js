@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { useServices } from '@context/ServicesContext';
 import { buildServiceReport } from '@formatters/serviceReport';
 import { readImageBase64 } from '@repositories/mediaRepository';
@@ -10,7 +9,6 @@ import {
   startSignOff,
   WORK_SUMMARY_RESOURCES,
 } from '@repositories/signatureRepository';
-
 import { useFormatters } from './useFormatters';
 import { useIsDownloaded } from './useSyncStatus';
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-
+import { useWorkspace } from '@context/WorkspaceContext';
 import { getChangeSubject } from '@repositories/changeSubjectRepository';
-
 import { showToast } from './toast';
 import { useChangeFormatters } from './useChangeFormatters';
 import { useFormatters } from './useFormatters';
-import { useWorkspace } from '@context/WorkspaceContext';
 
 /** Shows assignments, refusals and replaced edits as toasts. They wait while a customer holds the phone to sign. */
 export function useSyncNotices() {

@@ -1,5 +1,4 @@
 import { useSyncExternalStore } from 'react';
-
 import { useServices } from '@context/ServicesContext';
 import { useWorkspace } from '@context/WorkspaceContext';
 

@@ -1,5 +1,4 @@
 import { addTask, deleteTask, listTasks, renameTask, setTaskDone } from '@repositories/taskRepository';
-
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 export function useTasks(ticketId) {

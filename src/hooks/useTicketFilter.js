@@ -1,5 +1,4 @@
 import { getTicketFilter, updateTicketFilter } from '@repositories/savedFilterRepository';
-
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 export function useTicketFilter() {

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-
 import {
   createTicket,
   getTicketIndex,
@@ -7,7 +6,6 @@ import {
   reopenTicket,
   updateTicket,
 } from '@repositories/ticketRepository';
-
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 /** Reads the input of `filterTickets`. Sorting every ticket again waits until the screen is in view. */

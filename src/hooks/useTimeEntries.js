@@ -1,5 +1,4 @@
 import { createTimeEntry, deleteTimeEntry, updateTimeEntry } from '@repositories/timeEntryRepository';
-
 import { useWorkspaceCommand } from './useWorkspaceQuery';
 
 export function useCreateTimeEntry() {

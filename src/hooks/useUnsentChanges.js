@@ -1,16 +1,14 @@
 import { useMemo, useSyncExternalStore } from 'react';
-
+import { useWorkspace } from '@context/WorkspaceContext';
 import { getChangeSubject } from '@repositories/changeSubjectRepository';
-import { getQueuedPhotoBytes } from '@repositories/commentRepository';
+import { getQueuedPhotoBytes } from '@repositories/comments/commentRepository';
 import {
   discardOperation,
   listFailedChanges,
   listWaitingChanges,
   recoverOperation,
 } from '@repositories/recovery/recoveryRepository';
-
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
-import { useWorkspace } from '@context/WorkspaceContext';
 
 function useOperations() {
   const { queue } = useWorkspace();

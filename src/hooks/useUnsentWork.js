@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-
 import { useServices } from '@context/ServicesContext';
 import { useSession } from '@context/SessionContext';
 import { createChangeFormatters } from '@formatters/changeFormatters';
@@ -11,8 +10,7 @@ import {
   listDesksWithUnsentWork,
   readImageDataUris,
   readUnsentWork,
-} from '@repositories/unsentWorkRepository';
-
+} from '@repositories/session/unsentWorkRepository';
 import { useFormatters } from './useFormatters';
 
 /** `data` is the desks that the signed-in user left on this phone with unsent work. */

@@ -8,7 +8,6 @@ import {
   saveReturnMileage,
   startTravel,
 } from '@repositories/visitProgressRepository';
-
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 /** `data` is the user's visit that is travelling or on site, or null. */

@@ -1,10 +1,8 @@
-import { isVisitActive } from '@waydesk/domain';
 import { useEffect, useState } from 'react';
-
 import { findMileageProblem, getCurrentMileageKm } from '@calculations/trackingState';
 import { useWorkspace } from '@context/WorkspaceContext';
-import { watchTrack } from '@repositories/trackRepository';
-
+import { watchTrack } from '@repositories/tracking/trackRepository';
+import { isVisitActive } from '@waydesk/domain';
 import { useLocationPermission } from './useLocationPermission';
 import { useNow } from './useNow';
 

@@ -9,7 +9,6 @@ import {
   listTicketVisits,
   updateVisit,
 } from '@repositories/visitRepository';
-
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 /** Unfinished visits, earliest first, then finished ones, latest first. */

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { useSyncStatus } from './useSyncStatus';
 import { useActiveVisit } from './useVisitProgress';
 import { useRecord } from './useWorkspaceQuery';

@@ -1,10 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-
 import { useSession } from '@context/SessionContext';
 import { exportWorkLog, getWorkLog, WORK_LOG_RESOURCES } from '@repositories/workLogRepository';
-
 import { useFormatters } from './useFormatters';
 import { useIsDownloaded } from './useSyncStatus';
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';

@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-
-import { findRecord } from '@repositories/recordQueries';
 import { useWorkspace } from '@context/WorkspaceContext';
+import { findRecord } from '@repositories/recordQueries';
 
 /**
  * Reads from the open workspace, and reads again whenever one of `resources` changes.

@@ -2,7 +2,6 @@ import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
 import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
-
 import { Card } from '@components/atoms/Card';
 import { Divider } from '@components/atoms/Divider';
 import { IconButton } from '@components/atoms/IconButton';

@@ -1,7 +1,6 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { useStyles } from '@hooks/useStyles';

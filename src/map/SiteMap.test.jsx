@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-
 import { createInMemoryMapArchives } from '../../dev/fakes/inMemoryMapArchives';
 import { renderVisitDetail } from '../../dev/testing/renderVisitDetail';
 

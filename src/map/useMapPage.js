@@ -1,8 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
-
 import { useServices } from '@context/ServicesContext';
-
 import { createDeliveryScript, createRangeMessage } from './mapMessages';
 
 const COORDINATE_DECIMALS = 6;

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo } from 'react';
-import { OverlayHost } from '@components/organisms/OverlayHost';
+import { OverlayHost } from '@components/organisms/overlays/OverlayHost';
 import { useSession } from '@context/SessionContext';
 import { useTheme } from '@context/ThemeContext';
 import { createNavigationTheme } from '@themes/libraryThemes';

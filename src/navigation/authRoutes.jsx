@@ -1,5 +1,5 @@
-import { ConnectDeskScreen } from '@screens/Auth/ConnectDesk/ConnectDeskScreen';
 import { CodeEntryScreen } from '@screens/Auth/CodeEntry/CodeEntryScreen';
+import { ConnectDeskScreen } from '@screens/Auth/ConnectDesk/ConnectDeskScreen';
 import { SignInScreen } from '@screens/Auth/SignIn/SignInScreen';
 import { Stack } from './Stack';
 

@@ -1,7 +1,7 @@
 import { AboutScreen } from '@screens/App/More/About/AboutScreen';
+import { SyncScreen } from '@screens/App/More/Sync/SyncScreen';
 import { TeamScreen } from '@screens/App/More/Team/TeamScreen';
 import { WorkLogScreen } from '@screens/App/More/WorkLog/WorkLogScreen';
-import { SyncScreen } from '@screens/App/More/Sync/SyncScreen';
 import { Stack } from './Stack';
 
 export const moreRoutes = (

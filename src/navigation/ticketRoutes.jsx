@@ -1,6 +1,6 @@
+import { SignOffScreen } from '@screens/App/Tickets/SignOff/SignOffScreen';
 import { TicketDetailScreen } from '@screens/App/Tickets/TicketDetail/TicketDetailScreen';
 import { TicketEditScreen } from '@screens/App/Tickets/TicketEditScreen';
-import { SignOffScreen } from '@screens/App/Tickets/SignOff/SignOffScreen';
 import { FORM_SCREEN_OPTIONS, Stack } from './Stack';
 
 export const ticketRoutes = (

@@ -1,6 +1,6 @@
-import { VisitEditScreen } from '@screens/App/Visits/VisitEdit/VisitEditScreen';
 import { VisitDetailScreen } from '@screens/App/Visits/VisitDetail/VisitDetailScreen';
 import { VisitMapScreen } from '@screens/App/Visits/VisitDetail/VisitMapScreen';
+import { VisitEditScreen } from '@screens/App/Visits/VisitEdit/VisitEditScreen';
 import { FORM_SCREEN_OPTIONS, Stack } from './Stack';
 
 export const visitRoutes = (

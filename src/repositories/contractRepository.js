@@ -7,11 +7,9 @@
  * @property {string} hourlyRate a decimal string
  */
 
-import { assertCanDeleteContract, assertCanSaveContract } from '@waydesk/domain';
 import Big from 'big.js';
-
 import { compareByLatestStart } from '@calculations/contractTerm';
-
+import { assertCanDeleteContract, assertCanSaveContract } from '@waydesk/domain';
 import { getCurrentMember } from './memberRepository';
 import { createRecord, deleteRecord, getChangedFields, updateRecord } from './recordOperations';
 import { listCustomerRecords, requireRecord } from './recordQueries';

@@ -1,7 +1,6 @@
 /** @typedef {{ description: string, quantity: string, unitPrice: string }} CostValues the numbers are decimal strings */
 
 import Big from 'big.js';
-
 import { resolveEntryParent } from './entryRepository';
 import { createRecord, deleteRecord, updateRecord } from './recordOperations';
 

@@ -1,9 +1,7 @@
 /** @typedef {{ name: string, address?: string, phone?: string|null, notes?: string }} CustomerValues */
 
-import { assertCanDeleteCustomer, isTicketOpen } from '@waydesk/domain';
-
 import { normalizeSearchText } from '@calculations/searchText';
-
+import { assertCanDeleteCustomer, isTicketOpen } from '@waydesk/domain';
 import { createRecord, deleteRecord, updateRecord } from './recordOperations';
 import { assertResourcesAreDownloaded, listCustomerRecords, requireRecord } from './recordQueries';
 

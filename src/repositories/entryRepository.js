@@ -3,9 +3,8 @@
  * @typedef {{ ticketId?: string|null, visitId?: string|null }} EntryParent a visit if `visitId` is set, else a ticket
  */
 
-import { assertCanChangeEntry } from '@waydesk/domain';
-
 import { compareStrings } from '@calculations/compareStrings';
+import { assertCanChangeEntry } from '@waydesk/domain';
 import { requireRecord } from './recordQueries';
 
 export const ENTRY_RESOURCES = ['comments', 'time-entries', 'costs'];

@@ -1,5 +1,4 @@
 import { calculateCustomerInsights } from '@calculations/customerInsights';
-
 import { listEntriesOf } from './entryRepository';
 import { listCustomerRecords } from './recordQueries';
 

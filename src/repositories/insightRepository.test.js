@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { openTestPhone } from '../../dev/testing/openTestPhone';
 import {
   buildComment,

@@ -1,5 +1,5 @@
-import { getFieldGroup } from '@waydesk/domain';
 import { v4 as createUuid } from 'uuid';
+import { getFieldGroup } from '@waydesk/domain';
 
 const RESOURCES_WITH_CREATION_TIME = ['customers', 'tickets', 'comments', 'costs'];
 

@@ -1,5 +1,4 @@
 import { DEFAULT_TICKET_FILTER } from '@calculations/ticketFilter';
-
 import { buildCreateOperation } from './recordOperations';
 
 const RESOURCE = 'saved-filters';

@@ -1,15 +1,13 @@
-import { assertCanSignOffTicket, isTicketSignable, LIMITS, RuleError } from '@waydesk/domain';
-
+import { compareStrings } from '@calculations/compareStrings';
 import { buildWorkSummary } from '@calculations/workSummary';
 import { StorageError } from '@services/storage/storageError';
-
+import { assertCanSignOffTicket, isTicketSignable, LIMITS, RuleError } from '@waydesk/domain';
 import { ENTRY_RESOURCES, listEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
 import { createId, createRecord } from './recordOperations';
+import { assertResourcesAreDownloaded, requireRecord } from './recordQueries';
 import { listTasks } from './taskRepository';
 import { updateTicket } from './ticketRepository';
-import { compareStrings } from '@calculations/compareStrings';
-import { assertResourcesAreDownloaded, requireRecord } from './recordQueries';
 
 /** @typedef {{ ticket: object, workSummary: import('@calculations/workSummary').WorkSummary }} SignOffDraft */
 

@@ -1,7 +1,6 @@
-import { assertCanChangeTask } from '@waydesk/domain';
-
-import { createRecord, deleteRecord, updateRecord } from './recordOperations';
 import { compareStrings } from '@calculations/compareStrings';
+import { assertCanChangeTask } from '@waydesk/domain';
+import { createRecord, deleteRecord, updateRecord } from './recordOperations';
 import { requireRecord } from './recordQueries';
 
 /** In the order in which they were added. */

@@ -1,7 +1,5 @@
-import { assertCanUpdateTicket, assertCanUpdateVisit, isTicketOpen } from '@waydesk/domain';
-
 import { buildTicketIndex, compareByLatestUpdate } from '@calculations/ticketIndex';
-
+import { assertCanUpdateTicket, assertCanUpdateVisit, isTicketOpen } from '@waydesk/domain';
 import { hasVisitEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
 import { buildCreateOperation, buildUpdateOperation, getChangedFields, updateRecord } from './recordOperations';

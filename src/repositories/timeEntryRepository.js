@@ -1,7 +1,6 @@
 /** @typedef {{ start: string, minutes: number, billable: boolean, note: string }} TimeEntryValues */
 
 import { assertCanChangeTimeEntry } from '@waydesk/domain';
-
 import { resolveEntryParent } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
 import { createRecord, deleteRecord, updateRecord } from './recordOperations';

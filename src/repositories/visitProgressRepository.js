@@ -1,3 +1,5 @@
+import { getVisitPin } from '@calculations/sitePin';
+import { clampEventTime } from '@calculations/visitTimes';
 import {
   assertCanArrive,
   assertCanCancelVisit,
@@ -6,14 +8,10 @@ import {
   assertCanStartTravel,
   isVisitActive,
 } from '@waydesk/domain';
-
-import { getVisitPin } from '@calculations/sitePin';
-import { clampEventTime } from '@calculations/visitTimes';
-
 import { getCurrentMember } from './memberRepository';
 import { buildCreateOperation, buildUpdateOperation, buildVisitActionOperation, createId } from './recordOperations';
-import { readGpsMileageKm } from './trackRepository';
 import { requireRecord } from './recordQueries';
+import { readGpsMileageKm } from './tracking/trackRepository';
 
 /** Resolves to the user's visit that is travelling or on site, or to null. */
 export async function findActiveVisit(workspace) {

@@ -11,14 +11,12 @@
  * @property {string} notes
  */
 
-import { assertCanCreateVisit, assertCanDeleteVisit, assertCanUpdateVisit } from '@waydesk/domain';
-
+import { indexById } from '@calculations/indexById';
 import { sortUnfinishedFirst } from '@calculations/visitOrder';
-
+import { assertCanCreateVisit, assertCanDeleteVisit, assertCanUpdateVisit } from '@waydesk/domain';
 import { hasVisitEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
 import { createRecord, deleteRecord, getChangedFields, updateRecord } from './recordOperations';
-import { indexById } from '@calculations/indexById';
 import { findRecord, listCustomerRecords, requireRecord } from './recordQueries';
 
 function listVisits(workspace) {

@@ -1,12 +1,10 @@
 /** @typedef {import('@calculations/workLog').WorkLogFilter} WorkLogFilter */
 
-import { isManager, RuleError } from '@waydesk/domain';
-
+import { indexById } from '@calculations/indexById';
 import { selectWorkItems } from '@calculations/workLog';
 import { buildWorkLogCsv, buildWorkLogFileName } from '@formatters/workLogCsv';
-
+import { isManager, RuleError } from '@waydesk/domain';
 import { getCurrentMember } from './memberRepository';
-import { indexById } from '@calculations/indexById';
 import { assertResourcesAreDownloaded } from './recordQueries';
 
 export const WORK_LOG_RESOURCES = ['members', 'customers', 'contracts', 'tickets', 'visits', 'time-entries', 'costs'];

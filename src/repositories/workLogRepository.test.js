@@ -1,8 +1,6 @@
 import Papa from 'papaparse';
-
 import { createNumberFormatters } from '@formatters/numberFormatters';
 import { createI18n } from '@i18n/createI18n';
-
 import { openTestPhone } from '../../dev/testing/openTestPhone';
 import {
   buildContract,

@@ -1,7 +1,5 @@
-import { RESOURCES } from '@waydesk/domain';
-
 import { fetchChangeCursors } from '@services/api/deskApi';
-
+import { RESOURCES } from '@waydesk/domain';
 import { createCoalescedTask } from './coalescedTask';
 import { downloadResource } from './resourceDownload';
 import { getRetryDelayMs } from './retryPolicy';

@@ -1,7 +1,5 @@
-import { RESOURCES } from '@waydesk/domain';
-
 import { updateTicket } from '@repositories/ticketRepository';
-
+import { RESOURCES } from '@waydesk/domain';
 import { corruptValues } from '../../dev/testing/interruptibleStorage';
 import { createTestDevice, openPhoneWithTicket, openTestPhone, startTestPhone } from '../../dev/testing/openTestPhone';
 import {

@@ -1,8 +1,7 @@
-import { postCommentDraft, readCommentDraft } from '@repositories/commentDraftRepository';
-import { addComment } from '@repositories/commentRepository';
+import { postCommentDraft, readCommentDraft } from '@repositories/comments/commentDraftRepository';
+import { addComment } from '@repositories/comments/commentRepository';
 import { createCustomer } from '@repositories/customerRepository';
 import { createTicket, updateTicket } from '@repositories/ticketRepository';
-
 import { openPhoneWithTicket, openTestPhone } from '../../dev/testing/openTestPhone';
 import { addPhotoComment } from '../../dev/testing/operationFactories';
 import { buildTicket, MANAGER } from '../../dev/testing/recordFactories';

@@ -1,7 +1,6 @@
-import { RuleError } from '@waydesk/domain';
-
 import { uploadMedia } from '@services/api/mediaApi';
 import { sendWrite } from '@services/api/recordApi';
+import { RuleError } from '@waydesk/domain';
 
 /** Sends operations and their files. Every step can be repeated after an interruption. */
 export function createOperationDelivery({ apiClient, cache, queue, media, fileStorage }) {

@@ -1,5 +1,4 @@
 import { updateTicket } from '@repositories/ticketRepository';
-
 import { openPhoneWithTicket } from '../../dev/testing/openTestPhone';
 import { addPhotoComment } from '../../dev/testing/operationFactories';
 

@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-
 import { createEmitter } from '@services/emitter';
 import { createOperationStorage } from '@services/storage/operationStorage';
 

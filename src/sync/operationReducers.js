@@ -1,3 +1,4 @@
+import { calculateCostTotal } from '@calculations/costTotal';
 import {
   buildCompletionTimeEntry,
   canReplaceMileage,
@@ -6,9 +7,6 @@ import {
   getNextTicketStatuses,
   isTicketSignable,
 } from '@waydesk/domain';
-
-import { calculateCostTotal } from '@calculations/costTotal';
-
 import { getTargetVisitStatus, isVisitAction } from './operation';
 
 /**

@@ -1,6 +1,5 @@
-import { readCommentDraft } from '@repositories/commentDraftRepository';
-import { pickDraftPhotos } from '@repositories/draftPhotoRepository';
-
+import { readCommentDraft } from '@repositories/comments/commentDraftRepository';
+import { pickDraftPhotos } from '@repositories/comments/draftPhotoRepository';
 import { corruptValues } from '../../dev/testing/interruptibleStorage';
 import { openPhoneWithTicket } from '../../dev/testing/openTestPhone';
 import { addPhotoComment } from '../../dev/testing/operationFactories';

@@ -1,9 +1,7 @@
 import axios from 'axios';
-
 import { updateTicket } from '@repositories/ticketRepository';
 import { createPushGateway } from '@services/device/createPushGateway';
 import { createAccountStorage } from '@services/storage/accountStorage';
-
 import { createInMemoryServices } from '../../dev/fakes/createInMemoryServices';
 import { startServerOnDatabase, startTestServer } from '../../dev/server/testServer.mjs';
 import { startTestPhone } from '../../dev/testing/openTestPhone';

@@ -1,5 +1,4 @@
 import { v4 as createUuid } from 'uuid';
-
 import { getEventStreamPath } from '@services/api/deskApi';
 import { sendWrite } from '@services/api/recordApi';
 

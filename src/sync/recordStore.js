@@ -1,6 +1,5 @@
 import { createEmitter } from '@services/emitter';
 import { getParentId } from '@services/storage/partitioning';
-
 import { listRecordReducers } from './operationReducers';
 
 /**

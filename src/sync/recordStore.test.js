@@ -1,6 +1,5 @@
-import { addComment } from '@repositories/commentRepository';
+import { addComment } from '@repositories/comments/commentRepository';
 import { updateTicket } from '@repositories/ticketRepository';
-
 import { openPhoneWithTicket, openTestPhone } from '../../dev/testing/openTestPhone';
 import { buildTicket, MANAGER } from '../../dev/testing/recordFactories';
 

@@ -1,5 +1,4 @@
 import { createEmitter } from '@services/emitter';
-
 import { createDownloadLoop } from './downloadLoop';
 import { createOperationDelivery } from './operationDelivery';
 import { createPushSubscription } from './pushSubscription';

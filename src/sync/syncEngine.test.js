@@ -1,5 +1,4 @@
 import { updateTicket } from '@repositories/ticketRepository';
-
 import { createManualClock } from '../../dev/fakes/createManualClock';
 import { createTestBackend } from '../../dev/testing/createTestBackend';
 import { openPhoneWithTicket, openTestPhone } from '../../dev/testing/openTestPhone';

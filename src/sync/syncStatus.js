@@ -1,5 +1,4 @@
 import { RESOURCES } from '@waydesk/domain';
-
 import { ESSENTIAL_RESOURCES } from './downloadLoop';
 
 /**

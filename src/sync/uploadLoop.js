@@ -1,5 +1,4 @@
 import { isAccessLost } from '@services/api/apiClient';
-
 import { createBackoffSchedule } from './backoffSchedule';
 import { createCoalescedTask } from './coalescedTask';
 import { listUnsentFiles } from './operation';

@@ -1,7 +1,6 @@
-import { addComment } from '@repositories/commentRepository';
+import { addComment } from '@repositories/comments/commentRepository';
 import { createCustomer } from '@repositories/customerRepository';
 import { createTicket, updateTicket } from '@repositories/ticketRepository';
-
 import { createInterruptibleStorage } from '../../dev/testing/interruptibleStorage';
 import { openPhoneWithTicket } from '../../dev/testing/openTestPhone';
 import { MANAGER } from '../../dev/testing/recordFactories';

@@ -1,7 +1,5 @@
 import pLimit from 'p-limit';
-
 import { openRecordCache, removeAllRecordCaches } from '@services/storage/recordCache';
-
 import { createMediaCache, MEDIA_DIRECTORY } from './mediaCache';
 import { openOperationQueue } from './operationQueue';
 import { deleteOrphanedFiles } from './outboxCleanup';

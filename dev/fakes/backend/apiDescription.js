@@ -1,10 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
-import { createValidationError, RuleError } from '@waydesk/domain';
 import Ajv from 'ajv';
 import { load as parseYaml } from 'js-yaml';
-
+import { createValidationError, RuleError } from '@waydesk/domain';
 import { ROOT_DIRECTORY } from '../../server/directories.cjs';
 
 const description = parseYaml(readFileSync(path.join(ROOT_DIRECTORY, 'server/openapi.yaml'), 'utf8'));

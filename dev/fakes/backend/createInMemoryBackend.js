@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
 import { getProblemStatus, RuleError } from '@waydesk/domain';
-
 import { matchRequest } from './apiDescription';
 import { createDeskTables } from './deskTables';
 import { createProblemError } from './problemResponse';

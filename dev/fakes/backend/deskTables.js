@@ -1,6 +1,5 @@
-import { RESOURCES, RuleError } from '@waydesk/domain';
-
 import { getParentId, isChildResource } from '@services/storage/partitioning';
+import { RESOURCES, RuleError } from '@waydesk/domain';
 
 /** One desk's rows. A row is `{ record, fieldUpdatedAt, isDeleted }`; a deleted row stays as a tombstone. */
 export function createDeskTables({ deskId, clock }) {

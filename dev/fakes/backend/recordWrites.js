@@ -1,7 +1,5 @@
-import { clampUpdatedAt, mergeFields, RuleError } from '@waydesk/domain';
-
 import { listRecordReducers } from '@sync/operationReducers';
-
+import { clampUpdatedAt, mergeFields, RuleError } from '@waydesk/domain';
 import { deleteCustomerChildren, moveEntriesToTicket, restoreCustomer } from './relatedWrites';
 import { assertCanWrite, assertReferencesExist } from './writeChecks';
 

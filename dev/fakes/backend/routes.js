@@ -1,5 +1,4 @@
 import { assertIsActiveMember, LIMITS, RuleError } from '@waydesk/domain';
-
 import { applyWrite } from './recordWrites';
 import { normalizeInput } from './userTable';
 

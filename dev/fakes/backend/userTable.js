@@ -1,5 +1,4 @@
 import { randomInt, randomUUID } from 'node:crypto';
-
 import { RuleError } from '@waydesk/domain';
 
 /** Users, their sign-in codes and their sessions. */

@@ -1,6 +1,5 @@
-import * as rules from '@waydesk/domain';
-
 import { ENTRY_RESOURCES } from '@repositories/entryRepository';
+import * as rules from '@waydesk/domain';
 
 const REFERENCED_RESOURCES = {
   customerId: 'customers',

@@ -1,7 +1,6 @@
 import * as contacts from '@repositories/contactRepository';
 import * as contracts from '@repositories/contractRepository';
 import * as customers from '@repositories/customerRepository';
-
 import { chooseRecord } from '../recordChoice';
 
 export async function createCustomer({ workspace, text }) {

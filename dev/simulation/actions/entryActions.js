@@ -1,8 +1,7 @@
-import { postCommentDraft, readCommentDraft } from '@repositories/commentDraftRepository';
+import { postCommentDraft, readCommentDraft } from '@repositories/comments/commentDraftRepository';
+import { pickDraftPhotos } from '@repositories/comments/draftPhotoRepository';
 import * as costs from '@repositories/costRepository';
-import { pickDraftPhotos } from '@repositories/draftPhotoRepository';
 import * as timeEntries from '@repositories/timeEntryRepository';
-
 import { chooseEntryParent, chooseRecord } from '../recordChoice';
 
 export async function postComment(context) {

@@ -1,6 +1,5 @@
 import { discardOperation, listFailedChanges, recoverOperation } from '@repositories/recovery/recoveryRepository';
 import { findHeldOperationIds } from '@sync/operationDependencies';
-
 import { chooseItem } from '../recordChoice';
 
 // A decision is recorded in the ledger first, because the app may be terminated right after it has carried it out.

@@ -1,10 +1,8 @@
-import { getNextTicketStatuses, isManager, isTicketOpen, TICKET_PRIORITIES } from '@waydesk/domain';
-
 import { updateTicketFilter } from '@repositories/savedFilterRepository';
 import * as signatures from '@repositories/signatureRepository';
 import * as tasks from '@repositories/taskRepository';
 import * as tickets from '@repositories/ticketRepository';
-
+import { getNextTicketStatuses, isManager, isTicketOpen, TICKET_PRIORITIES } from '@waydesk/domain';
 import { IMAGE_BASE64 } from '../../testing/testImages';
 import { assertIsPossible, chooseRecord } from '../recordChoice';
 

@@ -1,8 +1,6 @@
-import { canEditVisit, canTransitionVisit, isManager } from '@waydesk/domain';
-
 import * as progress from '@repositories/visitProgressRepository';
 import * as visits from '@repositories/visitRepository';
-
+import { canEditVisit, canTransitionVisit, isManager } from '@waydesk/domain';
 import { assertIsPossible, chooseRecord } from '../recordChoice';
 
 const HOUR_MS = 3_600_000;

@@ -1,5 +1,5 @@
-import { MEMBER_ROLES } from '@waydesk/domain';
 import { Command, Option } from 'commander';
+import { MEMBER_ROLES } from '@waydesk/domain';
 import { readDatabaseConfig } from '../config.js';
 import { createPool, isConnectionError } from '../database/pool.js';
 import { createLogger } from '../logger.js';

@@ -1,5 +1,5 @@
-import { LIMITS } from '@waydesk/domain';
 import { InvalidArgumentError } from 'commander';
+import { LIMITS } from '@waydesk/domain';
 import { normalizeEmail } from '../auth/email.js';
 import { normalizeIdentifier } from '../desks/rules.js';
 

@@ -1,5 +1,5 @@
-import { RuleError } from '@waydesk/domain';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RuleError } from '@waydesk/domain';
 
 const MINUTE_SECONDS = 60;
 const DAY_SECONDS = 24 * 60 * 60;

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
-import { createValidationError, LIMITS, RuleError } from '@waydesk/domain';
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
+import { createValidationError, LIMITS, RuleError } from '@waydesk/domain';
 
 const MAX_BODY_DEPTH = 8;
 

@@ -1,5 +1,5 @@
-import { RuleError } from '@waydesk/domain';
 import { Router } from 'express';
+import { RuleError } from '@waydesk/domain';
 
 export function createMaintenanceRoutes({ pool, logger }) {
   const router = Router();

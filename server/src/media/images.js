@@ -1,5 +1,5 @@
-import { LIMITS, RuleError } from '@waydesk/domain';
 import sharp from 'sharp';
+import { LIMITS, RuleError } from '@waydesk/domain';
 
 const IMAGE_EDGE_PIXELS = 4096;
 const THUMBNAIL_EDGE_PIXELS = 480;

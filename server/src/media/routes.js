@@ -1,5 +1,5 @@
-import { createValidationError } from '@waydesk/domain';
 import { Router } from 'express';
+import { createValidationError } from '@waydesk/domain';
 import { getImage, storeImage } from './rules.js';
 
 export function createMediaRoutes(context) {

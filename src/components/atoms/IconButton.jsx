@@ -1,8 +1,8 @@
 import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
+import { BUTTON_COLORS } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { BUTTON_COLORS } from './Button';
 
 export function IconButton({ icon, label, variant = 'plain', onPress, style, ...touchableProps }) {
   const { colors } = useTheme();

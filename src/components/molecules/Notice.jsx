@@ -3,10 +3,10 @@ import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleE
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { View } from 'react-native';
-import { useTheme } from '@context/ThemeContext';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
+import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
 
 const NOTICE_TYPES = {

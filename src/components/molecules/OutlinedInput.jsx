@@ -1,9 +1,9 @@
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
-import { useTheme } from '@context/ThemeContext';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
+import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
 import { FieldFrame } from './FieldFrame';
 

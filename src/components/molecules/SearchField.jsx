@@ -4,9 +4,9 @@ import debounce from 'lodash.debounce';
 import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { useTheme } from '@context/ThemeContext';
 import { Icon } from '@components/atoms/Icon';
 import { IconButton } from '@components/atoms/IconButton';
+import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
 
 const DEBOUNCE_DELAY_MS = 150;

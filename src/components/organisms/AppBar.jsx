@@ -8,7 +8,7 @@ import { Icon } from '@components/atoms/Icon';
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
 import { useStyles } from '@hooks/useStyles';
-import { OverflowMenu } from './OverflowMenu';
+import { OverflowMenu } from './overlays/OverflowMenu';
 
 const MAX_TITLE_FONT_SCALE = 1.4;
 

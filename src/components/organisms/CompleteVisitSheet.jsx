@@ -1,9 +1,7 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
-import { calculateWorkMinutes } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { boolean, object } from 'yup';
-
 import { clampEventTime, isActiveSinceEarlierDay, suggestFinishTime } from '@calculations/visitTimes';
 import { FigureCard } from '@components/molecules/FigureCard';
 import { Notice } from '@components/molecules/Notice';
@@ -13,9 +11,9 @@ import { useServices } from '@context/ServicesContext';
 import { createEventTimeSchema } from '@formatters/visitSchemas';
 import { useFormatters } from '@hooks/useFormatters';
 import { useCompleteVisit } from '@hooks/useVisitProgress';
-
-import { DateTimeField } from './DateTimeField';
-import { FormSheet } from './FormSheet';
+import { calculateWorkMinutes } from '@waydesk/domain';
+import { DateTimeField } from './forms/DateTimeField';
+import { FormSheet } from './forms/FormSheet';
 
 /** Completes a visit that is on site. `onCompleted` runs once the step is stored, before `onDismiss`. */
 export function CompleteVisitSheet({ visit, onCompleted, onDismiss }) {

@@ -1,10 +1,8 @@
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@components/molecules/EmptyState';
 import { SkeletonList } from '@components/molecules/SkeletonList';
 import { useIsDownloaded, useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
-
 import { ScrollBody } from './ScrollBody';
 
 /**

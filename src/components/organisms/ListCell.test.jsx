@@ -1,5 +1,4 @@
 import { render, screen } from '@testing-library/react-native';
-
 import { ListCell } from './ListCell';
 
 const LAYOUT_EVENT = { nativeEvent: { layout: { width: 390, height: 60 } } };

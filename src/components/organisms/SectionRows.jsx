@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '@components/atoms/Card';
 import { Skeleton } from '@components/atoms/Skeleton';
+import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useIsDownloaded } from '@hooks/useSyncStatus';
-import { ErrorNotice } from '@components/molecules/ErrorNotice';
 
 /** The records of `query` as a card of rows, or that card's loading, error or empty state. */
 export function SectionRows({ query, resource, emptyIcon, emptyMessage, renderRow }) {

@@ -2,7 +2,6 @@ import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns';
 import { View } from 'react-native';
-
 import { ListRow } from '@components/molecules/ListRow';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';

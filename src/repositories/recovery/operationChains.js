@@ -1,5 +1,4 @@
 import { listDependents } from '@sync/operationDependencies';
-
 import { createId } from '../recordOperations';
 
 /** @returns {object[]} `roots` and everything that depends on them, each once and in queue order */

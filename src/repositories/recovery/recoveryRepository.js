@@ -1,12 +1,11 @@
 import { getOperationTicketId, getOperationVisitId } from '@sync/operation';
 import { findHeldOperationIds, listDependents } from '@sync/operationDependencies';
 import { isUserWork } from '@sync/syncStatus';
-
+import { filterExistingFiles } from '../mediaRepository';
 import { changePayload, listWithDependents, requeueOperations } from './operationChains';
 import { getRecoveryAction } from './recoveryAction';
 import { reopenAndSend } from './reopenAndSend';
 import { saveAsNewVisit } from './saveAsNewVisit';
-import { filterExistingFiles } from '../mediaRepository';
 
 /**
  * Names the one record whose changes to list.

@@ -1,8 +1,8 @@
 import { openTestPhone } from '../../../dev/testing/openTestPhone';
 import { addPhotoComment } from '../../../dev/testing/operationFactories';
 import { buildTicket, buildVisit, CUSTOMER, MANAGER } from '../../../dev/testing/recordFactories';
-import { recoverFirstFailure, reconnectPhone } from '../../../dev/testing/recoverySteps';
-import { addComment } from '../commentRepository';
+import { reconnectPhone, recoverFirstFailure } from '../../../dev/testing/recoverySteps';
+import { addComment } from '../comments/commentRepository';
 import { createTicket } from '../ticketRepository';
 import { cancelVisit, completeVisit, saveManualMileage } from '../visitProgressRepository';
 import { discardOperation, listFailedChanges, listWaitingChanges } from './recoveryRepository';

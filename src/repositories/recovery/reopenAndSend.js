@@ -1,11 +1,9 @@
-import { isTicketOpen } from '@waydesk/domain';
-
 import { getOperationTicketId } from '@sync/operation';
-
+import { isTicketOpen } from '@waydesk/domain';
 import { buildUpdateOperation } from '../recordOperations';
+import { requireRecord } from '../recordQueries';
 import { changePayload, listWithDependents, requeueOperations } from './operationChains';
 import { isRefusedByClosedTicket } from './recoveryAction';
-import { requireRecord } from '../recordQueries';
 
 /** Reopens the ticket, then sends `failedOperation` and everything else that the closed ticket refused. */
 export async function reopenAndSend(workspace, failedOperation) {

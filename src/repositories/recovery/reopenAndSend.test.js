@@ -1,7 +1,7 @@
 import { openTestPhone } from '../../../dev/testing/openTestPhone';
 import { addPhotoComment } from '../../../dev/testing/operationFactories';
 import { buildTicket, buildWorkSummary, MANAGER } from '../../../dev/testing/recordFactories';
-import { recoverFirstFailure, reconnectPhone } from '../../../dev/testing/recoverySteps';
+import { reconnectPhone, recoverFirstFailure } from '../../../dev/testing/recoverySteps';
 import { writeOutboxImage } from '../../../dev/testing/testImages';
 import { createRecord } from '../recordOperations';
 import { updateTicket } from '../ticketRepository';

@@ -1,7 +1,6 @@
 import { getOperationVisitId, isVisitAction } from '@sync/operation';
-
 import { buildCreateOperation, buildVisitActionOperation } from '../recordOperations';
-import { copyTrack, getTrackId } from '../trackRepository';
+import { copyTrack, getTrackId } from '../tracking/trackRepository';
 import { changePayload, listWithDependents, requeueOperations } from './operationChains';
 
 /**

@@ -1,8 +1,8 @@
 import { replayRoute } from '../../../dev/fakes/routeReplay';
 import { openTestPhone } from '../../../dev/testing/openTestPhone';
 import { buildCustomer, buildVisit, CUSTOMER, MANAGER, TECHNICIAN } from '../../../dev/testing/recordFactories';
-import { recoverFirstFailure, reconnectPhone } from '../../../dev/testing/recoverySteps';
-import { addComment } from '../commentRepository';
+import { reconnectPhone, recoverFirstFailure } from '../../../dev/testing/recoverySteps';
+import { addComment } from '../comments/commentRepository';
 import { createCost } from '../costRepository';
 import { listEntries } from '../entryRepository';
 import { updateTimeEntry } from '../timeEntryRepository';

@@ -1,13 +1,11 @@
 import pLimit from 'p-limit';
-
 import { createApiClient } from '@services/api/apiClient';
 import { fetchAccount, revokeSession, startSignIn, verifySignIn } from '@services/api/authApi';
 import { linkDesk, unlinkDesk } from '@services/api/deskApi';
 import { createEmitter } from '@services/emitter';
 import { createAccountStorage } from '@services/storage/accountStorage';
 import { removeAllDownloadedData } from '@sync/workspace';
-
-import { saveUnsentWorkLabels } from '../unsentWorkLabels';
+import { saveUnsentWorkLabels } from './unsentWorkLabels';
 import { createWorkspaceHolder } from './workspaceHolder';
 
 /**

@@ -1,6 +1,5 @@
 import { openWorkspace } from '@sync/workspace';
-
-import { startTrackingReconciler, stopTracking } from '../trackingReconciler';
+import { startTrackingReconciler, stopTracking } from '../tracking/trackingReconciler';
 
 /** Owns the one open workspace, with the sync and the tracking that run on it. */
 export function createWorkspaceHolder(services) {

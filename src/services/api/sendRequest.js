@@ -1,5 +1,4 @@
 import debounce from 'lodash.debounce';
-
 import { convertAxiosError } from './apiError';
 
 const TIMEOUT_MS = 15_000;

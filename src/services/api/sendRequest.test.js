@@ -1,5 +1,4 @@
 import axios from 'axios';
-
 import { createTestNetwork } from '../../../dev/testing/createTestNetwork';
 import { sendRequest } from './sendRequest';
 

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
+import { fetch } from 'expo/fetch';
 import * as Clipboard from 'expo-clipboard';
 import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
-import { fetch } from 'expo/fetch';
 import { WebView } from 'react-native-webview';
 import { createTrackStorage } from '../storage/trackStorage';
 import { createAppLifecycle } from './createAppLifecycle';

@@ -1,9 +1,7 @@
 import { getLocales } from 'expo-localization';
 import * as Location from 'expo-location';
-
 import { createI18n } from '@i18n/createI18n';
 import { resolveLocale } from '@i18n/resolveLocale';
-
 import { readPreferences } from '../storage/preferenceStorage';
 import { LOCATION_TASK_NAME, stopLocationTask } from './locationTask';
 

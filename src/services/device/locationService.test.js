@@ -1,5 +1,4 @@
 import * as Location from 'expo-location';
-
 import { createLocationService } from './locationService';
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en', languageTag: 'en-US' }] }));

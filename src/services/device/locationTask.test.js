@@ -1,8 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-
 import { createTrackStorage } from '@services/storage/trackStorage';
-
 import { createFakeKeyValueStorage } from '../../../dev/fakes/createFakeKeyValueStorage';
 import { createMemoryStore } from '../../../dev/fakes/createMemoryStore';
 import { defineLocationTask } from './locationTask';

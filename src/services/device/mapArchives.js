@@ -1,6 +1,5 @@
 import { Asset } from 'expo-asset';
 import { File, FileMode } from 'expo-file-system';
-
 import { MAP_ASSETS } from './mapAssets';
 
 async function getAssetFile(assetName) {

@@ -1,8 +1,7 @@
 import pLimit from 'p-limit';
-
+import { indexById } from '@calculations/indexById';
 import { splitIntoBatches } from './jsonStorage';
 import { isChildResource } from './partitioning';
-import { indexById } from '@calculations/indexById';
 
 // Reads can run between two batches, so a screen does not wait for a whole download to be stored.
 const BATCH_PARTITION_COUNT = 32;

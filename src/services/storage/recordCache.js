@@ -1,6 +1,5 @@
-import { RESOURCES } from '@waydesk/domain';
 import pLimit from 'p-limit';
-
+import { RESOURCES } from '@waydesk/domain';
 import { createEmitter } from '../emitter';
 import { EMPTY_CACHE_STATE, openCacheState } from './cacheState';
 import { createJsonStorage } from './jsonStorage';

@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-
 import { createEmitter } from '../emitter';
 import { decodeTrackChunk, encodeTrackChunk } from './trackChunk';
 

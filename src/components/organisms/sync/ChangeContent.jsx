@@ -1,7 +1,6 @@
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
 import { useServices } from '@context/ServicesContext';

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Button } from '@components/atoms/Button';
 import { Card } from '@components/atoms/Card';
 import { Chip } from '@components/atoms/Chip';
@@ -10,7 +9,6 @@ import { useAction } from '@hooks/useAction';
 import { useChangeFormatters } from '@hooks/useChangeFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { useChangeSubject, useRecoverOperation } from '@hooks/useUnsentChanges';
-
 import { ChangeContent } from './ChangeContent';
 import { useDiscardChange } from './useDiscardChange';
 

@@ -1,7 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-
 import { useFailedChanges } from '@hooks/useUnsentChanges';
-
 import { FailedChangeCard } from './FailedChangeCard';
 
 /**

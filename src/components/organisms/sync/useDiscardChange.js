@@ -1,6 +1,5 @@
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
-
 import { useConfirm } from '@context/ConfirmContext';
 import { useAction } from '@hooks/useAction';
 import { useChangeFormatters } from '@hooks/useChangeFormatters';

@@ -3,21 +3,21 @@ import { faFloppyDisk } from '@fortawesome/free-solid-svg-icons/faFloppyDisk';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faPaperPlane } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
-import { LIMITS } from '@waydesk/domain';
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@components/atoms/Text';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
 import { SubmitButton } from '@components/molecules/SubmitButton';
 import { TextField } from '@components/molecules/TextField';
-import { ActionSheet } from '@components/organisms/ActionSheet';
 import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
+import { ActionSheet } from '@components/organisms/overlays/ActionSheet';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+import { LIMITS } from '@waydesk/domain';
 import { DraftPhotos } from './DraftPhotos';
 import { useCommentComposer } from './useCommentComposer';
 import { usePhotoPicking } from './usePhotoPicking';
-import { useRecord } from '@hooks/useWorkspaceQuery';
 
 export function CommentComposer({ storedDraft, isPublicByDefault }) {
   const { t } = useTranslation('comments');

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-
 import { buildTicket, buildVisit } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { pressButtonAndSync } from '../../../../dev/testing/screenSteps';

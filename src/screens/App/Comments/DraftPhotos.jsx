@@ -1,6 +1,5 @@
 import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { faImages } from '@fortawesome/free-solid-svg-icons/faImages';
-import { LIMITS } from '@waydesk/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '@components/molecules/Notice';
@@ -9,6 +8,7 @@ import { useServices } from '@context/ServicesContext';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
+import { LIMITS } from '@waydesk/domain';
 import { DraftPhotoTile } from './DraftPhotoTile';
 import { PhotoSourceTile } from './PhotoSourceTile';
 

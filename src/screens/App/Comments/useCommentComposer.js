@@ -1,5 +1,4 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { LIMITS } from '@waydesk/domain';
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -10,6 +9,7 @@ import { createTextSchema } from '@formatters/inputSchemas';
 import { useAction } from '@hooks/useAction';
 import { useDraftCommands } from '@hooks/useCommentDraft';
 import { useForm } from '@hooks/useForm';
+import { LIMITS } from '@waydesk/domain';
 
 const AUTOSAVE_DELAY_MS = 300;
 const MAX_AUTOSAVE_DELAY_MS = 2000;

@@ -2,7 +2,6 @@ import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Avatar } from '@components/atoms/Avatar';
 import { Card } from '@components/atoms/Card';
 import { Chip } from '@components/atoms/Chip';

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-
 import { TextField } from '@components/molecules/TextField';
-import { CustomerFields } from '@components/organisms/CustomerFields';
-import { FormScreen } from '@components/organisms/FormScreen';
+import { FormScreen } from '@components/organisms/forms/FormScreen';
+import { CustomerFields } from '@components/organisms/pickers/CustomerFields';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { customerSchema } from '@formatters/customerSchemas';

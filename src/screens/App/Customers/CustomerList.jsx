@@ -1,13 +1,11 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@components/molecules/EmptyState';
-import { List } from '@components/organisms/List';
-import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
-
-import { CustomerCard } from './CustomerCard';
 import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
+import { List } from '@components/organisms/List';
 import { useListRef } from '@hooks/useListRef';
+import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
+import { CustomerCard } from './CustomerCard';
 
 /** `rows` are those that match `searchText`. */
 export function CustomerList({ rows, searchText, onClearSearch }) {

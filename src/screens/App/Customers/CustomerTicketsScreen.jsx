@@ -1,10 +1,9 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
-import { isTicketOpen } from '@waydesk/domain';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@components/molecules/EmptyState';
+import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
 import { List } from '@components/organisms/List';
 import { QueryState } from '@components/organisms/QueryState';
@@ -14,8 +13,7 @@ import { useFormatters } from '@hooks/useFormatters';
 import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
 import { useCustomerTickets } from '@hooks/useTickets';
 import { useRecord } from '@hooks/useWorkspaceQuery';
-
-import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
+import { isTicketOpen } from '@waydesk/domain';
 
 /** Route parameters: `customerId`, and `view`, which is "open" or "all". */
 export function CustomerTicketsScreen({ navigation, route }) {

@@ -1,8 +1,8 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@components/molecules/EmptyState';
+import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { List } from '@components/organisms/List';
 import { QueryState } from '@components/organisms/QueryState';
@@ -11,8 +11,6 @@ import { VisitRow } from '@components/organisms/VisitRow';
 import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
 import { useCustomerVisits } from '@hooks/useVisits';
 import { useRecord } from '@hooks/useWorkspaceQuery';
-
-import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 
 export function CustomerVisitsScreen({ navigation, route }) {
   const { customerId } = route.params;

@@ -1,6 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { createSearchPredicate } from '@calculations/searchText';
 import { FloatingButton } from '@components/atoms/FloatingButton';
 import { Text } from '@components/atoms/Text';
@@ -9,7 +8,6 @@ import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { useCustomerRows } from '@hooks/useCustomers';
 import { useFormatters } from '@hooks/useFormatters';
-
 import { CustomerList } from './CustomerList';
 import { NoCustomers } from './NoCustomers';
 

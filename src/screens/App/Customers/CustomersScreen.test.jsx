@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-
 import { buildCustomer, buildTicket, CUSTOMER, MANAGER } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { findButton } from '../../../../dev/testing/screenSteps';

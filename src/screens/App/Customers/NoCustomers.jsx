@@ -1,7 +1,6 @@
 import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@components/molecules/EmptyState';
 import { DownloadState } from '@components/organisms/DownloadState';
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { useSession } from '@context/SessionContext';
 import { useFormatters } from '@hooks/useFormatters';
 

@@ -1,10 +1,10 @@
-import { LIMITS } from '@waydesk/domain';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { TextField } from '@components/molecules/TextField';
-import { FormSheet } from '@components/organisms/FormSheet';
+import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { createTextSchema } from '@formatters/inputSchemas';
 import { useUpdateDisplayName } from '@hooks/useMembers';
+import { LIMITS } from '@waydesk/domain';
 
 const displayNameSchema = object({
   displayName: createTextSchema({ ...LIMITS.displayName, requiredKey: 'more:profile.nameRequired' }),

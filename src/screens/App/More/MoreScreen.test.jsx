@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-
 import { openDialog } from '../../../../dev/testing/accountSteps';
 import { buildMember, buildTicket, buildVisit } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { queueUnsentComment } from '../../../../dev/testing/unsentWorkScenarios';
 import { pressButton, replaceText } from '../../../../dev/testing/screenSteps';
+import { queueUnsentComment } from '../../../../dev/testing/unsentWorkScenarios';
 
 function renderMore(options) {
   return renderApp({ route: 'More', ...options });

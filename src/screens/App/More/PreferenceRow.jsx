@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ValueRow } from '@components/molecules/ValueRow';
-import { OptionsSheet } from '@components/organisms/OptionsSheet';
+import { OptionsSheet } from '@components/organisms/overlays/OptionsSheet';
 import { usePreferences } from '@context/PreferencesContext';
 import { useAction } from '@hooks/useAction';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@components/atoms/Chip';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
-import { useSyncStatus } from '@hooks/useSyncStatus';
 import { useOrphanedDrafts } from '@hooks/useCommentDraft';
+import { useSyncStatus } from '@hooks/useSyncStatus';
 
 export function SyncRow({ onPress }) {
   const { t } = useTranslation('more');

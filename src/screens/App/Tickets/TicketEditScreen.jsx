@@ -1,9 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 import { TicketForm } from './TicketForm';
-import { useState } from 'react';
 
 /** Edits `ticketId`, or creates a ticket: for `customerId`, for the customer of `visitId`, or for one to choose. */
 export function TicketEditScreen({ route }) {

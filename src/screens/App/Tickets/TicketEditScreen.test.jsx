@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { buildTicket, buildVisit, CUSTOMER, MANAGER, TECHNICIAN } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { pressButton } from '../../../../dev/testing/screenSteps';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { countFilterCriteria } from '@calculations/ticketFilter';
 import { FilterChip } from '@components/molecules/FilterChip';
-import { OptionsSheet } from '@components/organisms/OptionsSheet';
+import { OptionsSheet } from '@components/organisms/overlays/OptionsSheet';
 import { useAction } from '@hooks/useAction';
 import { useStyles } from '@hooks/useStyles';
 import { useUpdateTicketFilter } from '@hooks/useTicketFilter';

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { LIMITS } from '@waydesk/domain';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
 import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
-import { CustomerField } from '@components/organisms/CustomerField';
-import { FormScreen } from '@components/organisms/FormScreen';
-import { MemberField } from '@components/organisms/MemberField';
+import { FormScreen } from '@components/organisms/forms/FormScreen';
+import { CustomerField } from '@components/organisms/pickers/CustomerField';
+import { MemberField } from '@components/organisms/pickers/MemberField';
 import { createRequiredSchema, createTextSchema } from '@formatters/inputSchemas';
 import { useForm } from '@hooks/useForm';
 import { useCurrentMember } from '@hooks/useMembers';
 import { useCreateTicket, useUpdateTicket } from '@hooks/useTickets';
+import { LIMITS } from '@waydesk/domain';
 import { ChipGroup } from './ChipGroup';
 import { buildPriorityOptions } from './ticketOptions';
 

@@ -1,9 +1,9 @@
+import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 import { List } from '@components/organisms/List';
 import { TicketCard } from '@components/organisms/TicketCard';
+import { useListRef } from '@hooks/useListRef';
 import { useStyles } from '@hooks/useStyles';
 import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
-import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
-import { useListRef } from '@hooks/useListRef';
 
 /** Scrolls back to the first row when `queryId` changes. */
 export function TicketList({ rows, queryId, emptyState }) {

@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-
 import { buildSavedFilter, buildTicket, TECHNICIAN } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeader } from '@components/molecules/SectionHeader';
+import { DayInput } from '@components/organisms/forms/DayInput';
 import { useStyles } from '@hooks/useStyles';
-import { DayInput } from '@components/organisms/DayInput';
 
 /** `from` and `to` are `YYYY-MM-DD` or null. A day that would reverse the range moves the other end with it. */
 export function UpdatedRangeFields({ from, to, onChange }) {

@@ -1,5 +1,5 @@
-import { TICKET_PRIORITIES } from '@waydesk/domain';
 import { PRIORITY_ICONS } from '@components/molecules/StatusChips';
+import { TICKET_PRIORITIES } from '@waydesk/domain';
 
 const SORT_ORDERS = ['updated_desc', 'priority_desc'];
 

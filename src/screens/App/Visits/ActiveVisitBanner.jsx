@@ -2,7 +2,6 @@ import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { calculateTimerMinutes, calculateTravelMinutes, isActiveSinceEarlierDay } from '@calculations/visitTimes';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
@@ -12,7 +11,6 @@ import { useStyles } from '@hooks/useStyles';
 import { useActiveVisit } from '@hooks/useVisitProgress';
 import { useVisitTracking } from '@hooks/useVisitTracking';
 import { useRecord } from '@hooks/useWorkspaceQuery';
-
 import { ACTIVE_STATUS_ICONS } from './VisitDetail/VisitSummaryCard';
 
 /** Shows the user's visit in progress, and renders nothing without one. */

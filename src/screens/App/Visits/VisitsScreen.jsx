@@ -1,7 +1,6 @@
 import { startOfDay } from 'date-fns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { FloatingButton } from '@components/atoms/FloatingButton';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
 import { QueryState } from '@components/organisms/QueryState';
@@ -10,7 +9,6 @@ import { useFormatters } from '@hooks/useFormatters';
 import { useNow } from '@hooks/useNow';
 import { useStyles } from '@hooks/useStyles';
 import { useVisitSchedule } from '@hooks/useVisits';
-
 import { ActiveVisitBanner } from './ActiveVisitBanner';
 import { VisitList } from './VisitList/VisitList';
 

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
-
 import { createManualClock } from '../../../../dev/fakes/createManualClock';
+import { getLocalInstant } from '../../../../dev/testing/getLocalInstant';
 import { buildCustomer, buildTicket, buildVisit, CUSTOMER, MANAGER } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { getLocalInstant } from '../../../../dev/testing/getLocalInstant';
 
 const HOUR_MS = 3_600_000;
 

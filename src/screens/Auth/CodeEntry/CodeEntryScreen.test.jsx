@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { requestSignInCode } from '../../../../dev/testing/accountSteps';
 import { TECHNICIAN } from '../../../../dev/testing/recordFactories';
 import { renderSignedOutApp } from '../../../../dev/testing/renderApp';

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { signIn } from '../../../../dev/testing/accountSteps';
 import { buildTicket, DESK, MANAGER, TECHNICIAN } from '../../../../dev/testing/recordFactories';
 import { renderSignedOutApp } from '../../../../dev/testing/renderApp';

@@ -1,5 +1,4 @@
 import { faHeadset } from '@fortawesome/free-solid-svg-icons/faHeadset';
-import { LIMITS } from '@waydesk/domain';
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
@@ -10,6 +9,7 @@ import { createMessage, createTextSchema } from '@formatters/inputSchemas';
 import { useAction } from '@hooks/useAction';
 import { useForm } from '@hooks/useForm';
 import { useDesksWithUnsentWork } from '@hooks/useUnsentWork';
+import { LIMITS } from '@waydesk/domain';
 import { ConnectDeskFrame } from './ConnectDeskFrame';
 import { SignedInCard } from './SignedInCard';
 import { UnsentWorkCard } from './UnsentWorkCard';

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { Card } from '@components/atoms/Card';
 import { ProgressBar } from '@components/atoms/ProgressBar';
 import { Text } from '@components/atoms/Text';
+import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { Notice } from '@components/molecules/Notice';
 import { useStyles } from '@hooks/useStyles';
 import { useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
-import { ErrorNotice } from '@components/molecules/ErrorNotice';
 
 function getStage({ isFirstSyncComplete, hasEssentialData }) {
   if (isFirstSyncComplete) return 'complete';

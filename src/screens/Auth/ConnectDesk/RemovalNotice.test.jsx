@@ -1,11 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-
 import { openDialog, signIn } from '../../../../dev/testing/accountSteps';
 import { buildTicket, buildVisit, TECHNICIAN } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/screenSteps';
 import { IMAGE_BASE64 } from '../../../../dev/testing/testImages';
 import { listDeskKeys, queueUnsentComment } from '../../../../dev/testing/unsentWorkScenarios';
-import { pressButton } from '../../../../dev/testing/screenSteps';
 
 const NOTICE_TITLE = "You're no longer a member of Northside IT";
 

@@ -8,9 +8,9 @@ import { ButtonRow } from '@components/molecules/ButtonRow';
 import { Notice } from '@components/molecules/Notice';
 import { showToast } from '@hooks/toast';
 import { useAction } from '@hooks/useAction';
+import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
 import { useStyles } from '@hooks/useStyles';
 import { useUnsentWork } from '@hooks/useUnsentWork';
-import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
 
 const PREVIEW_COUNT = 3;
 

@@ -1,5 +1,4 @@
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
-import { LIMITS } from '@waydesk/domain';
 import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +13,7 @@ import { createEmailSchema } from '@formatters/inputSchemas';
 import { useForm } from '@hooks/useForm';
 import { useStyles } from '@hooks/useStyles';
 import { useSyncStatus } from '@hooks/useSyncStatus';
+import { LIMITS } from '@waydesk/domain';
 import { SignInFailure } from '../SignInFailure';
 import { KeptWork } from './KeptWork';
 import { SignInHero } from './SignInHero';

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-
 import { requestSignInCode, signIn, signOut } from '../../../../dev/testing/accountSteps';
 import { buildTicket, buildVisit, MANAGER, TECHNICIAN } from '../../../../dev/testing/recordFactories';
 import { renderApp, renderSignedOutApp } from '../../../../dev/testing/renderApp';
-import { queueUnsentComment } from '../../../../dev/testing/unsentWorkScenarios';
 import { pressButton, replaceText } from '../../../../dev/testing/screenSteps';
+import { queueUnsentComment } from '../../../../dev/testing/unsentWorkScenarios';
 
 async function submitEmail(app, email) {
   await replaceText('Work email', email);

@@ -3,17 +3,15 @@ import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Avatar } from '@components/atoms/Avatar';
 import { IconButton } from '@components/atoms/IconButton';
 import { ListRow } from '@components/molecules/ListRow';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SyncMark } from '@components/molecules/StatusChips';
 import { SectionRows } from '@components/organisms/SectionRows';
-import { useContacts } from '@hooks/useContacts';
-
-import { ContactSheet } from './ContactSheet';
 import { useContactLinks } from '@hooks/useContactLinks';
+import { useContacts } from '@hooks/useContacts';
+import { ContactSheet } from './ContactSheet';
 
 export function ContactSection({ customerId }) {
   const { t } = useTranslation('customers');

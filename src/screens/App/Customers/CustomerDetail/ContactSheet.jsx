@@ -1,9 +1,8 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { TextField } from '@components/molecules/TextField';
-import { DeleteButton } from '@components/organisms/DeleteButton';
-import { FormSheet } from '@components/organisms/FormSheet';
+import { DeleteButton } from '@components/organisms/forms/DeleteButton';
+import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { contactSchema } from '@formatters/customerSchemas';
 import { showToast } from '@hooks/toast';
 import { useCreateContact, useDeleteContact, useUpdateContact } from '@hooks/useContacts';

@@ -1,8 +1,6 @@
 import { faFileContract } from '@fortawesome/free-solid-svg-icons/faFileContract';
-import { isManager } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { getContractStatus } from '@calculations/contractTerm';
 import { Chip } from '@components/atoms/Chip';
 import { ListRow } from '@components/molecules/ListRow';
@@ -12,7 +10,7 @@ import { SectionRows } from '@components/organisms/SectionRows';
 import { useContracts } from '@hooks/useContracts';
 import { useCurrentMember } from '@hooks/useMembers';
 import { useToday } from '@hooks/useToday';
-
+import { isManager } from '@waydesk/domain';
 import { useContractText } from '../useContractText';
 import { ContractSheet } from './ContractSheet';
 

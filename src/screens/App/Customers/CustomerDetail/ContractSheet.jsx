@@ -1,17 +1,16 @@
-import { CONTRACT_TYPES } from '@waydesk/domain';
 import { useTranslation } from 'react-i18next';
-
 import { DecimalField } from '@components/molecules/DecimalField';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
-import { DateField } from '@components/organisms/DateField';
-import { DeleteButton } from '@components/organisms/DeleteButton';
-import { FormSheet } from '@components/organisms/FormSheet';
+import { DateField } from '@components/organisms/forms/DateField';
+import { DeleteButton } from '@components/organisms/forms/DeleteButton';
+import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useSession } from '@context/SessionContext';
 import { contractSchema } from '@formatters/customerSchemas';
 import { showToast } from '@hooks/toast';
 import { useCreateContract, useDeleteContract, useUpdateContract } from '@hooks/useContracts';
 import { useFormatters } from '@hooks/useFormatters';
 import { useToday } from '@hooks/useToday';
+import { CONTRACT_TYPES } from '@waydesk/domain';
 
 /** Edits `contract`, or adds one without it. */
 export function ContractSheet({ customerId, contract, onDismiss }) {

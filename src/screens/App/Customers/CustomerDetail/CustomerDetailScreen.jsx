@@ -2,13 +2,12 @@ import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-
 import { IconButton } from '@components/atoms/IconButton';
+import { RecordLoader } from '@components/organisms/RecordLoader';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { useSyncNow } from '@hooks/useSyncStatus';
-
 import { InsightCards } from '../Insights/InsightCards';
 import { ContactSection } from './ContactSection';
 import { ContractSection } from './ContractSection';
@@ -18,7 +17,6 @@ import { DetailsSection } from './DetailsSection';
 import { TicketSection } from './TicketSection';
 import { UpcomingVisitSection } from './UpcomingVisitSection';
 import { useCustomerDeletion } from './useCustomerDeletion';
-import { RecordLoader } from '@components/organisms/RecordLoader';
 
 export function CustomerDetailScreen({ route }) {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { Avatar } from '@components/atoms/Avatar';
 import { Text } from '@components/atoms/Text';
 import { SyncChip } from '@components/molecules/StatusChips';

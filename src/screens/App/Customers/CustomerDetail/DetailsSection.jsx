@@ -4,7 +4,6 @@ import { faNoteSticky } from '@fortawesome/free-solid-svg-icons/faNoteSticky';
 import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '@components/atoms/Button';
 import { IconButton } from '@components/atoms/IconButton';
 import { ListRow } from '@components/molecules/ListRow';

@@ -1,7 +1,6 @@
 import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SectionRows } from '@components/organisms/SectionRows';
 import { TicketCard } from '@components/organisms/TicketCard';

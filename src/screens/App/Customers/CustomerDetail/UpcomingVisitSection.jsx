@@ -1,7 +1,6 @@
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-
 import { isVisitFinished } from '@calculations/visitOrder';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SectionRows } from '@components/organisms/SectionRows';

@@ -1,13 +1,12 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-
 import { useConfirm } from '@context/ConfirmContext';
 import { showToast } from '@hooks/toast';
 import { useAction } from '@hooks/useAction';
+import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
 import { useAssertCustomerIsDeletable, useDeleteCustomer } from '@hooks/useCustomers';
 import { useFormatters } from '@hooks/useFormatters';
-import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
 
 /** Returns the function that explains why `customer` cannot be deleted, or asks and then deletes it. */
 export function useCustomerDeletion(customer) {

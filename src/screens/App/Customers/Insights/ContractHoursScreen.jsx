@@ -1,12 +1,10 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faFileContract } from '@fortawesome/free-solid-svg-icons/faFileContract';
 import { useTranslation } from 'react-i18next';
-
 import { Text } from '@components/atoms/Text';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { DownloadState } from '@components/organisms/DownloadState';
 import { useFormatters } from '@hooks/useFormatters';
-
 import { useContractText } from '../useContractText';
 import { ContractProgress } from './ContractProgress';
 import { InsightRecords } from './InsightRecords';

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { ProgressBar } from '@components/atoms/ProgressBar';
 
 const NEARLY_USED_FRACTION = 0.9;

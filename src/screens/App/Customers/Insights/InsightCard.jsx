@@ -1,5 +1,4 @@
 import { useWindowDimensions, View } from 'react-native';
-
 import { Card } from '@components/atoms/Card';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';

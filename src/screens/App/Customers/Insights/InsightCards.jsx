@@ -5,18 +5,16 @@ import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Skeleton } from '@components/atoms/Skeleton';
+import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { Notice } from '@components/molecules/Notice';
 import { useSession } from '@context/SessionContext';
 import { useFormatters } from '@hooks/useFormatters';
 import { useAreInsightsComplete, useCustomerInsights } from '@hooks/useInsights';
 import { useStyles } from '@hooks/useStyles';
-
 import { ContractHoursCard } from './ContractHoursCard';
 import { InsightCard } from './InsightCard';
 import { MiniBarChart } from './MiniBarChart';
-import { ErrorNotice } from '@components/molecules/ErrorNotice';
 
 export function InsightCards({ customerId }) {
   const { t } = useTranslation('customers');

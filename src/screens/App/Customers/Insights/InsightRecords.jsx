@@ -1,12 +1,11 @@
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Card } from '@components/atoms/Card';
 import { Text } from '@components/atoms/Text';
 import { Notice } from '@components/molecules/Notice';
-import { WorkItemList } from '@components/organisms/WorkItemList';
-import { WorkItemRow } from '@components/organisms/WorkItemRow';
+import { WorkItemList } from '@components/organisms/entries/WorkItemList';
+import { WorkItemRow } from '@components/organisms/entries/WorkItemRow';
 import { useAreInsightsComplete } from '@hooks/useInsights';
 import { useMembersById } from '@hooks/useMembers';
 import { useStyles } from '@hooks/useStyles';

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { useStyles } from '@hooks/useStyles';
 
 const CHART_HEIGHT = 18;

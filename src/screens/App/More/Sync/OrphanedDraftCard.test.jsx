@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { readCommentDraft } from '@repositories/commentDraftRepository';
-import { pickDraftPhotos } from '@repositories/draftPhotoRepository';
+import { readCommentDraft } from '@repositories/comments/commentDraftRepository';
+import { pickDraftPhotos } from '@repositories/comments/draftPhotoRepository';
 import { listOutboxFileNames } from '../../../../../dev/testing/openDraftPhone';
 import { buildVisit, MANAGER } from '../../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../../dev/testing/renderApp';

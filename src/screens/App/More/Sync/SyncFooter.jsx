@@ -1,8 +1,6 @@
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
-import { LIMITS } from '@waydesk/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { IconTile } from '@components/atoms/IconTile';
 import { Text } from '@components/atoms/Text';
 import { ListRow } from '@components/molecules/ListRow';
@@ -14,6 +12,7 @@ import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { useDownloadAgain, useQueuedPhotoBytes } from '@hooks/useUnsentChanges';
+import { LIMITS } from '@waydesk/domain';
 
 export function SyncFooter() {
   const { t } = useTranslation('sync');

@@ -1,21 +1,19 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { EmptyState } from '@components/molecules/EmptyState';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { List } from '@components/organisms/List';
 import { Screen } from '@components/organisms/Screen';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
+import { useOrphanedDrafts } from '@hooks/useCommentDraft';
 import { useStyles } from '@hooks/useStyles';
 import { useSyncNow } from '@hooks/useSyncStatus';
 import { useFailedChanges, useWaitingChanges } from '@hooks/useUnsentChanges';
-
+import { OrphanedDraftCard } from './OrphanedDraftCard';
 import { SyncFooter } from './SyncFooter';
 import { SyncSummaryCard } from './SyncSummaryCard';
 import { WaitingChangeRow } from './WaitingChangeRow';
-import { useOrphanedDrafts } from '@hooks/useCommentDraft';
-import { OrphanedDraftCard } from './OrphanedDraftCard';
 
 export function SyncScreen() {
   const { t } = useTranslation('sync');

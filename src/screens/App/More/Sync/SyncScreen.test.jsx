@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
-
-import { addComment } from '@repositories/commentRepository';
+import { addComment } from '@repositories/comments/commentRepository';
 import { createTicket, updateTicket } from '@repositories/ticketRepository';
-
 import { addPhotoComment } from '../../../../../dev/testing/operationFactories';
 import { buildTicket, CUSTOMER, MANAGER } from '../../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../../dev/testing/renderApp';

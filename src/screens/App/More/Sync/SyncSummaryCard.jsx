@@ -1,6 +1,5 @@
 import { faRotate } from '@fortawesome/free-solid-svg-icons/faRotate';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '@components/atoms/Button';
 import { IconTile } from '@components/atoms/IconTile';
 import { ProgressBar } from '@components/atoms/ProgressBar';

@@ -8,14 +8,12 @@ import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
-
 import { IconTile } from '@components/atoms/IconTile';
+import { JoinedRow } from '@components/molecules/JoinedRow';
 import { ListRow } from '@components/molecules/ListRow';
 import { useChangeFormatters } from '@hooks/useChangeFormatters';
 import { useChangeSubject } from '@hooks/useUnsentChanges';
-
 import { WaitingChangeStatus } from './WaitingChangeStatus';
-import { JoinedRow } from '@components/molecules/JoinedRow';
 
 const RESOURCE_ICONS = {
   members: faUser,

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { ProgressBar } from '@components/atoms/ProgressBar';
 import { Text } from '@components/atoms/Text';
 import { useUploadProgress } from '@hooks/useComments';

@@ -1,5 +1,4 @@
 import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
-import { isManager } from '@waydesk/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@components/atoms/Avatar';
@@ -9,6 +8,7 @@ import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useSession } from '@context/SessionContext';
 import { useContactLinks } from '@hooks/useContactLinks';
+import { isManager } from '@waydesk/domain';
 
 export function MemberCard({ member }) {
   const { t } = useTranslation('more');

@@ -1,9 +1,8 @@
 import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { FilterChip } from '@components/molecules/FilterChip';
-import { CustomerPickerSheet } from '@components/organisms/CustomerPickerSheet';
+import { CustomerPickerSheet } from '@components/organisms/pickers/CustomerPickerSheet';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 
 /** `customerId` is null for every customer. */

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { convertMinutesToHours } from '@calculations/workItems';
 import { Text } from '@components/atoms/Text';
 import { useFormatters } from '@hooks/useFormatters';

@@ -2,12 +2,11 @@ import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { faUsers } from '@fortawesome/free-solid-svg-icons/faUsers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Avatar } from '@components/atoms/Avatar';
 import { IconTile } from '@components/atoms/IconTile';
 import { FilterChip } from '@components/molecules/FilterChip';
-import { useMemberOptions } from '@components/organisms/MemberPickerSheet';
-import { PickerSheet } from '@components/organisms/PickerSheet';
+import { PickerSheet } from '@components/organisms/overlays/PickerSheet';
+import { useMemberOptions } from '@components/organisms/pickers/MemberPickerSheet';
 import { useMembers } from '@hooks/useMembers';
 
 /** `userId` is null for the whole team. Former members are listed too, since their last work still has to be paid. */

@@ -2,7 +2,6 @@ import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';

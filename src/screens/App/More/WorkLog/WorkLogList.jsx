@@ -3,16 +3,14 @@ import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrow
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { EmptyState } from '@components/molecules/EmptyState';
 import { Notice } from '@components/molecules/Notice';
-import { WorkItemList } from '@components/organisms/WorkItemList';
-import { WorkItemRow } from '@components/organisms/WorkItemRow';
+import { WorkItemList } from '@components/organisms/entries/WorkItemList';
+import { WorkItemRow } from '@components/organisms/entries/WorkItemRow';
+import { useListRef } from '@hooks/useListRef';
 import { useStyles } from '@hooks/useStyles';
 import { useIsWorkLogComplete } from '@hooks/useWorkLog';
-
 import { WorkLogSummary } from './WorkLogSummary';
-import { useListRef } from '@hooks/useListRef';
 
 export function WorkLogList({ workLog, onClearCustomer }) {
   const { filter, items, customersById, membersById } = workLog;

@@ -1,9 +1,7 @@
 import { faFileExport } from '@fortawesome/free-solid-svg-icons/faFileExport';
-import { isManager } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Button } from '@components/atoms/Button';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
@@ -11,7 +9,7 @@ import { useAction } from '@hooks/useAction';
 import { useCurrentMember } from '@hooks/useMembers';
 import { useStyles } from '@hooks/useStyles';
 import { useExportWorkLog, useIsWorkLogComplete, useWorkLog } from '@hooks/useWorkLog';
-
+import { isManager } from '@waydesk/domain';
 import { CustomerFilter } from './CustomerFilter';
 import { MemberFilter } from './MemberFilter';
 import { PeriodPicker } from './PeriodPicker';

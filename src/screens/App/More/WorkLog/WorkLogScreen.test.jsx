@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { buildMember, buildTicket, buildTimeEntry, MANAGER } from '../../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../../dev/testing/renderApp';
 import { findButton } from '../../../../../dev/testing/screenSteps';

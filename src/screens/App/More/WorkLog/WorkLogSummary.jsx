@@ -4,7 +4,6 @@ import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { convertMinutesToHours } from '@calculations/workItems';
 import { calculateDailyMinutes, calculateWorkTotals } from '@calculations/workLog';
 import { Card } from '@components/atoms/Card';
@@ -13,7 +12,6 @@ import { Text } from '@components/atoms/Text';
 import { useSession } from '@context/SessionContext';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
-
 import { DailyChart } from './DailyChart';
 
 export function WorkLogSummary({ workLog: { items, filter } }) {
@@ -94,7 +92,7 @@ function createStyles({ colors, spacing }) {
     timeTotals: { ...wrappingRow, alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
     legend: { gap: spacing.xs, maxWidth: '100%' },
     legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-    legendLabel: { flexGrow: 1, flexShrink: 1, paddingRight: spacing.xs },
+    legendLabel: { flexShrink: 1, marginRight: 'auto', paddingRight: spacing.xs },
     swatch: { width: 9, height: 9, borderRadius: 2 },
     billable: { backgroundColor: colors.primary },
     notBillable: { backgroundColor: colors.outline },

@@ -1,6 +1,5 @@
 import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
-
 import { addPeriodsToDay, getPeriod } from '@calculations/workLog';
 import { useToday } from '@hooks/useToday';
 

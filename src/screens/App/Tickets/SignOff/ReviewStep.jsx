@@ -1,11 +1,11 @@
 import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
-import { isTicketOpen, isTicketSignable } from '@waydesk/domain';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { useAction } from '@hooks/useAction';
 import { useIsWorkDownloaded, useSignOffDraft, useStartSignOff } from '@hooks/useSignatures';
+import { isTicketOpen, isTicketSignable } from '@waydesk/domain';
 import { DownloadPendingState } from './DownloadPendingState';
 import { FinishedTicketState } from './FinishedTicketState';
 import { WorkReview } from './WorkReview';

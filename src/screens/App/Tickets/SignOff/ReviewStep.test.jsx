@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
-
 import { createTimeEntry } from '@repositories/timeEntryRepository';
-
 import { buildCost, buildVisit, MANAGER } from '../../../../../dev/testing/recordFactories';
 import { renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
 import { pressButtonAndSync } from '../../../../../dev/testing/screenSteps';

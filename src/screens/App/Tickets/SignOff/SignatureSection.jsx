@@ -1,13 +1,13 @@
-import { isTicketOpen } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { useSignatures } from '@hooks/useSignatures';
+import { isTicketOpen } from '@waydesk/domain';
 import { SignatureCard } from './SignatureCard';
 import { SignedSummarySheet } from './SignedSummarySheet';
 import { SignerRow } from './SignerRow';
-import { ErrorNotice } from '@components/molecules/ErrorNotice';
 
 /** Ticket Detail's signatures. Renders nothing for a ticket that has never been signed. */
 export function SignatureSection({ ticket }) {

@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
-
 import { signOffTicket, startSignOff } from '@repositories/signatureRepository';
-
 import { buildSignature, buildWorkSummary } from '../../../../../dev/testing/recordFactories';
 import { renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
-import { IMAGE_BASE64 } from '../../../../../dev/testing/testImages';
 import { pressButtonAndSync } from '../../../../../dev/testing/screenSteps';
+import { IMAGE_BASE64 } from '../../../../../dev/testing/testImages';
 
 const ticketId = SIGNABLE_TICKET.id;
 const SIGNATURE = buildSignature({

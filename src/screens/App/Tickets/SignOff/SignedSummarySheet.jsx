@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@components/molecules/RowGroup';
-import { BottomSheet } from '@components/organisms/BottomSheet';
+import { BottomSheet } from '@components/organisms/overlays/BottomSheet';
 import { ShareReportButton } from './ShareReportButton';
 import { SignatureImage } from './SignatureImage';
 import { SignerRow } from './SignerRow';

@@ -3,8 +3,8 @@ import { faEraser } from '@fortawesome/free-solid-svg-icons/faEraser';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@components/atoms/Button';
-import { useStyles } from '@hooks/useStyles';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
+import { useStyles } from '@hooks/useStyles';
 
 const MAX_FONT_SCALE_WITH_ICONS = 1.3;
 

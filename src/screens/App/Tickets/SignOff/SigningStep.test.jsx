@@ -2,11 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { captureRef } from 'react-native-view-shot';
-
 import { buildComment, buildContact, buildCost, MANAGER } from '../../../../../dev/testing/recordFactories';
 import { drawStroke, renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
-import { IMAGE_BASE64 } from '../../../../../dev/testing/testImages';
 import { pressButtonAndSync } from '../../../../../dev/testing/screenSteps';
+import { IMAGE_BASE64 } from '../../../../../dev/testing/testImages';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 

@@ -1,9 +1,9 @@
-import { isTicketSignable } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { ScrollBody } from '@components/organisms/ScrollBody';
+import { isTicketSignable } from '@waydesk/domain';
 import { OnSiteVisitNotice } from './OnSiteVisitNotice';
 import { PublicNoteSheet } from './PublicNoteSheet';
 import { WorkSummaryCard } from './WorkSummaryCard';

@@ -1,10 +1,10 @@
-import { LIMITS } from '@waydesk/domain';
 import { useRef } from 'react';
 import { number, object } from 'yup';
 import { useServices } from '@context/ServicesContext';
 import { createMessage, createTextSchema } from '@formatters/inputSchemas';
 import { useForm } from '@hooks/useForm';
 import { useSignOffTicket } from '@hooks/useSignatures';
+import { LIMITS } from '@waydesk/domain';
 
 const signatureSchema = object({
   signerName: createTextSchema({ ...LIMITS.signerName, requiredKey: 'signOff:signer.required' }),

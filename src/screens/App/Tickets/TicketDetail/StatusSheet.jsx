@@ -1,9 +1,9 @@
-import { getNextTicketStatuses, TICKET_STATUSES } from '@waydesk/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { OptionsSheet } from '@components/organisms/OptionsSheet';
+import { OptionsSheet } from '@components/organisms/overlays/OptionsSheet';
 import { useTheme } from '@context/ThemeContext';
 import { TICKET_STATUS_TONES } from '@themes/statusTones';
+import { getNextTicketStatuses, TICKET_STATUSES } from '@waydesk/domain';
 
 const DOT_SIZE = 12;
 

@@ -3,10 +3,10 @@ import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
 import { CheckboxRow } from '@components/molecules/CheckboxRow';
 import { SyncMark } from '@components/molecules/StatusChips';
-import { OverflowMenu } from '@components/organisms/OverflowMenu';
+import { OverflowMenu } from '@components/organisms/overlays/OverflowMenu';
 import { useAction } from '@hooks/useAction';
-import { useTaskCommands } from '@hooks/useTasks';
 import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
+import { useTaskCommands } from '@hooks/useTasks';
 
 export function TaskRow({ task, isReadOnly, onRename }) {
   const { t } = useTranslation('tickets');

@@ -1,10 +1,10 @@
-import { LIMITS } from '@waydesk/domain';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { TextField } from '@components/molecules/TextField';
-import { FormSheet } from '@components/organisms/FormSheet';
+import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { createTextSchema } from '@formatters/inputSchemas';
 import { useTaskCommands } from '@hooks/useTasks';
+import { LIMITS } from '@waydesk/domain';
 
 const taskSchema = object({
   text: createTextSchema({ ...LIMITS.taskText, requiredKey: 'tickets:tasks.textRequired' }),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { TicketDetail } from './TicketDetail';
 import { RecordLoader } from '@components/organisms/RecordLoader';
+import { TicketDetail } from './TicketDetail';
 
 export function TicketDetailScreen({ route }) {
   const { t } = useTranslation();

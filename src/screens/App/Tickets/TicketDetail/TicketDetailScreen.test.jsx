@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { buildComment, buildTask, buildTicket, MANAGER } from '../../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../../dev/testing/renderApp';
 

@@ -1,6 +1,6 @@
-import { CostList } from '@components/organisms/CostList';
+import { CostList } from '@components/organisms/entries/CostList';
+import { TimeEntryList } from '@components/organisms/entries/TimeEntryList';
 import { ScrollBody } from '@components/organisms/ScrollBody';
-import { TimeEntryList } from '@components/organisms/TimeEntryList';
 import { useSyncNow } from '@hooks/useSyncStatus';
 
 export function TimeAndCostsTab({ ticketId }) {

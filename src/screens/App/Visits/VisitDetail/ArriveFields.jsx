@@ -1,12 +1,11 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
-
 import { isTrackIncomplete } from '@calculations/mileage';
 import { clampEventTime } from '@calculations/visitTimes';
 import { DecimalField } from '@components/molecules/DecimalField';
 import { FigureCard } from '@components/molecules/FigureCard';
 import { Notice } from '@components/molecules/Notice';
-import { DateTimeField } from '@components/organisms/DateTimeField';
+import { DateTimeField } from '@components/organisms/forms/DateTimeField';
 import { useServices } from '@context/ServicesContext';
 import { useFormatters } from '@hooks/useFormatters';
 import { useTrack } from '@hooks/useVisitTracking';

@@ -3,15 +3,13 @@ import { isSameDay } from 'date-fns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-
 import { clampEventTime, isActiveSinceEarlierDay, suggestArrivalTime } from '@calculations/visitTimes';
-import { FormSheet } from '@components/organisms/FormSheet';
+import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useServices } from '@context/ServicesContext';
 import { createDistanceSchema, createEventTimeSchema } from '@formatters/visitSchemas';
 import { useFormatters } from '@hooks/useFormatters';
 import { useArriveAtVisit } from '@hooks/useVisitProgress';
 import { useTrack } from '@hooks/useVisitTracking';
-
 import { ArriveFields } from './ArriveFields';
 
 /** Confirms the arrival of a travelling visit, or of a scheduled one ("Already on site"). */

@@ -1,13 +1,12 @@
-import { isVisitActive } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-
 import { Text } from '@components/atoms/Text';
 import { TextField } from '@components/molecules/TextField';
-import { FormSheet } from '@components/organisms/FormSheet';
+import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { createTextSchema } from '@formatters/inputSchemas';
 import { useCancelVisit } from '@hooks/useVisitProgress';
+import { isVisitActive } from '@waydesk/domain';
 
 const MAX_REASON_LENGTH = 1000;
 

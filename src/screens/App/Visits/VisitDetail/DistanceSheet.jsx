@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { object } from 'yup';
-
 import { DecimalField } from '@components/molecules/DecimalField';
-import { FormSheet } from '@components/organisms/FormSheet';
+import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { createDistanceSchema } from '@formatters/visitSchemas';
 import { useFormatters } from '@hooks/useFormatters';
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@components/molecules/Notice';
 import { useAction } from '@hooks/useAction';
 import { useLocationPermission } from '@hooks/useLocationPermission';

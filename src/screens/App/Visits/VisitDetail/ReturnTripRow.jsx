@@ -1,13 +1,11 @@
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '@components/atoms/Button';
 import { ListRow } from '@components/molecules/ListRow';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { useSaveReturnMileage } from '@hooks/useVisitProgress';
-
 import { DistanceSheet } from './DistanceSheet';
 
 export function ReturnTripRow({ visit, canEdit }) {

@@ -2,10 +2,9 @@ import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { IconButton } from '@components/atoms/IconButton';
 import { ListRow } from '@components/molecules/ListRow';
-import { ActionSheet } from '@components/organisms/ActionSheet';
+import { ActionSheet } from '@components/organisms/overlays/ActionSheet';
 import { useContactLinks } from '@hooks/useContactLinks';
 
 /** Calls the only number at once, and otherwise asks whom to call. `contacts` all have a `phone`. */

@@ -4,10 +4,8 @@ import { faCalendarPlus } from '@fortawesome/free-solid-svg-icons/faCalendarPlus
 import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useNavigation } from '@react-navigation/native';
-import { canEditVisit, canTransitionVisit } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { IconButton } from '@components/atoms/IconButton';
 import { CompleteVisitSheet } from '@components/organisms/CompleteVisitSheet';
 import { Screen } from '@components/organisms/Screen';
@@ -16,7 +14,7 @@ import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { useCurrentMember } from '@hooks/useMembers';
 import { useSyncNow } from '@hooks/useSyncStatus';
 import { useRecord } from '@hooks/useWorkspaceQuery';
-
+import { canEditVisit, canTransitionVisit } from '@waydesk/domain';
 import { ArriveSheet } from './ArriveSheet';
 import { CancelVisitSheet } from './CancelVisitSheet';
 import { useFollowUps } from './useFollowUps';

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { buildContact, buildTicket, MANAGER } from '../../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../../dev/testing/renderApp';
 import { renderVisitDetail } from '../../../../../dev/testing/renderVisitDetail';

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { buildVisit } from '../../../../../dev/testing/recordFactories';
 import { renderVisitDetail } from '../../../../../dev/testing/renderVisitDetail';
 

@@ -1,6 +1,6 @@
-import { VisitDetail } from './VisitDetail';
 import { useTranslation } from 'react-i18next';
 import { RecordLoader } from '@components/organisms/RecordLoader';
+import { VisitDetail } from './VisitDetail';
 
 export function VisitDetailScreen({ route }) {
   const { t } = useTranslation();

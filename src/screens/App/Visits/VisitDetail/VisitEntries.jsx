@@ -4,16 +4,15 @@ import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Button } from '@components/atoms/Button';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { CommentCard } from '@components/organisms/comments/CommentCard';
 import { CommentDraftCard } from '@components/organisms/comments/CommentDraftCard';
-import { CostList } from '@components/organisms/CostList';
-import { CostSheet } from '@components/organisms/CostSheet';
-import { TimeEntryList } from '@components/organisms/TimeEntryList';
-import { TimeEntrySheet } from '@components/organisms/TimeEntrySheet';
+import { CostList } from '@components/organisms/entries/CostList';
+import { CostSheet } from '@components/organisms/entries/CostSheet';
+import { TimeEntryList } from '@components/organisms/entries/TimeEntryList';
+import { TimeEntrySheet } from '@components/organisms/entries/TimeEntrySheet';
 import { useComments } from '@hooks/useComments';
 
 export function VisitEntries({ visitId }) {

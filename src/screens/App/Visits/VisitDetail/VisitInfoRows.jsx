@@ -1,12 +1,10 @@
 import { faHelmetSafety } from '@fortawesome/free-solid-svg-icons/faHelmetSafety';
 import { faNoteSticky } from '@fortawesome/free-solid-svg-icons/faNoteSticky';
 import { useTranslation } from 'react-i18next';
-
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useContacts } from '@hooks/useContacts';
 import { useCurrentMember, useFormatMemberName } from '@hooks/useMembers';
-
 import { ReturnTripRow } from './ReturnTripRow';
 import { VisitContactRow } from './VisitContactRow';
 import { VisitTicketRow } from './VisitTicketRow';

@@ -3,13 +3,11 @@ import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
-import { canEditVisit } from '@waydesk/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { Button } from '@components/atoms/Button';
 import { useAction } from '@hooks/useAction';
-
+import { canEditVisit } from '@waydesk/domain';
 import { useFollowUps } from './useFollowUps';
 import { useStartVisitFlow } from './useStartVisitFlow';
 

@@ -2,7 +2,6 @@ import { faUpRightAndDownLeftFromCenter } from '@fortawesome/free-solid-svg-icon
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { Icon } from '@components/atoms/Icon';
 import { Touchable } from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';

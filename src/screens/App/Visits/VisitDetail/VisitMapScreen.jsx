@@ -1,15 +1,13 @@
 import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
 import { useTranslation } from 'react-i18next';
-
 import { getVisitPin } from '@calculations/sitePin';
 import { Button } from '@components/atoms/Button';
+import { RecordLoader } from '@components/organisms/RecordLoader';
 import { Screen } from '@components/organisms/Screen';
 import { useTrack } from '@hooks/useVisitTracking';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 import { SiteMap } from '@map/SiteMap';
-
 import { useOpenInMaps } from './useOpenInMaps';
-import { RecordLoader } from '@components/organisms/RecordLoader';
 
 export function VisitMapScreen({ route }) {
   const { t } = useTranslation();

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { getVisitPin } from '@calculations/sitePin';
 import { getLastEventTime, isActiveSinceEarlierDay } from '@calculations/visitTimes';
 import { Notice } from '@components/molecules/Notice';
 import { useFormatters } from '@hooks/useFormatters';
 import { useSaveManualMileage } from '@hooks/useVisitProgress';
 import { useVisitTracking } from '@hooks/useVisitTracking';
-
 import { DistanceSheet } from './DistanceSheet';
 import { MileageNotice } from './MileageNotice';
 import { VisitMapPreview } from './VisitMapPreview';

@@ -3,7 +3,6 @@ import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondT
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Card } from '@components/atoms/Card';
 import { Divider } from '@components/atoms/Divider';
 import { Icon } from '@components/atoms/Icon';
@@ -12,7 +11,6 @@ import { Touchable } from '@components/atoms/Touchable';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
-
 import { useOpenInMaps } from './useOpenInMaps';
 
 export const ACTIVE_STATUS_ICONS = { travelling: faCar, on_site: faLocationDot };

@@ -2,9 +2,8 @@ import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { ListRow } from '@components/molecules/ListRow';
-import { TicketPickerSheet } from '@components/organisms/TicketPickerSheet';
+import { TicketPickerSheet } from '@components/organisms/pickers/TicketPickerSheet';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { useLinkVisitTicket } from '@hooks/useVisits';

@@ -1,15 +1,14 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { isVisitActive } from '@waydesk/domain';
 import { isSameDay } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-
 import { Card } from '@components/atoms/Card';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
+import { isVisitActive } from '@waydesk/domain';
 
 const MARKER_SIZE = 20;
 // Below this width per unit of text scale, four labels do not fit side by side.

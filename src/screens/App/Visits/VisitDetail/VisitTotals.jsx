@@ -1,15 +1,14 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { calculateTimerMinutes, calculateTravelMinutes } from '@calculations/visitTimes';
+import { sumMinutes } from '@calculations/workItems';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { useEntries } from '@hooks/useEntries';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
-import { sumMinutes } from '@calculations/workItems';
 
 const NO_VALUE = '–';
 

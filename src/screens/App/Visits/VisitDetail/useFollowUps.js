@@ -1,12 +1,11 @@
 import { faCalendarPlus } from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
 import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { useNavigation } from '@react-navigation/native';
-import { isTicketOpen } from '@waydesk/domain';
 import { useTranslation } from 'react-i18next';
-
 import { useConfirm } from '@context/ConfirmContext';
 import { useFormatters } from '@hooks/useFormatters';
 import { useRecord } from '@hooks/useWorkspaceQuery';
+import { isTicketOpen } from '@waydesk/domain';
 
 /** What can follow a finished visit: sign-off after a completion, a new date after a cancellation. */
 export function useFollowUps(visit) {

@@ -3,7 +3,6 @@ import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocati
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-
 import { findLocationProblem } from '@calculations/trackingState';
 import { useConfirm } from '@context/ConfirmContext';
 import { usePreferences } from '@context/PreferencesContext';

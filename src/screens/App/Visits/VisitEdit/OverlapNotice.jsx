@@ -1,7 +1,6 @@
 import { isSameDay } from 'date-fns';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { findOverlappingVisits } from '@calculations/visitOverlap';
 import { Notice } from '@components/molecules/Notice';
 import { useFormatters } from '@hooks/useFormatters';

@@ -2,13 +2,11 @@ import { faMapPin } from '@fortawesome/free-solid-svg-icons/faMapPin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-
 import { isSamePin } from '@calculations/sitePin';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useFormField } from '@hooks/useFormField';
-
 import { PinSheet } from './PinSheet';
 import { isPinForAnotherAddress } from './visitFormValues';
 

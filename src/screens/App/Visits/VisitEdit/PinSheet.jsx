@@ -4,13 +4,12 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { object, string } from 'yup';
-
 import { isSamePin } from '@calculations/sitePin';
 import { Button } from '@components/atoms/Button';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
-import { FormSheet } from '@components/organisms/FormSheet';
+import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useServices } from '@context/ServicesContext';
 import { formatCoordinates, parseCoordinates } from '@formatters/coordinateInput';
 import { createMessage } from '@formatters/inputSchemas';
@@ -18,7 +17,6 @@ import { useAction } from '@hooks/useAction';
 import { useFormField } from '@hooks/useFormField';
 import { useStyles } from '@hooks/useStyles';
 import { SiteMap } from '@map/SiteMap';
-
 import { useCurrentPosition } from './useCurrentPosition';
 
 const MAP_HEIGHT_FRACTION = 0.4;

@@ -1,13 +1,11 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
-import { canEditVisit } from '@waydesk/domain';
 import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@components/molecules/EmptyState';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { useVisitFormRecords } from '@hooks/useVisits';
-
+import { canEditVisit } from '@waydesk/domain';
 import { VisitForm } from './VisitForm';
 
 function getTitleKey(visitId, copiedVisit) {

@@ -1,16 +1,14 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
-import { isManager } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
-import { CustomerField } from '@components/organisms/CustomerField';
-import { DateTimeField } from '@components/organisms/DateTimeField';
-import { MemberField } from '@components/organisms/MemberField';
-import { TicketField } from '@components/organisms/TicketField';
+import { DateTimeField } from '@components/organisms/forms/DateTimeField';
+import { CustomerField } from '@components/organisms/pickers/CustomerField';
+import { MemberField } from '@components/organisms/pickers/MemberField';
+import { TicketField } from '@components/organisms/pickers/TicketField';
 import { useCurrentMember } from '@hooks/useMembers';
-
+import { isManager } from '@waydesk/domain';
 import { OverlapNotice } from './OverlapNotice';
 import { PinField } from './PinField';
 import { changeAddress, changeCustomer, moveStart } from './visitFormValues';

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { isVisitUnused } from '@waydesk/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { createPinFinder } from '@calculations/sitePin';
-import { DeleteButton } from '@components/organisms/DeleteButton';
-import { FormScreen } from '@components/organisms/FormScreen';
+import { DeleteButton } from '@components/organisms/forms/DeleteButton';
+import { FormScreen } from '@components/organisms/forms/FormScreen';
 import { useServices } from '@context/ServicesContext';
 import { showToast } from '@hooks/toast';
 import { useForm } from '@hooks/useForm';
 import { useFormatters } from '@hooks/useFormatters';
 import { useCreateVisit, useDeleteVisit, useHasVisitEntries, useUpdateVisit } from '@hooks/useVisits';
 import { useRecord } from '@hooks/useWorkspaceQuery';
-
+import { isVisitUnused } from '@waydesk/domain';
 import { VisitFields } from './VisitFields';
 import { buildInitialValues, buildVisitPlan, visitSchema } from './visitFormValues';
 

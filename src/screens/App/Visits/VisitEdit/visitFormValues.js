@@ -7,7 +7,6 @@
  * @property {string} address the address that it was set for
  */
 
-import { isManager, LIMITS } from '@waydesk/domain';
 import {
   addDays,
   addMilliseconds,
@@ -17,10 +16,10 @@ import {
   roundToNearestMinutes,
 } from 'date-fns';
 import { object, string } from 'yup';
-
 import { getAddressKey, isSamePin } from '@calculations/sitePin';
 import { findOverlappingVisits } from '@calculations/visitOverlap';
 import { createMessage, createRequiredSchema, createTextSchema } from '@formatters/inputSchemas';
+import { isManager, LIMITS } from '@waydesk/domain';
 
 const DEFAULT_DURATION_MINUTES = 60;
 const START_STEP_MINUTES = 30;

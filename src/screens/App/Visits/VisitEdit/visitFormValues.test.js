@@ -1,5 +1,5 @@
 import { createPinFinder } from '@calculations/sitePin';
-
+import { getLocalInstant } from '../../../../../dev/testing/getLocalInstant';
 import {
   buildCustomer,
   buildMember,
@@ -10,7 +10,6 @@ import {
   TECHNICIAN,
 } from '../../../../../dev/testing/recordFactories';
 import { buildInitialValues, changeAddress, changeCustomer, moveStart } from './visitFormValues';
-import { getLocalInstant } from '../../../../../dev/testing/getLocalInstant';
 
 const LAST_PIN = { lat: -34.9, lng: -56.2 };
 const PLACED_PIN = { lat: 1, lng: 2, isReused: false, address: CUSTOMER.address };

@@ -4,7 +4,6 @@ import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { EmptyState } from '@components/molecules/EmptyState';
 import { ErrorState } from '@components/molecules/ErrorState';
 import { SkeletonList } from '@components/molecules/SkeletonList';

@@ -6,15 +6,14 @@ import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Card } from '@components/atoms/Card';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { Text } from '@components/atoms/Text';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
-import { VISIT_STATUS_TONES } from '@themes/statusTones';
 import { useRecord } from '@hooks/useWorkspaceQuery';
+import { VISIT_STATUS_TONES } from '@themes/statusTones';
 
 const TWENTY_FOUR_HOUR_TEXT_LENGTH = '00:00'.length;
 

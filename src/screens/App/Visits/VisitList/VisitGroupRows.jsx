@@ -1,7 +1,6 @@
 import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { Text } from '@components/atoms/Text';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';

@@ -1,18 +1,16 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { groupVisitsByDay } from '@calculations/visitGroups';
+import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 import { List } from '@components/organisms/List';
 import { useCurrentMember, useFormatMemberName } from '@hooks/useMembers';
 import { useStyles } from '@hooks/useStyles';
 import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
-
 import { EmptyVisitList } from './EmptyVisitList';
 import { VisitCard } from './VisitCard';
 import { EmptyTodayRow, PastDivider, VisitGroupHeader } from './VisitGroupRows';
 import { buildVisitListRows } from './visitListRows';
-import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 
 export function VisitList({ visits, customersById, isTeamView, todayMs }) {
   const { t } = useTranslation('visits');

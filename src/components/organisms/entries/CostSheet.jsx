@@ -1,0 +1,147 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { object } from 'yup';
+import { calculateCostTotal } from '@calculations/costTotal';
+import { Text } from '@components/atoms/Text';
+import { DecimalField } from '@components/molecules/DecimalField';
+import { TextField } from '@components/molecules/TextField';
+import { DeleteButton } from '@components/organisms/forms/DeleteButton';
+import { FormSheet } from '@components/organisms/forms/FormSheet';
+import { useSession } from '@context/SessionContext';
+import { createDecimalSchema, createTextSchema } from '@formatters/inputSchemas';
+import { showToast } from '@hooks/toast';
+import { useCreateCost, useDeleteCost, useUpdateCost } from '@hooks/useCosts';
+import { useFormatters } from '@hooks/useFormatters';
+import { useStyles } from '@hooks/useStyles';
+import { LIMITS } from '@waydesk/domain';
+
+const amountsSchema = object({
+  quantity: createDecimalSchema(LIMITS.quantity),
+  unitPrice: createDecimalSchema(LIMITS.unitPrice),
+});
+
+const costSchema = amountsSchema.shape({
+  description: createTextSchema({ ...LIMITS.costDescription, requiredKey: 'entries:cost.descriptionRequired' }),
+});
+
+/** Adds a cost to a visit or ticket, or edits `cost`. It is open while it is mounted. */
+export function CostSheet({ ticketId, visitId, cost, onDismiss }) {
+  const { t } = useTranslation('entries');
+  const { formatDecimalInput, formatMoney } = useFormatters();
+  const { currency } = useSession().desk;
+  const styles = useStyles(createStyles);
+  const createCost = useCreateCost();
+  const updateCost = useUpdateCost();
+  const deleteCost = useDeleteCost();
+  const quantityRef = useRef(null);
+  const unitPriceRef = useRef(null);
+
+  const initialValues = {
+    description: cost?.description ?? '',
+    quantity: formatDecimalInput(cost?.quantity ?? 1),
+    unitPrice: formatDecimalInput(cost?.unitPrice),
+  };
+
+  async function saveCost(values) {
+    await (cost ? updateCost(cost, values) : createCost({ ticketId, visitId }, values));
+    showToast({ message: t('cost.saved') });
+  }
+
+  async function deleteAndDismiss() {
+    await deleteCost(cost);
+    onDismiss();
+    showToast({ message: t('cost.deleted') });
+  }
+
+  return (
+    <FormSheet
+      title={t(cost ? 'cost.edit' : 'cost.add')}
+      initialValues={initialValues}
+      validationSchema={costSchema}
+      submitLabel={t('cost.save')}
+      onSubmit={saveCost}
+      onDismiss={onDismiss}
+    >
+      {(form) => (
+        <>
+          <TextField
+            name="description"
+            label={t('cost.description')}
+            placeholder={t('cost.descriptionPlaceholder')}
+            lineCount={2}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => quantityRef.current.focus()}
+          />
+          <View style={styles.amounts}>
+            <DecimalField
+              ref={quantityRef}
+              name="quantity"
+              label={t('cost.quantity')}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => unitPriceRef.current.focus()}
+              style={styles.quantity}
+            />
+            <DecimalField
+              ref={unitPriceRef}
+              name="unitPrice"
+              label={t('cost.unitPrice')}
+              suffix={currency}
+              enterKeyHint="done"
+              style={styles.unitPrice}
+            />
+          </View>
+          <LiveTotal values={form.values} currency={currency} />
+          {cost && (
+            <DeleteButton
+              label={t('cost.delete')}
+              confirmTitle={t('cost.deleteTitle')}
+              confirmMessage={`${cost.description} · ${formatMoney(cost.total, currency)}`}
+              onDelete={deleteAndDismiss}
+            />
+          )}
+        </>
+      )}
+    </FormSheet>
+  );
+}
+
+function LiveTotal({ values, currency }) {
+  const { t } = useTranslation('entries');
+  const { decimalSeparator, formatMoney } = useFormatters();
+  const styles = useStyles(createStyles);
+  const isValid = amountsSchema.isValidSync(values, { context: { decimalSeparator } });
+
+  return (
+    <View accessible aria-live="polite" style={styles.total}>
+      <Text weight="medium" color="primary">
+        {t('cost.total')}
+      </Text>
+      <Text variant="heading" color="primary" isTabular style={styles.totalAmount}>
+        {isValid ? formatMoney(calculateCostTotal(amountsSchema.cast(values)), currency) : '–'}
+      </Text>
+    </View>
+  );
+}
+
+function createStyles({ colors, radii, spacing }) {
+  return {
+    amounts: { flexDirection: 'row', gap: spacing.sm },
+    quantity: { flex: 2 },
+    unitPrice: { flex: 3 },
+    total: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: spacing.md,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+      borderRadius: radii.input,
+      backgroundColor: colors.primaryContainer,
+    },
+    totalAmount: { flexShrink: 1 },
+  };
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FilterChip } from '@components/molecules/FilterChip';
+import { TextField } from '@components/molecules/TextField';
+import { parseDuration } from '@formatters/durationInput';
+import { useFormatters } from '@hooks/useFormatters';
+import { useFormField } from '@hooks/useFormField';
+import { useStyles } from '@hooks/useStyles';
+
+const PRESET_MINUTES = [15, 30, 45, 60, 120];
+
+/** A typed duration with presets. Validate it with `createDurationSchema`. */
+export function DurationField({ name, label, onMinutesChange }) {
+  const { t } = useTranslation('entries');
+  const { formatDuration } = useFormatters();
+  const styles = useStyles(createStyles);
+  const field = useFormField(name);
+  const { minutes } = parseDuration(field.value);
+  const parsedText = minutes === undefined ? field.value : formatDuration(minutes);
+
+  function selectPreset(presetMinutes) {
+    field.setValue(formatDuration(presetMinutes));
+    onMinutesChange(presetMinutes);
+  }
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        name={name}
+        label={label}
+        placeholder={t('time.durationPlaceholder')}
+        suffix={parsedText === field.value ? undefined : `= ${parsedText}`}
+        keyboardType="numbers-and-punctuation"
+        enterKeyHint="done"
+        autoCapitalize="none"
+        autoCorrect={false}
+        selectTextOnFocus
+        onValueChange={(text) => onMinutesChange(parseDuration(text).minutes)}
+      />
+      <View role="radiogroup" aria-label={t('time.presets')} style={styles.presets}>
+        {PRESET_MINUTES.map((presetMinutes) => (
+          <FilterChip
+            key={presetMinutes}
+            role="radio"
+            label={formatDuration(presetMinutes)}
+            isSelected={presetMinutes === minutes}
+            onPress={() => selectPreset(presetMinutes)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function createStyles({ spacing }) {
+  return { field: { gap: spacing.xs }, presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } };
+}

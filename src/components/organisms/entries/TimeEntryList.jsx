@@ -1,0 +1,79 @@
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sumMinutes } from '@calculations/workItems';
+import { ValueRow } from '@components/molecules/ValueRow';
+import { useEntries } from '@hooks/useEntries';
+import { useFormatters } from '@hooks/useFormatters';
+import { useCurrentMember, useFormatMemberName } from '@hooks/useMembers';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+import { canEditTimeEntry } from '@waydesk/domain';
+import { EntryRow } from './EntryRow';
+import { EntrySection } from './EntrySection';
+import { TimeEntrySheet } from './TimeEntrySheet';
+
+/**
+ * The time of a visit, or of a ticket and its visits.
+ * A screen with its own add button passes `canAdd={false}`, which also hides an empty list.
+ */
+export function TimeEntryList({ ticketId, visitId, canAdd = true }) {
+  const { t } = useTranslation('entries');
+  const { formatDayAndTime, formatDuration } = useFormatters();
+  const member = useCurrentMember();
+  const formatMemberName = useFormatMemberName();
+  const query = useEntries('time-entries', { ticketId, visitId });
+  const isTicketClosed = useRecord('tickets', visitId ? null : ticketId).data?.status === 'closed';
+  const [sheet, setSheet] = useState(null);
+
+  const timeEntries = query.data ?? [];
+  const billableEntries = timeEntries.filter((timeEntry) => timeEntry.billable);
+  const isPartlyBillable = billableEntries.length > 0 && billableEntries.length < timeEntries.length;
+
+  function renderTimeEntry(timeEntry) {
+    const canEdit = canEditTimeEntry(member, timeEntry) && (Boolean(timeEntry.visitId) || !isTicketClosed);
+    const startText = formatDayAndTime(timeEntry.start);
+    return (
+      <EntryRow
+        key={timeEntry.id}
+        title={formatMemberName(timeEntry.userId)}
+        note={timeEntry.note}
+        detail={timeEntry.visitId && !visitId ? `${startText} · ${t('words.visit')}` : startText}
+        amountText={formatDuration(timeEntry.minutes)}
+        chipLabel={!timeEntry.billable && t('time.notBillable')}
+        syncState={timeEntry.syncState}
+        onEdit={canEdit ? () => setSheet({ timeEntry }) : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      {(canAdd || timeEntries.length > 0 || query.isError) && (
+        <EntrySection
+          resource="time-entries"
+          query={query}
+          title={t('time.title')}
+          totalText={formatDuration(sumMinutes(timeEntries))}
+          addLabel={t('time.add')}
+          onAdd={canAdd && !isTicketClosed ? () => setSheet({}) : undefined}
+          icon={faClock}
+          emptyMessage={t('time.empty')}
+          renderEntry={renderTimeEntry}
+          footer={
+            isPartlyBillable && (
+              <ValueRow label={t('time.billable')} value={formatDuration(sumMinutes(billableEntries))} />
+            )
+          }
+        />
+      )}
+      {sheet && (
+        <TimeEntrySheet
+          ticketId={ticketId}
+          visitId={visitId}
+          timeEntry={sheet.timeEntry}
+          onDismiss={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+}

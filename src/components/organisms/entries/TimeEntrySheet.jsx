@@ -1,0 +1,111 @@
+import { startOfMinute, subMinutes } from 'date-fns';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { RowGroup } from '@components/molecules/RowGroup';
+import { SwitchRow } from '@components/molecules/SwitchRow';
+import { TextField } from '@components/molecules/TextField';
+import { DateTimeField } from '@components/organisms/forms/DateTimeField';
+import { DeleteButton } from '@components/organisms/forms/DeleteButton';
+import { FormSheet } from '@components/organisms/forms/FormSheet';
+import { useServices } from '@context/ServicesContext';
+import { createDurationSchema } from '@formatters/durationInput';
+import { createTextSchema } from '@formatters/inputSchemas';
+import { showToast } from '@hooks/toast';
+import { useFormatters } from '@hooks/useFormatters';
+import { useCreateTimeEntry, useDeleteTimeEntry, useUpdateTimeEntry } from '@hooks/useTimeEntries';
+import { useRecord } from '@hooks/useWorkspaceQuery';
+import { LIMITS } from '@waydesk/domain';
+import { DurationField } from './DurationField';
+
+/** Adds time to a visit or ticket, or edits `timeEntry`. It is open while it is mounted. */
+export function TimeEntrySheet({ ticketId, visitId, timeEntry, onDismiss }) {
+  const visitQuery = useRecord('visits', visitId);
+  if (visitQuery.isPending) return null;
+  return (
+    <TimeEntryForm
+      parent={{ ticketId, visitId }}
+      completedAt={visitQuery.data?.completedAt}
+      timeEntry={timeEntry}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+function TimeEntryForm({ parent, completedAt, timeEntry, onDismiss }) {
+  const { t } = useTranslation('entries');
+  const { clock } = useServices();
+  const { formatDayAndTime, formatDuration } = useFormatters();
+  const createTimeEntry = useCreateTimeEntry();
+  const updateTimeEntry = useUpdateTimeEntry();
+  const deleteTimeEntry = useDeleteTimeEntry();
+  const [defaultEnd] = useState(() => startOfMinute(completedAt ?? clock.now()));
+  const [isStartChosen, setIsStartChosen] = useState(Boolean(timeEntry));
+
+  const initialValues = {
+    minutes: timeEntry ? formatDuration(timeEntry.minutes) : '',
+    start: timeEntry?.start ?? defaultEnd.toISOString(),
+    billable: timeEntry?.billable ?? true,
+    note: timeEntry?.note ?? '',
+  };
+  const validationSchema = object({
+    minutes: createDurationSchema(timeEntry?.minutes),
+    note: createTextSchema(LIMITS.timeEntryNote),
+  });
+
+  // Time is logged after the work, so until a start is chosen the entry ends now, or when its visit did.
+  function moveDefaultStart(form, minutes) {
+    if (isStartChosen) return;
+    const offsetMinutes = minutes <= LIMITS.timeEntryMinutes.max ? minutes : 0;
+    form.setFieldValue('start', subMinutes(defaultEnd, offsetMinutes).toISOString(), false);
+  }
+
+  async function saveTimeEntry(values) {
+    await (timeEntry ? updateTimeEntry(timeEntry, values) : createTimeEntry(parent, values));
+    showToast({ message: t('time.saved') });
+  }
+
+  async function deleteAndDismiss() {
+    await deleteTimeEntry(timeEntry);
+    onDismiss();
+    showToast({ message: t('time.deleted') });
+  }
+
+  return (
+    <FormSheet
+      title={t(timeEntry ? 'time.edit' : 'time.add')}
+      initialValues={initialValues}
+      validationSchema={validationSchema}
+      submitLabel={t('time.save')}
+      onSubmit={saveTimeEntry}
+      onDismiss={onDismiss}
+    >
+      {(form) => (
+        <>
+          <DurationField
+            name="minutes"
+            label={t('time.duration')}
+            onMinutesChange={(minutes) => moveDefaultStart(form, minutes)}
+          />
+          <DateTimeField name="start" label={t('time.start')} onValueChange={() => setIsStartChosen(true)} />
+          <TextField name="note" label={t('fields.optional', { label: t('time.note') })} lineCount={2} />
+          <RowGroup>
+            <SwitchRow
+              label={t('time.billable')}
+              isOn={form.values.billable}
+              onChange={(isOn) => form.setFieldValue('billable', isOn)}
+            />
+          </RowGroup>
+          {timeEntry && (
+            <DeleteButton
+              label={t('time.delete')}
+              confirmTitle={t('time.deleteTitle')}
+              confirmMessage={`${formatDuration(timeEntry.minutes)} · ${formatDayAndTime(timeEntry.start)}`}
+              onDelete={deleteAndDismiss}
+            />
+          )}
+        </>
+      )}
+    </FormSheet>
+  );
+}

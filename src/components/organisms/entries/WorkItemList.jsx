@@ -1,0 +1,78 @@
+import { useMemo } from 'react';
+import { groupItemsByDay } from '@calculations/workItems';
+import { calculateWorkTotals } from '@calculations/workLog';
+import { JoinedRow } from '@components/molecules/JoinedRow';
+import { SectionHeader } from '@components/molecules/SectionHeader';
+import { List } from '@components/organisms/List';
+import { useSession } from '@context/SessionContext';
+import { useFormatters } from '@hooks/useFormatters';
+import { useStyles } from '@hooks/useStyles';
+import { useSyncNow } from '@hooks/useSyncStatus';
+
+/**
+ * Work items under a heading per day. Each item is a list row of its own, because a team's day can have hundreds.
+ * Other props go to List.
+ */
+export function WorkItemList({ items, renderWorkItem, ...listProps }) {
+  const syncNow = useSyncNow();
+  const rows = useMemo(() => buildRows(items), [items]);
+
+  function renderRow({ item: row }) {
+    if (row.type === 'day') {
+      return <DayHeading day={row.id} items={row.items} />;
+    }
+    return (
+      <JoinedRow isFirst={row.isFirst} isLast={row.isLast}>
+        {renderWorkItem(row.item)}
+      </JoinedRow>
+    );
+  }
+
+  return (
+    <List
+      data={rows}
+      renderItem={renderRow}
+      getItemType={getRowType}
+      ItemSeparatorComponent={null}
+      onRefresh={syncNow}
+      {...listProps}
+    />
+  );
+}
+
+function DayHeading({ day, items }) {
+  const { convertFromKm, distanceUnit, formatDayLabel, formatDuration, formatMoney, formatNumber } = useFormatters();
+  const { currency } = useSession().desk;
+  const styles = useStyles(createStyles);
+  const { minutes, distance, costTotal } = calculateWorkTotals(items, convertFromKm);
+  const totals = [
+    minutes > 0 && formatDuration(minutes),
+    distance > 0 && `${formatNumber(distance)} ${distanceUnit}`,
+    Number(costTotal) > 0 && formatMoney(costTotal, currency),
+  ];
+
+  return (
+    <SectionHeader title={formatDayLabel(day)} detail={totals.filter(Boolean).join(' · ')} style={styles.heading} />
+  );
+}
+
+function buildRows(items) {
+  return [...groupItemsByDay(items)].flatMap(([day, dayItems]) => [
+    { id: day, type: 'day', items: dayItems },
+    ...dayItems.map((item, index) => ({
+      id: item.id,
+      type: 'item',
+      item,
+      isFirst: index === 0,
+      isLast: index === dayItems.length - 1,
+    })),
+  ]);
+}
+
+function getRowType(row) {
+  return row.type;
+}
+
+function createStyles({ spacing }) {
+  return { heading: { paddingTop: spacing.lg, paddingBottom: spacing.sm } };
+}

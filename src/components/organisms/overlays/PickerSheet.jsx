@@ -1,0 +1,89 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createSearchPredicate, normalizeSearchText } from '@calculations/searchText';
+import { Button } from '@components/atoms/Button';
+import { Text } from '@components/atoms/Text';
+import { OptionRow } from '@components/molecules/OptionRow';
+import { SearchField } from '@components/molecules/SearchField';
+import { ListCell } from '@components/organisms/ListCell';
+import { useStyles } from '@hooks/useStyles';
+import { BottomSheet } from './BottomSheet';
+
+/** A long single choice with search. It dismisses itself before it calls `onSelect(value)` or `onAction(searchText)`. */
+export function PickerSheet({
+  title,
+  options,
+  value,
+  searchPlaceholder,
+  emptyMessage,
+  actionLabel,
+  onAction,
+  onSelect,
+  onDismiss,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const [searchText, setSearchText] = useState('');
+  const searchKeys = useMemo(
+    () => options.map((option) => normalizeSearchText(`${option.label} ${option.description ?? ''}`)),
+    [options],
+  );
+  const matchesSearch = createSearchPredicate(searchText);
+  const matchingOptions = options.filter((option, index) => matchesSearch(searchKeys[index]));
+
+  function selectOption(selectedValue) {
+    onDismiss();
+    onSelect(selectedValue);
+  }
+
+  function runAction() {
+    onDismiss();
+    onAction(searchText.trim());
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      onDismiss={onDismiss}
+      isScrollable={false}
+      footer={onAction && <Button variant="tonal" icon={faPlus} label={actionLabel} onPress={runAction} />}
+    >
+      <View style={styles.search}>
+        <SearchField
+          variant="surface"
+          placeholder={searchPlaceholder ?? t('actions.search')}
+          onSearch={setSearchText}
+        />
+      </View>
+      <View style={styles.list}>
+        <FlashList
+          data={matchingOptions}
+          extraData={value}
+          keyExtractor={(option) => String(option.value)}
+          renderItem={({ item }) => (
+            <OptionRow option={item} isSelected={item.value === value} onSelect={selectOption} />
+          )}
+          CellRendererComponent={ListCell}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListEmptyComponent={
+            <Text color="onSurfaceVariant" align="center" style={styles.empty}>
+              {(options.length === 0 && emptyMessage) || t('states.noResults')}
+            </Text>
+          }
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+function createStyles({ spacing }) {
+  return {
+    search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+    list: { height: 440, flexShrink: 1 },
+    empty: { padding: spacing.xxl },
+  };
+}

@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@components/atoms/Avatar';
+import { PickerSheet } from '@components/organisms/overlays/PickerSheet';
+import { useCustomers } from '@hooks/useCustomers';
+import { useIsDownloaded } from '@hooks/useSyncStatus';
+
+/** Returns the PickerSheet props that choose a customer. Each option also holds its `customer`. */
+export function useCustomerPicker() {
+  const { t } = useTranslation('visits');
+  const { data: customers } = useCustomers();
+  const isLoaded = useIsDownloaded(['customers']) && Boolean(customers);
+  const options = useMemo(() => (customers ?? []).map(buildOption), [customers]);
+
+  return {
+    title: t('words.customer'),
+    options,
+    searchPlaceholder: t('pickers.searchCustomers'),
+    emptyMessage: t(isLoaded ? 'pickers.noCustomers' : 'states.loading'),
+  };
+}
+
+function buildOption(customer) {
+  return {
+    value: customer.id,
+    label: customer.name,
+    description: customer.address,
+    leading: <Avatar name={customer.name} shape="square" size={36} />,
+    customer,
+  };
+}
+
+export function CustomerPickerSheet(sheetProps) {
+  return <PickerSheet {...useCustomerPicker()} {...sheetProps} />;
+}
