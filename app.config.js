@@ -1,5 +1,5 @@
-const { version } = require('./package.json');
 const englishPermissionTexts = require('./assets/locales/en.json').ios;
+const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.waydesk.mobile';
 const GOLD = '#F5B425';
