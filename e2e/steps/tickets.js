@@ -4,8 +4,28 @@ export function getTicketCard(page, title) {
   return page.getByRole('button', { name: title });
 }
 
+/** The list mounts only the cards near the screen, so this pages through it, starting again from the top at its end. */
+async function scrollToTicket(page, title) {
+  await expect(async () => {
+    if (await getTicketCard(page, title).count()) return;
+    await page
+      .getByRole('button', { name: /Priority: / })
+      .first()
+      .evaluate(scrollListByPage);
+    await expect(getTicketCard(page, title)).toBeAttached({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+}
+
+function scrollListByPage(card) {
+  let list = card;
+  while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+  const isAtEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
+  list.scrollTop = isAtEnd ? 0 : list.scrollTop + list.clientHeight;
+}
+
 export async function openTicket(phone, title) {
   await phone.openTab('tickets');
+  await scrollToTicket(phone.page, title);
   await getTicketCard(phone.page, title).click();
   await expect(phone.page.getByRole('heading', { name: title })).toBeVisible();
 }
