@@ -6,6 +6,7 @@ import { getChangeSubject } from '@repositories/changeSubjectRepository';
 import { showToast } from './toast';
 import { useChangeFormatters } from './useChangeFormatters';
 import { useFormatters } from './useFormatters';
+import { useRecordNavigation } from './useRecordNavigation';
 
 /** Shows assignments, refusals and replaced edits as toasts. They wait while a customer holds the phone to sign. */
 export function useSyncNotices() {
@@ -43,13 +44,14 @@ function useToastBuilder() {
   const { t } = useTranslation('sync');
   const workspace = useWorkspace();
   const navigation = useNavigation();
+  const { openTicket, openVisit } = useRecordNavigation();
   const { formatDayAndTime, formatTicketLabel } = useFormatters();
   const { formatChangeTitle } = useChangeFormatters();
 
   async function buildTicketToast(ticketId) {
     const ticket = await workspace.records.getRecord('tickets', ticketId);
     if (!ticket) return null;
-    const onPress = () => navigation.navigate('TicketDetail', { ticketId });
+    const onPress = () => openTicket(ticketId);
     return { type: 'info', title: t('notice.ticketAssigned'), message: formatTicketLabel(ticket), onPress };
   }
 
@@ -58,7 +60,7 @@ function useToastBuilder() {
     if (!visit) return null;
     const customer = await workspace.records.getRecord('customers', visit.customerId);
     const message = [customer?.name, formatDayAndTime(visit.plannedStart)].filter(Boolean).join(' · ');
-    const onPress = () => navigation.navigate('VisitDetail', { visitId });
+    const onPress = () => openVisit(visitId);
     return { type: 'info', title: t('notice.visitAssigned'), message, onPress };
   }
 

@@ -9,7 +9,7 @@ import { FORM_SCREEN_OPTIONS, Stack } from './Stack';
 
 export const customerRoutes = (
   <Stack.Group>
-    <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
+    <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} getId={({ params }) => params.customerId} />
     <Stack.Screen name="CustomerEdit" component={CustomerEditScreen} options={FORM_SCREEN_OPTIONS} />
     <Stack.Screen name="CustomerTickets" component={CustomerTicketsScreen} />
     <Stack.Screen name="CustomerVisits" component={CustomerVisitsScreen} />

@@ -6,7 +6,7 @@ import { FORM_SCREEN_OPTIONS, Stack } from './Stack';
 export const visitRoutes = (
   <Stack.Group>
     <Stack.Screen name="VisitEdit" component={VisitEditScreen} options={FORM_SCREEN_OPTIONS} />
-    <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+    <Stack.Screen name="VisitDetail" component={VisitDetailScreen} getId={({ params }) => params.visitId} />
     {/* On iOS 26 the back gesture covers the whole screen and would take every drag from the map. */}
     <Stack.Screen name="VisitMap" component={VisitMapScreen} options={{ fullScreenGestureEnabled: false }} />
   </Stack.Group>

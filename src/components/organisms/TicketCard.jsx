@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,13 +8,14 @@ import { PriorityMark, SyncMark, TicketStatusChip } from '@components/molecules/
 import { useFormatters } from '@hooks/useFormatters';
 import { useMembersById } from '@hooks/useMembers';
 import { useNow } from '@hooks/useNow';
+import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useStyles } from '@hooks/useStyles';
 import { TICKET_STATUS_TONES } from '@themes/statusTones';
 
 /** Opens the ticket. An unchanged record keeps its identity, so a change to the list renders only the changed cards. */
 export const TicketCard = memo(function TicketCard({ ticket, customerName }) {
   const { t } = useTranslation('tickets');
-  const navigation = useNavigation();
+  const { openTicket } = useRecordNavigation();
   const styles = useStyles(createStyles);
   const { formatRelativeTime, formatTicketLabel, formatTicketNumber } = useFormatters();
   const updatedText = formatRelativeTime(ticket.updatedAt, useNow());
@@ -35,7 +35,7 @@ export const TicketCard = memo(function TicketCard({ ticket, customerName }) {
     <Card
       aria-label={labelParts.filter(Boolean).join(', ')}
       stripeTone={TICKET_STATUS_TONES[ticket.status]}
-      onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
+      onPress={() => openTicket(ticket.id)}
       style={styles.card}
     >
       <View style={styles.row}>

@@ -1,18 +1,18 @@
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
-import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns';
 import { View } from 'react-native';
 import { ListRow } from '@components/molecules/ListRow';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';
 import { useFormatMemberName } from '@hooks/useMembers';
+import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useStyles } from '@hooks/useStyles';
 
 /** A visit in a RowGroup of a ticket or customer. It opens the visit. */
 export function VisitRow({ visit }) {
   const { formatDayAndTimeRange, formatDayLabel, formatTimeRange } = useFormatters();
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
+  const { openVisit } = useRecordNavigation();
   const formatMemberName = useFormatMemberName();
   const formatRange = isSameDay(visit.plannedStart, visit.plannedEnd) ? formatTimeRange : formatDayAndTimeRange;
 
@@ -29,7 +29,7 @@ export function VisitRow({ visit }) {
         </View>
       }
       hasChevron={false}
-      onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
+      onPress={() => openVisit(visit.id)}
     />
   );
 }

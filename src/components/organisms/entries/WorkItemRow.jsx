@@ -1,7 +1,6 @@
 import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@components/atoms/Chip';
@@ -12,6 +11,7 @@ import { SyncChip } from '@components/molecules/StatusChips';
 import { useSession } from '@context/SessionContext';
 import { formatWorkItemText } from '@formatters/workItemText';
 import { useFormatters } from '@hooks/useFormatters';
+import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useStyles } from '@hooks/useStyles';
 
 const TILES_BY_KIND = {
@@ -27,7 +27,7 @@ export function WorkItemRow({ item, customerName, memberName }) {
   const { formatDistance, formatDuration, formatMoney, formatTime } = useFormatters();
   const { currency } = useSession().desk;
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
+  const { openTicket, openVisit } = useRecordNavigation();
   const isNotBillable = item.kind === 'time' && !item.billable;
   const details = [
     formatTime(item.occurredAt),
@@ -42,8 +42,8 @@ export function WorkItemRow({ item, customerName, memberName }) {
   }
 
   function openParent() {
-    if (item.visitId) navigation.navigate('VisitDetail', { visitId: item.visitId });
-    else navigation.navigate('TicketDetail', { ticketId: item.ticketId });
+    if (item.visitId) openVisit(item.visitId);
+    else openTicket(item.ticketId);
   }
 
   return (

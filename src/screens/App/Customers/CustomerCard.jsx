@@ -1,5 +1,4 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@components/atoms/Avatar';
@@ -9,13 +8,14 @@ import { IconLabel } from '@components/atoms/IconLabel';
 import { Text } from '@components/atoms/Text';
 import { SyncMark } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';
+import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useStyles } from '@hooks/useStyles';
 
 export function CustomerCard({ customer, openTicketCount }) {
   const { t } = useTranslation('customers');
   const { formatNumber } = useFormatters();
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
+  const { openCustomer } = useRecordNavigation();
   const labelParts = [
     customer.name,
     customer.address,
@@ -26,7 +26,7 @@ export function CustomerCard({ customer, openTicketCount }) {
   return (
     <Card
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
+      onPress={() => openCustomer(customer.id)}
       style={styles.card}
     >
       <Avatar name={customer.name} shape="square" size={44} />

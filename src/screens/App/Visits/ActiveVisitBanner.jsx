@@ -1,5 +1,4 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { calculateTimerMinutes, calculateTravelMinutes, isActiveSinceEarlierDay } from '@calculations/visitTimes';
@@ -7,6 +6,7 @@ import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { useFormatters } from '@hooks/useFormatters';
+import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useStyles } from '@hooks/useStyles';
 import { useActiveVisit } from '@hooks/useVisitProgress';
 import { useVisitTracking } from '@hooks/useVisitTracking';
@@ -40,13 +40,13 @@ function useProgressText(visit) {
 
 function Banner({ visit, style }) {
   const { t } = useTranslation('visitDetail');
-  const navigation = useNavigation();
+  const { openVisit } = useRecordNavigation();
   const styles = useStyles(createStyles);
   const { data: customer } = useRecord('customers', visit.customerId);
   const progressText = useProgressText(visit);
 
   return (
-    <Touchable onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })} style={[styles.banner, style]}>
+    <Touchable onPress={() => openVisit(visit.id)} style={[styles.banner, style]}>
       <View style={styles.tile}>
         <Icon icon={ACTIVE_STATUS_ICONS[visit.status]} color="onAccent" />
       </View>

@@ -1,6 +1,5 @@
 import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@components/molecules/ListRow';
 import { Notice } from '@components/molecules/Notice';
@@ -8,6 +7,7 @@ import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
+import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useSyncNow } from '@hooks/useSyncStatus';
 import { SignatureSection } from '../SignOff/SignatureSection';
 import { DescriptionCard } from './DescriptionCard';
@@ -17,7 +17,7 @@ import { VisitSection } from './VisitSection';
 
 export function OverviewTab({ ticket, customer }) {
   const { t } = useTranslation('tickets');
-  const navigation = useNavigation();
+  const { openCustomer } = useRecordNavigation();
   const syncNow = useSyncNow();
   const isReadOnly = ticket.status === 'closed';
 
@@ -38,7 +38,7 @@ export function OverviewTab({ ticket, customer }) {
               icon={faBuilding}
               title={customer.name}
               subtitle={customer.address}
-              onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
+              onPress={() => openCustomer(customer.id)}
             />
           </RowGroup>
         </>

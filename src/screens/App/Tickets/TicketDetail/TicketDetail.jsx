@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { SyncChip } from '@components/molecules/StatusChips';
 import { Screen } from '@components/organisms/Screen';
 import { useFormatters } from '@hooks/useFormatters';
+import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 import { TicketFooter } from './TicketFooter';
 import { TicketHeading } from './TicketHeading';
@@ -16,6 +17,7 @@ export function TicketDetail({ ticket }) {
   const { t } = useTranslation('tickets');
   const { formatTicketNumber } = useFormatters();
   const navigation = useNavigation();
+  const { openCustomer } = useRecordNavigation();
   const { data: customer } = useRecord('customers', ticket.customerId);
   const [selectedTab, setSelectedTab] = useState('overview');
   const isEditable = ticket.status !== 'closed';
@@ -43,7 +45,7 @@ export function TicketDetail({ ticket }) {
     {
       label: t('detail.viewCustomer'),
       icon: faBuilding,
-      onPress: () => navigation.navigate('CustomerDetail', { customerId: ticket.customerId }),
+      onPress: () => openCustomer(ticket.customerId),
     },
   ];
 

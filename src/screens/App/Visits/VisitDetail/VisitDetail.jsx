@@ -12,6 +12,7 @@ import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { useCurrentMember } from '@hooks/useMembers';
+import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useSyncNow } from '@hooks/useSyncStatus';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 import { canEditVisit, canTransitionVisit } from '@waydesk/domain';
@@ -28,6 +29,7 @@ import { VisitTimeline } from './VisitTimeline';
 export function VisitDetail({ visit }) {
   const { t } = useTranslation('visitDetail');
   const navigation = useNavigation();
+  const { openCustomer } = useRecordNavigation();
   const member = useCurrentMember();
   const syncNow = useSyncNow();
   const { data: customer } = useRecord('customers', visit.customerId);
@@ -41,7 +43,7 @@ export function VisitDetail({ visit }) {
     {
       icon: faBuilding,
       label: t('viewCustomer'),
-      onPress: () => navigation.navigate('CustomerDetail', { customerId: visit.customerId }),
+      onPress: () => openCustomer(visit.customerId),
     },
     visit.status === 'completed' && { icon: faCalendarPlus, label: t('followUp'), onPress: openReschedule },
     canEdit &&

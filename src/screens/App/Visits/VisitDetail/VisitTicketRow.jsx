@@ -6,6 +6,7 @@ import { ListRow } from '@components/molecules/ListRow';
 import { TicketPickerSheet } from '@components/organisms/pickers/TicketPickerSheet';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
+import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useLinkVisitTicket } from '@hooks/useVisits';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 
@@ -13,6 +14,7 @@ import { useRecord } from '@hooks/useWorkspaceQuery';
 export function VisitTicketRow({ visit }) {
   const { t } = useTranslation('visitDetail');
   const navigation = useNavigation();
+  const { openTicket } = useRecordNavigation();
   const { formatTicketLabel } = useFormatters();
   const { data: ticket } = useRecord('tickets', visit.ticketId);
   const linkTicket = useAction(useLinkVisitTicket());
@@ -24,7 +26,7 @@ export function VisitTicketRow({ visit }) {
         icon={faTicket}
         label={t('words.ticket')}
         title={ticket ? formatTicketLabel(ticket) : t('states.loading')}
-        onPress={() => navigation.navigate('TicketDetail', { ticketId: visit.ticketId })}
+        onPress={() => openTicket(visit.ticketId)}
       />
     );
   }

@@ -1,19 +1,19 @@
 import { faBatteryHalf } from '@fortawesome/free-solid-svg-icons/faBatteryHalf';
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { findLocationProblem } from '@calculations/trackingState';
 import { useConfirm } from '@context/ConfirmContext';
 import { usePreferences } from '@context/PreferencesContext';
 import { useLocationPermission } from '@hooks/useLocationPermission';
+import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useActiveVisit, useStartTravel } from '@hooks/useVisitProgress';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 
 /** The questions that come before and after the start of a visit, in order. */
 export function useStartVisitFlow(visit) {
   const { t } = useTranslation('visitDetail');
-  const navigation = useNavigation();
+  const { openVisit } = useRecordNavigation();
   const confirm = useConfirm();
   const { hasSeenBatteryWarning, hasSeenAlwaysExplanation, updatePreferences } = usePreferences();
   const { requestForeground, requestBackground } = useLocationPermission();
@@ -31,7 +31,7 @@ export function useStartVisitFlow(visit) {
       confirmLabel: t('secondVisit.open'),
       cancelLabel: t('notNow'),
     });
-    if (shouldOpen) navigation.push('VisitDetail', { visitId: activeVisit.id });
+    if (shouldOpen) openVisit(activeVisit.id);
     return false;
   }
 

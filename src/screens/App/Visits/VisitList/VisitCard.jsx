@@ -2,7 +2,6 @@ import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
-import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import { IconLabel } from '@components/atoms/IconLabel';
 import { Text } from '@components/atoms/Text';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';
+import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useStyles } from '@hooks/useStyles';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 import { VISIT_STATUS_TONES } from '@themes/statusTones';
@@ -22,7 +22,7 @@ export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
   const { t } = useTranslation('visits');
   const { formatDayLabel, formatTicketLabel, formatTime } = useFormatters();
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
+  const { openVisit } = useRecordNavigation();
   const { data: ticket } = useRecord('tickets', visit.ticketId);
   const { plannedStart, plannedEnd } = visit;
   const startText = formatTime(plannedStart);
@@ -30,11 +30,7 @@ export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
   const isMultiDay = !isSameDay(plannedStart, plannedEnd);
 
   return (
-    <Card
-      stripeTone={VISIT_STATUS_TONES[visit.status]}
-      onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
-      style={styles.card}
-    >
+    <Card stripeTone={VISIT_STATUS_TONES[visit.status]} onPress={() => openVisit(visit.id)} style={styles.card}>
       <View style={[styles.times, startText.length > TWENTY_FOUR_HOUR_TEXT_LENGTH && styles.twelveHourTimes]}>
         <Text variant="label" weight="bold" isTabular>
           {startText}
