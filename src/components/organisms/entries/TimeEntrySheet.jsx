@@ -2,6 +2,7 @@ import { startOfMinute, subMinutes } from 'date-fns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
+import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SwitchRow } from '@components/molecules/SwitchRow';
 import { TextField } from '@components/molecules/TextField';
@@ -14,37 +15,40 @@ import { createTextSchema } from '@formatters/inputSchemas';
 import { showToast } from '@hooks/toast';
 import { useFormatters } from '@hooks/useFormatters';
 import { useCreateTimeEntry, useDeleteTimeEntry, useUpdateTimeEntry } from '@hooks/useTimeEntries';
+import { useActiveVisit } from '@hooks/useVisitProgress';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 import { LIMITS } from '@waydesk/domain';
 import { DurationField } from './DurationField';
 
 /** Adds time to a visit or ticket, or edits `timeEntry`. It is open while it is mounted. */
-export function TimeEntrySheet({ ticketId, visitId, timeEntry, onDismiss }) {
+export function TimeEntrySheet({ ticketId, visitId, timeEntry, suggestedMinutes, onDismiss }) {
   const visitQuery = useRecord('visits', visitId);
   if (visitQuery.isPending) return null;
   return (
     <TimeEntryForm
       parent={{ ticketId, visitId }}
-      completedAt={visitQuery.data?.completedAt}
+      finishedAt={visitQuery.data?.completedAt ?? visitQuery.data?.cancelledAt}
+      suggestedMinutes={suggestedMinutes}
       timeEntry={timeEntry}
       onDismiss={onDismiss}
     />
   );
 }
 
-function TimeEntryForm({ parent, completedAt, timeEntry, onDismiss }) {
+function TimeEntryForm({ parent, finishedAt, timeEntry, suggestedMinutes = 0, onDismiss }) {
   const { t } = useTranslation('entries');
   const { clock } = useServices();
   const { formatDayAndTime, formatDuration } = useFormatters();
   const createTimeEntry = useCreateTimeEntry();
   const updateTimeEntry = useUpdateTimeEntry();
   const deleteTimeEntry = useDeleteTimeEntry();
-  const [defaultEnd] = useState(() => startOfMinute(completedAt ?? clock.now()));
+  const { data: activeVisit } = useActiveVisit();
+  const [defaultEnd] = useState(() => startOfMinute(finishedAt ?? clock.now()));
   const [isStartChosen, setIsStartChosen] = useState(Boolean(timeEntry));
 
   const initialValues = {
-    minutes: timeEntry ? formatDuration(timeEntry.minutes) : '',
-    start: timeEntry?.start ?? defaultEnd.toISOString(),
+    minutes: timeEntry || suggestedMinutes ? formatDuration(timeEntry?.minutes ?? suggestedMinutes) : '',
+    start: timeEntry?.start ?? subMinutes(defaultEnd, suggestedMinutes).toISOString(),
     billable: timeEntry?.billable ?? true,
     note: timeEntry?.note ?? '',
   };
@@ -82,6 +86,7 @@ function TimeEntryForm({ parent, completedAt, timeEntry, onDismiss }) {
     >
       {(form) => (
         <>
+          {!timeEntry && isTimerRunning(activeVisit, parent) && <Notice message={t('time.timerRunning')} />}
           <DurationField
             name="minutes"
             label={t('time.duration')}
@@ -108,4 +113,8 @@ function TimeEntryForm({ parent, completedAt, timeEntry, onDismiss }) {
       )}
     </FormSheet>
   );
+}
+
+function isTimerRunning(activeVisit, { ticketId, visitId }) {
+  return activeVisit?.status === 'on_site' && (activeVisit.id === visitId || activeVisit.ticketId === ticketId);
 }

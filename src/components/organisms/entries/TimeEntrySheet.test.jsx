@@ -45,6 +45,12 @@ describe('TimeEntrySheet', () => {
     expect(app.backend.listRecords('time-entries')).toMatchObject([{ start: '2027-01-10T09:00:00.000Z' }]);
   });
 
+  it("says that the time on site needs no entry while the visit's timer runs", async () => {
+    await openAddTime(buildVisit({ status: 'on_site' }));
+
+    expect(await screen.findByText(/^Your time on site is logged when you complete the visit/)).toBeOnTheScreen();
+  });
+
   it('refuses more than 24 hours', async () => {
     const app = await openAddTime();
 
