@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@components/molecules/ListRow';
+import { TicketStatusChip } from '@components/molecules/StatusChips';
 import { TicketPickerSheet } from '@components/organisms/pickers/TicketPickerSheet';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
@@ -26,6 +27,7 @@ export function VisitTicketRow({ visit }) {
         icon={faTicket}
         label={t('words.ticket')}
         title={ticket ? formatTicketLabel(ticket) : t('states.loading')}
+        trailing={ticket && <TicketStatusChip status={ticket.status} />}
         onPress={() => openTicket(visit.ticketId)}
       />
     );
