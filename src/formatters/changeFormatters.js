@@ -65,7 +65,7 @@ export function createChangeFormatters({ t, formatters, currency }) {
   function formatRefusal({ resource, lastError }) {
     const { code, details } = lastError;
     const status = details.ticketStatus ?? details.fromStatus;
-    const reason = t([`refusal.${code}.${status}`, `refusal.${code}.default`], {
+    const reason = t([`refusal.${code}.${status ?? resource}`, `refusal.${code}.default`], {
       defaultValue: formatters.formatError(lastError),
     });
     if (code === 'file_missing') return reason;

@@ -5,14 +5,14 @@ import { QueryState } from './QueryState';
 import { Screen } from './Screen';
 
 /** Renders `children(record)`, or a screen named `title` with the loading, error or unavailable state. */
-export function RecordLoader({ resource, recordId, title, children }) {
+export function RecordLoader({ resource, recordId, title, unavailableState, children }) {
   const recordQuery = useRecord(resource, recordId);
   const isDownloaded = useIsDownloaded([resource]);
 
   if (recordQuery.data) return children(recordQuery.data);
   return (
     <Screen title={title}>
-      <QueryState query={recordQuery} unavailableState={isDownloaded ? undefined : <SkeletonList />} />
+      <QueryState query={recordQuery} unavailableState={isDownloaded ? unavailableState : <SkeletonList />} />
     </Screen>
   );
 }

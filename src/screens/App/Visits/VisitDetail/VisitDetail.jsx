@@ -18,6 +18,7 @@ import { useRecord } from '@hooks/useWorkspaceQuery';
 import { canEditVisit, canTransitionVisit } from '@waydesk/domain';
 import { ArriveSheet } from './ArriveSheet';
 import { CancelVisitSheet } from './CancelVisitSheet';
+import { UnloggedTimeNotice } from './UnloggedTimeNotice';
 import { useFollowUps } from './useFollowUps';
 import { useOpenInMaps } from './useOpenInMaps';
 import { VisitEntries } from './VisitEntries';
@@ -86,6 +87,7 @@ export function VisitDetail({ visit }) {
       <ScrollBody onRefresh={syncNow}>
         <VisitOverview visit={visit} canEdit={canEdit} />
         <FailedChanges scope={{ visitId: visit.id }} />
+        <UnloggedTimeNotice visit={visit} />
         <VisitTimeline visit={visit} />
         <VisitInfoRows visit={visit} customer={customer} canEdit={canEdit} />
         <VisitEntries visitId={visit.id} />

@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+import { MANAGER } from '../../../../../dev/testing/recordFactories';
+import { renderVisitDetail } from '../../../../../dev/testing/renderVisitDetail';
+
+describe('a visit deleted while the technician arrived offline', () => {
+  async function renderDeletedVisit() {
+    const context = await renderVisitDetail({ isOnline: false });
+    await context.pressButton('Already on site');
+    await context.pressButton('Confirm arrival');
+    context.app.backend.actAs(MANAGER).deleteRecord('visits', context.visit.id);
+    await context.app.setOnline(true);
+    return context;
+  }
+
+  it('is saved as a new visit from its own screen', async () => {
+    const { app, pressButton } = await renderDeletedVisit();
+
+    await pressButton('Save as a new visit');
+
+    expect(app.backend.listRecords('visits')).toMatchObject([{ status: 'on_site' }]);
+  });
+
+  it('is reached from a notice on the Visits list', async () => {
+    const { pressButton } = await renderDeletedVisit();
+    await pressButton('Back');
+
+    await pressButton('Review and send');
+
+    expect(await screen.findByText(/^Someone deleted this visit/)).toBeOnTheScreen();
+  });
+});
+
+it('logs the time on site of a visit that a manager cancelled', async () => {
+  const { app, visit, pressButton } = await renderVisitDetail({ visitFields: { status: 'on_site' } });
+  app.backend.actAs(MANAGER).runVisitAction(visit.id, 'cancel');
+  await app.syncNow();
+
+  await pressButton('Log this time');
+  await pressButton('Save time');
+
+  expect(app.backend.listRecords('time-entries')).toMatchObject([{ start: '2027-01-12T08:15:00.000Z', minutes: 45 }]);
+});
