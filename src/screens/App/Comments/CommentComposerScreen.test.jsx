@@ -41,6 +41,16 @@ describe('posting', () => {
     expect(app.backend.listRecords('comments')).toMatchObject([{ body: 'Replaced the cable', internal: true }]);
   });
 
+  it('confirms a comment on a visit', async () => {
+    const visit = buildVisit();
+    const app = await renderComposer({ records: { visits: [visit] }, params: { visitId: visit.id } });
+    await enterBody('Gate code is 4471');
+
+    await pressButtonAndSync(app, 'Post internal comment');
+
+    expect(await screen.findByText('Comment saved')).toBeOnTheScreen();
+  });
+
   it('posts a public comment once the author chooses Public', async () => {
     const app = await renderComposer();
     await enterBody('Replaced the cable');

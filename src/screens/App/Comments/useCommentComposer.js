@@ -1,11 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { boolean, object } from 'yup';
 import { isDraftEmpty } from '@calculations/commentDraft';
 import { useServices } from '@context/ServicesContext';
 import { createTextSchema } from '@formatters/inputSchemas';
+import { showToast } from '@hooks/toast';
 import { useAction } from '@hooks/useAction';
 import { useDraftCommands } from '@hooks/useCommentDraft';
 import { useForm } from '@hooks/useForm';
@@ -21,6 +23,7 @@ const commentSchema = object({
 
 /** The composer's form, kept in storage while it changes, and the three ways to leave: post, keep and discard. */
 export function useCommentComposer({ storedDraft, isPublicByDefault }) {
+  const { t } = useTranslation('comments');
   const navigation = useNavigation();
   const { saveText, postDraft, discardDraft } = useDraftCommands();
   const [initialDraft] = useState(storedDraft);
@@ -43,6 +46,8 @@ export function useCommentComposer({ storedDraft, isPublicByDefault }) {
 
   async function postComment(values) {
     await runFinalCommand(() => postDraft(draft, values));
+    // A ticket opens on its thread. A visit lists its comments last, out of view.
+    if (draft.visitId) showToast({ message: t('composer.saved') });
     navigation.goBack();
   }
 
