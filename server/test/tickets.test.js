@@ -26,7 +26,7 @@ describe('a new ticket', () => {
     });
   });
 
-  it('gets a distinct number from 1 to 20 when 2 users create 20 at once', async () => {
+  it('Field case 7: gets a distinct number from 1 to 20 when 2 users create 20 at once', async () => {
     const { technician, colleague } = await createTeam(server);
     const { id: customerId } = await createRecord(technician, 'customers');
 

@@ -48,13 +48,13 @@ function selectInGallery(...assets) {
 
 afterEach(() => jest.resetAllMocks());
 
-it('re-encodes a portrait HEIC as a JPEG that is 2,048 px high', async () => {
+it('Field case 9: re-encodes a portrait HEIC as a JPEG that is 2,048 px high', async () => {
   selectInGallery({ uri: 'portrait.heic' });
 
   expect(await imagePicker.choosePhotos(5)).toEqual({ status: 'picked', uris: ['encoded-1536x2048.jpeg'] });
 });
 
-it('resizes a JPEG with EXIF orientation 6 by its upright size', async () => {
+it('Field case 9: resizes a JPEG with EXIF orientation 6 by its upright size', async () => {
   selectInGallery({ uri: 'orientation-6.jpg', width: 4000, height: 3000 });
 
   expect((await imagePicker.choosePhotos(5)).uris).toEqual(['encoded-1536x2048.jpeg']);
