@@ -47,7 +47,7 @@ export function useCommentComposer({ storedDraft, isPublicByDefault }) {
   async function postComment(values) {
     await runFinalCommand(() => postDraft(draft, values));
     // A ticket opens on its thread. A visit lists its comments last, out of view.
-    if (draft.visitId) showToast({ message: t('composer.saved') });
+    if (draft.parent.visitId) showToast({ message: t('composer.saved') });
     navigation.goBack();
   }
 
