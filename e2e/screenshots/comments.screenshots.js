@@ -88,6 +88,6 @@ test('pending comment, upload and photo viewer', async ({ phone, page, desk, cap
   // The upload request is never answered, so its progress stays on screen.
   await page.route('**/media', () => {});
   await phone.goOnline();
-  await expect(page.getByRole('progressbar', { name: 'Sending photo 1 of 2' })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Uploading photo 1 of 2' })).toBeVisible();
   await capture('comments-uploading');
 });

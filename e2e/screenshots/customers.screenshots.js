@@ -175,7 +175,7 @@ test('customers during an interrupted download', async ({ phone, page, desk, cap
   await page.route('**/customers?*', (route) => route.abort());
   await phone.launchSignedIn(desk.technician);
   await phone.openTab('customers');
-  await expect(page.getByText("Customers aren't on this phone yet")).toBeVisible();
+  await expect(page.getByText('Customers not downloaded yet')).toBeVisible();
   await capture('customers-not-downloaded');
 
   await page.route('**/time-entries?*', (route) => route.abort());

@@ -154,7 +154,7 @@ test('visits list before the first download', async ({ phone, page, desk, captur
   await capture('visits-list-error');
 
   await phone.goOffline();
-  await expect(page.getByText("Visits aren't on this phone yet")).toBeVisible();
+  await expect(page.getByText('Visits not downloaded yet')).toBeVisible();
   await capture('visits-list-not-downloaded');
 });
 

@@ -118,7 +118,7 @@ test('tickets that are not downloaded yet', async ({ phone, page, desk, capture 
   await capture('tickets-loading');
 
   await phone.goOffline();
-  await expect(page.getByText("Tickets haven't arrived yet")).toBeVisible();
+  await expect(page.getByText('Tickets not downloaded yet')).toBeVisible();
   await capture('tickets-not-downloaded');
 });
 

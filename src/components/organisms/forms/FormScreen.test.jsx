@@ -69,7 +69,7 @@ it('announces invalid input to screen readers', async () => {
 
   await pressButton('Save');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Check the fields marked in red');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Check the marked fields');
 });
 
 it('closes the keyboard on submit', async () => {

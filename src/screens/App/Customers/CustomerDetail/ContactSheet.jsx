@@ -66,7 +66,7 @@ export function ContactSheet({ customerId, contact, onDismiss }) {
         <DeleteButton
           label={t('contact.delete')}
           confirmTitle={t('contact.deleteTitle')}
-          confirmMessage={contact.name}
+          confirmMessage={t('contact.deleteMessage', { name: contact.name })}
           onDelete={deleteAndDismiss}
         />
       )}
