@@ -87,6 +87,7 @@ describe('text', () => {
     ['sam okoro', 'SO'],
     [' Émile ', 'É'],
     ['Smith & Sons', 'SS'],
+    ['Ana de la Torre', 'AT'],
     ['', ''],
   ])('takes the initials of "%s"', (name, expectedInitials) => {
     expect(formatInitials(name)).toBe(expectedInitials);

@@ -1,10 +1,13 @@
-/** Returns the first letters of the first two words of `name`, in upper case. */
+const PARTICLE_PATTERN = /^(and|de|del|el|la|las|los|of|the|van|von|y)$/;
+
+/** Returns the first letters of the first two words of `name`, in upper case. Particles after the first are skipped. */
 export function formatInitials(name) {
   const words = name
     .split(/\s+/)
     .map((word) => word.replace(/^[^0-9A-Za-z\u00c0-\uffff]+/, ''))
     .filter(Boolean);
   return words
+    .filter((word, index) => index === 0 || !PARTICLE_PATTERN.test(word))
     .slice(0, 2)
     .map(([firstCharacter]) => firstCharacter)
     .join('')
