@@ -1,3 +1,4 @@
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@context/ConfirmContext';
@@ -9,6 +10,7 @@ export function useConfirmDiscard() {
 
   return function confirmDiscard() {
     return confirm({
+      icon: faTrash,
       title: t('discard.title'),
       message: t('discard.message'),
       confirmLabel: t('actions.discard'),

@@ -31,7 +31,9 @@ export function AppBar({ variant = 'back', title, subtitle, icon, actions, menuI
           <IconButton variant="appBar" icon={faXmark} label={t('actions.close')} onPress={navigation.goBack} />
         )}
         {icon && <Icon icon={icon} size={19} color="onAppBar" style={styles.icon} />}
-        <View style={[styles.titles, variant === 'plain' && !icon && styles.indentedTitles]}>
+        <View
+          style={[styles.titles, !isTab && styles.barTitles, variant === 'plain' && !icon && styles.indentedTitles]}
+        >
           {Boolean(title) && (
             <Text
               role="heading"
@@ -70,6 +72,7 @@ function createStyles({ colors, sizes, spacing }) {
     tabRowAboveContent: { paddingBottom: 10 },
     icon: { width: sizes.touchTarget, alignItems: 'center' },
     titles: { flex: 1 },
+    barTitles: { paddingVertical: spacing.sm },
     indentedTitles: { paddingLeft: spacing.md },
     content: { paddingHorizontal: spacing.lg, paddingBottom: 14 },
   };

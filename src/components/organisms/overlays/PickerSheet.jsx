@@ -1,3 +1,4 @@
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createSearchPredicate, normalizeSearchText } from '@calculations/searchText';
 import { Button } from '@components/atoms/Button';
+import { IconTile } from '@components/atoms/IconTile';
 import { Text } from '@components/atoms/Text';
 import { OptionRow } from '@components/molecules/OptionRow';
 import { SearchField } from '@components/molecules/SearchField';
@@ -70,9 +72,12 @@ export function PickerSheet({
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={
-            <Text color="onSurfaceVariant" align="center" style={styles.empty}>
-              {(options.length === 0 && emptyMessage) || t('states.noResults')}
-            </Text>
+            <View style={styles.empty}>
+              <IconTile icon={faMagnifyingGlass} size={48} />
+              <Text color="onSurfaceVariant" align="center">
+                {(options.length === 0 && emptyMessage) || t('states.noResults')}
+              </Text>
+            </View>
           }
         />
       </View>
@@ -84,6 +89,6 @@ function createStyles({ spacing }) {
   return {
     search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
     list: { height: 440, flexShrink: 1 },
-    empty: { padding: spacing.xxl },
+    empty: { alignItems: 'center', gap: spacing.md, padding: spacing.xxl },
   };
 }
