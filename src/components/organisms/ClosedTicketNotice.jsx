@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
 import { useAction } from '@hooks/useAction';
 import { useReopenTicket } from '@hooks/useTickets';
+import { useRecord } from '@hooks/useWorkspaceQuery';
 
-/** For a form whose ticket was closed while it was open. Renders nothing for any other status. */
-export function ClosedTicketNotice({ ticket }) {
+/** For a form whose ticket was closed while it was open. Renders nothing for any other status, or without `ticketId`. */
+export function ClosedTicketNotice({ ticketId }) {
   const { t } = useTranslation('tickets');
+  const { data: ticket } = useRecord('tickets', ticketId);
   const reopenTicket = useReopenTicket();
   const reopening = useAction(() => reopenTicket(ticket));
 
-  if (ticket.status !== 'closed') {
+  if (ticket?.status !== 'closed') {
     return null;
   }
   return (

@@ -6,6 +6,7 @@ import { calculateCostTotal } from '@calculations/costTotal';
 import { Text } from '@components/atoms/Text';
 import { DecimalField } from '@components/molecules/DecimalField';
 import { TextField } from '@components/molecules/TextField';
+import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useSession } from '@context/SessionContext';
@@ -65,6 +66,7 @@ export function CostSheet({ ticketId, visitId, cost, onDismiss }) {
     >
       {(form) => (
         <>
+          <ClosedTicketNotice ticketId={cost?.visitId ? null : ticketId} />
           <TextField
             name="description"
             label={t('cost.description')}

@@ -6,6 +6,7 @@ import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SwitchRow } from '@components/molecules/SwitchRow';
 import { TextField } from '@components/molecules/TextField';
+import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
 import { DateTimeField } from '@components/organisms/forms/DateTimeField';
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
@@ -86,6 +87,7 @@ function TimeEntryForm({ parent, finishedAt, timeEntry, suggestedMinutes = 0, on
     >
       {(form) => (
         <>
+          <ClosedTicketNotice ticketId={timeEntry?.visitId ? null : parent.ticketId} />
           {!timeEntry && isTimerRunning(activeVisit, parent) && <Notice message={t('time.timerRunning')} />}
           <DurationField
             name="minutes"

@@ -13,7 +13,6 @@ import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
 import { ActionSheet } from '@components/organisms/overlays/ActionSheet';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
-import { useRecord } from '@hooks/useWorkspaceQuery';
 import { LIMITS } from '@waydesk/domain';
 import { DraftPhotos } from './DraftPhotos';
 import { useCommentComposer } from './useCommentComposer';
@@ -25,7 +24,6 @@ export function CommentComposer({ storedDraft, isPublicByDefault }) {
   const { form, draft } = composer;
   const picking = usePhotoPicking(draft);
   // A visit accepts comments even when its ticket is closed.
-  const { data: ticket } = useRecord('tickets', draft.parent.visitId ? null : draft.parent.ticketId);
   const visibility = draft.internal ? 'internal' : 'public';
   const footer = (
     <SubmitButton
@@ -40,7 +38,7 @@ export function CommentComposer({ storedDraft, isPublicByDefault }) {
     <FormikProvider value={form}>
       <Screen variant="close" title={t('composer.title')} footer={footer}>
         <ScrollBody>
-          {ticket && <ClosedTicketNotice ticket={ticket} />}
+          <ClosedTicketNotice ticketId={draft.parent.visitId ? null : draft.parent.ticketId} />
           <SegmentedControl
             label={t('composer.visibility')}
             options={[

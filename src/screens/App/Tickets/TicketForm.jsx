@@ -51,7 +51,7 @@ export function TicketForm({ title, ticket, visitId, customerId = null }) {
 
   return (
     <FormScreen form={form} title={title} submitLabel={t(ticket ? 'form.save' : 'form.create')}>
-      {ticket && <ClosedTicketNotice ticket={ticket} />}
+      <ClosedTicketNotice ticketId={ticket?.id} />
       {visitId && <Notice message={t('form.linkedToVisit')} />}
       <CustomerField name="customerId" isDisabled={Boolean(ticket || visitId)} />
       <TextField

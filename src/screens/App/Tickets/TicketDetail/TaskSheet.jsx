@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { TextField } from '@components/molecules/TextField';
+import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { createTextSchema } from '@formatters/inputSchemas';
 import { useTaskCommands } from '@hooks/useTasks';
@@ -25,15 +26,18 @@ export function TaskSheet({ ticketId, task, onDismiss }) {
       onDismiss={onDismiss}
     >
       {(form) => (
-        <TextField
-          name="text"
-          label={t('tasks.text')}
-          lineCount={2}
-          autoFocus
-          enterKeyHint="done"
-          submitBehavior="submit"
-          onSubmitEditing={form.submit}
-        />
+        <>
+          <ClosedTicketNotice ticketId={ticketId} />
+          <TextField
+            name="text"
+            label={t('tasks.text')}
+            lineCount={2}
+            autoFocus
+            enterKeyHint="done"
+            submitBehavior="submit"
+            onSubmitEditing={form.submit}
+          />
+        </>
       )}
     </FormSheet>
   );
