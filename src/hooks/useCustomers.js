@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   assertCustomerIsDeletable,
   createCustomer,
@@ -7,6 +6,7 @@ import {
   listCustomers,
   updateCustomer,
 } from '@repositories/customerRepository';
+import { useScreenQuery } from './useScreenQuery';
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 /** In alphabetical order. */
@@ -14,13 +14,12 @@ export function useCustomers() {
   return useWorkspaceQuery({ queryKey: ['customers'], resources: ['customers'], read: listCustomers });
 }
 
-/** In alphabetical order, with search keys and open-ticket counts. A recount waits until the screen is in view. */
+/** In alphabetical order, with search keys and open-ticket counts. */
 export function useCustomerRows() {
-  return useWorkspaceQuery({
+  return useScreenQuery({
     queryKey: ['customers', 'rows'],
     resources: ['customers', 'tickets'],
     read: listCustomerRows,
-    enabled: useIsFocused(),
   });
 }
 

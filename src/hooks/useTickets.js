@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   createTicket,
   getTicketIndex,
@@ -6,15 +5,15 @@ import {
   reopenTicket,
   updateTicket,
 } from '@repositories/ticketRepository';
+import { useScreenQuery } from './useScreenQuery';
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
-/** Reads the input of `filterTickets`. Sorting every ticket again waits until the screen is in view. */
+/** Reads the input of `filterTickets`. */
 export function useTicketIndex() {
-  return useWorkspaceQuery({
+  return useScreenQuery({
     queryKey: ['tickets', 'index'],
     resources: ['tickets', 'customers'],
     read: getTicketIndex,
-    enabled: useIsFocused(),
   });
 }
 

@@ -22,10 +22,13 @@ export function useWorkspaceQuery({ queryKey, resources, read, ...options }) {
 
 /** Reads one customer, ticket, visit or member. `data` is null when it is absent or `id` is not set. */
 export function useRecord(resource, id) {
+  const { records } = useWorkspace();
   return useWorkspaceQuery({
     queryKey: [resource, 'record', id],
     resources: [resource],
     read: (workspace) => findRecord(workspace, resource, id),
+    // A screen opened from a list then mounts once, without a skeleton first.
+    initialData: () => (id ? records.peekRecord(resource, id) : undefined),
   });
 }
 

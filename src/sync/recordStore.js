@@ -44,11 +44,20 @@ export function createRecordStore({ cache, queue }) {
     return records;
   }
 
+  function applyRecordOperations(resource, id, cachedRecord) {
+    const reducers = getReducersById(resource).get(id);
+    return reducers ? applyReducers(cachedRecord, reducers) : cachedRecord;
+  }
+
   /** Resolves to null when absent. Child resources are read with `listChildRecords`. */
   async function getRecord(resource, id) {
-    const cachedRecord = await cache.getRecord(resource, id);
-    const reducers = getReducersById(resource).get(id);
-    return (reducers ? applyReducers(cachedRecord, reducers) : cachedRecord) ?? null;
+    return applyRecordOperations(resource, id, await cache.getRecord(resource, id)) ?? null;
+  }
+
+  /** Returns what `getRecord` would if the cached record is already in memory, and otherwise undefined. */
+  function peekRecord(resource, id) {
+    const cachedRecord = cache.peekRecord(resource, id);
+    return cachedRecord && applyRecordOperations(resource, id, cachedRecord);
   }
 
   async function readFullList(resource) {
@@ -75,6 +84,7 @@ export function createRecordStore({ cache, queue }) {
 
   return {
     getRecord,
+    peekRecord,
     listRecords,
     listChildRecords,
     /** Whether the resource has been downloaded to the end. Until then an absent record may still arrive. */

@@ -13,6 +13,25 @@ it('shows an unsent edit as pending', async () => {
   ]);
 });
 
+it('peeks at a record in memory with its unsent edit applied', async () => {
+  const { phone, ticket } = await openPhoneWithTicket({ isOnline: false });
+
+  await updateTicket(phone.workspace, ticket, { priority: 'high' });
+
+  expect(phone.workspace.records.peekRecord('tickets', ticket.id)).toMatchObject({
+    priority: 'high',
+    syncState: 'pending',
+  });
+});
+
+it('peeks at nothing while a record is only in storage', async () => {
+  const { phone, ticket } = await openPhoneWithTicket({ isOnline: false });
+
+  const { workspace } = await phone.restart();
+
+  expect(workspace.records.peekRecord('tickets', ticket.id)).toBeUndefined();
+});
+
 it('drops the pending mark once the edit is sent', async () => {
   const { phone, ticket } = await openPhoneWithTicket();
 

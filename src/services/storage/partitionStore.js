@@ -43,6 +43,11 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
     });
   }
 
+  /** @returns {Map<string, object>|undefined} undefined unless the partition is in memory */
+  function peekPartition(resource, index) {
+    return loadedPartitions.get(getKeys(resource, [index])[0]);
+  }
+
   async function updateBatch(resource, indexes, updatePartition) {
     const keys = getKeys(resource, indexes);
     const partitions = (await loadPartitions(resource, keys)).map((partition) => new Map(partition));
@@ -68,7 +73,7 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
     });
   }
 
-  return { readPartitions, updatePartitions, removeAllPartitions };
+  return { readPartitions, peekPartition, updatePartitions, removeAllPartitions };
 }
 
 function isReadable(result) {

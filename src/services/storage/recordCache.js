@@ -38,6 +38,10 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }) {
     return partition.get(id);
   }
 
+  function peekRecord(resource, id) {
+    return partitions.peekPartition(resource, getPartitionIndex(resource, id))?.get(id);
+  }
+
   async function listRecords(resource) {
     return listPartitionRecords(await partitions.readPartitions(resource, listPartitionIndexes(resource)));
   }
@@ -132,6 +136,7 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }) {
 
   return {
     getRecord,
+    peekRecord,
     listRecords,
     listChildRecords,
     getState,

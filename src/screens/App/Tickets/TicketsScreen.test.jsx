@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { createTicket } from '@repositories/ticketRepository';
 import { buildSavedFilter, buildTicket, TECHNICIAN } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
@@ -94,4 +95,14 @@ it('moves the end of the updated range when its start is set later', async () =>
   await user.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(within(await screen.findByRole('button', { name: /^To: / })).getByText(/11/)).toBeOnTheScreen();
+});
+
+it('shows a ticket that arrived while another screen was in view', async () => {
+  const app = await renderTickets();
+  await app.navigate('More');
+  await app.runAndSync(() => createTicket(app.workspace, { customerId: TICKETS[0].customerId, title: 'Wi-Fi drops' }));
+
+  await app.navigate('Tickets');
+
+  await expectShownNumbers(['#1', '#2', '#3']);
 });
