@@ -71,6 +71,8 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
   }
 
   async function handleMessage(message) {
+    // The phone's own writes are announced too. One download after the last of them covers them all.
+    if (message.type === 'changed' && uploads.isSending()) await uploads.waitUntilSent();
     // The record that a notice names has to be cached before the user can open it.
     await downloads.requestDownload();
     if (message.type !== 'changed') notices.emit(message);

@@ -21,6 +21,23 @@ describe('push', () => {
     expect(await readPriority()).toBe('urgent');
   });
 
+  it('puts off the download of a changed message while a write is being sent', async () => {
+    const { phone, ticket, readPriority } = await openPhoneWithRemoteChange();
+    const { arrival, release } = phone.network.holdNextRequest('PATCH /tickets');
+    await updateTicket(phone.workspace, ticket, { title: 'Printer jammed' });
+    await arrival;
+    const requestCount = phone.network.requests.length;
+
+    phone.services.pushGateway.emitMessage({ type: 'changed' });
+    await phone.services.clock.advance(1_000);
+    const laterRequests = phone.network.listRequests().slice(requestCount);
+    release();
+    await phone.waitUntilIdle();
+
+    expect(laterRequests).toEqual([]);
+    expect(await readPriority()).toBe('urgent');
+  });
+
   it('announces an assignment after the ticket is cached', async () => {
     const { phone, ticket, readPriority } = await openPhoneWithRemoteChange();
     const priorityAtNotice = new Promise((resolve) => {
