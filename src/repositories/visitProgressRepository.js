@@ -11,6 +11,7 @@ import {
 import { getCurrentMember } from './memberRepository';
 import { buildCreateOperation, buildUpdateOperation, buildVisitActionOperation, createId } from './recordOperations';
 import { requireRecord } from './recordQueries';
+import { resendFinishedVisits } from './recovery/resendFinishedVisits';
 import { readGpsMileageKm } from './tracking/trackRepository';
 
 /** Resolves to the user's visit that is travelling or on site, or to null. */
@@ -30,6 +31,12 @@ function runVisitCommand(workspace, visitId, buildOperations) {
     const operations = await buildOperations({ member, visit, currentTime });
     await workspace.queue.enqueueOperations(operations.filter(Boolean));
   });
+}
+
+async function runFinalVisitCommand(workspace, visitId, buildOperations) {
+  await runVisitCommand(workspace, visitId, buildOperations);
+  // The step is stored by now. If this fails, the refused visits keep their Retry action.
+  await Promise.allSettled([resendFinishedVisits(workspace)]);
 }
 
 async function buildStartOperation(workspace, { member, visit, occurredAt }) {
@@ -79,7 +86,7 @@ export async function arriveAtVisit(workspace, visitId, { occurredAt, manualMile
 
 /** @param {{occurredAt?: string, billable?: boolean}} [completion] */
 export function completeVisit(workspace, visitId, { occurredAt, billable = true } = {}) {
-  return runVisitCommand(workspace, visitId, ({ member, visit, currentTime }) => {
+  return runFinalVisitCommand(workspace, visitId, ({ member, visit, currentTime }) => {
     const body = { occurredAt: occurredAt ?? currentTime, timeEntryId: createId(), billable };
     assertCanCompleteVisit({ member, visit, occurredAt: body.occurredAt });
     return [buildVisitActionOperation(workspace, 'complete', visit, body)];
@@ -88,7 +95,7 @@ export function completeVisit(workspace, visitId, { occurredAt, billable = true 
 
 /** `reason` is kept as an internal comment. The tracking reconciler queues the mileage driven so far. */
 export function cancelVisit(workspace, visitId, { reason } = {}) {
-  return runVisitCommand(workspace, visitId, ({ member, visit, currentTime }) => {
+  return runFinalVisitCommand(workspace, visitId, ({ member, visit, currentTime }) => {
     assertCanCancelVisit({ member, visit, occurredAt: currentTime });
     const comment = { visitId, ticketId: visit.ticketId, body: reason, internal: true, photoKeys: [] };
     return [
