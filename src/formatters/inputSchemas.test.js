@@ -24,7 +24,7 @@ describe('createDecimalSchema', () => {
   });
 
   it('refuses invalid optional input instead of dropping it', () => {
-    expect(getErrorText(createDecimalSchema({ isRequired: false }), 'ten')).toBe('Enter a number');
+    expect(getErrorText(createDecimalSchema({ isRequired: false }), 'ten')).toBe('Enter just the number, such as 12');
   });
 
   it.each([
