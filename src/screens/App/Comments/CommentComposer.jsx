@@ -23,7 +23,6 @@ export function CommentComposer({ storedDraft, isPublicByDefault }) {
   const composer = useCommentComposer({ storedDraft, isPublicByDefault });
   const { form, draft } = composer;
   const picking = usePhotoPicking(draft);
-  // A visit accepts comments even when its ticket is closed.
   const visibility = draft.internal ? 'internal' : 'public';
   const footer = (
     <SubmitButton
@@ -38,6 +37,7 @@ export function CommentComposer({ storedDraft, isPublicByDefault }) {
     <FormikProvider value={form}>
       <Screen variant="close" title={t('composer.title')} footer={footer}>
         <ScrollBody>
+          {/* A visit accepts comments even when its ticket is closed. */}
           <ClosedTicketNotice ticketId={draft.parent.visitId ? null : draft.parent.ticketId} />
           <SegmentedControl
             label={t('composer.visibility')}
