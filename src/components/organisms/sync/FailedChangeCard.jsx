@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { Card } from '@components/atoms/Card';
 import { Chip } from '@components/atoms/Chip';
+import { Skeleton } from '@components/atoms/Skeleton';
 import { Text } from '@components/atoms/Text';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { useAction } from '@hooks/useAction';
@@ -11,6 +12,8 @@ import { useStyles } from '@hooks/useStyles';
 import { useChangeSubject, useRecoverOperation } from '@hooks/useUnsentChanges';
 import { ChangeContent } from './ChangeContent';
 import { useDiscardChange } from './useDiscardChange';
+
+const PLACEHOLDER_HEIGHT = 200;
 
 /** A change that the server refused: why, what it holds, and the one action that delivers it. */
 export function FailedChangeCard({ change, onVisitCreated }) {
@@ -27,7 +30,8 @@ export function FailedChangeCard({ change, onVisitCreated }) {
   });
   const content = formatChangeContent(operation);
 
-  if (!subject) return null;
+  // Without a placeholder, a list would shrink for a moment and scroll away from this card.
+  if (!subject) return <Skeleton height={PLACEHOLDER_HEIGHT} />;
   return (
     <Card stripeTone="red" style={styles.card}>
       <View style={styles.header}>

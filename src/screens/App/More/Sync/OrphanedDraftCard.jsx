@@ -30,7 +30,7 @@ export function OrphanedDraftCard({ draft }) {
         {t(draft.parent.visitId ? 'orphanedDraft.visitMissing' : 'orphanedDraft.ticketMissing')}
       </Text>
       <CommentDraftCard parent={draft.parent} />
-      <Button size="small" variant="tonal" label={t('orphanedDraft.delete')} onPress={deletion.run} />
+      <Button size="small" variant="destructive" label={t('orphanedDraft.delete')} onPress={deletion.run} />
     </Card>
   );
 }
