@@ -6,13 +6,12 @@ export function getTicketCard(page, title) {
 
 /** The list mounts only the cards near the screen, so this pages through it, starting again from the top at its end. */
 async function scrollToTicket(page, title) {
+  const card = getTicketCard(page, title);
+  const firstCard = page.getByRole('button', { name: /(Priority|Prioridad): / }).first();
   await expect(async () => {
-    if (await getTicketCard(page, title).count()) return;
-    await page
-      .getByRole('button', { name: /Priority: / })
-      .first()
-      .evaluate(scrollListByPage);
-    await expect(getTicketCard(page, title)).toBeAttached({ timeout: 300 });
+    if ((await card.count()) === 0) await firstCard.evaluate(scrollListByPage);
+    // A card that the last scroll passed is about to be recycled, unless it comes back into view.
+    await card.evaluate((element) => element.scrollIntoView({ block: 'nearest' }), null, { timeout: 300 });
   }).toPass({ intervals: [0], timeout: 30_000 });
 }
 
