@@ -1,17 +1,13 @@
 import { useState } from 'react';
 import { OutlinedButton } from '@components/molecules/OutlinedButton';
-import { OptionsSheet } from '@components/organisms/overlays/OptionsSheet';
-import { PickerSheet } from '@components/organisms/overlays/PickerSheet';
+import { SelectSheet } from '@components/organisms/overlays/SelectSheet';
 import { useFormField } from '@hooks/useFormField';
 
-const MAX_OPTION_COUNT_WITHOUT_SEARCH = 7;
-
-/** `pickerProps` go to PickerSheet, which replaces OptionsSheet when they are given or the list is long. */
+/** `pickerProps` go to PickerSheet, and give the sheet search however short the list is. */
 export function SelectField({ name, label, options, isClearable = false, onValueChange, pickerProps, ...buttonProps }) {
   const field = useFormField(name);
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === field.value);
-  const Sheet = pickerProps || options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH ? PickerSheet : OptionsSheet;
 
   function changeValue(value) {
     if (value !== field.value) {
@@ -31,7 +27,8 @@ export function SelectField({ name, label, options, isClearable = false, onValue
         {...buttonProps}
       />
       {isOpen && (
-        <Sheet
+        <SelectSheet
+          hasSearch={Boolean(pickerProps)}
           title={label}
           options={options}
           value={field.value}

@@ -87,7 +87,7 @@ function createStyles({ colors, radii, spacing }) {
       paddingLeft: spacing.lg,
       paddingRight: spacing.xs,
     },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: spacing.sm },
     content: { paddingBottom: spacing.lg },
     paddedContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
     footer: {

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@components/atoms/Avatar';
 import { IconTile } from '@components/atoms/IconTile';
-import { PickerSheet } from '@components/organisms/overlays/PickerSheet';
+import { SelectSheet } from '@components/organisms/overlays/SelectSheet';
 import { useCurrentMember, useMembers } from '@hooks/useMembers';
 
 /** Returns an option per member, the signed-in one first. A removed member is listed only as `selectedUserId`. */
@@ -41,7 +41,7 @@ export function MemberPickerSheet({ value, hasUnassigned = false, ...sheetProps 
   };
 
   return (
-    <PickerSheet
+    <SelectSheet
       value={value}
       options={hasUnassigned ? [unassignedOption, ...memberOptions] : memberOptions}
       searchPlaceholder={t('pickers.searchMembers')}

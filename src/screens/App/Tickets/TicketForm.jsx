@@ -1,3 +1,4 @@
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,7 @@ export function TicketForm({ title, ticket, visitId, customerId = null }) {
   const createTicket = useCreateTicket();
   const updateTicket = useUpdateTicket();
   const descriptionRef = useRef(null);
+  const isCustomerLocked = Boolean(ticket || visitId);
   // Only what differs from this copy is sent, so a colleague's edit of another field survives.
   const [initialTicket] = useState(ticket);
   const form = useForm({
@@ -53,7 +55,7 @@ export function TicketForm({ title, ticket, visitId, customerId = null }) {
     <FormScreen form={form} title={title} submitLabel={t(ticket ? 'form.save' : 'form.create')}>
       <ClosedTicketNotice ticketId={ticket?.id} />
       {visitId && <Notice message={t('form.linkedToVisit')} />}
-      <CustomerField name="customerId" isDisabled={Boolean(ticket || visitId)} />
+      <CustomerField name="customerId" isDisabled={isCustomerLocked} icon={isCustomerLocked ? faLock : undefined} />
       <TextField
         name="title"
         label={t('fields.title')}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@components/atoms/Avatar';
 import { IconTile } from '@components/atoms/IconTile';
 import { FilterChip } from '@components/molecules/FilterChip';
-import { PickerSheet } from '@components/organisms/overlays/PickerSheet';
+import { SelectSheet } from '@components/organisms/overlays/SelectSheet';
 import { useMemberOptions } from '@components/organisms/pickers/MemberPickerSheet';
 import { useMembers } from '@hooks/useMembers';
 
@@ -36,7 +36,7 @@ export function MemberFilter({ userId, onChange }) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <PickerSheet
+        <SelectSheet
           title={t('filters.member')}
           options={options}
           value={userId}
