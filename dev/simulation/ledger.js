@@ -1,3 +1,5 @@
+import { listDependents } from '@sync/operationDependencies';
+
 /** What happened during one run, recorded outside the phones so that it survives their faults. */
 export function createLedger() {
   const operationsById = new Map();
@@ -14,9 +16,19 @@ export function createLedger() {
     function recordOperations() {
       const newOperations = workspace.queue.listOperations().filter(({ id }) => !operationsById.has(id));
       newOperations.forEach((operation) => operationsById.set(operation.id, operation));
+      recordAutomaticReleases(workspace.queue.listOperations());
     }
     workspace.queue.subscribe(recordOperations);
     recordOperations();
+  }
+
+  /** The app itself resubmits a visit that was refused because another one was active. */
+  function recordAutomaticReleases(operations) {
+    const resendableOperations = operations
+      .filter(({ isFailed, lastError }) => isFailed && lastError.code === 'visit_already_active')
+      .flatMap((start) => [start, ...listDependents(operations, start)])
+      .filter(({ id }) => !releasesByOperationId.has(id));
+    recordRelease(resendableOperations, 'resubmitted');
   }
 
   function recordCommit(operationId, responseBody) {
