@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@components/atoms/Button';
-import { Card } from '@components/atoms/Card';
-import { Skeleton } from '@components/atoms/Skeleton';
 import { Text } from '@components/atoms/Text';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
+import { SkeletonCard } from '@components/molecules/SkeletonCard';
 import { useStyles } from '@hooks/useStyles';
 import { useIsDownloaded } from '@hooks/useSyncStatus';
 
@@ -17,7 +16,6 @@ const COLLAPSED_ROW_COUNT = 20;
 /** The layout and states that TimeEntryList and CostList share. `query` comes from `useEntries(resource, …)`. */
 export function EntrySection({ resource, query, title, totalText, addLabel, onAdd, ...rowsProps }) {
   const { t } = useTranslation('entries');
-
   const styles = useStyles(createStyles);
   const isDownloaded = useIsDownloaded([resource]);
   const entries = query.data ?? [];
@@ -28,12 +26,7 @@ export function EntrySection({ resource, query, title, totalText, addLabel, onAd
     <View style={styles.section}>
       <SectionHeader title={hasEntries ? `${title} · ${totalText}` : title} actionLabel={addLabel} onAction={onAdd} />
       {query.isError && <ErrorNotice error={query.error} onRetry={query.refetch} />}
-      {!query.isError && isLoading && (
-        <Card accessible role="progressbar" aria-label={t('states.loading')} style={styles.skeleton}>
-          <Skeleton width="70%" />
-          <Skeleton width="40%" />
-        </Card>
-      )}
+      {!query.isError && isLoading && <SkeletonCard />}
       {!query.isError && !isLoading && <EntryRows entries={entries} {...rowsProps} />}
       {hasEntries && !isDownloaded && (
         <Text variant="caption" color="onSurfaceSubtle">
@@ -68,5 +61,5 @@ function EntryRows({ entries, icon, emptyMessage, renderEntry, footer }) {
 }
 
 function createStyles({ spacing }) {
-  return { section: { gap: spacing.md }, skeleton: { gap: spacing.md } };
+  return { section: { gap: spacing.md } };
 }

@@ -5,6 +5,7 @@ import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Card } from '@components/atoms/Card';
 import { Skeleton } from '@components/atoms/Skeleton';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { Notice } from '@components/molecules/Notice';
@@ -32,7 +33,10 @@ export function InsightCards({ customerId }) {
     return (
       <View accessible role="progressbar" aria-label={t('states.loading')} style={styles.grid}>
         {Array.from({ length: 4 }, (_, index) => (
-          <Skeleton key={index} width="40%" height={96} style={styles.skeleton} />
+          <Card key={index} style={styles.skeleton}>
+            <Skeleton width="70%" />
+            <Skeleton width="40%" height={24} />
+          </Card>
         ))}
       </View>
     );
@@ -83,9 +87,9 @@ function formatPriorityCounts({ count, urgentCount, highCount }, t) {
   return parts.filter(Boolean).join(' · ') || t('insights.noneUrgent');
 }
 
-function createStyles({ radii }) {
+function createStyles({ spacing }) {
   return {
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-    skeleton: { flexGrow: 1, borderRadius: radii.card },
+    skeleton: { flexGrow: 1, gap: spacing.md, width: '40%', height: 96 },
   };
 }
