@@ -3,11 +3,13 @@ import { View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
+import { useIsTextLarge } from '@hooks/useIsTextLarge';
 import { useStyles } from '@hooks/useStyles';
 
 /**
  * `trailing` is content inside the pressable area. `actions` holds buttons, which sit outside it
- * because screen readers cannot reach a button nested in another.
+ * because screen readers cannot reach a button nested in another. `status` holds chips, which move from the
+ * trailing position to below the texts when text is large.
  */
 export function ListRow({
   icon,
@@ -17,6 +19,7 @@ export function ListRow({
   titleColor,
   subtitle,
   numberOfLines,
+  status,
   trailing,
   actions,
   onPress,
@@ -25,6 +28,7 @@ export function ListRow({
   ...contentProps
 }) {
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   const Content = onPress ? Touchable : View;
 
   return (
@@ -46,8 +50,10 @@ export function ListRow({
               {subtitle}
             </Text>
           )}
+          {isTextLarge && status && <View style={styles.stackedStatus}>{status}</View>}
           {children}
         </View>
+        {!isTextLarge && status}
         {trailing}
         {hasChevron && <Icon icon={faChevronRight} size={12} />}
       </Content>
@@ -71,6 +77,7 @@ function createStyles({ spacing }) {
     contentBeforeActions: { paddingRight: spacing.sm },
     icon: { width: 20, alignItems: 'center' },
     texts: { flex: 1 },
+    stackedStatus: { flexDirection: 'row', marginTop: spacing.xs },
     actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.md },
   };
 }

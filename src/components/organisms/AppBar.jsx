@@ -72,7 +72,7 @@ function createStyles({ colors, sizes, spacing }) {
     tabRowAboveContent: { paddingBottom: 10 },
     icon: { width: sizes.touchTarget, alignItems: 'center' },
     titles: { flex: 1 },
-    barTitles: { paddingVertical: spacing.sm },
+    barTitles: { paddingVertical: spacing.sm, paddingRight: spacing.sm },
     indentedTitles: { paddingLeft: spacing.md },
     content: { paddingHorizontal: spacing.lg, paddingBottom: 14 },
   };

@@ -22,7 +22,7 @@ export function VisitRow({ visit }) {
       label={formatMemberName(visit.technicianId)}
       title={formatDayLabel(visit.plannedStart)}
       subtitle={formatRange(visit.plannedStart, visit.plannedEnd)}
-      trailing={
+      status={
         <View style={styles.marks}>
           <VisitStatusChip status={visit.status} />
           <SyncMark syncState={visit.syncState} />
@@ -35,5 +35,5 @@ export function VisitRow({ visit }) {
 }
 
 function createStyles({ spacing }) {
-  return { marks: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: '45%' } };
+  return { marks: { alignItems: 'flex-end', gap: spacing.xs, flexShrink: 1 } };
 }

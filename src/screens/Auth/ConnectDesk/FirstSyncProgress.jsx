@@ -25,6 +25,10 @@ export function FirstSyncProgress() {
 
   return (
     <>
+      {!isFirstSyncComplete && !isOnline && <Notice type="warning" message={t('firstSync.offline')} />}
+      {!isFirstSyncComplete && hasFailed && (
+        <ErrorNotice title={t('firstSync.failed')} error={lastError} onRetry={syncNow} />
+      )}
       <Card style={styles.card}>
         <View style={styles.header}>
           <Text aria-live="polite" weight="medium" style={styles.title}>
@@ -43,10 +47,6 @@ export function FirstSyncProgress() {
           {t(`firstSync.${stage}.message`)}
         </Text>
       </Card>
-      {!isFirstSyncComplete && !isOnline && <Notice type="warning" message={t('firstSync.offline')} />}
-      {!isFirstSyncComplete && hasFailed && (
-        <ErrorNotice title={t('firstSync.failed')} error={lastError} onRetry={syncNow} />
-      )}
     </>
   );
 }

@@ -33,7 +33,7 @@ export function ContractSection({ customerId }) {
         label={formatContractTerm(contract)}
         title={formatContractTitle(contract)}
         subtitle={formatContractRate(contract)}
-        trailing={<Chip label={t(`contract.status.${status}`)} tone={STATUS_TONES[status]} />}
+        status={<Chip label={t(`contract.status.${status}`)} tone={STATUS_TONES[status]} />}
         hasChevron={false}
         onPress={canEdit ? () => setSheet({ contract }) : undefined}
         accessibilityHint={canEdit ? t('contract.edit') : undefined}

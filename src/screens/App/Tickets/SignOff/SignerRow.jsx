@@ -13,7 +13,7 @@ export function SignerRow({ signature, ...rowProps }) {
       icon={faSignature}
       title={signature.signerName}
       subtitle={t('signature.signedAt', { time: formatDateTime(signature.signedAt) })}
-      trailing={<SyncChip syncState={signature.syncState} />}
+      status={<SyncChip syncState={signature.syncState} />}
       {...rowProps}
     />
   );

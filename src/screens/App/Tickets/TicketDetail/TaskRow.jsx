@@ -38,7 +38,7 @@ export function TaskRow({ task, isReadOnly, onRename }) {
       isChecked={task.done}
       disabled={isReadOnly}
       onChange={toggling.run}
-      trailing={<SyncMark syncState={task.syncState} />}
+      status={<SyncMark syncState={task.syncState} />}
       actions={isReadOnly ? undefined : menu}
     />
   );

@@ -27,7 +27,7 @@ export function VisitTicketRow({ visit }) {
         icon={faTicket}
         label={t('words.ticket')}
         title={ticket ? formatTicketLabel(ticket) : t('states.loading')}
-        trailing={ticket && <TicketStatusChip status={ticket.status} />}
+        status={ticket && <TicketStatusChip status={ticket.status} />}
         onPress={() => openTicket(visit.ticketId)}
       />
     );

@@ -10,6 +10,7 @@ import { IconLabel } from '@components/atoms/IconLabel';
 import { Text } from '@components/atoms/Text';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';
+import { useIsTextLarge } from '@hooks/useIsTextLarge';
 import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useStyles } from '@hooks/useStyles';
 import { useRecord } from '@hooks/useWorkspaceQuery';
@@ -22,16 +23,22 @@ export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
   const { t } = useTranslation('visits');
   const { formatDayLabel, formatTicketLabel, formatTime } = useFormatters();
   const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
   const { openVisit } = useRecordNavigation();
   const { data: ticket } = useRecord('tickets', visit.ticketId);
   const { plannedStart, plannedEnd } = visit;
   const startText = formatTime(plannedStart);
+  const timeColumnStyle = [styles.times, startText.length > TWENTY_FOUR_HOUR_TEXT_LENGTH && styles.twelveHourTimes];
   const startDayText = formatDayLabel(plannedStart);
   const isMultiDay = !isSameDay(plannedStart, plannedEnd);
 
   return (
-    <Card stripeTone={VISIT_STATUS_TONES[visit.status]} onPress={() => openVisit(visit.id)} style={styles.card}>
-      <View style={[styles.times, startText.length > TWENTY_FOUR_HOUR_TEXT_LENGTH && styles.twelveHourTimes]}>
+    <Card
+      stripeTone={VISIT_STATUS_TONES[visit.status]}
+      onPress={() => openVisit(visit.id)}
+      style={!isTextLarge && styles.card}
+    >
+      <View style={isTextLarge ? styles.stackedTimes : timeColumnStyle}>
         <Text variant="label" weight="bold" isTabular>
           {startText}
         </Text>
@@ -39,7 +46,7 @@ export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
           {formatTime(plannedEnd)}
         </Text>
       </View>
-      <View style={styles.details}>
+      <View style={[styles.details, !isTextLarge && styles.detailsBesideTimes]}>
         <View style={styles.titleRow}>
           <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
             {customerName ?? t('words.customer')}
@@ -72,7 +79,9 @@ function createStyles({ spacing }) {
     card: { flexDirection: 'row', gap: spacing.md },
     times: { minWidth: 44, paddingTop: 2 },
     twelveHourTimes: { minWidth: 68 },
-    details: { flex: 1, gap: spacing.xs },
+    stackedTimes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
+    details: { gap: spacing.xs },
+    detailsBesideTimes: { flex: 1 },
     // On a narrow screen or with large text, the chip moves below the name.
     titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.xs },
     // No flexShrink: Yoga gives the only growing and shrinking child a basis of 0, so the row would never wrap.
