@@ -11,6 +11,7 @@ export default defineConfig(baseConfig, {
     { name: 'light' },
     { name: 'dark', use: { colorScheme: 'dark' } },
     { name: 'narrow', grep: MAIN_SCREEN_TAG, use: { viewport: { width: 320, height: 568 } } },
+    { name: 'wide', grep: MAIN_SCREEN_TAG, use: { viewport: { width: 430, height: 932 } } },
     { name: 'spanish', grep: MAIN_SCREEN_TAG, use: { locale: 'es-ES' } },
   ],
 });

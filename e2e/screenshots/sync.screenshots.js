@@ -1,4 +1,5 @@
-import { getExactButton } from '../steps/controls.js';
+import { getExactButton, pressInDialog, saveSheet } from '../steps/controls.js';
+import { fillCost } from '../steps/entries.js';
 import { openSync } from '../steps/sync.js';
 import { openComposer, openTicket, takePhotos } from '../steps/tickets.js';
 import { openVisit } from '../steps/visitDetail.js';
@@ -80,4 +81,33 @@ test('sync with the draft of a deleted visit', { tag: '@main' }, async ({ phone,
   await openSync(phone, t);
   await expect(getExactButton(page, t('sync:orphanedDraft.delete'))).toBeVisible();
   await capture('sync-orphaned-draft');
+});
+
+test('a refused visit with dependent changes', async ({ phone, page, server, capture, t }) => {
+  const desk = await server.createDesk();
+  const visit = await desk.technician.api.createVisit();
+  await desk.technician.api.runVisitAction(visit.id, 'start-travel');
+  await phone.launchSignedIn(desk.technician);
+  await openVisit(page, 'Harbor Dental');
+  await phone.goOffline();
+  await getExactButton(page, t('visitDetail:steps.arrive')).click();
+  await saveSheet(page, t('visitDetail:arrive.submit'));
+  await getExactButton(page, 'Add cost').first().click();
+  await fillCost(page, { description: 'Patch cable 3 m', quantity: '3', unitPrice: '12.50' });
+  await saveSheet(page, 'Save cost');
+  await phone.devTools.advanceClock(45 * 60_000);
+  await getExactButton(page, t('visitDetail:steps.complete')).click();
+  await pressInDialog(page, t('visitDetail:complete.title'), t('visitDetail:complete.submit'));
+
+  await desk.manager.api.runVisitAction(visit.id, 'cancel');
+  await phone.goOnline();
+  await getExactButton(page, 'Save as a new visit').scrollIntoViewIfNeeded();
+  await capture('visit-refused');
+
+  await phone.restart();
+  await openSync(phone, t);
+  await expect(getExactButton(page, 'Save as a new visit')).toBeVisible();
+  await capture('sync-refused-visit');
+  await getExactButton(page, 'Discard').click();
+  await capture('sync-discard-dependents');
 });

@@ -10,10 +10,18 @@ export const phoneFixtures = {
     await use(await createTranslator(locale));
   },
 
+  /** The first phone's errors. Any that is still in the list at the end fails the test. */
+  pageErrors: [
+    async ({ context }, use) => {
+      const pageErrors = collectPageErrors(context);
+      await use(pageErrors);
+      expect(pageErrors, 'uncaught page errors').toEqual([]);
+    },
+    { auto: true },
+  ],
+
   phone: async ({ server, page, t }, use) => {
-    const pageErrors = collectPageErrors(page.context());
     await use(createPhone({ page, server, t }));
-    expect(pageErrors, 'uncaught page errors').toEqual([]);
   },
 
   /** Another installation with storage of its own, for a second member. */
