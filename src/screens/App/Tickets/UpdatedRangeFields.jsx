@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { DayInput } from '@components/organisms/forms/DayInput';
 import { useStyles } from '@hooks/useStyles';
+
+const MIN_FIELD_WIDTH = 168;
 
 /** `from` and `to` are `YYYY-MM-DD` or null. A day that would reverse the range moves the other end with it. */
 export function UpdatedRangeFields({ from, to, onChange }) {
   const { t } = useTranslation('tickets');
   const styles = useStyles(createStyles);
-  const inputProps = { isClearable: true, placeholder: t('filters.anyDay'), style: styles.field };
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale, maxWidth: '100%' };
+  const inputProps = { isClearable: true, placeholder: t('filters.anyDay'), style: fieldStyle };
 
   function changeFirstDay(day) {
     onChange({ from: day, to: day && to && to < day ? day : to });
@@ -32,6 +36,5 @@ export function UpdatedRangeFields({ from, to, onChange }) {
 function createStyles({ spacing }) {
   return {
     fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    field: { flexGrow: 1, flexBasis: 168 },
   };
 }

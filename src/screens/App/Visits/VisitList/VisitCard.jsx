@@ -48,7 +48,7 @@ export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
       </View>
       <View style={[styles.details, !isTextLarge && styles.detailsBesideTimes]}>
         <View style={styles.titleRow}>
-          <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
+          <Text variant="cardTitle" numberOfLines={2} style={[styles.title, isTextLarge && styles.fullWidthTitle]}>
             {customerName ?? t('words.customer')}
           </Text>
           <VisitStatusChip status={visit.status} />
@@ -86,5 +86,6 @@ function createStyles({ spacing }) {
     titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.xs },
     // No flexShrink: Yoga gives the only growing and shrinking child a basis of 0, so the row would never wrap.
     title: { flexGrow: 1, flexBasis: 110, maxWidth: '100%', paddingTop: 1 },
+    fullWidthTitle: { flexBasis: '100%' },
   };
 }
