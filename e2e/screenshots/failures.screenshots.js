@@ -31,11 +31,12 @@ function breakChildReads(page, mode) {
   }, mode);
 }
 
-/** Announces a second page after the first one, and fails the request for it. */
-async function sendFirstPageOnly(route) {
-  if (new URL(route.request().url()).searchParams.has('updatedSince')) return route.abort();
-  const response = await route.fetch();
-  return route.fulfill({ response, json: { ...(await response.json()), hasMore: true } });
+/** Shortens the first page of a download, and fails every request for a later one. */
+function sendFirstPageOnly(route) {
+  const url = new URL(route.request().url());
+  if (url.searchParams.has('updatedSince')) return route.abort();
+  url.searchParams.set('limit', '8');
+  return route.continue({ url: url.href });
 }
 
 async function captureChildScreens({ phone, page, capture, t }, suffix, getStateLocator) {
