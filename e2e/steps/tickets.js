@@ -8,10 +8,12 @@ export function getTicketCard(page, title) {
 async function scrollToTicket(page, title) {
   const card = getTicketCard(page, title);
   const firstCard = page.getByRole('button', { name: /(Priority|Prioridad): / }).first();
+  await firstCard.waitFor();
   await expect(async () => {
     if ((await card.count()) === 0) await firstCard.evaluate(scrollListByPage);
     // A card that the last scroll passed is about to be recycled, unless it comes back into view.
     await card.evaluate((element) => element.scrollIntoView({ block: 'nearest' }), null, { timeout: 300 });
+    await expect(card).toBeInViewport({ timeout: 1000 });
   }).toPass({ intervals: [0], timeout: 30_000 });
 }
 
