@@ -5,7 +5,8 @@ info:
   description: |
     The server validates every request against this file, and the tests validate every response.
 
-    `updatedAt` is when the user made an edit, clamped to the server's time; the later edit of a field wins.
+    `updatedAt` is when the user made an edit, clamped to the server's time. An edit whose `baseValues` are the stored
+    values replaces them; otherwise the later edit of a field wins, and the other value is kept in its author's conflicts.
     `changedAt` is when the server stored a change, and increases strictly within a desk. An omitted `createdAt`
     defaults to `updatedAt`. Every response has a `Server-Time` header. Text cannot contain U+0000.
 servers:
@@ -314,7 +315,18 @@ paths:
       tags: [customers]
       operationId: deleteCustomer
       summary: Delete a customer that has no tickets or visits, with its contacts and contracts
+      parameters:
+        - { $ref: '#/components/parameters/DeletionTime' }
+        - { $ref: '#/components/parameters/BaseChangedAt' }
       responses:
+        '200':
+          description: The deletion lost to an edit, and the record stays.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Customer' }
+                  - { $ref: '#/components/schemas/WriteResult' }
         '204': { $ref: '#/components/responses/Deleted' }
         default: { $ref: '#/components/responses/Problem' }
 
@@ -385,7 +397,18 @@ paths:
       tags: [contacts]
       operationId: deleteContact
       summary: Delete a contact
+      parameters:
+        - { $ref: '#/components/parameters/DeletionTime' }
+        - { $ref: '#/components/parameters/BaseChangedAt' }
       responses:
+        '200':
+          description: The deletion lost to an edit, and the record stays.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Contact' }
+                  - { $ref: '#/components/schemas/WriteResult' }
         '204': { $ref: '#/components/responses/Deleted' }
         default: { $ref: '#/components/responses/Problem' }
 
@@ -456,7 +479,18 @@ paths:
       tags: [contracts]
       operationId: deleteContract
       summary: Delete a contract
+      parameters:
+        - { $ref: '#/components/parameters/DeletionTime' }
+        - { $ref: '#/components/parameters/BaseChangedAt' }
       responses:
+        '200':
+          description: The deletion lost to an edit, and the record stays.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Contract' }
+                  - { $ref: '#/components/schemas/WriteResult' }
         '204': { $ref: '#/components/responses/Deleted' }
         default: { $ref: '#/components/responses/Problem' }
 
@@ -591,7 +625,18 @@ paths:
       tags: [tasks]
       operationId: deleteTask
       summary: Delete a task
+      parameters:
+        - { $ref: '#/components/parameters/DeletionTime' }
+        - { $ref: '#/components/parameters/BaseChangedAt' }
       responses:
+        '200':
+          description: The deletion lost to an edit, and the record stays.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Task' }
+                  - { $ref: '#/components/schemas/WriteResult' }
         '204': { $ref: '#/components/responses/Deleted' }
         default: { $ref: '#/components/responses/Problem' }
 
@@ -701,7 +746,18 @@ paths:
       tags: [visits]
       operationId: deleteVisit
       summary: Delete a scheduled visit that has no entries
+      parameters:
+        - { $ref: '#/components/parameters/DeletionTime' }
+        - { $ref: '#/components/parameters/BaseChangedAt' }
       responses:
+        '200':
+          description: The deletion lost to an edit, and the record stays.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Visit' }
+                  - { $ref: '#/components/schemas/WriteResult' }
         '204': { $ref: '#/components/responses/Deleted' }
         default: { $ref: '#/components/responses/Problem' }
 
@@ -872,7 +928,18 @@ paths:
       tags: [time-entries]
       operationId: deleteTimeEntry
       summary: Delete a time entry
+      parameters:
+        - { $ref: '#/components/parameters/DeletionTime' }
+        - { $ref: '#/components/parameters/BaseChangedAt' }
       responses:
+        '200':
+          description: The deletion lost to an edit, and the record stays.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/TimeEntry' }
+                  - { $ref: '#/components/schemas/WriteResult' }
         '204': { $ref: '#/components/responses/Deleted' }
         default: { $ref: '#/components/responses/Problem' }
 
@@ -943,7 +1010,18 @@ paths:
       tags: [costs]
       operationId: deleteCost
       summary: Delete a cost
+      parameters:
+        - { $ref: '#/components/parameters/DeletionTime' }
+        - { $ref: '#/components/parameters/BaseChangedAt' }
       responses:
+        '200':
+          description: The deletion lost to an edit, and the record stays.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Cost' }
+                  - { $ref: '#/components/schemas/WriteResult' }
         '204': { $ref: '#/components/responses/Deleted' }
         default: { $ref: '#/components/responses/Problem' }
 
@@ -1082,6 +1160,37 @@ paths:
               schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Problem' }
 
+  /desks/{deskId}/conflicts:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [conflicts]
+      operationId: listConflicts
+      summary: List the caller's changed conflicts
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ConflictPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/conflicts/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    delete:
+      tags: [conflicts]
+      operationId: dismissConflict
+      summary: Dismiss one of the caller's conflicts
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
 components:
   securitySchemes:
     sessionToken: { type: http, scheme: bearer }
@@ -1106,6 +1215,20 @@ components:
       in: query
       allowReserved: true
       description: Lists the records with a later `changedAt`, in that order. Pass the last page's `nextUpdatedSince`.
+      schema: { $ref: '#/components/schemas/Instant' }
+    DeletionTime:
+      name: updatedAt
+      in: query
+      allowReserved: true
+      description: When the user deleted the record. Defaults to the server's time.
+      schema: { $ref: '#/components/schemas/Instant' }
+    BaseChangedAt:
+      name: baseChangedAt
+      in: query
+      allowReserved: true
+      description: The `changedAt` of the record that the user saw; for a customer, the latest among it, its contacts
+        and its contracts. The deletion loses to an unseen edit with a later `updatedAt`, and to a colleague's unseen
+        contact or contract. Without it the user is taken to have seen everything.
       schema: { $ref: '#/components/schemas/Instant' }
     Limit:
       name: limit
@@ -1156,6 +1279,16 @@ components:
       description: Case and surrounding spaces are ignored.
       maxLength: 254
       pattern: ^\s*[^\s@]+@[^\s@]+\s*$
+
+    BaseValues:
+      type: object
+      description: What the editor saw in each field that the request changes. With it, an edit that is later than the
+        record's deletion restores the record. Without it the editor is taken to have seen whatever the edit replaces.
+      additionalProperties:
+        anyOf:
+          - { type: string, nullable: true }
+          - { type: number }
+          - { type: boolean }
 
     Token: { type: string, minLength: 1, maxLength: 200 }
 
@@ -1337,6 +1470,7 @@ components:
             - costs
             - signatures
             - saved-filters
+            - conflicts
           properties:
             members: { $ref: '#/components/schemas/NullableInstant' }
             customers: { $ref: '#/components/schemas/NullableInstant' }
@@ -1350,6 +1484,7 @@ components:
             costs: { $ref: '#/components/schemas/NullableInstant' }
             signatures: { $ref: '#/components/schemas/NullableInstant' }
             saved-filters: { $ref: '#/components/schemas/NullableInstant' }
+            conflicts: { $ref: '#/components/schemas/NullableInstant' }
 
     DeskEvent:
       type: object
@@ -1383,6 +1518,7 @@ components:
       required: [updatedAt]
       properties:
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        baseValues: { $ref: '#/components/schemas/BaseValues' }
         displayName: { $ref: '#/components/schemas/DisplayName' }
         pushEndpoint: { $ref: '#/components/schemas/PushEndpoint' }
 
@@ -1419,6 +1555,7 @@ components:
       required: [updatedAt]
       properties:
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        baseValues: { $ref: '#/components/schemas/BaseValues' }
         name: { $ref: '#/components/schemas/CustomerName' }
         address: { $ref: '#/components/schemas/Address' }
         phone: { $ref: '#/components/schemas/Phone' }
@@ -1457,6 +1594,7 @@ components:
       required: [updatedAt]
       properties:
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        baseValues: { $ref: '#/components/schemas/BaseValues' }
         name: { $ref: '#/components/schemas/ContactName' }
         role: { $ref: '#/components/schemas/ContactRole' }
         phone: { $ref: '#/components/schemas/Phone' }
@@ -1507,6 +1645,7 @@ components:
       required: [updatedAt]
       properties:
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        baseValues: { $ref: '#/components/schemas/BaseValues' }
         type: { $ref: '#/components/schemas/ContractType' }
         startDate: { $ref: '#/components/schemas/Date' }
         endDate: { $ref: '#/components/schemas/NullableDate' }
@@ -1547,7 +1686,7 @@ components:
 
     TicketCreate:
       type: object
-      description: '`priority` defaults to normal. An assignee who has been removed meanwhile is dropped.'
+      description: '`priority` defaults to normal. An assignee who has been removed meanwhile is dropped, and kept as a conflict.'
       additionalProperties: false
       required: [id, updatedAt, customerId, title]
       properties:
@@ -1566,6 +1705,7 @@ components:
       required: [updatedAt]
       properties:
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        baseValues: { $ref: '#/components/schemas/BaseValues' }
         title: { $ref: '#/components/schemas/TicketTitle' }
         description: { $ref: '#/components/schemas/TicketDescription' }
         priority: { $ref: '#/components/schemas/TicketPriority' }
@@ -1606,6 +1746,7 @@ components:
       required: [updatedAt]
       properties:
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        baseValues: { $ref: '#/components/schemas/BaseValues' }
         text: { $ref: '#/components/schemas/TaskText' }
         done: { type: boolean }
         doneAt: { $ref: '#/components/schemas/NullableInstant' }
@@ -1731,11 +1872,12 @@ components:
     VisitPatch:
       type: object
       description: Address and pin merge together, as do the planned times. `mileageKm` needs `mileageSource`, and a gps
-        figure never replaces a manual one.
+        figure never replaces a manual one. The time of a step can be corrected once that step has been taken.
       additionalProperties: false
       required: [updatedAt]
       properties:
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        baseValues: { $ref: '#/components/schemas/BaseValues' }
         customerId: { $ref: '#/components/schemas/Id' }
         ticketId: { $ref: '#/components/schemas/NullableId' }
         technicianId: { $ref: '#/components/schemas/Id' }
@@ -1749,6 +1891,9 @@ components:
         mileageSource:
           type: string
           enum: [gps, manual]
+        travelStartedAt: { $ref: '#/components/schemas/Instant' }
+        arrivedAt: { $ref: '#/components/schemas/Instant' }
+        completedAt: { $ref: '#/components/schemas/Instant' }
         returnMileageKm: { $ref: '#/components/schemas/NullableMileageKm' }
 
     VisitStartTravel:
@@ -1843,6 +1988,7 @@ components:
       required: [updatedAt]
       properties:
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        baseValues: { $ref: '#/components/schemas/BaseValues' }
         start: { $ref: '#/components/schemas/Instant' }
         minutes: { $ref: '#/components/schemas/TimeEntryMinutes' }
         billable: { type: boolean }
@@ -1894,11 +2040,11 @@ components:
 
     CostPatch:
       type: object
-      description: '`quantity` and `unitPrice` merge together.'
       additionalProperties: false
       required: [updatedAt]
       properties:
         updatedAt: { $ref: '#/components/schemas/Instant' }
+        baseValues: { $ref: '#/components/schemas/BaseValues' }
         description: { $ref: '#/components/schemas/CostDescription' }
         quantity: { $ref: '#/components/schemas/Quantity' }
         unitPrice: { $ref: '#/components/schemas/UnitPrice' }
@@ -2001,7 +2147,8 @@ components:
       type: object
       description:
         "`updatedAt` defaults to `signedAt`, and is the edit time of the ticket's status. `reopen` first moves
-        the ticket through open to in progress."
+        the ticket through open to in progress. `baseValues` has the ticket's `status` as the technician saw it.
+        `signedAt` is clamped to the server's time, and the latest one becomes the ticket's `signatureId`."
       additionalProperties: false
       required: [id, ticketId, signerName, imageKey, signedAt, workSummary]
       properties:
@@ -2013,6 +2160,7 @@ components:
         signedAt: { $ref: '#/components/schemas/Instant' }
         workSummary: { $ref: '#/components/schemas/WorkSummary' }
         reopen: { type: boolean }
+        baseValues: { $ref: '#/components/schemas/BaseValues' }
 
     SavedFilter:
       type: object
@@ -2083,9 +2231,47 @@ components:
           type: string
           enum: [updated_desc, priority_desc]
 
+    Conflict:
+      type: object
+      description: An edit or deletion of `userId` that lost to a write which was not made on top of it.
+      required:
+        - id
+        - deskId
+        - userId
+        - resource
+        - recordId
+        - kind
+        - lostValues
+        - record
+        - replacedBy
+        - replacedAt
+        - updatedAt
+        - changedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        resource: { type: string }
+        recordId: { $ref: '#/components/schemas/Id' }
+        kind:
+          type: string
+          enum: [edit, deletion]
+        lostValues:
+          type: object
+          description: By field. Empty for a deletion.
+          additionalProperties: true
+        record:
+          type: object
+          description: The record when the conflict arose.
+          additionalProperties: true
+        replacedBy: { $ref: '#/components/schemas/NullableId' }
+        replacedAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
     RelatedRecords:
       type: object
-      description: Every other record that the write changed, by resource.
+      description: Every other record that the write changed, by resource, except conflicts.
       additionalProperties: false
       properties:
         customers:
@@ -2201,6 +2387,14 @@ components:
         toStatus: { type: string }
         ticketStatus: { $ref: '#/components/schemas/TicketStatus' }
         activeVisitId: { $ref: '#/components/schemas/Id' }
+        ticketId: { $ref: '#/components/schemas/Id' }
+        visitId: { $ref: '#/components/schemas/Id' }
+        recordedAt:
+          description: When the visit took the refused step, if it has.
+          allOf: [{ $ref: '#/components/schemas/Instant' }]
+        changedBy:
+          description: The member whose deletion or status change caused the refusal.
+          allOf: [{ $ref: '#/components/schemas/Id' }]
 
     MemberPage:
       allOf:
@@ -2321,3 +2515,13 @@ components:
             items:
               type: array
               items: { $ref: '#/components/schemas/SavedFilter' }
+
+    ConflictPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Conflict' }

@@ -12,7 +12,11 @@ export const RESOURCES = [
   'costs',
   'signatures',
   'saved-filters',
+  'conflicts',
 ];
+
+/** A member lists only their own records of these. */
+export const PER_USER_RESOURCES = ['saved-filters', 'conflicts'];
 
 export const MEMBER_ROLES = ['technician', 'manager'];
 export const CONTRACT_TYPES = ['time', 'managed'];
@@ -20,3 +24,5 @@ export const TICKET_STATUSES = ['new', 'open', 'in_progress', 'on_hold', 'resolv
 /** In ascending order. */
 export const TICKET_PRIORITIES = ['low', 'normal', 'high', 'urgent'];
 export const VISIT_STATUSES = ['scheduled', 'travelling', 'on_site', 'completed', 'cancelled'];
+/** The times of a visit's steps, in order. */
+export const VISIT_TIME_FIELDS = ['travelStartedAt', 'arrivedAt', 'completedAt'];

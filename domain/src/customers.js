@@ -16,9 +16,7 @@ export function assertCanDeleteContract({ member }) {
 /** For creation and update. `contract` has the values that would be stored. */
 export function assertCanSaveContract({ member, contract }) {
   assertCanManageContracts(member);
-  if (contract.endDate) {
-    assertNotBefore('endDate', contract.endDate, 'startDate', contract.startDate);
-  }
+  assertNotBefore('endDate', contract.endDate, 'startDate', contract.startDate);
 }
 
 function assertCanManageContracts(member) {

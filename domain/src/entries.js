@@ -1,5 +1,5 @@
+import { hasChangedFields } from './fieldValues.js';
 import { isManagerOrUser } from './members.js';
-import { hasChangedFields } from './mergeFields.js';
 import { createValidationError, RuleError } from './ruleError.js';
 import { assertTicketNotClosed } from './tickets.js';
 

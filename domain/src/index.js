@@ -1,9 +1,13 @@
 export * from './constants.js';
 export * from './customers.js';
 export { assertCanChangeEntry, assertCanChangeTimeEntry, canEditTimeEntry } from './entries.js';
+export * from './fieldRules.js';
+export * from './fieldValues.js';
 export { LIMITS } from './limits.js';
 export { assertCanChangeOwnRecord, assertIsActiveMember, isManager } from './members.js';
-export * from './mergeFields.js';
+export * from './mergeDeletion.js';
+export { canReplaceMileage, clampUpdatedAt, getLaterInstant, mergeFields, removeSettledValues } from './mergeFields.js';
+export * from './mergeSignOff.js';
 export * from './ruleError.js';
 export {
   assertCanChangeTask,
@@ -21,4 +25,6 @@ export {
   assertCanUpdateVisit,
   canEditVisit,
   isVisitUnused,
+  listLockedVisitFields,
 } from './visits.js';
+export { assertCanWrite } from './writeRules.js';

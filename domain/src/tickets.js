@@ -1,5 +1,5 @@
 import { TICKET_STATUSES } from './constants.js';
-import { hasChangedField, hasChangedFields } from './mergeFields.js';
+import { hasChangedField, hasChangedFields } from './fieldValues.js';
 import { RuleError } from './ruleError.js';
 
 /** @returns {string[]} the statuses that a ticket can move to, without `status` itself */
@@ -24,7 +24,11 @@ export function assertCanUpdateTicket({ ticket, changes }) {
   }
   if (hasChangedField(ticket, changes, 'status') && !getNextTicketStatuses(ticket.status).includes(changes.status)) {
     const message = `ticket ${ticket.id} cannot move from ${ticket.status} to ${changes.status}`;
-    throw new RuleError('invalid_ticket_transition', message, { fromStatus: ticket.status, toStatus: changes.status });
+    throw new RuleError('invalid_ticket_transition', message, {
+      ticketId: ticket.id,
+      fromStatus: ticket.status,
+      toStatus: changes.status,
+    });
   }
 }
 
@@ -38,12 +42,14 @@ export function assertCanChangeTask({ ticket, task, changes }) {
 export function assertCanSignOffTicket({ ticket, reopen = false }) {
   if (!reopen && !isTicketSignable(ticket)) {
     const message = `ticket ${ticket.id} has status ${ticket.status}; sign-off requires in_progress or on_hold`;
-    throw new RuleError('ticket_not_signable', message, { ticketStatus: ticket.status });
+    throw new RuleError('ticket_not_signable', message, { ticketId: ticket.id, ticketStatus: ticket.status });
   }
 }
 
 export function assertTicketNotClosed(ticket) {
   if (ticket.status === 'closed') {
-    throw new RuleError('ticket_closed', `ticket ${ticket.id} is closed and can only move to open`);
+    throw new RuleError('ticket_closed', `ticket ${ticket.id} is closed and can only move to open`, {
+      ticketId: ticket.id,
+    });
   }
 }

@@ -1,5 +1,6 @@
 import { RuleError } from './ruleError.js';
 
+/** Passes if either value is missing. */
 export function assertNotBefore(field, value, earlierField, earlierValue) {
   if (Date.parse(value) < Date.parse(earlierValue)) {
     const message = `${field} (${value}) must not be before ${earlierField} (${earlierValue})`;

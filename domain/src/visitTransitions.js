@@ -11,6 +11,14 @@ const NEXT_VISIT_STATUSES = {
   cancelled: [],
 };
 
+/** The field in which a visit records when it reached a status. */
+export const TIME_FIELD_BY_STATUS = {
+  travelling: 'travelStartedAt',
+  on_site: 'arrivedAt',
+  completed: 'completedAt',
+  cancelled: 'cancelledAt',
+};
+
 export function canTransitionVisit(fromStatus, toStatus) {
   return NEXT_VISIT_STATUSES[fromStatus].includes(toStatus);
 }
@@ -90,7 +98,9 @@ function assertIsVisitTechnician(member, visit) {
 function assertVisitTransition(visit, toStatus) {
   if (!canTransitionVisit(visit.status, toStatus)) {
     const message = `visit ${visit.id} cannot move from ${visit.status} to ${toStatus}`;
-    throw new RuleError('invalid_visit_transition', message, { fromStatus: visit.status, toStatus });
+    const recordedAt = visit[TIME_FIELD_BY_STATUS[toStatus]];
+    const details = { visitId: visit.id, fromStatus: visit.status, toStatus, ...(recordedAt && { recordedAt }) };
+    throw new RuleError('invalid_visit_transition', message, details);
   }
 }
 

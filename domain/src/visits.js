@@ -1,7 +1,8 @@
+import { VISIT_TIME_FIELDS } from './constants.js';
+import { hasChangedField } from './fieldValues.js';
 import { isManagerOrUser } from './members.js';
-import { hasChangedField } from './mergeFields.js';
 import { createValidationError, RuleError } from './ruleError.js';
-import { assertAfter } from './timeOrder.js';
+import { assertAfter, assertNotBefore } from './timeOrder.js';
 
 export function canEditVisit(member, visit) {
   return isManagerOrUser(member, visit.technicianId);
@@ -12,6 +13,16 @@ export function isVisitUnused(visit, hasEntries) {
   return visit.status === 'scheduled' && !hasEntries;
 }
 
+/** A step's time can be corrected once the step has been taken. A removed technician's visit can be handed on. */
+export function listLockedVisitFields({ visit, hasEntries, technician }) {
+  const futureTimeFields = VISIT_TIME_FIELDS.filter((field) => !visit[field]);
+  if (isVisitUnused(visit, hasEntries)) return futureTimeFields;
+  const canReassign = visit.status === 'scheduled' && Boolean(technician?.removedAt);
+  return ['customerId', !canReassign && 'technicianId', visit.ticketId && 'ticketId', ...futureTimeFields].filter(
+    Boolean,
+  );
+}
+
 /** `ticket` is the record that `visit.ticketId` names, if any. */
 export function assertCanCreateVisit({ member, visit, ticket }) {
   assertCanScheduleFor(member, visit.technicianId);
@@ -20,16 +31,18 @@ export function assertCanCreateVisit({ member, visit, ticket }) {
 
 /**
  * `ticket` is the ticket that the visit has after `changes`, if any.
- * `hasEntries` tells whether the visit has a comment, time entry or cost.
+ * `hasEntries` tells whether the visit has a comment, time entry or cost. `technician` is its current technician.
  */
-export function assertCanUpdateVisit({ member, visit, changes, ticket, hasEntries }) {
+export function assertCanUpdateVisit({ member, visit, changes, ticket, hasEntries, technician }) {
   assertCanEditVisit(member, visit);
   if (hasChangedField(visit, changes, 'technicianId')) {
     assertCanScheduleFor(member, changes.technicianId);
   }
-  const lockedField = getLockedFields(visit, hasEntries).find((field) => hasChangedField(visit, changes, field));
+  const lockedField = listLockedVisitFields({ visit, hasEntries, technician }).find((field) =>
+    hasChangedField(visit, changes, field),
+  );
   if (lockedField) {
-    const message = `${lockedField} of visit ${visit.id} can change only while it is scheduled and has no entries`;
+    const message = `${lockedField} of visit ${visit.id} cannot change (status ${visit.status}, hasEntries ${hasEntries})`;
     throw new RuleError('visit_locked', message, { field: lockedField });
   }
   assertConsistentVisit({ ...visit, ...changes }, ticket);
@@ -55,11 +68,6 @@ function assertCompletePin({ lat = null, lng = null }) {
   if (lng === null && lat !== null) throw createValidationError('lng', 'is required when lat is set');
 }
 
-function getLockedFields(visit, hasEntries) {
-  if (isVisitUnused(visit, hasEntries)) return [];
-  return visit.ticketId ? ['customerId', 'technicianId', 'ticketId'] : ['customerId', 'technicianId'];
-}
-
 function assertCanScheduleFor(member, technicianId) {
   if (!isManagerOrUser(member, technicianId)) {
     throw new RuleError('manager_required', `role ${member.role} cannot schedule for technicianId ${technicianId}`);
@@ -68,6 +76,8 @@ function assertCanScheduleFor(member, technicianId) {
 
 function assertConsistentVisit(visit, ticket) {
   assertAfter('plannedEnd', visit.plannedEnd, 'plannedStart', visit.plannedStart);
+  assertNotBefore('arrivedAt', visit.arrivedAt, 'travelStartedAt', visit.travelStartedAt);
+  assertNotBefore('completedAt', visit.completedAt, 'arrivedAt', visit.arrivedAt);
   assertCompletePin(visit);
   if (ticket && ticket.customerId !== visit.customerId) {
     const message = `ticketId ${ticket.id} belongs to customer ${ticket.customerId}, not to customerId ${visit.customerId}`;

@@ -39,7 +39,7 @@ it('counts only in_progress and on_hold as signable', () => {
 it('refuses resolved to on_hold, and names both', () => {
   assert.throws(() => assertCanUpdateTicket({ ticket: buildTicket('resolved'), changes: { status: 'on_hold' } }), {
     code: 'invalid_ticket_transition',
-    details: { fromStatus: 'resolved', toStatus: 'on_hold' },
+    details: { ticketId: 'ticket-1', fromStatus: 'resolved', toStatus: 'on_hold' },
   });
 });
 
@@ -77,7 +77,7 @@ describe('a closed ticket', () => {
   it('refuses a sign-off', () => {
     assert.throws(() => assertCanSignOffTicket({ ticket }), {
       code: 'ticket_not_signable',
-      details: { ticketStatus: 'closed' },
+      details: { ticketId: 'ticket-1', ticketStatus: 'closed' },
     });
   });
 

@@ -4,6 +4,7 @@ import express from 'express';
 import { requireSession } from './auth/middleware.js';
 import { createAuthRoutes } from './auth/routes.js';
 import { createCommentRoutes } from './comments/routes.js';
+import { createConflictRoutes } from './conflicts/routes.js';
 import { createContactRoutes } from './contacts/routes.js';
 import { createContractRoutes } from './contracts/routes.js';
 import { createCostRoutes } from './costs/routes.js';
@@ -73,6 +74,7 @@ export function createApp({ pool, mailer, clock, logger, corsOrigins = [], trust
   app.use('/desks/:deskId/costs', createCostRoutes(context));
   app.use('/desks/:deskId/signatures', createSignatureRoutes(context));
   app.use('/desks/:deskId/saved-filters', createSavedFilterRoutes(context));
+  app.use('/desks/:deskId/conflicts', createConflictRoutes(context));
   app.use('/desks/:deskId/events', createEventRoutes(context));
   app.use('/auth', createAuthRoutes(context));
   app.use('/media', createMediaRoutes(context));

@@ -6,6 +6,6 @@ import { COMMENTS } from './sql.js';
 export function createCommentRoutes(context) {
   const router = Router();
   router.get('/', handleList(context, COMMENTS));
-  router.post('/', handleCreate(context, createComment));
+  router.post('/', handleCreate(context, COMMENTS, createComment));
   return router;
 }

@@ -6,8 +6,8 @@ import { CONTACTS } from './sql.js';
 export function createContactRoutes(context) {
   const router = Router();
   router.get('/', handleList(context, CONTACTS));
-  router.post('/', handleCreate(context, createContact));
-  router.patch('/:id', handleUpdate(context, updateContact));
+  router.post('/', handleCreate(context, CONTACTS, createContact));
+  router.patch('/:id', handleUpdate(context, CONTACTS, updateContact));
   router.delete('/:id', handleDelete(context, deleteContact));
   return router;
 }

@@ -1,16 +1,11 @@
-import { CUSTOMERS } from '../customers/sql.js';
-import {
-  deleteRecord,
-  findRecordToDelete,
-  getReferencedRecord,
-  insertRecord,
-  mergePatch,
-  savePatch,
-} from '../sync/records.js';
+import { deleteRecord } from '../sync/deletions.js';
+import { mergePatch, savePatch } from '../sync/patches.js';
+import { insertRecord } from '../sync/records.js';
+import { ensureCustomerExists } from '../sync/restoration.js';
 import { CONTACTS } from './sql.js';
 
 export async function createContact(write, body) {
-  await getReferencedRecord(write, CUSTOMERS, 'customerId', body.customerId);
+  await ensureCustomerExists(write, body.customerId);
   return insertRecord(write, CONTACTS, { role: '', ...body });
 }
 
@@ -18,8 +13,6 @@ export async function updateContact(write, id, body) {
   return savePatch(write, await mergePatch(write, CONTACTS, id, body));
 }
 
-export async function deleteContact(write, id) {
-  const contact = await findRecordToDelete(write, CONTACTS, id);
-  if (!contact) return;
-  await deleteRecord(write, CONTACTS, id);
+export function deleteContact(write, id, query) {
+  return deleteRecord(write, CONTACTS, id, query);
 }

@@ -6,8 +6,8 @@ import { CONTRACTS } from './sql.js';
 export function createContractRoutes(context) {
   const router = Router();
   router.get('/', handleList(context, CONTRACTS));
-  router.post('/', handleCreate(context, createContract));
-  router.patch('/:id', handleUpdate(context, updateContract));
+  router.post('/', handleCreate(context, CONTRACTS, createContract));
+  router.patch('/:id', handleUpdate(context, CONTRACTS, updateContract));
   router.delete('/:id', handleDelete(context, deleteContract));
   return router;
 }

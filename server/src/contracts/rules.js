@@ -1,18 +1,13 @@
 import { assertCanDeleteContract, assertCanSaveContract } from '@waydesk/domain';
-import { CUSTOMERS } from '../customers/sql.js';
-import {
-  deleteRecord,
-  findRecordToDelete,
-  getReferencedRecord,
-  insertRecord,
-  mergePatch,
-  savePatch,
-} from '../sync/records.js';
+import { deleteRecord } from '../sync/deletions.js';
+import { mergePatch, savePatch } from '../sync/patches.js';
+import { insertRecord } from '../sync/records.js';
+import { ensureCustomerExists } from '../sync/restoration.js';
 import { CONTRACTS } from './sql.js';
 
 export async function createContract(write, body) {
   assertCanSaveContract({ member: write.member, contract: body });
-  await getReferencedRecord(write, CUSTOMERS, 'customerId', body.customerId);
+  await ensureCustomerExists(write, body.customerId);
   return insertRecord(write, CONTRACTS, body);
 }
 
@@ -22,9 +17,7 @@ export async function updateContract(write, id, body) {
   return savePatch(write, patch);
 }
 
-export async function deleteContract(write, id) {
+export function deleteContract(write, id, query) {
   assertCanDeleteContract({ member: write.member });
-  const contract = await findRecordToDelete(write, CONTRACTS, id);
-  if (!contract) return;
-  await deleteRecord(write, CONTRACTS, id);
+  return deleteRecord(write, CONTRACTS, id, query);
 }

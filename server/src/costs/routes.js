@@ -6,8 +6,8 @@ import { COSTS } from './sql.js';
 export function createCostRoutes(context) {
   const router = Router();
   router.get('/', handleList(context, COSTS));
-  router.post('/', handleCreate(context, createCost));
-  router.patch('/:id', handleUpdate(context, updateCost));
+  router.post('/', handleCreate(context, COSTS, createCost));
+  router.patch('/:id', handleUpdate(context, COSTS, updateCost));
   router.delete('/:id', handleDelete(context, deleteCost));
   return router;
 }

@@ -1,5 +1,6 @@
 import { assertCanChangeEntry } from '@waydesk/domain';
-import { deleteRecord, findRecordToDelete, mergePatch, savePatch } from '../sync/records.js';
+import { deleteRecord } from '../sync/deletions.js';
+import { mergePatch, savePatch } from '../sync/patches.js';
 import { getReferencedTicket, recordTicketActivity } from '../tickets/rules.js';
 import { insertEntry } from '../visits/entries.js';
 import { COSTS } from './sql.js';
@@ -11,18 +12,18 @@ export function createCost(write, body) {
 export async function updateCost(write, id, body) {
   const patch = await mergePatch(write, COSTS, id, body);
   const ticket = await getReferencedTicket(write, patch.record);
-  assertCanChangeEntry({ entry: patch.record, ticket, changes: patch.changes });
+  assertCanChangeEntry({ entry: patch.record, ticket, changes: patch.isRestore ? undefined : patch.changes });
 
   await recordTicketActivity(write, ticket, body.updatedAt);
   return savePatch(write, patch);
 }
 
-export async function deleteCost(write, id) {
-  const cost = await findRecordToDelete(write, COSTS, id);
-  if (!cost) return;
-  const ticket = await getReferencedTicket(write, cost);
-  assertCanChangeEntry({ entry: cost, ticket });
-
-  await deleteRecord(write, COSTS, id);
-  await recordTicketActivity(write, ticket);
+export function deleteCost(write, id, query) {
+  return deleteRecord(write, COSTS, id, query, {
+    async beforeDelete(cost) {
+      const ticket = await getReferencedTicket(write, cost);
+      assertCanChangeEntry({ entry: cost, ticket });
+      await recordTicketActivity(write, ticket, query.updatedAt);
+    },
+  });
 }

@@ -6,8 +6,8 @@ import { CUSTOMERS } from './sql.js';
 export function createCustomerRoutes(context) {
   const router = Router();
   router.get('/', handleList(context, CUSTOMERS));
-  router.post('/', handleCreate(context, createCustomer));
-  router.patch('/:id', handleUpdate(context, updateCustomer));
+  router.post('/', handleCreate(context, CUSTOMERS, createCustomer));
+  router.patch('/:id', handleUpdate(context, CUSTOMERS, updateCustomer));
   router.delete('/:id', handleDelete(context, deleteCustomer));
   return router;
 }

@@ -1,3 +1,5 @@
+import { CONTACTS } from '../contacts/sql.js';
+import { CONTRACTS } from '../contracts/sql.js';
 import { prepareStatement } from '../database/statement.js';
 import { INSTANT, TEXT } from '../sync/fieldTypes.js';
 import { defineRecordTable } from '../sync/recordTable.js';
@@ -25,11 +27,19 @@ export async function countCustomerReferences(write, customerId) {
   return rows[0];
 }
 
-/** Lists the ids of a customer's contacts or contracts that have this `deletedAt`; null selects the live ones. */
-export async function listCustomerChildIds(write, table, customerId, deletedAt) {
-  const { rows } = await write.client.query(
-    `SELECT id FROM ${table.name} WHERE customer_id = $1 AND desk_id = $2 AND deleted_at IS NOT DISTINCT FROM $3`,
-    [customerId, write.deskId, deletedAt],
-  );
-  return rows.map((row) => row.id);
+/**
+ * Lists a customer's contacts and contracts that have this `deletedAt`; null selects the live ones.
+ * @returns {Promise<{ table: object, row: import('../sync/records.js').Row }[]>}
+ */
+export async function listCustomerChildren(write, customerId, deletedAt) {
+  const children = [];
+  for (const table of [CONTACTS, CONTRACTS]) {
+    const { rows } = await write.client.query(
+      `SELECT ${table.rowSql} FROM ${table.name}
+       WHERE customer_id = $1 AND desk_id = $2 AND deleted_at IS NOT DISTINCT FROM $3`,
+      [customerId, write.deskId, deletedAt],
+    );
+    children.push(...rows.map((row) => ({ table, row })));
+  }
+  return children;
 }

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
-import { createValidationError, LIMITS, RuleError } from '@waydesk/domain';
+import { createValidationError, hasNulCharacter, LIMITS, RuleError } from '@waydesk/domain';
 
 const MAX_BODY_DEPTH = 8;
 
@@ -50,14 +50,15 @@ function convertSchemaError(error) {
   return createValidationError(field?.replaceAll('/', '.') ?? 'body', message);
 }
 
-// PostgreSQL cannot store U+0000 in text.
 function rejectNulCharacters(request, response, next) {
   assertNoNulCharacter(request.body, []);
   next();
 }
 
 function assertNoNulCharacter(value, path) {
-  if (typeof value === 'string' && value.includes('\0')) {
+  // baseValues are only compared, and can hold the refused text that the request corrects.
+  if (path[0] === 'baseValues') return;
+  if (typeof value === 'string' && hasNulCharacter(value)) {
     throw createValidationError(path.join('.'), 'must not contain U+0000');
   }
   // A route without a request body has no schema to bound the depth, and ignores the body.

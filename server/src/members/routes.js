@@ -6,6 +6,6 @@ import { MEMBERS } from './sql.js';
 export function createMemberRoutes(context) {
   const router = Router();
   router.get('/', handleList(context, MEMBERS));
-  router.patch('/:id', handleUpdate(context, updateMember));
+  router.patch('/:id', handleUpdate(context, MEMBERS, updateMember));
   return router;
 }

@@ -1,5 +1,6 @@
 import { assertCanChangeOwnRecord } from '@waydesk/domain';
-import { createReferenceError, getReferencedRecord, mergePatch, savePatch } from '../sync/records.js';
+import { mergePatch, savePatch } from '../sync/patches.js';
+import { createReferenceError, getReferencedRecord } from '../sync/records.js';
 import { MEMBERS, updateUserDisplayName } from './sql.js';
 
 export async function updateMember(write, userId, body) {

@@ -6,6 +6,6 @@ import { SAVED_FILTERS } from './sql.js';
 export function createSavedFilterRoutes(context) {
   const router = Router();
   router.get('/', handleList(context, SAVED_FILTERS));
-  router.post('/', handleCreate(context, saveFilter));
+  router.post('/', handleCreate(context, SAVED_FILTERS, saveFilter));
   return router;
 }

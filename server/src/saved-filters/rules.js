@@ -1,4 +1,4 @@
-import { assertCanChangeOwnRecord, clampUpdatedAt } from '@waydesk/domain';
+import { assertCanChangeOwnRecord } from '@waydesk/domain';
 import { CUSTOMERS } from '../customers/sql.js';
 import { createReferenceError, findRow, insertRecord, updateRecord } from '../sync/records.js';
 import { SAVED_FILTERS } from './sql.js';
@@ -13,6 +13,7 @@ export async function saveFilter(write, body) {
 
   const row = await findRow(write, SAVED_FILTERS, filter.id);
   if (!row) return insertRecord(write, SAVED_FILTERS, filter);
-  if (row.record.updatedAt > clampUpdatedAt(filter.updatedAt, write.nowMs)) return row.record;
+  // Not clamped: once the server's clock has been set back, the stored filter is dated after the present.
+  if (Date.parse(row.record.updatedAt) > Date.parse(filter.updatedAt)) return row.record;
   return updateRecord(write, SAVED_FILTERS, row.record, { changes: filter, updatedAt: filter.updatedAt });
 }

@@ -14,5 +14,4 @@ export const SAVED_FILTERS = defineRecordTable({
     sort: PLAIN,
   },
   idColumn: 'user_id',
-  isPerUser: true,
 });

@@ -6,6 +6,6 @@ import { SIGNATURES } from './sql.js';
 export function createSignatureRoutes(context) {
   const router = Router();
   router.get('/', handleList(context, SIGNATURES));
-  router.post('/', handleCreate(context, signOffTicket));
+  router.post('/', handleCreate(context, SIGNATURES, signOffTicket));
   return router;
 }

@@ -1,25 +1,36 @@
-import { assertCanSignOffTicket } from '@waydesk/domain';
+import { assertCanSignOffTicket, clampUpdatedAt, findLatestSignature, mergeSignOff } from '@waydesk/domain';
+import { settleConflicts, storeConflicts } from '../conflicts/rules.js';
 import { assertMediaExists } from '../media/rules.js';
-import { createReferenceError, findRow, getLaterInstant, insertRecord, updateRecord } from '../sync/records.js';
+import { createReferenceError, findRow, getReferencedRecord, insertRecord, updateRecord } from '../sync/records.js';
 import { TICKETS } from '../tickets/sql.js';
 import { SIGNATURES } from './sql.js';
 
-export async function signOffTicket(write, { reopen, ...body }) {
+export async function signOffTicket(write, { reopen, baseValues, ...body }) {
   const ticketRow = await findRow(write, TICKETS, body.ticketId);
   if (!ticketRow) throw createReferenceError('ticketId', body.ticketId);
   assertCanSignOffTicket({ ticket: ticketRow.record, reopen });
   await assertMediaExists(write, 'imageKey', [body.imageKey]);
 
-  const signature = await insertRecord(write, SIGNATURES, {
-    updatedAt: body.signedAt,
-    ...body,
-    userId: write.member.userId,
-  });
-  await updateRecord(write, TICKETS, ticketRow.record, {
-    changes: { status: 'resolved', signatureId: signature.id },
-    updatedAt: signature.updatedAt,
-    // A status edit that was made before the sign-off, and arrives after it, must not undo it.
-    fieldUpdatedAt: { status: getLaterInstant(signature.updatedAt, ticketRow.fieldUpdatedAt.status) },
-  });
+  const { userId } = write.member;
+  const signedAt = clampUpdatedAt(body.signedAt, write.nowMs);
+  const signature = await insertRecord(write, SIGNATURES, { updatedAt: signedAt, ...body, signedAt, userId });
+  await resolveTicket(write, ticketRow, signature, { userId, updatedAt: signature.updatedAt, reopen, baseValues });
   return signature;
+}
+
+async function resolveTicket(write, ticketRow, signature, signOff) {
+  const previousSignature = await getReferencedRecord(write, SIGNATURES, 'signatureId', ticketRow.record.signatureId);
+  const changes = {
+    status: 'resolved',
+    signatureId: findLatestSignature([previousSignature ?? signature, signature]).id,
+  };
+  const { fieldEdits, losses } = mergeSignOff(ticketRow, signOff);
+
+  const ticket = await updateRecord(write, TICKETS, ticketRow.record, {
+    changes,
+    updatedAt: signOff.updatedAt,
+    fieldEdits,
+  });
+  await settleConflicts(write, ticket.id, { resource: 'tickets', changes, baseValues: signOff.baseValues });
+  await storeConflicts(write, TICKETS, ticket, losses);
 }

@@ -47,7 +47,7 @@ export function runDeskWrite({ pool, clock }, request, work) {
 }
 
 function createWrite({ client, request, counters, nowMs }) {
-  const changedRecords = [];
+  const changedRecords = new Map();
   return {
     client,
     deskId: request.deskId,
@@ -66,7 +66,7 @@ function createWrite({ client, request, counters, nowMs }) {
       return counters.lastTicketNumber;
     },
     trackRecord(table, record) {
-      changedRecords.push({ resource: table.resource, record });
+      changedRecords.set(`${table.resource}/${record.id}`, { resource: table.resource, record });
       return record;
     },
   };

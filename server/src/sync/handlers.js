@@ -1,4 +1,7 @@
+import { assertValidFields, PER_USER_RESOURCES, RuleError } from '@waydesk/domain';
 import { runDeskWrite } from './deskWrite.js';
+import { createDuplicateError, findRow } from './records.js';
+import { addStatusAuthor } from './refusals.js';
 
 // Each function returns the Express handler of one kind of resource route.
 
@@ -13,39 +16,62 @@ export function handleList({ pool }, table) {
 }
 
 /** @param {(write: object, body: object) => Promise<object>} createRecord */
-export function handleCreate(context, createRecord) {
-  return handleWrite(context, 201, (write, request) => createRecord(write, request.body));
+export function handleCreate(context, table, createRecord) {
+  return handleWrite(context, 201, async (write, { body }) => {
+    assertValidFields(table.resource, body);
+    try {
+      return await createRecord(write, body);
+    } catch (error) {
+      // A repeat whose Idempotency-Key has expired must learn that it was stored, whatever would refuse it by now.
+      const isRepeat = error instanceof RuleError && !table.isPerUser && (await findRow(write, table, body.id));
+      throw isRepeat ? createDuplicateError(table, body.id) : error;
+    }
+  });
 }
 
 /** @param {(write: object, id: string, body: object) => Promise<object>} updateRecord */
-export function handleUpdate(context, updateRecord) {
-  return handleWrite(context, 200, (write, request) => updateRecord(write, request.params.id, request.body));
+export function handleUpdate(context, table, updateRecord) {
+  return handleWrite(context, 200, (write, { params, body }) => {
+    assertValidFields(table.resource, body);
+    return updateRecord(write, params.id, body);
+  });
 }
 
-/** @param {(write: object, id: string) => Promise<void>} deleteRecord */
+/** @param {(write: object, id: string, query: object) => Promise<object|undefined>} deleteRecord */
 export function handleDelete(context, deleteRecord) {
-  return handleWrite(context, 204, (write, request) => deleteRecord(write, request.params.id));
+  return handleWrite(context, 200, (write, { params, query }) => deleteRecord(write, params.id, query));
 }
 
+/** A write that returns no record is answered with 204. */
 function handleWrite(context, status, applyRequest) {
   return async (request, response) => {
     const { member } = response.locals;
     const key = request.get('Idempotency-Key');
-    const idempotency = key && { key, requestLine: `${request.method} ${request.originalUrl}` };
+    const idempotency = key && { key, requestLine: `${request.method} ${request.originalUrl.split('?')[0]}` };
 
     const body = await runDeskWrite(context, { deskId: member.deskId, member, idempotency }, async (write) => {
-      const record = await applyRequest(write, request);
-      return record ? JSON.stringify({ ...record, relatedRecords: groupRelatedRecords(write, record) }) : null;
+      try {
+        const record = await applyRequest(write, request);
+        return record ? JSON.stringify({ ...record, relatedRecords: groupRelatedRecords(write, record) }) : null;
+      } catch (error) {
+        await addStatusAuthor(write, error);
+        throw error;
+      }
     });
-    response.status(status).type('json').send(body);
+    response
+      .status(body ? status : 204)
+      .type('json')
+      .send(body);
   };
 }
 
 function groupRelatedRecords(write, mainRecord) {
   const relatedRecords = {};
-  for (const { resource, record } of write.changedRecords) {
+  for (const { resource, record } of write.changedRecords.values()) {
     // changedAt is unique within a desk, while an id is unique only within its resource.
-    if (record.changedAt === mainRecord.changedAt) continue;
+    const isMainRecord = record.changedAt === mainRecord.changedAt;
+    // A write can store a conflict of another member.
+    if (isMainRecord || PER_USER_RESOURCES.includes(resource)) continue;
     relatedRecords[resource] ??= [];
     relatedRecords[resource].push(record);
   }

@@ -24,11 +24,11 @@ export function buildPageQuery({ name, columns, selectList, deletedAtSql, isPerU
       LIMIT $3
     ), page AS (
       SELECT
-        string_agg(row_to_json(record)::text, ',') FILTER (WHERE NOT is_deleted) AS items,
-        json_agg(record.id) FILTER (WHERE is_deleted) AS deleted_ids,
+        string_agg(row_to_json(selected)::text, ',') FILTER (WHERE NOT is_deleted) AS items,
+        json_agg(selected.id) FILTER (WHERE is_deleted) AS deleted_ids,
         json_agg(DISTINCT ${parentIdSql}) FILTER (WHERE is_deleted AND ${parentIdSql} IS NOT NULL) AS parent_ids,
         max(changed_at) AS last_changed_at
-      FROM candidates, LATERAL (SELECT ${selectList.join(', ')}) record
+      FROM candidates, LATERAL (SELECT ${selectList.join(', ')}) selected
       WHERE coalesce(byte_offset, 0) < ${LIMITS.listPageBytes.max}
     )
     SELECT format(

@@ -1,3 +1,4 @@
+import { PER_USER_RESOURCES } from '@waydesk/domain';
 import { prepareStatement } from '../database/statement.js';
 import { INSTANT, PLAIN } from './fieldTypes.js';
 import { buildPageQuery } from './pageQuery.js';
@@ -9,9 +10,8 @@ import { buildPageQuery } from './pageQuery.js';
  * @param {string} definition.resource route name
  * @param {Record<string, import('./fieldTypes.js').FieldType>} definition.fields all but id, deskId, updatedAt and changedAt
  * @param {string} [definition.idColumn]
- * @param {boolean} [definition.isMergeable] has field_updated_at
+ * @param {boolean} [definition.isMergeable] has field_edits
  * @param {boolean} [definition.isDeletable] has deleted_at
- * @param {boolean} [definition.isPerUser] a member lists only the row with their user_id
  * @param {string} [definition.parentIdSql] what a deleted row adds to `deletedParentIds`
  */
 export function defineRecordTable(definition) {
@@ -22,31 +22,48 @@ export function defineRecordTable(definition) {
   );
   const writableColumns = columns.filter((column) => !column.isReadOnly);
   const selectList = columns.map((column) => `${column.select?.(column.name) ?? column.name} AS "${column.field}"`);
-  const recordSql = `(SELECT row_to_json(record) FROM (SELECT ${selectList.join(', ')}) record)`;
+  const recordSql = `(SELECT row_to_json(selected) FROM (SELECT ${selectList.join(', ')}) selected)`;
   const deletedAtSql = isDeletable ? 'deleted_at' : 'NULL::timestamptz';
+  const rowSql = `${recordSql} AS record, ${deletedAtSql} AS "deletedAt", ${isMergeable ? 'field_edits' : 'NULL'} AS "fieldEdits"`;
   const keySql = `${idColumn} = $1 AND desk_id = $2`;
 
   // The parameters of INSERT and UPDATE are the writable columns in order, so id is $1 and deskId is $2.
-  const assignments = writableColumns.map((column, index) => `${column.name} = $${index + 1}`).slice(2);
-  if (isMergeable) assignments.push(`field_updated_at = field_updated_at || $${writableColumns.length + 1}`);
+  const columnNames = [...writableColumns.map((column) => column.name), ...(isMergeable ? ['field_edits'] : [])];
+  const assignments = columnNames.map(buildAssignment).slice(2);
+  const deletionAssignments = ['deleted_at', 'changed_at', ...(isMergeable ? ['field_edits'] : [])].map(
+    (columnName, index) => buildAssignment(columnName, index + 2),
+  );
 
-  const table = { ...definition, name, columns, writableColumns, selectList, recordSql, deletedAtSql };
+  const isPerUser = PER_USER_RESOURCES.includes(resource);
+  const table = {
+    ...definition,
+    name,
+    columns,
+    writableColumns,
+    selectList,
+    recordSql,
+    rowSql,
+    deletedAtSql,
+    isPerUser,
+  };
   return {
     ...table,
     selectPage: prepareStatement(buildPageQuery(table)),
-    selectRow: prepareStatement(`
-      SELECT ${recordSql} AS record, ${deletedAtSql} AS "deletedAt",
-        ${isMergeable ? 'field_updated_at' : 'NULL'} AS "fieldUpdatedAt"
-      FROM ${name} WHERE ${keySql}`),
+    selectRow: prepareStatement(`SELECT ${rowSql} FROM ${name} WHERE ${keySql}`),
     insertRow: prepareStatement(`
-      INSERT INTO ${name} (${writableColumns.map((column) => column.name).join(', ')})
-      VALUES (${writableColumns.map((column, index) => `$${index + 1}`).join(', ')})
+      INSERT INTO ${name} (${columnNames.join(', ')})
+      VALUES (${columnNames.map((columnName, index) => `$${index + 1}`).join(', ')})
       ON CONFLICT (${idColumn}, desk_id) DO NOTHING RETURNING ${recordSql} AS record`),
     updateRow: prepareStatement(`
       UPDATE ${name} SET ${assignments.join(', ')} WHERE ${keySql} RETURNING ${recordSql} AS record`),
     setDeletedAt: prepareStatement(`
-      UPDATE ${name} SET deleted_at = $3, changed_at = $4 WHERE ${keySql} RETURNING ${recordSql} AS record`),
+      UPDATE ${name} SET ${deletionAssignments.join(', ')} WHERE ${keySql} RETURNING ${recordSql} AS record`),
   };
+}
+
+/** The parameter of field_edits has only the entries to replace. */
+function buildAssignment(columnName, parameterIndex) {
+  return `${columnName} = ${columnName === 'field_edits' ? 'field_edits || ' : ''}$${parameterIndex + 1}`;
 }
 
 function convertToSnakeCase(field) {

@@ -6,8 +6,8 @@ import { TASKS } from './sql.js';
 export function createTaskRoutes(context) {
   const router = Router();
   router.get('/', handleList(context, TASKS));
-  router.post('/', handleCreate(context, createTask));
-  router.patch('/:id', handleUpdate(context, updateTask));
+  router.post('/', handleCreate(context, TASKS, createTask));
+  router.patch('/:id', handleUpdate(context, TASKS, updateTask));
   router.delete('/:id', handleDelete(context, deleteTask));
   return router;
 }

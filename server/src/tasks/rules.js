@@ -1,5 +1,7 @@
 import { assertCanChangeTask } from '@waydesk/domain';
-import { deleteRecord, findRecordToDelete, insertRecord, mergePatch, savePatch } from '../sync/records.js';
+import { deleteRecord } from '../sync/deletions.js';
+import { mergePatch, savePatch } from '../sync/patches.js';
+import { insertRecord } from '../sync/records.js';
 import { getReferencedTicket, recordTicketActivity } from '../tickets/rules.js';
 import { TASKS } from './sql.js';
 
@@ -20,21 +22,21 @@ export async function updateTask(write, id, body) {
   const patch = await mergePatch(write, TASKS, id, body);
   const { record: task, changes } = patch;
   const ticket = await getReferencedTicket(write, task);
-  assertCanChangeTask({ ticket, task, changes });
+  assertCanChangeTask({ ticket, task, changes: patch.isRestore ? undefined : changes });
 
   if ('done' in changes || 'doneAt' in changes) changes.doneAt = getDoneAt({ ...task, ...changes }, patch.updatedAt);
   await recordTicketActivity(write, ticket, body.updatedAt);
   return savePatch(write, patch);
 }
 
-export async function deleteTask(write, id) {
-  const task = await findRecordToDelete(write, TASKS, id);
-  if (!task) return;
-  const ticket = await getReferencedTicket(write, task);
-  assertCanChangeTask({ ticket });
-
-  await deleteRecord(write, TASKS, id);
-  await recordTicketActivity(write, ticket);
+export function deleteTask(write, id, query) {
+  return deleteRecord(write, TASKS, id, query, {
+    async beforeDelete(task) {
+      const ticket = await getReferencedTicket(write, task);
+      assertCanChangeTask({ ticket });
+      await recordTicketActivity(write, ticket, query.updatedAt);
+    },
+  });
 }
 
 function getDoneAt(task, updatedAt) {

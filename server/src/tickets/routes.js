@@ -6,7 +6,7 @@ import { TICKETS } from './sql.js';
 export function createTicketRoutes(context) {
   const router = Router();
   router.get('/', handleList(context, TICKETS));
-  router.post('/', handleCreate(context, createTicket));
-  router.patch('/:id', handleUpdate(context, updateTicket));
+  router.post('/', handleCreate(context, TICKETS, createTicket));
+  router.patch('/:id', handleUpdate(context, TICKETS, updateTicket));
   return router;
 }

@@ -1,8 +1,10 @@
 import { assertCanUpdateTicket, hasChangedField } from '@waydesk/domain';
-import { ensureCustomerExists } from '../customers/rules.js';
+import { storeConflicts } from '../conflicts/rules.js';
 import { announceAssignment, assertCanAssignMember } from '../members/rules.js';
 import { MEMBERS } from '../members/sql.js';
-import { getReferencedRecord, insertRecord, mergePatch, savePatch, updateRecord } from '../sync/records.js';
+import { mergePatch, savePatch } from '../sync/patches.js';
+import { getReferencedRecord, insertRecord, updateRecord } from '../sync/records.js';
+import { ensureCustomerExists } from '../sync/restoration.js';
 import { TICKETS } from './sql.js';
 
 export async function createTicket(write, body) {
@@ -18,6 +20,11 @@ export async function createTicket(write, body) {
     number: write.issueTicketNumber(),
     status: 'new',
   });
+  if (assignee?.removedAt) {
+    const lostValues = { assigneeId: assignee.id };
+    const loss = { userId: write.member.userId, kind: 'edit', lostValues, replacedAt: assignee.removedAt };
+    await storeConflicts(write, TICKETS, ticket, [loss]);
+  }
   announceAssignment(write, ticket.assigneeId, { type: 'ticket_assigned', ticketId: ticket.id });
   return ticket;
 }

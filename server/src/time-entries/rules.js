@@ -1,5 +1,6 @@
 import { assertCanChangeTimeEntry } from '@waydesk/domain';
-import { deleteRecord, findRecordToDelete, mergePatch, savePatch } from '../sync/records.js';
+import { deleteRecord } from '../sync/deletions.js';
+import { mergePatch, savePatch } from '../sync/patches.js';
 import { getReferencedTicket, recordTicketActivity } from '../tickets/rules.js';
 import { insertEntry } from '../visits/entries.js';
 import { TIME_ENTRIES } from './sql.js';
@@ -11,18 +12,19 @@ export function createTimeEntry(write, body) {
 export async function updateTimeEntry(write, id, body) {
   const patch = await mergePatch(write, TIME_ENTRIES, id, body);
   const ticket = await getReferencedTicket(write, patch.record);
-  assertCanChangeTimeEntry({ member: write.member, timeEntry: patch.record, ticket, changes: patch.changes });
+  const changes = patch.isRestore ? undefined : patch.changes;
+  assertCanChangeTimeEntry({ member: write.member, timeEntry: patch.record, ticket, changes });
 
   await recordTicketActivity(write, ticket, body.updatedAt);
   return savePatch(write, patch);
 }
 
-export async function deleteTimeEntry(write, id) {
-  const timeEntry = await findRecordToDelete(write, TIME_ENTRIES, id);
-  if (!timeEntry) return;
-  const ticket = await getReferencedTicket(write, timeEntry);
-  assertCanChangeTimeEntry({ member: write.member, timeEntry, ticket });
-
-  await deleteRecord(write, TIME_ENTRIES, id);
-  await recordTicketActivity(write, ticket);
+export function deleteTimeEntry(write, id, query) {
+  return deleteRecord(write, TIME_ENTRIES, id, query, {
+    async beforeDelete(timeEntry) {
+      const ticket = await getReferencedTicket(write, timeEntry);
+      assertCanChangeTimeEntry({ member: write.member, timeEntry, ticket });
+      await recordTicketActivity(write, ticket, query.updatedAt);
+    },
+  });
 }

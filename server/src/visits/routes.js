@@ -7,12 +7,12 @@ import { arriveAtVisit, cancelVisit, completeVisit, startTravel } from './transi
 export function createVisitRoutes(context) {
   const router = Router();
   router.get('/', handleList(context, VISITS));
-  router.post('/', handleCreate(context, createVisit));
-  router.patch('/:id', handleUpdate(context, updateVisit));
+  router.post('/', handleCreate(context, VISITS, createVisit));
+  router.patch('/:id', handleUpdate(context, VISITS, updateVisit));
   router.delete('/:id', handleDelete(context, deleteVisit));
-  router.post('/:id/start-travel', handleUpdate(context, startTravel));
-  router.post('/:id/arrive', handleUpdate(context, arriveAtVisit));
-  router.post('/:id/complete', handleUpdate(context, completeVisit));
-  router.post('/:id/cancel', handleUpdate(context, cancelVisit));
+  router.post('/:id/start-travel', handleUpdate(context, VISITS, startTravel));
+  router.post('/:id/arrive', handleUpdate(context, VISITS, arriveAtVisit));
+  router.post('/:id/complete', handleUpdate(context, VISITS, completeVisit));
+  router.post('/:id/cancel', handleUpdate(context, VISITS, cancelVisit));
   return router;
 }

@@ -5,9 +5,12 @@ import {
   createValidationError,
   hasChangedField,
 } from '@waydesk/domain';
-import { ensureCustomerExists } from '../customers/rules.js';
 import { announceAssignment, assertCanAssignMember } from '../members/rules.js';
-import { deleteRecord, findRecordToDelete, insertRecord, mergePatch, savePatch } from '../sync/records.js';
+import { MEMBERS } from '../members/sql.js';
+import { deleteRecord } from '../sync/deletions.js';
+import { mergePatch, savePatch } from '../sync/patches.js';
+import { getReferencedRecord, insertRecord } from '../sync/records.js';
+import { ensureCustomerExists } from '../sync/restoration.js';
 import { getReferencedTicket } from '../tickets/rules.js';
 import { moveVisitEntriesToTicket } from './entries.js';
 import { hasVisitEntries, VISITS } from './sql.js';
@@ -28,19 +31,23 @@ export async function updateVisit(write, id, body) {
   if (hasChangedField(visit, changes, 'customerId')) await ensureCustomerExists(write, changes.customerId);
 
   const ticket = await getReferencedTicket(write, { ...visit, ...changes });
-  const hasEntries = await hasVisitEntries(write, id);
-  assertCanUpdateVisit({ member: write.member, visit, changes, ticket, hasEntries });
+  const [hasEntries, technician] = await Promise.all([
+    hasVisitEntries(write, id),
+    getReferencedRecord(write, MEMBERS, 'technicianId', visit.technicianId),
+  ]);
+  assertCanUpdateVisit({ member: write.member, visit, changes, ticket, hasEntries, technician });
 
   if (hasChangedField(visit, changes, 'technicianId')) await assignTechnician(write, id, changes.technicianId);
   if (hasChangedField(visit, changes, 'ticketId')) await moveVisitEntriesToTicket(write, id, changes.ticketId);
   return savePatch(write, patch);
 }
 
-export async function deleteVisit(write, id) {
-  const visit = await findRecordToDelete(write, VISITS, id);
-  if (!visit) return;
-  assertCanDeleteVisit({ member: write.member, visit, hasEntries: await hasVisitEntries(write, id) });
-  await deleteRecord(write, VISITS, id);
+export function deleteVisit(write, id, query) {
+  return deleteRecord(write, VISITS, id, query, {
+    async beforeDelete(visit) {
+      assertCanDeleteVisit({ member: write.member, visit, hasEntries: await hasVisitEntries(write, id) });
+    },
+  });
 }
 
 async function assignTechnician(write, visitId, technicianId) {

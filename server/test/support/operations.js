@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { removeMember } from '../../src/admin/members.js';
+import { listRecords } from './client.js';
 import {
   buildBody,
   buildImage,
@@ -9,6 +10,7 @@ import {
   createVisit,
   getInstant,
   postSignature,
+  updateRecord,
   uploadImage,
 } from './factories.js';
 import { resolveReference } from './openapi.js';
@@ -16,7 +18,7 @@ import { createTeam } from './testServer.js';
 
 /** Creates a desk with one record of each resource, and a removed member. */
 export async function createPopulatedDesk(server) {
-  const { desk, manager, colleague } = await createTeam(server);
+  const { desk, manager, technician, colleague } = await createTeam(server);
   await removeMember(server, desk.id, colleague.email);
   const ticket = await createTicket(manager, { status: 'in_progress' });
   const { id: ticketId, customerId } = ticket;
@@ -33,6 +35,7 @@ export async function createPopulatedDesk(server) {
     recordIds[resource] = (await createRecord(manager, resource, { ticketId })).id;
   }
 
+  recordIds.conflicts = await createConflict(manager, technician);
   const { userId } = manager;
   const references = {
     customerId,
@@ -44,6 +47,14 @@ export async function createPopulatedDesk(server) {
     photoKeys: [imageKey],
   };
   return { manager, removedMember: colleague, recordIds, references, cursors: await fetchCursors(manager) };
+}
+
+async function createConflict(author, otherMember) {
+  const { id } = await createRecord(author, 'customers');
+  await updateRecord(otherMember, 'customers', id, { notes: 'Rear door', updatedAt: getInstant('10:00') });
+  await updateRecord(author, 'customers', id, { notes: 'Front door' });
+  const [conflict] = await listRecords(author, 'conflicts');
+  return conflict.id;
 }
 
 /** Sends a valid request for `operation` that names the records of `desk`. */

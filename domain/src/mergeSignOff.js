@@ -1,0 +1,41 @@
+import { getLaterInstant, listAuthorLosses } from './mergeFields.js';
+import { isTicketOpen } from './tickets.js';
+
+/** @returns {object|undefined} the signature with the latest `signedAt`; a tie goes to the last of `signatures` */
+export function findLatestSignature(signatures) {
+  return signatures.reduce(
+    (latest, signature) => (latest && getSigningTime(latest) > getSigningTime(signature) ? latest : signature),
+    undefined,
+  );
+}
+
+/**
+ * A sign-off always resolves its ticket.
+ * @param {import('./mergeFields.js').Row} ticketRow
+ * @param {{ userId: string, updatedAt: string, reopen?: boolean, baseValues?: { status?: string } }} signOff
+ * @returns {{ fieldEdits: object, losses: import('./mergeFields.js').Loss[] }} as `mergeFields` does
+ */
+export function mergeSignOff(ticketRow, { userId, updatedAt, reopen, baseValues }) {
+  const { record: ticket, fieldEdits } = ticketRow;
+  const { status: seenStatus = ticket.status } = baseValues ?? {};
+  const isStatusUnseen = seenStatus !== ticket.status || fieldEdits.status?.updatedAt > updatedAt;
+  const isKnowinglyReopened = reopen && !isTicketOpen(ticket);
+  const lostFields = isStatusUnseen && !isKnowinglyReopened ? ['status'] : [];
+  const earlierAuthorIds = ticket.status === 'resolved' ? (fieldEdits.status?.authorIds ?? []) : [];
+
+  return {
+    fieldEdits: {
+      status: {
+        // A status edit that was made before the sign-off, and arrives after it, must not undo it.
+        updatedAt: getLaterInstant(updatedAt, fieldEdits.status?.updatedAt),
+        authorIds: [...new Set([...earlierAuthorIds, userId])],
+      },
+    },
+    losses: listAuthorLosses(ticketRow, lostFields, { resource: 'tickets', userId, updatedAt }),
+  };
+}
+
+// Release 1.0 stored the phone's time, which can be after the server received the signature.
+function getSigningTime({ signedAt, changedAt }) {
+  return changedAt < signedAt ? changedAt : signedAt;
+}

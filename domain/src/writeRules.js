@@ -1,0 +1,61 @@
+import { assertCanDeleteContract, assertCanDeleteCustomer, assertCanSaveContract } from './customers.js';
+import { assertCanChangeEntry, assertCanChangeTimeEntry } from './entries.js';
+import { assertCanChangeOwnRecord } from './members.js';
+import { assertCanChangeTask, assertCanSignOffTicket, assertCanUpdateTicket } from './tickets.js';
+import { assertCanCreateVisit, assertCanDeleteVisit, assertCanUpdateVisit } from './visits.js';
+import {
+  assertCanArrive,
+  assertCanCancelVisit,
+  assertCanCompleteVisit,
+  assertCanStartTravel,
+} from './visitTransitions.js';
+
+const VISIT_ASSERTIONS = {
+  create: assertCanCreateVisit,
+  update: assertCanUpdateVisit,
+  delete: assertCanDeleteVisit,
+  'start-travel': assertCanStartTravel,
+  arrive: assertCanArrive,
+  complete: assertCanCompleteVisit,
+  cancel: assertCanCancelVisit,
+};
+
+/**
+ * Calls the assertion of any kind of write.
+ * @param {object} write
+ * @param {object} write.record the current record, or the new one for a creation
+ * @param {object} [write.changes] the changed fields, or the body of a visit action
+ * @param {object} related what the assertion reads: `ticket`; for a customer `ticketCount` and `visitCount`; for a
+ *   visit `technician`, `hasEntries` and `activeVisit`
+ */
+export function assertCanWrite({ member, kind, resource, record, changes }, related) {
+  const { ticket } = related;
+  switch (resource) {
+    case 'members':
+    case 'saved-filters':
+    case 'conflicts':
+      return assertCanChangeOwnRecord({ member, userId: record.userId });
+    case 'customers':
+      return kind === 'delete' ? assertCanDeleteCustomer({ customer: record, ...related }) : undefined;
+    case 'contracts':
+      if (kind === 'delete') return assertCanDeleteContract({ member });
+      return assertCanSaveContract({ member, contract: { ...record, ...changes } });
+    case 'tickets':
+      return kind === 'update' ? assertCanUpdateTicket({ ticket: record, changes }) : undefined;
+    case 'tasks':
+      return assertCanChangeTask({ ticket, task: record, changes });
+    case 'comments':
+    case 'costs':
+      return assertCanChangeEntry({ entry: record, ticket, changes });
+    case 'time-entries':
+      return assertCanChangeTimeEntry({ member, timeEntry: record, ticket, changes });
+    case 'signatures':
+      return assertCanSignOffTicket({ ticket, reopen: record.reopen });
+    case 'visits': {
+      const { occurredAt, customerId } = changes ?? {};
+      return VISIT_ASSERTIONS[kind]({ member, visit: record, changes, occurredAt, customerId, ...related });
+    }
+    default:
+      return undefined;
+  }
+}
