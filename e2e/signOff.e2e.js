@@ -214,7 +214,7 @@ test('"Reopen and send" delivers a sign-off that was queued while the ticket was
   await takeSignOff(page, SIGNER_NAME);
   await api.updateRecord('tickets', ticket.id, { status: 'closed' });
   await phone.goOnline();
-  await expect(page.getByText('This ticket was closed before the sign-off arrived.')).toBeVisible();
+  await expect(page.getByText('This ticket was closed by Maya Reyes before the sign-off arrived.')).toBeVisible();
 
   await page.getByRole('button', { name: 'Reopen and send' }).click();
 

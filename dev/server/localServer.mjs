@@ -1,5 +1,6 @@
 import { createApiClient, signInByMail } from './apiClient.mjs';
 import { queryDatabase } from './database.mjs';
+import { createDatabaseBackup } from './databaseBackup.mjs';
 import { startMailReceiver } from './mailReceiver.mjs';
 import { addRecordFactories } from './recordFactories.mjs';
 import { runAdminCommand, startServerProcess } from './serverProcess.mjs';
@@ -48,6 +49,12 @@ export async function startLocalServer(baseEnvironment) {
     );
   }
 
+  /** Restores the result of `createBackup` by the documented steps. */
+  async function restoreBackup(backup) {
+    await backup.restore();
+    await runAdminCommand(environment, 'invalidate-caches');
+  }
+
   return {
     apiUrl,
     apiPort: Number(environment.PORT),
@@ -60,6 +67,8 @@ export async function startLocalServer(baseEnvironment) {
     signIn,
     connectMember,
     expireSessions,
+    createBackup: () => createDatabaseBackup(databaseUrl),
+    restoreBackup,
     async stop() {
       await serverProcess.stop();
       await mailReceiver.stop();

@@ -48,11 +48,21 @@ async function createTestDesk(server, { name = 'Northside IT', currency = 'USD',
     return server.runAdminCommand('remove-member', { desk: desk.identifier, email: member.email });
   }
 
+  /** Also adds a member again who was removed. */
+  function setRole(member, role) {
+    return server.runAdminCommand('add-member', {
+      desk: desk.identifier,
+      email: member.email,
+      name: member.displayName,
+      role,
+    });
+  }
+
   const [manager, technician] = await Promise.all([
     server.connectMember(desk, ownerEmail, { isLinked }),
     addMember({ displayName: 'Sam Okoro' }),
   ]);
-  return { ...desk, manager, technician, addMember, removeMember };
+  return { ...desk, manager, technician, addMember, removeMember, setRole };
 }
 
 /**

@@ -7,17 +7,24 @@ import { createProblemError } from '../fakes/backend/problemResponse';
  */
 export function createTestNetwork(targetAdapter) {
   const requests = [];
+  const problemCodes = [];
   let faults = [];
 
   function addFault(pattern, count, send) {
     faults.push({ pattern, remainingCount: count, send });
   }
 
+  function recordProblem(error) {
+    const body = error.response?.data;
+    if (body) problemCodes.push((typeof body === 'string' ? JSON.parse(body) : body).code);
+    throw error;
+  }
+
   async function adapter(config) {
     const label = `${config.method.toUpperCase()} ${config.url.replace(/^\/desks\/[^/]+(?=\/)/, '')}`;
     requests.push({ label, config });
     const fault = faults.find(({ pattern, remainingCount }) => remainingCount > 0 && label.match(pattern));
-    if (!fault) return targetAdapter(config);
+    if (!fault) return targetAdapter(config).catch(recordProblem);
     fault.remainingCount -= 1;
     return fault.send(config);
   }
@@ -63,7 +70,16 @@ export function createTestNetwork(targetAdapter) {
     return requests.map(({ label }) => label).filter((label) => label.match(pattern));
   }
 
-  return { adapter, requests, failRequests, loseResponses, holdNextRequest, clearFaults, listRequests };
+  return {
+    adapter,
+    requests,
+    failRequests,
+    loseResponses,
+    holdNextRequest,
+    clearFaults,
+    listRequests,
+    listProblemCodes: () => problemCodes,
+  };
 }
 
 export function createNetworkError(config) {

@@ -1,4 +1,5 @@
 import { addDays, startOfDay } from 'date-fns';
+import { excludeRefused } from './refusedRecords';
 import { compareByPlannedStart, isVisitFinished } from './visitOrder';
 
 /**
@@ -54,6 +55,9 @@ function getDayBounds(instant) {
 }
 
 function buildGroup(kind, dayStart, visits) {
-  const totalKm = visits.reduce((sum, visit) => sum + visit.mileageKm + (visit.returnMileageKm ?? 0), 0);
+  const totalKm = excludeRefused(visits).reduce(
+    (sum, visit) => sum + visit.mileageKm + (visit.returnMileageKm ?? 0),
+    0,
+  );
   return { kind, dayStart, visits, mileageKm: Math.round(totalKm * 10) / 10 };
 }

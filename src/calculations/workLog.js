@@ -51,17 +51,24 @@ export function addPeriodsToDay(unit, day, periodCount) {
  * @param {WorkLogFilter} filter
  * @returns {import('./workItems').WorkItem[]} latest first
  */
-export function selectWorkItems({ tickets, visits, timeEntries, costs }, { firstDay, lastDay, userId, customerId }) {
-  const range = getDayRange(firstDay, lastDay);
+export function selectWorkItems({ tickets, visits, timeEntries, costs }, filter) {
+  const range = getDayRange(filter.firstDay, filter.lastDay);
   const parents = { ticketsById: indexById(tickets), visitsById: indexById(visits) };
   const items = [
     ...timeEntries.filter(({ start }) => isInRange(start, range)).map((entry) => buildTimeItem(entry, parents)),
     ...costs.filter(({ createdAt }) => isInRange(createdAt, range)).map((cost) => buildCostItem(cost, parents)),
-    ...visits.flatMap((visit) => buildTripItems(visit, parents)).filter((trip) => isInRange(trip.occurredAt, range)),
+    ...visits.flatMap((visit) => buildTripItems(visit, parents)),
   ];
-  return items
-    .filter((item) => (!userId || item.userId === userId) && (!customerId || item.customerId === customerId))
-    .sort(compareByLatestOccurrence);
+  return items.filter(createWorkLogPredicate(filter)).sort(compareByLatestOccurrence);
+}
+
+/** @param {WorkLogFilter} filter */
+export function createWorkLogPredicate({ firstDay, lastDay, userId, customerId }) {
+  const range = getDayRange(firstDay, lastDay);
+  return (item) =>
+    isInRange(item.occurredAt, range) &&
+    (!userId || item.userId === userId) &&
+    (!customerId || item.customerId === customerId);
 }
 
 /**

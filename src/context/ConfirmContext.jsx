@@ -10,11 +10,16 @@ export function ConfirmProvider({ children }) {
 
   const confirm = useCallback((options) => {
     return new Promise((resolve) => {
-      function closeDialog(isConfirmed) {
+      function closeDialog(result) {
         setDialogProps(null);
-        resolve(isConfirmed);
+        resolve(result);
       }
-      setDialogProps({ ...options, onConfirm: () => closeDialog(true), onCancel: () => closeDialog(false) });
+      setDialogProps({
+        ...options,
+        onConfirm: () => closeDialog(true),
+        onCancel: () => closeDialog(false),
+        onAlternative: () => closeDialog(options.alternative.result),
+      });
     });
   }, []);
 
@@ -31,7 +36,10 @@ export function PendingConfirmDialog() {
   return dialogProps && <ConfirmDialog {...dialogProps} />;
 }
 
-/** Returns `confirm(options)`, which shows a ConfirmDialog with those props and resolves to a boolean. */
+/**
+ * Returns `confirm(options)`, which shows a ConfirmDialog with those props. It resolves to a boolean, or to the
+ * `result` of `options.alternative`.
+ */
 export function useConfirm() {
   return useContext(ConfirmContext);
 }

@@ -1,3 +1,5 @@
+import { calculateWorkMinutes } from '@waydesk/domain';
+
 const TEXT_FIELDS = ['displayName', 'name', 'title', 'text', 'description', 'body', 'signerName', 'role', 'address'];
 const TRAILING_TEXT_FIELDS = ['phone', 'email', 'note', 'notes'];
 
@@ -44,12 +46,14 @@ export function createChangeFormatters({ t, formatters, currency }) {
     const isNamedByBaseRecord = kind !== 'create' && ['tasks', 'costs', 'time-entries'].includes(resource);
     const values = { ...(isNamedByBaseRecord && baseRecord), ...payload };
     const time = values.occurredAt ?? values.signedAt ?? values.start;
+    const minutes =
+      kind === 'complete' ? calculateWorkMinutes(baseRecord.arrivedAt, payload.occurredAt) : values.minutes;
     const distanceKm = values.mileageKm ?? values.returnMileageKm;
 
     const figures = [
       time && formatters.formatDateTime(time),
       values.plannedStart && formatters.formatDayAndTimeRange(values.plannedStart, values.plannedEnd),
-      values.minutes && formatters.formatDuration(values.minutes),
+      minutes && formatters.formatDuration(minutes),
       distanceKm && formatters.formatDistance(distanceKm),
       resource === 'comments' && files.length > 0 && t('photoCount', { count: files.length }),
       values.unitPrice && formatters.formatCostCalculation(values, currency),
@@ -62,15 +66,14 @@ export function createChangeFormatters({ t, formatters, currency }) {
     return lines.filter(Boolean).join('\n');
   }
 
-  function formatRefusal({ resource, lastError }) {
-    const { code, details } = lastError;
-    const status = details.ticketStatus ?? details.fromStatus;
-    const reason = t([`refusal.${code}.${status ?? resource}`, `refusal.${code}.default`], {
-      defaultValue: formatters.formatError(lastError),
-    });
-    if (code === 'file_missing') return reason;
-    return `${reason} ${t([`safe.${resource}`, 'safe.default'])}`;
+  /** Names the record that an edit or deletion changes. */
+  function formatRecordName({ resource, baseRecord, references }, subject) {
+    const customer = subject.customer?.name ?? t('subject.unknownCustomer');
+    const ticket = subject.ticket ? formatters.formatTicketLabel(subject.ticket) : t('subject.unknownTicket');
+    const parent = references.visitId ? t('subject.visit', { customer }) : ticket;
+    const name = baseRecord.name ?? baseRecord.text ?? baseRecord.description;
+    return t(`record.${resource}`, { customer, ticket, parent, name });
   }
 
-  return { formatChangeTitle, formatChangeContent, formatRefusal };
+  return { formatChangeTitle, formatChangeContent, formatRecordName };
 }

@@ -5,7 +5,8 @@ const AMBIGUOUS_PATTERN = /^-?[1-9]\d{0,2}([.,])\d{3}$/;
 function buildDecimalString(sign, integerDigits, fractionDigits = '') {
   const integerPart = integerDigits.replace(/\D/g, '').replace(/^0+/, '') || '0';
   const fractionPart = fractionDigits.replace(/0+$/, '');
-  return fractionPart ? `${sign}${integerPart}.${fractionPart}` : `${sign}${integerPart}`;
+  const magnitude = fractionPart ? `${integerPart}.${fractionPart}` : integerPart;
+  return magnitude === '0' ? magnitude : `${sign}${magnitude}`;
 }
 
 /** Converts typed text with a decimal point or comma to a decimal string such as "12.5", or null if invalid. */

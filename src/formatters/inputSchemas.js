@@ -1,4 +1,5 @@
 import { mixed, string } from 'yup';
+import { findDecimalProblem, findTextProblem, removeControlCharacters } from '@waydesk/domain';
 import { isAmbiguousDecimal, parseDecimal } from './decimalInput';
 
 /** Returns a Yup message that the field translates when it renders. */
@@ -6,15 +7,17 @@ export function createMessage(key, values) {
   return { key, values };
 }
 
-/** Takes an entry of `LIMITS`, casts to trimmed text, and is required when `min` is above 0. */
+/**
+ * Takes an entry of `LIMITS`, casts to trimmed text without control characters, and is required when `min` is above 0.
+ */
 export function createTextSchema({ min = 0, max, isRequired = min > 0, requiredKey = 'validation.required' }) {
-  const schema = string().trim().max(max, createMessage('validation.maxLength', { max }));
-  const requiredSchema = isRequired ? schema.required(createMessage(requiredKey)) : schema;
-  return requiredSchema.test(
-    'min',
-    createMessage('validation.minLength', { min }),
-    (text) => !text || text.length >= min,
-  );
+  return string()
+    .transform((text) => (typeof text === 'string' ? removeControlCharacters(text).trim() : text))
+    .test('text', (text, { createError }) => {
+      if (!text) return !isRequired || createError({ message: createMessage(requiredKey) });
+      const problem = findTextProblem(text, { min, max });
+      return problem === null || createError({ message: createMessage(`validation.${problem}`, { min, max }) });
+    });
 }
 
 export function createEmailSchema(options) {
@@ -38,18 +41,14 @@ function findDecimalError(text, decimalSeparator, { isRequired = true, min = 0, 
     const values = { whole: text.replace(/[.,]/, ''), fraction: text.replace(/[.,]/, decimalSeparator) };
     return createMessage('validation.ambiguousNumber', values);
   }
-  if ((decimal.split('.')[1] ?? '').length > decimals) {
-    return createMessage(decimals === 0 ? 'validation.wholeNumber' : 'validation.maxDecimals', {
-      count: decimals,
-    });
+  const problem = findDecimalProblem(decimal, { min, max, decimals });
+  if (problem === 'maxDecimals') {
+    return createMessage(decimals === 0 ? 'validation.wholeNumber' : 'validation.maxDecimals', { count: decimals });
   }
-  if (min > 0 && Number(decimal) <= 0) {
+  if (problem === 'min' && min > 0 && Number(decimal) <= 0) {
     return createMessage('validation.positive');
   }
-  if (Number(decimal) < min) {
-    return createMessage('validation.min', { min });
-  }
-  return Number(decimal) > max ? createMessage('validation.max', { max }) : null;
+  return problem && createMessage(`validation.${problem}`, { min, max });
 }
 
 /**

@@ -81,6 +81,7 @@ export function createNumberFormatters({ locale, distanceUnit }) {
     decimalSeparator,
     distanceUnit,
     formatNumber,
+    formatQuantity,
     formatMoney,
     formatCostCalculation,
     formatHours,

@@ -3,12 +3,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@context/WorkspaceContext';
 import { getChangeSubject } from '@repositories/changeSubjectRepository';
+import { isUserWork } from '@sync/operation';
 import { showToast } from './toast';
 import { useChangeFormatters } from './useChangeFormatters';
 import { useFormatters } from './useFormatters';
 import { useRecordNavigation } from './useRecordNavigation';
 
-/** Shows assignments, refusals and replaced edits as toasts. They wait while a customer holds the phone to sign. */
+/** Shows assignments and refusals as toasts. They wait while a customer holds the phone to sign. */
 export function useSyncNotices() {
   const workspace = useWorkspace();
   const navigation = useNavigation();
@@ -67,9 +68,8 @@ function useToastBuilder() {
   return async function buildToast({ type, ticketId, visitId, operation }) {
     if (type === 'ticket_assigned') return buildTicketToast(ticketId);
     if (type === 'visit_assigned') return buildVisitToast(visitId);
-    if (!operation || operation.resource === 'saved-filters') return null;
+    if (!operation || !isUserWork(operation)) return null;
     const message = formatChangeTitle(operation, await getChangeSubject(workspace, operation));
-    if (type === 'edit_superseded') return { type: 'info', title: t('notice.superseded'), message };
     return { type: 'error', title: t('notice.failed'), message, onPress: () => navigation.navigate('Sync') };
   };
 }

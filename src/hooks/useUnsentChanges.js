@@ -2,20 +2,15 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useWorkspace } from '@context/WorkspaceContext';
 import { getChangeSubject } from '@repositories/changeSubjectRepository';
 import { getQueuedPhotoBytes } from '@repositories/comments/commentRepository';
-import {
-  discardOperation,
-  listFailedChanges,
-  listWaitingChanges,
-  recoverOperation,
-} from '@repositories/recovery/recoveryRepository';
-import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
+import { listFailedChanges, listWaitingChanges } from '@repositories/recovery/failedChanges';
+import { useWorkspaceQuery } from './useWorkspaceQuery';
 
 function useOperations() {
   const { queue } = useWorkspace();
   return useSyncExternalStore(queue.subscribe, queue.listOperations);
 }
 
-/** @returns {import('@repositories/recovery/recoveryRepository').FailedChange[]} of one record, or of all */
+/** @returns {import('@repositories/recovery/failedChanges').FailedChange[]} of one record, or of all */
 export function useFailedChanges(scope) {
   return listFailedChanges(useOperations(), scope);
 }
@@ -43,18 +38,6 @@ export function useChangeSubject(operation) {
     resources: ['tickets', 'visits', 'customers'],
     read: (workspace) => getChangeSubject(workspace, operation),
   }).data;
-}
-
-export function useReadChangeSubject() {
-  return useWorkspaceCommand(getChangeSubject);
-}
-
-export function useRecoverOperation() {
-  return useWorkspaceCommand(recoverOperation);
-}
-
-export function useDiscardOperation() {
-  return useWorkspaceCommand(discardOperation);
 }
 
 export function useDownloadAgain() {

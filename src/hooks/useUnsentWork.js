@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@context/ServicesContext';
 import { useSession } from '@context/SessionContext';
@@ -13,15 +13,16 @@ import {
 } from '@repositories/session/unsentWorkRepository';
 import { useFormatters } from './useFormatters';
 
-/** `data` is the desks that the signed-in user left on this phone with unsent work. */
+/** Returns the desks, apart from the open one, that the signed-in user left on this phone with unsent work. */
 export function useDesksWithUnsentWork() {
   const services = useServices();
-  const { user } = useSession();
-  return useQuery({
+  const { user, desk: openDesk } = useSession();
+  const { data: desks = [] } = useQuery({
     queryKey: ['unsent-work', user.id],
     queryFn: () => listDesksWithUnsentWork(services, user.id),
     staleTime: 0,
   });
+  return desks.filter(({ id }) => id !== openDesk?.id);
 }
 
 /** The signed-in user's unsent work for `desk`, which is not open. `items` is empty while loading. */
@@ -31,6 +32,7 @@ export function useUnsentWork(desk) {
   const formatters = useFormatters();
   const services = useServices();
   const { user } = useSession();
+  const queryClient = useQueryClient();
   const scope = { userId: user.id, deskId: desk.id };
   const { data, isError, refetch } = useQuery({
     queryKey: ['unsent-work', user.id, desk.id],
@@ -49,7 +51,7 @@ export function useUnsentWork(desk) {
 
   async function deleteItems() {
     await deleteUnsentWork(services, scope);
-    await refetch();
+    await queryClient.invalidateQueries({ queryKey: ['unsent-work', user.id] });
   }
 
   return { items, isError, refetch, shareItems, deleteItems };

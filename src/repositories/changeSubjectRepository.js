@@ -6,15 +6,33 @@ import { findRecord } from './recordQueries';
  * @typedef {{ ticket: object|null, visit: object|null, customer: object|null }} ChangeSubject
  */
 
-/** @returns {Promise<ChangeSubject>} */
+const REFERENCED_RESOURCES = {
+  assigneeId: 'members',
+  technicianId: 'members',
+  changedBy: 'members',
+  replacedBy: 'members',
+  customerId: 'customers',
+  ticketId: 'tickets',
+};
+
+/** @returns {Promise<ChangeSubject>} the operation's own copy stands in for a record that no longer exists */
 export async function getChangeSubject(workspace, operation) {
-  const visitId = getOperationVisitId(operation);
-  const visit = await findRecord(workspace, 'visits', visitId);
-  // The queued copy comes first, because the visit may since have been deleted or moved to another customer.
-  const customerId = operation.references.customerId ?? operation.baseRecord?.customerId ?? visit?.customerId;
-  return {
-    visit,
-    ticket: await findRecord(workspace, 'tickets', getOperationTicketId(operation)),
-    customer: await findRecord(workspace, 'customers', customerId),
-  };
+  const { references, baseRecord, parentRecords = {} } = operation;
+  const visit = (await findRecord(workspace, 'visits', getOperationVisitId(operation))) ?? parentRecords.visits ?? null;
+  const ticket =
+    (await findRecord(workspace, 'tickets', getOperationTicketId(operation))) ?? parentRecords.tickets ?? null;
+  // The queued copy comes first, because the visit may since have been moved to another customer.
+  const customerId = references.customerId ?? baseRecord?.customerId ?? (visit ?? ticket)?.customerId;
+  const customer = (await findRecord(workspace, 'customers', customerId)) ?? parentRecords.customers ?? null;
+  return { visit, ticket, customer };
+}
+
+/** @returns {Promise<Map<string, object>>} the members, customers and tickets that the id fields of `valueSets` name */
+export async function readReferencedRecords(workspace, valueSets) {
+  const records = await Promise.all(
+    valueSets.flatMap((values) =>
+      Object.entries(REFERENCED_RESOURCES).map(([field, resource]) => findRecord(workspace, resource, values?.[field])),
+    ),
+  );
+  return new Map(records.filter(Boolean).map((record) => [record.id, record]));
 }

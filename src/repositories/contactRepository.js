@@ -1,6 +1,6 @@
 /** @typedef {{ name: string, role?: string, phone?: string|null, email?: string|null }} ContactValues */
 
-import { createRecord, deleteRecord, updateRecord } from './recordOperations';
+import { createRecord, deleteRecord, updateRecord } from './recordCommands';
 import { listCustomerRecords, requireRecord } from './recordQueries';
 
 /** Lists a customer's contacts by name. */

@@ -7,11 +7,11 @@
  * @property {string} hourlyRate a decimal string
  */
 
-import Big from 'big.js';
 import { compareByLatestStart } from '@calculations/contractTerm';
 import { assertCanDeleteContract, assertCanSaveContract } from '@waydesk/domain';
 import { getCurrentMember } from './memberRepository';
-import { createRecord, deleteRecord, getChangedFields, updateRecord } from './recordOperations';
+import { createRecord, deleteRecord, updateRecord } from './recordCommands';
+import { getChangedFields } from './recordOperations';
 import { listCustomerRecords, requireRecord } from './recordQueries';
 
 /** Lists a customer's contracts, the latest start first. */
@@ -37,10 +37,8 @@ export async function createContract(workspace, customerId, values) {
 export async function updateContract(workspace, contract, values) {
   const currentContract = await requireRecord(workspace, 'contracts', contract.id);
   const changes = getChangedFields('contracts', contract, values);
-  // "85" and "85.00" are one value. Sent as a change, it would overwrite another manager's correction.
-  if (changes.hourlyRate && new Big(changes.hourlyRate).eq(contract.hourlyRate)) delete changes.hourlyRate;
   assertCanSaveContract({ member: await getCurrentMember(workspace), contract: { ...currentContract, ...changes } });
-  await updateRecord(workspace, 'contracts', currentContract, changes);
+  await updateRecord(workspace, 'contracts', contract, changes);
 }
 
 export async function deleteContract(workspace, contract) {

@@ -1,8 +1,9 @@
 /** @typedef {{ name: string, address?: string, phone?: string|null, notes?: string }} CustomerValues */
 
+import { excludeRefused } from '@calculations/refusedRecords';
 import { normalizeSearchText } from '@calculations/searchText';
-import { assertCanDeleteCustomer, isTicketOpen } from '@waydesk/domain';
-import { createRecord, deleteRecord, updateRecord } from './recordOperations';
+import { assertCanDeleteCustomer, getLaterInstant, isTicketOpen } from '@waydesk/domain';
+import { createRecord, deleteRecord, updateRecord } from './recordCommands';
 import { assertResourcesAreDownloaded, listCustomerRecords, requireRecord } from './recordQueries';
 
 // `listRecords` returns the same array until a customer changes, so a ticket change does not repeat the sort.
@@ -22,7 +23,7 @@ export async function listCustomers(workspace) {
 export async function listCustomerRows(workspace) {
   const [customers, tickets] = await Promise.all([listCustomers(workspace), workspace.records.listRecords('tickets')]);
   const openTicketCounts = new Map();
-  for (const { customerId } of tickets.filter(isTicketOpen)) {
+  for (const { customerId } of excludeRefused(tickets).filter(isTicketOpen)) {
     openTicketCounts.set(customerId, (openTicketCounts.get(customerId) ?? 0) + 1);
   }
   return customers.map((customer) => ({
@@ -65,6 +66,18 @@ export function deleteCustomer(workspace, customerId) {
   return workspace.runExclusive(async () => {
     const customer = await requireRecord(workspace, 'customers', customerId);
     await assertCustomerIsDeletable(workspace, customer);
-    await deleteRecord(workspace, 'customers', customer);
+    await deleteRecord(workspace, 'customers', customer, await getCustomerDeletionBase(workspace, customer));
   });
+}
+
+/**
+ * @returns {Promise<{ baseChangedAt?: string }>} the latest change that the phone has of the customer and its children
+ */
+export async function getCustomerDeletionBase(workspace, customer) {
+  const [contacts, contracts] = await Promise.all([
+    listCustomerRecords(workspace, 'contacts', customer.id),
+    listCustomerRecords(workspace, 'contracts', customer.id),
+  ]);
+  const changeTimes = [customer, ...contacts, ...contracts].map(({ changedAt }) => changedAt).filter(Boolean);
+  return changeTimes.length > 0 ? { baseChangedAt: changeTimes.reduce(getLaterInstant) } : {};
 }

@@ -4,6 +4,7 @@
  */
 
 import { compareStrings } from '@calculations/compareStrings';
+import { excludeRefused } from '@calculations/refusedRecords';
 import { assertCanChangeEntry } from '@waydesk/domain';
 import { requireRecord } from './recordQueries';
 
@@ -38,7 +39,7 @@ export async function hasVisitEntries(workspace, visitId) {
   const entryLists = await Promise.all(
     ENTRY_RESOURCES.map((resource) => workspace.records.listChildRecords(resource, [visitId])),
   );
-  return entryLists.some((entries) => entries.length > 0);
+  return entryLists.some((entries) => excludeRefused(entries).length > 0);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { calculateCustomerInsights } from '@calculations/customerInsights';
+import { excludeRefused } from '@calculations/refusedRecords';
 import { listEntriesOf } from './entryRepository';
 import { listCustomerRecords } from './recordQueries';
 
@@ -15,5 +16,12 @@ export async function getCustomerInsights(workspace, customerId, today) {
     listEntriesOf(workspace, 'time-entries', { tickets, visits }),
     listEntriesOf(workspace, 'costs', { tickets, visits }),
   ]);
-  return calculateCustomerInsights({ tickets, visits, contracts, timeEntries, costs }, today);
+  const acceptedRecords = {
+    tickets: excludeRefused(tickets),
+    visits: excludeRefused(visits),
+    contracts: excludeRefused(contracts),
+    timeEntries: excludeRefused(timeEntries),
+    costs: excludeRefused(costs),
+  };
+  return calculateCustomerInsights(acceptedRecords, today);
 }

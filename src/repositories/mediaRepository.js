@@ -1,3 +1,5 @@
+import { isFileIntact } from '@sync/operationDelivery';
+
 /**
  * Resolves to a displayable URI, downloading the image if the phone does not have it.
  * @param {import('@sync/mediaCache').ImageVariant} variant
@@ -12,6 +14,6 @@ export async function readImageBase64(workspace, key, variant) {
 
 /** @param {import('@sync/operation').QueuedFile[]} files */
 export async function filterExistingFiles(workspace, files) {
-  const uris = await Promise.all(files.map(({ path }) => workspace.services.fileStorage.getFileUri(path)));
-  return files.filter((_, index) => uris[index] !== null);
+  const results = await Promise.all(files.map((file) => isFileIntact(workspace.services.fileStorage, file)));
+  return files.filter((_, index) => results[index]);
 }

@@ -1,4 +1,4 @@
-import { updateRecord } from './recordOperations';
+import { updateRecord } from './recordCommands';
 import { requireRecord } from './recordQueries';
 
 /** Includes removed members, whose names stay on their past work. */

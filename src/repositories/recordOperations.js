@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { getFieldGroup } from '@waydesk/domain';
+import { getFieldGroup, hasChangedField } from '@waydesk/domain';
 
 const RESOURCES_WITH_CREATION_TIME = ['customers', 'tickets', 'comments', 'costs'];
 
@@ -38,15 +38,19 @@ export function buildCreateOperation(workspace, resource, fields, { files, baseR
   return buildOperation(workspace, { kind: 'create', resource, record, baseRecord, payload, files });
 }
 
-/** `changes` is sent as it is; see `getChangedFields`. */
+/**
+ * `changes` is sent as it is; see `getChangedFields`. `baseRecord` has the values that the user saw in those fields.
+ */
 export function buildUpdateOperation(workspace, resource, baseRecord, changes) {
   const payload = { ...changes, updatedAt: workspace.getEditTime(baseRecord) };
   const record = { ...baseRecord, ...changes };
   return buildOperation(workspace, { kind: 'update', resource, record, baseRecord, payload });
 }
 
-function buildDeleteOperation(workspace, resource, baseRecord) {
-  return buildOperation(workspace, { kind: 'delete', resource, record: baseRecord, baseRecord });
+/** @param {{ baseChangedAt?: string }} [query] by default the `changedAt` of `baseRecord` */
+export function buildDeleteOperation(workspace, resource, baseRecord, query) {
+  const payload = { ...query, updatedAt: workspace.getEditTime(baseRecord) };
+  return buildOperation(workspace, { kind: 'delete', resource, record: baseRecord, baseRecord, payload });
 }
 
 /** @param {'start-travel'|'arrive'|'complete'|'cancel'} kind */
@@ -57,27 +61,11 @@ export function buildVisitActionOperation(workspace, kind, visit, body) {
 
 /** @returns {object} the entries of `values` that differ from `record`, with the fields that are merged with them */
 export function getChangedFields(resource, record, values) {
-  const changedFields = Object.keys(values).filter((field) => values[field] !== record[field]);
+  const changedFields = Object.keys(values).filter((field) => hasChangedField(record, values, field));
   const fields = changedFields.flatMap((field) => getFieldGroup(resource, field));
   return Object.fromEntries(fields.map((field) => [field, field in values ? values[field] : record[field]]));
 }
 
-/** @returns {Promise<string>} the new record's id, once the operation is stored */
-export async function createRecord(workspace, resource, fields, options) {
-  // An entry keeps a copy of its visit, from which "Save as a new visit" rebuilds one that was deleted meanwhile.
-  const visit = fields.visitId ? await workspace.records.getRecord('visits', fields.visitId) : undefined;
-  const operation = buildCreateOperation(workspace, resource, fields, { baseRecord: visit, ...options });
-  await workspace.queue.enqueueOperations([operation]);
-  return operation.recordId;
-}
-
-/** `record` is what the user saw when they began to edit, so a field that they left alone is never sent. */
-export async function updateRecord(workspace, resource, record, values) {
-  const changes = getChangedFields(resource, record, values);
-  if (Object.keys(changes).length === 0) return;
-  await workspace.queue.enqueueOperations([buildUpdateOperation(workspace, resource, record, changes)]);
-}
-
-export async function deleteRecord(workspace, resource, record) {
-  await workspace.queue.enqueueOperations([buildDeleteOperation(workspace, resource, record)]);
+export function changePayload(operation, changes) {
+  return { ...operation, payload: { ...operation.payload, ...changes } };
 }

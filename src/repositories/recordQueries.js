@@ -1,8 +1,16 @@
+import { getParentId, isChildResource } from '@services/storage/partitioning';
 import { RuleError } from '@waydesk/domain';
 
 /** Resolves to null when `id` is not set or the record is absent. */
 export async function findRecord(workspace, resource, id) {
   return id ? workspace.records.getRecord(resource, id) : null;
+}
+
+/** Resolves to the current version of `copy`, which can be of a child resource, or to null. */
+export async function findCurrentRecord(workspace, resource, copy) {
+  if (!isChildResource(resource)) return workspace.records.getRecord(resource, copy.id);
+  const siblings = await workspace.records.listChildRecords(resource, [getParentId(copy)]);
+  return siblings.find(({ id }) => id === copy.id) ?? null;
 }
 
 /** Rejects with `record_not_found` for a record that has been deleted since the screen showed it. */

@@ -1,15 +1,25 @@
 import { compareStrings } from '@calculations/compareStrings';
+import { excludeRefused } from '@calculations/refusedRecords';
 import { buildWorkSummary } from '@calculations/workSummary';
 import { StorageError } from '@services/storage/storageError';
+import { getOperationVisitId } from '@sync/operation';
+import { findHeldOperationIds } from '@sync/operationDependencies';
 import { assertCanSignOffTicket, isTicketSignable, LIMITS, RuleError } from '@waydesk/domain';
 import { ENTRY_RESOURCES, listEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
-import { createId, createRecord } from './recordOperations';
+import { createRecord } from './recordCommands';
+import { createId } from './recordOperations';
 import { assertResourcesAreDownloaded, requireRecord } from './recordQueries';
 import { listTasks } from './taskRepository';
 import { updateTicket } from './ticketRepository';
+import { listTicketVisits } from './visitRepository';
 
-/** @typedef {{ ticket: object, workSummary: import('@calculations/workSummary').WorkSummary }} SignOffDraft */
+/**
+ * @typedef {object} SignOffDraft
+ * @property {object} ticket
+ * @property {import('@calculations/workSummary').WorkSummary} workSummary
+ * @property {string[]} unsentOperationIds the operations that the summary shows and the server may still refuse
+ */
 
 export const WORK_SUMMARY_RESOURCES = ['members', 'customers', 'tickets', 'visits', 'tasks', ...ENTRY_RESOURCES];
 
@@ -22,21 +32,42 @@ export async function listSignatures(workspace, ticketId) {
   return signatures.sort((first, second) => compareStrings(first.signedAt, second.signedAt)).reverse();
 }
 
-/** @returns {Promise<SignOffDraft|null>} the ticket's current work, unsent changes included; null without the ticket */
+/**
+ * @returns {Promise<SignOffDraft|null>} the ticket's work, with pending and without refused changes; null without the
+ * ticket
+ */
 export async function getSignOffDraft(workspace, ticketId) {
   const ticket = await workspace.records.getRecord('tickets', ticketId);
   if (!ticket) return null;
+  const unsentOperationIds = await listUnsentWorkIds(workspace, ticketId);
   const [customer, technician, members, tasks, comments, timeEntries, costs] = await Promise.all([
     requireRecord(workspace, 'customers', ticket.customerId),
     getCurrentMember(workspace),
     workspace.records.listRecords('members'),
-    listTasks(workspace, ticketId),
-    listEntries(workspace, 'comments', { ticketId }),
-    listEntries(workspace, 'time-entries', { ticketId }),
-    listEntries(workspace, 'costs', { ticketId }),
+    listTasks(workspace, ticketId).then(excludeRefused),
+    listEntries(workspace, 'comments', { ticketId }).then(excludeRefused),
+    listEntries(workspace, 'time-entries', { ticketId }).then(excludeRefused),
+    listEntries(workspace, 'costs', { ticketId }).then(excludeRefused),
   ]);
   const records = { customer, ticket, technician, members, tasks, comments, timeEntries, costs };
-  return { ticket, workSummary: buildWorkSummary({ desk: workspace.desk, ...records }) };
+  return { ticket, workSummary: buildWorkSummary({ desk: workspace.desk, ...records }), unsentOperationIds };
+}
+
+async function listUnsentWorkIds(workspace, ticketId) {
+  const visitIds = (await listTicketVisits(workspace, ticketId)).map(({ id }) => id);
+  const operations = workspace.queue.listOperations();
+  const heldIds = findHeldOperationIds(operations);
+  return operations
+    .filter((operation) => !heldIds.has(operation.id) && affectsSummary(operation))
+    .filter(
+      (operation) => operation.references.ticketId === ticketId || visitIds.includes(getOperationVisitId(operation)),
+    )
+    .map(({ id }) => id);
+}
+
+function affectsSummary({ kind, resource, payload }) {
+  if (resource === 'comments') return !payload.internal;
+  return kind === 'complete' || ['tasks', 'time-entries', 'costs'].includes(resource);
 }
 
 /**
@@ -46,27 +77,37 @@ export async function getSignOffDraft(workspace, ticketId) {
 export async function startSignOff(workspace, ticketId) {
   assertResourcesAreDownloaded(workspace, WORK_SUMMARY_RESOURCES);
   await requireRecord(workspace, 'tickets', ticketId);
-  const { ticket, workSummary } = await getSignOffDraft(workspace, ticketId);
-  assertSummaryFitsRequest(workSummary);
-  if (isTicketSignable(ticket)) return { ticket, workSummary };
-  await updateTicket(workspace, ticket, { status: 'in_progress' });
-  return { ticket: await requireRecord(workspace, 'tickets', ticketId), workSummary };
+  const draft = await getSignOffDraft(workspace, ticketId);
+  assertSummaryFitsRequest(draft.workSummary);
+  if (isTicketSignable(draft.ticket)) return draft;
+  await updateTicket(workspace, draft.ticket, { status: 'in_progress' });
+  return { ...draft, ticket: await requireRecord(workspace, 'tickets', ticketId) };
 }
 
 /**
  * Stores the image and queues the signature. The status is checked on the draft's ticket: if another member changed it
  * while the customer signed, the signature is still stored, and "Reopen and send" delivers it after the refusal.
+ * It rejects with `summary_outdated` if the server has refused part of the summary meanwhile.
  * @param {SignOffDraft} draft
  * @param {{ signerName: string, imageBase64: string }} signature `imageBase64` is a PNG
  * @returns {Promise<string>} the signature's id
  */
-export async function signOffTicket(workspace, { ticket, workSummary }, { signerName, imageBase64 }) {
+export async function signOffTicket(workspace, draft, { signerName, imageBase64 }) {
+  const { ticket, workSummary } = draft;
   assertCanSignOffTicket({ ticket });
+  assertSummaryIsNotRefused(workspace, draft);
   const image = await storeImage(workspace, imageBase64);
-  const signedAt = workspace.getCurrentTime();
+  // The latest signature is the current one, so a phone's wrong clock must not date it.
+  const signedAt = workspace.getEditTime();
   const fields = { ticketId: ticket.id, signerName, imageKey: image.key, signedAt, workSummary };
-  const baseRecord = (await workspace.records.getRecord('tickets', ticket.id)) ?? ticket;
+  const baseRecord = { ...ticket, ...(await workspace.records.getRecord('tickets', ticket.id)), status: ticket.status };
   return createRecord(workspace, 'signatures', fields, { files: [image], baseRecord });
+}
+
+function assertSummaryIsNotRefused(workspace, { unsentOperationIds }) {
+  const heldIds = findHeldOperationIds(workspace.queue.listOperations());
+  const refusedId = unsentOperationIds.find((id) => heldIds.has(id));
+  if (refusedId) throw new RuleError('summary_outdated', `workSummary includes refused operation ${refusedId}`);
 }
 
 async function storeImage(workspace, imageBase64) {

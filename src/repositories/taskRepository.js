@@ -1,6 +1,6 @@
 import { compareStrings } from '@calculations/compareStrings';
 import { assertCanChangeTask } from '@waydesk/domain';
-import { createRecord, deleteRecord, updateRecord } from './recordOperations';
+import { createRecord, deleteRecord, updateRecord } from './recordCommands';
 import { requireRecord } from './recordQueries';
 
 /** In the order in which they were added. */

@@ -2,7 +2,9 @@ import { buildTicketIndex, compareByLatestUpdate } from '@calculations/ticketInd
 import { assertCanUpdateTicket, assertCanUpdateVisit, isTicketOpen } from '@waydesk/domain';
 import { hasVisitEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
-import { buildCreateOperation, buildUpdateOperation, getChangedFields, updateRecord } from './recordOperations';
+import { enqueueOperations } from './operationQueueing';
+import { updateRecord } from './recordCommands';
+import { buildCreateOperation, buildUpdateOperation, getChangedFields } from './recordOperations';
 import { listCustomerRecords, requireRecord } from './recordQueries';
 
 export async function getTicketIndex(workspace) {
@@ -35,7 +37,7 @@ export function createTicket(workspace, { visitId, ...values }) {
     const fields = { customerId: customer.id, title, description, priority, assigneeId };
     const creation = buildCreateOperation(workspace, 'tickets', fields);
     const linkOperations = visit ? [await buildVisitLinkOperation(workspace, visit, creation.payload)] : [];
-    await workspace.queue.enqueueOperations([creation, ...linkOperations]);
+    await enqueueOperations(workspace, [creation, ...linkOperations]);
     return creation.recordId;
   });
 }
@@ -49,7 +51,7 @@ export function updateTicket(workspace, ticket, values) {
     const currentTicket = await requireRecord(workspace, 'tickets', ticket.id);
     const changes = getChangedFields('tickets', ticket, values);
     assertCanUpdateTicket({ ticket: currentTicket, changes });
-    await updateRecord(workspace, 'tickets', currentTicket, changes);
+    await updateRecord(workspace, 'tickets', ticket, changes);
   });
 }
 

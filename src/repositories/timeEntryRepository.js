@@ -3,7 +3,7 @@
 import { assertCanChangeTimeEntry } from '@waydesk/domain';
 import { resolveEntryParent } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
-import { createRecord, deleteRecord, updateRecord } from './recordOperations';
+import { createRecord, deleteRecord, updateRecord } from './recordCommands';
 import { requireRecord } from './recordQueries';
 
 /**

@@ -9,6 +9,7 @@ import {
   isVisitActive,
 } from '@waydesk/domain';
 import { getCurrentMember } from './memberRepository';
+import { enqueueOperations } from './operationQueueing';
 import { buildCreateOperation, buildUpdateOperation, buildVisitActionOperation, createId } from './recordOperations';
 import { requireRecord } from './recordQueries';
 import { resendFinishedVisits } from './recovery/resendFinishedVisits';
@@ -18,8 +19,8 @@ import { readGpsMileageKm } from './tracking/trackRepository';
 export async function findActiveVisit(workspace) {
   const visits = await workspace.records.listRecords('visits');
   const activeVisits = visits.filter((visit) => visit.technicianId === workspace.userId && isVisitActive(visit));
-  // A start that the server refused shows as active too, next to the visit that caused the refusal.
-  return activeVisits.find((visit) => visit.syncState !== 'failed') ?? activeVisits[0] ?? null;
+  // A visit whose creation was refused can be active next to one that another phone started.
+  return activeVisits.find((visit) => !visit.isRefused) ?? activeVisits[0] ?? null;
 }
 
 /** Stores, in one step, the operations that `buildOperations({member, visit, currentTime})` returns. */
@@ -29,7 +30,7 @@ function runVisitCommand(workspace, visitId, buildOperations) {
     const visit = await requireRecord(workspace, 'visits', visitId);
     const currentTime = clampEventTime(visit, workspace.services.clock.now());
     const operations = await buildOperations({ member, visit, currentTime });
-    await workspace.queue.enqueueOperations(operations.filter(Boolean));
+    await enqueueOperations(workspace, operations.filter(Boolean));
   });
 }
 
@@ -105,17 +106,18 @@ export function cancelVisit(workspace, visitId, { reason } = {}) {
   });
 }
 
-export function saveManualMileage(workspace, visitId, mileageKm) {
-  return runVisitCommand(workspace, visitId, ({ member, visit }) => {
+/** @param {object} seenVisit the visit as the user saw it */
+export function saveManualMileage(workspace, seenVisit, mileageKm) {
+  return runVisitCommand(workspace, seenVisit.id, ({ member, visit }) => {
     assertCanEditVisit(member, visit);
-    return [buildManualMileageOperation(workspace, visit, mileageKm)];
+    return [buildManualMileageOperation(workspace, seenVisit, mileageKm)];
   });
 }
 
 /** `returnMileageKm` null removes the return trip. */
-export function saveReturnMileage(workspace, visitId, returnMileageKm) {
-  return runVisitCommand(workspace, visitId, ({ member, visit }) => {
+export function saveReturnMileage(workspace, seenVisit, returnMileageKm) {
+  return runVisitCommand(workspace, seenVisit.id, ({ member, visit }) => {
     assertCanEditVisit(member, visit);
-    return [buildUpdateOperation(workspace, 'visits', visit, { returnMileageKm })];
+    return [buildUpdateOperation(workspace, 'visits', seenVisit, { returnMileageKm })];
   });
 }

@@ -16,7 +16,8 @@ import { sortUnfinishedFirst } from '@calculations/visitOrder';
 import { assertCanCreateVisit, assertCanDeleteVisit, assertCanUpdateVisit } from '@waydesk/domain';
 import { hasVisitEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
-import { createRecord, deleteRecord, getChangedFields, updateRecord } from './recordOperations';
+import { createRecord, deleteRecord, updateRecord } from './recordCommands';
+import { getChangedFields } from './recordOperations';
 import { findRecord, listCustomerRecords, requireRecord } from './recordQueries';
 
 function listVisits(workspace) {
@@ -77,8 +78,9 @@ export async function updateVisit(workspace, originalVisit, values) {
     changes,
     ticket: await findRecord(workspace, 'tickets', { ...visit, ...changes }.ticketId),
     hasEntries: await hasVisitEntries(workspace, visit.id),
+    technician: await findRecord(workspace, 'members', visit.technicianId),
   });
-  await updateRecord(workspace, 'visits', visit, changes);
+  await updateRecord(workspace, 'visits', originalVisit, changes);
 }
 
 /** Links a ticket to a visit that has none, in any status. The visit's entries follow. */

@@ -1,6 +1,7 @@
 /** @typedef {import('@calculations/workLog').WorkLogFilter} WorkLogFilter */
 
 import { indexById } from '@calculations/indexById';
+import { excludeRefused } from '@calculations/refusedRecords';
 import { selectWorkItems } from '@calculations/workLog';
 import { buildWorkLogCsv, buildWorkLogFileName } from '@formatters/workLogCsv';
 import { isManager, RuleError } from '@waydesk/domain';
@@ -10,7 +11,7 @@ import { assertResourcesAreDownloaded } from './recordQueries';
 export const WORK_LOG_RESOURCES = ['members', 'customers', 'contracts', 'tickets', 'visits', 'time-entries', 'costs'];
 
 /**
- * `items` are latest first.
+ * `items` are latest first, and leave out refused work.
  * @param {WorkLogFilter} filter
  */
 export async function getWorkLog(workspace, filter) {
@@ -18,7 +19,7 @@ export async function getWorkLog(workspace, filter) {
   if (filter.userId !== member.userId && !isManager(member)) {
     throw new RuleError('manager_required', `role ${member.role} cannot read the work log of userId ${filter.userId}`);
   }
-  const { listRecords } = workspace.records;
+  const listRecords = async (resource) => excludeRefused(await workspace.records.listRecords(resource));
   const [members, customers, contracts, tickets, visits, timeEntries, costs] = await Promise.all([
     listRecords('members'),
     listRecords('customers'),

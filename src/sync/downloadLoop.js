@@ -10,7 +10,17 @@ export const ESSENTIAL_RESOURCES = ['members', 'saved-filters', 'customers', 'vi
 const DOWNLOAD_ORDER = [...new Set([...ESSENTIAL_RESOURCES, ...RESOURCES])];
 
 /** Brings the cache up to date. With nothing changed, a run is one request. */
-export function createDownloadLoop({ apiClient, cache, deskId, clock, canSend, onProgress, onSuccess, onError }) {
+export function createDownloadLoop({
+  apiClient,
+  cache,
+  deskId,
+  clock,
+  canSend,
+  onProgress,
+  onStart,
+  onSuccess,
+  onError,
+}) {
   const downloadTask = createCoalescedTask(downloadChanges, handleFailure);
   let isClearRequested = false;
   let failureCount = 0;
@@ -41,6 +51,7 @@ export function createDownloadLoop({ apiClient, cache, deskId, clock, canSend, o
   async function downloadChanges() {
     cancelRetry();
     if (!canSend()) return;
+    onStart();
     setProgress({ resource: null, recordCount: 0 });
 
     // The cache is cleared only after the server has answered, so a phone without signal keeps its records.
@@ -57,7 +68,7 @@ export function createDownloadLoop({ apiClient, cache, deskId, clock, canSend, o
     if (canSend()) {
       await saveSyncTime(new Date(clock.now()).toISOString());
       failureCount = 0;
-      onSuccess();
+      await onSuccess();
     }
     setProgress(null);
   }

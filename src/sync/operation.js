@@ -1,3 +1,5 @@
+import { PER_USER_RESOURCES } from '@waydesk/domain';
+
 /**
  * One unsent write.
  * @typedef {object} Operation
@@ -6,15 +8,19 @@
  * @property {'create'|'update'|'delete'|'start-travel'|'arrive'|'complete'|'cancel'} kind
  * @property {string} resource route name
  * @property {string} recordId
- * @property {object} [payload] the request body
+ * @property {object} [payload] the request body; for delete, the query
  * @property {object} [baseRecord] the record as the user saw it; for create, the ticket or visit that it belongs to
  * @property {{ customerId?: string, ticketId?: string, visitId?: string }} references the records that it belongs to
+ * @property {{ customers?: object, tickets?: object, visits?: object }} [parentRecords] copies of those records, which
+ *   name them and can create them again once the server no longer has them
+ * @property {string[]} [independentIds] the operations that were refused before this one was made
  * @property {QueuedFile[]} files uploaded before the request is sent
  * @property {string} userId
  * @property {string} deskId
  * @property {string} queuedAt
  * @property {number} attempts failed delivery attempts
- * @property {{ code: string, status: number|null, details: object }|null} lastError
+ * @property {{ code: string, status: number|null, details: object, awaitsDownload?: boolean }|null} lastError
+ *   `awaitsDownload` until the cache shows what caused the refusal
  * @property {boolean} isFailed the server refused it, and it waits for the user's decision
  * @property {string[]} uploadedKeys
  */
@@ -35,6 +41,16 @@ export function getTargetVisitStatus(operation) {
 
 export function isVisitAction(operation) {
   return operation.kind in VISIT_STATUS_BY_KIND;
+}
+
+/** Start travel, Arrive and Complete. */
+export function isVisitStep(operation) {
+  return isVisitAction(operation) && operation.kind !== 'cancel';
+}
+
+/** A saved filter and a dismissed conflict are not counted or listed as unsent work. */
+export function isUserWork(operation) {
+  return !PER_USER_RESOURCES.includes(operation.resource);
 }
 
 export function listUnsentFiles(operation) {

@@ -1,12 +1,13 @@
 import { uploadMedia } from '@services/api/mediaApi';
 import { sendWrite } from '@services/api/recordApi';
 import { RuleError } from '@waydesk/domain';
+import { buildRequestPayload, isAlreadyApplied } from './operationRequest';
 
 /** Sends operations and their files. Every step can be repeated after an interruption. */
 export function createOperationDelivery({ apiClient, cache, queue, media, fileStorage }) {
   async function uploadFile(operation, file, onProgress) {
-    if (!(await fileStorage.getFileUri(file.path))) {
-      throw new RuleError('file_missing', `file ${file.path} of operation ${operation.id} does not exist`);
+    if (!(await isFileIntact(fileStorage, file))) {
+      throw new RuleError('file_missing', `file ${file.path} of operation ${operation.id} is missing or empty`);
     }
     const filePart = await fileStorage.createUploadPart(file.path, file.mimeType);
     await uploadMedia(apiClient, { deskId: operation.deskId, key: file.key, filePart, onProgress });
@@ -20,8 +21,8 @@ export function createOperationDelivery({ apiClient, cache, queue, media, fileSt
     }));
   }
 
-  async function cacheResponse({ kind, resource, baseRecord }, response) {
-    if (kind === 'delete') {
+  async function cacheResponse({ resource, baseRecord }, response) {
+    if (!response) {
       await cache.saveDeletion(resource, baseRecord);
       return;
     }
@@ -32,15 +33,22 @@ export function createOperationDelivery({ apiClient, cache, queue, media, fileSt
     }
   }
 
-  /** @returns {Promise<string[]>} the fields in which another member's later edit replaced this one's value */
   async function sendOperation(operation) {
-    const response = await sendWrite(apiClient, operation.deskId, operation);
-    await cacheResponse(operation, response);
+    try {
+      const write = { ...operation, payload: buildRequestPayload(operation) };
+      await cacheResponse(operation, await sendWrite(apiClient, operation.deskId, write));
+    } catch (error) {
+      // The download that follows brings the record.
+      if (!isAlreadyApplied(operation, error)) throw error;
+    }
     await queue.removeOperations([operation.id]);
     // A file that stays behind is deleted when the workspace next opens.
     await Promise.allSettled(operation.files.map((file) => fileStorage.deleteFile(file.path)));
-    return (response?.supersededFields ?? []).filter((field) => response[field] !== operation.payload[field]);
   }
 
   return { uploadFile, sendOperation };
+}
+
+export async function isFileIntact(fileStorage, { path }) {
+  return (await fileStorage.getFileUri(path)) !== null && (await fileStorage.getFileSize(path)) > 0;
 }

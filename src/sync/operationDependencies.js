@@ -1,11 +1,16 @@
-import { isVisitAction } from './operation';
+import { isTicketSignable } from '@waydesk/domain';
+import { isVisitAction, isVisitStep } from './operation';
+
+const VISIT_UNAVAILABLE_CODES = ['not_visit_technician', 'visit_changed', 'record_not_found'];
 
 /** Whether `operation` makes no sense without `earlier`. It is then held while `earlier` is failed. */
 export function dependsOn(operation, earlier) {
-  const isVisitProgress = isVisitAction(earlier) && earlier.kind !== 'cancel';
-  if ((earlier.kind === 'create' || isVisitProgress) && involvesRecordOf(operation, earlier)) return true;
-  const isReopen = operation.payload?.status === 'open';
-  return isSameTicketStatusChange(operation, earlier) && !isReopen;
+  if (earlier.kind === 'create') return isSameRecord(operation, earlier) || isNamedInPayload(operation, earlier);
+  if (operation.recordId === earlier.payload?.timeEntryId) return true;
+  // The screens no longer showed `earlier` when the user made `operation`.
+  if (operation.independentIds?.includes(earlier.id)) return false;
+  if (isVisitStep(earlier)) return dependsOnVisitStep(operation, earlier);
+  return operation.resource === 'signatures' && isNamedInPayload(operation, earlier) && makesTicketSignable(earlier);
 }
 
 /** Whether `operation` must not overtake `earlier` while that can still be delivered. */
@@ -25,20 +30,47 @@ export function listDependents(operations, operation) {
   return chain.slice(1);
 }
 
-/** @returns {Set<string>} the ids of the operations that are failed or depend on a failed one */
-export function findHeldOperationIds(operations) {
+/** @returns {object[]} the operations that are failed or depend on a failed one */
+export function listHeldOperations(operations) {
   const heldOperations = [];
   for (const operation of operations) {
     if (operation.isFailed || heldOperations.some((earlier) => dependsOn(operation, earlier))) {
       heldOperations.push(operation);
     }
   }
-  return new Set(heldOperations.map(({ id }) => id));
+  return heldOperations;
+}
+
+/** @returns {Set<string>} */
+export function findHeldOperationIds(operations) {
+  return new Set(listHeldOperations(operations).map(({ id }) => id));
+}
+
+/** Whether a step was refused because its visit was cancelled, reassigned, moved to another customer or deleted. */
+export function isVisitUnavailable({ code, details }) {
+  return VISIT_UNAVAILABLE_CODES.includes(code) || details.fromStatus === 'cancelled';
+}
+
+/** A visit's entries wait only if they have to move to a new visit with the step. */
+function dependsOnVisitStep(operation, step) {
+  if (!involvesRecordOf(operation, step)) return false;
+  return isVisitStep(operation) || (step.isFailed && isVisitUnavailable(step.lastError));
+}
+
+function makesTicketSignable({ resource, payload }) {
+  return resource === 'tickets' && isTicketSignable(payload);
+}
+
+function isSameRecord(operation, other) {
+  return operation.resource === other.resource && operation.recordId === other.recordId;
+}
+
+function isNamedInPayload({ payload = {} }, other) {
+  return [payload.customerId, payload.ticketId, payload.visitId].includes(other.recordId);
 }
 
 function involvesRecordOf(operation, other) {
-  const isSameRecord = operation.resource === other.resource && operation.recordId === other.recordId;
-  return isSameRecord || Object.values(operation.references).includes(other.recordId);
+  return isSameRecord(operation, other) || Object.values(operation.references).includes(other.recordId);
 }
 
 function isSameTicketStatusChange(operation, other) {

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { createEmitter } from '@services/emitter';
 import { createOperationStorage } from '@services/storage/operationStorage';
+import { dependsOn, listHeldOperations } from './operationDependencies';
 
 const INITIAL_DELIVERY_STATE = { attempts: 0, lastError: null, isFailed: false, uploadedKeys: [] };
 
@@ -25,15 +26,17 @@ export async function openOperationQueue(keyValueStorage, scope) {
   function replaceOperations(removedIds, newOperations) {
     return runExclusive(async () => {
       const firstSequence = (operations.at(-1)?.sequence ?? 0) + 1;
+      const keptOperations = operations.filter(({ id }) => !removedIds.includes(id));
+      const heldOperations = newOperations.length > 0 ? listHeldOperations(keptOperations) : [];
       const addedOperations = newOperations.map((operation, index) => ({
-        ...operation,
+        ...detachFromRefusals(operation, heldOperations),
         ...INITIAL_DELIVERY_STATE,
         sequence: firstSequence + index,
       }));
       await operationStorage.commitChange({ addedOperations, removedIds });
 
       const removedOperations = operations.filter(({ id }) => removedIds.includes(id));
-      operations = [...operations.filter(({ id }) => !removedIds.includes(id)), ...addedOperations];
+      operations = [...keptOperations, ...addedOperations];
       changes.emit([...removedOperations, ...addedOperations]);
     });
   }
@@ -53,7 +56,7 @@ export async function openOperationQueue(keyValueStorage, scope) {
       if (!previous) return;
       const updated = { ...previous, ...getChanges(previous) };
       operations = operations.map((operation) => (operation === previous ? updated : operation));
-      changes.emit(updated.isFailed === previous.isFailed ? [] : [updated]);
+      changes.emit(updated.isFailed || previous.isFailed ? [updated] : []);
 
       const { attempts, lastError, isFailed, uploadedKeys } = updated;
       await operationStorage.writeDeliveryState(id, { attempts, lastError, isFailed, uploadedKeys });
@@ -71,4 +74,12 @@ export async function openOperationQueue(keyValueStorage, scope) {
     /** The listener receives the operations whose effect on records has changed. */
     subscribe: changes.subscribe,
   };
+}
+
+/** A new operation is not built on a change that the screens no longer show. */
+function detachFromRefusals({ independentIds: _previousIds, ...operation }, heldOperations) {
+  const independentIds = heldOperations
+    .filter((held) => held.kind !== 'create' && dependsOn(operation, held))
+    .map(({ id }) => id);
+  return independentIds.length > 0 ? { ...operation, independentIds } : operation;
 }

@@ -30,7 +30,6 @@ export function listRecordReducers(operation) {
     reducers.push(createTicketReducer(payload.ticketId, (ticket) => signOffTicket(ticket, payload)));
   }
   if (references.ticketId && (kind === 'complete' || TICKET_ACTIVITY_RESOURCES.includes(resource))) {
-    // A deletion has no edit time. The phone's own time will not do, because the ticket's next edit is dated after it.
     const updatedAt = payload?.updatedAt;
     reducers.push(createTicketReducer(references.ticketId, (ticket) => mergeChanges(ticket, { updatedAt })));
   }
@@ -46,8 +45,7 @@ function reduceOwnRecord(record, operation) {
   if (resource === 'saved-filters') return { ...record, ...payload, userId: operation.userId };
   if (kind === 'create') return record ?? buildCreatedRecord(operation);
   if (!record) return undefined;
-  // A refused deletion shows the record again, so that its failed mark is visible.
-  if (kind === 'delete') return operation.isFailed ? record : undefined;
+  if (kind === 'delete') return undefined;
   if (isVisitAction(operation)) return moveVisit(record, operation);
   return updateRecord(resource, record, payload);
 }

@@ -7,12 +7,23 @@ const FILES = [{ key: 'photo' }];
 const createCustomer = (fields) =>
   buildOperation({ kind: 'create', resource: 'customers', recordId: 'customer', ...fields });
 const createTicket = (fields) =>
-  buildOperation({ kind: 'create', recordId: 'ticket', references: { customerId: 'customer' }, ...fields });
+  buildOperation({
+    kind: 'create',
+    recordId: 'ticket',
+    payload: { customerId: 'customer' },
+    references: { customerId: 'customer' },
+    ...fields,
+  });
 const updateTicket = (payload, fields) => buildOperation({ recordId: 'ticket', payload, ...fields });
 const createComment = (fields) =>
-  buildOperation({ kind: 'create', resource: 'comments', references: { ticketId: 'ticket' }, ...fields });
-const createSignature = (fields) =>
-  createComment({ resource: 'signatures', payload: { ticketId: 'ticket' }, ...fields });
+  buildOperation({
+    kind: 'create',
+    resource: 'comments',
+    payload: { ticketId: 'ticket' },
+    references: { ticketId: 'ticket' },
+    ...fields,
+  });
+const createSignature = (fields) => createComment({ resource: 'signatures', ...fields });
 const moveVisit = (kind, recordId, fields) => buildOperation({ kind, resource: 'visits', recordId, ...fields });
 
 /** @returns {number} the index of the selected operation, or -1 */
@@ -26,7 +37,13 @@ it('selects the oldest operation', () => {
 });
 
 describe('after a failed operation', () => {
-  const failed = { isFailed: true };
+  const failed = { isFailed: true, lastError: { code: 'validation_failed', details: {} } };
+  const refuseStep = (fromStatus) => ({
+    isFailed: true,
+    lastError: { code: 'invalid_visit_transition', details: { fromStatus } },
+  });
+  const createVisitComment = (fields) =>
+    createComment({ payload: { visitId: 'visit' }, references: { visitId: 'visit', ticketId: 'ticket' }, ...fields });
 
   it('holds its direct and indirect dependents', () => {
     expect(selectIndex([createCustomer(failed), createTicket(), createComment()])).toBe(-1);
@@ -36,14 +53,30 @@ describe('after a failed operation', () => {
     expect(selectIndex([updateTicket({ title: 'A' }, failed), updateTicket({ priority: 'high' })])).toBe(1);
   });
 
-  it('holds the entries of a visit whose start was refused', () => {
-    const comment = createComment({ references: { visitId: 'visit' } });
-
-    expect(selectIndex([moveVisit('start-travel', 'visit', failed), comment])).toBe(-1);
+  it('holds the entries of a visit that was cancelled before its start arrived', () => {
+    expect(selectIndex([moveVisit('start-travel', 'visit', refuseStep('cancelled')), createVisitComment()])).toBe(-1);
   });
 
-  it('holds the close of a ticket whose sign-off was refused', () => {
-    expect(selectIndex([createSignature(failed), updateTicket({ status: 'closed' })])).toBe(-1);
+  it('sends the entries of a visit that someone else completed', () => {
+    expect(selectIndex([moveVisit('complete', 'visit', refuseStep('completed')), createVisitComment()])).toBe(1);
+  });
+
+  it("sends a visit's entries although the creation of its ticket was refused", () => {
+    expect(selectIndex([createTicket(failed), createVisitComment()])).toBe(1);
+  });
+
+  it('sends an entry that was made after the refusal', () => {
+    const start = moveVisit('start-travel', 'visit', refuseStep('cancelled'));
+
+    expect(selectIndex([start, createVisitComment({ independentIds: [start.id] })])).toBe(1);
+  });
+
+  it('holds a signature behind the status change that made its ticket signable', () => {
+    expect(selectIndex([updateTicket({ status: 'in_progress' }, failed), createSignature()])).toBe(-1);
+  });
+
+  it('sends a second signature', () => {
+    expect(selectIndex([createSignature(failed), createSignature()])).toBe(1);
   });
 
   it('sends the reopening of a ticket whose status change was refused', () => {

@@ -1,15 +1,20 @@
 import { createEmitter } from '@services/emitter';
 import { getParentId } from '@services/storage/partitioning';
+import { findHeldOperationIds } from './operationDependencies';
 import { listRecordReducers } from './operationReducers';
 
 /**
  * Reads what screens show: cached server records with the queued operations applied on top.
  * A record that an operation touches carries `syncState`, 'pending' or 'failed'. Callers must not mutate results.
+ *
+ * An operation that is refused, or held behind a refused one, only marks its own record as 'failed'. The exception is
+ * a record that such an operation creates: it is listed, with `isRefused`, and no total may count it.
  */
 export function createRecordStore({ cache, queue }) {
   const changes = createEmitter();
   const fullLists = new Map();
   let reducerIndex = null;
+  let heldIds = findHeldOperationIds(queue.listOperations());
 
   function handleChange(resources) {
     resources.forEach((resource) => fullLists.delete(resource));
@@ -20,11 +25,16 @@ export function createRecordStore({ cache, queue }) {
   queue.subscribe((operations) => {
     if (operations.length === 0) return;
     reducerIndex = null;
-    handleChange([...new Set(operations.flatMap(listRecordReducers).map(({ resource }) => resource))]);
+    const previousHeldIds = heldIds;
+    heldIds = findHeldOperationIds(queue.listOperations());
+    const switchedOperations = queue.listOperations().filter(({ id }) => heldIds.has(id) !== previousHeldIds.has(id));
+    handleChange([
+      ...new Set([...operations, ...switchedOperations].flatMap(listRecordReducers).map(({ resource }) => resource)),
+    ]);
   });
 
   function getReducersById(resource) {
-    reducerIndex ??= indexReducers(queue.listOperations());
+    reducerIndex ??= indexReducers(queue.listOperations(), heldIds);
     return reducerIndex.get(resource) ?? new Map();
   }
 
@@ -94,21 +104,28 @@ export function createRecordStore({ cache, queue }) {
   };
 }
 
-function indexReducers(operations) {
+function indexReducers(operations, heldIds) {
   const index = new Map();
   for (const operation of operations) {
-    for (const { resource, recordId, reduce } of listRecordReducers(operation)) {
+    const isHeld = heldIds.has(operation.id);
+    const [ownReducer, ...relatedReducers] = listRecordReducers(operation);
+    const reducers = isHeld
+      ? [{ ...ownReducer, isHeld, isHeldCreation: operation.kind === 'create' }]
+      : [ownReducer, ...relatedReducers];
+    for (const { resource, recordId, ...reducer } of reducers) {
       if (!index.has(resource)) index.set(resource, new Map());
       const reducersById = index.get(resource);
       if (!reducersById.has(recordId)) reducersById.set(recordId, []);
-      reducersById.get(recordId).push({ reduce, isFailed: operation.isFailed });
+      reducersById.get(recordId).push(reducer);
     }
   }
   return index;
 }
 
 function applyReducers(cachedRecord, reducers) {
-  const record = reducers.reduce((current, { reduce }) => reduce(current), cachedRecord);
-  const syncState = reducers.some(({ isFailed }) => isFailed) ? 'failed' : 'pending';
-  return record && { ...record, syncState };
+  const isRefused = !cachedRecord && reducers.some(({ isHeldCreation }) => isHeldCreation);
+  const appliedReducers = isRefused ? reducers : reducers.filter(({ isHeld }) => !isHeld);
+  const record = appliedReducers.reduce((current, { reduce }) => reduce(current), cachedRecord);
+  const syncState = reducers.some(({ isHeld }) => isHeld) ? 'failed' : 'pending';
+  return record && { ...record, syncState, ...(isRefused && { isRefused }) };
 }

@@ -9,8 +9,7 @@ const POLL_INTERVAL_MS = 60_000;
 
 /**
  * @typedef {{ type: 'ticket_assigned', ticketId: string } | { type: 'visit_assigned', visitId: string }
- *   | { type: 'operation_failed', operation: object }
- *   | { type: 'edit_superseded', operation: object, supersededFields: string[] }} SyncNotice
+ *   | { type: 'operation_failed', operation: object }} SyncNotice
  */
 
 /** Decides when the upload and download loops run. It starts stopped. */
@@ -22,9 +21,17 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
   let pollTimer = null;
   let lastError = null;
   let status = null;
+  let refusalsBeforeDownload = [];
 
   const loopOptions = { clock, canSend, onProgress: publishStatus, onError: setLastError };
-  const downloads = createDownloadLoop({ ...loopOptions, apiClient, cache, deskId, onSuccess: handleDownloadSuccess });
+  const downloads = createDownloadLoop({
+    ...loopOptions,
+    apiClient,
+    cache,
+    deskId,
+    onStart: handleDownloadStart,
+    onSuccess: handleDownloadSuccess,
+  });
   const uploads = createUploadLoop({
     ...loopOptions,
     queue,
@@ -64,7 +71,14 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
     return status;
   }
 
-  function handleDownloadSuccess() {
+  function handleDownloadStart() {
+    refusalsBeforeDownload = queue.listOperations().filter((operation) => operation.lastError?.awaitsDownload);
+  }
+
+  async function handleDownloadSuccess() {
+    for (const { id, lastError: refusal } of refusalsBeforeDownload) {
+      await queue.updateDeliveryState(id, () => ({ lastError: { ...refusal, awaitsDownload: false } }));
+    }
     setLastError(null);
     uploads.retryNow();
     Promise.allSettled([push.saveEndpoint()]);

@@ -1,5 +1,6 @@
 import { RESOURCES } from '@waydesk/domain';
 import { ESSENTIAL_RESOURCES } from './downloadLoop';
+import { isUserWork } from './operation';
 
 /**
  * @typedef {object} SyncStatus
@@ -18,7 +19,6 @@ import { ESSENTIAL_RESOURCES } from './downloadLoop';
 
 /** @returns {SyncStatus} */
 export function buildSyncStatus({ queue, cache, isOnline, lastError, downloadProgress, fileProgress }) {
-  // A saved ticket filter is a preference, so it is not counted as unsent work.
   const operations = queue.listOperations().filter(isUserWork);
   const failedCount = operations.filter(({ isFailed }) => isFailed).length;
   const { lastSyncedAt, completeResources } = cache.getState();
@@ -35,8 +35,4 @@ export function buildSyncStatus({ queue, cache, isOnline, lastError, downloadPro
     downloadProgress,
     fileProgress,
   };
-}
-
-export function isUserWork(operation) {
-  return operation.resource !== 'saved-filters';
 }

@@ -17,14 +17,20 @@ export function createUploadLoop({ queue, delivery, clock, canSend, onProgress, 
   const fileTask = createCoalescedTask(uploadFiles, onError);
   let fileProgress = null;
 
-  async function recordFailure(operation, error, { canBlockQueue }) {
+  /** @param {import('./operation').QueuedFile} [file] the file whose upload failed, as opposed to the request */
+  async function recordFailure(operation, error, file) {
     if (isAccessLost(error) || !queue.findOperation(operation.id)) return;
     const isFailed = isRefusal(error);
     const attempts = operation.attempts + 1;
     if (!isFailed) {
-      backoffs.startBackoff(operation.id, { attemptCount: attempts, blocksQueue: canBlockQueue && isOutage(error) });
+      backoffs.startBackoff(operation.id, { attemptCount: attempts, blocksQueue: !file && isOutage(error) });
     }
-    const lastError = { code: error.code ?? 'unknown', status: error.status ?? null, details: error.details ?? {} };
+    const lastError = {
+      code: error.code ?? 'unknown',
+      status: error.status ?? null,
+      details: { ...error.details, ...(file && { fileKey: file.key }) },
+      ...(isFailed && { awaitsDownload: true }),
+    };
     // A restored server may have lost the uploaded files, so a retry after a refusal uploads them again.
     const deliveryState = { attempts, lastError, isFailed, ...(isFailed && { uploadedKeys: [] }) };
     // If this write fails, the operation is only sent once more after a restart.
@@ -38,12 +44,11 @@ export function createUploadLoop({ queue, delivery, clock, canSend, onProgress, 
       const operation = selectNextRequest(queue.listOperations(), backoffs.getBackoff);
       if (!operation) break;
       try {
-        const supersededFields = await delivery.sendOperation(operation);
+        await delivery.sendOperation(operation);
         hasServerAnswered = true;
-        if (supersededFields.length > 0) onNotice({ type: 'edit_superseded', operation, supersededFields });
       } catch (error) {
         hasServerAnswered ||= isRefusal(error);
-        await recordFailure(operation, error, { canBlockQueue: true });
+        await recordFailure(operation, error);
         if (isAccessLost(error)) break;
       }
     }
@@ -65,7 +70,8 @@ export function createUploadLoop({ queue, delivery, clock, canSend, onProgress, 
         reportProgress(0);
         await delivery.uploadFile(operation, file, reportProgress);
       } catch (error) {
-        await recordFailure(operation, error, { canBlockQueue: false });
+        await recordFailure(operation, error, file);
+        if (isRefusal(error)) onServerChanged();
         if (isAccessLost(error)) break;
       } finally {
         setFileProgress(null);

@@ -30,7 +30,7 @@ export async function openWorkspace({ services, apiClient, user, desk }) {
     return new Date(clock.now()).toISOString();
   }
 
-  /** The `updatedAt` of an edit to `record`: corrected to the server's clock, and after the edit that it builds on. */
+  /** The time corrected to the server's clock. As the `updatedAt` of an edit to `record`, it is after that record's. */
   function getEditTime(record) {
     const serverTimeMs = clock.now() + (apiClient.getClockOffsetMs() ?? cache.getState().clockOffsetMs);
     return new Date(Math.max(serverTimeMs, record ? Date.parse(record.updatedAt) + 1 : 0)).toISOString();

@@ -1,7 +1,7 @@
 import { getParentId, isChildResource } from '@services/storage/partitioning';
-import { RESOURCES, RuleError } from '@waydesk/domain';
+import { PER_USER_RESOURCES, RESOURCES, RuleError } from '@waydesk/domain';
 
-/** One desk's rows. A row is `{ record, fieldUpdatedAt, isDeleted }`; a deleted row stays as a tombstone. */
+/** One desk's rows. A row is `{ record, fieldEdits, isDeleted }`; a deleted row stays as a tombstone. */
 export function createDeskTables({ deskId, clock }) {
   const tables = new Map(RESOURCES.map((resource) => [resource, new Map()]));
   let lastChangedAtMs = 0;
@@ -22,7 +22,8 @@ export function createDeskTables({ deskId, clock }) {
 
   function requireRecord(resource, id) {
     const record = findRecord(resource, id);
-    if (!record) throw new RuleError('record_not_found', `${resource} has no record with id ${id}`, { resource });
+    const details = { resource, changedBy: findRow(resource, id)?.fieldEdits.deletion?.authorIds[0] };
+    if (!record) throw new RuleError('record_not_found', `${resource} has no record with id ${id}`, details);
     return record;
   }
 
@@ -31,20 +32,23 @@ export function createDeskTables({ deskId, clock }) {
     return [...tables.get(resource).values()].filter((row) => !row.isDeleted).map((row) => row.record);
   }
 
-  function saveRecord(resource, fields, fieldUpdatedAt = findRow(resource, fields.id)?.fieldUpdatedAt ?? {}) {
+  /** @param {object} [newEdits] the entries of the row's `fieldEdits` to replace */
+  function saveRecord(resource, fields, newEdits = {}) {
     const record = { ...fields, deskId, changedAt: issueChangedAt() };
-    tables.get(resource).set(record.id, { record, fieldUpdatedAt, isDeleted: false });
+    const fieldEdits = { ...findRow(resource, record.id)?.fieldEdits };
+    for (const [field, edit] of Object.entries(newEdits)) fieldEdits[field] = { ...edit, changedAt: record.changedAt };
+    tables.get(resource).set(record.id, { record, fieldEdits, isDeleted: false });
     return record;
   }
 
-  function deleteRecord(resource, record) {
-    saveRecord(resource, record);
+  function deleteRecord(resource, record, deletion) {
+    saveRecord(resource, record, deletion && { deletion });
     findRow(resource, record.id).isDeleted = true;
   }
 
   function listVisibleRows(resource, userId) {
     const rows = [...tables.get(resource).values()];
-    return resource === 'saved-filters' ? rows.filter(({ record }) => record.userId === userId) : rows;
+    return PER_USER_RESOURCES.includes(resource) ? rows.filter(({ record }) => record.userId === userId) : rows;
   }
 
   function listChanges(resource, { userId, updatedSince = '', limit }) {

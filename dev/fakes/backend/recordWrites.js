@@ -1,6 +1,15 @@
 import { listRecordReducers } from '@sync/operationReducers';
-import { clampUpdatedAt, mergeFields, RuleError } from '@waydesk/domain';
-import { deleteCustomerChildren, moveEntriesToTicket, restoreCustomer } from './relatedWrites';
+import {
+  clampUpdatedAt,
+  findLatestSignature,
+  isEditAfterDeletion,
+  mergeDeletion,
+  mergeFields,
+  mergeSignOff,
+  RuleError,
+} from '@waydesk/domain';
+import { settleConflicts, storeConflicts } from './conflictWrites';
+import { listCustomerChildren, moveEntriesToTicket, restoreRecord } from './relatedWrites';
 import { assertCanWrite, assertReferencesExist } from './writeChecks';
 
 /**
@@ -11,17 +20,23 @@ import { assertCanWrite, assertReferencesExist } from './writeChecks';
  */
 export function applyWrite(backend, { body: sentBody, ...request }) {
   const nowMs = backend.clock.now();
-  const { updatedAt = new Date(nowMs).toISOString(), ...body } = sentBody ?? {};
-  const write = { ...backend, ...request, body, updatedAt: clampUpdatedAt(updatedAt, nowMs), relatedRecords: {} };
-  write.saveRelatedRecord = (resource, fields, fieldUpdatedAt) => {
+  const { updatedAt = new Date(nowMs).toISOString(), baseValues, ...body } = sentBody ?? {};
+  const write = {
+    ...backend,
+    ...request,
+    body,
+    baseValues,
+    updatedAt: clampUpdatedAt(updatedAt, nowMs),
+    relatedRecords: {},
+  };
+  write.saveRelatedRecord = (resource, fields, fieldEdits) => {
     write.relatedRecords[resource] ??= [];
-    write.relatedRecords[resource].push(write.tables.saveRecord(resource, fields, fieldUpdatedAt));
+    write.relatedRecords[resource].push(write.tables.saveRecord(resource, fields, fieldEdits));
   };
 
-  if (write.kind === 'delete') return deleteRecord(write);
-  const applyByKind = { create: write.resource === 'saved-filters' ? saveFilter : createRecord, update: updateRecord };
-  const record = (applyByKind[write.kind] ?? runVisitAction)(write);
-  return { ...record, relatedRecords: write.relatedRecords };
+  const create = write.resource === 'saved-filters' ? saveFilter : createRecord;
+  const record = ({ create, update: updateRecord, delete: deleteRecord }[write.kind] ?? runVisitAction)(write);
+  return record && { ...record, relatedRecords: write.relatedRecords };
 }
 
 function saveFilter({ tables, member: { userId }, body, updatedAt }) {
@@ -38,41 +53,83 @@ function createRecord(write) {
   const ticketId = body.visitId ? tables.findRecord('visits', body.visitId).ticketId : body.ticketId;
   const record = { ...body, ticketId, userId: member.userId };
   assertCanWrite(tables, { ...write, record });
-  return tables.saveRecord(resource, addServerFields(write, runReducers(write, record, body)));
+  const fields = addServerFields(
+    write,
+    resource === 'signatures' ? signOffTicket(write) : runReducers(write, record, body),
+  );
+  return tables.saveRecord(resource, fields, { creation: { updatedAt: write.updatedAt, authorIds: [member.userId] } });
+}
+
+/** Resolves the ticket, and returns the signature's fields. */
+function signOffTicket(write) {
+  const { tables, member, body, baseValues, updatedAt } = write;
+  const { reopen, ...fields } = body;
+  const signature = { ...fields, userId: member.userId, updatedAt };
+  const row = tables.findRow('tickets', body.ticketId);
+  const latestSignature = findLatestSignature([
+    tables.findRecord('signatures', row.record.signatureId) ?? signature,
+    signature,
+  ]);
+  const changes = { status: 'resolved', signatureId: latestSignature.id };
+  const { fieldEdits, losses } = mergeSignOff(row, { userId: member.userId, updatedAt, reopen, baseValues });
+
+  write.saveRelatedRecord('tickets', { ...row.record, ...changes, updatedAt }, fieldEdits);
+  settleConflicts(write, body.ticketId, { resource: 'tickets', changes, baseValues });
+  storeConflicts(write, 'tickets', row.record, losses);
+  return signature;
 }
 
 function updateRecord(write) {
-  const { tables, resource, recordId, body, updatedAt } = write;
-  const record = tables.requireRecord(resource, recordId);
-  const merge = mergeFields({ ...tables.findRow(resource, recordId), resource, changes: body, updatedAt });
-  const changes = merge.acceptedChanges;
+  const { tables, clock, member, resource, recordId, body, baseValues, updatedAt } = write;
+  const patch = { resource, userId: member.userId, changes: body, baseValues, updatedAt };
+  const row = tables.findRow(resource, recordId);
+  const isRestore = row?.isDeleted && isEditAfterDeletion(row, patch, new Date(clock.now()).toISOString());
+  const record = isRestore ? row.record : tables.requireRecord(resource, recordId);
+  const { acceptedChanges: changes, ...merge } = mergeFields(row, patch);
   checkReferences(write, changes);
   assertCanWrite(tables, { ...write, record, changes });
-  const saved = tables.saveRecord(resource, runReducers(write, record, changes), merge.fieldUpdatedAt);
+
+  restoreRecord(write, resource, recordId);
+  const saved = tables.saveRecord(resource, runReducers(write, record, changes), merge.fieldEdits);
   if (resource === 'visits') moveEntriesToTicket(tables, saved, write.saveRelatedRecord);
+  settleConflicts(write, recordId, patch);
+  storeConflicts(write, resource, saved, merge.losses);
   return { ...saved, supersededFields: merge.supersededFields };
 }
 
 function runVisitAction(write) {
-  const { tables, recordId, body } = write;
+  const { tables, member, kind, recordId, body } = write;
   const record = tables.requireRecord('visits', recordId);
+  if (kind === 'complete' && tables.findRow('time-entries', body.timeEntryId)) {
+    throw new RuleError('duplicate_id', `time-entries already has id ${body.timeEntryId}`);
+  }
   assertCanWrite(tables, { ...write, record, changes: body });
-  return tables.saveRecord('visits', runReducers(write, record, body));
+  return tables.saveRecord('visits', runReducers(write, record, body), { status: { authorIds: [member.userId] } });
 }
 
+/** @returns {object|undefined} the record if the deletion loses */
 function deleteRecord(write) {
-  const { tables, resource, recordId } = write;
-  if (tables.findRow(resource, recordId)?.isDeleted) return;
+  const { tables, member, resource, recordId, body, updatedAt } = write;
+  const row = tables.findRow(resource, recordId);
+  if (row?.isDeleted) return undefined;
   const record = tables.requireRecord(resource, recordId);
   assertCanWrite(tables, { ...write, record });
+
+  const children = resource === 'customers' ? listCustomerChildren(tables, recordId) : [];
+  const childRows = children.map((child) => tables.findRow(child.resource, child.record.id));
+  const { isAccepted, losses } = mergeDeletion(row, { resource, userId: member.userId, updatedAt, ...body }, childRows);
+  storeConflicts(write, resource, record, losses);
+  if (!isAccepted) return record;
+
   runReducers(write, record, {});
-  tables.deleteRecord(resource, record);
-  if (resource === 'customers') deleteCustomerChildren(tables, recordId);
+  tables.deleteRecord(resource, record, { updatedAt, authorIds: [member.userId] });
+  children.forEach((child) => tables.deleteRecord(child.resource, child.record, { updatedAt, authorIds: [] }));
+  tables.findRow(resource, recordId).deletedChildren = children;
+  return undefined;
 }
 
 function checkReferences(write, fields) {
-  const canRestoreCustomer = ['tickets', 'visits'].includes(write.resource);
-  if (canRestoreCustomer) restoreCustomer(write.tables, fields.customerId, write.saveRelatedRecord);
+  restoreRecord(write, 'customers', fields.customerId);
   assertReferencesExist(write, fields);
 }
 
@@ -83,10 +140,7 @@ function runReducers({ tables, member, kind, resource, recordId, updatedAt, save
   const operation = { kind, resource, recordId, payload, references, baseRecord: record, userId: member.userId };
   const [ownReducer, ...relatedReducers] = listRecordReducers(operation);
   for (const reducer of relatedReducers) {
-    const row = tables.findRow(reducer.resource, reducer.recordId);
-    // A sign-off counts as an edit of the ticket's status.
-    const fieldUpdatedAt = { ...row?.fieldUpdatedAt, ...(resource === 'signatures' && { status: updatedAt }) };
-    saveRelatedRecord(reducer.resource, reducer.reduce(row?.record), fieldUpdatedAt);
+    saveRelatedRecord(reducer.resource, reducer.reduce(tables.findRow(reducer.resource, reducer.recordId)?.record));
   }
   return ownReducer.reduce(tables.findRow(resource, recordId)?.record);
 }

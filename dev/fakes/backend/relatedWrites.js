@@ -1,25 +1,30 @@
 import { ENTRY_RESOURCES } from '@repositories/entryRepository';
+import { listDeleterLosses } from '@waydesk/domain';
+import { storeConflicts } from './conflictWrites';
 
 // The changes to other records that only the server makes. `saveRelatedRecord` also reports a record in the response.
 
 const CUSTOMER_CHILD_RESOURCES = ['contacts', 'contracts'];
 
-export function deleteCustomerChildren(tables, customerId) {
-  const deletedChildren = CUSTOMER_CHILD_RESOURCES.flatMap((resource) =>
+/** @returns {{ resource: string, record: object }[]} */
+export function listCustomerChildren(tables, customerId) {
+  return CUSTOMER_CHILD_RESOURCES.flatMap((resource) =>
     tables
       .listRecords(resource)
       .filter((record) => record.customerId === customerId)
       .map((record) => ({ resource, record })),
   );
-  deletedChildren.forEach(({ resource, record }) => tables.deleteRecord(resource, record));
-  tables.findRow('customers', customerId).deletedChildren = deletedChildren;
 }
 
-export function restoreCustomer(tables, customerId, saveRelatedRecord) {
-  const row = tables.findRow('customers', customerId);
+/** Does nothing unless the record is deleted. */
+export function restoreRecord(write, resource, id) {
+  const { tables, member, updatedAt, saveRelatedRecord } = write;
+  const row = tables.findRow(resource, id);
   if (!row?.isDeleted) return;
-  saveRelatedRecord('customers', row.record);
-  row.deletedChildren.forEach(({ resource, record }) => saveRelatedRecord(resource, record));
+  saveRelatedRecord(resource, row.record);
+  storeConflicts(write, resource, row.record, listDeleterLosses(row, { userId: member.userId, updatedAt }));
+  row.deletedChildren?.forEach((child) => saveRelatedRecord(child.resource, child.record));
+  restoreRecord(write, 'customers', row.record.customerId);
 }
 
 export function moveEntriesToTicket(tables, { id, ticketId }, saveRelatedRecord) {

@@ -81,8 +81,8 @@ function handleRecordRequest(backend, { method, url, params, headers, body }, me
   if (backend.storedResponses.has(idempotencyKey)) return backend.storedResponses.get(idempotencyKey);
 
   const kind = action ?? KINDS_BY_METHOD[method];
-  const data = applyWrite(backend, { member, kind, resource, recordId, body });
-  const response = { status: { create: 201, delete: 204 }[kind] ?? 200, data };
+  const data = applyWrite(backend, { member, kind, resource, recordId, body: kind === 'delete' ? params : body });
+  const response = data ? { status: kind === 'create' ? 201 : 200, data } : { status: 204 };
   if (idempotencyKey) backend.storedResponses.set(idempotencyKey, response);
   return response;
 }

@@ -32,55 +32,23 @@ function isUsable(record) {
  * @param {object} [write.changes] the fields that won the merge, or the body of a visit action
  */
 export function assertCanWrite(tables, write) {
-  const { member, kind, resource, record, changes } = write;
-  const ticket = tables.findRecord('tickets', { ...record, ...changes }.ticketId);
-  switch (resource) {
-    case 'members':
-    case 'saved-filters':
-      return rules.assertCanChangeOwnRecord({ member, userId: record.id });
-    case 'customers':
-      return kind === 'delete' && assertCanDeleteCustomer(tables, record);
-    case 'contracts':
-      if (kind === 'delete') return rules.assertCanDeleteContract({ member });
-      return rules.assertCanSaveContract({ member, contract: { ...record, ...changes } });
-    case 'tickets':
-      return kind === 'update' && rules.assertCanUpdateTicket({ ticket: record, changes });
-    case 'tasks':
-      return rules.assertCanChangeTask({ ticket, task: record, changes });
-    case 'comments':
-    case 'costs':
-      return rules.assertCanChangeEntry({ entry: record, ticket, changes });
-    case 'time-entries':
-      return rules.assertCanChangeTimeEntry({ member, timeEntry: record, ticket, changes });
-    case 'signatures':
-      return rules.assertCanSignOffTicket({ ticket, reopen: record.reopen });
-    case 'visits':
-      return assertCanWriteVisit(tables, write, ticket);
-    default:
-      return undefined;
+  const { member, record, changes } = write;
+  const countRecords = (resource) => tables.listRecords(resource).filter((row) => row.customerId === record.id).length;
+  try {
+    rules.assertCanWrite(write, {
+      ticket: tables.findRecord('tickets', { ...record, ...changes }.ticketId),
+      technician: tables.findRecord('members', record.technicianId),
+      ticketCount: countRecords('tickets'),
+      visitCount: countRecords('visits'),
+      hasEntries: ENTRY_RESOURCES.flatMap(tables.listRecords).some((entry) => entry.visitId === record.id),
+      activeVisit: tables
+        .listRecords('visits')
+        .find((visit) => visit.technicianId === member.userId && rules.isVisitActive(visit)),
+    });
+  } catch (error) {
+    const { ticketId, visitId } = error.details ?? {};
+    const row = tables.findRow(visitId ? 'visits' : 'tickets', visitId ?? ticketId);
+    if (row) error.details.changedBy = row.fieldEdits.status?.authorIds[0];
+    throw error;
   }
-}
-
-function assertCanDeleteCustomer(tables, customer) {
-  const countRecords = (resource) =>
-    tables.listRecords(resource).filter((row) => row.customerId === customer.id).length;
-  rules.assertCanDeleteCustomer({ customer, ticketCount: countRecords('tickets'), visitCount: countRecords('visits') });
-}
-
-function assertCanWriteVisit(tables, { member, kind, record: visit, changes = {} }, ticket) {
-  const assertionsByKind = {
-    create: rules.assertCanCreateVisit,
-    update: rules.assertCanUpdateVisit,
-    delete: rules.assertCanDeleteVisit,
-    'start-travel': rules.assertCanStartTravel,
-    arrive: rules.assertCanArrive,
-    complete: rules.assertCanCompleteVisit,
-    cancel: rules.assertCanCancelVisit,
-  };
-  const hasEntries = ENTRY_RESOURCES.flatMap(tables.listRecords).some((entry) => entry.visitId === visit.id);
-  const activeVisit = tables
-    .listRecords('visits')
-    .find((candidate) => candidate.technicianId === member.userId && rules.isVisitActive(candidate));
-  const { occurredAt, customerId } = changes;
-  assertionsByKind[kind]({ member, visit, changes, ticket, hasEntries, activeVisit, occurredAt, customerId });
 }

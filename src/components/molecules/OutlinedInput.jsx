@@ -5,6 +5,7 @@ import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
+import { countCharacters } from '@waydesk/domain';
 import { FieldFrame } from './FieldFrame';
 
 /** A controlled text input. `characterLimit` shows a counter and never truncates pasted text. */
@@ -25,7 +26,7 @@ export function OutlinedInput({
   const [isFocused, setIsFocused] = useState(false);
   const isMultiline = lineCount > 1;
   const minHeight = lineCount * typography.input.lineHeight + (isMultiline ? spacing.sm : spacing.lg) * 2;
-  const counter = characterLimit && `${value.length} / ${characterLimit}`;
+  const counter = characterLimit && `${countCharacters(value)} / ${characterLimit}`;
 
   function handleBlur(event) {
     setIsFocused(false);

@@ -1,6 +1,7 @@
 import { LIMITS, RuleError } from '@waydesk/domain';
 import { resolveEntryParent } from '../entryRepository';
-import { createId, createRecord } from '../recordOperations';
+import { createRecord } from '../recordCommands';
+import { createId } from '../recordOperations';
 
 /**
  * @param {import('../entryRepository').EntryParent} parent

@@ -1,87 +1,112 @@
-import { getOperationTicketId, getOperationVisitId } from '@sync/operation';
-import { findHeldOperationIds, listDependents } from '@sync/operationDependencies';
-import { isUserWork } from '@sync/syncStatus';
-import { filterExistingFiles } from '../mediaRepository';
-import { changePayload, listWithDependents, requeueOperations } from './operationChains';
-import { getRecoveryAction } from './recoveryAction';
-import { reopenAndSend } from './reopenAndSend';
+import { clampEventTime } from '@calculations/visitTimes';
+import { PER_USER_RESOURCES, RESOURCES, RuleError } from '@waydesk/domain';
+import { listWithDependents, requeueOperations } from '../operationQueueing';
+import { changePayload } from '../recordOperations';
+import { requireRecord } from '../recordQueries';
+import { cleanChain, correctChain, listBlockedFields, removeFields } from './correction';
+import { discardChain } from './discard';
+import { moveChainToTicket } from './moveToTicket';
+import { findObstacle } from './obstacle';
+import { listRecoveryActions } from './recoveryActions';
+import { allowReopening, reopenAndSend } from './reopenAndSend';
+import { planRestoration } from './restoration';
 import { saveAsNewVisit } from './saveAsNewVisit';
+import { buildOwnTimeOperations } from './visitTimes';
+
+const DESK_RESOURCES = RESOURCES.filter((resource) => !PER_USER_RESOURCES.includes(resource));
 
 /**
- * Names the one record whose changes to list.
- * @typedef {{ commentId?: string, ticketId?: string, visitId?: string, customerId?: string }} ChangeScope
+ * @typedef {object} RecoveryPlan
+ * @property {import('./obstacle').Obstacle|null} obstacle null once nothing stands in the way any more
+ * @property {import('./recoveryActions').RecoveryAction[]} actions
+ * @property {boolean} awaitsDownload the phone cannot tell yet what would work, so there are no actions
  */
 
-/**
- * @typedef {object} FailedChange
- * @property {import('@sync/operation').Operation} operation
- * @property {import('@sync/operation').Operation[]} dependents
- * @property {import('./recoveryAction').RecoveryAction|null} recoveryAction
- */
-
-/**
- * @param {ChangeScope} [scope]
- * @returns {FailedChange[]}
- */
-export function listFailedChanges(operations, scope) {
-  return operations
-    .filter((operation) => operation.isFailed && isUserWork(operation) && (!scope || isInScope(operation, scope)))
-    .map((operation) => {
-      const dependents = listDependents(operations, operation);
-      return { operation, dependents, recoveryAction: getRecoveryAction(operation, dependents) };
-    });
-}
-
-/** @returns {{ id: string, operation: object, isHeld: boolean }[]} `isHeld` when it depends on a failed operation */
-export function listWaitingChanges(operations) {
-  const heldIds = findHeldOperationIds(operations);
-  return operations
-    .filter((operation) => !operation.isFailed && isUserWork(operation))
-    .map((operation) => ({ id: operation.id, operation, isHeld: heldIds.has(operation.id) }));
+/** @returns {Promise<RecoveryPlan>} what can be done about a refused operation now */
+export async function planRecovery(workspace, operation) {
+  if (operation.lastError.awaitsDownload || !DESK_RESOURCES.every(workspace.records.isComplete)) {
+    return { obstacle: operation.lastError, actions: [], awaitsDownload: true };
+  }
+  const obstacle = await findObstacle(workspace, operation);
+  const actions = await listRecoveryActions(workspace, listWithDependents(workspace, [operation]), obstacle);
+  return { obstacle, actions, awaitsDownload: false };
 }
 
 /**
- * Carries out the failed operation's recovery action.
+ * Carries out one of a failed operation's actions. Rejects with `recovery_outdated` if it is no longer offered.
+ * @param {import('./recoveryActions').RecoveryAction} action
+ * @param {{ values?: object, ticketId?: string }} [input] `values` for 'correct', `ticketId` for 'moveToTicket'
  * @returns {Promise<string|undefined>} the new visit's id after "Save as a new visit"
  */
-export function recoverOperation(workspace, operationId) {
+export function recoverOperation(workspace, operationId, action, input = {}) {
   return workspace.runExclusive(async () => {
     const operation = workspace.queue.findOperation(operationId);
     if (!operation?.isFailed) return undefined;
-    const chain = listWithDependents(workspace, [operation]);
-    const dependents = chain.slice(1);
-
-    switch (getRecoveryAction(operation, dependents)) {
-      case 'reopenAndSend':
-        return reopenAndSend(workspace, operation);
-      case 'saveAsNewVisit':
-        return saveAsNewVisit(workspace, operation);
-      case 'sendRest':
-        return requeueOperations(workspace, [operation], []);
-      case 'sendWithoutMissingPhotos':
-        return requeueOperations(workspace, chain, [await removeMissingPhotos(workspace, operation), ...dependents]);
-      default:
-        return requeueOperations(workspace, chain, chain);
+    const { obstacle, actions } = await planRecovery(workspace, operation);
+    if (!actions.includes(action)) {
+      throw new RuleError('recovery_outdated', `operation ${operationId} offers [${actions}], not ${action}`);
     }
+
+    if (action === 'reopenAndSend') return reopenAndSend(workspace, operation);
+    if (action === 'saveAsNewVisit') return saveAsNewVisit(workspace, operation);
+    if (action === 'restoreAndSend' || action === 'reopenAndRestore') return restoreAndSend(workspace, operation);
+    const chain = listWithDependents(workspace, [operation]);
+    return requeueOperations(workspace, chain, await rewriteChain(workspace, chain, { action, obstacle, ...input }));
   });
 }
 
-/** Removes the operation, what depends on it, and their files. That is the whole rollback. */
 export function discardOperation(workspace, operationId) {
   return workspace.runExclusive(async () => {
     const operation = workspace.queue.findOperation(operationId);
-    if (operation) await requeueOperations(workspace, listWithDependents(workspace, [operation]), []);
+    if (operation) await discardChain(workspace, operation);
   });
 }
 
-async function removeMissingPhotos(workspace, operation) {
-  const files = await filterExistingFiles(workspace, operation.files);
+/** The other work that was refused for lack of the same records is sent too. */
+async function restoreAndSend(workspace, operation) {
+  const { operations: restoreOperations } = await planRestoration(workspace, operation);
+  const restoredIds = restoreOperations.map(({ recordId }) => recordId);
+  const otherRefusals = workspace.queue
+    .listOperations()
+    .filter(
+      ({ isFailed, lastError }) => isFailed && ['reference_not_found', 'record_not_found'].includes(lastError.code),
+    )
+    .filter(({ recordId, payload, lastError }) => restoredIds.includes(payload?.[lastError.details.field] ?? recordId));
+  const operations = listWithDependents(workspace, [operation, ...otherRefusals]);
+  await requeueOperations(workspace, operations, [...restoreOperations, ...operations.map(allowReopening)]);
+}
+
+async function rewriteChain(workspace, chain, { action, obstacle, values, ticketId }) {
+  const [operation, ...dependents] = chain;
+  switch (action) {
+    case 'moveToTicket':
+      return moveChainToTicket(workspace, chain, ticketId);
+    case 'sendOwnTimes':
+      return buildOwnTimeOperations(workspace, chain);
+    case 'correct':
+      return correctChain(workspace, chain, values);
+    case 'cleanAndSend':
+      return cleanChain(chain);
+    case 'sendWithoutFields':
+      return [removeFields(operation, listBlockedFields(operation, obstacle)), ...dependents];
+    case 'assignToSelf':
+      return [changePayload(operation, { technicianId: workspace.userId }), ...dependents];
+    case 'sendWithoutPhotos':
+      return [removePhotos(operation, obstacle.details.fileKeys), ...dependents];
+    case 'cancelAnyway':
+      return [await moveAfterLastStep(workspace, operation), ...dependents];
+    default:
+      return [operation, ...dependents.map(allowReopening)];
+  }
+}
+
+function removePhotos(operation, fileKeys) {
+  const files = operation.files.filter(({ key }) => !fileKeys.includes(key));
   return changePayload({ ...operation, files }, { photoKeys: files.map(({ key }) => key) });
 }
 
-function isInScope(operation, { commentId, ticketId, visitId, customerId }) {
-  if (commentId) return operation.recordId === commentId;
-  if (visitId) return getOperationVisitId(operation) === visitId;
-  if (ticketId) return getOperationTicketId(operation) === ticketId;
-  return operation.recordId === customerId || operation.references.customerId === customerId;
+/** The technician has worked until now, so that is when the cancellation takes effect. */
+async function moveAfterLastStep(workspace, cancellation) {
+  const visit = await requireRecord(workspace, 'visits', cancellation.recordId);
+  return changePayload(cancellation, { occurredAt: clampEventTime(visit, workspace.services.clock.now()) });
 }

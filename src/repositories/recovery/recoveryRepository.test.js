@@ -5,7 +5,8 @@ import { reconnectPhone, recoverFirstFailure } from '../../../dev/testing/recove
 import { addComment } from '../comments/commentRepository';
 import { createTicket } from '../ticketRepository';
 import { cancelVisit, completeVisit, saveManualMileage } from '../visitProgressRepository';
-import { discardOperation, listFailedChanges, listWaitingChanges } from './recoveryRepository';
+import { listWaitingChanges } from './failedChanges';
+import { discardOperation } from './recoveryRepository';
 
 async function openPhoneWithRefusedTicket() {
   const phone = await openTestPhone({ records: { customers: [CUSTOMER] }, isOnline: false });
@@ -61,7 +62,7 @@ it('sends a comment with the photos that still exist', async () => {
   expect(phone.backend.listRecords('comments')).toMatchObject([{ photoKeys: [keptPhoto.key] }]);
 });
 
-it('sends the comment held by a completion that a manager made first', async () => {
+it('sends a comment that follows a completion which a manager made first', async () => {
   const visit = buildVisit({ status: 'on_site' });
   const phone = await openTestPhone({ records: { visits: [visit] }, isOnline: false });
   const managerPhone = await openTestPhone({ backend: phone.backend, member: MANAGER });
@@ -69,21 +70,20 @@ it('sends the comment held by a completion that a manager made first', async () 
   await managerPhone.waitUntilIdle();
   await completeVisit(phone.workspace, visit.id);
   await addComment(phone.workspace, { visitId: visit.id }, { body: 'Left the keys at reception.' });
-  await reconnectPhone(phone);
 
-  await recoverFirstFailure(phone);
+  await reconnectPhone(phone);
 
   expect(phone.backend.listRecords('comments')).toMatchObject([{ visitId: visit.id }]);
 });
 
-it('holds nothing back behind a cancellation that a manager made first', async () => {
+it('counts a cancellation that a manager made first as delivered', async () => {
   const visit = buildVisit({ status: 'travelling' });
   const phone = await openTestPhone({ records: { visits: [visit] }, isOnline: false });
   phone.backend.actAs(MANAGER).runVisitAction(visit.id, 'cancel');
   await cancelVisit(phone.workspace, visit.id);
-  await saveManualMileage(phone.workspace, visit.id, 4.2);
+  await saveManualMileage(phone.workspace, visit, 4.2);
 
   await reconnectPhone(phone);
 
-  expect(listFailedChanges(phone.workspace.queue.listOperations())).toMatchObject([{ dependents: [] }]);
+  expect(phone.workspace.queue.listOperations()).toEqual([]);
 });

@@ -1,9 +1,8 @@
 import { getOperationTicketId } from '@sync/operation';
 import { isTicketOpen } from '@waydesk/domain';
-import { buildUpdateOperation } from '../recordOperations';
+import { listWithDependents, requeueOperations } from '../operationQueueing';
+import { buildUpdateOperation, changePayload } from '../recordOperations';
 import { requireRecord } from '../recordQueries';
-import { changePayload, listWithDependents, requeueOperations } from './operationChains';
-import { isRefusedByClosedTicket } from './recoveryAction';
 
 /** Reopens the ticket, then sends `failedOperation` and everything else that the closed ticket refused. */
 export async function reopenAndSend(workspace, failedOperation) {
@@ -14,15 +13,26 @@ export async function reopenAndSend(workspace, failedOperation) {
     .filter((operation) => isRefusedByClosedTicket(operation) && getOperationTicketId(operation) === ticketId);
   const operations = listWithDependents(workspace, [failedOperation, ...otherRefusals]);
 
-  const reopenOperation = buildUpdateOperation(workspace, 'tickets', ticket, { status: 'open' });
-  // With their original edit times, the resent changes of the ticket would lose to the reopen.
-  const { updatedAt } = reopenOperation.payload;
-  const resentOperations = operations.map((operation) => {
-    if (operation.resource === 'signatures') return changePayload(operation, { updatedAt, reopen: true });
-    return operation.resource === 'tickets' ? changePayload(operation, { updatedAt }) : operation;
-  });
-  await requeueOperations(workspace, operations, [
-    ...(isTicketOpen(ticket) ? [] : [reopenOperation]),
-    ...resentOperations,
-  ]);
+  const reopenOperations = isTicketOpen(ticket) ? [] : [buildReopenOperation(workspace, ticket)];
+  const firstStatusChange = operations.find(({ resource, payload }) => resource === 'tickets' && payload.status);
+  // It keeps its edit time, and replaces the later reopening because it is made on top of it.
+  const resentOperations = operations.map((operation) =>
+    operation === firstStatusChange && reopenOperations.length > 0
+      ? { ...operation, baseRecord: { ...operation.baseRecord, status: 'open' } }
+      : allowReopening(operation),
+  );
+  await requeueOperations(workspace, operations, [...reopenOperations, ...resentOperations]);
+}
+
+export function buildReopenOperation(workspace, ticket) {
+  return buildUpdateOperation(workspace, 'tickets', ticket, { status: 'open' });
+}
+
+/** A signature that the user sends again resolves its ticket from any status. */
+export function allowReopening(operation) {
+  return operation.resource === 'signatures' ? changePayload(operation, { reopen: true }) : operation;
+}
+
+function isRefusedByClosedTicket({ isFailed, lastError }) {
+  return isFailed && (lastError.code === 'ticket_closed' || lastError.details.ticketStatus === 'closed');
 }

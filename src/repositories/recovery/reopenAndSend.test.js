@@ -3,7 +3,7 @@ import { addPhotoComment } from '../../../dev/testing/operationFactories';
 import { buildTicket, buildWorkSummary, MANAGER } from '../../../dev/testing/recordFactories';
 import { reconnectPhone, recoverFirstFailure } from '../../../dev/testing/recoverySteps';
 import { writeOutboxImage } from '../../../dev/testing/testImages';
-import { createRecord } from '../recordOperations';
+import { createRecord } from '../recordCommands';
 import { updateTicket } from '../ticketRepository';
 import { createTimeEntry } from '../timeEntryRepository';
 

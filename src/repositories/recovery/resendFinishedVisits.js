@@ -1,5 +1,5 @@
 import { listDependents } from '@sync/operationDependencies';
-import { listWithDependents, requeueOperations } from './operationChains';
+import { listWithDependents, requeueOperations } from '../operationQueueing';
 
 const FINAL_STEP_KINDS = ['complete', 'cancel'];
 

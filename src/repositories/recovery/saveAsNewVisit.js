@@ -1,7 +1,10 @@
-import { getOperationVisitId, isVisitAction } from '@sync/operation';
-import { buildCreateOperation, buildVisitActionOperation } from '../recordOperations';
+import { getOperationVisitId, isVisitStep } from '@sync/operation';
+import { getRecordCopies, listWithDependents, requeueOperations } from '../operationQueueing';
+import { buildCreateOperation, changePayload } from '../recordOperations';
 import { copyTrack, getTrackId } from '../tracking/trackRepository';
-import { changePayload, listWithDependents, requeueOperations } from './operationChains';
+import { findAcceptedRecord } from './obstacle';
+import { buildParentOperations } from './restoration';
+import { buildEarlierSteps } from './visitTimes';
 
 /**
  * Moves the refused times, mileage, entries and comments of a visit to a new one, planned as the user last saw it.
@@ -9,16 +12,20 @@ import { changePayload, listWithDependents, requeueOperations } from './operatio
  * @returns {Promise<string>} the new visit's id
  */
 export async function saveAsNewVisit(workspace, failedOperation) {
-  const oldVisit = failedOperation.baseRecord;
+  const copies = getRecordCopies(failedOperation);
+  const oldVisit = copies.visits;
   const refusals = workspace.queue
     .listOperations()
     .filter((operation) => operation.isFailed && getOperationVisitId(operation) === oldVisit.id);
   const operations = listWithDependents(workspace, refusals);
 
-  const { customerId, ticketId, address, lat, lng, plannedStart, plannedEnd, notes } = oldVisit;
+  const { customerId, address, lat, lng, plannedStart, plannedEnd, notes } = oldVisit;
+  const parentOperations = await buildParentOperations(workspace, oldVisit, copies);
+  const canLinkTicket =
+    parentOperations !== null || (await findAcceptedRecord(workspace, 'tickets', oldVisit.ticketId));
   const plan = {
     customerId,
-    ticketId,
+    ticketId: canLinkTicket ? oldVisit.ticketId : null,
     technicianId: workspace.userId,
     address,
     lat,
@@ -30,8 +37,9 @@ export async function saveAsNewVisit(workspace, failedOperation) {
   const createOperation = buildCreateOperation(workspace, 'visits', plan);
   const newVisit = createOperation.payload;
   const newOperations = [
+    ...(parentOperations ?? []),
     createOperation,
-    ...buildEarlierSteps(workspace, newVisit, operations.find(isVisitAction)),
+    ...(await buildLeadingSteps(workspace, newVisit, operations.find(isVisitStep))),
     ...moveOperations(operations, newVisit),
   ];
 
@@ -45,13 +53,16 @@ export async function saveAsNewVisit(workspace, failedOperation) {
 }
 
 /** Builds the steps that bring the new visit to where the first refused one begins. */
-function buildEarlierSteps(workspace, newVisit, firstAction) {
-  const buildStep = (kind, occurredAt) => buildVisitActionOperation(workspace, kind, newVisit, { occurredAt });
-  const { travelStartedAt, arrivedAt } = firstAction?.baseRecord ?? {};
-  if (firstAction?.kind === 'arrive')
-    return [buildStep('start-travel', travelStartedAt ?? firstAction.payload.occurredAt)];
-  if (firstAction?.kind === 'complete') return [buildStep('start-travel', arrivedAt), buildStep('arrive', arrivedAt)];
-  return [];
+async function buildLeadingSteps(workspace, newVisit, firstStep) {
+  if (!firstStep) return [];
+  const { id, travelStartedAt, arrivedAt } = firstStep.baseRecord;
+  const isDriveCounted = Boolean((await findAcceptedRecord(workspace, 'visits', id))?.arrivedAt);
+  if (firstStep.kind === 'complete' && isDriveCounted) {
+    const stepWithoutDrive = { ...firstStep, baseRecord: { ...firstStep.baseRecord, mileageSource: null } };
+    return buildEarlierSteps(workspace, newVisit, stepWithoutDrive, { travelStartedAt: arrivedAt, arrivedAt });
+  }
+  const times = { travelStartedAt: travelStartedAt ?? arrivedAt ?? firstStep.payload.occurredAt, arrivedAt };
+  return buildEarlierSteps(workspace, newVisit, firstStep, times);
 }
 
 function moveOperations(operations, newVisit) {
@@ -73,7 +84,7 @@ function moveVisitOperation(operation, newVisit) {
     ...operation,
     recordId: newVisit.id,
     baseRecord: { ...operation.baseRecord, id: newVisit.id, technicianId: newVisit.technicianId },
-    payload: { ...payload, updatedAt: newVisit.updatedAt },
+    payload,
   };
 }
 
@@ -81,7 +92,5 @@ function moveEntryOperation(operation, newVisit) {
   const movedOperation = { ...operation, references: { ...operation.references, visitId: newVisit.id } };
   if (operation.kind === 'create')
     return changePayload({ ...movedOperation, baseRecord: newVisit }, { visitId: newVisit.id });
-  const baseRecord = { ...operation.baseRecord, visitId: newVisit.id };
-  if (operation.kind === 'delete') return { ...movedOperation, baseRecord };
-  return changePayload({ ...movedOperation, baseRecord }, { updatedAt: newVisit.updatedAt });
+  return { ...movedOperation, baseRecord: { ...operation.baseRecord, visitId: newVisit.id } };
 }

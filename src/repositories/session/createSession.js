@@ -1,10 +1,11 @@
 import pLimit from 'p-limit';
-import { createApiClient } from '@services/api/apiClient';
+import { createApiClient, isMembershipLost } from '@services/api/apiClient';
 import { fetchAccount, revokeSession, startSignIn, verifySignIn } from '@services/api/authApi';
 import { linkDesk, unlinkDesk } from '@services/api/deskApi';
 import { createEmitter } from '@services/emitter';
 import { createAccountStorage } from '@services/storage/accountStorage';
 import { removeAllDownloadedData } from '@sync/workspace';
+import { adoptUnsentWork } from './unsentWorkAdoption';
 import { saveUnsentWorkLabels } from './unsentWorkLabels';
 import { createWorkspaceHolder } from './workspaceHolder';
 
@@ -53,10 +54,13 @@ export function createSession(services) {
     await openAccount(account, status);
   }
 
-  /** Leaves the screens of the open desk, then removes its downloaded data. */
-  async function leaveDesk(nextState) {
+  /**
+   * Leaves the screens of the open desk, then removes its downloaded data. The labels are what finds unsent work later.
+   */
+  async function leaveDesk(storeAccount, nextState) {
     // Unsent work is kept even without its labels, so a failure here must not keep the user on the desk.
     if (state.workspace) await Promise.allSettled([saveUnsentWorkLabels(state.workspace)]);
+    await storeAccount();
     setState({ ...nextState, desk: null, workspace: null });
     // The user has left by now. If storage fails here, the next start removes the data.
     await Promise.allSettled([workspaces.closeWorkspace()]);
@@ -94,6 +98,7 @@ export function createSession(services) {
       verifiedSignIn = { ...credentials, ...(await verifySignIn(apiTransport, credentials)) };
     }
     if (state.user && state.user.id !== verifiedSignIn.user.id) await clearAccount();
+    await adoptUnsentWork(services, verifiedSignIn.user);
 
     switchApiUser(verifiedSignIn.user.id);
     await apiClient.saveTokens(verifiedSignIn);
@@ -114,13 +119,11 @@ export function createSession(services) {
 
   async function disconnectDesk() {
     await unlinkDesk(apiClient, state.desk.id);
-    await accountStorage.writeAccount({ user: state.user, desk: null });
-    await leaveDesk({ status: 'needsDesk' });
+    await leaveDesk(() => accountStorage.writeAccount({ user: state.user, desk: null }), { status: 'needsDesk' });
   }
 
   async function clearAccount() {
-    await accountStorage.deleteAccount();
-    await leaveDesk({ ...EMPTY_STATE, status: 'signedOut' });
+    await leaveDesk(accountStorage.deleteAccount, { ...EMPTY_STATE, status: 'signedOut' });
   }
 
   async function signOut() {
@@ -134,8 +137,8 @@ export function createSession(services) {
 
   async function handleRemoval(removedDesk) {
     if (state.desk !== removedDesk) return;
-    await accountStorage.writeAccount({ user: state.user, desk: null, removedDesk });
-    await leaveDesk({ status: 'needsDesk', removedDesk });
+    const account = { user: state.user, desk: null, removedDesk };
+    await leaveDesk(() => accountStorage.writeAccount(account), { status: 'needsDesk', removedDesk });
   }
 
   function dismissRemovedDesk() {
@@ -144,7 +147,7 @@ export function createSession(services) {
 
   function handleAccessLost(error) {
     if (state.status === 'signedOut') return;
-    if (error.code === 'membership_removed') {
+    if (isMembershipLost(error)) {
       // If storage fails here, the next request is refused the same way and repeats the attempt.
       const { desk } = state;
       if (desk) Promise.allSettled([runExclusive(() => handleRemoval(desk))]);

@@ -1,6 +1,6 @@
 import { getTravelInterval } from '@calculations/visitTimes';
 import { createUnsentWorkStorage } from '@services/storage/unsentWorkStorage';
-import { isUserWork } from '@sync/syncStatus';
+import { isUserWork } from '@sync/operation';
 import { getChangeSubject } from '../changeSubjectRepository';
 import { getDraftStorage } from '../comments/commentDraftRepository';
 import { readGpsMileageKm } from '../tracking/trackRepository';
@@ -20,7 +20,7 @@ export async function saveUnsentWorkLabels(workspace) {
   if (sources.length === 0) return storage.deleteLabels(desk.id);
 
   const entries = await Promise.all(sources.map(async (source) => [source.id, await readSubject(workspace, source)]));
-  return storage.writeLabels({ desk, drive, subjects: Object.fromEntries(entries) });
+  return storage.writeLabels({ email: workspace.user.email, desk, drive, subjects: Object.fromEntries(entries) });
 }
 
 async function readSubject(workspace, source) {

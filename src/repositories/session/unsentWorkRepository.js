@@ -2,8 +2,8 @@ import { isDraftEmpty } from '@calculations/commentDraft';
 import { createCommentDraftStorage } from '@services/storage/commentDraftStorage';
 import { createOperationStorage } from '@services/storage/operationStorage';
 import { createUnsentWorkStorage } from '@services/storage/unsentWorkStorage';
+import { isUserWork } from '@sync/operation';
 import { openOperationQueue } from '@sync/operationQueue';
-import { isUserWork } from '@sync/syncStatus';
 import { getOutboxDirectory } from '@sync/workspace';
 
 // These functions take `services` and a scope in place of a workspace, because their desk is not open.

@@ -1,4 +1,5 @@
 import { getTravelInterval } from '@calculations/visitTimes';
+import { enqueueOperations } from '../operationQueueing';
 import { buildUpdateOperation } from '../recordOperations';
 import { getTrackId, readGpsMileageKm } from './trackRepository';
 
@@ -34,5 +35,5 @@ async function queueGpsTotal(workspace, visit) {
   // The user's second phone may have stayed behind, so the longer of two GPS totals stands.
   if (mileageKm === null || (visit.mileageSource === 'gps' && mileageKm <= visit.mileageKm)) return;
   const operation = buildUpdateOperation(workspace, 'visits', visit, { mileageKm, mileageSource: 'gps' });
-  await workspace.queue.enqueueOperations([operation]);
+  await enqueueOperations(workspace, [operation]);
 }

@@ -61,7 +61,7 @@ it('keeps a longer GPS total from another phone', async () => {
 
 it('keeps manual mileage', async () => {
   const { phone, visitId, getServerVisit } = await openDrivenPhone();
-  await saveManualMileage(phone.workspace, visitId, 5);
+  await saveManualMileage(phone.workspace, await phone.workspace.records.getRecord('visits', visitId), 5);
 
   await cancelVisit(phone.workspace, visitId);
   await waitForTracking(phone);

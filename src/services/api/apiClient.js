@@ -93,5 +93,10 @@ export function createApiClient({ services, userId, onAccessLost }) {
 }
 
 export function isAccessLost(error) {
-  return error.status === 401 || error.code === 'membership_removed';
+  return error.status === 401 || isMembershipLost(error);
+}
+
+/** A desk is not found for a member whom a restored backup does not have. */
+export function isMembershipLost({ code }) {
+  return code === 'membership_removed' || code === 'desk_not_found';
 }

@@ -12,11 +12,15 @@ export function fetchChanges(apiClient, deskId, resource, updatedSince) {
 /**
  * Sends one write. `id` becomes the Idempotency-Key, so repeating the write changes nothing.
  * @param {{ id: string, kind: string, resource: string, recordId: string, payload?: object }} write
- * @returns {Promise<object|undefined>} the record with `relatedRecords`, and `supersededFields` for an update
+ * @returns {Promise<object|undefined>} the record with `relatedRecords`; nothing after a deletion that did not lose
  */
 export function sendWrite(apiClient, deskId, { id, kind, resource, recordId, payload }) {
   const route = getWriteRoute(kind, `/desks/${deskId}/${resource}`, recordId);
-  return apiClient.request({ ...route, data: payload, headers: { 'Idempotency-Key': id } });
+  return apiClient.request({
+    ...route,
+    [kind === 'delete' ? 'params' : 'data']: payload,
+    headers: { 'Idempotency-Key': id },
+  });
 }
 
 function getWriteRoute(kind, collectionPath, recordId) {

@@ -1,10 +1,11 @@
 /**
  * How each resource is spread over storage keys. A child resource is partitioned by its parent, so that one ticket's
- * or visit's records load without the rest. Changing this table requires a new CACHE_FORMAT_VERSION.
+ * or visit's records load without the rest. Changing a row of this table requires a new CACHE_FORMAT_VERSION.
  */
 const PARTITIONING = {
   members: { partitionCount: 1 },
   'saved-filters': { partitionCount: 1 },
+  conflicts: { partitionCount: 1 },
   customers: { partitionCount: 8 },
   contacts: { partitionCount: 8 },
   contracts: { partitionCount: 4 },

@@ -8,8 +8,6 @@ import { createPartitionStore } from './partitionStore';
 
 const CACHE_KEY_PREFIX = 'cache:';
 const CACHE_FORMAT_VERSION = 1;
-// The server restores a deleted customer, with these children, when a ticket or visit arrives for it.
-const RESTORABLE_RESOURCES = ['customers', 'contacts', 'contracts'];
 
 /**
  * @typedef {object} ResourceChanges
@@ -94,7 +92,7 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }) {
       // download would bring again. If it is not, the next download deletes it.
       const changedAt = partition.get(record.id)?.changedAt;
       const wasDownloadedSince = changedAt > (record.changedAt ?? '') && changedAt <= (getCursor(resource) ?? '');
-      if (!wasDownloadedSince || !RESTORABLE_RESOURCES.includes(resource)) partition.delete(record.id);
+      if (!wasDownloadedSince) partition.delete(record.id);
     });
     changes.emit([resource]);
   }

@@ -2,6 +2,7 @@ import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sumCostTotals } from '@calculations/costTotal';
+import { excludeRefused } from '@calculations/refusedRecords';
 import { useSession } from '@context/SessionContext';
 import { useEntries } from '@hooks/useEntries';
 import { useFormatters } from '@hooks/useFormatters';
@@ -44,7 +45,7 @@ export function CostList({ ticketId, visitId, canAdd = true }) {
           resource="costs"
           query={query}
           title={t('cost.title')}
-          totalText={formatMoney(sumCostTotals(costs), currency)}
+          totalText={formatMoney(sumCostTotals(excludeRefused(costs)), currency)}
           addLabel={t('cost.add')}
           onAdd={canAdd && !isTicketClosed ? () => setSheet({}) : undefined}
           icon={faReceipt}

@@ -7,6 +7,7 @@ import { Text } from '@components/atoms/Text';
 import { DecimalField } from '@components/molecules/DecimalField';
 import { TextField } from '@components/molecules/TextField';
 import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
+import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useSession } from '@context/SessionContext';
@@ -14,8 +15,11 @@ import { createDecimalSchema, createTextSchema } from '@formatters/inputSchemas'
 import { showToast } from '@hooks/toast';
 import { useCreateCost, useDeleteCost, useUpdateCost } from '@hooks/useCosts';
 import { useFormatters } from '@hooks/useFormatters';
+import { useRecordEdit } from '@hooks/useRecordEdit';
 import { useStyles } from '@hooks/useStyles';
 import { LIMITS } from '@waydesk/domain';
+
+const EDITED_FIELDS = ['description', 'quantity', 'unitPrice'];
 
 const amountsSchema = object({
   quantity: createDecimalSchema(LIMITS.quantity),
@@ -35,6 +39,7 @@ export function CostSheet({ ticketId, visitId, cost, onDismiss }) {
   const createCost = useCreateCost();
   const updateCost = useUpdateCost();
   const deleteCost = useDeleteCost();
+  const edit = useRecordEdit('costs', cost, EDITED_FIELDS);
   const quantityRef = useRef(null);
   const unitPriceRef = useRef(null);
 
@@ -45,8 +50,9 @@ export function CostSheet({ ticketId, visitId, cost, onDismiss }) {
   };
 
   async function saveCost(values) {
-    await (cost ? updateCost(cost, values) : createCost({ ticketId, visitId }, values));
-    showToast({ message: t('cost.saved') });
+    const result = await (cost ? edit.saveEdit(values, updateCost) : createCost({ ticketId, visitId }, values));
+    if (result) showToast({ message: t('cost.saved') });
+    return result;
   }
 
   async function deleteAndDismiss() {
@@ -67,6 +73,7 @@ export function CostSheet({ ticketId, visitId, cost, onDismiss }) {
       {(form) => (
         <>
           <ClosedTicketNotice ticketId={cost?.visitId ? null : ticketId} />
+          <ConcurrentChanges edit={edit} />
           <TextField
             name="description"
             label={t('cost.description')}

@@ -1,6 +1,7 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { excludeRefused } from '@calculations/refusedRecords';
 import { sumMinutes } from '@calculations/workItems';
 import { ValueRow } from '@components/molecules/ValueRow';
 import { useEntries } from '@hooks/useEntries';
@@ -26,8 +27,9 @@ export function TimeEntryList({ ticketId, visitId, canAdd = true }) {
   const [sheet, setSheet] = useState(null);
 
   const timeEntries = query.data ?? [];
-  const billableEntries = timeEntries.filter((timeEntry) => timeEntry.billable);
-  const isPartlyBillable = billableEntries.length > 0 && billableEntries.length < timeEntries.length;
+  const countedEntries = excludeRefused(timeEntries);
+  const billableEntries = countedEntries.filter((timeEntry) => timeEntry.billable);
+  const isPartlyBillable = billableEntries.length > 0 && billableEntries.length < countedEntries.length;
 
   function renderTimeEntry(timeEntry) {
     const canEdit = canEditTimeEntry(member, timeEntry) && (Boolean(timeEntry.visitId) || !isTicketClosed);
@@ -53,7 +55,7 @@ export function TimeEntryList({ ticketId, visitId, canAdd = true }) {
           resource="time-entries"
           query={query}
           title={t('time.title')}
-          totalText={formatDuration(sumMinutes(timeEntries))}
+          totalText={formatDuration(sumMinutes(countedEntries))}
           addLabel={t('time.add')}
           onAdd={canAdd && !isTicketClosed ? () => setSheet({}) : undefined}
           icon={faClock}

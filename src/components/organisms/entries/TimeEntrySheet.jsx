@@ -7,6 +7,7 @@ import { RowGroup } from '@components/molecules/RowGroup';
 import { SwitchRow } from '@components/molecules/SwitchRow';
 import { TextField } from '@components/molecules/TextField';
 import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
+import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { DateTimeField } from '@components/organisms/forms/DateTimeField';
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
@@ -15,11 +16,14 @@ import { createDurationSchema } from '@formatters/durationInput';
 import { createTextSchema } from '@formatters/inputSchemas';
 import { showToast } from '@hooks/toast';
 import { useFormatters } from '@hooks/useFormatters';
+import { useRecordEdit } from '@hooks/useRecordEdit';
 import { useCreateTimeEntry, useDeleteTimeEntry, useUpdateTimeEntry } from '@hooks/useTimeEntries';
 import { useActiveVisit } from '@hooks/useVisitProgress';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 import { LIMITS } from '@waydesk/domain';
 import { DurationField } from './DurationField';
+
+const EDITED_FIELDS = ['minutes', 'start', 'note', 'billable'];
 
 /** Adds time to a visit or ticket, or edits `timeEntry`. It is open while it is mounted. */
 export function TimeEntrySheet({ ticketId, visitId, timeEntry, suggestedMinutes, onDismiss }) {
@@ -43,6 +47,7 @@ function TimeEntryForm({ parent, finishedAt, timeEntry, suggestedMinutes = 0, on
   const createTimeEntry = useCreateTimeEntry();
   const updateTimeEntry = useUpdateTimeEntry();
   const deleteTimeEntry = useDeleteTimeEntry();
+  const edit = useRecordEdit('time-entries', timeEntry, EDITED_FIELDS);
   const { data: activeVisit } = useActiveVisit();
   const [defaultEnd] = useState(() => startOfMinute(finishedAt ?? clock.now()));
   const [isStartChosen, setIsStartChosen] = useState(Boolean(timeEntry));
@@ -66,8 +71,9 @@ function TimeEntryForm({ parent, finishedAt, timeEntry, suggestedMinutes = 0, on
   }
 
   async function saveTimeEntry(values) {
-    await (timeEntry ? updateTimeEntry(timeEntry, values) : createTimeEntry(parent, values));
-    showToast({ message: t('time.saved') });
+    const result = await (timeEntry ? edit.saveEdit(values, updateTimeEntry) : createTimeEntry(parent, values));
+    if (result) showToast({ message: t('time.saved') });
+    return result;
   }
 
   async function deleteAndDismiss() {
@@ -88,6 +94,7 @@ function TimeEntryForm({ parent, finishedAt, timeEntry, suggestedMinutes = 0, on
       {(form) => (
         <>
           <ClosedTicketNotice ticketId={timeEntry?.visitId ? null : parent.ticketId} />
+          <ConcurrentChanges edit={edit} />
           {!timeEntry && isTimerRunning(activeVisit, parent) && <Notice message={t('time.timerRunning')} />}
           <DurationField
             name="minutes"

@@ -8,7 +8,7 @@ import { useStyles } from '@hooks/useStyles';
 import { Overlay } from './Overlay';
 import { OverlayPortal } from './OverlayPortal';
 
-/** With `hasCancel` false it is an alert with one button. */
+/** With `hasCancel` false it is an alert with one button. `alternative` adds a second answer, beside the first. */
 export function ConfirmDialog({
   title,
   message,
@@ -17,11 +17,14 @@ export function ConfirmDialog({
   cancelLabel,
   hasCancel = true,
   isDestructive = false,
+  alternative,
   onConfirm,
+  onAlternative,
   onCancel,
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const cancelProps = { label: cancelLabel ?? t('actions.cancel'), onPress: onCancel };
 
   return (
     <OverlayPortal>
@@ -33,13 +36,15 @@ export function ConfirmDialog({
           </Text>
           {Boolean(message) && <Text color="onSurfaceVariant">{message}</Text>}
           <ButtonRow style={styles.buttons}>
-            {hasCancel && <Button variant="tonal" label={cancelLabel ?? t('actions.cancel')} onPress={onCancel} />}
+            {alternative && <Button variant="tonal" label={alternative.label} onPress={onAlternative} />}
+            {hasCancel && !alternative && <Button variant="tonal" {...cancelProps} />}
             <Button
               variant={isDestructive ? 'destructive' : 'primary'}
               label={confirmLabel ?? t('actions.ok')}
               onPress={onConfirm}
             />
           </ButtonRow>
+          {alternative && <Button variant="text" size="small" {...cancelProps} />}
         </ScrollView>
       </Overlay>
     </OverlayPortal>

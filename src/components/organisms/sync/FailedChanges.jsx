@@ -4,7 +4,7 @@ import { FailedChangeCard } from './FailedChangeCard';
 
 /**
  * A card for each refused change, or nothing.
- * @param {{ scope?: import('@repositories/recovery/recoveryRepository').ChangeScope }} props
+ * @param {{ scope?: import('@repositories/recovery/failedChanges').ChangeScope }} props
  */
 export function FailedChanges({ scope }) {
   const navigation = useNavigation();

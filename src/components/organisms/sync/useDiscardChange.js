@@ -2,38 +2,35 @@ import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@context/ConfirmContext';
 import { useAction } from '@hooks/useAction';
-import { useChangeFormatters } from '@hooks/useChangeFormatters';
-import { useDiscardOperation, useReadChangeSubject } from '@hooks/useUnsentChanges';
+import { useRecoveryCommands } from '@hooks/useRecovery';
 
-const MAX_NAMED_DEPENDENT_COUNT = 5;
-
-/** Returns an action that discards a failed change after a confirmation that names what depends on it. */
-export function useDiscardChange({ operation, dependents }) {
+/** Returns an action that discards a failed change after a confirmation that lists everything that goes with it. */
+export function useDiscardChange({ operation, leadOperation }, formatTitle) {
   const { t } = useTranslation('sync');
   const confirm = useConfirm();
-  const { formatChangeTitle } = useChangeFormatters();
-  const readChangeSubject = useReadChangeSubject();
-  const discardOperation = useDiscardOperation();
+  const { planDiscard, discardOperation } = useRecoveryCommands();
 
-  async function readTitle(queuedOperation) {
-    return formatChangeTitle(queuedOperation, await readChangeSubject(queuedOperation));
-  }
-
-  async function buildMessage() {
-    const lines = [t('discard.message', { title: await readTitle(operation) })];
-    const titles = await Promise.all(dependents.slice(0, MAX_NAMED_DEPENDENT_COUNT).map(readTitle));
-    const unnamedCount = dependents.length - titles.length;
-    if (titles.length > 0) lines.push('', t('discard.dependents', { count: dependents.length }));
-    lines.push(...titles.map((title) => `• ${title}`));
-    if (unnamedCount > 0) lines.push(`• ${t('discard.more', { count: unnamedCount })}`);
-    return lines.join('\n');
+  function formatSection(key, operations) {
+    if (operations.length === 0) return [];
+    return ['', t(key, { count: operations.length }), ...operations.map((listed) => `• ${formatTitle(listed)}`)];
   }
 
   return useAction(async () => {
+    const { dependents, unlinked } = planDiscard(operation);
+    const discarded = [operation, ...dependents];
+    const first = discarded.includes(leadOperation) ? leadOperation : operation;
+    const lines = [
+      t('discard.message', { title: formatTitle(first) }),
+      ...formatSection(
+        'discard.dependents',
+        discarded.filter((other) => other !== first),
+      ),
+      ...formatSection('discard.unlinked', unlinked),
+    ];
     const isConfirmed = await confirm({
       icon: faTrash,
       title: t('discard.question'),
-      message: await buildMessage(),
+      message: lines.join('\n'),
       confirmLabel: t('actions.discard'),
       cancelLabel: t('discard.keep'),
       isDestructive: true,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@components/molecules/TextField';
+import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { FormScreen } from '@components/organisms/forms/FormScreen';
 import { CustomerFields } from '@components/organisms/pickers/CustomerFields';
 import { QueryState } from '@components/organisms/QueryState';
@@ -8,6 +9,9 @@ import { Screen } from '@components/organisms/Screen';
 import { customerSchema } from '@formatters/customerSchemas';
 import { useCreateCustomer, useCustomerToEdit, useUpdateCustomer } from '@hooks/useCustomers';
 import { useForm } from '@hooks/useForm';
+import { useRecordEdit } from '@hooks/useRecordEdit';
+
+const EDITED_FIELDS = ['name', 'address', 'phone', 'notes'];
 
 /** Edits `customerId`, or creates a customer without it. */
 export function CustomerEditScreen({ route }) {
@@ -34,24 +38,27 @@ function CustomerForm({ customer }) {
   const navigation = useNavigation();
   const createCustomer = useCreateCustomer();
   const updateCustomer = useUpdateCustomer();
+  const edit = useRecordEdit('customers', customer, EDITED_FIELDS);
   const { name = '', address = '', phone, notes = '' } = customer ?? {};
   const form = useForm({
     initialValues: { name, address, phone: phone ?? '', notes },
     validationSchema: customerSchema,
-    onSubmit: saveCustomer,
+    onSubmit: customer ? saveChanges : saveNewCustomer,
   });
 
-  async function saveCustomer(values) {
-    if (customer) {
-      await updateCustomer(customer, values);
-      navigation.goBack();
-    } else {
-      navigation.replace('CustomerDetail', { customerId: await createCustomer(values) });
-    }
+  async function saveChanges(values) {
+    const isSaved = await edit.saveEdit(values, updateCustomer);
+    if (isSaved) navigation.goBack();
+    return isSaved;
+  }
+
+  async function saveNewCustomer(values) {
+    navigation.replace('CustomerDetail', { customerId: await createCustomer(values) });
   }
 
   return (
     <FormScreen form={form} title={t(customer ? 'form.editTitle' : 'form.newTitle')} submitLabel={t('form.save')}>
+      <ConcurrentChanges edit={edit} />
       <CustomerFields customerId={customer?.id} />
       <TextField
         name="notes"

@@ -4,12 +4,15 @@ import { Chip } from '@components/atoms/Chip';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { useOrphanedDrafts } from '@hooks/useCommentDraft';
+import { useOpenConflicts } from '@hooks/useConflicts';
 import { useSyncStatus } from '@hooks/useSyncStatus';
+import { useDesksWithUnsentWork } from '@hooks/useUnsentWork';
 
 export function SyncRow({ onPress }) {
   const { t } = useTranslation('more');
   const { waitingCount, failedCount, unreadableCount, isFirstSyncComplete } = useSyncStatus();
-  const problemCount = failedCount + unreadableCount + useOrphanedDrafts().length;
+  const decisionCount = useOrphanedDrafts().length + useOpenConflicts().length + useDesksWithUnsentWork().length;
+  const problemCount = failedCount + unreadableCount + decisionCount;
   const unsentCount = waitingCount + problemCount;
 
   function getSubtitle() {

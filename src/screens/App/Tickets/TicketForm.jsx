@@ -1,21 +1,25 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
 import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
+import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { FormScreen } from '@components/organisms/forms/FormScreen';
 import { CustomerField } from '@components/organisms/pickers/CustomerField';
 import { MemberField } from '@components/organisms/pickers/MemberField';
 import { createRequiredSchema, createTextSchema } from '@formatters/inputSchemas';
 import { useForm } from '@hooks/useForm';
 import { useCurrentMember } from '@hooks/useMembers';
+import { useRecordEdit } from '@hooks/useRecordEdit';
 import { useCreateTicket, useUpdateTicket } from '@hooks/useTickets';
 import { LIMITS } from '@waydesk/domain';
 import { ChipGroup } from './ChipGroup';
 import { buildPriorityOptions } from './ticketOptions';
+
+const EDITED_FIELDS = ['title', 'description', 'priority', 'assigneeId'];
 
 const ticketSchema = object({
   customerId: createRequiredSchema('tickets:form.chooseCustomer'),
@@ -31,19 +35,21 @@ export function TicketForm({ title, ticket, visitId, customerId = null }) {
   const updateTicket = useUpdateTicket();
   const descriptionRef = useRef(null);
   const isCustomerLocked = Boolean(ticket || visitId);
-  // Only what differs from this copy is sent, so a colleague's edit of another field survives.
-  const [initialTicket] = useState(ticket);
+  const edit = useRecordEdit('tickets', ticket, EDITED_FIELDS);
   const form = useForm({
-    initialValues: getInitialValues(initialTicket ?? { customerId, assigneeId: visitId ? userId : null }),
+    initialValues: getInitialValues(edit.openedRecord ?? { customerId, assigneeId: visitId ? userId : null }),
     validationSchema: ticketSchema,
-    onSubmit: saveTicket,
+    onSubmit: ticket ? saveChanges : saveNewTicket,
   });
 
-  async function saveTicket(values) {
-    if (initialTicket) {
-      await updateTicket(initialTicket, values);
-      navigation.goBack();
-    } else if (visitId) {
+  async function saveChanges(values) {
+    const isSaved = await edit.saveEdit(values, updateTicket);
+    if (isSaved) navigation.goBack();
+    return isSaved;
+  }
+
+  async function saveNewTicket(values) {
+    if (visitId) {
       await createTicket({ ...values, visitId });
       navigation.goBack();
     } else {
@@ -54,6 +60,7 @@ export function TicketForm({ title, ticket, visitId, customerId = null }) {
   return (
     <FormScreen form={form} title={title} submitLabel={t(ticket ? 'form.save' : 'form.create')}>
       <ClosedTicketNotice ticketId={ticket?.id} />
+      <ConcurrentChanges edit={edit} />
       {visitId && <Notice message={t('form.linkedToVisit')} />}
       <CustomerField name="customerId" isDisabled={isCustomerLocked} icon={isCustomerLocked ? faLock : undefined} />
       <TextField

@@ -10,7 +10,7 @@ import { useNow } from '@hooks/useNow';
 import { useStyles } from '@hooks/useStyles';
 import { useVisitSchedule } from '@hooks/useVisits';
 import { ActiveVisitBanner } from './ActiveVisitBanner';
-import { FailedChangesNotice } from './FailedChangesNotice';
+import { AttentionNotice } from './AttentionNotice';
 import { VisitList } from './VisitList/VisitList';
 
 export function VisitsScreen({ navigation }) {
@@ -37,7 +37,7 @@ export function VisitsScreen({ navigation }) {
 
   return (
     <Screen variant="tab" title={t('tabs.visits')} subtitle={formatLongDate(todayMs)} actions={scopeControl}>
-      <FailedChangesNotice style={styles.banner} />
+      <AttentionNotice style={styles.banner} />
       <ActiveVisitBanner style={styles.banner} />
       <QueryState query={scheduleQuery}>
         {/* The key starts each view at today, instead of at the other view's scroll offset. */}

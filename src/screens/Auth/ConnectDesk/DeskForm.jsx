@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { SubmitButton } from '@components/molecules/SubmitButton';
 import { TextField } from '@components/molecules/TextField';
+import { UnsentWorkCard } from '@components/organisms/sync/UnsentWorkCard';
 import { useSession } from '@context/SessionContext';
 import { createMessage, createTextSchema } from '@formatters/inputSchemas';
 import { useAction } from '@hooks/useAction';
@@ -12,7 +13,6 @@ import { useDesksWithUnsentWork } from '@hooks/useUnsentWork';
 import { LIMITS } from '@waydesk/domain';
 import { ConnectDeskFrame } from './ConnectDeskFrame';
 import { SignedInCard } from './SignedInCard';
-import { UnsentWorkCard } from './UnsentWorkCard';
 
 const deskSchema = object({
   identifier: createTextSchema({ ...LIMITS.deskIdentifier, requiredKey: 'auth:connectDesk.identifierRequired' }),
@@ -22,7 +22,7 @@ export function DeskForm() {
   const { t } = useTranslation('auth');
   const session = useSession();
   const signOut = useAction(session.signOut);
-  const { data: earlierDesks = [] } = useDesksWithUnsentWork();
+  const earlierDesks = useDesksWithUnsentWork();
   const form = useForm({ initialValues: { identifier: '' }, validationSchema: deskSchema, onSubmit: connectDesk });
 
   async function connectDesk({ identifier }, { setFieldError }) {

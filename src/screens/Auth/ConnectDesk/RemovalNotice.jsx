@@ -1,11 +1,11 @@
 import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
+import { UnsentWorkCard } from '@components/organisms/sync/UnsentWorkCard';
 import { useSession } from '@context/SessionContext';
 import { useAction } from '@hooks/useAction';
 import { ConnectDeskFrame } from './ConnectDeskFrame';
 import { SignedInCard } from './SignedInCard';
-import { UnsentWorkCard } from './UnsentWorkCard';
 
 /** Tells the user that `desk` has removed them. Unsent work that they keep is offered again on the desk form. */
 export function RemovalNotice({ desk }) {

@@ -1,11 +1,15 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@components/molecules/TextField';
+import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { contactSchema } from '@formatters/customerSchemas';
 import { showToast } from '@hooks/toast';
 import { useCreateContact, useDeleteContact, useUpdateContact } from '@hooks/useContacts';
+import { useRecordEdit } from '@hooks/useRecordEdit';
+
+const EDITED_FIELDS = ['name', 'role', 'phone', 'email'];
 
 /** Edits `contact`, or adds one without it. */
 export function ContactSheet({ customerId, contact, onDismiss }) {
@@ -13,14 +17,15 @@ export function ContactSheet({ customerId, contact, onDismiss }) {
   const createContact = useCreateContact();
   const updateContact = useUpdateContact();
   const deleteContact = useDeleteContact();
+  const edit = useRecordEdit('contacts', contact, EDITED_FIELDS);
   const roleRef = useRef(null);
   const emailRef = useRef(null);
   const phoneRef = useRef(null);
   const { name = '', role = '', phone, email } = contact ?? {};
   const nextKeyProps = { autoCorrect: false, enterKeyHint: 'next', submitBehavior: 'submit' };
 
-  async function saveContact(values) {
-    await (contact ? updateContact(contact, values) : createContact(customerId, values));
+  function saveContact(values) {
+    return contact ? edit.saveEdit(values, updateContact) : createContact(customerId, values);
   }
 
   async function deleteAndDismiss() {
@@ -38,6 +43,7 @@ export function ContactSheet({ customerId, contact, onDismiss }) {
       onSubmit={saveContact}
       onDismiss={onDismiss}
     >
+      <ConcurrentChanges edit={edit} />
       <TextField
         {...nextKeyProps}
         name="name"

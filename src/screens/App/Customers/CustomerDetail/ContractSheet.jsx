@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DecimalField } from '@components/molecules/DecimalField';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
+import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { DateField } from '@components/organisms/forms/DateField';
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
@@ -9,8 +10,11 @@ import { contractSchema } from '@formatters/customerSchemas';
 import { showToast } from '@hooks/toast';
 import { useCreateContract, useDeleteContract, useUpdateContract } from '@hooks/useContracts';
 import { useFormatters } from '@hooks/useFormatters';
+import { useRecordEdit } from '@hooks/useRecordEdit';
 import { useToday } from '@hooks/useToday';
 import { CONTRACT_TYPES } from '@waydesk/domain';
+
+const EDITED_FIELDS = ['type', 'startDate', 'endDate', 'includedHours', 'hourlyRate'];
 
 /** Edits `contract`, or adds one without it. */
 export function ContractSheet({ customerId, contract, onDismiss }) {
@@ -21,6 +25,7 @@ export function ContractSheet({ customerId, contract, onDismiss }) {
   const createContract = useCreateContract();
   const updateContract = useUpdateContract();
   const deleteContract = useDeleteContract();
+  const edit = useRecordEdit('contracts', contract, EDITED_FIELDS);
 
   const initialValues = {
     type: contract?.type ?? 'time',
@@ -30,9 +35,9 @@ export function ContractSheet({ customerId, contract, onDismiss }) {
     hourlyRate: formatDecimalInput(contract?.hourlyRate),
   };
 
-  async function saveContract({ includedHours, ...otherValues }) {
+  function saveContract({ includedHours, ...otherValues }) {
     const values = { ...otherValues, includedHours: includedHours === null ? null : Number(includedHours) };
-    await (contract ? updateContract(contract, values) : createContract(customerId, values));
+    return contract ? edit.saveEdit(values, updateContract) : createContract(customerId, values);
   }
 
   async function deleteAndDismiss() {
@@ -52,6 +57,7 @@ export function ContractSheet({ customerId, contract, onDismiss }) {
     >
       {(form) => (
         <>
+          <ConcurrentChanges edit={edit} />
           <SegmentedControl
             label={t('contract.type')}
             options={CONTRACT_TYPES.map((type) => ({ value: type, label: t(`contract.types.${type}`) }))}

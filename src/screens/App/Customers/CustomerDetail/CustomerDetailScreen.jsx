@@ -6,6 +6,7 @@ import { IconButton } from '@components/atoms/IconButton';
 import { RecordLoader } from '@components/organisms/RecordLoader';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
+import { Conflicts } from '@components/organisms/sync/Conflicts';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { useSyncNow } from '@hooks/useSyncStatus';
 import { InsightCards } from '../Insights/InsightCards';
@@ -49,6 +50,7 @@ function CustomerDetail({ customer }) {
     >
       <ScrollBody onRefresh={syncNow}>
         <FailedChanges scope={{ customerId }} />
+        <Conflicts scope={{ customerId }} />
         <CustomerActions customer={customer} />
         <InsightCards customerId={customerId} />
         <ContactSection customerId={customerId} />

@@ -9,6 +9,7 @@ import { Card } from '@components/atoms/Card';
 import { Skeleton } from '@components/atoms/Skeleton';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { Notice } from '@components/molecules/Notice';
+import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
 import { useSession } from '@context/SessionContext';
 import { useFormatters } from '@hooks/useFormatters';
 import { useAreInsightsComplete, useCustomerInsights } from '@hooks/useInsights';
@@ -46,6 +47,7 @@ export function InsightCards({ customerId }) {
   return (
     <>
       {!isComplete && <Notice type="warning" icon={faCloudArrowDown} message={t('insights.incomplete')} />}
+      <RefusedWorkNotice isInTotals={(item) => item.customerId === customerId} />
       <View style={styles.grid}>
         <InsightCard
           icon={faTicket}

@@ -1,4 +1,5 @@
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
+import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@components/atoms/Card';
@@ -6,6 +7,7 @@ import { Text } from '@components/atoms/Text';
 import { Notice } from '@components/molecules/Notice';
 import { WorkItemList } from '@components/organisms/entries/WorkItemList';
 import { WorkItemRow } from '@components/organisms/entries/WorkItemRow';
+import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
 import { useAreInsightsComplete } from '@hooks/useInsights';
 import { useMembersById } from '@hooks/useMembers';
 import { useStyles } from '@hooks/useStyles';
@@ -14,12 +16,14 @@ import { useStyles } from '@hooks/useStyles';
 export function InsightRecords({ period, figure, rule, items, emptyState, children }) {
   const { t } = useTranslation('customers');
   const styles = useStyles(createStyles);
+  const { customerId } = useRoute().params;
   const membersById = useMembersById();
   const isComplete = useAreInsightsComplete();
 
   const header = (
     <View style={styles.header}>
       {!isComplete && <Notice type="warning" icon={faCloudArrowDown} message={t('insights.incomplete')} />}
+      <RefusedWorkNotice isInTotals={(item) => item.customerId === customerId} />
       <Card style={styles.card}>
         <Text variant="secondary" weight="medium" color="onSurfaceVariant">
           {period}

@@ -5,11 +5,15 @@ import { EmptyState } from '@components/molecules/EmptyState';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { List } from '@components/organisms/List';
 import { Screen } from '@components/organisms/Screen';
+import { Conflicts } from '@components/organisms/sync/Conflicts';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
+import { UnsentWorkCard } from '@components/organisms/sync/UnsentWorkCard';
 import { useOrphanedDrafts } from '@hooks/useCommentDraft';
+import { useOpenConflicts } from '@hooks/useConflicts';
 import { useStyles } from '@hooks/useStyles';
 import { useSyncNow } from '@hooks/useSyncStatus';
 import { useFailedChanges, useWaitingChanges } from '@hooks/useUnsentChanges';
+import { useDesksWithUnsentWork } from '@hooks/useUnsentWork';
 import { OrphanedDraftCard } from './OrphanedDraftCard';
 import { SyncFooter } from './SyncFooter';
 import { SyncSummaryCard } from './SyncSummaryCard';
@@ -21,7 +25,10 @@ export function SyncScreen() {
   const syncNow = useSyncNow();
   const waitingChanges = useWaitingChanges();
   const orphanedDrafts = useOrphanedDrafts();
-  const needsAttention = useFailedChanges().length + orphanedDrafts.length > 0;
+  const otherDesks = useDesksWithUnsentWork();
+  const needsAttention = [useFailedChanges(), useOpenConflicts(), orphanedDrafts, otherDesks].some(
+    (items) => items.length > 0,
+  );
   const hasWaitingChanges = waitingChanges.length > 0;
 
   const header = (
@@ -29,6 +36,14 @@ export function SyncScreen() {
       <SyncSummaryCard />
       {needsAttention && <SectionHeader title={t('needsAttention')} />}
       <FailedChanges />
+      <Conflicts />
+      {otherDesks.map((desk) => (
+        <UnsentWorkCard
+          key={desk.id}
+          desk={desk}
+          message={t('otherDesk.message', { desk: desk.name, identifier: desk.identifier })}
+        />
+      ))}
       {orphanedDrafts.map((draft) => (
         <OrphanedDraftCard key={draft.id} draft={draft} />
       ))}

@@ -3,10 +3,12 @@ import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrow
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { createWorkLogPredicate } from '@calculations/workLog';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { Notice } from '@components/molecules/Notice';
 import { WorkItemList } from '@components/organisms/entries/WorkItemList';
 import { WorkItemRow } from '@components/organisms/entries/WorkItemRow';
+import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
 import { useListRef } from '@hooks/useListRef';
 import { useStyles } from '@hooks/useStyles';
 import { useIsWorkLogComplete } from '@hooks/useWorkLog';
@@ -18,7 +20,7 @@ export function WorkLogList({ workLog, onClearCustomer }) {
   const styles = useStyles(createStyles);
   const isComplete = useIsWorkLogComplete();
   const listRef = useListRef(JSON.stringify(filter));
-  const unsentCount = items.filter(({ syncState }) => syncState).length;
+  const unsentCount = items.filter(({ syncState }) => syncState === 'pending').length;
 
   function renderWorkItem(item) {
     return (
@@ -33,6 +35,7 @@ export function WorkLogList({ workLog, onClearCustomer }) {
   const header = (
     <View style={styles.header}>
       {!isComplete && <Notice type="warning" icon={faCloudArrowDown} message={t('incomplete')} />}
+      <RefusedWorkNotice isInTotals={createWorkLogPredicate(filter)} />
       {items.length > 0 && <WorkLogSummary workLog={workLog} />}
       {unsentCount > 0 && <Notice type="neutral" icon={faCloudArrowUp} message={t('unsent', { count: unsentCount })} />}
     </View>

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { excludeRefused } from '@calculations/refusedRecords';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { useSignatures } from '@hooks/useSignatures';
-import { isTicketOpen } from '@waydesk/domain';
+import { findLatestSignature, isTicketOpen } from '@waydesk/domain';
 import { SignatureCard } from './SignatureCard';
 import { SignedSummarySheet } from './SignedSummarySheet';
 import { SignerRow } from './SignerRow';
@@ -16,8 +17,8 @@ export function SignatureSection({ ticket }) {
   const { data: signatures = [], error, refetch } = useSignatures(ticket.id);
   const [openSignatureId, setOpenSignatureId] = useState(null);
   const openSignature = signatures.find(({ id }) => id === openSignatureId);
-  const currentSignatures = signatures.filter((signature) => isCurrentSignature(signature, ticket));
-  const earlierSignatures = signatures.filter((signature) => !isCurrentSignature(signature, ticket));
+  const currentSignatures = selectCurrentSignatures(signatures, ticket);
+  const earlierSignatures = signatures.filter((signature) => !currentSignatures.includes(signature));
 
   if (error) {
     return <ErrorNotice error={error} onRetry={refetch} />;
@@ -52,7 +53,8 @@ export function SignatureSection({ ticket }) {
   );
 }
 
-// A reopened ticket keeps its `signatureId`. A refused signature is not history: it still waits for a decision.
-function isCurrentSignature(signature, ticket) {
-  return signature.syncState === 'failed' || (signature.id === ticket.signatureId && !isTicketOpen(ticket));
+// A reopened ticket has no current signature. A refused one is not history: it still waits for a decision.
+function selectCurrentSignatures(signatures, ticket) {
+  const latestSignature = isTicketOpen(ticket) ? undefined : findLatestSignature(excludeRefused(signatures).reverse());
+  return signatures.filter((signature) => signature.isRefused || signature === latestSignature);
 }

@@ -6,6 +6,7 @@ import { ScrollBody } from '@components/organisms/ScrollBody';
 import { isTicketSignable } from '@waydesk/domain';
 import { OnSiteVisitNotice } from './OnSiteVisitNotice';
 import { PublicNoteSheet } from './PublicNoteSheet';
+import { RefusedWorkSection } from './RefusedWorkSection';
 import { WorkSummaryCard } from './WorkSummaryCard';
 
 export function WorkReview({ draft: { ticket, workSummary } }) {
@@ -17,6 +18,7 @@ export function WorkReview({ draft: { ticket, workSummary } }) {
       {!isTicketSignable(ticket) && (
         <Notice title={t(`notSignable.${ticket.status}`)} message={t('errors.ticket_not_signable')} />
       )}
+      <RefusedWorkSection ticketId={ticket.id} />
       <OnSiteVisitNotice ticketId={ticket.id} />
       <SectionHeader
         title={t('review.heading')}

@@ -12,6 +12,7 @@ import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { useCurrentMember } from '@hooks/useMembers';
 import { useStyles } from '@hooks/useStyles';
 import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
+import { useFailedChanges } from '@hooks/useUnsentChanges';
 
 export function CommentsTab({ ticket, commentsQuery }) {
   return (
@@ -61,8 +62,13 @@ function CommentThread({ ticket, comments }) {
 }
 
 function renderComment({ item }) {
-  if (item.syncState === 'failed') return <FailedChanges scope={{ commentId: item.id }} />;
-  return <CommentCard comment={item} />;
+  return item.isRefused ? <RefusedComment comment={item} /> : <CommentCard comment={item} />;
+}
+
+/** A comment that only waits behind another refused change has no card of its own. */
+function RefusedComment({ comment }) {
+  const scope = { commentId: comment.id };
+  return useFailedChanges(scope).length > 0 ? <FailedChanges scope={scope} /> : <CommentCard comment={comment} />;
 }
 
 function createStyles({ spacing }) {

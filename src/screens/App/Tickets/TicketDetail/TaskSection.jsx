@@ -1,6 +1,7 @@
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { excludeRefused } from '@calculations/refusedRecords';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SectionRows } from '@components/organisms/SectionRows';
 import { useTasks } from '@hooks/useTasks';
@@ -12,12 +13,13 @@ export function TaskSection({ ticketId, isReadOnly }) {
   const tasksQuery = useTasks(ticketId);
   const [sheet, setSheet] = useState(null);
   const tasks = tasksQuery.data ?? [];
-  const progress = { done: tasks.filter((task) => task.done).length, total: tasks.length };
+  const countedTasks = excludeRefused(tasks);
+  const progress = { done: countedTasks.filter((task) => task.done).length, total: countedTasks.length };
 
   return (
     <>
       <SectionHeader
-        title={tasks.length > 0 ? t('tasks.titleWithProgress', progress) : t('tasks.title')}
+        title={countedTasks.length > 0 ? t('tasks.titleWithProgress', progress) : t('tasks.title')}
         actionLabel={t('tasks.add')}
         onAction={isReadOnly ? undefined : () => setSheet({})}
       />

@@ -2,10 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { TextField } from '@components/molecules/TextField';
 import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
+import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { createTextSchema } from '@formatters/inputSchemas';
+import { useRecordEdit } from '@hooks/useRecordEdit';
 import { useTaskCommands } from '@hooks/useTasks';
 import { LIMITS } from '@waydesk/domain';
+
+const EDITED_FIELDS = ['text'];
 
 const taskSchema = object({
   text: createTextSchema({ ...LIMITS.taskText, requiredKey: 'tickets:tasks.textRequired' }),
@@ -15,6 +19,12 @@ const taskSchema = object({
 export function TaskSheet({ ticketId, task, onDismiss }) {
   const { t } = useTranslation('tickets');
   const { addTask, renameTask } = useTaskCommands();
+  const edit = useRecordEdit('tasks', task, EDITED_FIELDS);
+
+  function saveTask(values) {
+    if (!task) return addTask(ticketId, values.text);
+    return edit.saveEdit(values, (seenTask, { text }) => renameTask(seenTask, text));
+  }
 
   return (
     <FormSheet
@@ -22,12 +32,13 @@ export function TaskSheet({ ticketId, task, onDismiss }) {
       initialValues={{ text: task?.text ?? '' }}
       validationSchema={taskSchema}
       submitLabel={t('tasks.save')}
-      onSubmit={({ text }) => (task ? renameTask(task, text) : addTask(ticketId, text))}
+      onSubmit={saveTask}
       onDismiss={onDismiss}
     >
       {(form) => (
         <>
           <ClosedTicketNotice ticketId={ticketId} />
+          <ConcurrentChanges edit={edit} />
           <TextField
             name="text"
             label={t('tasks.text')}

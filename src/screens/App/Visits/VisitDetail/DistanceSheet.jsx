@@ -1,19 +1,37 @@
 import { useState } from 'react';
 import { object } from 'yup';
 import { DecimalField } from '@components/molecules/DecimalField';
+import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { createDistanceSchema } from '@formatters/visitSchemas';
 import { useFormatters } from '@hooks/useFormatters';
+import { useRecordEdit } from '@hooks/useRecordEdit';
 
-/** Edits a distance in the user's unit. `onSave` receives kilometres. */
-export function DistanceSheet({ title, label, hint, submitLabel, distanceKm, footer, onSave, onDismiss }) {
+/**
+ * Edits the distance in `visit[field]`, in the user's unit. `onSave` receives the visit as the user saw it, and
+ * kilometres.
+ */
+export function DistanceSheet({
+  visit,
+  field,
+  title,
+  label,
+  hint,
+  submitLabel,
+  distanceKm,
+  footer,
+  onSave,
+  onDismiss,
+}) {
   const formatters = useFormatters();
+  const edit = useRecordEdit('visits', visit, [field]);
   const [initialKm] = useState(distanceKm);
   const initialDistance = initialKm === null ? null : formatters.convertFromKm(initialKm);
 
   // Converting an unchanged figure back from miles could move it by 0.1 km.
   function saveDistance({ distance }) {
-    return onSave(Number(distance) === initialDistance ? initialKm : formatters.convertToKm(distance));
+    const newKm = Number(distance) === initialDistance ? initialKm : formatters.convertToKm(distance);
+    return edit.saveEdit({ [field]: newKm }, (seenVisit) => onSave(seenVisit, newKm));
   }
 
   return (
@@ -27,14 +45,17 @@ export function DistanceSheet({ title, label, hint, submitLabel, distanceKm, foo
       onDismiss={onDismiss}
     >
       {(form) => (
-        <DecimalField
-          name="distance"
-          label={label}
-          hint={hint}
-          suffix={formatters.distanceUnit}
-          autoFocus
-          onSubmitEditing={form.submit}
-        />
+        <>
+          <ConcurrentChanges edit={edit} />
+          <DecimalField
+            name="distance"
+            label={label}
+            hint={hint}
+            suffix={formatters.distanceUnit}
+            autoFocus
+            onSubmitEditing={form.submit}
+          />
+        </>
       )}
     </FormSheet>
   );

@@ -18,7 +18,7 @@ export function ReturnTripRow({ visit, canEdit }) {
   const openSheet = canEdit ? () => setIsEditing(true) : undefined;
 
   const removeReturnTrip = useAction(async () => {
-    await saveReturnMileage(visit.id, null);
+    await saveReturnMileage(visit, null);
     setIsEditing(false);
   });
 
@@ -36,6 +36,8 @@ export function ReturnTripRow({ visit, canEdit }) {
       )}
       {isEditing && (
         <DistanceSheet
+          visit={visit}
+          field="returnMileageKm"
           title={t('returnTrip.title')}
           label={t('returnTrip.distance')}
           hint={outboundKm === null ? undefined : t('returnTrip.hint', { distance: formatDistance(outboundKm) })}
@@ -46,7 +48,7 @@ export function ReturnTripRow({ visit, canEdit }) {
               <Button variant="text" size="small" label={t('returnTrip.remove')} onPress={removeReturnTrip.run} />
             )
           }
-          onSave={(distanceKm) => saveReturnMileage(visit.id, distanceKm)}
+          onSave={saveReturnMileage}
           onDismiss={() => setIsEditing(false)}
         />
       )}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { MANAGER } from '../../../../../dev/testing/recordFactories';
 import { renderVisitDetail } from '../../../../../dev/testing/renderVisitDetail';
 
@@ -9,6 +9,8 @@ describe('a visit deleted while the technician arrived offline', () => {
     await context.pressButton('Confirm arrival');
     context.app.backend.actAs(MANAGER).deleteRecord('visits', context.visit.id);
     await context.app.setOnline(true);
+    // The screen, its Back button included, is replaced once the visit has left it.
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Edit visit' })).toBeNull());
     return context;
   }
 
@@ -26,7 +28,7 @@ describe('a visit deleted while the technician arrived offline', () => {
 
     await pressButton('Review and send');
 
-    expect(await screen.findByText(/^Someone deleted this visit/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^This visit was deleted by Maya Reyes/)).toBeOnTheScreen();
   });
 });
 

@@ -10,7 +10,9 @@ import { IconButton } from '@components/atoms/IconButton';
 import { CompleteVisitSheet } from '@components/organisms/CompleteVisitSheet';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
+import { Conflicts } from '@components/organisms/sync/Conflicts';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
+import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
 import { useCurrentMember } from '@hooks/useMembers';
 import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useSyncNow } from '@hooks/useSyncStatus';
@@ -86,7 +88,9 @@ export function VisitDetail({ visit }) {
     >
       <ScrollBody onRefresh={syncNow}>
         <VisitOverview visit={visit} canEdit={canEdit} />
+        <RefusedWorkNotice isInTotals={({ visitId }) => visitId === visit.id} hasAction={false} />
         <FailedChanges scope={{ visitId: visit.id }} />
+        <Conflicts scope={{ visitId: visit.id }} />
         <UnloggedTimeNotice visit={visit} />
         <VisitTimeline visit={visit} />
         <VisitInfoRows visit={visit} customer={customer} canEdit={canEdit} />

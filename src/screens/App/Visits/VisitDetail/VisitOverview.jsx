@@ -47,12 +47,14 @@ export function VisitOverview({ visit, canEdit }) {
       {mileageProblem && <MileageNotice problem={mileageProblem} onEditMileage={editMileage} />}
       {isEditingMileage && (
         <DistanceSheet
+          visit={visit}
+          field="mileageKm"
           title={t('mileage.title')}
           label={t('totals.mileage')}
           hint={t(visit.status === 'travelling' ? 'mileage.travellingHint' : 'mileage.hint')}
           submitLabel={t('mileage.save')}
           distanceKm={mileageKm}
-          onSave={(distanceKm) => saveManualMileage(visit.id, distanceKm)}
+          onSave={saveManualMileage}
           onDismiss={() => setIsEditingMileage(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { excludeRefused } from '@calculations/refusedRecords';
 import { calculateTimerMinutes, calculateTravelMinutes } from '@calculations/visitTimes';
 import { sumMinutes } from '@calculations/workItems';
 import { Icon } from '@components/atoms/Icon';
@@ -18,7 +19,7 @@ export function VisitTotals({ visit, mileageKm, nowMs, onEditMileage }) {
   const styles = useStyles(createStyles);
   const { distanceUnit, formatDistance, formatDuration } = useFormatters();
   const { data: timeEntries = [] } = useEntries('time-entries', { visitId: visit.id });
-  const loggedMinutes = sumMinutes(timeEntries);
+  const loggedMinutes = sumMinutes(excludeRefused(timeEntries));
   const mileage = mileageKm === null ? `${NO_VALUE} ${distanceUnit}` : formatDistance(mileageKm);
 
   return (

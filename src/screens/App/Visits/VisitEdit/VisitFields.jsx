@@ -15,8 +15,8 @@ import { changeAddress, changeCustomer, moveStart } from './visitFormValues';
 
 const LOCKED_FIELD_PROPS = { isDisabled: true, icon: faLock };
 
-/** `visit` is the stored visit, or null for a new one. `isLocked` fixes its customer, technician and linked ticket. */
-export function VisitFields({ form, visit, isLocked, findLastPin }) {
+/** `visit` is the stored visit, or null for a new one. */
+export function VisitFields({ form, visit, lockedFields, findLastPin }) {
   const { t } = useTranslation('visits');
   const member = useCurrentMember();
   const [isAddressTyped, setIsAddressTyped] = useState(false);
@@ -24,7 +24,7 @@ export function VisitFields({ form, visit, isLocked, findLastPin }) {
 
   // The visit can start while the form is open. A field that was changed by then stays enabled, to be changed back.
   function getLockProps(name) {
-    return isLocked && visit[name] && visit[name] === values[name] ? LOCKED_FIELD_PROPS : {};
+    return lockedFields.includes(name) && visit[name] === values[name] ? LOCKED_FIELD_PROPS : {};
   }
 
   function handleAddressChange(address) {
@@ -34,12 +34,8 @@ export function VisitFields({ form, visit, isLocked, findLastPin }) {
 
   return (
     <>
-      {isLocked && (
-        <Notice
-          type="neutral"
-          icon={faLock}
-          message={t(visit.status === 'scheduled' ? 'edit.lockedByEntries' : 'edit.lockedByStatus')}
-        />
+      {lockedFields.length > 0 && (
+        <Notice type="neutral" icon={faLock} message={t(getLockMessageKey(visit, lockedFields))} />
       )}
       <CustomerField
         name="customerId"
@@ -77,4 +73,9 @@ export function VisitFields({ form, visit, isLocked, findLastPin }) {
       <TextField name="notes" label={t('words.notes')} placeholder={t('edit.notesPlaceholder')} lineCount={3} />
     </>
   );
+}
+
+function getLockMessageKey(visit, lockedFields) {
+  if (visit.status !== 'scheduled') return 'edit.lockedByStatus';
+  return lockedFields.includes('technicianId') ? 'edit.lockedByEntries' : 'edit.lockedExceptTechnician';
 }

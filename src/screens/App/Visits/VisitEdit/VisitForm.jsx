@@ -2,17 +2,31 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createPinFinder } from '@calculations/sitePin';
+import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormScreen } from '@components/organisms/forms/FormScreen';
 import { useServices } from '@context/ServicesContext';
 import { showToast } from '@hooks/toast';
 import { useForm } from '@hooks/useForm';
 import { useFormatters } from '@hooks/useFormatters';
+import { useRecordEdit } from '@hooks/useRecordEdit';
 import { useCreateVisit, useDeleteVisit, useHasVisitEntries, useUpdateVisit } from '@hooks/useVisits';
 import { useRecord } from '@hooks/useWorkspaceQuery';
-import { isVisitUnused } from '@waydesk/domain';
+import { isVisitUnused, listLockedVisitFields } from '@waydesk/domain';
 import { VisitFields } from './VisitFields';
 import { buildInitialValues, buildVisitPlan, visitSchema } from './visitFormValues';
+
+const EDITED_FIELDS = [
+  'customerId',
+  'ticketId',
+  'technicianId',
+  'address',
+  'lat',
+  'lng',
+  'plannedStart',
+  'plannedEnd',
+  'notes',
+];
 
 /** @param {{ title: string, records: object }} props `records` is the result of `useVisitFormRecords` */
 export function VisitForm({ title, records }) {
@@ -27,7 +41,10 @@ export function VisitForm({ title, records }) {
   const originalVisit = records.visit;
   const visit = useRecord('visits', originalVisit?.id).data ?? originalVisit;
   const { data: hasEntries } = useHasVisitEntries(originalVisit?.id);
+  const technician = useRecord('members', visit?.technicianId).data;
   const isLocked = Boolean(visit) && !isVisitUnused(visit, hasEntries);
+  const lockedFields = isLocked ? listLockedVisitFields({ visit, hasEntries, technician }) : [];
+  const edit = useRecordEdit('visits', originalVisit, EDITED_FIELDS);
 
   const [findLastPin] = useState(() => createPinFinder(records.visits, originalVisit?.id));
   const [initialValues] = useState(() => buildInitialValues(records, { findLastPin, nowMs: clock.now() }));
@@ -45,9 +62,10 @@ export function VisitForm({ title, records }) {
   }
 
   async function saveChanges(values) {
-    await updateVisit(originalVisit, buildVisitPlan(values));
+    if (!(await edit.saveEdit(buildVisitPlan(values), updateVisit))) return false;
     showToast({ message: t('edit.saved') });
     navigation.goBack();
+    return true;
   }
 
   async function deleteAndLeave() {
@@ -60,7 +78,8 @@ export function VisitForm({ title, records }) {
 
   return (
     <FormScreen form={form} title={title} submitLabel={t('edit.save')}>
-      <VisitFields form={form} visit={visit} isLocked={isLocked} findLastPin={findLastPin} />
+      <ConcurrentChanges edit={edit} />
+      <VisitFields form={form} visit={visit} lockedFields={lockedFields} findLastPin={findLastPin} />
       {visit && !isLocked && (
         <DeleteButton
           label={t('edit.delete')}

@@ -1,0 +1,65 @@
+import axios from 'axios';
+import { createAccountStorage } from '@services/storage/accountStorage';
+import { blockTransportWhileOffline } from '../fakes/blockTransportWhileOffline';
+import { createFakePushGateway } from '../fakes/createFakePushGateway';
+import { createInMemoryServices } from '../fakes/createInMemoryServices';
+import { createManualClock } from '../fakes/createManualClock';
+import { createFakeConnectivityService } from '../fakes/deviceStateServices';
+import { startTestServer } from '../server/testServer.mjs';
+import { createTestNetwork } from './createTestNetwork';
+import { startTestPhone } from './openTestPhone';
+
+/**
+ * Gives the calling test file the real server with one desk, which is reset before each test. `office` is its manager,
+ * Maya Reyes; `technician` is Sam Okoro, and `colleague` Lucía Ferreira. Each has an `api` client.
+ * @param {(fixture: object) => Promise<void>} [prepare] runs once, and every test starts from its result
+ */
+export function setUpServerFixture(prepare) {
+  const fixture = { openPhone, signIn };
+  let phones = [];
+  let initialState;
+
+  beforeAll(async () => {
+    const server = await startTestServer();
+    const desk = await server.createDesk();
+    const colleague = await desk.addMember({ displayName: 'Lucía Ferreira' });
+    Object.assign(fixture, { server, desk, office: desk.manager, technician: desk.technician, colleague });
+    await prepare?.(fixture);
+    initialState = await server.createBackup();
+  });
+  afterEach(async () => {
+    await Promise.all(phones.map((phone) => phone.session.closeSession()));
+    phones = [];
+    await initialState.restore();
+  });
+  afterAll(() => fixture.server.stop());
+
+  /** Opens a synced test phone. Its time runs with the server's, plus what `shiftClock(durationMs)` has added. */
+  async function openPhone({ member = fixture.technician, isOnline = true, clockSkewMs = 0 } = {}) {
+    let skewMs = clockSkewMs;
+    const network = createTestNetwork(axios.getAdapter('http'));
+    const connectivityService = createFakeConnectivityService();
+    const apiTransport = axios.create({ baseURL: fixture.server.apiUrl, proxy: false, adapter: network.adapter });
+    blockTransportWhileOffline(apiTransport, connectivityService);
+    const clock = { ...createManualClock(), now: () => Date.now() + skewMs };
+    // Without an endpoint to store, the phone sends no request that a test cannot wait for.
+    const pushGateway = { ...createFakePushGateway(), register: async () => null };
+    const services = createInMemoryServices({ apiTransport, connectivityService, clock, pushGateway });
+
+    await services.tokenStorage.writeTokens({ userId: member.id, ...member.tokens });
+    await createAccountStorage(services.keyValueStorage).writeAccount(await member.api.request('GET', '/me'));
+    const phone = await startTestPhone({ network, services });
+    phones.push(phone);
+    await phone.setOnline(isOnline);
+    return Object.assign(phone, { shiftClock: (durationMs) => (skewMs += durationMs) });
+  }
+
+  async function signIn(phone, { email }) {
+    const { commands } = phone.session;
+    const code = await fixture.server.mailReceiver.captureSignInCode(email, () => commands.requestSignInCode(email));
+    await commands.verifySignInCode({ email, code });
+    await phone.waitUntilIdle();
+  }
+
+  return fixture;
+}

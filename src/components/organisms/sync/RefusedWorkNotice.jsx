@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { sumCostTotals } from '@calculations/costTotal';
+import { sumMinutes } from '@calculations/workItems';
+import { ErrorNotice } from '@components/molecules/ErrorNotice';
+import { Notice } from '@components/molecules/Notice';
+import { useSession } from '@context/SessionContext';
+import { useFormatters } from '@hooks/useFormatters';
+import { useRefusedWork } from '@hooks/useRecovery';
+
+/**
+ * Says which refused work the totals on this screen leave out, or nothing. A screen that shows the cards of
+ * that work passes `hasAction={false}`.
+ * @param {{ isInTotals: (item: import('@repositories/recovery/refusedWork').RefusedWorkItem) => boolean }} props
+ */
+export function RefusedWorkNotice({ isInTotals, hasAction = true }) {
+  const { t } = useTranslation('sync');
+  const navigation = useNavigation();
+  const { formatDistance, formatDuration, formatMoney } = useFormatters();
+  const { currency } = useSession().desk;
+  const { data = [], error, refetch } = useRefusedWork();
+  const items = data.filter(isInTotals);
+
+  if (error) return <ErrorNotice error={error} onRetry={refetch} />;
+  if (items.length === 0) return null;
+
+  const costs = items.filter(({ total }) => total);
+  const minutes = sumMinutes(items);
+  const distanceKm = items.reduce((sum, item) => sum + (item.distanceKm ?? 0), 0);
+  const figures = [
+    minutes > 0 && formatDuration(minutes),
+    costs.length > 0 && formatMoney(sumCostTotals(costs), currency),
+    distanceKm > 0 && formatDistance(distanceKm),
+  ].filter(Boolean);
+
+  return (
+    <Notice
+      type="error"
+      title={figures.length > 0 ? t('leftOut.figures', { figures: figures.join(' · ') }) : undefined}
+      message={t('leftOut.message', { count: items.length })}
+      actionLabel={t('visits:list.reviewNotSent')}
+      onAction={hasAction ? () => navigation.navigate('Sync') : undefined}
+    />
+  );
+}

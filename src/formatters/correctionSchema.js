@@ -1,0 +1,46 @@
+import { mixed, object } from 'yup';
+import { FIELD_RULES, removeControlCharacters } from '@waydesk/domain';
+import { contractSchema } from './customerSchemas';
+import { createDecimalSchema, createRequiredSchema, createTextSchema } from './inputSchemas';
+
+const DATE_FIELDS = ['startDate', 'endDate'];
+const NULLABLE_FIELDS = ['phone', 'email', 'includedHours', 'returnMileageKm'];
+
+/** @returns {'text'|'decimal'|'number'|'date'|'member'|'customer'} */
+export function getInputType(resource, field) {
+  if (DATE_FIELDS.includes(field)) return 'date';
+  return FIELD_RULES[resource][field]?.type ?? (field === 'customerId' ? 'customer' : 'member');
+}
+
+export function createCorrectionSchema(resource, fields) {
+  return object(Object.fromEntries(fields.map((field) => [field, createFieldSchema(resource, field)])));
+}
+
+/** A member or customer that was refused has to be chosen anew. */
+export function buildCorrectionInput(resource, fields, refusedValues, { formatDecimalInput }) {
+  function buildInput(field) {
+    const type = getInputType(resource, field);
+    const value = refusedValues[field];
+    if (type === 'text') return removeControlCharacters(value ?? '');
+    if (type === 'decimal' || type === 'number') return formatDecimalInput(value);
+    return type === 'date' ? value : null;
+  }
+  return Object.fromEntries(fields.map((field) => [field, buildInput(field)]));
+}
+
+/** Converts the values that the schema has cast to those of the API. */
+export function convertCorrection(resource, values) {
+  function convertValue(field, value) {
+    if (value === null || (value === '' && NULLABLE_FIELDS.includes(field))) return null;
+    return getInputType(resource, field) === 'number' ? Number(value) : value;
+  }
+  return Object.fromEntries(Object.entries(values).map(([field, value]) => [field, convertValue(field, value)]));
+}
+
+function createFieldSchema(resource, field) {
+  const rule = FIELD_RULES[resource][field];
+  if (DATE_FIELDS.includes(field)) return contractSchema.fields[field];
+  if (!rule) return field === 'assigneeId' ? mixed().nullable() : createRequiredSchema();
+  if (rule.type === 'text') return createTextSchema(rule);
+  return createDecimalSchema({ ...rule, isRequired: !NULLABLE_FIELDS.includes(field) });
+}

@@ -1,0 +1,81 @@
+import { splitIntoGroups } from '@waydesk/domain';
+
+/**
+ * Describes a record's fields in the user's words.
+ * @param {object} options
+ * @param {Function} options.t translates the `sync` namespace
+ * @param {ReturnType<import('./createFormatters').createFormatters>} options.formatters
+ */
+export function createFieldFormatters({ t, formatters, currency }) {
+  function formatFieldLabel(field) {
+    return t(`field.${field}`);
+  }
+
+  function formatFieldLabels(fields) {
+    return fields.map(formatFieldLabel).join(', ');
+  }
+
+  /** `field` is the first of its group, and `values` has the whole group. */
+  function formatValue(field, values, referencedRecords) {
+    const value = values[field];
+    const record = referencedRecords.get(value);
+    if (field === 'address' && values.lat)
+      return t('value.withPin', { address: value, pin: `${values.lat}, ${values.lng}` });
+    if (value === null || value === '') return t(field === 'assigneeId' ? 'words.unassigned' : 'value.empty');
+    switch (field) {
+      case 'status':
+        return t(`ticketStatus.${value}`);
+      case 'priority':
+        return t(`priority.${value}`);
+      case 'type':
+        return t(`customers:contract.types.${value}`);
+      case 'done':
+      case 'billable':
+        return t(value ? 'value.yes' : 'value.no');
+      case 'assigneeId':
+      case 'technicianId':
+        return record?.displayName ?? t('words.formerMember');
+      case 'customerId':
+        return record?.name ?? t('value.deleted');
+      case 'ticketId':
+        return record ? formatters.formatTicketLabel(record) : t('value.deleted');
+      case 'startDate':
+      case 'endDate':
+        return formatters.formatDate(value);
+      case 'plannedStart':
+        return formatters.formatDayAndTimeRange(value, values.plannedEnd);
+      case 'start':
+      case 'travelStartedAt':
+      case 'arrivedAt':
+      case 'completedAt':
+        return formatters.formatDateTime(value);
+      case 'minutes':
+        return formatters.formatDuration(value);
+      case 'includedHours':
+        return formatters.formatHours(value);
+      case 'mileageKm':
+      case 'returnMileageKm':
+        return formatters.formatDistance(value);
+      case 'quantity':
+        return formatters.formatQuantity(value);
+      case 'unitPrice':
+      case 'hourlyRate':
+        return formatters.formatMoney(value, currency);
+      default:
+        return value;
+    }
+  }
+
+  /**
+   * @param {Map<string, object>} referencedRecords the members, customers and tickets that `values` names, by id
+   * @returns {{ field: string, label: string, text: string }[]} one entry for each group of fields
+   */
+  function formatFieldValues(resource, values, referencedRecords) {
+    return splitIntoGroups(resource, values).map((group) => {
+      const [field] = Object.keys(group);
+      return { field, label: formatFieldLabel(field), text: formatValue(field, group, referencedRecords) };
+    });
+  }
+
+  return { formatFieldLabel, formatFieldLabels, formatFieldValues };
+}

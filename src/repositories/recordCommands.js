@@ -1,0 +1,39 @@
+import { assertValidFields } from '@waydesk/domain';
+import { enqueueOperations } from './operationQueueing';
+import { buildCreateOperation, buildDeleteOperation, buildUpdateOperation, getChangedFields } from './recordOperations';
+import { resendCorrectedCreation } from './recovery/correction';
+import { discardChain } from './recovery/discard';
+
+/** @returns {Promise<string>} the new record's id, once the operation is stored */
+export async function createRecord(workspace, resource, fields, options) {
+  // An entry keeps a copy of its visit, from which "Save as a new visit" rebuilds one that was deleted meanwhile.
+  const visit = fields.visitId ? await workspace.records.getRecord('visits', fields.visitId) : undefined;
+  const operation = buildCreateOperation(workspace, resource, fields, { baseRecord: visit, ...options });
+  await enqueueOperations(workspace, [operation]);
+  return operation.recordId;
+}
+
+/**
+ * `record` is what the user saw, so a field that they left alone is never sent, and the server can tell whether they
+ * replace something else. An edit of a record whose creation was refused corrects that creation.
+ */
+export async function updateRecord(workspace, resource, record, values) {
+  const changes = getChangedFields(resource, record, values);
+  if (Object.keys(changes).length === 0) return;
+  assertValidFields(resource, changes);
+  const operation = buildUpdateOperation(workspace, resource, record, changes);
+  const creation = findUnsentCreation(workspace, record.id);
+  if (creation?.isFailed) await resendCorrectedCreation(workspace, creation, operation);
+  else await enqueueOperations(workspace, [operation]);
+}
+
+/** Deleting a record whose creation was refused discards that creation. */
+export async function deleteRecord(workspace, resource, record, query) {
+  const creation = findUnsentCreation(workspace, record.id);
+  if (creation?.isFailed) await discardChain(workspace, creation);
+  else await enqueueOperations(workspace, [buildDeleteOperation(workspace, resource, record, query)]);
+}
+
+function findUnsentCreation(workspace, id) {
+  return workspace.queue.listOperations().find(({ kind, recordId }) => kind === 'create' && recordId === id);
+}
