@@ -14,7 +14,7 @@ export const INJECTED_STORAGE_ERROR_CODE = 'injected_storage_failure';
  * One run of the app on a simulated phone. Once it is terminated, its code can neither write nor send anything.
  * @param {object} phone what outlives the process: `stores`, `isOnline`, `clockSkewMs` and `drawFault`
  */
-export function createAppProcess(phone, { server, ledger, isIdempotencyRemoved }) {
+export function createAppProcess(phone, { server, runLog, alterRequest }) {
   let isTerminated = false;
 
   function checkWrite(key) {
@@ -36,8 +36,8 @@ export function createAppProcess(phone, { server, ledger, isIdempotencyRemoved }
     clock: { ...createManualClock(), now: () => Date.now() + phone.clockSkewMs },
     apiTransport: createFaultyTransport({
       apiUrl: server.apiUrl,
-      ledger,
-      isIdempotencyRemoved,
+      runLog,
+      alterRequest,
       isConnected: () => phone.isOnline && !isTerminated,
       drawFault: (faults) => phone.drawFault('network', faults),
     }),

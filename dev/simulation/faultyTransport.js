@@ -17,27 +17,32 @@ const NETWORK_FAULTS = ['dropped', 'dropped', ...Object.keys(INJECTED_PROBLEMS),
  * @param {object} options
  * @param {() => boolean} options.isConnected false while the phone is offline, and after its process has ended
  * @param {(faults: string[]) => string|null} options.drawFault
- * @param {boolean} options.isIdempotencyRemoved strips the Idempotency-Key, to show that the simulation notices
+ * @param {(config: object) => void} [options.alterRequest] removes a safeguard, to show that the simulation notices
  */
-export function createFaultyTransport({ apiUrl, ledger, isConnected, drawFault, isIdempotencyRemoved }) {
+export function createFaultyTransport({ apiUrl, runLog, isConnected, drawFault, alterRequest }) {
   const sendHttpRequest = axios.getAdapter('http');
 
   async function forwardRequest(config) {
     const operationId = config.headers.get('Idempotency-Key');
-    if (isIdempotencyRemoved) config.headers.delete('Idempotency-Key');
-    // Without the signal a request runs to its end, so the ledger also learns of a commit that the phone abandoned.
-    const response = await sendHttpRequest({ ...config, signal: undefined });
-    if (operationId) ledger.recordCommit(operationId, response.data);
-    return response;
+    alterRequest?.(config);
+    try {
+      // Without the signal a request runs to its end, so the run log also learns of a commit that the phone abandoned.
+      const response = await sendHttpRequest({ ...config, signal: undefined });
+      if (operationId) runLog.recordCommit(operationId, response.data);
+      return response;
+    } catch (error) {
+      if (operationId && error.response) runLog.recordRefusal(operationId, JSON.parse(error.response.data));
+      throw error;
+    }
   }
 
   async function adapter(config) {
-    if (!isConnected()) throw createNetworkError(config);
+    if (!isConnected() || runLog.areRequestsPaused()) throw createNetworkError(config);
     const fault = drawFault(NETWORK_FAULTS);
     if (fault === 'dropped') throw createNetworkError(config);
     if (fault in INJECTED_PROBLEMS) throw createProblemError(config, { status: INJECTED_PROBLEMS[fault], code: fault });
 
-    const response = await ledger.trackRequest(forwardRequest(config));
+    const response = await runLog.trackRequest(forwardRequest(config));
     if (fault === 'lost' || !isConnected()) throw createNetworkError(config);
     if (fault === 'bad_gateway') throw createProblemError(config, { status: 502, code: fault });
     return response;

@@ -1,3 +1,4 @@
+import { listDependents } from '@sync/operationDependencies';
 import { RuleError } from '@waydesk/domain';
 
 // Choosing among the latest few records makes the phones collide.
@@ -7,10 +8,10 @@ const CANDIDATE_COUNT = 3;
  * Chooses one of the records that the phone shows, or rejects with a RuleError, which makes the runner draw again.
  * @param {import('./runSimulation').ActionContext} context
  */
-export async function chooseRecord({ workspace, random, ledger }, resource, isSuitable = () => true) {
+export async function chooseRecord({ workspace, random, runLog }, resource, isSuitable = () => true) {
   const records = (await workspace.records.listRecords(resource)).filter(isSuitable);
   // Ids are random, so records are put in the order of their creation.
-  const createdIds = ledger.listOperations().map(({ recordId, payload }) => payload?.timeEntryId ?? recordId);
+  const createdIds = runLog.listOperations().map(({ recordId, payload }) => payload?.timeEntryId ?? recordId);
   records.sort((first, second) => createdIds.indexOf(first.id) - createdIds.indexOf(second.id));
   return chooseItem(random, records.slice(-CANDIDATE_COUNT));
 }
@@ -28,4 +29,14 @@ export function assertIsPossible(isPossible) {
 export async function chooseEntryParent(context) {
   if (context.random.drawChance(0.5)) return { ticketId: (await chooseRecord(context, 'tickets')).id };
   return { visitId: (await chooseRecord(context, 'visits')).id };
+}
+
+/** Deleting a record whose creation was refused discards that creation, which the run log has to know first. */
+export async function chooseRecordToDelete(context, resource, isSuitable) {
+  const record = await chooseRecord(context, resource, isSuitable);
+  const operations = context.workspace.queue.listOperations();
+  const creation = operations.find(({ kind, recordId }) => kind === 'create' && recordId === record.id);
+  if (creation?.isFailed)
+    context.runLog.recordRelease([creation, ...listDependents(operations, creation)], 'discarded');
+  return record;
 }

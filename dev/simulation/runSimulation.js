@@ -1,13 +1,16 @@
 import { getCurrentMember } from '@repositories/memberRepository';
-import { RESOURCES, RuleError } from '@waydesk/domain';
+import { PER_USER_RESOURCES, RESOURCES, RuleError } from '@waydesk/domain';
 import { PHONE_EVENTS, USER_ACTIONS } from './actions/weightedActions';
 import { INJECTED_STORAGE_ERROR_CODE } from './appProcess';
+import { findConflictViolations } from './conflictInvariants';
 import { findDeliveryViolations } from './deliveryInvariants';
-import { createLedger } from './ledger';
 import { findPhoneViolations } from './phoneInvariants';
 import { createRandom } from './random';
+import { findRecoveryViolations } from './recoveryInvariants';
+import { createRunLog } from './runLog';
 import { findServerViolations } from './serverInvariants';
 import { createSimulatedPhone } from './simulatedPhone';
+import { findTotalViolations } from './totalInvariants';
 
 /**
  * @typedef {object} ActionContext
@@ -17,8 +20,10 @@ import { createSimulatedPhone } from './simulatedPhone';
  * @property {string[]} memberIds
  * @property {object} phone
  * @property {object} random
- * @property {object} ledger
+ * @property {object} runLog
  * @property {object} server
+ * @property {object} desk
+ * @property {{ latest: ?object }} backups
  */
 
 const STORAGE_ERROR_CODES = ['storage_failed', INJECTED_STORAGE_ERROR_CODE];
@@ -26,41 +31,62 @@ const PHONE_EVENT_PROBABILITY = 0.7;
 const WAIT_FOR_SYNC_PROBABILITY = 0.7;
 
 /**
- * Lets a manager and two technicians perform `actionCount` actions under faults, on a new desk of `server`.
+ * Lets a manager and two technicians, one with two phones, perform `actionCount` actions under faults, on a new desk of
+ * `server`.
+ * @param {{ alterRequest?: (config: object) => void }} options `alterRequest` goes to `createFaultyTransport`
  * @returns {Promise<{ violations: string[], events: object[] }>}
  */
-export async function runSimulation({ server, seed, actionCount, isIdempotencyRemoved = false }) {
+export async function runSimulation({ server, seed, actionCount, alterRequest }) {
   const random = createRandom(seed);
-  const ledger = createLedger();
+  const runLog = createRunLog();
   const desk = await server.createDesk();
-  const members = { maya: desk.manager, sam: desk.technician, lena: await desk.addMember({ displayName: 'Lena' }) };
+  const lena = await desk.addMember({ displayName: 'Lena' });
+  const members = { maya: desk.manager, sam: desk.technician, samSpare: desk.technician, lena };
   const phones = Object.entries(members).map(([name, member]) =>
-    createSimulatedPhone({
-      name,
-      member,
-      random: random.fork(name),
-      context: { server, ledger, isIdempotencyRemoved },
-    }),
+    createSimulatedPhone({ name, member, random: random.fork(name), context: { server, desk, runLog, alterRequest } }),
   );
-  const sharedContext = { server, ledger, memberIds: phones.map(({ member }) => member.id) };
+  const technicians = [desk.technician, lena];
+  const memberIds = [desk.manager, ...technicians].map(({ id }) => id);
+  const sharedContext = { server, desk, runLog, memberIds, backups: { latest: null } };
   const startedAtMs = Date.now();
 
-  await Promise.all(phones.map((phone) => phone.openApp()));
+  for (const phone of phones) await phone.openApp();
   phones.forEach((phone) => Object.assign(phone, { areFaultsEnabled: true }));
   for (let index = 1; index <= actionCount; index += 1) {
     await runStep(phones, { ...sharedContext, random: random.fork(index), text: `Action #${index}#` });
   }
-  await settlePhones(phones, ledger);
+  const violations = await findViolations(phones, {
+    ...sharedContext,
+    random: random.fork('recovery'),
+    technicians,
+    startedAtMs,
+  });
+  phones.forEach((phone) => phone.process.terminate());
+  return { violations, events: runLog.events };
+}
+
+/** Totals are checked while the phones hold refused work, and the rest once they have delivered all that they can. */
+async function findViolations(phones, context) {
+  const { server, desk, runLog, startedAtMs } = context;
+  const violations = [...runLog.violations];
+  const settle = () => settlePhones(phones, runLog);
+
+  // A phone that is about to learn of its removal would leave the desk in the middle of the checks.
+  for (const member of context.technicians) await desk.setRole(member, 'technician');
+  await settle();
+  const recordsBeforeRecovery = await readServerRecords(server, desk, phones);
+  for (const phone of phones) violations.push(...(await findTotalViolations(phone, recordsBeforeRecovery)));
+  for (const phone of phones) violations.push(...(await findRecoveryViolations(phone, context, settle)));
 
   const serverRecords = await readServerRecords(server, desk, phones);
   const queuedOperations = phones.flatMap((phone) => phone.getWorkspace().queue.listOperations());
-  const violations = [
-    ...findDeliveryViolations({ ledger, queuedOperations }),
-    ...findServerViolations({ ledger, serverRecords, startedAtMs }),
+  return [
+    ...violations,
+    ...findDeliveryViolations({ runLog, queuedOperations }),
+    ...findServerViolations({ runLog, serverRecords, startedAtMs }),
+    ...findConflictViolations({ runLog, serverRecords }),
     ...(await Promise.all(phones.map((phone) => findPhoneViolations(phone, serverRecords)))).flat(),
   ];
-  phones.forEach((phone) => phone.process.terminate());
-  return { violations, events: ledger.events };
 }
 
 /** A phone that is not waited for goes on syncing while the next ones act. */
@@ -80,14 +106,16 @@ async function performAction(phone, actions, context) {
     await phone.openApp();
     const action = context.random.drawItem(actions);
     outcome = await attemptAction(phone, action, context);
-    if (outcome !== 'impossible') context.ledger.recordEvent(phone.name, `${outcome}:${action.name}`);
+    if (outcome !== 'impossible') context.runLog.recordEvent(phone.name, `${outcome}:${action.name}`);
   }
-  if (outcome === 'rejected' && actions === USER_ACTIONS) context.ledger.rejectedTexts.push(context.text);
+  if (outcome === 'rejected' && actions === USER_ACTIONS) context.runLog.rejectedTexts.push(context.text);
 }
 
 /** @returns {Promise<'accepted'|'impossible'|'rejected'|'interrupted'>} */
 async function attemptAction(phone, action, context) {
   const workspace = phone.getWorkspace();
+  // The phone has just learned that its member was removed.
+  if (!workspace) return 'impossible';
   try {
     await action({ ...context, phone, workspace, member: await getCurrentMember(workspace) });
     return 'accepted';
@@ -99,12 +127,12 @@ async function attemptAction(phone, action, context) {
 }
 
 /** Ends the faults, and lets the phones sync until nothing more happens. */
-async function settlePhones(phones, ledger) {
+async function settlePhones(phones, runLog) {
   phones.forEach((phone) => Object.assign(phone, { areFaultsEnabled: false }));
   let previousWriteCount = null;
-  while (previousWriteCount !== ledger.getWriteCount()) {
-    previousWriteCount = ledger.getWriteCount();
-    await ledger.waitForRequests();
+  while (previousWriteCount !== runLog.getWriteCount()) {
+    previousWriteCount = runLog.getWriteCount();
+    await runLog.waitForRequests();
     for (const phone of phones) await syncPhone(phone);
   }
 }
@@ -113,7 +141,7 @@ async function syncPhone(phone) {
   do {
     await phone.openApp();
     phone.setOnline(true);
-    await phone.getWorkspace().sync.syncNow();
+    await phone.getWorkspace()?.sync.syncNow();
     await phone.waitUntilIdle();
   } while (phone.process.session.getState().status !== 'ready');
 }
@@ -121,12 +149,10 @@ async function syncPhone(phone) {
 /** @returns {Promise<Record<string, object[]>>} */
 async function readServerRecords(server, desk, phones) {
   // The run may have expired the sessions that set the desk up.
-  const clients = await Promise.all(
-    phones.map(async ({ member }) => (await server.connectMember(desk, member.email)).api),
-  );
+  const emails = [...new Set(phones.map(({ member }) => member.email))];
+  const clients = await Promise.all(emails.map(async (email) => (await server.connectMember(desk, email)).api));
   const entries = RESOURCES.map(async (resource) => {
-    // A member lists only their own saved filter.
-    const readers = resource === 'saved-filters' ? clients : clients.slice(0, 1);
+    const readers = PER_USER_RESOURCES.includes(resource) ? clients : clients.slice(0, 1);
     return [resource, (await Promise.all(readers.map((client) => client.listRecords(resource)))).flat()];
   });
   return Object.fromEntries(await Promise.all(entries));

@@ -5,7 +5,7 @@ const HOUR_MS = 3_600_000;
 
 /** One member's phone. Each draws its own clock skew, and its own rates of faults per request and per written key. */
 export function createSimulatedPhone({ name, member, random, context }) {
-  const { server, ledger } = context;
+  const { server, desk, runLog } = context;
   const faultRates = {
     network: random.drawItem([0.05, 0.15, 0.35]),
     storage: random.drawItem([0, 0.01, 0.04]),
@@ -29,37 +29,56 @@ export function createSimulatedPhone({ name, member, random, context }) {
   function drawFault(kind, faults) {
     if (!phone.areFaultsEnabled || !random.drawChance(faultRates[kind])) return null;
     const fault = random.drawItem(faults);
-    ledger.recordEvent(name, `fault:${fault}`);
+    runLog.recordEvent(name, `fault:${fault}`);
     return fault;
   }
 
   async function startProcess() {
     const appProcess = createAppProcess(phone, context);
     phone.process = appProcess;
-    appProcess.session.subscribe(() => ledger.watchQueue(appProcess.session.getState().workspace));
+    appProcess.session.subscribe(() => runLog.watchQueue(appProcess.session.getState().workspace));
     await appProcess.session.commands.restoreSession();
   }
 
-  /** A user who must sign in finds a connection and tries until it works, so this runs without faults. */
-  async function signIn() {
+  /** A user who is locked out finds a connection and tries until it works, so this runs without faults. */
+  async function runWithoutFaults(step) {
     const { areFaultsEnabled } = phone;
     phone.areFaultsEnabled = false;
     setOnline(true);
-    const { email } = member;
-    const { commands } = phone.process.session;
-    const code = await server.mailReceiver.captureSignInCode(email, () => commands.requestSignInCode(email));
-    await commands.verifySignInCode({ email, code });
+    await step(phone.process.session.commands);
     await waitUntilIdle();
-    ledger.recordEvent(name, 'signIn');
+    runLog.recordEvent(name, step.name);
     phone.areFaultsEnabled = areFaultsEnabled;
   }
 
-  /** Starts the app if it is not running, and signs in if it asks. */
-  async function openApp() {
-    while (!phone.process || phone.process.isTerminated() || phone.process.session.getState().status !== 'ready') {
-      const isRunning = phone.process && !phone.process.isTerminated();
-      await (isRunning && phone.process.session.getState().status === 'signedOut' ? signIn() : startProcess());
+  async function signIn(commands) {
+    const { email } = member;
+    await server.resetRateLimits();
+    const code = await server.mailReceiver.captureSignInCode(email, () => commands.requestSignInCode(email));
+    await commands.verifySignInCode({ email, code });
+  }
+
+  /** A removed member is added again, and their unsent work follows. */
+  async function rejoinDesk(commands) {
+    await desk.setRole(member, member === desk.manager ? 'manager' : 'technician');
+    try {
+      await commands.connectDesk(desk.identifier);
+      commands.enterDesk();
+    } catch (error) {
+      if (error.code !== 'unauthenticated') throw error;
     }
+  }
+
+  /** Starts the app if it is not running, and signs in and connects the desk if it asks. */
+  async function openApp() {
+    while (getStatus() !== 'ready') {
+      const step = { signedOut: signIn, needsDesk: rejoinDesk }[getStatus()];
+      await (step ? runWithoutFaults(step) : startProcess());
+    }
+  }
+
+  function getStatus() {
+    return phone.process && !phone.process.isTerminated() ? phone.process.session.getState().status : 'stopped';
   }
 
   function setOnline(isOnline) {

@@ -32,7 +32,9 @@ it.each(SEEDS)(
 it(
   'reports a repeated write when idempotency is removed',
   async () => {
-    const { violations } = await runSimulation({ server, seed: 1, actionCount: 100, isIdempotencyRemoved: true });
+    const alterRequest = (config) => config.headers.delete('Idempotency-Key');
+
+    const { violations } = await runSimulation({ server, seed: 1, actionCount: 100, alterRequest });
 
     expect(violations).toContainEqual(expect.stringMatching(REPEATED_WRITE_VIOLATION));
   },

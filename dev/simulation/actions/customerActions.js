@@ -1,7 +1,7 @@
 import * as contacts from '@repositories/contactRepository';
 import * as contracts from '@repositories/contractRepository';
 import * as customers from '@repositories/customerRepository';
-import { chooseRecord } from '../recordChoice';
+import { chooseRecord, chooseRecordToDelete } from '../recordChoice';
 
 export async function createCustomer({ workspace, text }) {
   await customers.createCustomer(workspace, { name: text });
@@ -13,7 +13,7 @@ export async function editCustomer(context) {
 }
 
 export async function deleteCustomer(context) {
-  await customers.deleteCustomer(context.workspace, (await chooseRecord(context, 'customers')).id);
+  await customers.deleteCustomer(context.workspace, (await chooseRecordToDelete(context, 'customers')).id);
 }
 
 export async function addContact(context) {
@@ -26,7 +26,7 @@ export async function editContact(context) {
 }
 
 export async function deleteContact(context) {
-  await contacts.deleteContact(context.workspace, await chooseRecord(context, 'contacts'));
+  await contacts.deleteContact(context.workspace, await chooseRecordToDelete(context, 'contacts'));
 }
 
 export async function addContract(context) {
@@ -41,5 +41,5 @@ export async function editContract(context) {
 }
 
 export async function deleteContract(context) {
-  await contracts.deleteContract(context.workspace, await chooseRecord(context, 'contracts'));
+  await contracts.deleteContract(context.workspace, await chooseRecordToDelete(context, 'contracts'));
 }

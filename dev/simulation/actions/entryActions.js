@@ -2,7 +2,7 @@ import { postCommentDraft, readCommentDraft } from '@repositories/comments/comme
 import { pickDraftPhotos } from '@repositories/comments/draftPhotoRepository';
 import * as costs from '@repositories/costRepository';
 import * as timeEntries from '@repositories/timeEntryRepository';
-import { chooseEntryParent, chooseRecord } from '../recordChoice';
+import { chooseEntryParent, chooseRecord, chooseRecordToDelete } from '../recordChoice';
 
 export async function postComment(context) {
   const { workspace, random, text } = context;
@@ -24,7 +24,7 @@ export async function editTimeEntry(context) {
 }
 
 export async function deleteTimeEntry(context) {
-  await timeEntries.deleteTimeEntry(context.workspace, await chooseRecord(context, 'time-entries'));
+  await timeEntries.deleteTimeEntry(context.workspace, await chooseRecordToDelete(context, 'time-entries'));
 }
 
 export async function addCost(context) {
@@ -36,7 +36,7 @@ export async function editCost(context) {
 }
 
 export async function deleteCost(context) {
-  await costs.deleteCost(context.workspace, await chooseRecord(context, 'costs'));
+  await costs.deleteCost(context.workspace, await chooseRecordToDelete(context, 'costs'));
 }
 
 function buildCostValues({ random, text }) {

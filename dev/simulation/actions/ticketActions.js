@@ -2,9 +2,11 @@ import { updateTicketFilter } from '@repositories/savedFilterRepository';
 import * as signatures from '@repositories/signatureRepository';
 import * as tasks from '@repositories/taskRepository';
 import * as tickets from '@repositories/ticketRepository';
+import { listHeldOperations } from '@sync/operationDependencies';
 import { getNextTicketStatuses, isManager, isTicketOpen, TICKET_PRIORITIES } from '@waydesk/domain';
 import { IMAGE_BASE64 } from '../../testing/testImages';
-import { assertIsPossible, chooseRecord } from '../recordChoice';
+import { assertIsPossible, chooseRecord, chooseRecordToDelete } from '../recordChoice';
+import { findSummaryViolations } from '../totalInvariants';
 
 export async function createTicket(context) {
   const customer = await chooseRecord(context, 'customers');
@@ -53,7 +55,7 @@ export async function editTask(context) {
 }
 
 export async function deleteTask(context) {
-  await tasks.deleteTask(context.workspace, await chooseRecord(context, 'tasks'));
+  await tasks.deleteTask(context.workspace, await chooseRecordToDelete(context, 'tasks'));
 }
 
 export async function saveFilter(context) {
@@ -63,7 +65,24 @@ export async function saveFilter(context) {
 }
 
 export async function signOffTicket(context) {
+  await takeSignature(context, await chooseRecord(context, 'tickets', isTicketOpen));
+}
+
+export async function signOffTicketWithRefusedWork(context) {
+  const { workspace } = context;
+  const heldEntries = listHeldOperations(workspace.queue.listOperations()).filter(
+    ({ resource }) => resource !== 'signatures',
+  );
+  const ticketIds = heldEntries.map(({ references }) => references.ticketId);
+  const ticket = await chooseRecord(context, 'tickets', ({ id }) => ticketIds.includes(id));
+  if (!isTicketOpen(ticket)) await tickets.reopenTicket(workspace, ticket);
+  await takeSignature(context, ticket);
+}
+
+async function takeSignature(context, ticket) {
   const { workspace, text } = context;
-  const draft = await signatures.startSignOff(workspace, (await chooseRecord(context, 'tickets', isTicketOpen)).id);
+  const draft = await signatures.startSignOff(workspace, ticket.id);
+  const heldOperations = listHeldOperations(workspace.queue.listOperations());
   await signatures.signOffTicket(workspace, draft, { signerName: text, imageBase64: IMAGE_BASE64 });
+  context.runLog.violations.push(...findSummaryViolations(draft.workSummary, heldOperations));
 }

@@ -1,7 +1,7 @@
 import * as progress from '@repositories/visitProgressRepository';
 import * as visits from '@repositories/visitRepository';
 import { canEditVisit, canTransitionVisit, isManager } from '@waydesk/domain';
-import { assertIsPossible, chooseRecord } from '../recordChoice';
+import { assertIsPossible, chooseRecord, chooseRecordToDelete } from '../recordChoice';
 
 const HOUR_MS = 3_600_000;
 
@@ -39,7 +39,8 @@ export async function linkVisitTicket(context) {
 }
 
 export async function deleteVisit(context) {
-  const visit = await chooseEditableVisit(context, ({ status }) => status === 'scheduled');
+  const isDeletable = (visit) => canEditVisit(context.member, visit) && visit.status === 'scheduled';
+  const visit = await chooseRecordToDelete(context, 'visits', isDeletable);
   await visits.deleteVisit(context.workspace, visit.id);
 }
 
@@ -78,7 +79,7 @@ export async function saveMileage(context) {
   const { workspace, random } = context;
   const visit = await chooseEditableVisit(context, ({ status }) => status !== 'scheduled');
   const saveFigure = random.drawItem([progress.saveManualMileage, progress.saveReturnMileage]);
-  await saveFigure(workspace, visit.id, random.drawInteger(1, 500) / 10);
+  await saveFigure(workspace, visit, random.drawInteger(1, 500) / 10);
 }
 
 function chooseEditableVisit(context, isSuitable = () => true) {

@@ -1,5 +1,6 @@
 import * as customers from './customerActions';
 import * as entries from './entryActions';
+import * as operator from './operatorActions';
 import * as phone from './phoneActions';
 import * as recovery from './recoveryActions';
 import * as tickets from './ticketActions';
@@ -11,7 +12,8 @@ const USER_ACTIONS_BY_WEIGHT = {
   2: [tickets.createTicket, tickets.addTask, tickets.editTask, tickets.deleteTask, ...Object.values(entries)],
   3: [
     recovery.discardFailedChange,
-    tickets.editTicket,
+    recovery.applyOwnLostChange,
+    recovery.dismissOwnConflict,
     entries.postComment,
     visits.editVisit,
     visits.linkVisitTicket,
@@ -20,6 +22,8 @@ const USER_ACTIONS_BY_WEIGHT = {
   ],
   5: [tickets.signOffTicket, tickets.changeTicketStatus, tickets.closeTicket, visits.createVisit, visits.cancelVisit],
   10: [
+    tickets.editTicket,
+    tickets.signOffTicketWithRefusedWork,
     recovery.recoverFailedChange,
     visits.startTravel,
     visits.arriveAtVisit,
@@ -29,10 +33,10 @@ const USER_ACTIONS_BY_WEIGHT = {
 };
 
 const PHONE_EVENTS_BY_WEIGHT = {
-  1: [phone.expireSession, phone.signOut, phone.downloadAgain],
+  1: [phone.expireSession, phone.signOut, phone.downloadAgain, ...Object.values(operator)],
   3: [phone.terminateApp],
-  8: [phone.goOffline, phone.advanceClock],
-  16: [phone.goOnline, phone.receivePush],
+  8: [phone.advanceClock],
+  16: [phone.goOffline, phone.goOnline, phone.receivePush],
 };
 
 /** Each action appears as often as its weight. */

@@ -1,0 +1,56 @@
+import { isDeepStrictEqual } from 'node:util';
+
+const DECIMAL_FIELDS = ['quantity', 'unitPrice', 'hourlyRate'];
+const EVENT_TIME_FIELDS = {
+  'start-travel': 'travelStartedAt',
+  arrive: 'arrivedAt',
+  complete: 'completedAt',
+  cancel: 'cancelledAt',
+};
+
+/**
+ * The values that an operation writes to one record.
+ * @typedef {object} FieldWrite
+ * @property {object} operation
+ * @property {string} resource
+ * @property {string} recordId
+ * @property {object} fields
+ * @property {number} timeMs orders the writes of a field; any edit replaces a created value
+ * @property {object} [baseValues] the record as its author saw it
+ * @property {boolean} [isEdit] a user chose these values, in place of others
+ * @property {boolean} [isAction] it applies whatever the time
+ * @property {boolean} [isOptional] the server may ignore it
+ * @property {boolean} [replacesAnything] the user chose to reopen the ticket, whatever its status
+ */
+
+/** @returns {FieldWrite[]} */
+export function listWrites(operation) {
+  const { kind, resource, recordId, payload, baseRecord } = operation;
+  if (kind === 'delete') return [];
+  const { updatedAt, occurredAt, reopen, signedAt, ...fields } = payload;
+  const write = { operation, resource, recordId, fields, timeMs: Date.parse(updatedAt) };
+  if (kind === 'update') return [{ ...write, isEdit: true, baseValues: baseRecord }];
+  if (resource === 'saved-filters') return [write];
+  if (resource === 'signatures') {
+    const resolution = { resource: 'tickets', recordId: payload.ticketId, fields: { status: 'resolved' } };
+    return [
+      write,
+      { ...write, ...resolution, baseValues: baseRecord, isEdit: true, isAction: true, replacesAnything: reopen },
+    ];
+  }
+  // The server takes the ticket of a visit's entry from the visit.
+  if (fields.visitId) delete fields.ticketId;
+  if (kind === 'create') return [{ ...write, timeMs: -Infinity }];
+
+  const writes = [{ ...write, fields: { [EVENT_TIME_FIELDS[kind]]: occurredAt }, timeMs: -Infinity }];
+  if (kind === 'arrive') writes.push({ ...write, isAction: true, isOptional: true });
+  if (kind === 'complete') {
+    const timeEntry = { resource: 'time-entries', recordId: payload.timeEntryId, fields: { visitId: recordId } };
+    writes.push({ ...write, ...timeEntry });
+  }
+  return writes;
+}
+
+export function isSameValue(field, first, second) {
+  return DECIMAL_FIELDS.includes(field) ? Number(first) === Number(second) : isDeepStrictEqual(first, second);
+}
