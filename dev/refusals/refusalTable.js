@@ -1,12 +1,11 @@
-import { WRITES } from './writes';
+import { WRITE_KINDS, WRITES } from './writes';
 
 /** The server's answer means that it has what the write asks for, so the write leaves the queue without a card. */
 export const DELIVERED = 'delivered';
 
-const BASE_WRITES = Object.keys(WRITES).filter((name) => !name.includes('('));
-const CREATIONS = BASE_WRITES.filter((name) => name.endsWith('/create'));
-const DELETIONS = BASE_WRITES.filter((name) => name.endsWith('/delete'));
-const CLEANABLE_WRITES = BASE_WRITES.filter((name) => WRITES[name].invalid && name !== 'tickets/create');
+const CREATIONS = WRITE_KINDS.filter((name) => name.endsWith('/create'));
+const DELETIONS = WRITE_KINDS.filter((name) => name.endsWith('/delete'));
+const CLEANABLE_WRITES = WRITE_KINDS.filter((name) => WRITES[name].invalid && name !== 'tickets/create');
 const TICKET_WORK = ['tasks/create', 'comments/create', 'time-entries/create', 'costs/create'];
 const TICKET_EDITS = ['tasks/update', 'time-entries/update', 'costs/update'];
 const VISIT_ENTRIES = ['comments', 'time-entries', 'costs'].map((resource) => `${resource}/create (on a visit)`);
@@ -21,7 +20,7 @@ const ROWS = [
   [['signatures/create'], 'oversized body', 'payload_too_large', []],
   [[...CREATIONS, 'visits/complete'], 'expired key', 'duplicate_id', DELIVERED],
   [['visits/start-travel', 'visits/arrive', 'visits/cancel'], 'expired key', 'invalid_visit_transition', DELIVERED],
-  [BASE_WRITES, 'reused key', 'idempotency_key_reused', ['retry']],
+  [WRITE_KINDS, 'reused key', 'idempotency_key_reused', ['retry']],
 
   [DELETABLE_EDITS, 'record deleted', 'record_not_found', ['restoreAndSend']],
   [[...DELETABLE_EDITS, 'tickets/update'], 'backup without the record', 'record_not_found', ['restoreAndSend']],

@@ -1,24 +1,20 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { load as parseYaml } from 'js-yaml';
 import { requeueOperations } from '@repositories/operationQueueing';
 import { readFailureDetails } from '@repositories/recovery/failureDetails';
 import { getProblemStatus, PER_USER_RESOURCES, PROBLEM_CODES, RESOURCES } from '@waydesk/domain';
-import { ROOT_DIRECTORY } from '../server/directories.cjs';
+import { API_DESCRIPTION } from '../fakes/backend/apiDescription';
 import { readFailureCard } from '../testing/failureTexts';
 import { findFirstFailure, listOfferedActions, recoverFirstFailure } from '../testing/recoverySteps';
 import { setUpServerFixture } from '../testing/serverFixture';
 import { CAUSES, takeSteps } from './causes';
 import { createDeskRecords } from './deskRecords';
 import { DELIVERED, REFUSALS } from './refusalTable';
-import { WRITES } from './writes';
+import { WRITE_KINDS, WRITES } from './writes';
 
 // These end the session or the membership, or are retried, so they never mark an operation as refused.
 const NON_REFUSAL_CODES = ['unauthenticated', 'invalid_code', 'membership_removed', 'desk_not_found', 'rate_limited'];
 // Only a proxy or a server of another version gives these to the app's requests.
 const FOREIGN_CODES = ['route_not_found', 'method_not_allowed', 'unsupported_media_type', 'unknown'];
 const REFUSAL_CODES = PROBLEM_CODES.filter((code) => getProblemStatus(code) < 500 && !NON_REFUSAL_CODES.includes(code));
-const WRITE_KINDS = Object.keys(WRITES).filter((name) => !name.includes('('));
 const UNRESOLVED_TEXT = /undefined|\{\{|\b[a-z]+[._][a-z]+|Something went wrong|Something this is linked to/;
 
 const fixture = setUpServerFixture(createDeskRecords);
@@ -72,7 +68,7 @@ async function buildActionInput({ phone, office, otherTicket }) {
 
 describe('the table', () => {
   it('has every kind of write that the API has', () => {
-    const { paths } = parseYaml(readFileSync(path.join(ROOT_DIRECTORY, 'server/openapi.yaml'), 'utf8'));
+    const { paths } = API_DESCRIPTION;
     const kindsByMethod = { post: 'create', patch: 'update', delete: 'delete' };
     const apiKinds = Object.entries(paths).flatMap(([route, operations]) => {
       const [, , , resource, , action] = route.split('/');

@@ -209,6 +209,9 @@ export const WRITES = {
   },
 };
 
+/** The names in `WRITES` that are not variants. */
+export const WRITE_KINDS = Object.keys(WRITES).filter((name) => !name.includes('('));
+
 function defineText(field) {
   return { delivered: { [field]: TEXT }, invalid: { [field]: `${TEXT}\0` } };
 }

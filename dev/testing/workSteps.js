@@ -1,6 +1,7 @@
 import { changePayload } from '@repositories/recordOperations';
 import { findCurrentRecord } from '@repositories/recordQueries';
 import { signOffTicket, startSignOff } from '@repositories/signatureRepository';
+import { createTimeEntry } from '@repositories/timeEntryRepository';
 import { IMAGE_BASE64 } from './testImages';
 
 const MINUTE_MS = 60_000;
@@ -16,6 +17,11 @@ export function addMinutes(instant, minutes) {
 /** Resolves to `record` as the phone's screens show it. */
 export function readShownRecord(phone, resource, record) {
   return findCurrentRecord(phone.workspace, resource, record);
+}
+
+/** Logs 45 billable minutes on `parent`, which has a `ticketId` or a `visitId`. */
+export function addTime(phone, parent) {
+  return createTimeEntry(phone.workspace, parent, { start: getPastInstant(60), minutes: 45, billable: true, note: '' });
 }
 
 /** @returns {Promise<string>} the signature's id */

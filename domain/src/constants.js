@@ -20,6 +20,7 @@ export const PER_USER_RESOURCES = ['saved-filters', 'conflicts'];
 
 export const MEMBER_ROLES = ['technician', 'manager'];
 export const CONTRACT_TYPES = ['time', 'managed'];
+export const CONTRACT_DATE_FIELDS = ['startDate', 'endDate'];
 export const TICKET_STATUSES = ['new', 'open', 'in_progress', 'on_hold', 'resolved', 'closed'];
 /** In ascending order. */
 export const TICKET_PRIORITIES = ['low', 'normal', 'high', 'urgent'];

@@ -1,10 +1,11 @@
 import { LIMITS } from './limits.js';
 import { RuleError } from './ruleError.js';
 
+/** @typedef {{ type: 'text'|'decimal'|'number', min?: number, max: number, decimals?: number }} FieldRule */
+
 /**
  * The fields that users type, by resource. `text` and `decimal` fields are strings.
- * @type {Record<string, Record<string, { type: 'text'|'decimal'|'number', min?: number, max: number, decimals?: number
- *   }>>}
+ * @type {Record<string, Record<string, FieldRule>>}
  */
 export const FIELD_RULES = {
   members: { displayName: defineText('displayName') },

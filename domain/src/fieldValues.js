@@ -34,7 +34,7 @@ export function omitFields(values, fields) {
 }
 
 /** "12.5" equals "12.50", and an instant equals itself in another UTC offset. */
-export function isSameValue(field, first = null, second = null) {
+function isSameValue(field, first = null, second = null) {
   if (first === null || second === null) return first === second;
   if (DECIMAL_FIELDS.includes(field)) return Number(first) === Number(second);
   if (INSTANT_FIELDS.includes(field)) return Date.parse(first) === Date.parse(second);

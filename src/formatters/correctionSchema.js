@@ -1,14 +1,13 @@
 import { mixed, object } from 'yup';
-import { FIELD_RULES, removeControlCharacters } from '@waydesk/domain';
+import { CONTRACT_DATE_FIELDS, FIELD_RULES, removeControlCharacters } from '@waydesk/domain';
 import { contractSchema } from './customerSchemas';
 import { createDecimalSchema, createRequiredSchema, createTextSchema } from './inputSchemas';
 
-const DATE_FIELDS = ['startDate', 'endDate'];
 const NULLABLE_FIELDS = ['phone', 'email', 'includedHours', 'returnMileageKm'];
 
 /** @returns {'text'|'decimal'|'number'|'date'|'member'|'customer'} */
 export function getInputType(resource, field) {
-  if (DATE_FIELDS.includes(field)) return 'date';
+  if (CONTRACT_DATE_FIELDS.includes(field)) return 'date';
   return FIELD_RULES[resource][field]?.type ?? (field === 'customerId' ? 'customer' : 'member');
 }
 
@@ -39,7 +38,7 @@ export function convertCorrection(resource, values) {
 
 function createFieldSchema(resource, field) {
   const rule = FIELD_RULES[resource][field];
-  if (DATE_FIELDS.includes(field)) return contractSchema.fields[field];
+  if (CONTRACT_DATE_FIELDS.includes(field)) return contractSchema.fields[field];
   if (!rule) return field === 'assigneeId' ? mixed().nullable() : createRequiredSchema();
   if (rule.type === 'text') return createTextSchema(rule);
   return createDecimalSchema({ ...rule, isRequired: !NULLABLE_FIELDS.includes(field) });

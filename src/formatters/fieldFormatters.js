@@ -77,5 +77,9 @@ export function createFieldFormatters({ t, formatters, currency }) {
     });
   }
 
-  return { formatFieldLabel, formatFieldLabels, formatFieldValues };
+  function formatFieldLines(resource, values, referencedRecords) {
+    return formatFieldValues(resource, values, referencedRecords).map(({ label, text }) => `${label}: ${text}`);
+  }
+
+  return { formatFieldLabel, formatFieldLabels, formatFieldValues, formatFieldLines };
 }

@@ -1,15 +1,12 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { load as parseYaml } from 'js-yaml';
 import { createI18n } from '@i18n/createI18n';
 import { pickFields } from '@waydesk/domain';
+import { API_DESCRIPTION } from '../../dev/fakes/backend/apiDescription';
 import { createManualClock } from '../../dev/fakes/createManualClock';
-import { ROOT_DIRECTORY } from '../../dev/server/directories.cjs';
 import * as factories from '../../dev/testing/recordFactories';
 import { createFormatters } from './createFormatters';
 import { createFieldFormatters } from './fieldFormatters';
 
-const { schemas } = parseYaml(readFileSync(path.join(ROOT_DIRECTORY, 'server/openapi.yaml'), 'utf8')).components;
+const { schemas } = API_DESCRIPTION.components;
 const { CUSTOMER, TECHNICIAN } = factories;
 const ticket = factories.buildTicket({ number: 7, description: 'Worn fuser', assigneeId: TECHNICIAN.id });
 const REFERENCED_RECORDS = new Map([CUSTOMER, TECHNICIAN, ticket].map((record) => [record.id, record]));
@@ -17,8 +14,8 @@ const REFERENCED_RECORDS = new Map([CUSTOMER, TECHNICIAN, ticket].map((record) =
 function formatLines(resource, values, language = 'en') {
   const t = createI18n(language).getFixedT(language, 'sync');
   const formatters = createFormatters({ t, locale: language, distanceUnit: 'km', clock: createManualClock() });
-  const { formatFieldValues } = createFieldFormatters({ t, formatters, currency: 'USD' });
-  return formatFieldValues(resource, values, REFERENCED_RECORDS).map(({ label, text }) => `${label}: ${text}`);
+  const { formatFieldLines } = createFieldFormatters({ t, formatters, currency: 'USD' });
+  return formatFieldLines(resource, values, REFERENCED_RECORDS);
 }
 
 describe.each(['en', 'es'])('in %s', (language) => {

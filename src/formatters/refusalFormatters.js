@@ -11,7 +11,7 @@ const EDITED_CHOICE_FIELDS = ['priority', 'assigneeId', 'technicianId', 'custome
  * @param {string} options.userId the signed-in user
  */
 export function createRefusalFormatters({ t, formatters, changeFormatters, fieldFormatters, userId }) {
-  const { formatFieldLabels, formatFieldValues } = fieldFormatters;
+  const { formatFieldLabels, formatFieldLines } = fieldFormatters;
 
   /** Fits after "by". */
   function formatPerson(memberId, referencedRecords) {
@@ -64,7 +64,7 @@ export function createRefusalFormatters({ t, formatters, changeFormatters, field
     const { kind, resource, payload = {} } = operation;
     const choiceFields = kind === 'update' ? EDITED_CHOICE_FIELDS : [];
     const values = pickFields(payload, resource === 'contracts' ? CONTRACT_FIELDS : choiceFields);
-    const lines = formatFieldValues(resource, values, referencedRecords).map(({ label, text }) => `${label}: ${text}`);
+    const lines = formatFieldLines(resource, values, referencedRecords);
     return [changeFormatters.formatChangeContent(operation), ...lines].filter(Boolean).join('\n');
   }
 

@@ -1,9 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@context/SessionContext';
-import { createChangeFormatters } from '@formatters/changeFormatters';
-import { createFieldFormatters } from '@formatters/fieldFormatters';
-import { createRefusalFormatters } from '@formatters/refusalFormatters';
+import { createSyncFormatters } from '@formatters/syncFormatters';
 import { useFormatters } from './useFormatters';
 
 /** Describes the open desk's queued operations, their fields and their refusals. */
@@ -13,16 +11,8 @@ export function useChangeFormatters() {
   const { user, desk } = useSession();
   const { currency } = desk;
 
-  return useMemo(() => {
-    const changeFormatters = createChangeFormatters({ t, formatters, currency });
-    const fieldFormatters = createFieldFormatters({ t, formatters, currency });
-    const refusalFormatters = createRefusalFormatters({
-      t,
-      formatters,
-      changeFormatters,
-      fieldFormatters,
-      userId: user.id,
-    });
-    return { ...changeFormatters, ...fieldFormatters, ...refusalFormatters };
-  }, [t, formatters, currency, user.id]);
+  return useMemo(
+    () => createSyncFormatters({ t, formatters, currency, userId: user.id }),
+    [t, formatters, currency, user.id],
+  );
 }

@@ -3,12 +3,12 @@ import { useServices } from '@context/ServicesContext';
 import { showToast } from './toast';
 import { useAction } from './useAction';
 
-/** Returns an action that copies `text` to the clipboard. */
-export function useCopyText(text) {
+/** Returns an action that copies `text` to the clipboard, and confirms it with `message` or a general one. */
+export function useCopyText(text, message) {
   const { t } = useTranslation('sync');
   const { clipboard } = useServices();
   return useAction(async () => {
     await clipboard.copyText(text);
-    showToast({ message: t('copied') });
+    showToast({ message: message ?? t('copied') });
   });
 }

@@ -17,7 +17,7 @@ const KEEP_STORED_VALUES = 'keepStoredValues';
 export function useRecordEdit(resource, record, fields) {
   const { t } = useTranslation('sync');
   const confirm = useConfirm();
-  const { formatFieldValues } = useChangeFormatters();
+  const { formatFieldLines, formatFieldValues } = useChangeFormatters();
   const readChanges = useWorkspaceCommand(readConcurrentChanges);
   const [openedRecord] = useState(record);
   const { data: changes } = useWorkspaceQuery({
@@ -28,7 +28,7 @@ export function useRecordEdit(resource, record, fields) {
   });
 
   function confirmReplacement(values, referencedRecords) {
-    const lines = formatFieldValues(resource, values, referencedRecords).map(({ label, text }) => `${label}: ${text}`);
+    const lines = formatFieldLines(resource, values, referencedRecords);
     return confirm({
       icon: faCodeCompare,
       title: t('concurrentEdit.question'),

@@ -9,7 +9,7 @@ import { buildDeleteOperation, buildUpdateOperation } from './recordOperations';
 import { findCurrentRecord, findRecord, requireRecord } from './recordQueries';
 import { checkOperation } from './recovery/obstacle';
 import { TICKET_STATUS_CODES } from './recovery/recoveryActions';
-import { buildReopenOperation } from './recovery/reopenAndSend';
+import { buildReopenOperation, rebaseOnReopening } from './recovery/reopenAndSend';
 import { planRestoration } from './recovery/restoration';
 
 /**
@@ -92,8 +92,8 @@ async function planRepeat(workspace, operation) {
   if (!needsReopening) return { action: 'apply', obstacle, operations: [operation] };
 
   const ticket = await requireRecord(workspace, 'tickets', getOperationTicketId(operation));
-  const baseRecord = { ...operation.baseRecord, ...(operation.resource === 'tickets' && { status: 'open' }) };
-  const operations = [buildReopenOperation(workspace, ticket), { ...operation, baseRecord }];
+  const repeat = operation.resource === 'tickets' ? rebaseOnReopening(operation) : operation;
+  const operations = [buildReopenOperation(workspace, ticket), repeat];
   return { action: 'reopenAndApply', obstacle, operations };
 }
 

@@ -1,4 +1,3 @@
-import { assertValidFields } from '@waydesk/domain';
 import { enqueueOperations } from './operationQueueing';
 import { buildCreateOperation, buildDeleteOperation, buildUpdateOperation, getChangedFields } from './recordOperations';
 import { resendCorrectedCreation } from './recovery/correction';
@@ -20,20 +19,20 @@ export async function createRecord(workspace, resource, fields, options) {
 export async function updateRecord(workspace, resource, record, values) {
   const changes = getChangedFields(resource, record, values);
   if (Object.keys(changes).length === 0) return;
-  assertValidFields(resource, changes);
   const operation = buildUpdateOperation(workspace, resource, record, changes);
-  const creation = findUnsentCreation(workspace, record.id);
-  if (creation?.isFailed) await resendCorrectedCreation(workspace, creation, operation);
+  const creation = findRefusedCreation(workspace, record.id);
+  if (creation) await resendCorrectedCreation(workspace, creation, operation);
   else await enqueueOperations(workspace, [operation]);
 }
 
 /** Deleting a record whose creation was refused discards that creation. */
 export async function deleteRecord(workspace, resource, record, query) {
-  const creation = findUnsentCreation(workspace, record.id);
-  if (creation?.isFailed) await discardChain(workspace, creation);
+  const creation = findRefusedCreation(workspace, record.id);
+  if (creation) await discardChain(workspace, creation);
   else await enqueueOperations(workspace, [buildDeleteOperation(workspace, resource, record, query)]);
 }
 
-function findUnsentCreation(workspace, id) {
-  return workspace.queue.listOperations().find(({ kind, recordId }) => kind === 'create' && recordId === id);
+function findRefusedCreation(workspace, id) {
+  const creation = workspace.queue.listOperations().find(({ kind, recordId }) => kind === 'create' && recordId === id);
+  return creation?.isFailed ? creation : undefined;
 }

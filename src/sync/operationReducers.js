@@ -6,6 +6,7 @@ import {
   getArrivalChanges,
   getNextTicketStatuses,
   isTicketSignable,
+  TIME_FIELD_BY_STATUS,
 } from '@waydesk/domain';
 import { getTargetVisitStatus, isVisitAction } from './operation';
 
@@ -101,13 +102,9 @@ function moveVisit(visit, operation) {
   const status = getTargetVisitStatus(operation);
   if (!canTransitionVisit(visit.status, status)) return visit;
   const { occurredAt, updatedAt } = operation.payload;
-  const changesByStatus = {
-    travelling: { travelStartedAt: occurredAt },
-    on_site: getArrivalChanges(visit, operation.payload),
-    completed: { completedAt: occurredAt },
-    cancelled: { cancelledAt: occurredAt },
-  };
-  return mergeChanges(visit, { ...changesByStatus[status], status, updatedAt });
+  const changes =
+    status === 'on_site' ? getArrivalChanges(visit, operation.payload) : { [TIME_FIELD_BY_STATUS[status]]: occurredAt };
+  return mergeChanges(visit, { ...changes, status, updatedAt });
 }
 
 function signOffTicket(ticket, { id, reopen, updatedAt }) {

@@ -5,11 +5,11 @@ import { load as parseYaml } from 'js-yaml';
 import { createValidationError, RuleError } from '@waydesk/domain';
 import { ROOT_DIRECTORY } from '../../server/directories.cjs';
 
-const description = parseYaml(readFileSync(path.join(ROOT_DIRECTORY, 'server/openapi.yaml'), 'utf8'));
+export const API_DESCRIPTION = parseYaml(readFileSync(path.join(ROOT_DIRECTORY, 'server/openapi.yaml'), 'utf8'));
 const ajv = new Ajv({ strict: false, validateFormats: false, validateSchema: false });
-ajv.addSchema({ components: description.components }, 'api');
+ajv.addSchema({ components: API_DESCRIPTION.components }, 'api');
 
-const ROUTES = Object.entries(description.paths).map(([template, operations]) => ({
+const ROUTES = Object.entries(API_DESCRIPTION.paths).map(([template, operations]) => ({
   template,
   pattern: new RegExp(`^${template.replace(/{(\w+)}/g, '(?<$1>[^/]+)')}$`),
   operations,
@@ -38,5 +38,5 @@ function assertValidBody(schema, body) {
 }
 
 function compileInlineSchema(schema) {
-  return ajv.compile({ ...schema, components: description.components });
+  return ajv.compile({ ...schema, components: API_DESCRIPTION.components });
 }

@@ -1,11 +1,18 @@
-import { FIELD_RULES, listFieldErrors, omitFields, pickFields, removeControlCharacters } from '@waydesk/domain';
+import {
+  assertValidFields,
+  CONTRACT_DATE_FIELDS,
+  FIELD_RULES,
+  listFieldErrors,
+  omitFields,
+  pickFields,
+  removeControlCharacters,
+} from '@waydesk/domain';
 import { listWithDependents, requeueOperations } from '../operationQueueing';
 import { changePayload } from '../recordOperations';
 import { findCurrentRecord } from '../recordQueries';
 
 const AMOUNT_FIELDS = ['unitPrice', 'hourlyRate', 'total', 'costTotal'];
 const NEGATIVE_ZERO = /^-(0(?:\.0+)?)$/;
-const CONTRACT_DATE_FIELDS = ['startDate', 'endDate'];
 const CHOOSABLE_FIELDS = ['assigneeId', 'technicianId', 'customerId'];
 
 /** @returns {string[]} the fields in which the user can enter another value to get past `obstacle` */
@@ -74,8 +81,9 @@ export function removeFields(operation, fields) {
   return changeReferences(changePayload(operation, Object.fromEntries(fields.map((field) => [field, null]))));
 }
 
-/** Sends a refused creation again with the user's `edit` of that record. */
+/** Sends a refused creation again with the user's `edit` of that record. It rejects an invalid `edit`. */
 export function resendCorrectedCreation(workspace, creation, edit) {
+  assertValidFields(edit.resource, edit.payload);
   const chain = listWithDependents(workspace, [creation]);
   return requeueOperations(workspace, chain, cleanChain([...chain, edit]));
 }

@@ -2,20 +2,15 @@ import { readFailureCard } from '../../../dev/testing/failureTexts';
 import { addPhotoComment } from '../../../dev/testing/operationFactories';
 import { listOfferedActions, recoverFirstFailure } from '../../../dev/testing/recoverySteps';
 import { setUpServerFixture } from '../../../dev/testing/serverFixture';
-import { getPastInstant, queueUncheckedValues, readShownRecord, signTicket } from '../../../dev/testing/workSteps';
+import { addTime, queueUncheckedValues, readShownRecord, signTicket } from '../../../dev/testing/workSteps';
 import { createContact } from '../contactRepository';
 import { deleteCustomer, updateCustomer } from '../customerRepository';
 import { listSignatures } from '../signatureRepository';
 import { setTaskDone } from '../taskRepository';
 import { createTicket, updateTicket } from '../ticketRepository';
-import { createTimeEntry } from '../timeEntryRepository';
 import { updateVisit } from '../visitRepository';
 
 const fixture = setUpServerFixture();
-
-function addTime(phone, parent) {
-  return createTimeEntry(phone.workspace, parent, { start: getPastInstant(60), minutes: 45, billable: true, note: '' });
-}
 
 describe('the card of a refused change', () => {
   it('names a ticked task and who deleted it', async () => {

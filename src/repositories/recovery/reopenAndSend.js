@@ -15,10 +15,9 @@ export async function reopenAndSend(workspace, failedOperation) {
 
   const reopenOperations = isTicketOpen(ticket) ? [] : [buildReopenOperation(workspace, ticket)];
   const firstStatusChange = operations.find(({ resource, payload }) => resource === 'tickets' && payload.status);
-  // It keeps its edit time, and replaces the later reopening because it is made on top of it.
   const resentOperations = operations.map((operation) =>
     operation === firstStatusChange && reopenOperations.length > 0
-      ? { ...operation, baseRecord: { ...operation.baseRecord, status: 'open' } }
+      ? rebaseOnReopening(operation)
       : allowReopening(operation),
   );
   await requeueOperations(workspace, operations, [...reopenOperations, ...resentOperations]);
@@ -26,6 +25,11 @@ export async function reopenAndSend(workspace, failedOperation) {
 
 export function buildReopenOperation(workspace, ticket) {
   return buildUpdateOperation(workspace, 'tickets', ticket, { status: 'open' });
+}
+
+/** The ticket's edit keeps its edit time, and replaces the later reopening because it is made on top of it. */
+export function rebaseOnReopening(operation) {
+  return { ...operation, baseRecord: { ...operation.baseRecord, status: 'open' } };
 }
 
 /** A signature that the user sends again resolves its ticket from any status. */

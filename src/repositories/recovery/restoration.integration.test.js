@@ -2,22 +2,13 @@ import { queryDatabase } from '../../../dev/server/database.mjs';
 import { addPhotoComment } from '../../../dev/testing/operationFactories';
 import { recoverFirstFailure } from '../../../dev/testing/recoverySteps';
 import { setUpServerFixture } from '../../../dev/testing/serverFixture';
-import { addMinutes, createVisitOnSite, getPastInstant, signTicket } from '../../../dev/testing/workSteps';
+import { addMinutes, addTime, createVisitOnSite, getPastInstant, signTicket } from '../../../dev/testing/workSteps';
 import { listDesksWithUnsentWork } from '../session/unsentWorkRepository';
 import { createTicket } from '../ticketRepository';
-import { createTimeEntry } from '../timeEntryRepository';
 import { getTrackId } from '../tracking/trackRepository';
 import { arriveAtVisit, completeVisit } from '../visitProgressRepository';
 
 const fixture = setUpServerFixture();
-
-function addTime(phone, ticketId) {
-  return createTimeEntry(
-    phone.workspace,
-    { ticketId },
-    { start: getPastInstant(60), minutes: 45, billable: true, note: '' },
-  );
-}
 
 /** Stores a drive of 1.1 km that begins at `startedAt`. */
 async function recordDrive({ workspace }, visitId, startedAt) {
@@ -70,7 +61,7 @@ it('creates a ticket again that the restored backup lacks, and sends its time an
   const backup = await fixture.server.createBackup();
   const ticket = await fixture.office.api.createTicket({ status: 'in_progress', description: 'Since Friday' });
   const phone = await fixture.openPhone({ isOnline: false });
-  await addTime(phone, ticket.id);
+  await addTime(phone, { ticketId: ticket.id });
   await signTicket(phone, ticket.id);
   await fixture.server.restoreBackup(backup);
   await phone.setOnline(true);
@@ -108,7 +99,7 @@ it('keeps the queue of a member whom the restored desk does not have, while thei
   const backup = await fixture.server.createBackup();
   const { api } = await fixture.desk.addMember(member);
   const phone = await fixture.openPhone({ member: { ...member, api }, isOnline: false });
-  await addTime(phone, ticket.id);
+  await addTime(phone, { ticketId: ticket.id });
   await fixture.server.restoreBackup(backup);
 
   await phone.setOnline(true);
@@ -124,7 +115,7 @@ it('counts a creation as delivered whose response was lost and whose idempotency
   const ticketId = await createTicket(phone.workspace, { customerId: customer.id, title: 'Printer offline' });
   await phone.waitUntilIdle();
   await phone.setOnline(false);
-  await addTime(phone, ticketId);
+  await addTime(phone, { ticketId });
   await queryDatabase(fixture.server.databaseUrl, 'DELETE FROM idempotency_keys');
 
   await phone.setOnline(true);

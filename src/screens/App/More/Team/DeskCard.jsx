@@ -3,19 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@components/atoms/IconButton';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
-import { useServices } from '@context/ServicesContext';
 import { useSession } from '@context/SessionContext';
-import { showToast } from '@hooks/toast';
-import { useAction } from '@hooks/useAction';
+import { useCopyText } from '@hooks/useCopyText';
 
 export function DeskCard() {
   const { t } = useTranslation('more');
-  const { clipboard } = useServices();
   const { desk } = useSession();
-  const copyIdentifier = useAction(async () => {
-    await clipboard.copyText(desk.identifier);
-    showToast({ message: t('team.identifierCopied') });
-  });
+  const copyIdentifier = useCopyText(desk.identifier, t('team.identifierCopied'));
 
   return (
     <RowGroup>
