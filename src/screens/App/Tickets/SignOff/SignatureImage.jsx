@@ -19,6 +19,7 @@ export function SignatureImage({ signature }) {
       {Boolean(uri) && (
         <Image
           source={{ uri }}
+          recyclingKey={uri}
           contentFit="contain"
           cachePolicy="none"
           accessible
