@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { createLogger } from '@services/logging/createLogger';
 import { createTrackStorage } from '@services/storage/trackStorage';
 import { decodeBase64 } from './base64';
 import { createFakeFileStorage } from './createFakeFileStorage';
@@ -26,6 +27,7 @@ const PHOTO_BASE64 =
 export function createInMemoryServices(overrides = {}) {
   const keyValueStorage = overrides.keyValueStorage ?? createFakeKeyValueStorage(createMemoryStore());
   const trackStorage = overrides.trackStorage ?? createTrackStorage(keyValueStorage);
+  const clock = overrides.clock ?? createManualClock();
   let photoCount = 0;
 
   function createPhotoUri() {
@@ -45,7 +47,9 @@ export function createInMemoryServices(overrides = {}) {
     }),
     connectivityService: createFakeConnectivityService(),
     appLifecycle: createFakeAppLifecycle(),
-    clock: createManualClock(),
+    clock,
+    // The log has a store of its own, so that its writes do not use up a test's injected storage failures.
+    logger: createLogger({ keyValueStorage: createFakeKeyValueStorage(createMemoryStore()), clock }),
     imagePicker: createFakeImagePicker({ settings: createSettingsStore(), createPhotoUri }),
     locationService: createFakeLocationService({ trackStorage }),
     mapArchives: createInMemoryMapArchives(),

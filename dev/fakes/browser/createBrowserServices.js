@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { createPushGateway } from '@services/device/createPushGateway';
 import { createSystemClock } from '@services/device/createSystemClock';
+import { createLogger } from '@services/logging/createLogger';
 import { createTrackStorage } from '@services/storage/trackStorage';
 import packageJson from '../../../package.json';
 import { blockTransportWhileOffline } from '../blockTransportWhileOffline';
@@ -23,6 +24,8 @@ import { InputDateTimePicker } from './InputDateTimePicker';
 /** The services of the browser preview: stand-ins that persist across a reload, talking to the real server. */
 export function createBrowserServices({ apiUrl, settings }) {
   const keyValueStorage = createFakeKeyValueStorage(createIndexedDbStore('waydesk-storage'));
+  const clock = createAdjustableClock(settings);
+  const logger = createLogger({ keyValueStorage, clock });
   const trackStorage = createTrackStorage(keyValueStorage);
   const connectivityService = createBrowserConnectivityService(settings);
   const appLifecycle = createFakeAppLifecycle();
@@ -47,7 +50,8 @@ export function createBrowserServices({ apiUrl, settings }) {
     }),
     connectivityService,
     appLifecycle,
-    clock: createAdjustableClock(settings),
+    clock,
+    logger,
     imagePicker: createFakeImagePicker({ settings, createPhotoUri: () => drawSitePhoto(photoCount++) }),
     locationService: createPersistentLocationService({ trackStorage, settings }),
     mapArchives: createBrowserMapArchives(),

@@ -5,6 +5,7 @@ import * as Clipboard from 'expo-clipboard';
 import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import { WebView } from 'react-native-webview';
+import { createLogger } from '../logging/createLogger';
 import { createTrackStorage } from '../storage/trackStorage';
 import { createAppLifecycle } from './createAppLifecycle';
 import { createConnectivityService } from './createConnectivityService';
@@ -29,6 +30,7 @@ import { SystemDateTimePicker } from './SystemDateTimePicker';
 export function createDeviceServices(serverUrl) {
   const apiUrl = serverUrl.trim().replace(/\/+$/, '');
   const clock = createSystemClock();
+  const logger = createLogger({ keyValueStorage: AsyncStorage, clock });
   const trackStorage = createTrackStorage(AsyncStorage);
   defineLocationTask(trackStorage);
 
@@ -41,6 +43,7 @@ export function createDeviceServices(serverUrl) {
     connectivityService: createConnectivityService({ apiUrl }),
     appLifecycle: createAppLifecycle(),
     clock,
+    logger,
     imagePicker: createImagePicker(),
     locationService: createLocationService({ keyValueStorage: AsyncStorage }),
     mapArchives: createMapArchives(),

@@ -11,6 +11,7 @@
  * @property {ConnectivityService} connectivityService
  * @property {AppLifecycle} appLifecycle
  * @property {Clock} clock
+ * @property {Logger} logger
  * @property {ImagePicker} imagePicker
  * @property {ReturnType<import('./locationService').createLocationService>} locationService
  * @property {ReturnType<import('./mapArchives').createMapArchives>} mapArchives
@@ -75,6 +76,18 @@
  * @property {() => number} now Milliseconds since the epoch.
  * @property {(callback: () => void, delayMs: number) => unknown} setTimeout
  * @property {(handle: unknown) => void} clearTimeout
+ */
+
+/**
+ * `message` must be a constant. Of `error`, the log keeps the name, code, status and stack frames, never the message.
+ * The calls do not throw.
+ *
+ * @typedef {object} Logger
+ * @property {(message: string, error?: unknown) => void} info
+ * @property {(message: string, error?: unknown) => void} warn A failure that the app recovers from.
+ * @property {(message: string, error?: unknown) => void} error A failure that loses data or indicates a defect.
+ * @property {() => Promise<import('../logging/createLogger').LogEntry[]>} readEntries
+ *   Oldest first. Resolves after the entries have been written to storage.
  */
 
 /**
