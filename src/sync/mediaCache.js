@@ -18,13 +18,29 @@ export function createMediaCache({ apiClient, fileStorage, queue, userId, deskId
     }
   }
 
+  function getCachePath(key, variant) {
+    return `${rootDirectory}/${variant}/${key}.${variant === 'signature' ? 'png' : 'jpg'}`;
+  }
+
   /** @returns {Promise<string>} the cached file's path */
   async function cacheImage(key, variant) {
-    const path = `${rootDirectory}/${variant}/${key}.${variant === 'signature' ? 'png' : 'jpg'}`;
+    const path = getCachePath(key, variant);
     if (await fileStorage.getFileUri(path)) return path;
     if (!activeDownloads.has(path)) activeDownloads.set(path, downloadImage(key, variant, path));
     await activeDownloads.get(path);
     return path;
+  }
+
+  /**
+   * Caches a copy of a sent file unless its download is cached. The original stays, because its operation can be
+   * repeated until it is removed from the queue.
+   * @param {import('./operation').QueuedFile} file
+   * @param {ImageVariant} variant
+   */
+  async function cacheSentFile(file, variant) {
+    const path = getCachePath(file.key, variant);
+    if (await fileStorage.getFileUri(path)) return;
+    await fileStorage.writeBase64(path, await fileStorage.readBase64(file.path));
   }
 
   /**
@@ -41,6 +57,7 @@ export function createMediaCache({ apiClient, fileStorage, queue, userId, deskId
 
   return {
     cacheImage,
+    cacheSentFile,
     getImagePath,
     deleteFullSizePhotos: () => fileStorage.deleteDirectory(`${rootDirectory}/photo`),
     deleteAllImages: () => fileStorage.deleteDirectory(rootDirectory),
