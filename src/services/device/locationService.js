@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import * as Location from 'expo-location';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { createI18n } from '@i18n/createI18n';
 import { resolveLocale } from '@i18n/resolveLocale';
 import { readPreferences } from '../storage/preferenceStorage';
@@ -15,6 +16,7 @@ import { LOCATION_TASK_NAME, stopLocationTask } from './locationTask';
  * @property {boolean} canAskAgain False when only the system settings can grant the foreground permission.
  */
 
+const ANDROID_13_API_LEVEL = 33;
 const FIX_INTERVAL_MS = 5000;
 const POSITION_TIMEOUT_MS = 8000;
 const RECENT_POSITION = { maxAge: 30_000, requiredAccuracy: 50 };
@@ -43,6 +45,12 @@ async function requestForegroundPermission() {
 async function requestBackgroundPermission() {
   await Location.requestBackgroundPermissionsAsync();
   return getPermission();
+}
+
+/** Android 13 and later hide the foreground service's notification without it. Tracking works either way. */
+async function requestNotificationPermission() {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_13_API_LEVEL) return;
+  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
 }
 
 // getCurrentPositionAsync has no timeout, and indoors it can wait indefinitely or reject.
@@ -91,6 +99,7 @@ export function createLocationService({ keyValueStorage }) {
     getPermission,
     requestForegroundPermission,
     requestBackgroundPermission,
+    requestNotificationPermission,
     getCurrentPosition,
     startTracking: () => startTracking(keyValueStorage),
     stopTracking: stopLocationTask,
