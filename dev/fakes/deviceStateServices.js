@@ -2,12 +2,41 @@ import { createEmitter } from '@services/emitter';
 
 export function createFakeConnectivityService() {
   const { getValue, setValue, subscribe } = createObservableFlag();
-  return { isOnline: getValue, setOnline: setValue, subscribe };
+  let hasUnreportedConnection = false;
+
+  async function checkConnection() {
+    if (!hasUnreportedConnection) return;
+    hasUnreportedConnection = false;
+    setValue(true);
+  }
+
+  /** The connection returns without an event, as on a locked iPhone. Only `checkConnection` finds it. */
+  function reconnectWithoutEvent() {
+    hasUnreportedConnection = true;
+  }
+
+  return { isOnline: getValue, checkConnection, subscribe, setOnline: setValue, reconnectWithoutEvent };
 }
 
 export function createFakeAppLifecycle() {
   const { getValue, setValue, subscribe } = createObservableFlag();
-  return { isActive: getValue, setActive: setValue, subscribe };
+  let isTimeZoneChanged = false;
+  let restartCount = 0;
+
+  return {
+    isActive: getValue,
+    subscribe,
+    hasTimeZoneChanged: () => isTimeZoneChanged,
+    async restartApp() {
+      restartCount += 1;
+    },
+
+    setActive: setValue,
+    changeTimeZone() {
+      isTimeZoneChanged = true;
+    },
+    getRestartCount: () => restartCount,
+  };
 }
 
 function createObservableFlag() {

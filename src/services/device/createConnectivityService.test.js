@@ -1,4 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
+import axios, { AxiosError } from 'axios';
+import { AppState } from 'react-native';
 import { createConnectivityService } from './createConnectivityService';
 
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
@@ -54,4 +56,95 @@ it('reports online when the probe recovers on an unchanged connection', () => {
   emitState({ isConnected: true, isInternetReachable: true });
 
   expect(reportedValues).toEqual([true]);
+});
+
+describe('while NetInfo reports no connection', () => {
+  const NETWORK_ERROR = new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+  let request;
+
+  function createOfflineService() {
+    const context = createService();
+    context.emitState({ isConnected: false, isInternetReachable: false });
+    return context;
+  }
+
+  beforeEach(() => {
+    request = jest.spyOn(axios, 'request').mockResolvedValue({ status: 204 });
+  });
+
+  afterEach(() => request.mockRestore());
+
+  it('is online once /health responds', async () => {
+    const { service, reportedValues } = createOfflineService();
+
+    await service.checkConnection();
+
+    expect(request).toHaveBeenCalledWith(expect.objectContaining({ url: 'https://desk.test/health' }));
+    expect(reportedValues).toEqual([false, true]);
+  });
+
+  it('counts an error status as a connection', async () => {
+    const { service } = createOfflineService();
+    request.mockRejectedValue(new AxiosError('Unavailable', null, null, null, { status: 503 }));
+
+    await service.checkConnection();
+
+    expect(service.isOnline()).toBe(true);
+  });
+
+  it('stays offline without a response', async () => {
+    const { service, reportedValues } = createOfflineService();
+    request.mockRejectedValue(NETWORK_ERROR);
+
+    await service.checkConnection();
+
+    expect(reportedValues).toEqual([false]);
+  });
+
+  it('is offline again when a later check gets no response', async () => {
+    const { service, reportedValues } = createOfflineService();
+    await service.checkConnection();
+    request.mockRejectedValue(NETWORK_ERROR);
+
+    await service.checkConnection();
+
+    expect(reportedValues).toEqual([false, true, false]);
+  });
+
+  it('checks when the app returns to the foreground', async () => {
+    const { service } = createOfflineService();
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+    await emitAppState('active');
+
+    expect(service.isOnline()).toBe(true);
+  });
+
+  it('sends one request for concurrent checks', async () => {
+    const { service } = createOfflineService();
+
+    await Promise.all([service.checkConnection(), service.checkConnection()]);
+
+    expect(request).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores a failed check that ends after NetInfo has reported a connection', async () => {
+    const { service, emitState } = createOfflineService();
+    request.mockRejectedValue(NETWORK_ERROR);
+
+    const check = service.checkConnection();
+    emitState({ isConnected: true, isInternetReachable: true });
+    await check;
+
+    expect(service.isOnline()).toBe(true);
+  });
+
+  it('stops checking once NetInfo reports a connection', async () => {
+    const { service, emitState } = createOfflineService();
+    emitState({ isConnected: true, isInternetReachable: true });
+
+    await service.checkConnection();
+
+    expect(request).not.toHaveBeenCalled();
+  });
 });

@@ -41,7 +41,6 @@ export function SyncSummaryCard() {
               size="small"
               label={t('syncNow')}
               isLoading={syncNow.isRunning}
-              isDisabled={!status.isOnline}
               onPress={syncNow.run}
             />
           }
