@@ -23,8 +23,16 @@ export function createRecordingServices({ onShare } = {}) {
     },
   };
 
+  const systemAppearance = {
+    appearance: 'system',
+    setAppearance(appearance) {
+      systemAppearance.appearance = appearance;
+    },
+  };
+
   return {
     haptics,
+    systemAppearance,
     clipboard: {
       copiedTexts,
       async copyText(text) {
