@@ -115,3 +115,9 @@ it('returns 404 for an unknown key', async () => {
     resource: 'media',
   });
 });
+
+it("forbids caching, so that no image stays in a phone's HTTP cache after sign-out", async () => {
+  const response = await technician.get(`/media/${await uploadImage(technician)}`);
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});

@@ -17,7 +17,6 @@ export function createMediaRoutes(context) {
   router.get('/:key', async (request, response) => {
     const isThumbnail = request.query.size === 'thumbnail';
     const image = await getImage(context, response.locals.session, { key: request.params.key, isThumbnail });
-    response.set('Cache-Control', 'private, max-age=31536000, immutable').vary('Authorization');
     response.type(image.contentType).send(image.content);
   });
 
