@@ -8,7 +8,8 @@ info:
     `updatedAt` is when the user made an edit, clamped to the server's time. An edit whose `baseValues` are the stored
     values replaces them; otherwise the later edit of a field wins, and the other value is kept in its author's conflicts.
     `changedAt` is when the server stored a change, and increases strictly within a desk. An omitted `createdAt`
-    defaults to `updatedAt`. Every response has a `Server-Time` header. Text cannot contain U+0000.
+    defaults to `updatedAt`; it and `doneAt` are clamped like it. Every response has a `Server-Time` header, and every
+    429 and 503 a `Retry-After` header. Text cannot contain U+0000.
 servers:
   - { url: / }
 
@@ -32,6 +33,10 @@ paths:
       tags: [auth]
       operationId: startSignIn
       summary: Mail a sign-in code
+      description: >-
+        The code has 6 digits and replaces the previous one. While the email is at a limit on requests or failed
+        attempts, or the client at its limit on failed attempts, it has 20 digits instead. No limit applies to a
+        20-digit code and no request replaces it. While one is unused, at most one more is mailed every 5 minutes.
       security: []
       requestBody:
         required: true
@@ -46,6 +51,13 @@ paths:
       responses:
         '202':
           description: Accepted, whether or not the account exists.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [codeLength]
+                properties:
+                  codeLength: { type: integer, enum: [6, 20] }
         default: { $ref: '#/components/responses/Problem' }
 
   /auth/verify:
@@ -53,7 +65,9 @@ paths:
       tags: [auth]
       operationId: verifySignInCode
       summary: Exchange a code for tokens
-      description: A code is valid once, for 10 minutes and 5 attempts. Spaces in it are ignored.
+      description: >-
+        A code is valid once: a 6-digit one for 10 minutes and 5 attempts, a 20-digit one for 30 minutes. Spaces in it
+        are ignored.
       security: []
       requestBody:
         required: true
@@ -65,7 +79,7 @@ paths:
               required: [email, code]
               properties:
                 email: { $ref: '#/components/schemas/Email' }
-                code: { type: string, maxLength: 20, pattern: '^\s*(\d\s*){6}$' }
+                code: { type: string, maxLength: 60, pattern: '^\s*((\d\s*){6}|(\d\s*){20})$' }
       responses:
         '200':
           description: Signed in.
@@ -786,6 +800,31 @@ paths:
                   - { $ref: '#/components/schemas/WriteResult' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /desks/{deskId}/visits/{id}/undo-travel:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    post:
+      tags: [visits]
+      operationId: undoTravel
+      summary: Undo a mistaken start of travel
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VisitUndoTravel' }
+      responses:
+        '200':
+          description: The visit.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Visit' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
   /desks/{deskId}/visits/{id}/arrive:
     parameters:
       - { $ref: '#/components/parameters/DeskId' }
@@ -1255,15 +1294,17 @@ components:
       nullable: true
 
     Instant:
-      description: From 1900 to 2999. Responses are in UTC with milliseconds.
+      description:
+        From 1900 to 2999, also in UTC, so the first day takes no positive offset and the last no negative one.
+        Responses are in UTC with milliseconds.
       type: string
       format: date-time
-      pattern: ^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$
+      pattern: ^(?!1900-01-01T.*\+|2999-12-31T.*-)(19|2\d)\d\d-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$
 
     NullableInstant:
       type: string
       format: date-time
-      pattern: ^(19|2\d)\d\d-\d\d-\d\dT\d\d:\d\d:[0-5]\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$
+      pattern: ^(?!1900-01-01T.*\+|2999-12-31T.*-)(19|2\d)\d\d-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$
       nullable: true
 
     Date: { type: string, format: date, pattern: ^(19|2\d)\d\d- }
@@ -1842,12 +1883,14 @@ components:
         mileageSource:
           type: string
           nullable: true
-          enum: [gps, manual, null]
+          description: '`gps_incomplete` is a GPS total from a track with gaps, which nobody has confirmed yet.'
+          enum: [gps, gps_incomplete, manual, null]
         returnMileageKm: { $ref: '#/components/schemas/NullableMileageKm' }
         travelStartedAt: { $ref: '#/components/schemas/NullableInstant' }
         arrivedAt: { $ref: '#/components/schemas/NullableInstant' }
         completedAt: { $ref: '#/components/schemas/NullableInstant' }
         cancelledAt: { $ref: '#/components/schemas/NullableInstant' }
+        stoppedAt: { $ref: '#/components/schemas/NullableInstant' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
         changedAt: { $ref: '#/components/schemas/Instant' }
 
@@ -1872,7 +1915,9 @@ components:
     VisitPatch:
       type: object
       description: Address and pin merge together, as do the planned times. `mileageKm` needs `mileageSource`, and a gps
-        figure never replaces a manual one. The time of a step can be corrected once that step has been taken.
+        figure never replaces a manual one. The time of a step can be corrected once that step has been taken, and the
+        time entry that Complete created follows unless its start or duration was edited. `stoppedAt` is when the drive
+        or work of a cancelled visit really ended; it has no effect in another status, or before the visit's last step.
       additionalProperties: false
       required: [updatedAt]
       properties:
@@ -1890,10 +1935,11 @@ components:
         mileageKm: { $ref: '#/components/schemas/MileageKm' }
         mileageSource:
           type: string
-          enum: [gps, manual]
+          enum: [gps, gps_incomplete, manual]
         travelStartedAt: { $ref: '#/components/schemas/Instant' }
         arrivedAt: { $ref: '#/components/schemas/Instant' }
         completedAt: { $ref: '#/components/schemas/Instant' }
+        stoppedAt: { $ref: '#/components/schemas/Instant' }
         returnMileageKm: { $ref: '#/components/schemas/NullableMileageKm' }
 
     VisitStartTravel:
@@ -1906,15 +1952,27 @@ components:
         updatedAt: { $ref: '#/components/schemas/Instant' }
         customerId: { $ref: '#/components/schemas/Id' }
 
+    VisitUndoTravel:
+      type: object
+      description: The visit becomes scheduled again, without a start time or mileage.
+      additionalProperties: false
+      required: [occurredAt]
+      properties:
+        occurredAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+
     VisitArrive:
       type: object
-      description: '`mileageKm` is a GPS total. The pin is saved only if the visit has none.'
+      description: '`mileageKm` is a GPS total, and `mileageSource` defaults to gps. The pin is saved only if the visit has none.'
       additionalProperties: false
       required: [occurredAt]
       properties:
         occurredAt: { $ref: '#/components/schemas/Instant' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
         mileageKm: { $ref: '#/components/schemas/NullableMileageKm' }
+        mileageSource:
+          type: string
+          enum: [gps, gps_incomplete]
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
 
@@ -2049,6 +2107,18 @@ components:
         quantity: { $ref: '#/components/schemas/Quantity' }
         unitPrice: { $ref: '#/components/schemas/UnitPrice' }
 
+    SummaryMinutes: { type: integer, minimum: 0, maximum: 2147483647 }
+
+    CopiedInstant:
+      description: An instant of another record. Release 1.0 stored some up to a day outside the range of `Instant`.
+      anyOf:
+        - { $ref: '#/components/schemas/Instant' }
+        - {
+            type: string,
+            format: date-time,
+            pattern: '^(1899-12-31|3000-01-01)T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$',
+          }
+
     WorkSummary:
       type: object
       description: Exactly what the customer was shown.
@@ -2071,7 +2141,11 @@ components:
         deskName: { type: string, maxLength: 200 }
         customerName: { type: string, maxLength: 200 }
         customerAddress: { $ref: '#/components/schemas/Address' }
-        ticketNumber: { type: integer, nullable: true, minimum: 1 }
+        siteAddresses:
+          type: array
+          description: Where the work was done. If it is empty or absent, `customerAddress` was shown in its place.
+          items: { $ref: '#/components/schemas/Address' }
+        ticketNumber: { type: integer, nullable: true, minimum: 1, maximum: 2147483647 }
         ticketTitle: { type: string, maxLength: 200 }
         technicianName: { type: string, maxLength: 100 }
         currency: { $ref: '#/components/schemas/Currency' }
@@ -2092,7 +2166,7 @@ components:
             properties:
               authorName: { type: string, maxLength: 100 }
               body: { $ref: '#/components/schemas/CommentBody' }
-              createdAt: { $ref: '#/components/schemas/Instant' }
+              createdAt: { $ref: '#/components/schemas/CopiedInstant' }
         timeEntries:
           type: array
           items:
@@ -2101,9 +2175,9 @@ components:
             required: [memberName, start, minutes]
             properties:
               memberName: { type: string, maxLength: 100 }
-              start: { $ref: '#/components/schemas/Instant' }
-              minutes: { type: integer, minimum: 0 }
-        totalMinutes: { type: integer, minimum: 0 }
+              start: { $ref: '#/components/schemas/CopiedInstant' }
+              minutes: { $ref: '#/components/schemas/SummaryMinutes' }
+        totalMinutes: { $ref: '#/components/schemas/SummaryMinutes' }
         costs:
           type: array
           items:
@@ -2381,8 +2455,15 @@ components:
         field: { type: string }
         resource: { type: string }
         retryAfterSeconds: { type: integer }
+        reason:
+          description: >-
+            Why a sign-in code (`incorrect`, `expired`, `attempts_exhausted`) or a refresh token (`expired`, `revoked`)
+            was refused. An unknown token counts as revoked, and a used or absent 6-digit code as expired.
+          type: string
+          enum: [incorrect, expired, attempts_exhausted, revoked]
         ticketCount: { type: integer }
         visitCount: { type: integer }
+        contractCount: { type: integer }
         fromStatus: { type: string }
         toStatus: { type: string }
         ticketStatus: { $ref: '#/components/schemas/TicketStatus' }

@@ -45,6 +45,12 @@ it.each([
   ['customers', 'updatedAt', 'without an offset', '2027-01-12T08:00:00'],
   ['customers', 'updatedAt', 'a leap second', '2026-12-31T23:59:60Z'],
   ['customers', 'createdAt', 'in year 0', '0000-01-01T00:00:00Z'],
+  ['customers', 'createdAt', 'in hour 24', '2027-01-01T24:59:00+01:00'],
+  ['customers', 'createdAt', 'in minute 60', '2027-01-01T23:60:00+00:01'],
+  ['customers', 'createdAt', 'at an offset of 24 hours', '2027-01-01T10:00:00+24:00'],
+  ['comments', 'createdAt', 'before 1900 in UTC', '1900-01-01T00:00:00+01:00'],
+  ['visits', 'plannedEnd', 'after 2999 in UTC', '2999-12-31T23:30:00-01:00'],
+  ['tasks', 'doneAt', 'in hour 24', '2027-01-01T24:59:00+01:00'],
   ['contacts', 'email', 'too long', 'x'.repeat(255)],
   ['contracts', 'startDate', '30 February', '2027-02-30'],
   ['contracts', 'includedHours', 'too large', 1e30],
@@ -75,6 +81,25 @@ it.each([
   expect((await manager.get('change-cursors')).body).toEqual(cursorsBefore);
 });
 
+it.each([
+  ['start', '2027-01-01T24:59:00+01:00'],
+  ['start', '1900-01-01T00:00:00+01:00'],
+  ['minutes', 1e21],
+])('refuses a work summary with a time entry whose %s is %s', async (field, value) => {
+  const workSummary = { ...WORK_SUMMARY, timeEntries: [{ ...WORK_SUMMARY.timeEntries[0], [field]: value }] };
+
+  const response = await postRecord(manager, 'signatures', { ...references.signatures, workSummary });
+
+  expect(response.body).toMatchObject({ status: 400, errors: [{ field: `workSummary.timeEntries.0.${field}` }] });
+});
+
+it.each([
+  ['comments', { createdAt: '2027-01-13T14:00:00Z' }, { createdAt: NOW }],
+  ['tasks', { done: true, doneAt: '2027-01-13T14:00:00Z' }, { doneAt: NOW }],
+])("stores the server's time in place of a future one in %s", async (resource, fields, expectedFields) => {
+  expect(await createRecord(manager, resource, { ...references[resource], ...fields })).toMatchObject(expectedFields);
+});
+
 it('names the path of a nested field that has U+0000', async () => {
   const workSummary = { ...WORK_SUMMARY, tasks: [{ text: 'a\0' }] };
 
@@ -95,6 +120,7 @@ it.each([
   ['limit', '2001'],
   ['limit', 'all'],
   ['updatedSince', 'yesterday'],
+  ['updatedSince', '2027-01-01T24:59:00%2B01:00'],
   ['updatedSince', '%00'],
 ])('refuses the query %s=%s', async (field, value) => {
   expect((await manager.get(`tickets?${field}=${value}`)).body).toMatchObject({ status: 400, errors: [{ field }] });

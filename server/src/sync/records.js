@@ -49,7 +49,8 @@ export function describeAuthor(fieldEdit) {
 export async function insertRecord(write, table, values) {
   const updatedAt = clampUpdatedAt(values.updatedAt, write.nowMs);
   const fieldEdits = table.isDeletable ? { creation: { updatedAt, authorIds: [write.member.userId] } } : {};
-  const parameters = buildParameters(write, table, { createdAt: updatedAt, ...values, updatedAt }, fieldEdits);
+  const createdAt = clampUpdatedAt(values.createdAt ?? updatedAt, write.nowMs);
+  const parameters = buildParameters(write, table, { ...values, createdAt, updatedAt }, fieldEdits);
   const { rows } = await write.client.query(table.insertRow(parameters));
   if (rows.length === 0) throw createDuplicateError(table, values.id);
   return write.trackRecord(table, rows[0].record);

@@ -1,4 +1,4 @@
-import { assertCanChangeTask } from '@waydesk/domain';
+import { assertCanChangeTask, clampUpdatedAt } from '@waydesk/domain';
 import { deleteRecord } from '../sync/deletions.js';
 import { mergePatch, savePatch } from '../sync/patches.js';
 import { insertRecord } from '../sync/records.js';
@@ -12,7 +12,7 @@ export async function createTask(write, body) {
   const task = await insertRecord(write, TASKS, {
     ...body,
     done: body.done ?? false,
-    doneAt: getDoneAt(body, body.updatedAt),
+    doneAt: getDoneAt(write, body, body.updatedAt),
   });
   await recordTicketActivity(write, ticket, body.updatedAt);
   return task;
@@ -24,7 +24,9 @@ export async function updateTask(write, id, body) {
   const ticket = await getReferencedTicket(write, task);
   assertCanChangeTask({ ticket, task, changes: patch.isRestore ? undefined : changes });
 
-  if ('done' in changes || 'doneAt' in changes) changes.doneAt = getDoneAt({ ...task, ...changes }, patch.updatedAt);
+  if ('done' in changes || 'doneAt' in changes) {
+    changes.doneAt = getDoneAt(write, { ...task, ...changes }, patch.updatedAt);
+  }
   await recordTicketActivity(write, ticket, body.updatedAt);
   return savePatch(write, patch);
 }
@@ -39,6 +41,6 @@ export function deleteTask(write, id, query) {
   });
 }
 
-function getDoneAt(task, updatedAt) {
-  return task.done ? (task.doneAt ?? updatedAt) : null;
+function getDoneAt(write, task, updatedAt) {
+  return task.done ? clampUpdatedAt(task.doneAt ?? updatedAt, write.nowMs) : null;
 }
