@@ -9,6 +9,7 @@ export * from './mergeDeletion.js';
 export { canReplaceMileage, clampUpdatedAt, getLaterInstant, mergeFields, removeSettledValues } from './mergeFields.js';
 export * from './mergeSignOff.js';
 export * from './ruleError.js';
+export * from './signInCodes.js';
 export {
   assertCanChangeTask,
   assertCanSignOffTicket,
