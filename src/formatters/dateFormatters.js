@@ -1,6 +1,7 @@
-import { differenceInCalendarDays, isSameDay, isSameYear, parseISO } from 'date-fns';
+import { differenceInCalendarDays, isSameDay, isSameYear, isValid, parseISO } from 'date-fns';
 
 const MINUTE_MS = 60_000;
+const INVALID_DATE_TEXT = '–';
 const RELATIVE_DAY_KEYS = { '-1': 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' };
 
 /** Converts a Date, milliseconds, an ISO instant or a `YYYY-MM-DD` date (as local midnight) to a Date. */
@@ -22,19 +23,32 @@ function getClockOptions(uses24hourClock) {
 export function createDateFormatters({ t, locale, uses24hourClock, clock }) {
   function createFormatter(options) {
     const dateTimeFormat = new Intl.DateTimeFormat(locale, options);
-    return (value) => dateTimeFormat.format(parseDate(value));
+    return (value) => {
+      // Release 1.0 stored impossible instants, such as 24:59, in signed summaries. Intl throws for them.
+      const date = parseDate(value);
+      return isValid(date) ? dateTimeFormat.format(date) : INVALID_DATE_TEXT;
+    };
   }
 
   const formatTime = createFormatter(getClockOptions(uses24hourClock));
   const formatDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
-  const formatLongDate = createFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
   const formatMonth = createFormatter({ month: 'long', year: 'numeric' });
   const formatWeekday = createFormatter({ weekday: 'short' });
   const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
   const formatWeekdayAndDate = createFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
+  const formatFullDate = createFormatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
+  const formatFullDateWithoutYear = createFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
+
+  function isInCurrentYear(value) {
+    return isSameYear(parseDate(value), clock.now());
+  }
+
+  function formatLongDate(value) {
+    return isInCurrentYear(value) ? formatFullDateWithoutYear(value) : formatFullDate(value);
+  }
 
   function formatShortDate(value) {
-    return isSameYear(parseDate(value), clock.now()) ? formatWeekdayAndDate(value) : formatDate(value);
+    return isInCurrentYear(value) ? formatWeekdayAndDate(value) : formatDate(value);
   }
 
   function formatDayLabel(value) {
@@ -42,12 +56,16 @@ export function createDateFormatters({ t, locale, uses24hourClock, clock }) {
     return key ? t(key) : formatShortDate(value);
   }
 
+  function formatWithTime(value, formatDay) {
+    return isValid(parseDate(value)) ? `${formatDay(value)}, ${formatTime(value)}` : INVALID_DATE_TEXT;
+  }
+
   function formatDayAndTime(value) {
-    return `${formatDayLabel(value)}, ${formatTime(value)}`;
+    return formatWithTime(value, formatDayLabel);
   }
 
   function formatDateTime(value) {
-    return `${formatDate(value)}, ${formatTime(value)}`;
+    return formatWithTime(value, formatDate);
   }
 
   function formatTimeRange(start, end) {
@@ -67,6 +85,11 @@ export function createDateFormatters({ t, locale, uses24hourClock, clock }) {
     const date = parseDate(value);
     const elapsedMinutes = Math.floor((nowMs - date.getTime()) / MINUTE_MS);
     const elapsedDays = differenceInCalendarDays(nowMs, date);
+    // A time that another phone's fast clock put up to a day ahead reads "just now".
+    const isRecent = elapsedDays >= -1 && elapsedDays < 7;
+    if (!isRecent) {
+      return isSameYear(date, nowMs) ? formatDayAndMonth(date) : formatDate(date);
+    }
     if (elapsedMinutes < 1) {
       return t('time.justNow');
     }
@@ -76,10 +99,7 @@ export function createDateFormatters({ t, locale, uses24hourClock, clock }) {
     if (elapsedDays === 0) {
       return t('time.hoursAgo', { hours: Math.floor(elapsedMinutes / 60) });
     }
-    if (elapsedDays < 7) {
-      return t('time.daysAgo', { count: elapsedDays });
-    }
-    return isSameYear(date, nowMs) ? formatDayAndMonth(date) : formatDate(date);
+    return t('time.daysAgo', { count: elapsedDays });
   }
 
   return {
