@@ -33,12 +33,12 @@ test("a manager exports the team's work for one customer", async ({ phone, page,
   await createWork(desk);
   await phone.launchSignedIn(desk.manager);
   await openCompleteWorkLog(phone, t);
-  await expect(getTotal(page, 'Time logged: 0.5 h')).toBeVisible();
+  await expect(getTotal(page, 'Time logged: 30 min')).toBeVisible();
 
   await chooseOption(page, /^Maya Reyes$/, 'Whole team');
   await expect(getTotal(page, 'Time logged: 2 h')).toBeVisible();
   await chooseOption(page, 'All customers', 'Harbor Dental');
-  await expect(getTotal(page, 'Time logged: 1.5 h')).toBeVisible();
+  await expect(getTotal(page, 'Time logged: 1 h 30 min')).toBeVisible();
   await phone.expectAccessible();
 
   expect(await exportRows(phone, t)).toEqual([

@@ -30,9 +30,10 @@ const DAYS_PER_BAR = 3;
  * @param {{ tickets: object[], visits: object[], contracts: object[], timeEntries: object[], costs: object[] }} records
  *   of one customer
  * @param {string} today YYYY-MM-DD
+ * @param {string} currency
  * @returns {CustomerInsights}
  */
-export function calculateCustomerInsights({ tickets, visits, contracts, timeEntries, costs }, today) {
+export function calculateCustomerInsights({ tickets, visits, contracts, timeEntries, costs }, today, currency) {
   const parents = { ticketsById: indexById(tickets), visitsById: indexById(visits) };
   const timeItems = timeEntries.map((timeEntry) => buildTimeItem(timeEntry, parents)).sort(compareByLatestOccurrence);
   const costItems = costs.map((cost) => buildCostItem(cost, parents)).sort(compareByLatestOccurrence);
@@ -41,7 +42,7 @@ export function calculateCustomerInsights({ tickets, visits, contracts, timeEntr
     openTickets: countOpenTickets(tickets),
     recentHours: calculateRecentHours(timeItems, today),
     contractHours: contract && calculateContractHours(timeItems, contract),
-    monthCosts: calculateMonthCosts(costItems, today),
+    monthCosts: calculateMonthCosts(costItems, today, currency),
   };
 }
 
@@ -73,10 +74,10 @@ function calculateContractHours(timeItems, contract) {
   return { contract, hours, overrunHours: Math.max(excessHours, 0), items };
 }
 
-function calculateMonthCosts(costItems, today) {
+function calculateMonthCosts(costItems, today, currency) {
   const firstDay = getLocalDay(startOfMonth(parseISO(today)));
   const items = selectItemsOfDays(costItems, firstDay, getLocalDay(lastDayOfMonth(parseISO(today))));
-  return { firstDay, total: sumCostTotals(items), items };
+  return { firstDay, total: sumCostTotals(items, currency), items };
 }
 
 function selectItemsOfDays(items, firstDay, lastDay) {

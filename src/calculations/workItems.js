@@ -80,6 +80,15 @@ export function sumMinutes(items) {
   return items.reduce((sum, { minutes = 0 }) => sum + minutes, 0);
 }
 
+/**
+ * Each trip is converted before it is added, so that the result equals the sum of the rows shown and exported.
+ * @param {(distanceKm: number) => number} convertFromKm to the user's unit
+ */
+export function sumDistances(items, convertFromKm) {
+  const distance = items.reduce((sum, { distanceKm = 0 }) => sum + convertFromKm(distanceKm), 0);
+  return Math.round(distance * 10) / 10;
+}
+
 /** @returns {number} hours, rounded half up to 2 decimals */
 export function convertMinutesToHours(minutes) {
   return new Big(minutes).div(60).round(2, Big.roundHalfUp).toNumber();

@@ -17,6 +17,7 @@ import {
   buildTripItems,
   compareByLatestOccurrence,
   groupItemsByDay,
+  sumDistances,
   sumMinutes,
 } from './workItems';
 
@@ -71,16 +72,13 @@ export function createWorkLogPredicate({ firstDay, lastDay, userId, customerId }
     (!customerId || item.customerId === customerId);
 }
 
-/**
- * Each trip is converted before it is added, so that `distance` equals the sum of the rows shown and exported.
- * @param {(distanceKm: number) => number} convertFromKm to the user's unit
- */
-export function calculateWorkTotals(items, convertFromKm) {
-  const distance = items.reduce((sum, { distanceKm = 0 }) => sum + convertFromKm(distanceKm), 0);
+/** Each total is the sum of the rows shown and exported. `distance` is in the unit that `convertFromKm` returns. */
+export function calculateWorkTotals(items, { convertFromKm, currency }) {
+  const costItems = items.filter(({ kind }) => kind === 'cost');
   return {
     ...calculateMinuteTotals(items),
-    distance: Math.round(distance * 10) / 10,
-    costTotal: sumCostTotals(items.filter(({ kind }) => kind === 'cost')),
+    distance: sumDistances(items, convertFromKm),
+    costTotal: sumCostTotals(costItems, currency),
   };
 }
 

@@ -92,7 +92,7 @@ describe('calculateWorkTotals', () => {
       visits: [buildVisit({ status: 'completed', mileageKm: 0.1, returnMileageKm: 0.2 })],
     });
 
-    expect(calculateWorkTotals(items, (distanceKm) => distanceKm)).toEqual({
+    expect(calculateWorkTotals(items, { convertFromKm: (distanceKm) => distanceKm, currency: 'USD' })).toEqual({
       minutes: 75,
       billableMinutes: 45,
       distance: 0.3,

@@ -1,3 +1,5 @@
+import { roundCostTotal } from '@calculations/costTotal';
+import { getCurrencyDecimalCount } from '@calculations/currencyDecimals';
 import { parseDecimal } from './decimalInput';
 
 const KM_PER_DISTANCE_UNIT = { km: 1, mi: 1.609344 };
@@ -26,9 +28,15 @@ export function createNumberFormatters({ locale, distanceUnit }) {
     return formatNumber(quantity, 3);
   }
 
-  /** Shows the currency's usual decimals, and up to 4 where a unit price has them. */
+  /** Shows the currency's decimals, and up to 4 where `amount` has them: a price or a signed figure is not rounded. */
   function formatMoney(amount, currency) {
-    return formatWithOptions(amount, { style: 'currency', currency, maximumFractionDigits: 4 });
+    const minimumFractionDigits = getCurrencyDecimalCount(currency);
+    return formatWithOptions(amount, { style: 'currency', currency, minimumFractionDigits, maximumFractionDigits: 4 });
+  }
+
+  /** Shows a cost's stored `total` as the line that `sumCostTotals` adds. */
+  function formatCostTotal(total, currency) {
+    return formatMoney(roundCostTotal(total, currency), currency);
   }
 
   function formatCostCalculation({ quantity, unitPrice }, currency) {
@@ -57,12 +65,13 @@ export function createNumberFormatters({ locale, distanceUnit }) {
     return Math.round(Number(distance) * kmPerUnit * 10) / 10;
   }
 
-  function formatDistanceValue(distanceKm) {
-    return formatWithOptions(convertFromKm(distanceKm), { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+  /** `distance` is already in the user's unit. */
+  function formatConvertedDistance(distance) {
+    return `${formatWithOptions(distance, { minimumFractionDigits: 1, maximumFractionDigits: 1 })} ${distanceUnit}`;
   }
 
   function formatDistance(distanceKm) {
-    return `${formatDistanceValue(distanceKm)} ${distanceUnit}`;
+    return formatConvertedDistance(convertFromKm(distanceKm));
   }
 
   function formatBytes(byteCount) {
@@ -83,12 +92,14 @@ export function createNumberFormatters({ locale, distanceUnit }) {
     formatNumber,
     formatQuantity,
     formatMoney,
+    formatCostTotal,
     formatCostCalculation,
     formatHours,
     formatDuration,
     convertFromKm,
     convertToKm,
     formatDistance,
+    formatConvertedDistance,
     formatBytes,
     formatDecimalInput,
   };

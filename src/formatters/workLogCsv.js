@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import Papa from 'papaparse';
 import { findContractInForce } from '@calculations/contractTerm';
+import { getCurrencyDecimalCount } from '@calculations/currencyDecimals';
 import { getLocalDay } from '@calculations/dayRange';
 import { formatWorkItemText } from './workItemText';
 
@@ -55,9 +56,9 @@ export function buildWorkLogFileName({ filter, membersById, customersById }, { t
   return `${[t('workLog:title'), ...names, filter.firstDay, filter.lastDay].join('_').replace(/\s+/g, '-')}.csv`;
 }
 
-function buildRow(item, { membersById, customersById, contracts }, { t, decimalSeparator, convertFromKm }) {
+function buildRow(item, { membersById, customersById, contracts }, { t, decimalSeparator, currency, convertFromKm }) {
   function formatDecimal(value, decimalCount) {
-    return new Big(value).toFixed(decimalCount).replace('.', decimalSeparator);
+    return new Big(value).toFixed(decimalCount, Big.roundHalfUp).replace('.', decimalSeparator);
   }
 
   const day = getLocalDay(item.occurredAt);
@@ -71,7 +72,7 @@ function buildRow(item, { membersById, customersById, contracts }, { t, decimalS
     billable: item.kind === 'time' ? t(item.billable ? 'workLog:csv.yes' : 'workLog:csv.no') : null,
     minutes: item.minutes,
     rate: contract ? formatDecimal(contract.hourlyRate, 2) : null,
-    amount: item.total && formatDecimal(item.total, 2),
+    amount: item.total && formatDecimal(item.total, getCurrencyDecimalCount(currency)),
     distance: item.distanceKm && formatDecimal(convertFromKm(item.distanceKm), 1),
   };
 }

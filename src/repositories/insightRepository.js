@@ -23,5 +23,5 @@ export async function getCustomerInsights(workspace, customerId, today) {
     timeEntries: excludeRefused(timeEntries),
     costs: excludeRefused(costs),
   };
-  return calculateCustomerInsights(acceptedRecords, today);
+  return calculateCustomerInsights(acceptedRecords, today, workspace.desk.currency);
 }

@@ -17,7 +17,7 @@ import { EntrySection } from './EntrySection';
  */
 export function CostList({ ticketId, visitId, canAdd = true }) {
   const { t } = useTranslation('entries');
-  const { formatCostCalculation, formatMoney } = useFormatters();
+  const { formatCostCalculation, formatCostTotal, formatMoney } = useFormatters();
   const { currency } = useSession().desk;
   const query = useEntries('costs', { ticketId, visitId });
   const isTicketClosed = useRecord('tickets', visitId ? null : ticketId).data?.status === 'closed';
@@ -31,7 +31,7 @@ export function CostList({ ticketId, visitId, canAdd = true }) {
         key={cost.id}
         title={cost.description}
         detail={cost.visitId && !visitId ? `${priceText} · ${t('words.visit')}` : priceText}
-        amountText={formatMoney(cost.total, currency)}
+        amountText={formatCostTotal(cost.total, currency)}
         syncState={cost.syncState}
         onEdit={cost.visitId || !isTicketClosed ? () => setSheet({ cost }) : undefined}
       />
@@ -45,7 +45,7 @@ export function CostList({ ticketId, visitId, canAdd = true }) {
           resource="costs"
           query={query}
           title={t('cost.title')}
-          totalText={formatMoney(sumCostTotals(excludeRefused(costs)), currency)}
+          totalText={formatMoney(sumCostTotals(excludeRefused(costs), currency), currency)}
           addLabel={t('cost.add')}
           onAdd={canAdd && !isTicketClosed ? () => setSheet({}) : undefined}
           icon={faReceipt}

@@ -33,7 +33,7 @@ const costSchema = amountsSchema.shape({
 /** Adds a cost to a visit or ticket, or edits `cost`. It is open while it is mounted. */
 export function CostSheet({ ticketId, visitId, cost, onDismiss }) {
   const { t } = useTranslation('entries');
-  const { formatDecimalInput, formatMoney } = useFormatters();
+  const { formatCostTotal, formatDecimalInput } = useFormatters();
   const { currency } = useSession().desk;
   const styles = useStyles(createStyles);
   const createCost = useCreateCost();
@@ -107,7 +107,7 @@ export function CostSheet({ ticketId, visitId, cost, onDismiss }) {
             <DeleteButton
               label={t('cost.delete')}
               confirmTitle={t('cost.deleteTitle')}
-              confirmMessage={`${cost.description} · ${formatMoney(cost.total, currency)}`}
+              confirmMessage={`${cost.description} · ${formatCostTotal(cost.total, currency)}`}
               onDelete={deleteAndDismiss}
             />
           )}
@@ -119,7 +119,7 @@ export function CostSheet({ ticketId, visitId, cost, onDismiss }) {
 
 function LiveTotal({ values, currency }) {
   const { t } = useTranslation('entries');
-  const { decimalSeparator, formatMoney } = useFormatters();
+  const { decimalSeparator, formatCostTotal } = useFormatters();
   const styles = useStyles(createStyles);
   const isValid = amountsSchema.isValidSync(values, { context: { decimalSeparator } });
 
@@ -129,7 +129,7 @@ function LiveTotal({ values, currency }) {
         {t('cost.total')}
       </Text>
       <Text variant="heading" color="primary" isTabular style={styles.totalAmount}>
-        {isValid ? formatMoney(calculateCostTotal(amountsSchema.cast(values)), currency) : '–'}
+        {isValid ? formatCostTotal(calculateCostTotal(amountsSchema.cast(values)), currency) : '–'}
       </Text>
     </View>
   );

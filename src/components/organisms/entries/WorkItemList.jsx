@@ -41,13 +41,13 @@ export function WorkItemList({ items, renderWorkItem, ...listProps }) {
 }
 
 function DayHeading({ day, items }) {
-  const { convertFromKm, distanceUnit, formatDayLabel, formatDuration, formatMoney, formatNumber } = useFormatters();
+  const { convertFromKm, formatConvertedDistance, formatDayLabel, formatDuration, formatMoney } = useFormatters();
   const { currency } = useSession().desk;
   const styles = useStyles(createStyles);
-  const { minutes, distance, costTotal } = calculateWorkTotals(items, convertFromKm);
+  const { minutes, distance, costTotal } = calculateWorkTotals(items, { convertFromKm, currency });
   const totals = [
     minutes > 0 && formatDuration(minutes),
-    distance > 0 && `${formatNumber(distance)} ${distanceUnit}`,
+    distance > 0 && formatConvertedDistance(distance),
     Number(costTotal) > 0 && formatMoney(costTotal, currency),
   ];
 

@@ -24,7 +24,7 @@ const TILES_BY_KIND = {
 /** A time entry, cost or trip. It opens the visit or ticket that it belongs to. */
 export function WorkItemRow({ item, customerName, memberName }) {
   const { t } = useTranslation('workLog');
-  const { formatDistance, formatDuration, formatMoney, formatTime } = useFormatters();
+  const { formatCostTotal, formatDistance, formatDuration, formatTime } = useFormatters();
   const { currency } = useSession().desk;
   const styles = useStyles(createStyles);
   const { openTicket, openVisit } = useRecordNavigation();
@@ -38,7 +38,7 @@ export function WorkItemRow({ item, customerName, memberName }) {
 
   function formatAmount() {
     if (item.kind === 'time') return formatDuration(item.minutes);
-    return item.kind === 'cost' ? formatMoney(item.total, currency) : formatDistance(item.distanceKm);
+    return item.kind === 'cost' ? formatCostTotal(item.total, currency) : formatDistance(item.distanceKm);
   }
 
   function openParent() {

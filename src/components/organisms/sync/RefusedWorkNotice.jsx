@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { sumCostTotals } from '@calculations/costTotal';
-import { sumMinutes } from '@calculations/workItems';
+import { sumDistances, sumMinutes } from '@calculations/workItems';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { Notice } from '@components/molecules/Notice';
 import { useSession } from '@context/SessionContext';
@@ -16,7 +16,7 @@ import { useRefusedWork } from '@hooks/useRecovery';
 export function RefusedWorkNotice({ isInTotals, hasAction = true }) {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
-  const { formatDistance, formatDuration, formatMoney } = useFormatters();
+  const { convertFromKm, formatConvertedDistance, formatDuration, formatMoney } = useFormatters();
   const { currency } = useSession().desk;
   const { data = [], error, refetch } = useRefusedWork();
   const items = data.filter(isInTotals);
@@ -26,11 +26,11 @@ export function RefusedWorkNotice({ isInTotals, hasAction = true }) {
 
   const costs = items.filter(({ total }) => total);
   const minutes = sumMinutes(items);
-  const distanceKm = items.reduce((sum, item) => sum + (item.distanceKm ?? 0), 0);
+  const distance = sumDistances(items, convertFromKm);
   const figures = [
     minutes > 0 && formatDuration(minutes),
-    costs.length > 0 && formatMoney(sumCostTotals(costs), currency),
-    distanceKm > 0 && formatDistance(distanceKm),
+    costs.length > 0 && formatMoney(sumCostTotals(costs, currency), currency),
+    distance > 0 && formatConvertedDistance(distance),
   ].filter(Boolean);
 
   return (

@@ -27,7 +27,7 @@ it("opens on the member's own week, with billable time apart", async () => {
   await renderWorkLog();
 
   expect(await screen.findByLabelText('Time logged: 2 h')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Billable: 1.5 h')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Billable: 1 h 30 min')).toBeOnTheScreen();
 });
 
 it('moves to the previous week', async () => {
@@ -56,7 +56,7 @@ it('gives a technician no choice of member', async () => {
 
 it.each([
   [/^Whole team/, 'Time logged: 3 h'],
-  [/^Lena Fischer/, 'Time logged: 0.75 h'],
+  [/^Lena Fischer/, 'Time logged: 45 min'],
 ])('lets a manager choose %s', async (optionName, expectedLabel) => {
   const { user } = await renderWorkLog({ member: MANAGER });
 

@@ -4,7 +4,6 @@ import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { convertMinutesToHours } from '@calculations/workItems';
 import { calculateDailyMinutes, calculateWorkTotals } from '@calculations/workLog';
 import { Card } from '@components/atoms/Card';
 import { IconLabel } from '@components/atoms/IconLabel';
@@ -14,33 +13,33 @@ import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { DailyChart } from './DailyChart';
 
+/** Times are in hours and minutes, because rounded decimal hours do not always add up. */
 export function WorkLogSummary({ workLog: { items, filter } }) {
   const { t } = useTranslation('workLog');
-  const { convertFromKm, distanceUnit, formatHours, formatMoney, formatNumber } = useFormatters();
+  const { convertFromKm, formatConvertedDistance, formatDuration, formatMoney } = useFormatters();
   const { currency } = useSession().desk;
   const styles = useStyles(createStyles);
-  const totals = useMemo(() => calculateWorkTotals(items, convertFromKm), [items, convertFromKm]);
+  const totals = useMemo(
+    () => calculateWorkTotals(items, { convertFromKm, currency }),
+    [items, convertFromKm, currency],
+  );
   const days = useMemo(() => calculateDailyMinutes(items, filter), [items, filter]);
-
-  function formatMinutes(minutes) {
-    return formatHours(convertMinutesToHours(minutes));
-  }
 
   return (
     <>
       <Card style={styles.timeCard}>
         <View style={styles.timeTotals}>
-          <Total icon={faClock} label={t('totals.time')} figure={formatMinutes(totals.minutes)} variant="title" />
+          <Total icon={faClock} label={t('totals.time')} figure={formatDuration(totals.minutes)} variant="title" />
           <View style={styles.legend}>
             <LegendItem
               swatchStyle={styles.billable}
               label={t('totals.billable')}
-              figure={formatMinutes(totals.billableMinutes)}
+              figure={formatDuration(totals.billableMinutes)}
             />
             <LegendItem
               swatchStyle={styles.notBillable}
               label={t('totals.notBillable')}
-              figure={formatMinutes(totals.minutes - totals.billableMinutes)}
+              figure={formatDuration(totals.minutes - totals.billableMinutes)}
             />
           </View>
         </View>
@@ -48,7 +47,7 @@ export function WorkLogSummary({ workLog: { items, filter } }) {
       </Card>
       <View style={styles.cardRow}>
         <Card style={styles.smallCard}>
-          <Total icon={faCar} label={t('totals.mileage')} figure={`${formatNumber(totals.distance)} ${distanceUnit}`} />
+          <Total icon={faCar} label={t('totals.mileage')} figure={formatConvertedDistance(totals.distance)} />
         </Card>
         <Card style={styles.smallCard}>
           <Total icon={faReceipt} label={t('totals.costs')} figure={formatMoney(totals.costTotal, currency)} />
