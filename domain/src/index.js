@@ -1,5 +1,7 @@
 export * from './constants.js';
 export * from './customers.js';
+export * from './deskIdentifier.js';
+export * from './emailAddress.js';
 export { assertCanChangeEntry, assertCanChangeTimeEntry, canEditTimeEntry } from './entries.js';
 export * from './fieldRules.js';
 export * from './fieldValues.js';
@@ -18,6 +20,7 @@ export {
   isTicketOpen,
   isTicketSignable,
 } from './tickets.js';
+export * from './typedText.js';
 export * from './visitTransitions.js';
 export {
   assertCanCreateVisit,

@@ -1,6 +1,9 @@
 const MEGABYTE = 1024 * 1024;
 
-/** Inclusive bounds: lengths for text, values for numbers. `decimals` is the most decimal places allowed. */
+/**
+ * Inclusive bounds: lengths for text, values for numbers. `decimals` is the most decimal places allowed, and `unit`
+ * says what may be typed beside the number.
+ */
 export const LIMITS = {
   displayName: { min: 1, max: 100 },
   deskName: { min: 1, max: 200 },
@@ -22,11 +25,11 @@ export const LIMITS = {
   pushEndpoint: { max: 2000 },
 
   timeEntryMinutes: { min: 1, max: 1440 },
-  mileageKm: { min: 0, max: 2000, decimals: 1 },
-  includedHours: { min: 0, max: 100000, decimals: 2 },
-  hourlyRate: { min: 0, max: 999999999.99, decimals: 2 },
-  quantity: { min: 0.001, max: 999999.999, decimals: 3 },
-  unitPrice: { min: 0, max: 999999999.9999, decimals: 4 },
+  mileageKm: { min: 0, max: 2000, decimals: 1, unit: 'km' },
+  includedHours: { min: 0, max: 100000, decimals: 2, unit: 'hours' },
+  hourlyRate: { min: 0, max: 999999999.99, decimals: 2, unit: 'money' },
+  quantity: { min: 0.001, max: 999999.999, decimals: 3, unit: 'count' },
+  unitPrice: { min: 0, max: 999999999.9999, decimals: 4, unit: 'money' },
 
   commentPhotoCount: { max: 5 },
   signaturePointCount: { min: 20 },
