@@ -99,6 +99,19 @@ export function describeRuleContract(target) {
       expect(visit.relatedRecords['time-entries']).toMatchObject([{ visitId: id, minutes: 45, userId: technician.id }]);
     });
 
+    it("moves a completed visit's time entry to its corrected finish", async () => {
+      const { technician } = target;
+      const { id } = await technician.createVisit();
+      for (const step of ['start-travel', 'arrive', 'complete']) {
+        const timeEntryId = step === 'complete' ? randomUUID() : undefined;
+        await technician.runVisitAction(id, step, { occurredAt: '2020-01-01T08:00:00.000Z', timeEntryId });
+      }
+
+      const visit = await technician.updateRecord('visits', id, { completedAt: '2020-01-01T08:50:00.000Z' });
+
+      expect(visit.relatedRecords['time-entries']).toMatchObject([{ visitId: id, minutes: 50 }]);
+    });
+
     it('refuses a second active visit', async () => {
       const { manager } = target;
       const [first, second] = [await manager.createVisit(), await manager.createVisit()];

@@ -1,5 +1,14 @@
 const DECIMAL_FIELDS = ['quantity', 'unitPrice', 'hourlyRate'];
-const INSTANT_FIELDS = ['start', 'plannedStart', 'plannedEnd', 'travelStartedAt', 'arrivedAt', 'completedAt', 'doneAt'];
+const INSTANT_FIELDS = [
+  'start',
+  'plannedStart',
+  'plannedEnd',
+  'travelStartedAt',
+  'arrivedAt',
+  'completedAt',
+  'stoppedAt',
+  'doneAt',
+];
 
 const FIELD_GROUPS = {
   visits: [
@@ -12,6 +21,11 @@ const FIELD_GROUPS = {
 
 // These describe another field of their group, so two values that differ only in them are equal.
 const METADATA_FIELDS = ['doneAt', 'mileageSource'];
+
+/** `gps_incomplete` is the total of a track with gaps, until someone confirms or replaces it. */
+export function hasGpsMileage({ mileageSource }) {
+  return mileageSource === 'gps' || mileageSource === 'gps_incomplete';
+}
 
 /** @returns {string[]} the fields that are sent and merged together with `field`, itself included */
 export function getFieldGroup(resource, field) {

@@ -1,4 +1,11 @@
-import { getFieldGroup, hasChangedFields, listDifferingFields, pickFields, splitIntoGroups } from './fieldValues.js';
+import {
+  getFieldGroup,
+  hasChangedFields,
+  hasGpsMileage,
+  listDifferingFields,
+  pickFields,
+  splitIntoGroups,
+} from './fieldValues.js';
 
 /**
  * The last edit of one field, as the server stores it.
@@ -66,7 +73,7 @@ export function mergeFields(row, patch) {
     result.supersededFields.push(...fields);
     if (listDifferingFields(values, row.record).length === 0) {
       Object.assign(result.fieldEdits, buildFieldEdits(row, groupPatch, laterEdit.updatedAt));
-    } else if (!isMeasurement(values) && !laterEdit.authorIds.includes(patch.userId)) {
+    } else if (!hasGpsMileage(values) && !laterEdit.authorIds.includes(patch.userId)) {
       result.losses.push(buildLossToEdit(laterEdit, { userId: patch.userId, kind: 'edit', lostValues: values }));
     }
   }
@@ -112,7 +119,7 @@ function containsValues(container, values) {
 
 /** @returns {FieldEdit|undefined} the stored edit that supersedes the patch of one group */
 function findWinningEdit({ record, fieldEdits }, { resource, changes, baseValues, updatedAt }) {
-  const replacesMeasurement = changes.mileageSource === 'manual' && isMeasurement(record);
+  const replacesMeasurement = changes.mileageSource === 'manual' && hasGpsMileage(record);
   if (replacesMeasurement || containsValues(record, baseValues)) return undefined;
   return getFieldGroup(resource, Object.keys(changes)[0])
     .map((field) => fieldEdits[field])
@@ -129,18 +136,14 @@ function listOverwrittenValues(row, patch) {
 function buildFieldEdits({ record, fieldEdits }, { changes, userId }, updatedAt) {
   const replacedFields = listDifferingFields(changes, record);
   function listAuthorIds(field) {
-    if (isMeasurement(changes)) return [];
+    // A GPS total has no author, so it causes no conflict.
+    if (hasGpsMileage(changes)) return [];
     const earlierAuthorIds = replacedFields.includes(field) ? [] : (fieldEdits[field]?.authorIds ?? []);
     return [...new Set([...earlierAuthorIds, userId])];
   }
   return Object.fromEntries(
     Object.keys(changes).map((field) => [field, { updatedAt, authorIds: listAuthorIds(field) }]),
   );
-}
-
-/** A GPS total has no author, so it causes no conflict. */
-function isMeasurement({ mileageSource }) {
-  return mileageSource === 'gps';
 }
 
 /** Joins the losses of one user to one write. */

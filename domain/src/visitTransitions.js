@@ -1,3 +1,4 @@
+import { hasChangedFields } from './fieldValues.js';
 import { canReplaceMileage } from './mergeFields.js';
 import { RuleError } from './ruleError.js';
 import { assertNotBefore } from './timeOrder.js';
@@ -5,7 +6,7 @@ import { assertCanEditVisit } from './visits.js';
 
 const NEXT_VISIT_STATUSES = {
   scheduled: ['travelling', 'cancelled'],
-  travelling: ['on_site', 'cancelled'],
+  travelling: ['scheduled', 'on_site', 'cancelled'],
   on_site: ['completed', 'cancelled'],
   completed: [],
   cancelled: [],
@@ -18,6 +19,9 @@ export const TIME_FIELD_BY_STATUS = {
   completed: 'completedAt',
   cancelled: 'cancelledAt',
 };
+
+/** What undoing Start travel sets. */
+export const UNSTARTED_VISIT_FIELDS = { status: 'scheduled', travelStartedAt: null, mileageKm: 0, mileageSource: null };
 
 export function canTransitionVisit(fromStatus, toStatus) {
   return NEXT_VISIT_STATUSES[fromStatus].includes(toStatus);
@@ -44,6 +48,12 @@ export function assertCanStartTravel({ member, visit, activeVisit, customerId })
   }
 }
 
+export function assertCanUndoTravel({ member, visit, occurredAt }) {
+  assertIsVisitTechnician(member, visit);
+  assertVisitTransition(visit, 'scheduled');
+  assertEventOrder(visit, occurredAt);
+}
+
 export function assertCanArrive({ member, visit, occurredAt }) {
   assertIsVisitTechnician(member, visit);
   assertVisitTransition(visit, 'on_site');
@@ -63,13 +73,14 @@ export function assertCanCancelVisit({ member, visit, occurredAt }) {
 }
 
 /** @returns {object} the fields that Arrive sets: the GPS total unless mileage is manual, the pin if there is none */
-export function getArrivalChanges(visit, { occurredAt, mileageKm = null, lat = null, lng = null }) {
-  const hasNewMileage = mileageKm !== null && canReplaceMileage(visit, 'gps');
+export function getArrivalChanges(visit, arrival) {
+  const { occurredAt, mileageKm = null, mileageSource = 'gps', lat = null, lng = null } = arrival;
+  const hasNewMileage = mileageKm !== null && canReplaceMileage(visit, mileageSource);
   const hasNewPin = lat !== null && lng !== null && (visit.lat ?? null) === null;
   return {
     status: 'on_site',
     arrivedAt: occurredAt,
-    ...(hasNewMileage && { mileageKm, mileageSource: 'gps' }),
+    ...(hasNewMileage && { mileageKm, mileageSource }),
     ...(hasNewPin && { lat, lng }),
   };
 }
@@ -81,11 +92,29 @@ export function buildCompletionTimeEntry(visit, { occurredAt, timeEntryId, billa
     ticketId: visit.ticketId ?? null,
     visitId: visit.id,
     userId: visit.technicianId,
-    start: visit.arrivedAt,
-    minutes: calculateWorkMinutes(visit.arrivedAt, occurredAt),
+    ...getWorkTime({ arrivedAt: visit.arrivedAt, completedAt: occurredAt }),
     billable,
     note: '',
   };
+}
+
+/**
+ * Finds the time entry that still has the start and duration which Complete gave it, and moves it to the corrected
+ * times in `changes`. An entry whose start or duration was edited by hand does not follow.
+ * @param {object[]} timeEntries those of `visit`
+ * @returns {{ timeEntry: object, changes: { start: string, minutes: number } }|null} null if no entry changes
+ */
+export function findTimeEntryCorrection(visit, changes, timeEntries) {
+  if (!visit.completedAt) return null;
+  const timeEntry = timeEntries.find(
+    (entry) => entry.userId === visit.technicianId && !hasChangedFields(entry, getWorkTime(visit)),
+  );
+  const workTime = getWorkTime({ ...visit, ...changes });
+  return timeEntry && hasChangedFields(timeEntry, workTime) ? { timeEntry, changes: workTime } : null;
+}
+
+function getWorkTime({ arrivedAt, completedAt }) {
+  return { start: arrivedAt, minutes: calculateWorkMinutes(arrivedAt, completedAt) };
 }
 
 function assertIsVisitTechnician(member, visit) {

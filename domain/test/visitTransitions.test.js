@@ -19,7 +19,7 @@ const ON_SITE_VISIT = buildVisit({
   arrivedAt: ARRIVED_AT,
 });
 
-it('allows exactly the transitions of the specification', () => {
+it('allows exactly the transitions of the specification, and undoing a start', () => {
   const transitions = VISIT_STATUSES.flatMap((from) =>
     VISIT_STATUSES.filter((to) => canTransitionVisit(from, to)).map((to) => `${from} -> ${to}`),
   );
@@ -27,6 +27,7 @@ it('allows exactly the transitions of the specification', () => {
   assert.deepEqual(transitions, [
     'scheduled -> travelling',
     'scheduled -> cancelled',
+    'travelling -> scheduled',
     'travelling -> on_site',
     'travelling -> cancelled',
     'on_site -> completed',

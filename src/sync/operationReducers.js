@@ -3,10 +3,12 @@ import {
   buildCompletionTimeEntry,
   canReplaceMileage,
   canTransitionVisit,
+  findTimeEntryCorrection,
   getArrivalChanges,
   getNextTicketStatuses,
   isTicketSignable,
   TIME_FIELD_BY_STATUS,
+  UNSTARTED_VISIT_FIELDS,
 } from '@waydesk/domain';
 import { getTargetVisitStatus, isVisitAction } from './operation';
 
@@ -26,6 +28,10 @@ export function listRecordReducers(operation) {
   if (kind === 'complete') {
     const timeEntry = { ...buildCompletionTimeEntry(operation.baseRecord, payload), updatedAt: payload.updatedAt };
     reducers.push({ resource: 'time-entries', recordId: timeEntry.id, reduce: (record) => record ?? timeEntry });
+  }
+  if (operation.timeEntryId) {
+    const reduce = (timeEntry) => timeEntry && followVisitCorrection(timeEntry, operation);
+    reducers.push({ resource: 'time-entries', recordId: operation.timeEntryId, reduce });
   }
   if (resource === 'signatures') {
     reducers.push(createTicketReducer(payload.ticketId, (ticket) => signOffTicket(ticket, payload)));
@@ -70,6 +76,7 @@ function buildCreatedRecord({ resource, payload, references, userId, deskId }) {
         arrivedAt: null,
         completedAt: null,
         cancelledAt: null,
+        stoppedAt: null,
         ...payload,
       };
     case 'comments':
@@ -102,9 +109,14 @@ function moveVisit(visit, operation) {
   const status = getTargetVisitStatus(operation);
   if (!canTransitionVisit(visit.status, status)) return visit;
   const { occurredAt, updatedAt } = operation.payload;
+  if (status === 'scheduled') return mergeChanges(visit, { ...UNSTARTED_VISIT_FIELDS, updatedAt });
   const changes =
     status === 'on_site' ? getArrivalChanges(visit, operation.payload) : { [TIME_FIELD_BY_STATUS[status]]: occurredAt };
   return mergeChanges(visit, { ...changes, status, updatedAt });
+}
+
+function followVisitCorrection(timeEntry, { baseRecord, payload }) {
+  return { ...timeEntry, ...findTimeEntryCorrection(baseRecord, payload, [timeEntry])?.changes };
 }
 
 function signOffTicket(ticket, { id, reopen, updatedAt }) {

@@ -9,7 +9,7 @@ import {
   RuleError,
 } from '@waydesk/domain';
 import { settleConflicts, storeConflicts } from './conflictWrites';
-import { listCustomerChildren, moveEntriesToTicket, restoreRecord } from './relatedWrites';
+import { correctCompletionEntry, listCustomerChildren, moveEntriesToTicket, restoreRecord } from './relatedWrites';
 import { assertCanWrite, assertReferencesExist } from './writeChecks';
 
 /**
@@ -91,7 +91,10 @@ function updateRecord(write) {
 
   restoreRecord(write, resource, recordId);
   const saved = tables.saveRecord(resource, runReducers(write, record, changes), merge.fieldEdits);
-  if (resource === 'visits') moveEntriesToTicket(tables, saved, write.saveRelatedRecord);
+  if (resource === 'visits') {
+    moveEntriesToTicket(tables, saved, write.saveRelatedRecord);
+    correctCompletionEntry(write, record, changes);
+  }
   settleConflicts(write, recordId, patch);
   storeConflicts(write, resource, saved, merge.losses);
   return { ...saved, supersededFields: merge.supersededFields };

@@ -1,5 +1,5 @@
 import { ENTRY_RESOURCES } from '@repositories/entryRepository';
-import { listDeleterLosses } from '@waydesk/domain';
+import { findTimeEntryCorrection, listDeleterLosses } from '@waydesk/domain';
 import { storeConflicts } from './conflictWrites';
 
 // The changes to other records that only the server makes. `saveRelatedRecord` also reports a record in the response.
@@ -32,4 +32,10 @@ export function moveEntriesToTicket(tables, { id, ticketId }, saveRelatedRecord)
     const entries = tables.listRecords(resource).filter((entry) => entry.visitId === id && entry.ticketId !== ticketId);
     entries.forEach((entry) => saveRelatedRecord(resource, { ...entry, ticketId }));
   }
+}
+
+export function correctCompletionEntry({ tables, saveRelatedRecord }, visit, changes) {
+  const timeEntries = tables.listRecords('time-entries').filter(({ visitId }) => visitId === visit.id);
+  const correction = findTimeEntryCorrection(visit, changes, timeEntries);
+  if (correction) saveRelatedRecord('time-entries', { ...correction.timeEntry, ...correction.changes });
 }

@@ -1,4 +1,4 @@
-import { assertCanChangeEntry } from '@waydesk/domain';
+import { assertCanChangeEntry, findTimeEntryCorrection } from '@waydesk/domain';
 import { COMMENTS } from '../comments/sql.js';
 import { COSTS } from '../costs/sql.js';
 import { getReferencedRecord, insertRecord, updateRecord } from '../sync/records.js';
@@ -23,4 +23,10 @@ export async function moveVisitEntriesToTicket(write, visitId, ticketId) {
     const entries = await listVisitEntries(write, table, visitId);
     for (const entry of entries) await updateRecord(write, table, entry, { changes: { ticketId } });
   }
+}
+
+/** It sets no edit times, so a user's own edit or deletion of the entry wins, whenever it arrives. */
+export async function correctCompletionEntry(write, visit, changes) {
+  const correction = findTimeEntryCorrection(visit, changes, await listVisitEntries(write, TIME_ENTRIES, visit.id));
+  if (correction) await updateRecord(write, TIME_ENTRIES, correction.timeEntry, { changes: correction.changes });
 }

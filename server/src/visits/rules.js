@@ -12,7 +12,7 @@ import { mergePatch, savePatch } from '../sync/patches.js';
 import { getReferencedRecord, insertRecord } from '../sync/records.js';
 import { ensureCustomerExists } from '../sync/restoration.js';
 import { getReferencedTicket } from '../tickets/rules.js';
-import { moveVisitEntriesToTicket } from './entries.js';
+import { correctCompletionEntry, moveVisitEntriesToTicket } from './entries.js';
 import { hasVisitEntries, VISITS } from './sql.js';
 
 export async function createVisit(write, body) {
@@ -39,6 +39,7 @@ export async function updateVisit(write, id, body) {
 
   if (hasChangedField(visit, changes, 'technicianId')) await assignTechnician(write, id, changes.technicianId);
   if (hasChangedField(visit, changes, 'ticketId')) await moveVisitEntriesToTicket(write, id, changes.ticketId);
+  if (changes.arrivedAt || changes.completedAt) await correctCompletionEntry(write, visit, changes);
   return savePatch(write, patch);
 }
 

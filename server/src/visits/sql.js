@@ -22,6 +22,7 @@ export const VISITS = defineRecordTable({
     arrivedAt: INSTANT,
     completedAt: INSTANT,
     cancelledAt: INSTANT,
+    stoppedAt: INSTANT,
   },
   isMergeable: true,
   isDeletable: true,

@@ -3,8 +3,10 @@ import {
   assertCanCancelVisit,
   assertCanCompleteVisit,
   assertCanStartTravel,
+  assertCanUndoTravel,
   buildCompletionTimeEntry,
   getArrivalChanges,
+  UNSTARTED_VISIT_FIELDS,
 } from '@waydesk/domain';
 import { createDuplicateError, findRow, getRow, updateRecord } from '../sync/records.js';
 import { TIME_ENTRIES } from '../time-entries/sql.js';
@@ -17,6 +19,13 @@ export async function startTravel(write, id, { occurredAt, customerId, updatedAt
   assertCanStartTravel({ member: write.member, visit, activeVisit, customerId });
 
   return saveTransition(write, visit, { status: 'travelling', travelStartedAt: occurredAt }, updatedAt);
+}
+
+export async function undoTravel(write, id, { occurredAt, updatedAt = occurredAt }) {
+  const { record: visit } = await getRow(write, VISITS, id);
+  assertCanUndoTravel({ member: write.member, visit, occurredAt });
+
+  return saveTransition(write, visit, UNSTARTED_VISIT_FIELDS, updatedAt);
 }
 
 export async function arriveAtVisit(write, id, body) {

@@ -76,7 +76,9 @@ export async function createVisit(client, { status = 'scheduled', ticket, ...fie
 }
 
 export function buildVisitActionBody(action) {
-  const time = { 'start-travel': '08:30', arrive: '09:00', complete: '09:45', cancel: '10:00' }[action];
+  const time = { 'start-travel': '08:30', 'undo-travel': '08:35', arrive: '09:00', complete: '09:45', cancel: '10:00' }[
+    action
+  ];
   return { occurredAt: getInstant(time), ...(action === 'complete' && { timeEntryId: randomUUID() }) };
 }
 
