@@ -2,7 +2,7 @@ export * from './constants.js';
 export * from './customers.js';
 export * from './deskIdentifier.js';
 export * from './emailAddress.js';
-export { assertCanChangeEntry, assertCanChangeTimeEntry, canEditTimeEntry } from './entries.js';
+export * from './entries.js';
 export * from './fieldRules.js';
 export * from './fieldValues.js';
 export { LIMITS } from './limits.js';
