@@ -7,6 +7,7 @@ import { useFormatters } from '@hooks/useFormatters';
 import { useFormatMemberName } from '@hooks/useMembers';
 import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useStyles } from '@hooks/useStyles';
+import { ClosedTicketMark } from './ClosedTicketMark';
 
 /** A visit in a RowGroup of a ticket or customer. It opens the visit. */
 export function VisitRow({ visit }) {
@@ -30,7 +31,9 @@ export function VisitRow({ visit }) {
       }
       hasChevron={false}
       onPress={() => openVisit(visit.id)}
-    />
+    >
+      <ClosedTicketMark visit={visit} />
+    </ListRow>
   );
 }
 

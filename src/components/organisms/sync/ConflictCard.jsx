@@ -8,6 +8,7 @@ import { useConflictCommands } from '@hooks/useConflicts';
 import { useCopyText } from '@hooks/useCopyText';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
+import { useTicketClosing } from '@hooks/useTicketClosing';
 import { pickFields } from '@waydesk/domain';
 import { AttentionCard } from './AttentionCard';
 import { ChangeContent } from './ChangeContent';
@@ -21,7 +22,8 @@ export function ConflictCard({ openConflict }) {
   const { formatChangeContent, formatFieldValues, formatObstacle, formatPerson, formatRecordName } =
     useChangeFormatters();
   const { applyLostChange, dismissConflict } = useConflictCommands();
-  const apply = useAction(() => applyLostChange(openConflict));
+  const closeTicket = useTicketClosing();
+  const apply = useAction(applyOwnValues);
   const dismiss = useAction(() => dismissConflict(conflict));
 
   const isDeletion = conflict.kind === 'deletion';
@@ -33,6 +35,11 @@ export function ConflictCard({ openConflict }) {
   );
   const keptContent = isDeletion ? formatChangeContent(operation) : '';
   const copy = useCopyText(ownValues.map(({ text }) => text).join('\n'));
+
+  function applyOwnValues() {
+    if (lostValues.status === 'closed') return closeTicket(operation.recordId, () => applyLostChange(openConflict));
+    return applyLostChange(openConflict);
+  }
 
   function formatMessage() {
     const outcome = t(`conflict.outcome.${getOutcome(openConflict)}`, {

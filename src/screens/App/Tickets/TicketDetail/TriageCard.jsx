@@ -10,6 +10,7 @@ import { OptionsSheet } from '@components/organisms/overlays/OptionsSheet';
 import { MemberPickerSheet } from '@components/organisms/pickers/MemberPickerSheet';
 import { useAction } from '@hooks/useAction';
 import { useMembersById } from '@hooks/useMembers';
+import { useTicketClosing } from '@hooks/useTicketClosing';
 import { useUpdateTicket } from '@hooks/useTickets';
 import { buildPriorityOptions } from '../ticketOptions';
 import { StatusSheet } from './StatusSheet';
@@ -17,10 +18,16 @@ import { StatusSheet } from './StatusSheet';
 export function TriageCard({ ticket, isReadOnly }) {
   const { t } = useTranslation('tickets');
   const updateTicket = useUpdateTicket();
+  const closeTicket = useTicketClosing();
   const [editedField, setEditedField] = useState(null);
-  const updating = useAction((changes) => updateTicket(ticket, changes));
+  const updating = useAction(saveChanges);
   const assigneeName = useMembersById().get(ticket.assigneeId)?.displayName;
   const assigneeText = ticket.assigneeId ? assigneeName : t('words.unassigned');
+
+  function saveChanges(changes) {
+    if (changes.status === 'closed') return closeTicket(ticket.id, () => updateTicket(ticket, changes));
+    return updateTicket(ticket, changes);
+  }
 
   function getPressHandler(field) {
     return isReadOnly ? undefined : () => setEditedField(field);

@@ -9,6 +9,7 @@ import { Card } from '@components/atoms/Card';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { Text } from '@components/atoms/Text';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
+import { ClosedTicketMark } from '@components/organisms/ClosedTicketMark';
 import { useFormatters } from '@hooks/useFormatters';
 import { useIsTextLarge } from '@hooks/useIsTextLarge';
 import { useRecordNavigation } from '@hooks/useRecordNavigation';
@@ -67,6 +68,7 @@ export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
         {Boolean(visit.ticketId) && (
           <IconLabel icon={faTicket} label={ticket ? formatTicketLabel(ticket) : t('words.ticket')} />
         )}
+        <ClosedTicketMark visit={visit} />
         {Boolean(technicianName) && <IconLabel icon={faUser} label={technicianName} />}
         <SyncMark syncState={visit.syncState} />
       </View>
