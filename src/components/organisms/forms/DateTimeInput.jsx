@@ -11,6 +11,9 @@ import { useServices } from '@context/ServicesContext';
 import { useTheme } from '@context/ThemeContext';
 import { useFormatters } from '@hooks/useFormatters';
 
+// The picker of iOS has no bounds of its own, and the server refuses years before 1900 or after 2999.
+const DATE_BOUNDS = { minimumDate: new Date(1901, 0, 1), maximumDate: new Date(2100, 11, 31) };
+
 function mergePickedDate(mode, baseDate, pickedDate) {
   if (mode === 'time') {
     return set(baseDate, {
@@ -28,7 +31,6 @@ export function DateTimeInput({
   mode,
   value,
   onChange,
-
   hasYear = false,
   label,
   accessibleLabel = label,
@@ -43,7 +45,7 @@ export function DateTimeInput({
   const formatValue = mode === 'time' ? formatTime : formatDay;
   const pickerProps = {
     mode,
-
+    ...(mode === 'date' && DATE_BOUNDS),
     locale,
     value: draftDate,
     themeVariant: isDark ? 'dark' : 'light',
