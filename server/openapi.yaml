@@ -10,6 +10,9 @@ info:
     `changedAt` is when the server stored a change, and increases strictly within a desk. An omitted `createdAt`
     defaults to `updatedAt`; it and `doneAt` are clamped like it. Every response has a `Server-Time` header, and every
     429 and 503 a `Retry-After` header. Text cannot contain U+0000.
+
+    The app sends `App-Platform` and `App-Version` with each request; they are optional, and only logged. Clients must
+    ignore resources, fields and event types that they do not know.
 servers:
   - { url: / }
 
@@ -329,6 +332,7 @@ paths:
       tags: [customers]
       operationId: deleteCustomer
       summary: Delete a customer that has no tickets or visits, with its contacts and contracts
+      description: Only a manager can delete one that has a contract.
       parameters:
         - { $ref: '#/components/parameters/DeletionTime' }
         - { $ref: '#/components/parameters/BaseChangedAt' }
@@ -2442,8 +2446,10 @@ components:
             - invalid_time_order
             - idempotency_key_reused
             - rate_limited
+            - desk_busy
             - internal_error
             - database_unavailable
+            - server_busy
         errors:
           type: array
           items:

@@ -11,7 +11,14 @@ import { DELIVERED, REFUSALS } from './refusalTable';
 import { WRITE_KINDS, WRITES } from './writes';
 
 // These end the session or the membership, or are retried, so they never mark an operation as refused.
-const NON_REFUSAL_CODES = ['unauthenticated', 'invalid_code', 'membership_removed', 'desk_not_found', 'rate_limited'];
+const NON_REFUSAL_CODES = [
+  'unauthenticated',
+  'invalid_code',
+  'membership_removed',
+  'desk_not_found',
+  'rate_limited',
+  'desk_busy',
+];
 // Only a proxy or a server of another version gives these to the app's requests.
 const FOREIGN_CODES = ['route_not_found', 'method_not_allowed', 'unsupported_media_type', 'unknown'];
 const REFUSAL_CODES = PROBLEM_CODES.filter((code) => getProblemStatus(code) < 500 && !NON_REFUSAL_CODES.includes(code));

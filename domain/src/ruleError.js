@@ -29,8 +29,10 @@ const PROBLEM_STATUSES = {
   invalid_time_order: 422,
   idempotency_key_reused: 422,
   rate_limited: 429,
+  desk_busy: 429,
   internal_error: 500,
   database_unavailable: 503,
+  server_busy: 503,
 };
 
 export const PROBLEM_CODES = Object.keys(PROBLEM_STATUSES);

@@ -35,6 +35,15 @@ it('refuses a technician who deletes a contract', () => {
   assert.throws(() => assertCanDeleteContract({ member: TECHNICIAN }), { code: 'manager_required' });
 });
 
+it('refuses a technician who deletes a customer that has a contract', () => {
+  const counts = { ticketCount: 0, visitCount: 0, contractCount: 1 };
+
+  assert.throws(() => assertCanDeleteCustomer({ member: TECHNICIAN, customer: { id: 'customer-1' }, ...counts }), {
+    code: 'manager_required',
+    details: { contractCount: 1 },
+  });
+});
+
 it('allows a contract of one day', () => {
   assert.doesNotThrow(() =>
     assertCanSaveContract({ member: MANAGER, contract: { startDate: '2027-01-01', endDate: '2027-01-01' } }),

@@ -36,6 +36,9 @@ export function createTextFormatters({ t }) {
     if (error?.code === 'customer_in_use') {
       return formatCustomerInUse(details);
     }
+    if (error?.code === 'manager_required' && details.contractCount) {
+      return t('errors.customerHasContracts');
+    }
     if (error?.code === 'rate_limited' && details.retryAfterSeconds) {
       return t('errors.rateLimitedFor', { count: Math.ceil(details.retryAfterSeconds / 60) });
     }

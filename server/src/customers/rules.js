@@ -15,7 +15,7 @@ export async function updateCustomer(write, id, body) {
 export function deleteCustomer(write, id, query) {
   return deleteRecord(write, CUSTOMERS, id, query, {
     async beforeDelete(customer) {
-      assertCanDeleteCustomer({ customer, ...(await countCustomerReferences(write, id)) });
+      assertCanDeleteCustomer({ member: write.member, customer, ...(await countCustomerReferences(write, id)) });
     },
     listChildren: () => listCustomerChildren(write, id, null),
   });

@@ -20,7 +20,8 @@ export const CUSTOMERS = defineRecordTable({
 const selectReferenceCounts = prepareStatement(`
   SELECT
     (SELECT count(*) FROM tickets WHERE customer_id = $1 AND desk_id = $2)::integer AS "ticketCount",
-    (SELECT count(*) FROM visits WHERE customer_id = $1 AND desk_id = $2 AND deleted_at IS NULL)::integer AS "visitCount"`);
+    (SELECT count(*) FROM visits WHERE customer_id = $1 AND desk_id = $2 AND deleted_at IS NULL)::integer AS "visitCount",
+    (SELECT count(*) FROM contracts WHERE customer_id = $1 AND desk_id = $2 AND deleted_at IS NULL)::integer AS "contractCount"`);
 
 export async function countCustomerReferences(write, customerId) {
   const { rows } = await write.client.query(selectReferenceCounts([customerId, write.deskId]));
