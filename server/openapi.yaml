@@ -1321,7 +1321,7 @@ components:
 
     Email:
       type: string
-      description: Case and surrounding spaces are ignored.
+      description: Case, surrounding spaces, typographic punctuation and the encoding of an international domain are ignored.
       maxLength: 254
       pattern: ^\s*[^\s@]+@[^\s@]+\s*$
 
@@ -1346,7 +1346,7 @@ components:
       minLength: 1
       pattern: \S
       maxLength: 100
-      description: Case and surrounding spaces are ignored.
+      description: Case, accents, spaces and punctuation are ignored.
 
     PushEndpoint:
       type: string
@@ -1366,7 +1366,11 @@ components:
 
     ContactRole: { type: string, maxLength: 100 }
 
-    ContactEmail: { type: string, maxLength: 254, nullable: true }
+    ContactEmail:
+      type: string
+      description: One bare address with a top-level domain. Both parts can have non-ASCII letters.
+      maxLength: 254
+      nullable: true
 
     TicketTitle: { type: string, minLength: 3, pattern: \S, maxLength: 200 }
 
