@@ -10,6 +10,7 @@ export { assertCanChangeOwnRecord, assertIsActiveMember, isManager } from './mem
 export * from './mergeDeletion.js';
 export { canReplaceMileage, clampUpdatedAt, getLaterInstant, mergeFields, removeSettledValues } from './mergeFields.js';
 export * from './mergeSignOff.js';
+export { canChangeRecord } from './permissions.js';
 export * from './ruleError.js';
 export * from './signInCodes.js';
 export {
