@@ -7,7 +7,8 @@ import { addComment } from './commentRepository';
 /** @typedef {import('@services/storage/commentDraftStorage').CommentDraft} CommentDraft */
 
 export function getDraftStorage(workspace) {
-  return createCommentDraftStorage(workspace.services.keyValueStorage, workspace);
+  const { keyValueStorage, logger } = workspace.services;
+  return createCommentDraftStorage(keyValueStorage, workspace, logger);
 }
 
 /**
@@ -48,8 +49,12 @@ export function postCommentDraft(workspace, draft, { body, internal }) {
     if (await isDraftPosted(workspace, draft)) return;
     const { photos } = await readStoredState(workspace, draft);
     await addComment(workspace, draft.parent, { id: draft.id, body, internal, photos });
-    // The comment is stored by now, so a failed clean-up is not a failed post.
-    await Promise.allSettled([getDraftStorage(workspace).deleteDraft(draft.parent)]);
+    try {
+      await getDraftStorage(workspace).deleteDraft(draft.parent);
+    } catch (error) {
+      // The comment is stored by now, so a failed clean-up is not a failed post.
+      workspace.services.logger.warn('deleting a posted comment draft failed', error);
+    }
   });
 }
 

@@ -5,7 +5,7 @@ import { sendRequest } from '../api/sendRequest';
 import { createEmitter } from '../emitter';
 
 /** @returns {import('./interfaces').ConnectivityService} */
-export function createConnectivityService({ apiUrl }) {
+export function createConnectivityService({ apiUrl, clientHeaders }) {
   const healthUrl = `${apiUrl}/health`;
   const listeners = createEmitter();
   let isOnline = true;
@@ -26,7 +26,7 @@ export function createConnectivityService({ apiUrl }) {
   }
 
   async function probeServer() {
-    const hasResponded = await requestAnyResponse(healthUrl);
+    const hasResponded = await requestAnyResponse({ url: healthUrl, headers: clientHeaders });
     activeProbe = null;
     if (isReportedConnected || hasResponded === isOnline) return;
     isOnline = hasResponded;
@@ -42,17 +42,22 @@ export function createConnectivityService({ apiUrl }) {
   }
 
   // The default probe is a Google URL. configure() discards existing listeners, so it comes first.
-  NetInfo.configure({ reachabilityUrl: healthUrl, reachabilityMethod: 'GET', useNativeReachability: false });
+  NetInfo.configure({
+    reachabilityUrl: healthUrl,
+    reachabilityMethod: 'GET',
+    reachabilityHeaders: clientHeaders,
+    useNativeReachability: false,
+  });
   NetInfo.addEventListener(handleStateChange);
   AppState.addEventListener('change', (state) => state === 'active' && checkConnection());
 
   return { isOnline: () => isOnline, checkConnection, subscribe: listeners.subscribe };
 }
 
-/** Resolves to whether `url` answered, with any status. */
-async function requestAnyResponse(url) {
+/** Resolves to whether the request got a response, with any status. */
+async function requestAnyResponse(requestConfig) {
   try {
-    await sendRequest(axios, { url });
+    await sendRequest(axios, requestConfig);
     return true;
   } catch (error) {
     return error.status !== null;

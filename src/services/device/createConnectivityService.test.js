@@ -6,7 +6,7 @@ import { createConnectivityService } from './createConnectivityService';
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
 
 function createService() {
-  const service = createConnectivityService({ apiUrl: 'https://desk.test' });
+  const service = createConnectivityService({ apiUrl: 'https://desk.test', clientHeaders: { 'App-Version': '1.2.3' } });
   const reportedValues = [];
   service.subscribe((isOnline) => reportedValues.push(isOnline));
   const [emitState] = NetInfo.addEventListener.mock.lastCall;
@@ -19,6 +19,7 @@ it("probes the server's /health instead of a third party", () => {
   expect(NetInfo.configure).toHaveBeenLastCalledWith({
     reachabilityUrl: 'https://desk.test/health',
     reachabilityMethod: 'GET',
+    reachabilityHeaders: { 'App-Version': '1.2.3' },
     useNativeReachability: false,
   });
 });
@@ -79,7 +80,9 @@ describe('while NetInfo reports no connection', () => {
 
     await service.checkConnection();
 
-    expect(request).toHaveBeenCalledWith(expect.objectContaining({ url: 'https://desk.test/health' }));
+    expect(request).toHaveBeenCalledWith(
+      expect.objectContaining({ url: 'https://desk.test/health', headers: { 'App-Version': '1.2.3' } }),
+    );
     expect(reportedValues).toEqual([false, true]);
   });
 

@@ -54,25 +54,28 @@ async function requestNotificationPermission() {
 }
 
 // getCurrentPositionAsync has no timeout, and indoors it can wait indefinitely or reject.
-function requestFreshLocation() {
+function requestFreshLocation(logger) {
   return new Promise((resolve) => {
     const timeoutHandle = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
     Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
-      .then(resolve, () => resolve(null))
+      .then(resolve, (error) => {
+        logger.info('reading the current position failed', error);
+        resolve(null);
+      })
       .finally(() => clearTimeout(timeoutHandle));
   });
 }
 
 /** Resolves to `{lat, lng}`, or to null when no precise position is available. It never prompts. */
-async function getCurrentPosition() {
+async function getCurrentPosition(logger) {
   const { foreground, isPrecise, areServicesEnabled } = await getPermission();
   if (foreground !== 'granted' || !isPrecise || !areServicesEnabled) return null;
-  const location = (await Location.getLastKnownPositionAsync(RECENT_POSITION)) ?? (await requestFreshLocation());
+  const location = (await Location.getLastKnownPositionAsync(RECENT_POSITION)) ?? (await requestFreshLocation(logger));
   return location && { lat: location.coords.latitude, lng: location.coords.longitude };
 }
 
-async function createServiceNotification(keyValueStorage) {
-  const { language = 'system' } = await readPreferences(keyValueStorage);
+async function createServiceNotification({ keyValueStorage, logger }) {
+  const { language = 'system' } = await readPreferences(keyValueStorage, logger);
   const { t } = createI18n(resolveLocale(language, getLocales()).language);
   return {
     notificationTitle: t('visitDetail:notification.title'),
@@ -81,7 +84,7 @@ async function createServiceNotification(keyValueStorage) {
 }
 
 /** Starts or restarts the background task. Android throws unless the app is in the foreground. */
-async function startTracking(keyValueStorage) {
+async function startTracking(services) {
   await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
     accuracy: Location.Accuracy.High,
     timeInterval: FIX_INTERVAL_MS,
@@ -90,18 +93,18 @@ async function startTracking(keyValueStorage) {
     // The native default is true, and a paused iOS task does not resume by itself.
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
-    foregroundService: await createServiceNotification(keyValueStorage),
+    foregroundService: await createServiceNotification(services),
   });
 }
 
-export function createLocationService({ keyValueStorage }) {
+export function createLocationService({ keyValueStorage, logger }) {
   return {
     getPermission,
     requestForegroundPermission,
     requestBackgroundPermission,
     requestNotificationPermission,
-    getCurrentPosition,
-    startTracking: () => startTracking(keyValueStorage),
+    getCurrentPosition: () => getCurrentPosition(logger),
+    startTracking: () => startTracking({ keyValueStorage, logger }),
     stopTracking: stopLocationTask,
   };
 }

@@ -17,7 +17,11 @@ jest.mock('expo-location', () => ({
 }));
 
 const GRANTED = { status: 'granted', canAskAgain: true };
-const locationService = createLocationService({ keyValueStorage: { getItem: async () => '{"language":"es"}' } });
+const logger = { info: jest.fn() };
+const locationService = createLocationService({
+  keyValueStorage: { getItem: async () => '{"language":"es"}' },
+  logger,
+});
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -112,4 +116,12 @@ it('returns no position when only an approximate one is permitted', async () => 
   Location.getForegroundPermissionsAsync.mockResolvedValue({ ...GRANTED, ios: { accuracy: 'reduced' } });
 
   expect(await locationService.getCurrentPosition()).toBeNull();
+});
+
+it('returns no position, and logs the cause, when the request for one fails', async () => {
+  const error = new Error('Current location is unavailable');
+  Location.getCurrentPositionAsync.mockRejectedValue(error);
+
+  expect(await locationService.getCurrentPosition()).toBeNull();
+  expect(logger.info).toHaveBeenCalledWith('reading the current position failed', error);
 });

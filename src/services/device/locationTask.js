@@ -23,11 +23,16 @@ export async function stopLocationTask() {
  * Defines the background task. The entry file must call this at module scope: a headless launch mounts no
  * component, and an event for an undefined task unregisters it.
  */
-export function defineLocationTask(trackStorage) {
-  TaskManager.defineTask(LOCATION_TASK_NAME, async ({ data }) => {
+export function defineLocationTask(trackStorage, logger) {
+  TaskManager.defineTask(LOCATION_TASK_NAME, async ({ data, error: eventError }) => {
     // iOS reports a lost signal as an event with `error` and no `data`; it shows as a gap in the track.
+    if (eventError) logger.info('the location task received an error', eventError);
     if (!data?.locations) return;
-    const hasActiveTrack = await trackStorage.appendPoints(data.locations.map(convertToTrackPoint));
-    if (!hasActiveTrack) await stopLocationTask();
+    try {
+      const hasActiveTrack = await trackStorage.appendPoints(data.locations.map(convertToTrackPoint));
+      if (!hasActiveTrack) await stopLocationTask();
+    } catch (error) {
+      logger.error('handling GPS points failed', error);
+    }
   });
 }

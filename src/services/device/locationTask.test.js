@@ -10,12 +10,13 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const TRACK_ID = { userId: 'user-1', deskId: 'desk-1', visitId: 'visit-1' };
 const LOCATION = { coords: { latitude: -34.9, longitude: -56.2, accuracy: 12 }, timestamp: 1799740800000.4 };
+const logger = { info: jest.fn(), error: jest.fn() };
 
 /** Defines the task as a headless launch does: on stored state alone, with no component mounted. */
 async function launchHeadless({ activeTrackId }) {
   const keyValueStorage = createFakeKeyValueStorage(createMemoryStore());
   if (activeTrackId) await createTrackStorage(keyValueStorage).setActiveTrack(activeTrackId);
-  defineLocationTask(createTrackStorage(keyValueStorage));
+  defineLocationTask(createTrackStorage(keyValueStorage), logger);
   const [, runTask] = TaskManager.defineTask.mock.lastCall;
   return { runTask, readStoredPoints: () => createTrackStorage(keyValueStorage).readPoints(TRACK_ID) };
 }
@@ -47,4 +48,14 @@ it('stops itself when no visit is being tracked', async () => {
   await runTask({ data: { locations: [LOCATION] }, error: null });
 
   expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledWith('waydesk-mileage');
+});
+
+it('logs points that could not be stored', async () => {
+  const error = new Error('database or disk is full');
+  defineLocationTask({ appendPoints: () => Promise.reject(error) }, logger);
+  const [, runTask] = TaskManager.defineTask.mock.lastCall;
+
+  await runTask({ data: { locations: [LOCATION] }, error: null });
+
+  expect(logger.error).toHaveBeenCalledWith('handling GPS points failed', error);
 });

@@ -79,17 +79,20 @@ export function useCommentComposer({ storedDraft, isPublicByDefault }) {
 }
 
 function useAutosave(draft, values, isFinishedRef) {
-  const { appLifecycle } = useServices();
+  const { appLifecycle, logger } = useServices();
   const { saveText } = useDraftCommands();
   const initialValuesRef = useRef(values);
-  const autosave = useMemo(
-    // A failed autosave is repeated by the next one. Posting and keeping the draft report their own failure.
-    () =>
-      debounce((text) => Promise.allSettled([saveText(draft, text)]), AUTOSAVE_DELAY_MS, {
-        maxWait: MAX_AUTOSAVE_DELAY_MS,
-      }),
-    [draft, saveText],
-  );
+  const autosave = useMemo(() => {
+    async function saveLatestText(text) {
+      try {
+        await saveText(draft, text);
+      } catch (error) {
+        // The next autosave repeats it. Posting and keeping the draft report their own failure.
+        logger.warn('autosaving a comment draft failed', error);
+      }
+    }
+    return debounce(saveLatestText, AUTOSAVE_DELAY_MS, { maxWait: MAX_AUTOSAVE_DELAY_MS });
+  }, [draft, logger, saveText]);
 
   useEffect(() => {
     if (values !== initialValuesRef.current && !isFinishedRef.current) autosave(values);

@@ -18,10 +18,11 @@ export function SyncSummaryCard() {
   const status = useSyncStatus();
   const syncNow = useAction(useSyncNow());
   const unsentCount = status.waitingCount + status.failedCount;
+  const isDownloading = !status.isFirstSyncComplete && !status.isStorageFull;
 
   function getTitle() {
     if (unsentCount > 0) return t('summary.unsent', { count: unsentCount });
-    return t(status.isFirstSyncComplete ? 'summary.allSent' : 'summary.downloading');
+    return t(isDownloading ? 'summary.downloading' : 'summary.allSent');
   }
 
   return (
@@ -45,12 +46,12 @@ export function SyncSummaryCard() {
             />
           }
         >
-          {!status.isFirstSyncComplete && (
+          {isDownloading && (
             <ProgressBar progress={status.firstSyncFraction} label={t('summary.downloading')} style={styles.progress} />
           )}
         </ListRow>
       </RowGroup>
-      {status.isOnline && status.lastError && (
+      {status.isOnline && status.lastError && !status.isStorageFull && (
         <Notice type="warning" title={t('summary.failed')} message={formatError(status.lastError)} />
       )}
       {status.unreadableCount > 0 && (
