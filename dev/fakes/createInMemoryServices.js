@@ -55,7 +55,7 @@ export function createInMemoryServices(overrides = {}) {
     mapArchives: createInMemoryMapArchives(),
     pushGateway: createFakePushGateway(),
     ...createRecordingServices(),
-    appInfo: { version: '1.0.0' },
+    appInfo: { version: '1.0.0', platform: 'android', osVersion: '36' },
     DateTimePicker: FakeDateTimePicker,
     WebView: createFakeWebView(),
     ...overrides,

@@ -1,5 +1,6 @@
 import { getOperationVisitId } from '@sync/operation';
 import { listDependents } from '@sync/operationDependencies';
+import { deleteOutboxFiles } from '@sync/outboxCleanup';
 import { assertValidFields } from '@waydesk/domain';
 import { createId } from './recordOperations';
 import { findRecord } from './recordQueries';
@@ -19,8 +20,7 @@ export async function requeueOperations(workspace, oldOperations, newOperations)
   );
   const keptPaths = new Set(newOperations.flatMap(({ files }) => files.map(({ path }) => path)));
   const unusedFiles = oldOperations.flatMap(({ files }) => files).filter(({ path }) => !keptPaths.has(path));
-  // The change is stored by now. A file that stays behind is removed when the workspace next opens.
-  await Promise.allSettled(unusedFiles.map(({ path }) => workspace.services.fileStorage.deleteFile(path)));
+  await deleteOutboxFiles(workspace.services, unusedFiles);
 }
 
 /** @returns {object[]} `roots` and everything that depends on them, each once and in queue order */

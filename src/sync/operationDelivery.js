@@ -1,19 +1,24 @@
 import { uploadMedia } from '@services/api/mediaApi';
 import { sendWrite } from '@services/api/recordApi';
-import { RuleError } from '@waydesk/domain';
+import { RESOURCES, RuleError } from '@waydesk/domain';
 import { buildRequestPayload, isAlreadyApplied } from './operationRequest';
+import { deleteOutboxFiles } from './outboxCleanup';
 
 /** Sends operations and their files. Every step can be repeated after an interruption. */
-export function createOperationDelivery({ apiClient, cache, queue, media, fileStorage }) {
+export function createOperationDelivery({ services, apiClient, cache, queue, media }) {
+  const { fileStorage, logger } = services;
+
   async function uploadFile(operation, file, onProgress) {
     if (!(await isFileIntact(fileStorage, file))) {
       throw new RuleError('file_missing', `file ${file.path} of operation ${operation.id} is missing or empty`);
     }
     const filePart = await fileStorage.createUploadPart(file.path, file.mimeType);
     await uploadMedia(apiClient, { deskId: operation.deskId, key: file.key, filePart, onProgress });
-    // The local file is about to be deleted. If this download fails, the screen that shows the image repeats it.
-    const variant = operation.resource === 'signatures' ? 'signature' : 'thumbnail';
-    await Promise.allSettled([media.cacheImage(file.key, variant)]);
+    try {
+      await media.cacheImage(file.key, getImageVariant(operation));
+    } catch (error) {
+      logger.warn('download of an uploaded image failed', error);
+    }
     await queue.updateDeliveryState(operation.id, ({ uploadedKeys }) => ({
       uploadedKeys: [...uploadedKeys, file.key],
       attempts: 0,
@@ -28,8 +33,19 @@ export function createOperationDelivery({ apiClient, cache, queue, media, fileSt
     }
     const { relatedRecords, supersededFields, ...record } = response;
     await cache.saveResponse(resource, [record]);
-    for (const [relatedResource, items] of Object.entries(relatedRecords)) {
-      await cache.saveResponse(relatedResource, items);
+    // A newer server can name resources that this release does not have.
+    for (const relatedResource of RESOURCES.filter((name) => name in relatedRecords)) {
+      await cache.saveResponse(relatedResource, relatedRecords[relatedResource]);
+    }
+  }
+
+  async function cacheSentFiles(operation) {
+    for (const file of operation.files) {
+      try {
+        await media.cacheSentFile(file, getImageVariant(operation));
+      } catch (error) {
+        logger.warn('caching a sent image failed', error);
+      }
     }
   }
 
@@ -41,12 +57,16 @@ export function createOperationDelivery({ apiClient, cache, queue, media, fileSt
       // The download that follows brings the record.
       if (!isAlreadyApplied(operation, error)) throw error;
     }
+    await cacheSentFiles(operation);
     await queue.removeOperations([operation.id]);
-    // A file that stays behind is deleted when the workspace next opens.
-    await Promise.allSettled(operation.files.map((file) => fileStorage.deleteFile(file.path)));
+    await deleteOutboxFiles(services, operation.files);
   }
 
   return { uploadFile, sendOperation };
+}
+
+function getImageVariant({ resource }) {
+  return resource === 'signatures' ? 'signature' : 'thumbnail';
 }
 
 export async function isFileIntact(fileStorage, { path }) {

@@ -1,16 +1,25 @@
 import { createCommentDraftStorage } from '@services/storage/commentDraftStorage';
 
+/** Deletes files that nothing needs any more. It never rejects: `deleteOrphanedFiles` removes what stays behind. */
+export async function deleteOutboxFiles({ fileStorage, logger }, files) {
+  try {
+    await Promise.all(files.map(({ path }) => fileStorage.deleteFile(path)));
+  } catch (error) {
+    logger.warn('deleting outbox files failed', error);
+  }
+}
+
 /**
  * Deletes the outbox files that no operation or comment draft names, which a termination can leave behind.
  * It must finish before the first command runs, because a command writes its file first.
  */
 export async function deleteOrphanedFiles({ services, scope, queue, outboxDirectory }) {
-  const { fileStorage, keyValueStorage } = services;
+  const { fileStorage, keyValueStorage, logger } = services;
   const fileNames = await fileStorage.listFileNames(outboxDirectory);
   // An unreadable operation may name any of the files.
   if (fileNames.length === 0 || queue.unreadableCount > 0) return;
 
-  const drafts = await createCommentDraftStorage(keyValueStorage, scope).listDrafts();
+  const drafts = await createCommentDraftStorage(keyValueStorage, scope, logger).listDrafts();
   const usedFiles = [
     ...queue.listOperations().flatMap(({ files }) => files),
     ...drafts.flatMap(({ photos }) => photos),

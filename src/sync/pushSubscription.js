@@ -2,17 +2,34 @@ import { v4 as createUuid } from 'uuid';
 import { getEventStreamPath } from '@services/api/deskApi';
 import { sendWrite } from '@services/api/recordApi';
 
+const MESSAGE_TYPES = ['changed', 'ticket_assigned', 'visit_assigned'];
+
 /** Opens and closes the event stream, and stores its endpoint on the member. Sync works without it. */
-export function createPushSubscription({ pushGateway, apiClient, cache, deskId, getEditTime, onMessage }) {
+export function createPushSubscription({ pushGateway, apiClient, cache, deskId, logger, getEditTime, onMessage }) {
   let unsubscribe = null;
   let registration = null;
 
   function openStream() {
     if (unsubscribe) return;
-    unsubscribe = pushGateway.onMessage(onMessage);
-    registration = pushGateway
-      .register({ path: getEventStreamPath(deskId), getSessionToken: apiClient.getSessionToken })
-      .catch(() => null);
+    unsubscribe = pushGateway.onMessage(handleMessage);
+    registration = registerStream();
+  }
+
+  function handleMessage(message) {
+    // A newer server can send types that this release does not have.
+    if (MESSAGE_TYPES.includes(message?.type)) onMessage(message);
+  }
+
+  async function registerStream() {
+    try {
+      return await pushGateway.register({
+        path: getEventStreamPath(deskId),
+        getSessionToken: apiClient.getSessionToken,
+      });
+    } catch (error) {
+      logger.warn('push registration failed', error);
+      return null;
+    }
   }
 
   function closeStream() {

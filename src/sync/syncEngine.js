@@ -14,7 +14,7 @@ const POLL_INTERVAL_MS = 60_000;
 
 /** Decides when the upload and download loops run. It starts stopped. */
 export function createSyncEngine({ services, apiClient, deskId, cache, queue, media, getEditTime }) {
-  const { clock, connectivityService, appLifecycle, pushGateway, fileStorage } = services;
+  const { clock, connectivityService, appLifecycle, pushGateway, logger } = services;
   const statusChanges = createEmitter();
   const notices = createEmitter();
   let subscriptions = null;
@@ -23,7 +23,7 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
   let status = null;
   let refusalsBeforeDownload = [];
 
-  const loopOptions = { clock, canSend, onProgress: publishStatus, onError: setLastError };
+  const loopOptions = { clock, logger, canSend, onProgress: publishStatus, onError: handleError };
   const downloads = createDownloadLoop({
     ...loopOptions,
     apiClient,
@@ -35,11 +35,19 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
   const uploads = createUploadLoop({
     ...loopOptions,
     queue,
-    delivery: createOperationDelivery({ apiClient, cache, queue, media, fileStorage }),
+    delivery: createOperationDelivery({ services, apiClient, cache, queue, media }),
     onServerChanged: downloads.requestDownload,
     onNotice: notices.emit,
   });
-  const push = createPushSubscription({ pushGateway, apiClient, cache, deskId, getEditTime, onMessage: handleMessage });
+  const push = createPushSubscription({
+    pushGateway,
+    apiClient,
+    cache,
+    deskId,
+    logger,
+    getEditTime,
+    onMessage: handleMessage,
+  });
 
   queue.subscribe(publishStatus);
   cache.subscribeToChanges(publishStatus);
@@ -56,6 +64,11 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
   function setLastError(error) {
     lastError = error;
     publishStatus();
+  }
+
+  function handleError(error) {
+    logger.warn('sync failed', error);
+    setLastError(error);
   }
 
   /** @returns {import('./syncStatus').SyncStatus} the same object until something changes */
@@ -81,7 +94,7 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
     }
     setLastError(null);
     uploads.retryNow();
-    Promise.allSettled([push.saveEndpoint()]);
+    push.saveEndpoint().catch((error) => logger.warn('saving the push endpoint failed', error));
   }
 
   async function handleMessage(message) {

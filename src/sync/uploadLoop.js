@@ -11,7 +11,17 @@ import { isOutage, isRefusal } from './retryPolicy';
  * @param {() => boolean} options.canSend false while offline, paused or closed
  * @param {() => void} options.onServerChanged called after the server has accepted or refused operations
  */
-export function createUploadLoop({ queue, delivery, clock, canSend, onProgress, onServerChanged, onNotice, onError }) {
+export function createUploadLoop({
+  queue,
+  delivery,
+  clock,
+  logger,
+  canSend,
+  onProgress,
+  onServerChanged,
+  onNotice,
+  onError,
+}) {
   const backoffs = createBackoffSchedule({ clock, onRetryDue: sendQueue });
   const requestTask = createCoalescedTask(sendRequests, onError);
   const fileTask = createCoalescedTask(uploadFiles, onError);
@@ -19,6 +29,7 @@ export function createUploadLoop({ queue, delivery, clock, canSend, onProgress, 
 
   /** @param {import('./operation').QueuedFile} [file] the file whose upload failed, as opposed to the request */
   async function recordFailure(operation, error, file) {
+    logger.warn(file ? 'file upload failed' : 'operation delivery failed', error);
     if (isAccessLost(error) || !queue.findOperation(operation.id)) return;
     const isFailed = isRefusal(error);
     const attempts = operation.attempts + 1;
@@ -33,8 +44,12 @@ export function createUploadLoop({ queue, delivery, clock, canSend, onProgress, 
     };
     // A restored server may have lost the uploaded files, so a retry after a refusal uploads them again.
     const deliveryState = { attempts, lastError, isFailed, ...(isFailed && { uploadedKeys: [] }) };
-    // If this write fails, the operation is only sent once more after a restart.
-    await Promise.allSettled([queue.updateDeliveryState(operation.id, () => deliveryState)]);
+    try {
+      await queue.updateDeliveryState(operation.id, () => deliveryState);
+    } catch (writeError) {
+      // The operation is only sent once more after a restart.
+      logger.warn('delivery state write failed', writeError);
+    }
     if (isFailed) onNotice({ type: 'operation_failed', operation });
   }
 

@@ -10,16 +10,16 @@ import { createSyncEngine } from './syncEngine';
 
 /** Opens everything that one user has on one desk. It needs no network, and sync is not started. */
 export async function openWorkspace({ services, apiClient, user, desk }) {
-  const { keyValueStorage, fileStorage, clock } = services;
+  const { keyValueStorage, fileStorage, clock, logger } = services;
   const scope = { userId: user.id, deskId: desk.id };
   const [cache, queue] = await Promise.all([
-    openRecordCache(keyValueStorage, scope),
-    openOperationQueue(keyValueStorage, scope),
+    openRecordCache(keyValueStorage, scope, logger),
+    openOperationQueue(keyValueStorage, scope, logger),
   ]);
   const media = createMediaCache({ apiClient, fileStorage, queue, ...scope });
   const outboxDirectory = getOutboxDirectory(scope);
   // A clean-up that fails must not keep the desk closed. The next opening repeats it.
-  await Promise.allSettled([
+  await waitForCleanups(logger, [
     media.deleteFullSizePhotos(),
     cache.removeOtherCaches(),
     deleteOrphanedFiles({ services, scope, queue, outboxDirectory }),
@@ -65,9 +65,18 @@ export async function openWorkspace({ services, apiClient, user, desk }) {
   };
 }
 
-/** Removes every user's downloaded records and images. No workspace may be open. A failure is ignored. */
-export async function removeAllDownloadedData({ keyValueStorage, fileStorage }) {
-  await Promise.allSettled([removeAllRecordCaches(keyValueStorage), fileStorage.deleteDirectory(MEDIA_DIRECTORY)]);
+/** Removes every user's downloaded records and images. No workspace may be open. It never rejects. */
+export async function removeAllDownloadedData({ keyValueStorage, fileStorage, logger }) {
+  await waitForCleanups(logger, [
+    removeAllRecordCaches(keyValueStorage, logger),
+    fileStorage.deleteDirectory(MEDIA_DIRECTORY),
+  ]);
+}
+
+function waitForCleanups(logger, cleanups) {
+  return Promise.all(
+    cleanups.map((cleanup) => cleanup.catch((error) => logger.warn('storage clean-up failed', error))),
+  );
 }
 
 export function getOutboxDirectory({ userId, deskId }) {

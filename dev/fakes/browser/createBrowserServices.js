@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { buildClientHeaders } from '@services/api/clientHeaders';
 import { createPushGateway } from '@services/device/createPushGateway';
 import { createSystemClock } from '@services/device/createSystemClock';
 import { createLogger } from '@services/logging/createLogger';
@@ -24,22 +25,29 @@ import { InputDateTimePicker } from './InputDateTimePicker';
 /** The services of the browser preview: stand-ins that persist across a reload, talking to the real server. */
 export function createBrowserServices({ apiUrl, settings }) {
   const keyValueStorage = createFakeKeyValueStorage(createIndexedDbStore('waydesk-storage'));
+  const appInfo = { version: packageJson.version, platform: 'preview', osVersion: '' };
+  const clientHeaders = buildClientHeaders(appInfo);
   const clock = createAdjustableClock(settings);
   const logger = createLogger({ keyValueStorage, clock });
-  const trackStorage = createTrackStorage(keyValueStorage);
+  const trackStorage = createTrackStorage(keyValueStorage, logger);
   const connectivityService = createBrowserConnectivityService(settings);
   const appLifecycle = createFakeAppLifecycle();
   document.addEventListener('visibilitychange', () => appLifecycle.setActive(!document.hidden));
   // The system clock, because advancing the app's clock must not look like a missed heartbeat.
   const pushGateway = createPushGateway({
     apiUrl,
+    clientHeaders,
+    logger,
     fetch: (url, options) => window.fetch(url, options),
     clock: createSystemClock(),
   });
   let photoCount = 0;
 
   return {
-    apiTransport: blockTransportWhileOffline(axios.create({ baseURL: apiUrl }), connectivityService),
+    apiTransport: blockTransportWhileOffline(
+      axios.create({ baseURL: apiUrl, headers: clientHeaders }),
+      connectivityService,
+    ),
     keyValueStorage,
     trackStorage,
     tokenStorage: createFakeTokenStorage(createIndexedDbStore('waydesk-tokens')),
@@ -57,7 +65,7 @@ export function createBrowserServices({ apiUrl, settings }) {
     mapArchives: createBrowserMapArchives(),
     pushGateway: addTestMessages(pushGateway),
     ...createRecordingServices({ onShare: downloadDocument }),
-    appInfo: { version: packageJson.version },
+    appInfo,
     DateTimePicker: InputDateTimePicker,
     WebView: IframeWebView,
   };

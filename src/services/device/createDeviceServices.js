@@ -4,7 +4,9 @@ import { fetch } from 'expo/fetch';
 import * as Clipboard from 'expo-clipboard';
 import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { buildClientHeaders } from '../api/clientHeaders';
 import { createLogger } from '../logging/createLogger';
 import { createTrackStorage } from '../storage/trackStorage';
 import { createAppLifecycle } from './createAppLifecycle';
@@ -29,30 +31,32 @@ import { SystemDateTimePicker } from './SystemDateTimePicker';
  */
 export function createDeviceServices(serverUrl) {
   const apiUrl = serverUrl.trim().replace(/\/+$/, '');
+  const appInfo = { version: Constants.expoConfig.version, platform: Platform.OS, osVersion: String(Platform.Version) };
+  const clientHeaders = buildClientHeaders(appInfo);
   const clock = createSystemClock();
   const logger = createLogger({ keyValueStorage: AsyncStorage, clock });
-  const trackStorage = createTrackStorage(AsyncStorage);
-  defineLocationTask(trackStorage);
+  const trackStorage = createTrackStorage(AsyncStorage, logger);
+  defineLocationTask(trackStorage, logger);
 
   return {
-    apiTransport: axios.create({ baseURL: apiUrl }),
+    apiTransport: axios.create({ baseURL: apiUrl, headers: clientHeaders }),
     keyValueStorage: AsyncStorage,
     trackStorage,
     tokenStorage: createTokenStorage(),
     fileStorage: createFileStorage(),
-    connectivityService: createConnectivityService({ apiUrl }),
+    connectivityService: createConnectivityService({ apiUrl, clientHeaders, logger }),
     appLifecycle: createAppLifecycle(),
     clock,
     logger,
-    imagePicker: createImagePicker(),
-    locationService: createLocationService({ keyValueStorage: AsyncStorage }),
+    imagePicker: createImagePicker({ logger }),
+    locationService: createLocationService({ keyValueStorage: AsyncStorage, logger }),
     mapArchives: createMapArchives(),
-    pushGateway: createPushGateway({ apiUrl, fetch, clock }),
+    pushGateway: createPushGateway({ apiUrl, clientHeaders, fetch, clock, logger }),
     documentSharing: createDocumentSharing(),
     externalLinks: createExternalLinks(),
     haptics: { notifySuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success) },
     clipboard: { copyText: (text) => Clipboard.setStringAsync(text) },
-    appInfo: { version: Constants.expoConfig.version },
+    appInfo,
     DateTimePicker: SystemDateTimePicker,
     WebView,
   };

@@ -1,4 +1,5 @@
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 import { createInMemoryServices } from '../../../dev/fakes/createInMemoryServices';
 import { createDeviceServices } from './createDeviceServices';
 
@@ -29,6 +30,14 @@ it('defines the background location task before it returns', () => {
 
 it('drops a trailing slash from the API address', () => {
   expect(createDeviceServices('https://desk.test/').apiTransport.defaults.baseURL).toBe('https://desk.test');
+});
+
+it('sends the platform and the app version with each request', async () => {
+  const adapter = jest.fn(async () => ({}));
+
+  await createDeviceServices('https://desk.test').apiTransport.get('/me', { adapter });
+
+  expect(adapter.mock.calls[0][0].headers).toMatchObject({ 'App-Platform': Platform.OS, 'App-Version': '1.2.3' });
 });
 
 it('has an in-memory stand-in for every member of every service', () => {

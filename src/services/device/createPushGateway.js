@@ -12,14 +12,22 @@ const STABLE_CONNECTION_MS = 30_000;
  *
  * @returns {import('./interfaces').PushGateway}
  */
-export function createPushGateway({ apiUrl, fetch, clock }) {
+export function createPushGateway({ apiUrl, clientHeaders, fetch, clock, logger }) {
   const handlers = createEmitter();
   let stopConnectionLoop = null;
 
   async function register({ path, getSessionToken }) {
     unregister();
     const url = `${apiUrl}${path}`;
-    stopConnectionLoop = startConnectionLoop({ url, getSessionToken, onMessage: handlers.emit, fetch, clock });
+    stopConnectionLoop = startConnectionLoop({
+      url,
+      getSessionToken,
+      onMessage: handlers.emit,
+      clientHeaders,
+      fetch,
+      clock,
+      logger,
+    });
     return url;
   }
 
@@ -31,7 +39,8 @@ export function createPushGateway({ apiUrl, fetch, clock }) {
   return { register, unregister, onMessage: handlers.subscribe };
 }
 
-function startConnectionLoop({ url, getSessionToken, onMessage, fetch, clock }) {
+function startConnectionLoop(streamOptions) {
+  const { clock, onMessage } = streamOptions;
   let closeStream = null;
   let reconnectTimer = null;
   let openedAt = null;
@@ -39,15 +48,7 @@ function startConnectionLoop({ url, getSessionToken, onMessage, fetch, clock }) 
 
   function connect() {
     openedAt = null;
-    closeStream = openEventStream({
-      url,
-      getSessionToken,
-      fetch,
-      clock,
-      onMessage,
-      onOpen: handleOpen,
-      onClose: handleClose,
-    });
+    closeStream = openEventStream({ ...streamOptions, onOpen: handleOpen, onClose: handleClose });
   }
 
   function handleOpen() {

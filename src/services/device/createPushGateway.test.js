@@ -1,3 +1,4 @@
+import { createInMemoryServices } from '../../../dev/fakes/createInMemoryServices';
 import { createManualClock } from '../../../dev/fakes/createManualClock';
 import { createPushGateway } from './createPushGateway';
 
@@ -32,14 +33,16 @@ async function registerGateway({ status = 200, isReachable = true } = {}) {
     return { ok: status === 200, body: { getReader: () => connection } };
   }
 
-  const gateway = createPushGateway({ apiUrl: 'https://desk.test', fetch, clock });
+  const { logger } = createInMemoryServices();
+  const clientHeaders = { 'App-Version': '1.2.3' };
+  const gateway = createPushGateway({ apiUrl: 'https://desk.test', clientHeaders, fetch, clock, logger });
   gateway.onMessage((message) => messages.push(message));
   const endpoint = await gateway.register({
     path: '/desks/1/events',
     getSessionToken: async () => `token-${connections.length + 1}`,
   });
   await clock.advance(0);
-  return { gateway, endpoint, clock, connections, messages };
+  return { gateway, endpoint, clock, connections, messages, logger };
 }
 
 beforeEach(() => jest.spyOn(Math, 'random').mockReturnValue(1));
@@ -142,4 +145,25 @@ it('leaves no connection or timer after unregister', async () => {
 
   expect(connections.map(({ signal }) => signal.aborted)).toEqual([true]);
   expect(clock.getTimerCount()).toBe(0);
+});
+
+it('sends the client headers', async () => {
+  const { connections } = await registerGateway();
+
+  expect(connections[0].headers['App-Version']).toBe('1.2.3');
+});
+
+it('skips a named event and stays connected', async () => {
+  const { clock, connections, messages } = await registerGateway();
+
+  connections[0].send('event: presence\ndata: 3 online\n\ndata: {"type":"visit_assigned","visitId":"1"}\n\n');
+  await clock.advance(0);
+
+  expect(messages).toEqual([{ type: 'changed' }, { type: 'visit_assigned', visitId: '1' }]);
+});
+
+it('logs a connection failure', async () => {
+  const { logger } = await registerGateway({ isReachable: false });
+
+  expect(await logger.readEntries()).toMatchObject([{ message: 'event stream failed' }]);
 });

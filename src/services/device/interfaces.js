@@ -3,7 +3,7 @@
  * implement the same interfaces. Each `subscribe` and `onMessage` returns the function that removes its listener.
  *
  * @typedef {object} Services
- * @property {import('axios').AxiosInstance} apiTransport Has the API address as its `baseURL`.
+ * @property {import('axios').AxiosInstance} apiTransport Has the API address as its `baseURL`, and the client headers.
  * @property {KeyValueStorage} keyValueStorage
  * @property {ReturnType<import('../storage/trackStorage').createTrackStorage>} trackStorage
  * @property {TokenStorage} tokenStorage
@@ -20,7 +20,7 @@
  * @property {ExternalLinks} externalLinks
  * @property {{notifySuccess: () => void}} haptics
  * @property {{copyText: (text: string) => Promise<unknown>}} clipboard
- * @property {{version: string}} appInfo
+ * @property {AppInfo} appInfo
  * @property {import('react').ComponentType<DateTimePickerProps> & {isInline: boolean}} DateTimePicker
  *   If `isInline`, it renders a picker and reports each change; otherwise it opens a system dialog when it mounts.
  * @property {typeof import('react-native-webview').WebView} WebView
@@ -63,6 +63,13 @@
  * @property {() => boolean} isOnline True unless the phone is known to have no connection.
  * @property {(listener: (isOnline: boolean) => void) => () => void} subscribe
  *   Also reports true when the server becomes reachable again on an unchanged connection.
+ */
+
+/**
+ * @typedef {object} AppInfo
+ * @property {string} version
+ * @property {string} platform `ios` or `android`.
+ * @property {string} osVersion On Android, the API level.
  */
 
 /**

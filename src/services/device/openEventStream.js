@@ -9,7 +9,17 @@ const HEARTBEAT_TIMEOUT_MS = 60_000;
  *
  * @returns {() => void} Closes the connection.
  */
-export function openEventStream({ url, getSessionToken, fetch, clock, onOpen, onMessage, onClose }) {
+export function openEventStream({
+  url,
+  clientHeaders,
+  getSessionToken,
+  fetch,
+  clock,
+  logger,
+  onOpen,
+  onMessage,
+  onClose,
+}) {
   const abortController = new AbortController();
   const { signal } = abortController;
   let heartbeatTimer = null;
@@ -30,9 +40,20 @@ export function openEventStream({ url, getSessionToken, fetch, clock, onOpen, on
     heartbeatTimer = clock.setTimeout(() => closeWithReason('timeout'), HEARTBEAT_TIMEOUT_MS);
   }
 
+  function handleEvent({ event: eventName, data }) {
+    // This release's messages are unnamed events. A newer server's named ones need not be JSON.
+    if (!eventName) onMessage(JSON.parse(data));
+  }
+
+  function handleFailure(error) {
+    // Closing the stream rejects the pending read.
+    if (!signal.aborted) logger.info('event stream failed', error);
+    closeWithReason('failed');
+  }
+
   async function readMessages(reader) {
     const decoder = new TextDecoder();
-    const parser = createParser({ onEvent: (event) => onMessage(JSON.parse(event.data)) });
+    const parser = createParser({ onEvent: handleEvent });
     let chunk = await reader.read();
     while (!chunk.done && !signal.aborted) {
       restartHeartbeatTimer();
@@ -44,7 +65,7 @@ export function openEventStream({ url, getSessionToken, fetch, clock, onOpen, on
   async function readStream() {
     const sessionToken = await getSessionToken();
     if (signal.aborted) return 'closed';
-    const headers = { Accept: 'text/event-stream', Authorization: `Bearer ${sessionToken}` };
+    const headers = { ...clientHeaders, Accept: 'text/event-stream', Authorization: `Bearer ${sessionToken}` };
     const response = await fetch(url, { headers, signal });
     if (signal.aborted) return 'closed';
     if (!response.ok) return 'refused';
@@ -54,6 +75,6 @@ export function openEventStream({ url, getSessionToken, fetch, clock, onOpen, on
   }
 
   restartHeartbeatTimer();
-  readStream().then(closeWithReason, () => closeWithReason('failed'));
+  readStream().then(closeWithReason, handleFailure);
   return closeStream;
 }
