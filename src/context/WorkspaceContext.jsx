@@ -1,6 +1,7 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { createContext, useContext, useEffect, useState } from 'react';
+import { useServices } from './ServicesContext';
 
 // The first change reaches the screen at once, and a burst of them causes a few reads a second.
 const REFRESH_DELAY_MS = 40;
@@ -10,7 +11,8 @@ const WorkspaceContext = createContext(null);
 
 /** Provides the open workspace, and keeps its queries current. */
 export function WorkspaceProvider({ workspace, children }) {
-  const [queryClient] = useState(createQueryClient);
+  const { logger } = useServices();
+  const [queryClient] = useState(() => createQueryClient(logger));
 
   useEffect(() => {
     if (!workspace) return undefined;
@@ -33,10 +35,11 @@ export function useWorkspace() {
   return useContext(WorkspaceContext);
 }
 
-function createQueryClient() {
+function createQueryClient(logger) {
   // Queries read the phone's own storage, so neither the network nor time makes them stale.
   const queries = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0, structuralSharing: false };
-  return new QueryClient({ defaultOptions: { queries } });
+  const queryCache = new QueryCache({ onError: (error) => logger.warn('query failed', error) });
+  return new QueryClient({ queryCache, defaultOptions: { queries } });
 }
 
 function refreshQueriesOnChange(queryClient, workspace) {

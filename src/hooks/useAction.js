@@ -1,9 +1,11 @@
 import { useRef, useState } from 'react';
+import { useServices } from '@context/ServicesContext';
 import { showToast } from './toast';
 import { useFormatters } from './useFormatters';
 
-/** Wraps an async command: calls are ignored while it runs, and a rejection is shown as a toast. */
+/** Wraps an async command: calls are ignored while it runs, and a rejection is logged and shown as a toast. */
 export function useAction(command) {
+  const { logger } = useServices();
   const { formatError } = useFormatters();
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
@@ -17,6 +19,7 @@ export function useAction(command) {
     try {
       await command(...commandArguments);
     } catch (error) {
+      logger.warn('action failed', error);
       showToast({ type: 'error', message: formatError(error) });
     } finally {
       isRunningRef.current = false;

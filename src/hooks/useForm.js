@@ -16,7 +16,7 @@ const REPEAT_SUBMIT_WINDOW_MS = 1500;
  */
 export function useForm({ initialValues, validationSchema, onSubmit }) {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const { clock, logger } = useServices();
   const { decimalSeparator, formatError } = useFormatters();
   const [submitError, setSubmitError] = useState(null);
   const isSubmittingRef = useRef(false);
@@ -61,6 +61,7 @@ export function useForm({ initialValues, validationSchema, onSubmit }) {
       if (isInvalid) AccessibilityInfo.announceForAccessibility(t('validation.checkFields'));
       await formik.submitForm();
     } catch (error) {
+      logger.warn('form submission failed', error);
       setSubmitError(error);
       AccessibilityInfo.announceForAccessibility(formatError(error));
     } finally {

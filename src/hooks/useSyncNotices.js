@@ -15,8 +15,13 @@ export function useSyncNotices() {
   const navigation = useNavigation();
   const buildToast = useToastBuilder();
   const showNotice = useEffectEvent(async (notice) => {
-    const toast = await buildToast(notice);
-    if (toast) showToast(toast);
+    try {
+      const toast = await buildToast(notice);
+      if (toast) showToast(toast);
+    } catch (error) {
+      // Notices are informational, so one whose record cannot be read is dropped.
+      workspace.services.logger.warn('building a sync notice failed', error);
+    }
   });
 
   useEffect(() => {
@@ -24,8 +29,7 @@ export function useSyncNotices() {
 
     function showHeldNotices() {
       if (navigation.getState().routes.some(({ name }) => name === 'SignOff')) return;
-      // Notices are informational, so one whose record cannot be read is dropped.
-      Promise.allSettled(heldNotices.map((notice) => showNotice(notice)));
+      heldNotices.forEach((notice) => showNotice(notice));
       heldNotices = [];
     }
 

@@ -1,9 +1,21 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '@context/ServicesContext';
 import { FailureScreen } from './FailureScreen';
 
-/** Catches a render error. Its button mounts `children` again, which returns the navigator to its first screen. */
-export class ErrorBoundary extends Component {
+/** Catches and logs a render error. Its button mounts `children` again, which returns the navigator to its first screen. */
+export function ErrorBoundary({ onError, children }) {
+  const { logger } = useServices();
+
+  function handleError(error) {
+    logger.error('render failed', error);
+    onError?.();
+  }
+
+  return <RenderErrorCatcher onError={handleError}>{children}</RenderErrorCatcher>;
+}
+
+class RenderErrorCatcher extends Component {
   state = { hasError: false };
 
   static getDerivedStateFromError() {
@@ -17,8 +29,8 @@ export class ErrorBoundary extends Component {
     return this.props.children;
   }
 
-  componentDidCatch() {
-    this.props.onError?.();
+  componentDidCatch(error) {
+    this.props.onError(error);
   }
 }
 
