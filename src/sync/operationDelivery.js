@@ -13,7 +13,8 @@ export function createOperationDelivery({ services, apiClient, cache, queue, med
       throw new RuleError('file_missing', `file ${file.path} of operation ${operation.id} is missing or empty`);
     }
     const filePart = await fileStorage.createUploadPart(file.path, file.mimeType);
-    await uploadMedia(apiClient, { deskId: operation.deskId, key: file.key, filePart, onProgress });
+    const { key, byteSize } = file;
+    await uploadMedia(apiClient, { deskId: operation.deskId, key, filePart, byteSize, onProgress });
     try {
       await media.cacheImage(file.key, getImageVariant(operation));
     } catch (error) {

@@ -108,6 +108,7 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
   function schedulePoll() {
     pollTimer = clock.setTimeout(() => {
       schedulePoll();
+      connectivityService.checkConnection();
       downloads.requestDownload();
     }, POLL_INTERVAL_MS);
   }
@@ -116,7 +117,7 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
     publishStatus();
     if (canSend() && appLifecycle.isActive()) push.openStream();
     else push.closeStream();
-    syncNow();
+    restartLoops();
   }
 
   async function waitUntilIdle() {
@@ -126,10 +127,15 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
     }
   }
 
-  /** Retries everything at once. Resolves after the download; a failure is reported in the status. */
-  function syncNow() {
+  function restartLoops() {
     uploads.retryNow();
     return downloads.restartDownload();
+  }
+
+  /** Retries everything at once. Resolves after the download; a failure is reported in the status. */
+  async function syncNow() {
+    if (!connectivityService.isOnline()) await connectivityService.checkConnection();
+    await restartLoops();
   }
 
   /** Replaces the cache with a fresh download, and keeps the queue. */

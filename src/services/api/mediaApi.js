@@ -1,8 +1,12 @@
+const MIN_UPLOAD_BYTES_PER_SECOND = 4096;
+
 /**
- * @param {{ deskId: string, key: string, filePart: unknown, onProgress: (fraction: number) => void }} upload
- *   `filePart` comes from `fileStorage.createUploadPart`
+ * @param {object} upload
+ * @param {unknown} upload.filePart from `fileStorage.createUploadPart`
+ * @param {number} upload.byteSize
+ * @param {(fraction: number) => void} upload.onProgress
  */
-export function uploadMedia(apiClient, { deskId, key, filePart, onProgress }) {
+export function uploadMedia(apiClient, { deskId, key, filePart, byteSize, onProgress }) {
   const form = new FormData();
   form.append('deskId', deskId);
   form.append('id', key);
@@ -14,6 +18,8 @@ export function uploadMedia(apiClient, { deskId, key, filePart, onProgress }) {
     // React Native's axios build would otherwise label the body as URL-encoded. The boundary is added natively.
     headers: { 'Content-Type': 'multipart/form-data' },
     isTransfer: true,
+    // Progress counts the bytes written to the socket's buffer, so it can reach 100% before the file has left.
+    extraTimeoutMs: Math.ceil(byteSize / MIN_UPLOAD_BYTES_PER_SECOND) * 1000,
     onUploadProgress: (event) => onProgress(event.progress ?? 0),
   });
 }

@@ -16,6 +16,7 @@ import { createExternalLinks } from './createExternalLinks';
 import { createFileStorage } from './createFileStorage';
 import { createImagePicker } from './createImagePicker';
 import { createPushGateway } from './createPushGateway';
+import { createSystemAppearance } from './createSystemAppearance';
 import { createSystemClock } from './createSystemClock';
 import { createTokenStorage } from './createTokenStorage';
 import { createLocationService } from './locationService';
@@ -54,6 +55,7 @@ export function createDeviceServices(serverUrl) {
     pushGateway: createPushGateway({ apiUrl, clientHeaders, fetch, clock, logger }),
     documentSharing: createDocumentSharing(),
     externalLinks: createExternalLinks(),
+    systemAppearance: createSystemAppearance(),
     haptics: { notifySuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success) },
     clipboard: { copyText: (text) => Clipboard.setStringAsync(text) },
     appInfo,

@@ -18,6 +18,7 @@
  * @property {PushGateway} pushGateway
  * @property {DocumentSharing} documentSharing
  * @property {ExternalLinks} externalLinks
+ * @property {SystemAppearance} systemAppearance
  * @property {{notifySuccess: () => void}} haptics
  * @property {{copyText: (text: string) => Promise<unknown>}} clipboard
  * @property {AppInfo} appInfo
@@ -61,6 +62,9 @@
 /**
  * @typedef {object} ConnectivityService
  * @property {() => boolean} isOnline True unless the phone is known to have no connection.
+ * @property {() => Promise<void>} checkConnection
+ *   While the system reports no connection, asks the server and updates `isOnline`. It never rejects, and also runs by
+ *   itself when the app returns to the foreground.
  * @property {(listener: (isOnline: boolean) => void) => () => void} subscribe
  *   Also reports true when the server becomes reachable again on an unchanged connection.
  */
@@ -76,6 +80,13 @@
  * @typedef {object} AppLifecycle
  * @property {() => boolean} isActive
  * @property {(listener: (isActive: boolean) => void) => () => void} subscribe
+ * @property {() => boolean} hasTimeZoneChanged Since the launch. Hermes's `Date` keeps the old one until a restart.
+ * @property {() => Promise<void>} restartApp Replaces the JavaScript runtime and the native modules.
+ */
+
+/**
+ * @typedef {object} SystemAppearance
+ * @property {(appearance: 'system' | 'light' | 'dark') => void} setAppearance For native dialogs and keyboards.
  */
 
 /**
@@ -100,7 +111,8 @@
 /**
  * URIs name temporary files: upright JPEGs of at most 2,048 px, without metadata.
  *
- * @typedef {{status: 'picked' | 'cancelled' | 'denied', uris: string[]}} PickResult
+ * @typedef {{status: 'picked' | 'cancelled' | 'denied' | 'unavailable', uris: string[]}} PickResult
+ *   After `unavailable`, no picker opens until the app restarts.
  * @typedef {object} ImagePicker
  * @property {() => Promise<'granted' | 'denied' | 'undetermined'>} getCameraPermission
  * @property {() => Promise<PickResult>} takePhoto Asks for the camera permission if needed.
