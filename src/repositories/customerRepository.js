@@ -3,6 +3,7 @@
 import { excludeRefused } from '@calculations/refusedRecords';
 import { normalizeSearchText } from '@calculations/searchText';
 import { assertCanDeleteCustomer, getLaterInstant, isTicketOpen } from '@waydesk/domain';
+import { getCurrentMember } from './memberRepository';
 import { createRecord, deleteRecord, updateRecord } from './recordCommands';
 import { assertResourcesAreDownloaded, listCustomerRecords, requireRecord } from './recordQueries';
 
@@ -51,14 +52,22 @@ export async function updateCustomer(workspace, customer, values) {
   await updateRecord(workspace, 'customers', customer, values);
 }
 
-/** Rejects with `customer_in_use`, or with `download_incomplete` while the counts cannot be known. */
+/** Rejects with `customer_in_use` or `manager_required`, or with `download_incomplete` while the counts cannot be known. */
 export async function assertCustomerIsDeletable(workspace, customer) {
-  assertResourcesAreDownloaded(workspace, ['tickets', 'visits']);
-  const [tickets, visits] = await Promise.all([
+  assertResourcesAreDownloaded(workspace, ['tickets', 'visits', 'contracts']);
+  const [member, tickets, visits, contracts] = await Promise.all([
+    getCurrentMember(workspace),
     listCustomerRecords(workspace, 'tickets', customer.id),
     listCustomerRecords(workspace, 'visits', customer.id),
+    listCustomerRecords(workspace, 'contracts', customer.id),
   ]);
-  assertCanDeleteCustomer({ customer, ticketCount: tickets.length, visitCount: visits.length });
+  assertCanDeleteCustomer({
+    member,
+    customer,
+    ticketCount: tickets.length,
+    visitCount: visits.length,
+    contractCount: excludeRefused(contracts).length,
+  });
 }
 
 /** The server deletes the customer's contacts and contracts with it. */
