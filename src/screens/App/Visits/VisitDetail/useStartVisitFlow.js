@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { findLocationProblem } from '@calculations/trackingState';
 import { useConfirm } from '@context/ConfirmContext';
 import { usePreferences } from '@context/PreferencesContext';
+import { useServices } from '@context/ServicesContext';
 import { useLocationPermission } from '@hooks/useLocationPermission';
 import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useActiveVisit, useStartTravel } from '@hooks/useVisitProgress';
@@ -15,7 +16,9 @@ export function useStartVisitFlow(visit) {
   const { t } = useTranslation('visitDetail');
   const { openVisit } = useRecordNavigation();
   const confirm = useConfirm();
-  const { hasSeenBatteryWarning, hasSeenAlwaysExplanation, updatePreferences } = usePreferences();
+  const { locationService } = useServices();
+  const { hasSeenBatteryWarning, hasSeenNotificationPrompt, hasSeenAlwaysExplanation, updatePreferences } =
+    usePreferences();
   const { requestForeground, requestBackground } = useLocationPermission();
   const { data: activeVisit } = useActiveVisit();
   const { data: activeCustomer } = useRecord('customers', activeVisit?.customerId);
@@ -47,6 +50,12 @@ export function useStartVisitFlow(visit) {
     return isAccepted;
   }
 
+  async function offerNotificationPermission(permission) {
+    if (hasSeenNotificationPrompt || findLocationProblem(permission)) return;
+    await locationService.requestNotificationPermission();
+    await updatePreferences({ hasSeenNotificationPrompt: true });
+  }
+
   async function offerAlwaysPermission(permission) {
     if (hasSeenAlwaysExplanation || findLocationProblem(permission) || permission.background === 'granted') return;
     await updatePreferences({ hasSeenAlwaysExplanation: true });
@@ -63,6 +72,7 @@ export function useStartVisitFlow(visit) {
   async function runStartTravel() {
     if (!(await checkNoActiveVisit()) || !(await confirmBatteryUse())) return;
     const permission = await requestForeground();
+    await offerNotificationPermission(permission);
     // Travel starts first: on Android the "always" request leaves the app, and GPS cannot start in the background.
     await startTravel(visit.id);
     await offerAlwaysPermission(permission);
