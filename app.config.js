@@ -2,6 +2,8 @@ const englishPermissionTexts = require('./assets/locales/en.json').ios;
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.waydesk.mobile';
+// The stores refuse an upload whose number is not above the previous one.
+const BUILD_NUMBER = 2;
 const GOLD = '#F5B425';
 const NAVY = '#0A3A6B';
 const DARK_NAVY = '#111C2B';
@@ -30,6 +32,7 @@ module.exports = function createAppConfig() {
     locales: { en: './assets/locales/en.json', es: './assets/locales/es.json' },
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         // Local networking lets the development build reach Metro and the API over HTTP.
@@ -38,6 +41,7 @@ module.exports = function createAppConfig() {
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: BUILD_NUMBER,
       // A restored backup would bring back an old operation queue.
       allowBackup: false,
       adaptiveIcon: {
@@ -45,19 +49,27 @@ module.exports = function createAppConfig() {
         monochromeImage: './assets/adaptive-icon.png',
         backgroundColor: GOLD,
       },
-      // expo-task-manager schedules persisted jobs; without this permission the first location crashes the process.
-      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+      permissions: [
+        // expo-task-manager schedules persisted jobs; without this permission the first location crashes the process.
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        'android.permission.POST_NOTIFICATIONS',
+      ],
       // WRITE_EXTERNAL_STORAGE stays, because expo-image-picker needs it for the camera up to Android 9.
       blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.SYSTEM_ALERT_WINDOW'],
     },
     plugins: [
+      // Plugins change Info.plist in reverse order, so this one has to be first to see every background mode.
+      './plugins/withoutBackgroundFetch',
+      // An app that is built with Xcode 27 crashes at launch without the scene lifecycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-location',
         {
           locationWhenInUsePermission: englishPermissionTexts.NSLocationWhenInUseUsageDescription,
           locationAlwaysAndWhenInUsePermission: englishPermissionTexts.NSLocationAlwaysAndWhenInUseUsageDescription,
           locationAlwaysPermission: englishPermissionTexts.NSLocationAlwaysUsageDescription,
-          motionUsagePermission: false,
+          // The app never asks for it, but expo-location links Core Motion, and App Store Connect then requires the text.
+          motionUsagePermission: englishPermissionTexts.NSMotionUsageDescription,
           isIosBackgroundLocationEnabled: true,
           isAndroidBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
@@ -83,7 +95,10 @@ module.exports = function createAppConfig() {
           dark: { backgroundColor: DARK_NAVY },
         },
       ],
-      ['./plugins/withAsyncStorageSize', { sizeMb: 200 }],
+      // Ten times the reference desk of docs/performance.md takes 533 MB. The rest is for SQLite and unsent work.
+      ['./plugins/withAsyncStorageSize', { sizeMb: 1024 }],
+      './plugins/withHandledConfigChanges',
+      './plugins/withoutDocumentBackup',
     ],
   };
 };

@@ -1,11 +1,15 @@
 import { spawnSync } from 'node:child_process';
+import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import englishLocale from '../assets/locales/en.json';
 import spanishLocale from '../assets/locales/es.json';
 
-function introspectProductionConfig(apiUrl) {
-  return spawnSync(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'], {
-    cwd: path.dirname(__dirname),
+const REPOSITORY_ROOT = path.dirname(__dirname);
+
+function runExpo(commandArguments, { projectRoot = REPOSITORY_ROOT, apiUrl }) {
+  return spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...commandArguments], {
+    cwd: projectRoot,
     encoding: 'utf8',
     env: {
       ...process.env,
@@ -16,6 +20,10 @@ function introspectProductionConfig(apiUrl) {
       EXPO_OFFLINE: '1',
     },
   });
+}
+
+function introspectProductionConfig(apiUrl) {
+  return runExpo(['config', '--type', 'introspect', '--json'], { apiUrl });
 }
 
 it.each([
@@ -57,6 +65,7 @@ describe('the native projects', () => {
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
+      'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
@@ -79,16 +88,34 @@ describe('the native projects', () => {
     expect(getApplicationAttributes()).not.toHaveProperty('android:usesCleartextTraffic');
   });
 
-  it("raise AsyncStorage's Android limit to 200 MB", () => {
+  it("raise AsyncStorage's Android limit to 1,024 MB", () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',
       key: 'AsyncStorage_db_size_in_MB',
-      value: '200',
+      value: '1024',
     });
   });
 
-  it('enable background location on iOS', () => {
-    expect(infoPlist.UIBackgroundModes).toContain('location');
+  it("keep Android's activity when the font, display size or theme changes", () => {
+    const [mainActivity] = android.manifest.manifest.application[0].activity;
+
+    expect(mainActivity.$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['fontScale', 'density', 'fontWeightAdjustment', 'colorMode', 'uiMode']),
+    );
+  });
+
+  it('have location as the only iOS background mode', () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(['location']);
+  });
+
+  it('adopt the iOS scene lifecycle', () => {
+    expect(
+      infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+    ).toMatchObject([{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }]);
+  });
+
+  it('have the motion text that App Store Connect requires for expo-location', () => {
+    expect(infoPlist.NSMotionUsageDescription).toContain('motion data');
   });
 
   it('allow HTTP on iOS only on the local network', () => {
@@ -105,6 +132,41 @@ describe('the native projects', () => {
 
   it('declare English and Spanish on iOS', () => {
     expect(infoPlist.CFBundleLocalizations).toEqual(['en', 'es']);
+  });
+});
+
+// Introspection leaves out source files, so this generates the project.
+describe('the iOS app delegate', () => {
+  let projectRoot;
+  let appDelegateSource;
+
+  beforeAll(() => {
+    projectRoot = fs.mkdtempSync(path.join(os.tmpdir(), 'waydesk-prebuild-'));
+    for (const name of ['package.json', 'app.config.js']) {
+      fs.copyFileSync(path.join(REPOSITORY_ROOT, name), path.join(projectRoot, name));
+    }
+    for (const name of ['assets', 'node_modules', 'plugins']) {
+      fs.symlinkSync(path.join(REPOSITORY_ROOT, name), path.join(projectRoot, name));
+    }
+    const { status, stderr } = runExpo(['prebuild', '--platform', 'ios', '--no-install'], {
+      projectRoot,
+      apiUrl: 'https://desk.example.com',
+    });
+    if (status !== 0) throw new Error(`expo prebuild exited with status ${status}: ${stderr}`);
+    appDelegateSource = fs.readFileSync(path.join(projectRoot, 'ios/Waydesk/AppDelegate.swift'), 'utf8');
+  });
+
+  afterAll(() => fs.rmSync(projectRoot, { recursive: true }));
+
+  it('leaves the start of React Native to the scene delegate', () => {
+    expect(appDelegateSource).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegateSource).not.toContain('startReactNative');
+  });
+
+  it('excludes the Documents directory from backups at launch', () => {
+    const [, launchMethodSource] = appDelegateSource.split('didFinishLaunchingWithOptions');
+
+    expect(launchMethodSource).toMatch(/isExcludedFromBackup = true[^}]+URL\.documentsDirectory/);
   });
 });
 
