@@ -18,7 +18,8 @@ function InlinePicker({ mode, value, minimumDate, maximumDate, onValueChange, th
       minimumDate={minimumDate}
       maximumDate={maximumDate}
       themeVariant={themeVariant}
-      locale={locale}
+      // A locale brings its own 12- or 24-hour clock, which would override the phone's setting.
+      locale={mode === 'date' ? locale : undefined}
       onValueChange={(event, date) => onValueChange(date)}
       style={styles.inlinePicker}
     />

@@ -44,3 +44,13 @@ it('closes the Android dialog when it unmounts', () => {
 
   expect(DateTimePickerAndroid.dismiss.mock.calls).toEqual(Platform.select({ ios: [], android: [['date']] }));
 });
+
+it.each([
+  ['date', 'es-US'],
+  ['time', undefined],
+])("gives the iOS %s picker the locale %s, so that the phone's 24-hour setting holds", (mode, expectedLocale) => {
+  render(<SystemDateTimePicker mode={mode} locale="es-US" value={new Date(0)} onValueChange={jest.fn()} />);
+
+  const locales = NativeDateTimePicker.mock.calls.map(([{ locale }]) => locale);
+  expect(locales).toStrictEqual(Platform.select({ ios: [expectedLocale], android: [] }));
+});
