@@ -12,8 +12,17 @@ async function renderMap() {
     services: { mapArchives: createInMemoryMapArchives({ region: Uint8Array.of(0, 1, 2, 255) }) },
   });
   const webView = await waitFor(getWebView);
+
+  async function endPageRepeatedly({ count, intervalMs }) {
+    for (let index = 0; index < count; index += 1) {
+      await act(() => app.services.clock.advance(intervalMs));
+      await act(() => getWebView().props.onRenderProcessGone());
+    }
+  }
+
   return {
     webView,
+    endPageRepeatedly,
     injectedScripts: app.services.WebView.injectedScripts,
     postFromPage: (message) =>
       act(() => getWebView().props.onMessage({ nativeEvent: { data: JSON.stringify(message) } })),
@@ -59,4 +68,20 @@ it('sends the scene again after the system ends the page', async () => {
   await postFromPage({ type: 'ready' });
 
   expect(injectedScripts.filter((script) => script.includes('"type":"scene"'))).toHaveLength(2);
+});
+
+it('shows the coordinates when the page ends six times in quick succession', async () => {
+  const { endPageRepeatedly } = await renderMap();
+
+  await endPageRepeatedly({ count: 6, intervalMs: 2000 });
+
+  expect(screen.getByText('-34.90000, -56.20000')).toBeOnTheScreen();
+});
+
+it('keeps restarting a page that the system ends once a minute', async () => {
+  const { endPageRepeatedly } = await renderMap();
+
+  await endPageRepeatedly({ count: 6, intervalMs: 60_000 });
+
+  expect(getWebView()).toBeTruthy();
 });

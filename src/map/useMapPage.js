@@ -4,7 +4,9 @@ import { useServices } from '@context/ServicesContext';
 import { createDeliveryScript, createRangeMessage } from './mapMessages';
 
 const COORDINATE_DECIMALS = 6;
-const MAX_RESTART_COUNT = 5;
+// A page that keeps ending is given up. The system also ends a healthy one now and then, to free memory.
+const MAX_RECENT_RESTART_COUNT = 5;
+const RESTART_WINDOW_MS = 120_000;
 
 function roundCoordinate(degrees) {
   return Number(degrees.toFixed(COORDINATE_DECIMALS));
@@ -15,8 +17,9 @@ function roundCoordinate(degrees) {
  * `status` is 'starting', 'ready' (accepts messages), 'loaded' (has drawn) or 'failed'.
  */
 export function useMapPage({ sceneMessage, onPinChange }) {
-  const { mapArchives } = useServices();
+  const { clock, mapArchives } = useServices();
   const webViewRef = useRef(null);
+  const restartTimesRef = useRef([]);
   const [status, setStatus] = useState('starting');
   const [restartCount, setRestartCount] = useState(0);
   const [coverage, setCoverage] = useState({ isInRegion: true, hasWorldLabels: false });
@@ -37,7 +40,10 @@ export function useMapPage({ sceneMessage, onPinChange }) {
   }
 
   function restartPage() {
-    setStatus(restartCount < MAX_RESTART_COUNT ? 'starting' : 'failed');
+    const nowMs = clock.now();
+    const recentRestartTimes = restartTimesRef.current.filter((timeMs) => nowMs - timeMs < RESTART_WINDOW_MS);
+    restartTimesRef.current = [...recentRestartTimes, nowMs];
+    setStatus(recentRestartTimes.length < MAX_RECENT_RESTART_COUNT ? 'starting' : 'failed');
     setRestartCount((count) => count + 1);
   }
 
