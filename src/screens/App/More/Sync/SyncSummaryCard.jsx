@@ -6,6 +6,8 @@ import { ProgressBar } from '@components/atoms/ProgressBar';
 import { ListRow } from '@components/molecules/ListRow';
 import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
+import { useServices } from '@context/ServicesContext';
+import { showToast } from '@hooks/toast';
 import { useAction } from '@hooks/useAction';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
@@ -16,9 +18,16 @@ export function SyncSummaryCard() {
   const styles = useStyles(createStyles);
   const { formatDayAndTime, formatError } = useFormatters();
   const status = useSyncStatus();
-  const syncNow = useAction(useSyncNow());
+  const { connectivityService } = useServices();
+  const runSync = useSyncNow();
+  const syncNow = useAction(syncOrExplain);
   const unsentCount = status.waitingCount + status.failedCount;
   const isDownloading = !status.isFirstSyncComplete && !status.isStorageFull;
+
+  async function syncOrExplain() {
+    await runSync();
+    if (!connectivityService.isOnline()) showToast({ type: 'info', message: t('errors.network_error') });
+  }
 
   function getTitle() {
     if (unsentCount > 0) return t('summary.unsent', { count: unsentCount });
