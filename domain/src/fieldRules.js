@@ -1,7 +1,11 @@
+import { isEmailAddress } from './emailAddress.js';
 import { LIMITS } from './limits.js';
 import { RuleError } from './ruleError.js';
 
-/** @typedef {{ type: 'text'|'decimal'|'number', min?: number, max: number, decimals?: number }} FieldRule */
+/**
+ * @typedef {{ type: 'text'|'decimal'|'number', min?: number, max: number, decimals?: number, unit?: string,
+ *   isEmail?: boolean }} FieldRule
+ */
 
 /**
  * The fields that users type, by resource. `text` and `decimal` fields are strings.
@@ -19,7 +23,7 @@ export const FIELD_RULES = {
     name: defineText('contactName'),
     role: defineText('contactRole'),
     phone: defineText('phone'),
-    email: defineText('email'),
+    email: { ...defineText('email'), isEmail: true },
   },
   contracts: { includedHours: defineNumber('includedHours'), hourlyRate: defineDecimal('hourlyRate') },
   tickets: { title: defineText('ticketTitle'), description: defineText('ticketDescription') },
@@ -86,7 +90,7 @@ export function listFieldErrors(resource, values) {
   return Object.entries(FIELD_RULES[resource] ?? {}).flatMap(([field, rule]) => {
     const value = values[field] ?? null;
     const problem = value === null ? null : findProblem(value, rule);
-    return problem ? [{ field, message: `breaks the rule ${problem} (min ${rule.min ?? 0}, max ${rule.max})` }] : [];
+    return problem ? [{ field, message: describeProblem(problem, rule) }] : [];
   });
 }
 
@@ -98,8 +102,14 @@ export function assertValidFields(resource, values) {
 }
 
 function findProblem(value, rule) {
+  if (rule.isEmail && value !== '' && !isEmailAddress(value)) return 'email';
   if (rule.type === 'text') return findTextProblem(value, rule);
   return rule.type === 'decimal' ? findDecimalProblem(value, rule) : findRangeProblem(value, rule);
+}
+
+function describeProblem(problem, { min = 0, max }) {
+  if (problem === 'email') return 'must be one email address with a top-level domain';
+  return `breaks the rule ${problem} (min ${min}, max ${max})`;
 }
 
 function findRangeProblem(number, { min, max }) {

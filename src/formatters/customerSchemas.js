@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { CONTRACT_TYPES, LIMITS } from '@waydesk/domain';
+import { CONTRACT_TYPES, LIMITS, normalizeTypedText } from '@waydesk/domain';
 import {
   createDecimalSchema,
   createEmailSchema,
@@ -12,9 +12,11 @@ function convertEmptyToNull(schema) {
   return schema.nullable().transform((text) => text || null);
 }
 
-const phoneSchema = convertEmptyToNull(createTextSchema(LIMITS.phone)).matches(/\d/, {
-  message: createMessage('customers:form.phoneInvalid'),
-});
+const phoneSchema = convertEmptyToNull(createTextSchema(LIMITS.phone)).test(
+  'phone',
+  createMessage('customers:form.phoneInvalid'),
+  (phone) => !phone || /\d/.test(normalizeTypedText(phone)),
+);
 
 export const customerSchema = object({
   name: createTextSchema({ ...LIMITS.customerName, requiredKey: 'customers:form.nameRequired' }),

@@ -15,6 +15,7 @@ describe('customerSchema', () => {
 
   it.each([
     ['+598 (0)2915-0142 ext. 12', true],
+    ['２９１５ ０１４２', true],
     ['ask reception', false],
   ])('judges phone %j valid: %s', (phone, isValid) => {
     expect(customerSchema.isValidSync({ name: 'Harbor Dental', phone })).toBe(isValid);

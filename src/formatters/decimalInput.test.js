@@ -15,11 +15,16 @@ describe('parseDecimal', () => {
     ['1,234.50', '1234.5'],
     ['1.234,50', '1234.5'],
     ['1,234,567', '1234567'],
+    ['1’234.5', '1234.5'],
+    ['１２．５', '12.5'],
+    ['١٢٫٥', '12.5'],
+    ['\u200e1\u202f234,5', '1234.5'],
+    ['–2', '-2'],
   ])('reads "%s" as %s', (text, expectedDecimal) => {
     expect(parseDecimal(text)).toBe(expectedDecimal);
   });
 
-  it.each(['', '.', '-', 'abc', '1e3', '1 5', '1,2,3', '1.234.5', '12,34.5'])('returns null for "%s"', (text) => {
+  it.each(['', '.', '-', 'abc', '1e3', '1 5', '1,2,3', '1.234.5', '12,34.5', '1½'])('returns null for "%s"', (text) => {
     expect(parseDecimal(text)).toBeNull();
   });
 });

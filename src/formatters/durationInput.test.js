@@ -20,13 +20,33 @@ describe('parseDuration', () => {
     ['.25', 15],
     ['1.50', 90],
     ['2.75 hrs', 165],
+    ['1:30:00', 90],
+    ['00:44:30', 45],
+    ['0:90', 90],
+    ['45’', 45],
+    ['１：３０', 90],
+    ['\u200e1\u00a0h\u202f30\u00a0min', 90],
+    ['Two hours.', 120],
+    ['1 hour 30.', 90],
+    ['An hour and a half', 90],
+    ['two and a half hours', 150],
+    ['half an hour', 30],
+    ['a quarter of an hour', 15],
+    ['hora y media', 90],
+    ['dos horas y cuarto', 135],
+    ['tres cuartos de hora', 45],
+    ['1½ h', 90],
+    ['1 1/2 hours', 90],
   ])('reads "%s" as %d minutes', (text, expectedMinutes) => {
     expect(parseDuration(text)).toEqual({ minutes: expectedMinutes });
   });
 
-  it.each(['soon', '-5', '1:75', '1:5', '1.5 min', '1 30', '1e3'])('rejects "%s"', (text) => {
-    expect(parseDuration(text).error.key).toBe('entries:time.durationInvalid');
-  });
+  it.each(['soon', '-5', '1:75', '1:5', '1.5 min', '1 30', '1e3', '1:30:75', 'half a day', '½ min', '11/2 h'])(
+    'rejects "%s"',
+    (text) => {
+      expect(parseDuration(text).error.key).toBe('entries:time.durationInvalid');
+    },
+  );
 
   it('names both readings of "1.30"', () => {
     expect(parseDuration('1.30').error).toEqual({

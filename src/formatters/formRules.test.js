@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { FIELD_RULES, hasNulCharacter, listFieldErrors } from '@waydesk/domain';
 import { matchRequest } from '../../dev/fakes/backend/apiDescription';
 import { DESK } from '../../dev/testing/recordFactories';
-import { createDecimalSchema, createTextSchema } from './inputSchemas';
+import { createDecimalSchema, createEmailSchema, createTextSchema } from './inputSchemas';
 
 const PROPERTY_OPTIONS = { seed: 20270112, numRuns: 300 };
 const RULES = Object.entries(FIELD_RULES).flatMap(([resource, rules]) =>
@@ -25,7 +25,13 @@ function isAcceptedByApi(resource, values) {
   );
 }
 
-function generateInput({ type, max }) {
+function createSchema(rule) {
+  if (rule.isEmail) return createEmailSchema(rule);
+  return rule.type === 'text' ? createTextSchema(rule) : createDecimalSchema(rule);
+}
+
+function generateInput({ type, max, isEmail }) {
+  if (isEmail) return fc.string({ unit: fc.constantFrom(...'aé’ <>"\0', '\ud83d', '@example.com'), maxLength: 5 });
   if (type !== 'text') return fc.string({ unit: fc.constantFrom(...'-0019.,'), maxLength: 12 });
   const fragment = fc.string({ unit: fc.constantFrom('a', ' ', '\n', '\0', '\u0007', '\ud83d', '🔥'), maxLength: 4 });
   const padding = fc.constantFrom('', '🔥'.repeat(max - 2));
@@ -33,7 +39,7 @@ function generateInput({ type, max }) {
 }
 
 it.each(EDITABLE_RULES)('a form accepts no $field of $resource that the API refuses', ({ resource, field, rule }) => {
-  const schema = rule.type === 'text' ? createTextSchema(rule) : createDecimalSchema(rule);
+  const schema = createSchema(rule);
 
   fc.assert(
     fc.property(generateInput(rule), (input) => {

@@ -1,6 +1,12 @@
 import { mixed, string } from 'yup';
-import { findDecimalProblem, findTextProblem, removeControlCharacters } from '@waydesk/domain';
-import { isAmbiguousDecimal, parseDecimal } from './decimalInput';
+import { findDecimalProblem, findTextProblem, parseEmailAddress, removeControlCharacters } from '@waydesk/domain';
+import { isAmbiguousDecimal, isInOtherDistanceUnit, parseDecimal, removeUnit } from './decimalInput';
+
+const EMAIL_MESSAGE_KEYS = {
+  invalid: 'validation.email',
+  severalAddresses: 'input:email.severalAddresses',
+  space: 'input:email.space',
+};
 
 /** Returns a Yup message that the field translates when it renders. */
 export function createMessage(key, values) {
@@ -20,8 +26,14 @@ export function createTextSchema({ min = 0, max, isRequired = min > 0, requiredK
     });
 }
 
+/** Casts to the bare address. `options` are those of `createTextSchema`. */
 export function createEmailSchema(options) {
-  return createTextSchema(options).lowercase().email(createMessage('validation.email'));
+  return createTextSchema(options)
+    .transform((text) => (text ? (parseEmailAddress(text).address ?? text) : text))
+    .test('email', (text, { createError }) => {
+      const problem = text && parseEmailAddress(text).problem;
+      return !problem || createError({ message: createMessage(EMAIL_MESSAGE_KEYS[problem]) });
+    });
 }
 
 /** For a select, date or time field that must have a value. */
@@ -29,16 +41,20 @@ export function createRequiredSchema(requiredKey = 'validation.choose') {
   return mixed().required(createMessage(requiredKey));
 }
 
-function findDecimalError(text, decimalSeparator, { isRequired = true, min = 0, max = Infinity, decimals = 0 }) {
+function findDecimalError(text, decimalSeparator, { isRequired = true, min = 0, max = Infinity, decimals = 0, unit }) {
   if (text === '') {
     return isRequired ? createMessage('validation.required') : null;
   }
-  const decimal = parseDecimal(text);
+  if (isInOtherDistanceUnit(text, unit)) {
+    return createMessage(`input:distanceUnit.${unit}`);
+  }
+  const numberText = removeUnit(text, unit);
+  const decimal = parseDecimal(numberText);
   if (decimal === null) {
     return createMessage('validation.number');
   }
-  if (isAmbiguousDecimal(text, decimalSeparator)) {
-    const values = { whole: text.replace(/[.,]/, ''), fraction: text.replace(/[.,]/, decimalSeparator) };
+  if (isAmbiguousDecimal(numberText, decimalSeparator)) {
+    const values = { whole: numberText.replace(/[.,]/, ''), fraction: numberText.replace(/[.,]/, decimalSeparator) };
     return createMessage('validation.ambiguousNumber', values);
   }
   const problem = findDecimalProblem(decimal, { min, max, decimals });
@@ -53,12 +69,12 @@ function findDecimalError(text, decimalSeparator, { isRequired = true, min = 0, 
 
 /**
  * Validates typed text and casts it to a decimal string, or to null when it is empty and optional.
- * @param {{isRequired?: boolean, min?: number, max?: number, decimals?: number}} limits
+ * @param {{isRequired?: boolean, min?: number, max?: number, decimals?: number, unit?: string}} limits
  */
 export function createDecimalSchema(limits = {}) {
   return string()
     .nullable()
-    .transform((text) => parseDecimal(text ?? ''))
+    .transform((text) => parseDecimal(removeUnit(text ?? '', limits.unit)))
     .test('decimal', (decimal, { originalValue, options, createError }) => {
       const text = String(originalValue ?? '').trim();
       const message = findDecimalError(text, options.context?.decimalSeparator ?? '.', limits);

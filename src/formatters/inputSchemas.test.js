@@ -60,6 +60,64 @@ describe('createTextSchema', () => {
   });
 });
 
+describe('a number typed with its unit', () => {
+  const milesLimits = { ...LIMITS.mileageKm, unit: 'mi' };
+
+  it.each([
+    '$12.50',
+    '12,50\u00a0€',
+    'US$ 12.50',
+    '$U 12,5',
+    'UYU 12.50',
+    '12.50 usd',
+    '$12.50 CAD',
+    '12.5 dollars.',
+    '＄１２．５',
+  ])('casts the price %j to 12.5', (text) => {
+    expect(createDecimalSchema(LIMITS.unitPrice).validateSync(text)).toBe('12.5');
+  });
+
+  it.each([
+    ['$85/h', LIMITS.hourlyRate, '85'],
+    ['$ 1 200.-', LIMITS.unitPrice, '1200'],
+    ['3x', LIMITS.quantity, '3'],
+    ['3 pcs', LIMITS.quantity, '3'],
+    ['10 hours', LIMITS.includedHours, '10'],
+    ['12,3 km', LIMITS.mileageKm, '12.3'],
+    ['7.6 miles', milesLimits, '7.6'],
+  ])('casts %j', (text, limits, expectedDecimal) => {
+    expect(createDecimalSchema(limits).validateSync(text)).toBe(expectedDecimal);
+  });
+
+  it.each([
+    ['50¢', LIMITS.unitPrice, 'Enter just the number, such as 12'],
+    ['$1.5k', LIMITS.unitPrice, 'Enter just the number, such as 12'],
+    ['12 MIL', LIMITS.unitPrice, 'Enter just the number, such as 12'],
+    ['12$50', LIMITS.unitPrice, 'Enter just the number, such as 12'],
+    ['$', LIMITS.unitPrice, 'Enter just the number, such as 12'],
+    ['$-5', LIMITS.unitPrice, 'Enter 0 or more'],
+    ['$1,200', LIMITS.unitPrice, 'This could mean two numbers. Type 1200 or 1.200'],
+    ['$5', LIMITS.quantity, 'Enter just the number, such as 12'],
+    ['30 MIN', LIMITS.includedHours, 'Enter just the number, such as 12'],
+    ['12 mi', LIMITS.mileageKm, 'Enter the distance in kilometres, not miles'],
+    ['12 km', milesLimits, 'Enter the distance in miles, not kilometres'],
+  ])('refuses %j', (text, limits, expectedText) => {
+    expect(getErrorText(createDecimalSchema(limits), text)).toBe(expectedText);
+  });
+});
+
+it('casts an address copied from a mail program to the bare address', () => {
+  expect(createEmailSchema(LIMITS.email).validateSync('Jo <O’Brien@Müller.example>')).toBe("o'brien@müller.example");
+});
+
+it.each([
+  ['a@b', 'Enter a valid email address'],
+  ['ana perez@example.com', 'An email address has no spaces. Enter only the address'],
+  ['ana@example.com, sam@example.com', 'Enter just one email address'],
+])('says what is wrong with the email address %j', (text, expectedText) => {
+  expect(getErrorText(createEmailSchema(LIMITS.email), text)).toBe(expectedText);
+});
+
 it('casts an email address to trimmed lower case', () => {
   expect(createEmailSchema(LIMITS.email).validateSync(' Sam@Example.com ')).toBe('sam@example.com');
 });

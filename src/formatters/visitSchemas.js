@@ -28,5 +28,6 @@ export function createEventTimeSchema({ visit, clock, formatters }) {
 
 /** Validates a distance typed in the user's unit. */
 export function createDistanceSchema({ formatters, isRequired }) {
-  return createDecimalSchema({ ...LIMITS.mileageKm, max: formatters.convertFromKm(LIMITS.mileageKm.max), isRequired });
+  const max = formatters.convertFromKm(LIMITS.mileageKm.max);
+  return createDecimalSchema({ ...LIMITS.mileageKm, max, unit: formatters.distanceUnit, isRequired });
 }

@@ -1,8 +1,8 @@
-import { RuleError } from '@waydesk/domain';
+import { findDeskByTypedIdentifier, normalizeTypedIdentifier, RuleError } from '@waydesk/domain';
 import { listUserDesks, saveDeskLink } from './sql.js';
 
 export function normalizeIdentifier(identifier) {
-  return identifier.trim().toLowerCase();
+  return normalizeTypedIdentifier(identifier);
 }
 
 /** @returns {Promise<?object>} null if `deskId` is null or the user is not a current member */
@@ -12,9 +12,7 @@ export async function findUserDesk(pool, { userId, deskId }) {
 }
 
 export async function linkDesk(pool, userId, deskIdentifier) {
-  const identifier = normalizeIdentifier(deskIdentifier);
-  const desks = await listUserDesks(pool, userId);
-  const desk = desks.find((candidate) => candidate.identifier === identifier);
+  const desk = findDeskByTypedIdentifier(await listUserDesks(pool, userId), deskIdentifier);
   if (!desk) throw new RuleError('desk_not_found', 'deskIdentifier names no desk of this account');
 
   await saveDeskLink(pool, { deskId: desk.id, userId });

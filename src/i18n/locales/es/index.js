@@ -3,6 +3,7 @@ import comments from './comments.json';
 import common from './common.json';
 import customers from './customers.json';
 import entries from './entries.json';
+import input from './input.json';
 import more from './more.json';
 import signOff from './signOff.json';
 import sync from './sync.json';
@@ -17,6 +18,7 @@ export const es = {
   common,
   customers,
   entries,
+  input,
   more,
   signOff,
   sync,
