@@ -9,6 +9,7 @@ import { ListRow } from '@components/molecules/ListRow';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SyncMark } from '@components/molecules/StatusChips';
 import { SectionRows } from '@components/organisms/SectionRows';
+import { usePhoneCall } from '@components/organisms/usePhoneCall';
 import { useContactLinks } from '@hooks/useContactLinks';
 import { useContacts } from '@hooks/useContacts';
 import { ContactSheet } from './ContactSheet';
@@ -35,7 +36,8 @@ export function ContactSection({ customerId }) {
 
 function ContactRow({ contact: { name, role, phone, email, syncState }, onEdit }) {
   const { t } = useTranslation('customers');
-  const { callPhone, composeEmail } = useContactLinks();
+  const { composeEmail } = useContactLinks();
+  const { startCall, numberSheet } = usePhoneCall([{ phone }]);
 
   return (
     <ListRow
@@ -56,13 +58,9 @@ function ContactRow({ contact: { name, role, phone, email, syncState }, onEdit }
             />
           )}
           {Boolean(phone) && (
-            <IconButton
-              variant="tonal"
-              icon={faPhone}
-              label={t('detail.call', { name })}
-              onPress={() => callPhone(phone)}
-            />
+            <IconButton variant="tonal" icon={faPhone} label={t('detail.call', { name })} onPress={startCall} />
           )}
+          {numberSheet}
         </>
       }
     >

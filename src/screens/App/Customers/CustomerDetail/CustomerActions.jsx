@@ -5,39 +5,42 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { ButtonRow } from '@components/molecules/ButtonRow';
-import { useContactLinks } from '@hooks/useContactLinks';
+import { usePhoneCall } from '@components/organisms/usePhoneCall';
 
 export function CustomerActions({ customer }) {
   const { t } = useTranslation('customers');
   const navigation = useNavigation();
-  const { callPhone } = useContactLinks();
+  const { startCall, numberSheet } = usePhoneCall([{ phone: customer.phone }]);
   const buttonProps = { variant: 'tonal', size: 'small' };
 
   return (
-    <ButtonRow>
-      {Boolean(customer.phone) && (
+    <>
+      <ButtonRow>
+        {Boolean(customer.phone) && (
+          <Button
+            {...buttonProps}
+            icon={faPhone}
+            label={t('actions.call')}
+            aria-label={t('detail.call', { name: customer.name })}
+            onPress={startCall}
+          />
+        )}
         <Button
           {...buttonProps}
-          icon={faPhone}
-          label={t('actions.call')}
-          aria-label={t('detail.call', { name: customer.name })}
-          onPress={() => callPhone(customer.phone)}
+          icon={faRoute}
+          label={t('words.visit')}
+          aria-label={t('detail.newVisit')}
+          onPress={() => navigation.navigate('VisitEdit', { customerId: customer.id })}
         />
-      )}
-      <Button
-        {...buttonProps}
-        icon={faRoute}
-        label={t('words.visit')}
-        aria-label={t('detail.newVisit')}
-        onPress={() => navigation.navigate('VisitEdit', { customerId: customer.id })}
-      />
-      <Button
-        {...buttonProps}
-        icon={faPlus}
-        label={t('words.ticket')}
-        aria-label={t('detail.newTicket')}
-        onPress={() => navigation.navigate('TicketEdit', { customerId: customer.id })}
-      />
-    </ButtonRow>
+        <Button
+          {...buttonProps}
+          icon={faPlus}
+          label={t('words.ticket')}
+          aria-label={t('detail.newTicket')}
+          onPress={() => navigation.navigate('TicketEdit', { customerId: customer.id })}
+        />
+      </ButtonRow>
+      {numberSheet}
+    </>
   );
 }
