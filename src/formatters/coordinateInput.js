@@ -1,18 +1,8 @@
+import { normalizeTypedText } from '@waydesk/domain';
+import { findLinkCoordinates, isDirectionsLink, isMapLink } from './mapLinkInput';
+
 const COORDINATE_DECIMALS = 6;
 const MAX_INPUT_LENGTH = 4000;
-
-const LINK_PATTERN = /https?:\/\/|\bgeo:|\bmaps\.|\/maps\b/i;
-const LINK_NUMBER = '(-?\\d{1,3}\\.\\d+)';
-const LINK_PAIR = `${LINK_NUMBER},[+ ]?${LINK_NUMBER}`;
-// A link can hold both the place and the centre of the view, so the patterns for a place come first.
-const LINK_PATTERNS = [
-  `.*!3d${LINK_NUMBER}!4d${LINK_NUMBER}`,
-  `[?&]mlat=${LINK_NUMBER}&mlon=${LINK_NUMBER}`,
-  `[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?${LINK_PAIR}`,
-  `(?:/place/|/search/|geo:|[?&]ll=)${LINK_PAIR}`,
-  `@${LINK_PAIR}`,
-  `#map=[\\d.]+/${LINK_NUMBER}/${LINK_NUMBER}`,
-].map((source) => new RegExp(source, 'i'));
 
 // Whole degrees are not accepted: they locate no site, and "34,56" could be one number or two.
 const DECIMAL_DEGREES = '\\d{1,3}[.,]\\d+ ?°?';
@@ -35,28 +25,31 @@ export function formatCoordinates({ lat, lng }) {
 
 /**
  * Reads decimal degrees, degrees with minutes and seconds, or a map link that contains coordinates.
- * @returns {{ pin: { lat: number, lng: number } } | { errorCode: 'required'|'invalid'|'outOfRange'|'linkWithoutCoordinates' }}
+ * @returns {{ pin: { lat: number, lng: number } }
+ *   | { errorCode: 'required'|'invalid'|'outOfRange'|'linkWithoutCoordinates'|'linkWithoutDestination' }}
  */
 export function parseCoordinates(text) {
   if (text.trim() === '') return { errorCode: 'required' };
   if (text.length > MAX_INPUT_LENGTH) return { errorCode: 'invalid' };
 
-  const isLink = LINK_PATTERN.test(text);
-  const angles = isLink ? findLinkAngles(text) : findTypedAngles(text);
-  if (!angles) return { errorCode: isLink ? 'linkWithoutCoordinates' : 'invalid' };
+  const input = normalizeTypedText(text);
+  const angles = isMapLink(input) ? findLinkCoordinates(input) : findTypedAngles(input);
+  if (!angles) return { errorCode: getErrorCode(input) };
 
   const [lat, lng] = angles.map(convertToDegrees);
   return Math.abs(lat) > 90 || Math.abs(lng) > 180 ? { errorCode: 'outOfRange' } : { pin: { lat, lng } };
 }
 
-function findLinkAngles(text) {
-  return matchFirst(LINK_PATTERNS, text.replace(/%2C/gi, ',').replace(/%20|%2B/gi, ' '));
+function getErrorCode(text) {
+  if (!isMapLink(text)) return 'invalid';
+  return isDirectionsLink(text) ? 'linkWithoutDestination' : 'linkWithoutCoordinates';
 }
 
 /** @returns {[string, string]|undefined} latitude, then longitude */
 function findTypedAngles(text) {
   const upperCaseText = text.toUpperCase();
-  const angles = matchFirst(PAIR_PATTERNS, normalizeSymbols(upperCaseText.replace(LABEL_PATTERN, ' ')));
+  const pairText = normalizeSymbols(upperCaseText.replace(LABEL_PATTERN, ' '));
+  const angles = PAIR_PATTERNS.map((pattern) => pattern.exec(pairText)?.slice(1)).find(Boolean);
   if (!angles) return undefined;
 
   const [isFirstLongitude, isSecondLongitude] = angles.map((angle) => /[EWO]/.test(angle));
@@ -67,19 +60,11 @@ function findTypedAngles(text) {
 
 function normalizeSymbols(text) {
   return text
-    .replace(/[−–—]/g, '-')
     .replace(/[º˚]/g, '°')
-    .replace(/[′’‘´]/g, "'")
-    .replace(/[″”“]|''/g, '"')
-    .replace(/[()[\]\s\u200e\u200f]+/g, ' ')
+    .replace(/''/g, '"')
+    .replace(/[()[\] ]+/g, ' ')
+    .replace(/\.$/, '')
     .trim();
-}
-
-function matchFirst(patterns, text) {
-  return patterns
-    .map((pattern) => pattern.exec(text))
-    .find(Boolean)
-    ?.slice(1);
 }
 
 function convertToDegrees(angle) {

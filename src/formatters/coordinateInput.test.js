@@ -18,6 +18,10 @@ describe('parseCoordinates', () => {
     `34°54'27.0"S 56°12'36.0"W`,
     '34º 54′ 27″ S, 56º 12′ 36″ W',
     'S 34° 54.450 W 056° 12.600',
+    '34°54’27”S 56°12’36”W',
+    '\u202a–34.9075,\u00a0–56.21\u202c',
+    '－３４．９０７５，－５６．２１',
+    '-34.9075, -56.21.',
     'geo:-34.9075,-56.21?z=17',
     'geo:0,0?q=-34.9075,-56.21(Harbor)',
     'https://www.google.com/maps/@-34.9075,-56.21,17z',
@@ -34,6 +38,34 @@ describe('parseCoordinates', () => {
     expect(parseCoordinates(text)).toEqual({ pin: { lat: -34.9075, lng: -56.21 } });
   });
 
+  it.each([
+    'https://www.google.com/maps/dir/-34.88,-56.15/-34.9075,-56.21/@-34.89,-56.18,13z',
+    "https://www.google.com/maps/dir//'-34.9075,-56.21'/@-34.89,-56.18,13z",
+    'https://www.google.com/maps/dir/Depot/-34.88,-56.15/-34.9075,+-56.21',
+    'https://www.google.com/maps/dir/Depot/Harbor/@-34.89,-56.18,13z/data=!4m14!4m13!1m5!1m1!1s0x1:0x2!2m2!1d-56.15!2d-34.88!1m5!1m1!1s0x3:0x4!2m2!1d-56.21!2d-34.9075!3e0?entry=ttu',
+    'https://www.google.com/maps/dir/-34.88,-56.15/Harbor/@-34.89,-56.18,13z/data=!4m8!4m7!1m0!1m5!1m1!1s0x3:0x4!2m2!1d-56.21!2d-34.9075',
+    'https://www.google.com/maps/dir/?api=1&origin=-34.88,-56.15&destination=-34.9075%2C-56.21',
+    'https://maps.google.com/?ll=-34.89,-56.18&daddr=-34.88,-56.15+to:-34.9075,-56.21',
+    'https://maps.apple.com/directions?source=-34.88,-56.15&destination=-34.9075,-56.21',
+    'https://www.waze.com/live-map/directions?from=ll.-34.88%2C-56.15&to=ll.-34.9075%2C-56.21',
+    'https://www.openstreetmap.org/directions?route=-34.88%2C-56.15%3B-34.9075%2C-56.21#map=14/-34.89/-56.18',
+    'https://www.bing.com/maps?rtp=pos.-34.88_-56.15~pos.-34.9075_-56.21&cp=-34.89~-56.18',
+    'google.navigation:q=-34.9075,-56.21',
+  ])('reads the destination of %s', (link) => {
+    expect(parseCoordinates(link)).toEqual({ pin: { lat: -34.9075, lng: -56.21 } });
+  });
+
+  it.each([
+    'https://www.google.com/maps/dir/Depot/Harbor/@-34.89,-56.18,13z',
+    'https://www.google.com/maps/dir/-34.88,-56.15/Harbor/@-34.89,-56.18,13z',
+    'https://www.google.com/maps/dir/-34.88,-56.15/@-34.89,-56.18,13z',
+    'https://www.google.com/maps/dir/Depot//@-34.89,-56.18,13z/data=!4m8!4m7!1m5!1m1!1s0x1:0x2!2m2!1d-56.15!2d-34.88!1m0',
+    'https://maps.apple.com/?saddr=-34.88,-56.15&daddr=Harbor&ll=-34.89,-56.18',
+    'https://www.openstreetmap.org/directions?route=-34.88%2C-56.15%3B#map=14/-34.89/-56.18',
+  ])('takes neither the origin nor the centre of the view from %s', (link) => {
+    expect(parseCoordinates(link)).toEqual({ errorCode: 'linkWithoutDestination' });
+  });
+
   it('reads north and east as positive', () => {
     expect(parseCoordinates('52.52 N, 13.405 E')).toEqual({ pin: { lat: 52.52, lng: 13.405 } });
   });
@@ -48,6 +80,7 @@ describe('parseCoordinates', () => {
     ['-134.9, -56.2', 'outOfRange'],
     ['34.9, 256.2', 'outOfRange'],
     ['https://maps.app.goo.gl/AbC123', 'linkWithoutCoordinates'],
+    ['https://www.google.com/maps/search/dentist/@-34.89,-56.18,13z', 'linkWithoutCoordinates'],
   ])('rejects %j as %s', (text, expectedErrorCode) => {
     expect(parseCoordinates(text)).toEqual({ errorCode: expectedErrorCode });
   });
