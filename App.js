@@ -3,6 +3,7 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SecondTapGuard } from '@components/atoms/SecondTapGuard';
 import { ErrorBoundary } from '@components/organisms/ErrorBoundary';
 import { LocaleProvider } from '@context/LocaleContext';
 import { PreferencesProvider } from '@context/PreferencesContext';
@@ -28,7 +29,7 @@ export function App({ services }) {
                 <StatusBar style="light" />
                 <SessionProvider>
                   <ErrorBoundary onError={hideSplashScreen}>
-                    {(areFontsLoaded || fontError) && <RootNavigator />}
+                    <SecondTapGuard>{(areFontsLoaded || fontError) && <RootNavigator />}</SecondTapGuard>
                   </ErrorBoundary>
                 </SessionProvider>
               </ThemeProvider>

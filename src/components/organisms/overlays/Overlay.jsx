@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGuardedPress } from '@components/atoms/SecondTapGuard';
 
 const TOP_CLEARANCE = 16;
 
@@ -14,6 +15,7 @@ export function Overlay({ label, position, onDismiss, style, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [maxHeight, setMaxHeight] = useState();
+  const handleDismiss = useGuardedPress(onDismiss);
   const isSheet = position === 'bottom';
 
   function updateMaxHeight({ nativeEvent }) {
@@ -31,7 +33,7 @@ export function Overlay({ label, position, onDismiss, style, children }) {
       <View onLayout={updateMaxHeight} style={styles.area}>
         <Modal
           visible
-          onDismiss={onDismiss}
+          onDismiss={handleDismiss}
           overlayAccessibilityLabel={t('actions.dismiss')}
           style={styles[position]}
           contentContainerStyle={styles.surface}
