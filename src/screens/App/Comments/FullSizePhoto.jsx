@@ -23,16 +23,18 @@ export function FullSizePhoto({ photoKey, label, onSwipe }) {
     <View style={styles.area}>
       <ZoomableView onSwipe={onSwipe}>
         {uri ? (
-          // Downscaling to the view's size would blur the photo when it is zoomed.
-          <Image
-            source={{ uri }}
-            contentFit="contain"
-            allowDownscaling={false}
-            cachePolicy="none"
-            accessible
-            accessibilityLabel={label}
-            style={styles.image}
-          />
+          // The label is on the frame, because the image keeps the thumbnail mounted until the photo has loaded.
+          <View role="img" accessible aria-label={label} style={styles.image}>
+            {/* Downscaling to the view's size would blur the photo when it is zoomed. */}
+            <Image
+              source={{ uri }}
+              contentFit="contain"
+              allowDownscaling={false}
+              cachePolicy="none"
+              accessibilityLabel=""
+              style={styles.image}
+            />
+          </View>
         ) : (
           <Icon icon={faImage} size={48} color="outline" style={styles.placeholder} />
         )}
