@@ -8,6 +8,7 @@ import { Chip } from '@components/atoms/Chip';
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
 import { SyncChip } from '@components/molecules/StatusChips';
+import { formatEmail } from '@formatters/emailText';
 import { useCurrentMember } from '@hooks/useMembers';
 import { useStyles } from '@hooks/useStyles';
 import { useIsDownloaded } from '@hooks/useSyncStatus';
@@ -28,7 +29,7 @@ export function ProfileCard() {
           {member.displayName}
         </Text>
         <Text variant="secondary" color="onSurfaceSubtle">
-          {member.email}
+          {formatEmail(member.email)}
         </Text>
         <View style={styles.chips}>
           <Chip label={t(`role.${member.role}`)} tone="primary" />

@@ -7,6 +7,7 @@ import { IconButton } from '@components/atoms/IconButton';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useSession } from '@context/SessionContext';
+import { formatEmail } from '@formatters/emailText';
 import { useContactLinks } from '@hooks/useContactLinks';
 import { isManager } from '@waydesk/domain';
 
@@ -22,7 +23,7 @@ export function MemberCard({ member }) {
       <ListRow
         leading={<Avatar name={member.displayName} size={44} />}
         title={member.displayName}
-        subtitle={member.email}
+        subtitle={formatEmail(member.email)}
         actions={
           !isCurrentUser && (
             <IconButton
