@@ -1,17 +1,19 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import { createEmitter } from '@services/emitter';
 
-const DURATION_MS_BY_TYPE = { success: 2500, info: 5000, error: 6000 };
+const toastEmitter = createEmitter();
+
+export const subscribeToToasts = toastEmitter.subscribe;
 
 /**
- * Shows a toast in ToastHost, replacing the current one.
+ * Shows a toast, replacing the current one.
  * @param {{message: string, title?: string, type?: 'success' | 'info' | 'error', onPress?: Function}} toast
  */
 export function showToast({ type = 'success', title, message, onPress }) {
-  Toast.show({ type: 'message', visibilityTime: DURATION_MS_BY_TYPE[type], props: { type, title, message, onPress } });
+  toastEmitter.emit({ type, title, message, onPress });
   AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. '));
 }
 
 export function hideToast() {
-  Toast.hide();
+  toastEmitter.emit(null);
 }

@@ -1,13 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { OfflineStrip } from '@components/molecules/OfflineStrip';
 import { useBottomInset } from '@hooks/useBottomInset';
 import { useStyles } from '@hooks/useStyles';
 import { AppBar } from './AppBar';
+import { ToastSlot } from './overlays/ToastSlot';
 
-/** The app bar, the offline strip, the body and a fixed footer. Props that are not listed go to AppBar. */
+/** The app bar, the offline strip, the body, the toast and a fixed footer. Props that are not listed go to AppBar. */
 export function Screen({ headerContent, footer, hasOfflineStrip = true, children, ...appBarProps }) {
   const styles = useStyles(createStyles);
   const bottomInset = useBottomInset();
+  const isFocused = useIsFocused();
 
   // The keyboard covers the home indicator, so the negative offset takes back the footer's inset.
   return (
@@ -15,6 +18,7 @@ export function Screen({ headerContent, footer, hasOfflineStrip = true, children
       <AppBar {...appBarProps}>{headerContent}</AppBar>
       {hasOfflineStrip && <OfflineStrip />}
       <View style={styles.body}>{children}</View>
+      <ToastSlot isActive={isFocused} bottomInset={footer ? 0 : bottomInset} />
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>
           <View style={styles.footerContent}>{footer}</View>

@@ -40,20 +40,19 @@ function FormSheetContent({
   const [isClosing, setIsClosing] = useState(false);
   const form = useForm({ initialValues, validationSchema, onSubmit: submitAndDismiss });
 
-  // The toast of the previous save would cover this sheet's last control.
+  // The toast of the previous save would move a tall sheet's fields when it expires.
   useEffect(hideToast, []);
 
   async function submitAndDismiss(values, formikHelpers) {
     const result = await onSubmit(values, formikHelpers);
     if (result !== false) {
-      // While it slides out, the sheet absorbs the second tap of a double tap, which would hit the screen's main action.
       setIsClosing(true);
     }
     return result;
   }
 
   async function requestDismiss() {
-    // The sheet moves as the keyboard closes, so a second tap can hit the backdrop while the save can still fail.
+    // The input must stay while the save can still fail.
     if (form.isSubmitting) return;
     if (!form.hasUnsavedInput() || (await confirmDiscard())) {
       onDismiss();

@@ -1,32 +1,36 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmProvider, PendingConfirmDialog } from '@context/ConfirmContext';
+import { ToastProvider } from '@context/ToastContext';
 import { SetOverlayCountContext } from './OverlayPortal';
-import { ToastHost } from './ToastHost';
+import { ToastSlot } from './ToastSlot';
 
-/** Draws sheets, dialogs and toasts above `children`, which a sheet or dialog also hides from screen readers. */
+/** Draws sheets and dialogs above `children`, which they also hide from screen readers, and holds the toast. */
 export function OverlayHost({ children }) {
+  const insets = useSafeAreaInsets();
   const [overlayCount, setOverlayCount] = useState(0);
   const isCovered = overlayCount > 0;
 
   return (
     <SetOverlayCountContext.Provider value={setOverlayCount}>
-      <ConfirmProvider>
-        <Portal.Host>
-          <View
-            collapsable={false}
-            accessibilityElementsHidden={isCovered}
-            importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
-            style={styles.content}
-          >
-            {children}
-          </View>
-          <PendingConfirmDialog />
-        </Portal.Host>
-      </ConfirmProvider>
-      {/* Pressing a toast navigates, which would change the screen under an open sheet or dialog. */}
-      <ToastHost isPressable={!isCovered} />
+      <ToastProvider>
+        <ConfirmProvider>
+          <Portal.Host>
+            <View
+              collapsable={false}
+              accessibilityElementsHidden={isCovered}
+              importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+              style={styles.content}
+            >
+              {children}
+              <ToastSlot isFallback bottomInset={insets.bottom} />
+            </View>
+            <PendingConfirmDialog />
+          </Portal.Host>
+        </ConfirmProvider>
+      </ToastProvider>
     </SetOverlayCountContext.Provider>
   );
 }

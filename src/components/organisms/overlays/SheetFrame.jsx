@@ -8,6 +8,7 @@ import { Text } from '@components/atoms/Text';
 import { KeyboardScrollView } from '@components/molecules/KeyboardScrollView';
 import { useStyles } from '@hooks/useStyles';
 import { Overlay } from './Overlay';
+import { ToastSlot } from './ToastSlot';
 
 const SLIDE_DISTANCE = 120;
 const SLIDE_DURATION_MS = 250;
@@ -48,6 +49,8 @@ export function SheetFrame({
 
   return (
     <Overlay label={title} position="bottom" onDismiss={onDismiss}>
+      {/* Pressing a toast navigates, which would change the screen under the sheet. */}
+      <ToastSlot isActive={!isClosing} isPressable={false} style={styles.toast} />
       <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}>
         <View style={styles.header}>
           <Text role="heading" variant="barTitle" numberOfLines={2} style={styles.title}>
@@ -73,6 +76,7 @@ export function SheetFrame({
 
 function createStyles({ colors, radii, spacing }) {
   return {
+    toast: { marginHorizontal: spacing.lg, marginBottom: spacing.sm, borderRadius: radii.card },
     sheet: {
       flexShrink: 1,
       borderTopLeftRadius: radii.sheet,
