@@ -6,6 +6,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useDraftRecovery } from '@hooks/useDraftRecovery';
 import { useSyncNotices } from '@hooks/useSyncNotices';
+import { useTimeZoneRestart } from '@hooks/useTimeZoneRestart';
 import { CustomersScreen } from '@screens/App/Customers/CustomersScreen';
 import { MoreScreen } from '@screens/App/More/MoreScreen';
 import { TicketsScreen } from '@screens/App/Tickets/TicketsScreen';
@@ -18,6 +19,7 @@ export function HomeTabs() {
   const { t } = useTranslation();
   useDraftRecovery();
   useSyncNotices();
+  useTimeZoneRestart();
 
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabBar {...props} />}>
