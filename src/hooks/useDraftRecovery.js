@@ -4,7 +4,10 @@ import { useWorkspace } from '@context/WorkspaceContext';
 import { findInterruptedDraftParent, recoverPickedPhotos } from '@repositories/comments/draftPhotoRepository';
 import { useAction } from './useAction';
 
-/** Android can terminate the app while the camera is open. At the next launch this reopens the draft, with the photo. */
+/**
+ * Android can terminate the app while the camera is open. At the next launch this reopens the draft, with the photo or
+ * with a notice that it is lost.
+ */
 export function useDraftRecovery() {
   const workspace = useWorkspace();
   const navigation = useNavigation();
@@ -14,10 +17,11 @@ export function useDraftRecovery() {
   async function reopenInterruptedDraft() {
     const parent = await findInterruptedDraftParent(workspace);
     if (!parent) return;
+    let recoveredCount = 0;
     try {
-      await recoverPickedPhotos(workspace, parent);
+      recoveredCount = await recoverPickedPhotos(workspace, parent);
     } finally {
-      navigation.navigate('CommentComposer', parent);
+      navigation.navigate('CommentComposer', { ...parent, isPhotoLost: recoveredCount === 0 });
     }
   }
 

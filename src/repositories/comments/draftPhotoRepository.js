@@ -7,7 +7,8 @@ const MAX_PHOTO_COUNT = LIMITS.commentPhotoCount.max;
 
 /**
  * Opens the camera or the gallery and adds the result to the draft. At a limit it rejects with `too_many_photos` or
- * `photo_queue_full`, and the photos that were added before stay.
+ * `photo_queue_full`, and the photos that were added before stay. It rejects with `picker_unavailable` when no
+ * picker opens until the app restarts.
  * @param {import('./commentDraftRepository').CommentDraft} draft its text is saved first, because Android may terminate
  *   the app while the picker is open
  * @param {'camera'|'gallery'} source
@@ -22,7 +23,15 @@ export async function pickDraftPhotos(workspace, draft, source) {
   await draftStorage.writePickerParent(draft.parent);
   try {
     const remainingCount = MAX_PHOTO_COUNT - photos.length;
-    const { uris } = await (source === 'camera' ? imagePicker.takePhoto() : imagePicker.choosePhotos(remainingCount));
+    const { status, uris } = await (source === 'camera'
+      ? imagePicker.takePhoto()
+      : imagePicker.choosePhotos(remainingCount));
+    if (status === 'unavailable') {
+      throw new RuleError(
+        'picker_unavailable',
+        `source ${source} cannot open, because an earlier picker never returned`,
+      );
+    }
     await addDraftPhotos(workspace, draft, uris);
   } finally {
     await draftStorage.deletePickerParent();
@@ -34,11 +43,15 @@ export function findInterruptedDraftParent(workspace) {
   return getDraftStorage(workspace).readPickerParent();
 }
 
-/** Adds the photos that the picker delivered after a termination to the draft of `parent`. */
+/**
+ * Adds the photos that the picker delivered after a termination to the draft of `parent`.
+ * @returns {Promise<number>} their count. The picker delivers none if the whole process was ended.
+ */
 export async function recoverPickedPhotos(workspace, parent) {
   await getDraftStorage(workspace).deletePickerParent();
   const uris = await workspace.services.imagePicker.getPendingPhotos();
   await addDraftPhotos(workspace, await readCommentDraft(workspace, parent), uris);
+  return uris.length;
 }
 
 export async function removeDraftPhoto(workspace, draft, photo) {

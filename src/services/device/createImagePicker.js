@@ -3,6 +3,33 @@ import { normalizePhoto } from './normalizePhoto';
 
 /** @returns {import('./interfaces').ImagePicker} */
 export function createImagePicker() {
+  let openPickerCount = 0;
+
+  async function pickWithLauncher(launchPicker, limit) {
+    // When Android destroys the activity under a picker, that launch never settles and every later one cancels at once.
+    const isBlocked = openPickerCount > 0;
+    openPickerCount += 1;
+    const { canceled, assets } = await launchPicker().finally(() => {
+      openPickerCount -= 1;
+    });
+    if (canceled) return { status: isBlocked ? 'unavailable' : 'cancelled', uris: [] };
+    // Older Android pickers ignore selectionLimit.
+    return { status: 'picked', uris: await normalizeAssets(assets.slice(0, limit)) };
+  }
+
+  async function takePhoto() {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) return { status: 'denied', uris: [] };
+    return pickWithLauncher(() => ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }), 1);
+  }
+
+  async function choosePhotos(limit) {
+    // To the system picker, a selectionLimit of 0 means unlimited.
+    if (limit < 1) return { status: 'cancelled', uris: [] };
+    const options = { mediaTypes: ['images'], allowsMultipleSelection: limit > 1, selectionLimit: limit };
+    return pickWithLauncher(() => ImagePicker.launchImageLibraryAsync(options), limit);
+  }
+
   return { getCameraPermission, takePhoto, choosePhotos, getPendingPhotos };
 }
 
@@ -13,32 +40,9 @@ async function getCameraPermission() {
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-async function takePhoto() {
-  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-  if (!granted) return { status: 'denied', uris: [] };
-  return convertResult(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }), 1);
-}
-
-async function choosePhotos(limit) {
-  // To the system picker, a selectionLimit of 0 means unlimited.
-  if (limit < 1) return { status: 'cancelled', uris: [] };
-  const result = await ImagePicker.launchImageLibraryAsync({
-    mediaTypes: ['images'],
-    allowsMultipleSelection: limit > 1,
-    selectionLimit: limit,
-  });
-  return convertResult(result, limit);
-}
-
 async function getPendingPhotos() {
   const result = await ImagePicker.getPendingResultAsync();
   return normalizeAssets(result?.assets ?? []);
-}
-
-async function convertResult(result, limit) {
-  if (result.canceled) return { status: 'cancelled', uris: [] };
-  // Older Android pickers ignore selectionLimit.
-  return { status: 'picked', uris: await normalizeAssets(result.assets.slice(0, limit)) };
 }
 
 async function normalizeAssets(assets) {

@@ -83,6 +83,23 @@ it('reports a cancelled picker', async () => {
   expect(await imagePicker.choosePhotos(5)).toEqual({ status: 'cancelled', uris: [] });
 });
 
+it('reports a cancellation as unavailable while an earlier picker has never returned', async () => {
+  const blockedPicker = createImagePicker();
+  ImagePicker.launchImageLibraryAsync.mockReturnValueOnce(new Promise(() => {}));
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+  blockedPicker.choosePhotos(5);
+
+  expect(await blockedPicker.choosePhotos(5)).toEqual({ status: 'unavailable', uris: [] });
+});
+
+it('reports a cancellation after a picker that failed as cancelled', async () => {
+  ImagePicker.launchImageLibraryAsync.mockRejectedValueOnce(new Error('Failed to pick media'));
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+  await expect(imagePicker.choosePhotos(5)).rejects.toThrow('Failed to pick media');
+
+  expect(await imagePicker.choosePhotos(5)).toEqual({ status: 'cancelled', uris: [] });
+});
+
 it('re-encodes a camera photo', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'landscape.jpg' }] });

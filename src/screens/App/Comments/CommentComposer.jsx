@@ -18,11 +18,11 @@ import { DraftPhotos } from './DraftPhotos';
 import { useCommentComposer } from './useCommentComposer';
 import { usePhotoPicking } from './usePhotoPicking';
 
-export function CommentComposer({ storedDraft, isPublicByDefault }) {
+export function CommentComposer({ storedDraft, isPublicByDefault, isPhotoLost }) {
   const { t } = useTranslation('comments');
   const composer = useCommentComposer({ storedDraft, isPublicByDefault });
   const { form, draft } = composer;
-  const picking = usePhotoPicking(draft);
+  const picking = usePhotoPicking(draft, { isPhotoLost });
   const visibility = draft.internal ? 'internal' : 'public';
   const footer = (
     <SubmitButton

@@ -5,7 +5,7 @@ import { useCommentDraft } from '@hooks/useCommentDraft';
 import { CommentComposer } from './CommentComposer';
 
 export function CommentComposerScreen({ route }) {
-  const { ticketId, visitId, isPublic = false } = route.params;
+  const { ticketId, visitId, isPublic = false, isPhotoLost = false } = route.params;
   const { t } = useTranslation('comments');
   const draftQuery = useCommentDraft({ ticketId, visitId });
 
@@ -16,5 +16,12 @@ export function CommentComposerScreen({ route }) {
       </Screen>
     );
   }
-  return <CommentComposer key={visitId ?? ticketId} storedDraft={draftQuery.data} isPublicByDefault={isPublic} />;
+  return (
+    <CommentComposer
+      key={visitId ?? ticketId}
+      storedDraft={draftQuery.data}
+      isPublicByDefault={isPublic}
+      isPhotoLost={isPhotoLost}
+    />
+  );
 }

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { readCommentDraft } from '@repositories/comments/commentDraftRepository';
 import { buildTicket, buildVisit } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { pressButtonAndSync } from '../../../../dev/testing/screenSteps';
 
 const TICKET = buildTicket();
+const LOST_PHOTO_TEXT = 'Your phone closed Waydesk before the photo was added. Take or choose it again.';
 
 async function renderComposer({ params, ...options } = {}) {
   const app = await renderApp({
@@ -143,6 +145,60 @@ describe('drafts', () => {
 
     expect(await findBodyField()).toHaveDisplayValue('The cable is crushed');
     expect(screen.getByText('1 of 5')).toBeOnTheScreen();
+    expect(screen.queryByText(LOST_PHOTO_TEXT)).toBeNull();
+  });
+});
+
+describe('a photo that was lost with the process', () => {
+  async function restartWithOpenCamera() {
+    const app = await renderComposer();
+    jest.spyOn(app.services.imagePicker, 'takePhoto').mockReturnValue(new Promise(() => {}));
+    await pressButtonAndSync(app, 'Camera');
+    await app.restart();
+    await findBodyField();
+    return app;
+  }
+
+  it('is reported in the reopened draft', async () => {
+    await restartWithOpenCamera();
+
+    expect(screen.getByText(LOST_PHOTO_TEXT)).toBeOnTheScreen();
+  });
+
+  it('is no longer reported once another photo is added', async () => {
+    const app = await restartWithOpenCamera();
+
+    await pressButtonAndSync(app, 'Gallery');
+
+    expect(screen.queryByText(LOST_PHOTO_TEXT)).toBeNull();
+  });
+});
+
+describe('a picker that cannot open', () => {
+  async function pressBlockedCamera() {
+    const app = await renderComposer();
+    jest.spyOn(app.services.imagePicker, 'takePhoto').mockResolvedValue({ status: 'unavailable', uris: [] });
+    await pressButtonAndSync(app, 'Camera');
+    return app;
+  }
+
+  it('is explained', async () => {
+    await pressBlockedCamera();
+
+    expect(screen.getByText(/can't open until Waydesk restarts/)).toBeOnTheScreen();
+  });
+
+  it('offers a restart, which stores the latest text first', async () => {
+    const app = await pressBlockedCamera();
+    const draftsAtRestart = [];
+    jest.spyOn(app.services.appLifecycle, 'restartApp').mockImplementation(async () => {
+      draftsAtRestart.push(await readCommentDraft(app.workspace, { ticketId: TICKET.id }));
+    });
+    await enterBody('The cable is crushed');
+
+    await pressButtonAndSync(app, 'Restart Waydesk');
+
+    expect(draftsAtRestart).toMatchObject([{ body: 'The cable is crushed' }]);
   });
 });
 

@@ -6,11 +6,11 @@ import { Notice } from '@components/molecules/Notice';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { useServices } from '@context/ServicesContext';
 import { useAction } from '@hooks/useAction';
-import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { LIMITS } from '@waydesk/domain';
 import { DraftPhotoTile } from './DraftPhotoTile';
 import { PhotoSourceTile } from './PhotoSourceTile';
+import { PickErrorNotice } from './PickErrorNotice';
 
 const MAX_PHOTO_COUNT = LIMITS.commentPhotoCount.max;
 
@@ -19,15 +19,8 @@ export function DraftPhotos({ draft: { photos }, picking }) {
   const { t } = useTranslation('comments');
   const styles = useStyles(createStyles);
   const { externalLinks } = useServices();
-  const { formatError } = useFormatters();
   const openingSettings = useAction(() => externalLinks.openSettings());
   const { pickError, isPicking, isCameraDenied } = picking;
-
-  function formatPickError() {
-    if (pickError.code === 'too_many_photos') return t('photos.tooMany', { max: MAX_PHOTO_COUNT });
-    if (pickError.code === 'photo_queue_full' || pickError.code === 'storage_failed') return formatError(pickError);
-    return t('photos.pickFailed');
-  }
 
   return (
     <>
@@ -37,7 +30,7 @@ export function DraftPhotos({ draft: { photos }, picking }) {
           isPicking ? t('photos.adding') : t('photos.countOfMax', { number: photos.length, max: MAX_PHOTO_COUNT })
         }
       />
-      {pickError && <Notice type="error" message={formatPickError()} />}
+      {pickError && <PickErrorNotice error={pickError} onRestart={picking.restartApp} />}
       <View style={styles.tiles}>
         {photos.map((photo, index) => (
           <DraftPhotoTile

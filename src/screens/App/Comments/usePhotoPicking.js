@@ -1,21 +1,25 @@
 import { useState } from 'react';
+import { useServices } from '@context/ServicesContext';
 import { useAction } from '@hooks/useAction';
 import { useCameraPermission } from '@hooks/useCameraPermission';
 import { useDraftCommands } from '@hooks/useCommentDraft';
 
-/** Adds and removes the photos of `draft`. `pickError` is why the last photo was refused. */
-export function usePhotoPicking(draft) {
-  const { pickPhotos, removePhoto } = useDraftCommands();
+/** Adds and removes the photos of `draft`. `pickError` is why the last photo was not added. */
+export function usePhotoPicking(draft, { isPhotoLost }) {
+  const { appLifecycle, logger } = useServices();
+  const { saveText, pickPhotos, removePhoto } = useDraftCommands();
   const camera = useCameraPermission();
-  const [pickError, setPickError] = useState(null);
+  const [pickError, setPickError] = useState(isPhotoLost ? { code: 'photo_lost' } : null);
   const picking = useAction(pickFromSource);
   const removal = useAction(removeFromDraft);
+  const restart = useAction(saveAndRestart);
 
   async function pickFromSource(source) {
     setPickError(null);
     try {
       await pickPhotos(draft, source);
     } catch (error) {
+      logger.warn('adding a photo to a draft failed', error);
       setPickError(error);
     }
     await camera.refreshPermission();
@@ -26,9 +30,15 @@ export function usePhotoPicking(draft) {
     await removePhoto(draft, photo);
   }
 
+  async function saveAndRestart() {
+    await saveText(draft, draft);
+    await appLifecycle.restartApp();
+  }
+
   return {
     pickPhotos: picking.run,
     removePhoto: removal.run,
+    restartApp: restart.run,
     isPicking: picking.isRunning,
     isCameraDenied: camera.isDenied,
     pickError,
