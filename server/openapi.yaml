@@ -1151,8 +1151,9 @@ paths:
       tags: [media]
       operationId: uploadMedia
       summary: Upload a photo or signature image
-      description: JPEG or PNG by content, up to 10 MB and 50 megapixels. The image is stored upright, without metadata
-        and at most 4,096 px on its longer edge. A repeated `id` keeps the first image.
+      description:
+        JPEG or PNG by content, up to 10 MB, 50 megapixels and 20,000 px an edge; an interlaced or progressive
+        one up to 300 MB when decoded. The image is stored upright, without metadata and at most 4,096 px on its longer edge. A repeated `id` keeps the first image.
       requestBody:
         required: true
         content:
@@ -2035,7 +2036,8 @@ components:
 
     TimeEntryCreate:
       type: object
-      description: Needs `visitId` or `ticketId`. `billable` defaults to true.
+      description: Needs `visitId` or `ticketId`. `billable` defaults to true. A `start` more than 48 hours after the
+        server's time is refused with `validation_failed`.
       additionalProperties: false
       required: [id, updatedAt, start, minutes]
       properties:
@@ -2050,6 +2052,7 @@ components:
 
     TimeEntryPatch:
       type: object
+      description: A changed `start` has the limit of `TimeEntryCreate`.
       additionalProperties: false
       required: [updatedAt]
       properties:

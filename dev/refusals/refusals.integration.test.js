@@ -5,6 +5,7 @@ import { API_DESCRIPTION } from '../fakes/backend/apiDescription';
 import { readFailureCard } from '../testing/failureTexts';
 import { findFirstFailure, listOfferedActions, recoverFirstFailure } from '../testing/recoverySteps';
 import { setUpServerFixture } from '../testing/serverFixture';
+import { getPastInstant } from '../testing/workSteps';
 import { CAUSES, takeSteps } from './causes';
 import { createDeskRecords } from './deskRecords';
 import { DELIVERED, REFUSALS } from './refusalTable';
@@ -66,6 +67,7 @@ async function buildActionInput({ phone, office, otherTicket }) {
     technicianId: office.id,
     startDate: '2027-06-01',
     endDate: null,
+    start: getPastInstant(45),
   };
   return {
     ticketId: otherTicket.id,

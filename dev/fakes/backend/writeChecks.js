@@ -40,6 +40,8 @@ export function assertCanWrite(tables, write) {
       technician: tables.findRecord('members', record.technicianId),
       ticketCount: countRecords('tickets'),
       visitCount: countRecords('visits'),
+      contractCount: countRecords('contracts'),
+      serverTimeMs: write.clock.now(),
       hasEntries: ENTRY_RESOURCES.flatMap(tables.listRecords).some((entry) => entry.visitId === record.id),
       activeVisit: tables
         .listRecords('visits')

@@ -110,7 +110,11 @@ async function readRelatedRecords(workspace, { kind, resource, record, changes }
   const ticket = await findRecord(workspace, 'tickets', { ...record, ...changes }.ticketId);
   if (resource === 'customers' && kind === 'delete') {
     const countRecords = async (child) => excludeRefused(await listCustomerRecords(workspace, child, record.id)).length;
-    return { ticketCount: await countRecords('tickets'), visitCount: await countRecords('visits') };
+    return {
+      ticketCount: await countRecords('tickets'),
+      visitCount: await countRecords('visits'),
+      contractCount: await countRecords('contracts'),
+    };
   }
   if (resource !== 'visits') return { ticket };
   return {
