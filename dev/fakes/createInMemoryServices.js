@@ -1,12 +1,13 @@
 import axios from 'axios';
-import { createLogger } from '@services/logging/createLogger';
-import { createTrackStorage } from '@services/storage/trackStorage';
+import { createStorageServices } from '@services/storage/createStorageServices';
 import { decodeBase64 } from './base64';
+import { createFakeDiskSpace } from './createFakeDiskSpace';
 import { createFakeFileStorage } from './createFakeFileStorage';
 import { createFakeImagePicker } from './createFakeImagePicker';
 import { createFakeKeyValueStorage } from './createFakeKeyValueStorage';
 import { createFakePushGateway } from './createFakePushGateway';
 import { createFakeTokenStorage } from './createFakeTokenStorage';
+import { createInMemoryLogger } from './createInMemoryLogger';
 import { createManualClock } from './createManualClock';
 import { createMemoryStore } from './createMemoryStore';
 import { createRecordingServices } from './createRecordingServices';
@@ -24,10 +25,16 @@ const PHOTO_BASE64 =
  * Every service as an in-memory stand-in, without a React Native import. `overrides` replaces entries; the default
  * `apiTransport` fails every request. To simulate an app restart, hand the same storage services to a second call.
  */
-export function createInMemoryServices(overrides = {}) {
-  const keyValueStorage = overrides.keyValueStorage ?? createFakeKeyValueStorage(createMemoryStore());
-  const trackStorage = overrides.trackStorage ?? createTrackStorage(keyValueStorage);
-  const clock = overrides.clock ?? createManualClock();
+export function createInMemoryServices({
+  keyValueStorage: keyValueAdapter = createFakeKeyValueStorage(createMemoryStore()),
+  fileStorage: fileAdapter = createInMemoryFileStorage(createMemoryStore()),
+  diskSpace = createFakeDiskSpace(),
+  clock = createManualClock(),
+  logger = createInMemoryLogger(clock),
+  ...overrides
+} = {}) {
+  const storageServices = createStorageServices({ keyValueAdapter, fileAdapter, diskSpace, logger });
+  const trackStorage = overrides.trackStorage ?? storageServices.trackStorage;
   let photoCount = 0;
 
   function createPhotoUri() {
@@ -37,19 +44,12 @@ export function createInMemoryServices(overrides = {}) {
 
   return {
     apiTransport: axios.create({ baseURL: 'http://localhost', adapter: rejectWithNetworkError }),
-    keyValueStorage,
-    trackStorage,
+    ...storageServices,
     tokenStorage: createFakeTokenStorage(createMemoryStore()),
-    fileStorage: createFakeFileStorage({
-      store: createMemoryStore(),
-      createUri: (path) => `memory:///${path}`,
-      readUri: readDataUri,
-    }),
     connectivityService: createFakeConnectivityService(),
     appLifecycle: createFakeAppLifecycle(),
     clock,
-    // The log has a store of its own, so that its writes do not use up a test's injected storage failures.
-    logger: createLogger({ keyValueStorage: createFakeKeyValueStorage(createMemoryStore()), clock }),
+    logger,
     imagePicker: createFakeImagePicker({ settings: createSettingsStore(), createPhotoUri }),
     locationService: createFakeLocationService({ trackStorage }),
     mapArchives: createInMemoryMapArchives(),
@@ -60,6 +60,11 @@ export function createInMemoryServices(overrides = {}) {
     WebView: createFakeWebView(),
     ...overrides,
   };
+}
+
+/** @param {import('./createMemoryStore').Store} store */
+export function createInMemoryFileStorage(store) {
+  return createFakeFileStorage({ store, createUri: (path) => `memory:///${path}`, readUri: readDataUri });
 }
 
 async function rejectWithNetworkError(requestConfig) {

@@ -7,14 +7,14 @@ const DEFAULT_PREFERENCES = { appearance: 'system', language: 'system', distance
 const PreferencesContext = createContext(null);
 
 export function PreferencesProvider({ children }) {
-  const { keyValueStorage } = useServices();
+  const { keyValueStorage, logger } = useServices();
   const [storedPreferences, setStoredPreferences] = useState(null);
   // An async flow can call an `updatePreferences` from an earlier render, so changes are merged into the latest value.
   const latestPreferencesRef = useRef(null);
 
   useEffect(() => {
-    readPreferences(keyValueStorage).then(setStoredPreferences);
-  }, [keyValueStorage]);
+    readPreferences(keyValueStorage, logger).then(setStoredPreferences);
+  }, [keyValueStorage, logger]);
 
   const value = useMemo(() => {
     async function updatePreferences(changes) {

@@ -9,7 +9,7 @@ import { useChangeFormatters } from './useChangeFormatters';
 import { useFormatters } from './useFormatters';
 import { useRecordNavigation } from './useRecordNavigation';
 
-/** Shows assignments and refusals as toasts. They wait while a customer holds the phone to sign. */
+/** Shows assignments, refusals and full storage as toasts. They wait while a customer holds the phone to sign. */
 export function useSyncNotices() {
   const workspace = useWorkspace();
   const navigation = useNavigation();
@@ -72,8 +72,12 @@ function useToastBuilder() {
   return async function buildToast({ type, ticketId, visitId, operation }) {
     if (type === 'ticket_assigned') return buildTicketToast(ticketId);
     if (type === 'visit_assigned') return buildVisitToast(visitId);
-    if (!operation || !isUserWork(operation)) return null;
+    const onPress = () => navigation.navigate('Sync');
+    if (type === 'storage_full') {
+      return { type: 'info', title: t('storageFull.title'), message: t('storageFull.toast'), onPress };
+    }
+    if (!isUserWork(operation)) return null;
     const message = formatChangeTitle(operation, await getChangeSubject(workspace, operation));
-    return { type: 'error', title: t('notice.failed'), message, onPress: () => navigation.navigate('Sync') };
+    return { type: 'error', title: t('notice.failed'), message, onPress };
   };
 }

@@ -28,6 +28,12 @@ export function useLastSyncedAt() {
   return useSyncExternalStore(sync.subscribeToStatus, () => sync.getStatus().lastSyncedAt);
 }
 
+/** Unlike `useSyncStatus`, it renders again only when this flag changes. */
+export function useIsStorageFull() {
+  const { sync } = useWorkspace();
+  return useSyncExternalStore(sync.subscribeToStatus, () => sync.getStatus().isStorageFull);
+}
+
 /** Counts waiting and failed changes, and renders again only when that count changes. */
 export function useUnsentCount() {
   const { sync } = useWorkspace();

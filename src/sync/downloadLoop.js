@@ -23,6 +23,7 @@ export function createDownloadLoop({
 }) {
   const downloadTask = createCoalescedTask(downloadChanges, handleFailure);
   let isClearRequested = false;
+  let isResumeRequested = false;
   let failureCount = 0;
   let retryTimer = null;
   let progress = null;
@@ -33,11 +34,13 @@ export function createDownloadLoop({
   }
 
   async function updateResource(resource, latestChangedAt) {
+    if (cache.isPaused(resource)) return;
     const cursor = cache.getCursor(resource);
     if ((latestChangedAt ?? '') > (cursor ?? '')) {
       const onPage = (recordCount) => setProgress({ resource, recordCount: progress.recordCount + recordCount });
       setProgress({ ...progress, resource });
-      await downloadResource({ apiClient, cache, deskId, resource, canContinue: canSend, onPage });
+      const canContinue = () => canSend() && !cache.isPaused(resource);
+      await downloadResource({ apiClient, cache, deskId, resource, canContinue, onPage });
     } else if (!cache.isComplete(resource)) {
       await cache.saveDownload(resource, { previousCursor: cursor, cursor, hasMore: false });
     }
@@ -53,6 +56,8 @@ export function createDownloadLoop({
     if (!canSend()) return;
     onStart();
     setProgress({ resource: null, recordCount: 0 });
+    const shouldResume = isResumeRequested;
+    isResumeRequested = false;
 
     // The cache is cleared only after the server has answered, so a phone without signal keeps its records.
     const { cacheVersion, cursors } = await fetchChangeCursors(apiClient, deskId);
@@ -62,6 +67,7 @@ export function createDownloadLoop({
       // A first sync can be interrupted, and the edits that follow it offline need the clock offset.
       await saveSyncTime(null);
     }
+    if (shouldResume) await cache.resumeDownloads();
     for (const resource of DOWNLOAD_ORDER) {
       await updateResource(resource, cursors[resource]);
     }
@@ -95,6 +101,11 @@ export function createDownloadLoop({
     isClearRequested = true;
   }
 
+  /** Lets the next run download what was paused because storage was full. */
+  function requestResume() {
+    isResumeRequested = true;
+  }
+
   async function stopLoop() {
     await downloadTask.waitUntilIdle();
     cancelRetry();
@@ -104,6 +115,7 @@ export function createDownloadLoop({
     requestDownload: downloadTask.requestRun,
     restartDownload,
     requestClear,
+    requestResume,
     stopLoop,
     waitUntilIdle: downloadTask.waitUntilIdle,
     isRunning: downloadTask.isRunning,

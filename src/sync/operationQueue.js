@@ -6,8 +6,8 @@ import { dependsOn, listHeldOperations } from './operationDependencies';
 const INITIAL_DELIVERY_STATE = { attempts: 0, lastError: null, isFailed: false, uploadedKeys: [] };
 
 /** Opens one user's unsent operations for one desk. An operation is listed only once it is stored. */
-export async function openOperationQueue(keyValueStorage, scope) {
-  const operationStorage = createOperationStorage(keyValueStorage, scope);
+export async function openOperationQueue(keyValueStorage, scope, logger) {
+  const operationStorage = createOperationStorage(keyValueStorage, scope, logger);
   const runExclusive = pLimit(1);
   const changes = createEmitter();
   const stored = await operationStorage.loadOperations();

@@ -1,3 +1,4 @@
+import { createInMemoryLogger } from '../../dev/fakes/createInMemoryLogger';
 import { corruptValues, createInterruptibleStorage } from '../../dev/testing/interruptibleStorage';
 import { buildOperation } from '../../dev/testing/operationFactories';
 import { openOperationQueue } from './operationQueue';
@@ -6,9 +7,10 @@ const SCOPE = { userId: 'user', deskId: 'desk' };
 
 async function openQueue(...ids) {
   const storage = createInterruptibleStorage();
-  const queue = await openOperationQueue(storage, SCOPE);
+  const reopenQueue = () => openOperationQueue(storage, SCOPE, createInMemoryLogger());
+  const queue = await reopenQueue();
   for (const id of ids) await queue.enqueueOperations(buildOperations(id));
-  return { storage, queue, reopenQueue: () => openOperationQueue(storage, SCOPE) };
+  return { storage, queue, reopenQueue };
 }
 
 function buildOperations(...ids) {

@@ -9,7 +9,7 @@ const POLL_INTERVAL_MS = 60_000;
 
 /**
  * @typedef {{ type: 'ticket_assigned', ticketId: string } | { type: 'visit_assigned', visitId: string }
- *   | { type: 'operation_failed', operation: object }} SyncNotice
+ *   | { type: 'operation_failed', operation: object } | { type: 'storage_full' }} SyncNotice
  */
 
 /** Decides when the upload and download loops run. It starts stopped. */
@@ -21,6 +21,7 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
   let pollTimer = null;
   let lastError = null;
   let status = null;
+  let wasStorageFull = cache.getState().isStorageFull;
   let refusalsBeforeDownload = [];
 
   const loopOptions = { clock, logger, canSend, onProgress: publishStatus, onError: handleError };
@@ -50,7 +51,7 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
   });
 
   queue.subscribe(publishStatus);
-  cache.subscribeToChanges(publishStatus);
+  cache.subscribeToChanges(handleCacheChange);
 
   function canSend() {
     return subscriptions !== null && connectivityService.isOnline();
@@ -59,6 +60,13 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
   function publishStatus() {
     status = null;
     statusChanges.emit();
+  }
+
+  function handleCacheChange() {
+    const { isStorageFull } = cache.getState();
+    if (isStorageFull && !wasStorageFull) notices.emit({ type: 'storage_full' });
+    wasStorageFull = isStorageFull;
+    publishStatus();
   }
 
   function setLastError(error) {
@@ -132,9 +140,10 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
     return downloads.restartDownload();
   }
 
-  /** Retries everything at once. Resolves after the download; a failure is reported in the status. */
+  /** Retries everything at once, on the user's request. Resolves after the download; a failure is reported in the status. */
   async function syncNow() {
     if (!connectivityService.isOnline()) await connectivityService.checkConnection();
+    if (canSend()) downloads.requestResume();
     await restartLoops();
   }
 

@@ -1,3 +1,4 @@
+import { StorageError } from '@services/storage/storageError';
 import { RESOURCES } from '@waydesk/domain';
 import { ESSENTIAL_RESOURCES } from './downloadLoop';
 import { isUserWork } from './operation';
@@ -9,7 +10,8 @@ import { isUserWork } from './operation';
  * @property {number} failedCount
  * @property {number} unreadableCount stored operations that could not be parsed
  * @property {string|null} lastSyncedAt
- * @property {Error|null} lastError why the last sync stopped; null after a successful download
+ * @property {Error|null} lastError why the last sync stopped; null after a complete download
+ * @property {boolean} isStorageFull downloaded data was deleted or is not downloaded, until `syncNow` finds room
  * @property {boolean} hasEssentialData members, customers, visits and tickets have been downloaded
  * @property {boolean} isFirstSyncComplete
  * @property {number} firstSyncFraction from 0 to 1, by resources
@@ -17,18 +19,21 @@ import { isUserWork } from './operation';
  * @property {{ operationId: string, fraction: number }|null} fileProgress the file that is being uploaded
  */
 
+const PAUSED_DOWNLOAD_ERROR = new StorageError('downloads are paused because storage is full');
+
 /** @returns {SyncStatus} */
 export function buildSyncStatus({ queue, cache, isOnline, lastError, downloadProgress, fileProgress }) {
   const operations = queue.listOperations().filter(isUserWork);
   const failedCount = operations.filter(({ isFailed }) => isFailed).length;
-  const { lastSyncedAt, completeResources } = cache.getState();
+  const { lastSyncedAt, completeResources, isStorageFull, pausedResources } = cache.getState();
   return {
     isOnline,
     waitingCount: operations.length - failedCount,
     failedCount,
     unreadableCount: queue.unreadableCount,
     lastSyncedAt,
-    lastError,
+    lastError: lastError ?? (pausedResources.length > 0 ? PAUSED_DOWNLOAD_ERROR : null),
+    isStorageFull,
     hasEssentialData: ESSENTIAL_RESOURCES.every(cache.isComplete),
     isFirstSyncComplete: RESOURCES.every(cache.isComplete),
     firstSyncFraction: completeResources.length / RESOURCES.length,

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
-import { openRecordCache, removeAllRecordCaches } from '@services/storage/recordCache';
-import { createMediaCache, MEDIA_DIRECTORY } from './mediaCache';
+import { MEDIA_DIRECTORY } from '@services/storage/mediaDirectory';
+import { removeAllRecordCaches } from '@services/storage/recordCache';
+import { createMediaCache } from './mediaCache';
 import { openOperationQueue } from './operationQueue';
 import { deleteOrphanedFiles } from './outboxCleanup';
 import { createRecordStore } from './recordStore';
@@ -10,10 +11,10 @@ import { createSyncEngine } from './syncEngine';
 
 /** Opens everything that one user has on one desk. It needs no network, and sync is not started. */
 export async function openWorkspace({ services, apiClient, user, desk }) {
-  const { keyValueStorage, fileStorage, clock, logger } = services;
+  const { keyValueStorage, fileStorage, cacheEviction, clock, logger } = services;
   const scope = { userId: user.id, deskId: desk.id };
   const [cache, queue] = await Promise.all([
-    openRecordCache(keyValueStorage, scope, logger),
+    cacheEviction.openCache(scope),
     openOperationQueue(keyValueStorage, scope, logger),
   ]);
   const media = createMediaCache({ apiClient, fileStorage, queue, ...scope });

@@ -3,10 +3,11 @@ import { buildClientHeaders } from '@services/api/clientHeaders';
 import { createPushGateway } from '@services/device/createPushGateway';
 import { createSystemClock } from '@services/device/createSystemClock';
 import { createLogger } from '@services/logging/createLogger';
-import { createTrackStorage } from '@services/storage/trackStorage';
+import { createStorageServices } from '@services/storage/createStorageServices';
 import packageJson from '../../../package.json';
 import { blockTransportWhileOffline } from '../blockTransportWhileOffline';
 import { createBrowserMapArchives } from '../browserMapArchives';
+import { createFakeDiskSpace } from '../createFakeDiskSpace';
 import { createFakeFileStorage } from '../createFakeFileStorage';
 import { createFakeImagePicker } from '../createFakeImagePicker';
 import { createFakeKeyValueStorage } from '../createFakeKeyValueStorage';
@@ -24,12 +25,22 @@ import { InputDateTimePicker } from './InputDateTimePicker';
 
 /** The services of the browser preview: stand-ins that persist across a reload, talking to the real server. */
 export function createBrowserServices({ apiUrl, settings }) {
-  const keyValueStorage = createFakeKeyValueStorage(createIndexedDbStore('waydesk-storage'));
+  const keyValueAdapter = createFakeKeyValueStorage(createIndexedDbStore('waydesk-storage'));
   const appInfo = { version: packageJson.version, platform: 'preview', osVersion: '' };
   const clientHeaders = buildClientHeaders(appInfo);
   const clock = createAdjustableClock(settings);
-  const logger = createLogger({ keyValueStorage, clock });
-  const trackStorage = createTrackStorage(keyValueStorage, logger);
+  const logger = createLogger({ keyValueStorage: keyValueAdapter, clock });
+  const storageServices = createStorageServices({
+    keyValueAdapter,
+    fileAdapter: createFakeFileStorage({
+      store: createIndexedDbStore('waydesk-files'),
+      createUri: (_path, bytes) => URL.createObjectURL(new Blob([bytes])),
+      readUri: async (uri) => new Uint8Array(await (await window.fetch(uri)).arrayBuffer()),
+    }),
+    diskSpace: createFakeDiskSpace(),
+    logger,
+  });
+  const { trackStorage } = storageServices;
   const connectivityService = createBrowserConnectivityService(settings);
   const appLifecycle = createFakeAppLifecycle();
   document.addEventListener('visibilitychange', () => appLifecycle.setActive(!document.hidden));
@@ -48,14 +59,8 @@ export function createBrowserServices({ apiUrl, settings }) {
       axios.create({ baseURL: apiUrl, headers: clientHeaders }),
       connectivityService,
     ),
-    keyValueStorage,
-    trackStorage,
+    ...storageServices,
     tokenStorage: createFakeTokenStorage(createIndexedDbStore('waydesk-tokens')),
-    fileStorage: createFakeFileStorage({
-      store: createIndexedDbStore('waydesk-files'),
-      createUri: (_path, bytes) => URL.createObjectURL(new Blob([bytes])),
-      readUri: async (uri) => new Uint8Array(await (await window.fetch(uri)).arrayBuffer()),
-    }),
     connectivityService,
     appLifecycle,
     clock,

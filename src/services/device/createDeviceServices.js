@@ -8,9 +8,10 @@ import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { buildClientHeaders } from '../api/clientHeaders';
 import { createLogger } from '../logging/createLogger';
-import { createTrackStorage } from '../storage/trackStorage';
+import { createStorageServices } from '../storage/createStorageServices';
 import { createAppLifecycle } from './createAppLifecycle';
 import { createConnectivityService } from './createConnectivityService';
+import { createDiskSpace } from './createDiskSpace';
 import { createDocumentSharing } from './createDocumentSharing';
 import { createExternalLinks } from './createExternalLinks';
 import { createFileStorage } from './createFileStorage';
@@ -36,15 +37,18 @@ export function createDeviceServices(serverUrl) {
   const clientHeaders = buildClientHeaders(appInfo);
   const clock = createSystemClock();
   const logger = createLogger({ keyValueStorage: AsyncStorage, clock });
-  const trackStorage = createTrackStorage(AsyncStorage, logger);
-  defineLocationTask(trackStorage, logger);
+  const storageServices = createStorageServices({
+    keyValueAdapter: AsyncStorage,
+    fileAdapter: createFileStorage(),
+    diskSpace: createDiskSpace(),
+    logger,
+  });
+  defineLocationTask(storageServices.trackStorage, logger);
 
   return {
     apiTransport: axios.create({ baseURL: apiUrl, headers: clientHeaders }),
-    keyValueStorage: AsyncStorage,
-    trackStorage,
+    ...storageServices,
     tokenStorage: createTokenStorage(),
-    fileStorage: createFileStorage(),
     connectivityService: createConnectivityService({ apiUrl, clientHeaders, logger }),
     appLifecycle: createAppLifecycle(),
     clock,

@@ -1,4 +1,4 @@
-import { createInMemoryServices } from '../../../dev/fakes/createInMemoryServices';
+import { createInMemoryLogger } from '../../../dev/fakes/createInMemoryLogger';
 import { createManualClock } from '../../../dev/fakes/createManualClock';
 import { createPushGateway } from './createPushGateway';
 
@@ -33,7 +33,7 @@ async function registerGateway({ status = 200, isReachable = true } = {}) {
     return { ok: status === 200, body: { getReader: () => connection } };
   }
 
-  const { logger } = createInMemoryServices();
+  const logger = createInMemoryLogger();
   const clientHeaders = { 'App-Version': '1.2.3' };
   const gateway = createPushGateway({ apiUrl: 'https://desk.test', clientHeaders, fetch, clock, logger });
   gateway.onMessage((message) => messages.push(message));

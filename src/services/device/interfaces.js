@@ -8,6 +8,8 @@
  * @property {ReturnType<import('../storage/trackStorage').createTrackStorage>} trackStorage
  * @property {TokenStorage} tokenStorage
  * @property {FileStorage} fileStorage
+ * @property {DiskSpace} diskSpace
+ * @property {ReturnType<import('../storage/cacheEviction').createCacheEviction>} cacheEviction
  * @property {ConnectivityService} connectivityService
  * @property {AppLifecycle} appLifecycle
  * @property {Clock} clock
@@ -57,6 +59,11 @@
  * @property {(directory: string) => Promise<void>} deleteDirectory Recursive; resolves if the directory is absent.
  * @property {(path: string, mimeType: string) => Promise<unknown>} createUploadPart
  *   A value for `FormData.append`. Rejects if the file is absent.
+ */
+
+/**
+ * @typedef {object} DiskSpace
+ * @property {() => number} getAvailableBytes On the app's volume; Infinity if unknown.
  */
 
 /**

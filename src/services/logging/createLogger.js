@@ -20,13 +20,19 @@ const MAX_ENTRY_COUNT = 100;
  * @returns {import('../device/interfaces').Logger}
  */
 export function createLogger({ keyValueStorage, clock }) {
-  const jsonStorage = createJsonStorage(keyValueStorage);
+  const logger = {
+    info: (message, error) => writeEntry('info', message, error),
+    warn: (message, error) => writeEntry('warn', message, error),
+    error: (message, error) => writeEntry('error', message, error),
+    readEntries,
+  };
+  const jsonStorage = createJsonStorage(keyValueStorage, logger);
   const runExclusive = pLimit(1);
   let entries = [];
   let isLoaded = false;
 
   function addEntry(level, message, error) {
-    const time = new Date(clock.now()).toISOString();
+    const time = new Date(clock.now()).toJSON();
     const description = error === undefined ? {} : { error: describeError(error) };
     entries = mergeEntries([...entries, { level, message, ...description, count: 1, firstAt: time, lastAt: time }]);
   }
@@ -62,12 +68,7 @@ export function createLogger({ keyValueStorage, clock }) {
     return entries;
   }
 
-  return {
-    info: (message, error) => writeEntry('info', message, error),
-    warn: (message, error) => writeEntry('warn', message, error),
-    error: (message, error) => writeEntry('error', message, error),
-    readEntries,
-  };
+  return logger;
 }
 
 function mergeEntries(entries) {

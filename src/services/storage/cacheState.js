@@ -7,6 +7,8 @@ import pLimit from 'p-limit';
  * @property {string[]} completeResources the resources that have been downloaded to the end at least once
  * @property {string|null} lastSyncedAt
  * @property {number} clockOffsetMs the server's time minus the phone's, as last measured
+ * @property {boolean} isStorageFull a write has found storage full, and downloads have not been resumed since
+ * @property {string[]} pausedResources the resources that are not downloaded for that reason
  */
 
 export const EMPTY_CACHE_STATE = {
@@ -15,13 +17,15 @@ export const EMPTY_CACHE_STATE = {
   completeResources: [],
   lastSyncedAt: null,
   clockOffsetMs: 0,
+  isStorageFull: false,
+  pausedResources: [],
 };
 
 /** Loads the record cache's bookkeeping, which is one stored value. */
-export async function openCacheState({ jsonStorage, key }) {
+export async function openCacheState({ jsonStorage, key, logger }) {
   const runExclusive = pLimit(1);
   const [result] = await jsonStorage.readValues([key]);
-  let state = result.value ?? EMPTY_CACHE_STATE;
+  let state = { ...EMPTY_CACHE_STATE, ...result.value };
 
   /** @returns {CacheState} */
   function getState() {
@@ -37,5 +41,26 @@ export async function openCacheState({ jsonStorage, key }) {
     });
   }
 
-  return { getState, updateState };
+  /** Changes the state in memory even if storage has no room for it. The next update then stores it. */
+  function forceState(getChanges, beforeWrite) {
+    return runExclusive(async () => {
+      state = { ...state, ...getChanges(state) };
+      await beforeWrite?.();
+      try {
+        await jsonStorage.writeValue(key, state);
+      } catch (error) {
+        logger.warn('cache state write failed', error);
+      }
+    });
+  }
+
+  return { getState, updateState, forceState, removeStoredState: () => jsonStorage.removeValues([key]) };
+}
+
+/** @returns {Partial<CacheState>} the changes after which `resource` is downloaded from its start */
+export function getCursorResetChanges({ cursors, completeResources }, resource) {
+  return {
+    cursors: { ...cursors, [resource]: null },
+    completeResources: completeResources.filter((name) => name !== resource),
+  };
 }

@@ -12,8 +12,8 @@ const FORMAT_VERSION = 1;
  */
 
 /** Stores one user's comment drafts on one desk: at most one for each ticket or visit. */
-export function createCommentDraftStorage(keyValueStorage, { userId, deskId }) {
-  const jsonStorage = createJsonStorage(keyValueStorage);
+export function createCommentDraftStorage(keyValueStorage, { userId, deskId }, logger) {
+  const jsonStorage = createJsonStorage(keyValueStorage, logger);
   const keyPrefix = `comment-draft:${userId}:${deskId}:`;
   const pickerKey = `${keyPrefix}picker`;
 

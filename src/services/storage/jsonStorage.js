@@ -14,7 +14,7 @@ const MIN_VALUE_LENGTH = 1_025;
  * A long value is written as chunks, and then its key is set to `#<generation>.<chunkCount>`. The generation
  * alternates between 0 and 1, so an interrupted write leaves the previous value whole.
  */
-export function createJsonStorage(keyValueStorage) {
+export function createJsonStorage(keyValueStorage, logger) {
   async function readTexts(keys) {
     const texts = [];
     for (const batch of splitIntoBatches(keys, MAX_BATCH_KEY_COUNT)) {
@@ -34,7 +34,11 @@ export function createJsonStorage(keyValueStorage) {
   /** @returns {Promise<PromiseSettledResult<unknown>[]>} per key: its value, null if absent, or why it is unreadable */
   async function readValues(keys) {
     const texts = await readTexts(keys);
-    return Promise.allSettled(keys.map((key, index) => decodeValue(key, texts[index])));
+    const results = await Promise.allSettled(keys.map((key, index) => decodeValue(key, texts[index])));
+    for (const { status, reason } of results) {
+      if (status === 'rejected') logger.error('stored value is unreadable', reason);
+    }
+    return results;
   }
 
   async function readValue(key) {
@@ -48,9 +52,12 @@ export function createJsonStorage(keyValueStorage) {
     const header = `${CHUNK_MARKER}${generation}.${chunks.length}`;
     await keyValueStorage.multiSet(getChunkKeys(key, header).map((chunkKey, index) => [chunkKey, chunks[index]]));
     await keyValueStorage.setItem(key, header.padEnd(MIN_VALUE_LENGTH));
-    // The value is stored by now, so a failed clean-up is not a failed write. The next rewrite reuses those keys.
-    if (isChunkHeader(previousHeader)) {
-      await Promise.allSettled([keyValueStorage.multiRemove(getChunkKeys(key, previousHeader))]);
+    if (!isChunkHeader(previousHeader)) return;
+    try {
+      await keyValueStorage.multiRemove(getChunkKeys(key, previousHeader));
+    } catch (error) {
+      // The value is stored by now, and the next rewrite reuses these keys.
+      logger.warn('removing replaced chunks failed', error);
     }
   }
 

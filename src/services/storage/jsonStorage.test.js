@@ -1,3 +1,4 @@
+import { createInMemoryLogger } from '../../../dev/fakes/createInMemoryLogger';
 import { createInterruptibleStorage } from '../../../dev/testing/interruptibleStorage';
 import { createJsonStorage } from './jsonStorage';
 
@@ -5,7 +6,8 @@ const LONG_TEXT = 'a'.repeat(400_000);
 
 function createStorages() {
   const keyValueStorage = createInterruptibleStorage();
-  return { keyValueStorage, jsonStorage: createJsonStorage(keyValueStorage) };
+  const logger = createInMemoryLogger();
+  return { keyValueStorage, logger, jsonStorage: createJsonStorage(keyValueStorage, logger) };
 }
 
 async function listStoredTexts(keyValueStorage) {
@@ -87,4 +89,15 @@ it('reports a value with a missing chunk as unreadable, and reads the others', a
   await keyValueStorage.removeItem('long#0.1');
 
   expect(await jsonStorage.readValues(['long', 'short'])).toMatchObject([{ status: 'rejected' }, { value: 1 }]);
+});
+
+it('logs an unreadable value without its content', async () => {
+  const { keyValueStorage, jsonStorage, logger } = createStorages();
+  await keyValueStorage.setItem('key', 'Harbor Dental');
+
+  await jsonStorage.readValues(['key']);
+
+  const entries = await logger.readEntries();
+  expect(entries).toMatchObject([{ message: 'stored value is unreadable', error: { name: 'SyntaxError' } }]);
+  expect(JSON.stringify(entries)).not.toContain('Harbor');
 });

@@ -9,8 +9,8 @@ const FORMAT_VERSION = 1;
  * A change to several operations is first stored as one journal value, which makes it atomic. The journal is spread
  * over the operations' keys before the next change. Calls must not overlap.
  */
-export function createOperationStorage(keyValueStorage, { userId, deskId }) {
-  const jsonStorage = createJsonStorage(keyValueStorage);
+export function createOperationStorage(keyValueStorage, { userId, deskId }, logger) {
+  const jsonStorage = createJsonStorage(keyValueStorage, logger);
   const operationPrefix = `operation:${userId}:${deskId}:`;
   const statePrefix = `operation-state:${userId}:${deskId}:`;
   const journalKey = `operation-journal:${userId}:${deskId}`;
@@ -45,15 +45,19 @@ export function createOperationStorage(keyValueStorage, { userId, deskId }) {
     try {
       await jsonStorage.writeValue(key, value);
     } catch (error) {
-      await Promise.allSettled([jsonStorage.removeValues([key])]);
+      await jsonStorage.removeValues([key]).catch((removalError) => logger.error('rollback failed', removalError));
       throw error;
     }
   }
 
   async function removeOperations(ids) {
     await jsonStorage.removeValues(ids.map((id) => operationPrefix + id));
-    // The operations are gone by now, so a failed clean-up is not a failed removal.
-    await Promise.allSettled([jsonStorage.removeValues(ids.map((id) => statePrefix + id))]);
+    try {
+      await jsonStorage.removeValues(ids.map((id) => statePrefix + id));
+    } catch (error) {
+      // The operations are gone by now, so this is not a failed removal.
+      logger.warn('removing delivery states failed', error);
+    }
   }
 
   async function applyJournal() {

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { indexById } from '@calculations/indexById';
 import { splitIntoBatches } from './jsonStorage';
-import { isChildResource } from './partitioning';
+import { isChildResource, listPartitionIndexes } from './partitioning';
 
 // Reads can run between two batches, so a screen does not wait for a whole download to be stored.
 const BATCH_PARTITION_COUNT = 32;
@@ -14,8 +14,12 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
   const runExclusive = pLimit(1);
   const loadedPartitions = new Map();
 
+  function getResourcePrefix(resource) {
+    return `${keyPrefix}${resource}:`;
+  }
+
   function getKeys(resource, indexes) {
-    return indexes.map((index) => `${keyPrefix}${resource}:${index}`);
+    return indexes.map((index) => getResourcePrefix(resource) + index);
   }
 
   async function loadPartitions(resource, keys) {
@@ -66,6 +70,22 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
     }
   }
 
+  async function hasStoredPartitions(resource) {
+    return (await jsonStorage.listKeys(getResourcePrefix(resource))).length > 0;
+  }
+
+  /** Leaves the partitions that are in memory. */
+  function removeStoredPartitions(resource) {
+    return jsonStorage.removeByPrefix(getResourcePrefix(resource));
+  }
+
+  function removePartitions(resource) {
+    return runExclusive(async () => {
+      getKeys(resource, listPartitionIndexes(resource)).forEach((key) => loadedPartitions.delete(key));
+      await removeStoredPartitions(resource);
+    });
+  }
+
   function removeAllPartitions() {
     return runExclusive(async () => {
       loadedPartitions.clear();
@@ -73,7 +93,15 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
     });
   }
 
-  return { readPartitions, peekPartition, updatePartitions, removeAllPartitions };
+  return {
+    readPartitions,
+    peekPartition,
+    updatePartitions,
+    hasStoredPartitions,
+    removeStoredPartitions,
+    removePartitions,
+    removeAllPartitions,
+  };
 }
 
 function isReadable(result) {

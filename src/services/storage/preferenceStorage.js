@@ -10,11 +10,12 @@ const PREFERENCES_KEY = 'preferences';
  */
 
 /** @returns {Promise<Preferences>} Only the preferences that the user has set. */
-export async function readPreferences(keyValueStorage) {
+export async function readPreferences(keyValueStorage, logger) {
   try {
     return JSON.parse(await keyValueStorage.getItem(PREFERENCES_KEY)) ?? {};
-  } catch {
+  } catch (error) {
     // Unreadable preferences must not block the launch; the defaults apply.
+    logger.warn('reading preferences failed', error);
     return {};
   }
 }

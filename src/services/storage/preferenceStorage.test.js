@@ -1,3 +1,4 @@
+import { createInMemoryLogger } from '../../../dev/fakes/createInMemoryLogger';
 import { createInMemoryServices } from '../../../dev/fakes/createInMemoryServices';
 import { readPreferences, writePreferences } from './preferenceStorage';
 
@@ -14,5 +15,5 @@ it('returns no preferences when the stored value is not JSON', async () => {
 
   await keyValueStorage.setItem('preferences', '{"appear');
 
-  expect(await readPreferences(keyValueStorage)).toEqual({});
+  expect(await readPreferences(keyValueStorage, createInMemoryLogger())).toEqual({});
 });

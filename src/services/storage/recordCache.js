@@ -1,12 +1,13 @@
 import pLimit from 'p-limit';
 import { RESOURCES } from '@waydesk/domain';
 import { createEmitter } from '../emitter';
-import { EMPTY_CACHE_STATE, openCacheState } from './cacheState';
+import { EMPTY_CACHE_STATE, getCursorResetChanges, openCacheState } from './cacheState';
+import { createDownloadPauses } from './downloadPauses';
 import { createJsonStorage } from './jsonStorage';
 import { getParentId, getPartitionId, getPartitionIndex, listPartitionIndexes } from './partitioning';
 import { createPartitionStore } from './partitionStore';
 
-const CACHE_KEY_PREFIX = 'cache:';
+export const CACHE_KEY_PREFIX = 'cache:';
 const CACHE_FORMAT_VERSION = 1;
 
 /**
@@ -17,10 +18,11 @@ const CACHE_FORMAT_VERSION = 1;
  */
 
 /** Opens the server's records as last seen by one user on one desk. It holds nothing that is unsent. */
-export async function openRecordCache(keyValueStorage, { userId, deskId }) {
-  const jsonStorage = createJsonStorage(keyValueStorage);
+export async function openRecordCache(keyValueStorage, { userId, deskId }, logger) {
+  const jsonStorage = createJsonStorage(keyValueStorage, logger);
   const keyPrefix = `${CACHE_KEY_PREFIX}v${CACHE_FORMAT_VERSION}:${userId}:${deskId}:`;
-  const { getState, updateState } = await openCacheState({ jsonStorage, key: `${keyPrefix}state` });
+  const cacheState = await openCacheState({ jsonStorage, key: `${keyPrefix}state`, logger });
+  const { getState, updateState } = cacheState;
   const partitions = createPartitionStore({
     jsonStorage,
     keyPrefix: `${keyPrefix}records:`,
@@ -28,6 +30,7 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }) {
   });
   const changes = createEmitter();
   const cursorResets = createEmitter();
+  const pauses = createDownloadPauses({ cacheState, partitions, onChange: changes.emit });
   // A response is compared with the cursor, so it must not be stored between a download's records and its cursor.
   const runExclusive = pLimit(1);
 
@@ -99,6 +102,7 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }) {
 
   /** Stores the changes that were downloaded from `previousCursor` up to `cursor`. */
   async function saveDownload(resource, { previousCursor, cursor, hasMore, ...resourceChanges }) {
+    if (pauses.isPaused(resource)) return;
     await writeChanges(resource, resourceChanges);
     // iOS multiSet is not atomic, so the cursor is written after the records.
     await updateState(({ cursors, completeResources }) => {
@@ -113,10 +117,7 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }) {
   }
 
   async function resetCursor(resource) {
-    await updateState(({ cursors, completeResources }) => ({
-      cursors: { ...cursors, [resource]: null },
-      completeResources: completeResources.filter((name) => name !== resource),
-    }));
+    await updateState((state) => getCursorResetChanges(state, resource));
     cursorResets.emit(resource);
   }
 
@@ -145,6 +146,11 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }) {
     saveDownload: (resource, download) => runExclusive(saveDownload, resource, download),
     clearRecords: (cacheVersion) => runExclusive(clearRecords, cacheVersion),
     saveSyncTime,
+    isPaused: pauses.isPaused,
+    markStorageFull: pauses.markStorageFull,
+    pauseResource: pauses.pauseResource,
+    evictResource: (resource) => runExclusive(pauses.evictResource, resource),
+    resumeDownloads: () => runExclusive(pauses.resumeDownloads),
     /** Removes the caches of earlier formats, users and desks. */
     removeOtherCaches: () => jsonStorage.removeByPrefix(CACHE_KEY_PREFIX, { exceptPrefix: keyPrefix }),
     subscribeToChanges: changes.subscribe,
@@ -152,8 +158,8 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }) {
   };
 }
 
-export function removeAllRecordCaches(keyValueStorage) {
-  return createJsonStorage(keyValueStorage).removeByPrefix(CACHE_KEY_PREFIX);
+export function removeAllRecordCaches(keyValueStorage, logger) {
+  return createJsonStorage(keyValueStorage, logger).removeByPrefix(CACHE_KEY_PREFIX);
 }
 
 function listPartitionRecords(partitions) {

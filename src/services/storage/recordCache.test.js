@@ -1,3 +1,4 @@
+import { createInMemoryLogger } from '../../../dev/fakes/createInMemoryLogger';
 import { corruptValues, createInterruptibleStorage } from '../../../dev/testing/interruptibleStorage';
 import { buildComment, buildCustomer, buildTicket } from '../../../dev/testing/recordFactories';
 import { openRecordCache } from './recordCache';
@@ -9,7 +10,8 @@ const THIRD = '2027-01-12T09:00:03.000Z';
 
 async function openCache() {
   const storage = createInterruptibleStorage();
-  return { storage, cache: await openRecordCache(storage, SCOPE), reopenCache: () => openRecordCache(storage, SCOPE) };
+  const reopenCache = () => openRecordCache(storage, SCOPE, createInMemoryLogger());
+  return { storage, cache: await reopenCache(), reopenCache };
 }
 
 function saveDownload(cache, resource, { cursor = FIRST, hasMore = false, deletedIds = [], ...changes }) {

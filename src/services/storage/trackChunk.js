@@ -7,11 +7,12 @@ export function encodeTrackChunk(points) {
 }
 
 /** Returns no points for an unreadable chunk: the rest of the track still counts, and the gap is reported. */
-export function decodeTrackChunk(value) {
+export function decodeTrackChunk(value, logger) {
   try {
     const { rows } = JSON.parse(value);
     return rows.map(([lat, lng, accuracyM, timeMs]) => ({ lat, lng, accuracyM, ts: new Date(timeMs).toISOString() }));
-  } catch {
+  } catch (error) {
+    logger.error('track chunk is unreadable', error);
     return [];
   }
 }

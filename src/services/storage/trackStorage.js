@@ -19,7 +19,7 @@ function getTrackPrefix(trackId) {
  * Stores GPS points in chunks, so that a new point rewrites only the last chunk. The background task and
  * the app share one instance, which runs their calls one at a time.
  */
-export function createTrackStorage(keyValueStorage) {
+export function createTrackStorage(keyValueStorage, logger) {
   const runExclusive = pLimit(1);
   const appendedBatches = createEmitter();
   let openChunk = null;
@@ -70,7 +70,7 @@ export function createTrackStorage(keyValueStorage) {
     const currentChunk = openChunk?.prefix === prefix ? openChunk : null;
     const indexes = (await listChunkIndexes(prefix)).filter((index) => index !== currentChunk?.index);
     const entries = indexes.length > 0 ? await keyValueStorage.multiGet(indexes.map((index) => prefix + index)) : [];
-    return entries.flatMap(([, value]) => decodeTrackChunk(value)).concat(currentChunk?.points ?? []);
+    return entries.flatMap(([, value]) => decodeTrackChunk(value, logger)).concat(currentChunk?.points ?? []);
   }
 
   async function copyTrack(sourceId, targetId) {

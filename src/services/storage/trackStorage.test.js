@@ -1,4 +1,5 @@
 import { createFakeKeyValueStorage } from '../../../dev/fakes/createFakeKeyValueStorage';
+import { createInMemoryLogger } from '../../../dev/fakes/createInMemoryLogger';
 import { createMemoryStore } from '../../../dev/fakes/createMemoryStore';
 import { buildDrive } from '../../../dev/testing/trackFactories';
 import { createTrackStorage } from './trackStorage';
@@ -7,12 +8,12 @@ const TRACK_ID = { userId: 'user-1', deskId: 'desk-1', visitId: 'visit-1' };
 
 async function createActiveStorage() {
   const keyValueStorage = createFakeKeyValueStorage(createMemoryStore());
-  const trackStorage = createTrackStorage(keyValueStorage);
+  const trackStorage = createTrackStorage(keyValueStorage, createInMemoryLogger());
   await trackStorage.setActiveTrack(TRACK_ID);
   return {
     keyValueStorage,
     trackStorage,
-    readAfterRestart: () => createTrackStorage(keyValueStorage).readPoints(TRACK_ID),
+    readAfterRestart: () => createTrackStorage(keyValueStorage, createInMemoryLogger()).readPoints(TRACK_ID),
   };
 }
 

@@ -12,8 +12,8 @@ const KEY_PREFIX = 'unsent-work:';
  * @property {{ id: string, startedAt: string, mileageKm: number }|null} drive a drive that had not ended; `id` is the visit's
  */
 
-export function createUnsentWorkStorage(keyValueStorage, userId) {
-  const jsonStorage = createJsonStorage(keyValueStorage);
+export function createUnsentWorkStorage(keyValueStorage, userId, logger) {
+  const jsonStorage = createJsonStorage(keyValueStorage, logger);
   const keyPrefix = `${KEY_PREFIX}${userId}:`;
 
   /** @returns {Promise<UnsentWorkLabels[]>} the readable labels of every desk */
@@ -35,8 +35,8 @@ export function createUnsentWorkStorage(keyValueStorage, userId) {
 }
 
 /** @returns {Promise<{ userId: string, deskId: string }[]>} every scope in which `email` has left unsent work */
-export async function listScopesOfEmail(keyValueStorage, email) {
-  const jsonStorage = createJsonStorage(keyValueStorage);
+export async function listScopesOfEmail(keyValueStorage, email, logger) {
+  const jsonStorage = createJsonStorage(keyValueStorage, logger);
   const keys = await jsonStorage.listKeys(KEY_PREFIX);
   const results = await jsonStorage.readValues(keys);
   return keys

@@ -10,7 +10,7 @@ import { useDesksWithUnsentWork } from '@hooks/useUnsentWork';
 
 export function SyncRow({ onPress }) {
   const { t } = useTranslation('more');
-  const { waitingCount, failedCount, unreadableCount, isFirstSyncComplete } = useSyncStatus();
+  const { waitingCount, failedCount, unreadableCount, isFirstSyncComplete, isStorageFull } = useSyncStatus();
   const decisionCount = useOrphanedDrafts().length + useOpenConflicts().length + useDesksWithUnsentWork().length;
   const problemCount = failedCount + unreadableCount + decisionCount;
   const unsentCount = waitingCount + problemCount;
@@ -18,6 +18,7 @@ export function SyncRow({ onPress }) {
   function getSubtitle() {
     if (problemCount > 0) return t('sync.needsAttention', { count: problemCount });
     if (waitingCount > 0) return t('sync:summary.unsent', { count: waitingCount });
+    if (isStorageFull) return t('sync:storageFull.title');
     return t(isFirstSyncComplete ? 'sync:empty.title' : 'sync:summary.downloading');
   }
 

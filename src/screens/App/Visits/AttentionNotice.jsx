@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
 import { useOpenConflicts } from '@hooks/useConflicts';
+import { useIsStorageFull } from '@hooks/useSyncStatus';
 import { useFailedChanges } from '@hooks/useUnsentChanges';
 import { useDesksWithUnsentWork } from '@hooks/useUnsentWork';
 
@@ -12,11 +13,13 @@ export function AttentionNotice({ style }) {
   const failedCount = useFailedChanges().length;
   const conflictCount = useOpenConflicts().length;
   const otherDesks = useDesksWithUnsentWork();
+  const isStorageFull = useIsStorageFull();
 
   const lines = [
     failedCount > 0 && t('visits:list.notSent', { count: failedCount }),
     conflictCount > 0 && t('conflict.notice', { count: conflictCount }),
     ...otherDesks.map((desk) => t('otherDesk.notice', { desk: desk.name })),
+    isStorageFull && t('storageFull.title'),
   ].filter(Boolean);
 
   if (lines.length === 0) return null;

@@ -2,6 +2,7 @@ import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@components/molecules/EmptyState';
+import { Notice } from '@components/molecules/Notice';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { List } from '@components/organisms/List';
 import { Screen } from '@components/organisms/Screen';
@@ -11,7 +12,7 @@ import { UnsentWorkCard } from '@components/organisms/sync/UnsentWorkCard';
 import { useOrphanedDrafts } from '@hooks/useCommentDraft';
 import { useOpenConflicts } from '@hooks/useConflicts';
 import { useStyles } from '@hooks/useStyles';
-import { useSyncNow } from '@hooks/useSyncStatus';
+import { useIsStorageFull, useSyncNow } from '@hooks/useSyncStatus';
 import { useFailedChanges, useWaitingChanges } from '@hooks/useUnsentChanges';
 import { useDesksWithUnsentWork } from '@hooks/useUnsentWork';
 import { OrphanedDraftCard } from './OrphanedDraftCard';
@@ -23,6 +24,7 @@ export function SyncScreen() {
   const { t } = useTranslation('sync');
   const styles = useStyles(createStyles);
   const syncNow = useSyncNow();
+  const isStorageFull = useIsStorageFull();
   const waitingChanges = useWaitingChanges();
   const orphanedDrafts = useOrphanedDrafts();
   const otherDesks = useDesksWithUnsentWork();
@@ -34,6 +36,7 @@ export function SyncScreen() {
   const header = (
     <View style={[styles.header, hasWaitingChanges && styles.headerAboveRows]}>
       <SyncSummaryCard />
+      {isStorageFull && <Notice type="warning" title={t('storageFull.title')} message={t('storageFull.message')} />}
       {needsAttention && <SectionHeader title={t('needsAttention')} />}
       <FailedChanges />
       <Conflicts />

@@ -1,0 +1,2 @@
+/** Holds downloaded images, and nothing that is unsent. */
+export const MEDIA_DIRECTORY = 'media';
