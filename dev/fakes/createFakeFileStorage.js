@@ -64,6 +64,8 @@ export function createFakeFileStorage({ store, createUri, readUri }) {
     listFileNames,
     deleteFile: (path) => deletePaths([path]),
     deleteDirectory: async (directory) => deletePaths(await listPaths(directory)),
+    // The stand-ins for sharing and the picker write no files.
+    deleteTemporaryFiles: async () => {},
     createUploadPart: async (path, mimeType) => new Blob([await readBytes(path)], { type: mimeType }),
   };
 }

@@ -9,19 +9,23 @@ const MAX_REFRESH_DELAY_MS = 250;
 
 const WorkspaceContext = createContext(null);
 
-/** Provides the open workspace, and keeps its queries current. */
-export function WorkspaceProvider({ workspace, children }) {
+/**
+ * Provides the open workspace, and keeps its queries current.
+ * @param {{ isActive: () => boolean, subscribe: Function }} [props.refreshPause] while it is active, mounted queries
+ *   keep their results
+ */
+export function WorkspaceProvider({ workspace, refreshPause, children }) {
   const { logger } = useServices();
   const [queryClient] = useState(() => createQueryClient(logger));
 
   useEffect(() => {
     if (!workspace) return undefined;
-    const stopRefreshing = refreshQueriesOnChange(queryClient, workspace);
+    const stopRefreshing = refreshQueriesOnChange(queryClient, workspace, refreshPause);
     return () => {
       stopRefreshing();
       queryClient.removeQueries({ queryKey: [workspace.userId, workspace.deskId] });
     };
-  }, [queryClient, workspace]);
+  }, [queryClient, workspace, refreshPause]);
 
   return (
     <WorkspaceContext.Provider value={workspace}>
@@ -42,10 +46,11 @@ function createQueryClient(logger) {
   return new QueryClient({ queryCache, defaultOptions: { queries } });
 }
 
-function refreshQueriesOnChange(queryClient, workspace) {
+function refreshQueriesOnChange(queryClient, workspace, refreshPause) {
   let changedResources = new Set();
 
   function refreshQueries() {
+    if (refreshPause?.isActive()) return;
     const resources = changedResources;
     changedResources = new Set();
     const predicate = (query) => query.meta?.resources.some((resource) => resources.has(resource)) ?? false;
@@ -59,8 +64,12 @@ function refreshQueriesOnChange(queryClient, workspace) {
     resources.forEach((resource) => changedResources.add(resource));
     scheduleRefresh();
   });
+  const unsubscribeFromPause = refreshPause?.subscribe(() => {
+    if (changedResources.size > 0) scheduleRefresh();
+  });
   return () => {
     unsubscribe();
+    unsubscribeFromPause?.();
     scheduleRefresh.cancel();
   };
 }

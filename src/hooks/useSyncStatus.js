@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useServices } from '@context/ServicesContext';
+import { useSession } from '@context/SessionContext';
 import { useWorkspace } from '@context/WorkspaceContext';
 
 const NO_DESK_STATUS = { waitingCount: 0, failedCount: 0, lastSyncedAt: null, isFirstSyncComplete: false };
@@ -19,7 +20,10 @@ export function useSyncStatus() {
 /** Whether every one of `resources` has been downloaded. Until then, lists and totals may be partial. */
 export function useIsDownloaded(resources) {
   const { sync, records } = useWorkspace();
-  return useSyncExternalStore(sync.subscribeToStatus, () => resources.every(records.isComplete));
+  const { awaitsDownload } = useSession();
+  const isDownloaded = useSyncExternalStore(sync.subscribeToStatus, () => resources.every(records.isComplete));
+  // Screens behind the sign-in prompt keep their records, and a placeholder would unmount their forms.
+  return isDownloaded || Boolean(awaitsDownload);
 }
 
 /** Unlike `useSyncStatus`, it does not render again on upload or download progress. */

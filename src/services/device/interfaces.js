@@ -57,6 +57,8 @@
  * @property {(directory: string) => Promise<string[]>} listFileNames The files and directories directly inside it.
  * @property {(path: string) => Promise<void>} deleteFile Resolves if the file is absent.
  * @property {(directory: string) => Promise<void>} deleteDirectory Recursive; resolves if the directory is absent.
+ * @property {() => Promise<void>} deleteTemporaryFiles
+ *   Deletes the copies that sharing, the image picker and the HTTP cache leave outside these paths.
  * @property {(path: string, mimeType: string) => Promise<unknown>} createUploadPart
  *   A value for `FormData.append`. Rejects if the file is absent.
  */
