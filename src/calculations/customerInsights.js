@@ -23,6 +23,8 @@ const DAYS_PER_BAR = 3;
  * @property {{ count: number, urgentCount: number, highCount: number }} openTickets
  * @property {{ firstDay: string, lastDay: string, hours: number, barMinutes: number[], items: WorkItem[] }} recentHours
  * @property {{ contract: object, hours: number, overrunHours: number, items: WorkItem[] }|null} contractHours
+ *   of the contract in force
+ * @property {Map<string, number>} hoursByContractId the hours used within each contract's own term
  * @property {{ firstDay: string, total: string, items: WorkItem[] }} monthCosts
  */
 
@@ -37,11 +39,13 @@ export function calculateCustomerInsights({ tickets, visits, contracts, timeEntr
   const parents = { ticketsById: indexById(tickets), visitsById: indexById(visits) };
   const timeItems = timeEntries.map((timeEntry) => buildTimeItem(timeEntry, parents)).sort(compareByLatestOccurrence);
   const costItems = costs.map((cost) => buildCostItem(cost, parents)).sort(compareByLatestOccurrence);
-  const contract = findContractInForce(contracts, today);
+  const usages = contracts.map((contract) => calculateContractHours(timeItems, contract));
+  const contractInForce = findContractInForce(contracts, today);
   return {
     openTickets: countOpenTickets(tickets),
     recentHours: calculateRecentHours(timeItems, today),
-    contractHours: contract && calculateContractHours(timeItems, contract),
+    contractHours: usages.find(({ contract }) => contract === contractInForce) ?? null,
+    hoursByContractId: new Map(usages.map(({ contract, hours }) => [contract.id, hours])),
     monthCosts: calculateMonthCosts(costItems, today, currency),
   };
 }

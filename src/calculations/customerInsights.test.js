@@ -4,9 +4,9 @@ import { calculateCustomerInsights } from './customerInsights';
 const TICKET = buildTicket();
 const ticketId = TICKET.id;
 
-function calculateInsights(records) {
+function calculateInsights(records, currency = 'USD') {
   const defaults = { tickets: [TICKET], visits: [], contracts: [], timeEntries: [], costs: [] };
-  return calculateCustomerInsights({ ...defaults, ...records }, '2027-01-12');
+  return calculateCustomerInsights({ ...defaults, ...records }, '2027-01-12', currency);
 }
 
 describe('openTickets', () => {
@@ -107,6 +107,12 @@ describe('contractHours', () => {
 });
 
 describe('monthCosts', () => {
+  it('adds lines that are rounded to the unit of the currency', () => {
+    const costs = [buildCost({ ticketId, unitPrice: '0.50' }), buildCost({ ticketId, unitPrice: '0.50' })];
+
+    expect(calculateInsights({ costs }, 'CLP').monthCosts.total).toBe('2.00');
+  });
+
   it('adds totals in decimal arithmetic', () => {
     const costs = [buildCost({ ticketId, unitPrice: '0.10' }), buildCost({ ticketId, unitPrice: '0.20' })];
 

@@ -7,7 +7,7 @@
  * @property {string} hourlyRate a decimal string
  */
 
-import { compareByLatestStart } from '@calculations/contractTerm';
+import { compareByPrecedence } from '@calculations/contractTerm';
 import { assertCanDeleteContract, assertCanSaveContract } from '@waydesk/domain';
 import { getCurrentMember } from './memberRepository';
 import { createRecord, deleteRecord, updateRecord } from './recordCommands';
@@ -17,7 +17,7 @@ import { listCustomerRecords, requireRecord } from './recordQueries';
 /** Lists a customer's contracts, the latest start first. */
 export async function listContracts(workspace, customerId) {
   const contracts = await listCustomerRecords(workspace, 'contracts', customerId);
-  return contracts.sort(compareByLatestStart);
+  return contracts.sort(compareByPrecedence);
 }
 
 /**

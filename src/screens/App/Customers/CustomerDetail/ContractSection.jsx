@@ -1,45 +1,46 @@
 import { faFileContract } from '@fortawesome/free-solid-svg-icons/faFileContract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getContractStatus } from '@calculations/contractTerm';
-import { Chip } from '@components/atoms/Chip';
-import { ListRow } from '@components/molecules/ListRow';
+import { findContractInForce, getContractStatus } from '@calculations/contractTerm';
+import { excludeRefused } from '@calculations/refusedRecords';
 import { SectionHeader } from '@components/molecules/SectionHeader';
-import { SyncMark } from '@components/molecules/StatusChips';
 import { SectionRows } from '@components/organisms/SectionRows';
 import { useContracts } from '@hooks/useContracts';
+import { useAreInsightsComplete, useCustomerInsights } from '@hooks/useInsights';
 import { useCurrentMember } from '@hooks/useMembers';
 import { useToday } from '@hooks/useToday';
 import { isManager } from '@waydesk/domain';
-import { useContractText } from '../useContractText';
+import { ContractRow } from './ContractRow';
 import { ContractSheet } from './ContractSheet';
-
-const STATUS_TONES = { active: 'green', upcoming: 'blue', ended: 'gray' };
 
 export function ContractSection({ customerId }) {
   const { t } = useTranslation('customers');
-  const { formatContractRate, formatContractTerm, formatContractTitle } = useContractText();
   const contractsQuery = useContracts(customerId);
+  const { data: insights } = useCustomerInsights(customerId);
+  const areHoursComplete = useAreInsightsComplete();
   const canEdit = isManager(useCurrentMember());
   const today = useToday();
   const [sheet, setSheet] = useState(null);
+  const contracts = excludeRefused(contractsQuery.data ?? []);
+  const contractInForce = findContractInForce(contracts, today);
+  const hasOverlap = contracts.some((contract) => getRowStatus(contract) === 'overlapped');
+
+  function getRowStatus(contract) {
+    if (contract.isRefused) return null;
+    const status = getContractStatus(contract, today);
+    return status === 'active' && contract !== contractInForce ? 'overlapped' : status;
+  }
 
   function renderContract(contract) {
-    const status = getContractStatus(contract, today);
     return (
-      <ListRow
+      <ContractRow
         key={contract.id}
-        icon={faFileContract}
-        label={formatContractTerm(contract)}
-        title={formatContractTitle(contract)}
-        subtitle={formatContractRate(contract)}
-        status={<Chip label={t(`contract.status.${status}`)} tone={STATUS_TONES[status]} />}
-        hasChevron={false}
-        onPress={canEdit ? () => setSheet({ contract }) : undefined}
-        accessibilityHint={canEdit ? t('contract.edit') : undefined}
-      >
-        <SyncMark syncState={contract.syncState} />
-      </ListRow>
+        contract={contract}
+        status={getRowStatus(contract)}
+        usedHours={areHoursComplete ? insights?.hoursByContractId.get(contract.id) : undefined}
+        hasPrecedence={hasOverlap && contract === contractInForce}
+        onEdit={canEdit ? () => setSheet({ contract }) : undefined}
+      />
     );
   }
 

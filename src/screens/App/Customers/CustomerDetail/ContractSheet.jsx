@@ -13,6 +13,7 @@ import { useFormatters } from '@hooks/useFormatters';
 import { useRecordEdit } from '@hooks/useRecordEdit';
 import { useToday } from '@hooks/useToday';
 import { CONTRACT_TYPES } from '@waydesk/domain';
+import { ContractOverlapNotice } from './ContractOverlapNotice';
 
 const EDITED_FIELDS = ['type', 'startDate', 'endDate', 'includedHours', 'hourlyRate'];
 
@@ -66,6 +67,12 @@ export function ContractSheet({ customerId, contract, onDismiss }) {
           />
           <DateField name="startDate" label={t('contract.startDate')} />
           <DateField name="endDate" label={t('contract.endDate')} placeholder={t('contract.noEndDate')} isClearable />
+          <ContractOverlapNotice
+            customerId={customerId}
+            contractId={contract?.id}
+            startDate={form.values.startDate}
+            endDate={form.values.endDate}
+          />
           <DecimalField name="hourlyRate" label={t('contract.hourlyRate')} suffix={currency} />
           <DecimalField
             name="includedHours"
