@@ -1,7 +1,12 @@
-import { hasChangedFields } from './fieldValues.js';
+import { hasChangedField, hasChangedFields } from './fieldValues.js';
 import { isManagerOrUser } from './members.js';
 import { createValidationError, RuleError } from './ruleError.js';
 import { assertTicketNotClosed } from './tickets.js';
+
+// A start that is rounded up to the next quarter of an hour is not a mistake.
+const START_TOLERANCE_MS = 15 * 60_000;
+// A phone whose clock is set to the wrong day and the wrong time zone is less than this ahead.
+const MAX_CLOCK_ERROR_MS = 48 * 60 * 60_000;
 
 export function canEditTimeEntry(member, timeEntry) {
   return isManagerOrUser(member, timeEntry.userId);
@@ -30,4 +35,24 @@ export function assertCanChangeTimeEntry({ member, timeEntry, ticket, changes })
     throw new RuleError('not_own_record', message);
   }
   assertCanChangeEntry({ entry: timeEntry, ticket, changes });
+}
+
+/**
+ * Whether a time entry's `start` is after the present by both clocks, or by more than a wrong phone clock explains.
+ * @param {{ serverTimeMs: number, phoneTimeMs?: number }} clocks the server does not know `phoneTimeMs`
+ */
+export function isStartInFuture(start, { serverTimeMs, phoneTimeMs = Infinity }) {
+  const latestByClocksMs = Math.max(serverTimeMs, phoneTimeMs) + START_TOLERANCE_MS;
+  return Date.parse(start) > Math.min(latestByClocksMs, serverTimeMs + MAX_CLOCK_ERROR_MS);
+}
+
+/** For adding a time entry, or for updating one with `changes`. A stored start that does not change is not checked. */
+export function assertStartNotInFuture({ timeEntry, changes, serverTimeMs }) {
+  if (changes && !hasChangedField(timeEntry, changes, 'start')) return;
+  const { start } = changes ?? timeEntry;
+  if (isStartInFuture(start, { serverTimeMs })) {
+    const message = `(${start}) is in the future; the server's time is ${new Date(serverTimeMs).toISOString()}`;
+    const details = { field: 'start', errors: [{ field: 'start', message }] };
+    throw new RuleError('validation_failed', `start ${message}`, details);
+  }
 }

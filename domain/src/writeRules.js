@@ -1,5 +1,5 @@
 import { assertCanDeleteContract, assertCanDeleteCustomer, assertCanSaveContract } from './customers.js';
-import { assertCanChangeEntry, assertCanChangeTimeEntry } from './entries.js';
+import { assertCanChangeEntry, assertCanChangeTimeEntry, assertStartNotInFuture } from './entries.js';
 import { assertCanChangeOwnRecord } from './members.js';
 import { assertCanChangeTask, assertCanSignOffTicket, assertCanUpdateTicket } from './tickets.js';
 import { assertCanCreateVisit, assertCanDeleteVisit, assertCanUpdateVisit } from './visits.js';
@@ -25,8 +25,8 @@ const VISIT_ASSERTIONS = {
  * @param {object} write
  * @param {object} write.record the current record, or the new one for a creation
  * @param {object} [write.changes] the changed fields, or the body of a visit action
- * @param {object} related what the assertion reads: `ticket`; for a customer `ticketCount` and `visitCount`; for a
- *   visit `technician`, `hasEntries` and `activeVisit`
+ * @param {object} related what the assertion reads: `ticket`; for a customer `ticketCount`, `visitCount` and
+ *   `contractCount`; for a visit `technician`, `hasEntries` and `activeVisit`; for a time entry `serverTimeMs`
  */
 export function assertCanWrite({ member, kind, resource, record, changes }, related) {
   const { ticket } = related;
@@ -36,7 +36,7 @@ export function assertCanWrite({ member, kind, resource, record, changes }, rela
     case 'conflicts':
       return assertCanChangeOwnRecord({ member, userId: record.userId });
     case 'customers':
-      return kind === 'delete' ? assertCanDeleteCustomer({ customer: record, ...related }) : undefined;
+      return kind === 'delete' ? assertCanDeleteCustomer({ member, customer: record, ...related }) : undefined;
     case 'contracts':
       if (kind === 'delete') return assertCanDeleteContract({ member });
       return assertCanSaveContract({ member, contract: { ...record, ...changes } });
@@ -48,7 +48,8 @@ export function assertCanWrite({ member, kind, resource, record, changes }, rela
     case 'costs':
       return assertCanChangeEntry({ entry: record, ticket, changes });
     case 'time-entries':
-      return assertCanChangeTimeEntry({ member, timeEntry: record, ticket, changes });
+      assertCanChangeTimeEntry({ member, timeEntry: record, ticket, changes });
+      return kind === 'delete' ? undefined : assertStartNotInFuture({ timeEntry: record, changes, ...related });
     case 'signatures':
       return assertCanSignOffTicket({ ticket, reopen: record.reopen });
     case 'visits': {

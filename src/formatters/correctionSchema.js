@@ -2,17 +2,22 @@ import { mixed, object } from 'yup';
 import { CONTRACT_DATE_FIELDS, FIELD_RULES, removeControlCharacters } from '@waydesk/domain';
 import { contractSchema } from './customerSchemas';
 import { createDecimalSchema, createRequiredSchema, createTextSchema } from './inputSchemas';
+import { plannedEndSchema } from './plannedEndSchema';
 
 const NULLABLE_FIELDS = ['phone', 'email', 'includedHours', 'returnMileageKm'];
+const INSTANT_FIELDS = ['start', 'plannedStart', 'plannedEnd'];
 
-/** @returns {'text'|'decimal'|'number'|'date'|'member'|'customer'} */
+/** @returns {'text'|'decimal'|'number'|'date'|'instant'|'member'|'customer'} */
 export function getInputType(resource, field) {
   if (CONTRACT_DATE_FIELDS.includes(field)) return 'date';
+  if (INSTANT_FIELDS.includes(field)) return 'instant';
   return FIELD_RULES[resource][field]?.type ?? (field === 'customerId' ? 'customer' : 'member');
 }
 
-export function createCorrectionSchema(resource, fields) {
-  return object(Object.fromEntries(fields.map((field) => [field, createFieldSchema(resource, field)])));
+/** `startSchema` validates the start of a time entry, which takes the clocks. */
+export function createCorrectionSchema(resource, fields, startSchema) {
+  const getSchema = (field) => (field === 'start' ? startSchema : createFieldSchema(resource, field));
+  return object(Object.fromEntries(fields.map((field) => [field, getSchema(field)])));
 }
 
 /** A member or customer that was refused has to be chosen anew. */
@@ -22,7 +27,7 @@ export function buildCorrectionInput(resource, fields, refusedValues, { formatDe
     const value = refusedValues[field];
     if (type === 'text') return removeControlCharacters(value ?? '');
     if (type === 'decimal' || type === 'number') return formatDecimalInput(value);
-    return type === 'date' ? value : null;
+    return type === 'date' || type === 'instant' ? value : null;
   }
   return Object.fromEntries(fields.map((field) => [field, buildInput(field)]));
 }
@@ -39,6 +44,7 @@ export function convertCorrection(resource, values) {
 function createFieldSchema(resource, field) {
   const rule = FIELD_RULES[resource][field];
   if (CONTRACT_DATE_FIELDS.includes(field)) return contractSchema.fields[field];
+  if (field === 'plannedEnd') return plannedEndSchema;
   if (!rule) return field === 'assigneeId' ? mixed().nullable() : createRequiredSchema();
   if (rule.type === 'text') return createTextSchema(rule);
   return createDecimalSchema({ ...rule, isRequired: !NULLABLE_FIELDS.includes(field) });

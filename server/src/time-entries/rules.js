@@ -1,4 +1,4 @@
-import { assertCanChangeTimeEntry } from '@waydesk/domain';
+import { assertCanChangeTimeEntry, assertStartNotInFuture } from '@waydesk/domain';
 import { deleteRecord } from '../sync/deletions.js';
 import { mergePatch, savePatch } from '../sync/patches.js';
 import { getReferencedTicket, recordTicketActivity } from '../tickets/rules.js';
@@ -6,6 +6,7 @@ import { insertEntry } from '../visits/entries.js';
 import { TIME_ENTRIES } from './sql.js';
 
 export function createTimeEntry(write, body) {
+  assertStartNotInFuture({ timeEntry: body, serverTimeMs: write.nowMs });
   return insertEntry(write, TIME_ENTRIES, { billable: true, note: '', ...body, userId: write.member.userId });
 }
 
@@ -14,6 +15,7 @@ export async function updateTimeEntry(write, id, body) {
   const ticket = await getReferencedTicket(write, patch.record);
   const changes = patch.isRestore ? undefined : patch.changes;
   assertCanChangeTimeEntry({ member: write.member, timeEntry: patch.record, ticket, changes });
+  assertStartNotInFuture({ timeEntry: patch.record, changes: patch.changes, serverTimeMs: write.nowMs });
 
   await recordTicketActivity(write, ticket, body.updatedAt);
   return savePatch(write, patch);

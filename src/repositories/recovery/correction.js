@@ -14,6 +14,8 @@ import { findCurrentRecord } from '../recordQueries';
 const AMOUNT_FIELDS = ['unitPrice', 'hourlyRate', 'total', 'costTotal'];
 const NEGATIVE_ZERO = /^-(0(?:\.0+)?)$/;
 const CHOOSABLE_FIELDS = ['assigneeId', 'technicianId', 'customerId'];
+// The dates of a group are corrected together, because their order is checked.
+const DATE_FIELD_GROUPS = [['start'], ['plannedStart', 'plannedEnd'], CONTRACT_DATE_FIELDS];
 
 /** @returns {string[]} the fields in which the user can enter another value to get past `obstacle` */
 export function listCorrectableFields(operation, { code, details }) {
@@ -23,11 +25,14 @@ export function listCorrectableFields(operation, { code, details }) {
   if (code === 'reference_not_found') return CHOOSABLE_FIELDS.filter((field) => field === details.field);
   if (code !== 'validation_failed') return [];
 
-  const invalidFields = listFieldErrors(resource, cleanValue(payload)).map(({ field }) => field);
+  const invalidFields = [
+    ...listFieldErrors(resource, cleanValue(payload)).map(({ field }) => field),
+    ...(DATE_FIELD_GROUPS.find((fields) => fields.includes(findRefusedDateField(details))) ?? []),
+  ];
   // A server of another version may have refused a value that this app accepts.
   return invalidFields.length > 0
     ? invalidFields
-    : Object.keys(FIELD_RULES[resource]).filter((field) => field in payload);
+    : Object.keys(FIELD_RULES[resource] ?? {}).filter((field) => field in payload);
 }
 
 /** @returns {string[]} the fields that cause `obstacle`, if the operation can be sent without them */
@@ -54,9 +59,10 @@ export function listRemainingFields(operation, obstacle) {
 /** Whether the refused values become valid without the user's help. */
 export function canCleanChain(chain) {
   const [{ resource, payload }] = cleanChain(chain);
-  return (
-    JSON.stringify(payload) !== JSON.stringify(chain[0].payload) && listFieldErrors(resource, payload).length === 0
-  );
+  const { payload: refusedPayload, lastError } = chain[0];
+  const dateField = findRefusedDateField(lastError.details);
+  if (dateField && payload[dateField] === refusedPayload[dateField]) return false;
+  return JSON.stringify(payload) !== JSON.stringify(refusedPayload) && listFieldErrors(resource, payload).length === 0;
 }
 
 /** Removes what no form accepts, and moves the edits that wait behind a refused creation into it. */
@@ -86,6 +92,10 @@ export function resendCorrectedCreation(workspace, creation, edit) {
   assertValidFields(edit.resource, edit.payload);
   const chain = listWithDependents(workspace, [creation]);
   return requeueOperations(workspace, chain, cleanChain([...chain, edit]));
+}
+
+function findRefusedDateField({ errors = [] }) {
+  return errors.map(({ field }) => field).find((field) => DATE_FIELD_GROUPS.flat().includes(field));
 }
 
 function foldEditsIntoCreation([first, ...dependents]) {

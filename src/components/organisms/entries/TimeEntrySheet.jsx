@@ -18,6 +18,7 @@ import { showToast } from '@hooks/toast';
 import { useFormatters } from '@hooks/useFormatters';
 import { useRecordEdit } from '@hooks/useRecordEdit';
 import { useCreateTimeEntry, useDeleteTimeEntry, useUpdateTimeEntry } from '@hooks/useTimeEntries';
+import { useTimeEntryStartSchema } from '@hooks/useTimeEntryStartSchema';
 import { useActiveVisit } from '@hooks/useVisitProgress';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 import { LIMITS } from '@waydesk/domain';
@@ -49,6 +50,7 @@ function TimeEntryForm({ parent, finishedAt, timeEntry, suggestedMinutes = 0, on
   const deleteTimeEntry = useDeleteTimeEntry();
   const edit = useRecordEdit('time-entries', timeEntry, EDITED_FIELDS);
   const { data: activeVisit } = useActiveVisit();
+  const startSchema = useTimeEntryStartSchema(timeEntry?.isRefused ? undefined : timeEntry?.start);
   const [defaultEnd] = useState(() => startOfMinute(finishedAt ?? clock.now()));
   const [isStartChosen, setIsStartChosen] = useState(Boolean(timeEntry));
 
@@ -60,6 +62,7 @@ function TimeEntryForm({ parent, finishedAt, timeEntry, suggestedMinutes = 0, on
   };
   const validationSchema = object({
     minutes: createDurationSchema(timeEntry?.minutes),
+    start: startSchema,
     note: createTextSchema(LIMITS.timeEntryNote),
   });
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildVisit } from '../../../../dev/testing/recordFactories';
+import { buildTimeEntry, buildVisit } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 async function openAddTime(visit = buildVisit()) {
@@ -13,6 +13,12 @@ async function saveDuration(app, text) {
   await app.user.paste(screen.getByLabelText('Duration'), text);
   await app.user.press(screen.getByRole('button', { name: 'Save time' }));
   await app.waitUntilIdle();
+}
+
+async function chooseStartDay(app, instant) {
+  await app.user.press(screen.getByRole('button', { name: /^Started, date/ }));
+  fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', new Date(instant));
+  await app.user.press(screen.getByRole('button', { name: 'Done' }));
 }
 
 describe('TimeEntrySheet', () => {
@@ -36,9 +42,7 @@ describe('TimeEntrySheet', () => {
 
   it('keeps a chosen start when the duration changes', async () => {
     const app = await openAddTime();
-    await app.user.press(screen.getByRole('button', { name: /^Started, date/ }));
-    fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', new Date('2027-01-10T09:00:00Z'));
-    await app.user.press(screen.getByRole('button', { name: 'Done' }));
+    await chooseStartDay(app, '2027-01-10T09:00:00Z');
 
     await saveDuration(app, '2h');
 
@@ -49,6 +53,36 @@ describe('TimeEntrySheet', () => {
     await openAddTime(buildVisit({ status: 'on_site' }));
 
     expect(await screen.findByText(/^Your time on site is logged when you complete the visit/)).toBeOnTheScreen();
+  });
+
+  it.each(['2027-01-13T09:00:00Z', '2027-12-12T09:00:00Z'])('refuses a start on %s', async (instant) => {
+    const app = await openAddTime();
+    await chooseStartDay(app, instant);
+
+    await saveDuration(app, '3h');
+
+    expect(screen.getByText(/^Time can't start in the future/)).toBeOnTheScreen();
+    expect(app.workspace.queue.listOperations()).toEqual([]);
+  });
+
+  it('shows the year of a start in another year', async () => {
+    const app = await openAddTime();
+
+    await chooseStartDay(app, '2026-12-12T09:00:00Z');
+
+    expect(screen.getByText('Dec 12, 2026')).toBeOnTheScreen();
+  });
+
+  it('saves an edit of a stored entry that starts in the future', async () => {
+    const visit = buildVisit();
+    const timeEntry = buildTimeEntry({ visitId: visit.id, start: '2027-12-12T09:00:00.000Z', note: 'Wrong day' });
+    const records = { visits: [visit], 'time-entries': [timeEntry] };
+    const app = await renderApp({ route: 'VisitDetail', params: { visitId: visit.id }, records });
+    await app.user.press(await screen.findByRole('button', { name: /Wrong day/ }));
+
+    await saveDuration(app, '3h');
+
+    expect(app.backend.listRecords('time-entries')).toMatchObject([{ minutes: 180 }]);
   });
 
   it('refuses more than 24 hours', async () => {

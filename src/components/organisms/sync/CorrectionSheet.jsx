@@ -4,6 +4,7 @@ import { DecimalField } from '@components/molecules/DecimalField';
 import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
 import { DateField } from '@components/organisms/forms/DateField';
+import { DateTimeField } from '@components/organisms/forms/DateTimeField';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { CustomerField } from '@components/organisms/pickers/CustomerField';
 import { MemberField } from '@components/organisms/pickers/MemberField';
@@ -15,6 +16,7 @@ import {
 } from '@formatters/correctionSchema';
 import { useChangeFormatters } from '@hooks/useChangeFormatters';
 import { useFormatters } from '@hooks/useFormatters';
+import { useTimeEntryStartSchema } from '@hooks/useTimeEntryStartSchema';
 
 const LONG_TEXT_FIELDS = ['description', 'notes', 'note', 'body', 'text'];
 
@@ -23,6 +25,7 @@ export function CorrectionSheet({ operation, failure: currentFailure, onSubmit, 
   const { t } = useTranslation('sync');
   const formatters = useFormatters();
   const { formatFieldLabel, formatObstacle } = useChangeFormatters();
+  const startSchema = useTimeEntryStartSchema();
   const [failure] = useState(currentFailure);
   const { resource, payload } = operation;
   const fields = failure.correctableFields;
@@ -31,7 +34,7 @@ export function CorrectionSheet({ operation, failure: currentFailure, onSubmit, 
     <FormSheet
       title={t('correction.title')}
       initialValues={buildCorrectionInput(resource, fields, { ...failure.record, ...payload }, formatters)}
-      validationSchema={createCorrectionSchema(resource, fields)}
+      validationSchema={createCorrectionSchema(resource, fields, startSchema)}
       submitLabel={t('correction.submit')}
       onSubmit={(values) => onSubmit(convertCorrection(resource, values))}
       onDismiss={onDismiss}
@@ -57,6 +60,8 @@ function CorrectionField({ type, ...fieldProps }) {
       return <TextField {...fieldProps} lineCount={LONG_TEXT_FIELDS.includes(name) ? 3 : undefined} />;
     case 'date':
       return <DateField {...fieldProps} isClearable={name === 'endDate'} />;
+    case 'instant':
+      return <DateTimeField {...fieldProps} />;
     case 'member':
       return (
         <MemberField
