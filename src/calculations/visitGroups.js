@@ -1,63 +1,80 @@
 import { addDays, startOfDay } from 'date-fns';
+import { compareStrings } from './compareStrings';
+import { isInRange } from './dayRange';
 import { excludeRefused } from './refusedRecords';
-import { compareByPlannedStart, isVisitFinished } from './visitOrder';
+import { compareByPlannedStart, getEffectiveStart, isVisitFinished } from './visitOrder';
+import { listTrips } from './workItems';
 
 /**
  * @typedef {object} VisitGroup
  * @property {'today'|'overdue'|'later'|'past'} kind
  * @property {string|null} dayStart local midnight as an ISO instant; null for the overdue group, which spans days
  * @property {object[]} visits earliest first
- * @property {number} mileageKm outbound and return, cancelled visits included
+ * @property {import('./workItems').Trip[]} trips those that the work log counts on that day
  */
 
 /**
- * Groups visits by the local day of their planned start: today (even when empty), overdue, later days, then past
- * days with the newest first. An unfinished visit from an earlier day is overdue, unless it is planned to run into today.
+ * Groups visits by the local day on which they took place, or else are planned: today (even when empty), overdue,
+ * later days, then past days with the newest first. An unfinished visit from an earlier day is overdue, unless it is
+ * planned to run into today.
  * @returns {VisitGroup[]}
  */
 export function groupVisitsByDay(visits, nowMs) {
-  const { dayStart: todayStart, dayEnd: todayEnd } = getDayBounds(nowMs);
+  const todayRange = getDayBounds(nowMs);
   const visitsByKind = { today: [], overdue: [], later: [], past: [] };
-  for (const visit of [...visits].sort(compareByPlannedStart)) {
-    visitsByKind[getGroupKind(visit, todayStart, todayEnd)].push(visit);
+  for (const visit of visits) visitsByKind[getGroupKind(visit, todayRange)].push(visit);
+
+  const tripDays = splitByDay(excludeRefused(visits).flatMap(listTrips), ({ occurredAt }) => occurredAt);
+  const tripsByDayStart = new Map(tripDays.map(({ range, items }) => [range.start, items]));
+
+  function buildDayGroup(kind, { range, items }) {
+    const trips = tripsByDayStart.get(range.start) ?? [];
+    return { kind, dayStart: range.start, visits: sortWithinDay(items, range), trips };
   }
 
   const { today, overdue, later, past } = visitsByKind;
+  const overdueGroup = { kind: 'overdue', dayStart: null, visits: overdue.sort(compareByPlannedStart), trips: [] };
   return [
-    buildGroup('today', todayStart, today),
-    ...(overdue.length > 0 ? [buildGroup('overdue', null, overdue)] : []),
-    ...splitByDay('later', later),
-    ...splitByDay('past', past).reverse(),
+    buildDayGroup('today', { range: todayRange, items: today }),
+    ...(overdue.length > 0 ? [overdueGroup] : []),
+    ...splitByDay(later, getEffectiveStart).map((day) => buildDayGroup('later', day)),
+    ...splitByDay(past, getEffectiveStart)
+      .map((day) => buildDayGroup('past', day))
+      .reverse(),
   ];
 }
 
-function getGroupKind(visit, todayStart, todayEnd) {
-  if (visit.plannedStart >= todayEnd) return 'later';
-  if (visit.plannedStart >= todayStart) return 'today';
+function getGroupKind(visit, todayRange) {
+  const start = getEffectiveStart(visit);
+  if (start >= todayRange.end) return 'later';
+  if (start >= todayRange.start) return 'today';
   if (isVisitFinished(visit)) return 'past';
-  return visit.plannedEnd > todayStart ? 'today' : 'overdue';
+  return visit.plannedEnd > todayRange.start ? 'today' : 'overdue';
 }
 
-// Comparing ISO strings with each day's bounds costs one date calculation per day, not one per visit.
-function splitByDay(kind, sortedVisits) {
+// Comparing ISO strings with each day's bounds costs one date calculation per day, not one per item.
+function splitByDay(items, getInstant) {
   const days = [];
-  for (const visit of sortedVisits) {
-    if (days.length === 0 || visit.plannedStart >= days[days.length - 1].dayEnd) {
-      days.push({ ...getDayBounds(visit.plannedStart), visits: [] });
+  for (const item of [...items].sort((first, second) => compareStrings(getInstant(first), getInstant(second)))) {
+    if (days.length === 0 || getInstant(item) >= days.at(-1).range.end) {
+      days.push({ range: getDayBounds(getInstant(item)), items: [] });
     }
-    days[days.length - 1].visits.push(visit);
+    days.at(-1).items.push(item);
   }
-  return days.map(({ dayStart, visits }) => buildGroup(kind, dayStart, visits));
+  return days;
 }
 
-function getDayBounds(instant) {
-  return { dayStart: startOfDay(instant).toISOString(), dayEnd: startOfDay(addDays(instant, 1)).toISOString() };
-}
-
-function buildGroup(kind, dayStart, visits) {
-  const totalKm = excludeRefused(visits).reduce(
-    (sum, visit) => sum + visit.mileageKm + (visit.returnMileageKm ?? 0),
-    0,
+/** A visit that was planned for this day keeps its planned position, because its card shows the planned times. */
+function sortWithinDay(visits, range) {
+  const getListedStart = (visit) =>
+    isInRange(visit.plannedStart, range) ? visit.plannedStart : getEffectiveStart(visit);
+  return visits.sort(
+    (first, second) =>
+      compareStrings(getListedStart(first), getListedStart(second)) || compareByPlannedStart(first, second),
   );
-  return { kind, dayStart, visits, mileageKm: Math.round(totalKm * 10) / 10 };
+}
+
+/** @returns {import('./dayRange').DayRange} */
+function getDayBounds(instant) {
+  return { start: startOfDay(instant).toISOString(), end: startOfDay(addDays(instant, 1)).toISOString() };
 }

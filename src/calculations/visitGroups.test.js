@@ -4,6 +4,18 @@ import { groupVisitsByDay } from './visitGroups';
 
 const NOW_MS = Date.parse(getLocalInstant(12, 9));
 
+/** Builds a visit of `status` whose steps were taken at `hours` on `day` of January. */
+function buildVisitOn(day, hours, status, fields) {
+  const start = getLocalInstant(day, hours);
+  const visit = buildVisit({ status, plannedStart: start, ...fields });
+  const stepFields = ['travelStartedAt', 'arrivedAt', 'completedAt'].filter((field) => visit[field]);
+  return { ...visit, ...Object.fromEntries(stepFields.map((field) => [field, start])), ...fields };
+}
+
+function listDistances(visits) {
+  return groupVisitsByDay(visits, NOW_MS).map(({ kind, trips }) => [kind, ...trips.map((trip) => trip.distanceKm)]);
+}
+
 function summarizeGroups(visits, nowMs = NOW_MS) {
   return groupVisitsByDay(visits, nowMs).map((group) => [group.kind, ...group.visits.map((visit) => visit.id)]);
 }
@@ -13,7 +25,7 @@ describe('groupVisitsByDay', () => {
     const visits = [
       buildVisit({ id: 'lastWeek', plannedStart: getLocalInstant(5, 10), status: 'cancelled' }),
       buildVisit({ id: 'friday', plannedStart: getLocalInstant(15, 10) }),
-      buildVisit({ id: 'yesterday', plannedStart: getLocalInstant(11, 10), status: 'completed' }),
+      buildVisitOn(11, 10, 'completed', { id: 'yesterday' }),
       buildVisit({ id: 'missed', plannedStart: getLocalInstant(8, 10) }),
       buildVisit({ id: 'tomorrow', plannedStart: getLocalInstant(13, 10) }),
       buildVisit({ id: 'today', plannedStart: getLocalInstant(12, 10) }),
@@ -31,8 +43,8 @@ describe('groupVisitsByDay', () => {
 
   it("orders a past day's visits by start", () => {
     const visits = [
-      buildVisit({ id: 'afternoon', plannedStart: getLocalInstant(11, 15), status: 'completed' }),
-      buildVisit({ id: 'morning', plannedStart: getLocalInstant(11, 8), status: 'completed' }),
+      buildVisitOn(11, 15, 'completed', { id: 'afternoon' }),
+      buildVisitOn(11, 8, 'completed', { id: 'morning' }),
     ];
 
     expect(summarizeGroups(visits)).toEqual([['today'], ['past', 'morning', 'afternoon']]);
@@ -52,7 +64,7 @@ describe('groupVisitsByDay', () => {
   });
 
   it.each(['scheduled', 'travelling', 'on_site'])('lists a %s visit from an earlier day as overdue', (status) => {
-    const visits = [buildVisit({ id: 'visit', plannedStart: getLocalInstant(11, 10), status })];
+    const visits = [buildVisitOn(11, 10, status, { id: 'visit' })];
 
     expect(summarizeGroups(visits)).toEqual([['today'], ['overdue', 'visit']]);
   });
@@ -65,13 +77,47 @@ describe('groupVisitsByDay', () => {
     expect(summarizeGroups(visits)).toEqual([['today', 'overnight']]);
   });
 
-  it('totals outbound, return and cancelled mileage without floating-point error', () => {
-    const plannedStart = getLocalInstant(12, 10);
+  it.each(['travelling', 'on_site', 'completed'])(
+    "lists yesterday's visit under today once it is %s today",
+    (status) => {
+      const visits = [buildVisitOn(12, 8, status, { id: 'visit', plannedStart: getLocalInstant(11, 10) })];
+
+      expect(summarizeGroups(visits)).toEqual([['today', 'visit']]);
+    },
+  );
+
+  it('lists a visit that was done early under that day', () => {
+    const visits = [buildVisitOn(11, 8, 'completed', { id: 'visit', plannedStart: getLocalInstant(15, 10) })];
+
+    expect(groupVisitsByDay(visits, NOW_MS)[1]).toMatchObject({ kind: 'past', dayStart: getLocalInstant(11, 0) });
+  });
+
+  it("orders a visit from another day by its arrival, among the planned starts of the day's own visits", () => {
     const visits = [
-      buildVisit({ plannedStart, status: 'completed', mileageKm: 0.1, returnMileageKm: 0.2 }),
-      buildVisit({ plannedStart, status: 'cancelled', mileageKm: 4.1 }),
+      buildVisitOn(12, 8, 'completed', { id: 'late', plannedStart: getLocalInstant(11, 10) }),
+      buildVisitOn(12, 9, 'completed', { id: 'first', plannedStart: getLocalInstant(12, 7) }),
+      buildVisitOn(12, 11, 'scheduled', { id: 'last' }),
     ];
 
-    expect(groupVisitsByDay(visits, NOW_MS)[0].mileageKm).toBe(4.4);
+    expect(summarizeGroups(visits)).toEqual([['today', 'first', 'late', 'last']]);
+  });
+
+  it('gives a day its outbound, return and cancelled trips', () => {
+    const visits = [
+      buildVisitOn(12, 7, 'completed', { mileageKm: 0.1, returnMileageKm: 0.2 }),
+      buildVisitOn(12, 8, 'cancelled', { mileageKm: 4.1 }),
+    ];
+
+    expect(listDistances(visits)).toEqual([['today', 0.1, 0.2, 4.1]]);
+  });
+
+  it('counts a return trip after midnight on the next day, as the work log does', () => {
+    const completedAt = getLocalInstant(12, 1);
+    const visits = [buildVisitOn(11, 23, 'completed', { completedAt, mileageKm: 12.3, returnMileageKm: 11 })];
+
+    expect(listDistances(visits)).toEqual([
+      ['today', 11],
+      ['past', 12.3],
+    ]);
   });
 });

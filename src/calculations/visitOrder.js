@@ -1,7 +1,30 @@
+import { isSameDay } from 'date-fns';
 import { compareStrings } from './compareStrings';
 
 export function isVisitFinished(visit) {
   return visit.status === 'completed' || visit.status === 'cancelled';
+}
+
+/** Returns the instant that decides a visit's day: its arrival, else the start of travel, else the planned start. */
+export function getEffectiveStart({ arrivedAt, travelStartedAt, plannedStart }) {
+  return arrivedAt ?? travelStartedAt ?? plannedStart;
+}
+
+/**
+ * Returns the times that a list shows: the planned ones, unless the visit took place on another day.
+ * @returns {{ start: string, end: string|null, isOffPlan: boolean }} `end` is null while such a visit is under way
+ */
+export function getListedTimes(visit) {
+  const start = getEffectiveStart(visit);
+  if (isSameDay(start, visit.plannedStart)) {
+    return { start: visit.plannedStart, end: visit.plannedEnd, isOffPlan: false };
+  }
+  return { start, end: getFinishTime(visit), isOffPlan: true };
+}
+
+/** Returns when the visit's drive or work ended, or null while it is unfinished. */
+export function getFinishTime({ completedAt, stoppedAt, cancelledAt }) {
+  return completedAt ?? stoppedAt ?? cancelledAt;
 }
 
 /** Earliest planned start first. The id breaks a tie, so that rows keep their order between reads. */
@@ -11,7 +34,10 @@ export function compareByPlannedStart(first, second) {
 
 /** Returns the unfinished visits, earliest first, followed by the finished ones, latest first. */
 export function sortUnfinishedFirst(visits) {
-  const sortedVisits = [...visits].sort(compareByPlannedStart);
+  const sortedVisits = [...visits].sort(
+    (first, second) =>
+      compareStrings(getEffectiveStart(first), getEffectiveStart(second)) || compareByPlannedStart(first, second),
+  );
   return [
     ...sortedVisits.filter((visit) => !isVisitFinished(visit)),
     ...sortedVisits.filter(isVisitFinished).reverse(),

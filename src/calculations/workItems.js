@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { compareStrings } from './compareStrings';
 import { getLocalDay } from './dayRange';
+import { getFinishTime } from './visitOrder';
 
 /**
  * A time entry, cost or trip, in the one shape that insights, the work log and its export share.
@@ -21,6 +22,7 @@ import { getLocalDay } from './dayRange';
  * @property {number} [distanceKm] trips only
  *
  * @typedef {{ ticketsById: Map<string, object>, visitsById: Map<string, object> }} ParentIndex
+ * @typedef {{ visit: object, kind: 'trip'|'returnTrip', occurredAt: string, distanceKm: number }} Trip
  */
 
 /** @param {ParentIndex} parents */
@@ -35,21 +37,29 @@ export function buildCostItem(cost, parents) {
   return { ...resolveEntry(cost, parents), kind: 'cost', occurredAt: createdAt, text: description, total };
 }
 
-/** Returns the visit's outbound and return trips that have a distance. A cancelled visit's trip counts. */
-export function buildTripItems(visit, parents) {
-  const { id, technicianId, address, syncState } = visit;
-  const departedAt = visit.travelStartedAt ?? visit.plannedStart;
-  const legs = [
-    { kind: 'trip', occurredAt: departedAt, distanceKm: visit.mileageKm },
-    { kind: 'returnTrip', occurredAt: visit.completedAt ?? departedAt, distanceKm: visit.returnMileageKm },
+/**
+ * Returns the visit's outbound and return trips that have a distance. A cancelled visit's trips count.
+ * @returns {Trip[]}
+ */
+export function listTrips(visit) {
+  const { plannedStart, travelStartedAt } = visit;
+  const departedAt = travelStartedAt ?? plannedStart;
+  const returnedAt = (travelStartedAt && getFinishTime(visit)) ?? departedAt;
+  const trips = [
+    { visit, kind: 'trip', occurredAt: departedAt, distanceKm: visit.mileageKm },
+    { visit, kind: 'returnTrip', occurredAt: returnedAt, distanceKm: visit.returnMileageKm },
   ];
-  return legs
-    .filter(({ distanceKm }) => distanceKm > 0)
-    .map((leg) => ({
-      ...resolveEntry({ id: `${id}:${leg.kind}`, userId: technicianId, visitId: id, syncState }, parents),
-      ...leg,
-      text: address,
-    }));
+  return trips.filter(({ distanceKm }) => distanceKm > 0);
+}
+
+/**
+ * @param {Trip} trip
+ * @param {ParentIndex} parents
+ */
+export function buildTripItem({ visit, ...trip }, parents) {
+  const { id, technicianId, address, syncState } = visit;
+  const entry = { id: `${id}:${trip.kind}`, userId: technicianId, visitId: id, syncState };
+  return { ...resolveEntry(entry, parents), ...trip, text: address };
 }
 
 // An entry takes its visit's current ticket, so that it follows a link that is still unsent.
@@ -60,8 +70,20 @@ function resolveEntry({ id, userId, visitId, ticketId: ownTicketId, syncState },
   return { id, userId, visitId, ticketId, ticket, customerId: (visit ?? ticket)?.customerId, syncState };
 }
 
+/** Items of the same instant are ordered by what they hold. The id only keeps the order of equal ones stable. */
 export function compareByLatestOccurrence(first, second) {
-  return compareStrings(second.occurredAt, first.occurredAt) || compareStrings(first.id, second.id);
+  return (
+    compareStrings(second.occurredAt, first.occurredAt) ||
+    compareStrings(first.kind, second.kind) ||
+    (second.ticket?.number ?? 0) - (first.ticket?.number ?? 0) ||
+    compareStrings(second.text, first.text) ||
+    getItemFigure(second) - getItemFigure(first) ||
+    compareStrings(first.id, second.id)
+  );
+}
+
+function getItemFigure({ minutes, total, distanceKm }) {
+  return Number(minutes ?? total ?? distanceKm);
 }
 
 /** @returns {Map<string, WorkItem[]>} by local day (YYYY-MM-DD), in the order of `items` */

@@ -9,14 +9,15 @@ import {
   startOfWeek,
 } from 'date-fns';
 import { sumCostTotals } from './costTotal';
-import { getDayRange, getLocalDay, isInRange } from './dayRange';
+import { addDaysToDay, getDayRange, getLocalDay, isInRange } from './dayRange';
 import { indexById } from './indexById';
 import {
   buildCostItem,
   buildTimeItem,
-  buildTripItems,
+  buildTripItem,
   compareByLatestOccurrence,
   groupItemsByDay,
+  listTrips,
   sumDistances,
   sumMinutes,
 } from './workItems';
@@ -24,7 +25,7 @@ import {
 /**
  * @typedef {object} WorkLogFilter
  * @property {string} firstDay YYYY-MM-DD
- * @property {string} lastDay YYYY-MM-DD, included
+ * @property {string|null} lastDay YYYY-MM-DD, included; null for no end
  * @property {string|null} userId null for the whole team
  * @property {string|null} customerId null for every customer
  */
@@ -58,9 +59,22 @@ export function selectWorkItems({ tickets, visits, timeEntries, costs }, filter)
   const items = [
     ...timeEntries.filter(({ start }) => isInRange(start, range)).map((entry) => buildTimeItem(entry, parents)),
     ...costs.filter(({ createdAt }) => isInRange(createdAt, range)).map((cost) => buildCostItem(cost, parents)),
-    ...visits.flatMap((visit) => buildTripItems(visit, parents)),
+    ...visits
+      .flatMap(listTrips)
+      .filter(({ occurredAt }) => isInRange(occurredAt, range))
+      .map((trip) => buildTripItem(trip, parents)),
   ];
   return items.filter(createWorkLogPredicate(filter)).sort(compareByLatestOccurrence);
+}
+
+/**
+ * Selects the work that is dated after both `today` and the filter's period, which only a wrong date or clock causes.
+ * @param {WorkLogFilter} filter
+ * @returns {import('./workItems').WorkItem[]} latest first
+ */
+export function selectFutureWorkItems(records, filter, today) {
+  const firstDay = addDaysToDay(filter.lastDay > today ? filter.lastDay : today, 1);
+  return selectWorkItems(records, { ...filter, firstDay, lastDay: null });
 }
 
 /** @param {WorkLogFilter} filter */

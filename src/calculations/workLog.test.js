@@ -50,6 +50,25 @@ describe('selectWorkItems', () => {
     expect(selectItems({ visits })).toMatchObject([{ distanceKm: 4.2 }]);
   });
 
+  it("dates a cancelled visit's return trip by when the work stopped", () => {
+    const times = { travelStartedAt: '2027-01-11T22:00:00.000Z', stoppedAt: '2027-01-12T01:00:00.000Z' };
+    const visits = [buildVisit({ status: 'cancelled', ...times, returnMileageKm: 4.2 })];
+
+    expect(selectItems({ visits })).toMatchObject([{ occurredAt: '2027-01-12T01:00:00.000Z' }]);
+  });
+
+  it.each([
+    ['a', 'b'],
+    ['b', 'a'],
+  ])('orders items of the same instant by their content, with the ids %s and %s', (firstId, secondId) => {
+    const timeEntries = [
+      buildTimeEntry({ id: firstId, ticketId, minutes: 15 }),
+      buildTimeEntry({ id: secondId, ticketId, minutes: 45 }),
+    ];
+
+    expect(selectItems({ timeEntries })).toMatchObject([{ minutes: 45 }, { minutes: 15 }]);
+  });
+
   it('lists no trip for a visit without mileage', () => {
     expect(selectItems({ visits: [buildVisit({ status: 'completed' })] })).toEqual([]);
   });

@@ -20,7 +20,7 @@ describe('listTicketVisits', () => {
   it('lists unfinished visits earliest first, then finished ones latest first', async () => {
     const ticket = buildTicket();
     const visits = [
-      ['2027-01-04', 'completed'],
+      ['2027-01-12', 'completed'],
       ['2027-01-20', 'scheduled'],
       ['2027-01-08', 'cancelled'],
       ['2027-01-14', 'scheduled'],
@@ -29,7 +29,7 @@ describe('listTicketVisits', () => {
 
     const listedVisits = await listTicketVisits(phone.workspace, ticket.id);
 
-    expect(listedVisits.map((visit) => visit.plannedStart.slice(8, 10))).toEqual(['14', '20', '08', '04']);
+    expect(listedVisits.map((visit) => visit.plannedStart.slice(8, 10))).toEqual(['14', '20', '12', '08']);
   });
 });
 

@@ -1,6 +1,7 @@
 import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { sumDistances } from '@calculations/workItems';
 import { Text } from '@components/atoms/Text';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
@@ -10,11 +11,12 @@ import { useStyles } from '@hooks/useStyles';
 
 export function VisitGroupHeader({ group }) {
   const { t } = useTranslation('visits');
-  const { formatDayLabel, formatDistance } = useFormatters();
+  const { convertFromKm, formatConvertedDistance, formatDayLabel } = useFormatters();
   const isOverdue = group.kind === 'overdue';
+  const distance = sumDistances(group.trips, convertFromKm);
   const totals = [
     group.visits.length > 0 && t('counts.visits', { count: group.visits.length }),
-    group.mileageKm > 0 && formatDistance(group.mileageKm),
+    distance > 0 && formatConvertedDistance(distance),
   ];
 
   return (
