@@ -1,8 +1,10 @@
 /** @typedef {import('@calculations/workLog').WorkLogFilter} WorkLogFilter */
 
+import { getLocalDay } from '@calculations/dayRange';
 import { indexById } from '@calculations/indexById';
 import { excludeRefused } from '@calculations/refusedRecords';
-import { selectWorkItems } from '@calculations/workLog';
+import { isSyncStale } from '@calculations/syncAge';
+import { selectFutureWorkItems, selectWorkItems } from '@calculations/workLog';
 import { buildWorkLogCsv, buildWorkLogFileName } from '@formatters/workLogCsv';
 import { isManager, RuleError } from '@waydesk/domain';
 import { getCurrentMember } from './memberRepository';
@@ -11,7 +13,7 @@ import { assertResourcesAreDownloaded } from './recordQueries';
 export const WORK_LOG_RESOURCES = ['members', 'customers', 'contracts', 'tickets', 'visits', 'time-entries', 'costs'];
 
 /**
- * `items` are latest first, and leave out refused work.
+ * `items` and `futureItems` are latest first, and leave out refused work.
  * @param {WorkLogFilter} filter
  */
 export async function getWorkLog(workspace, filter) {
@@ -29,13 +31,26 @@ export async function getWorkLog(workspace, filter) {
     listRecords('time-entries'),
     listRecords('costs'),
   ]);
+  const records = { tickets, visits, timeEntries, costs };
   return {
     filter,
-    items: selectWorkItems({ tickets, visits, timeEntries, costs }, filter),
+    items: selectWorkItems(records, filter),
+    futureItems: selectFutureWorkItems(records, filter, getLocalDay(workspace.getCurrentTime())),
     membersById: indexById(members),
     customersById: indexById(customers),
     contracts,
   };
+}
+
+/**
+ * Syncs before an export. It rejects with `download_incomplete` at once, rather than wait for a first download.
+ * @returns {Promise<{ isStale: boolean, lastSyncedAt: string|null }>}
+ */
+export async function refreshWorkLog(workspace) {
+  assertResourcesAreDownloaded(workspace, WORK_LOG_RESOURCES);
+  await workspace.sync.syncNow();
+  const status = workspace.sync.getStatus();
+  return { isStale: isSyncStale(status, workspace.services.clock.now()), lastSyncedAt: status.lastSyncedAt };
 }
 
 /**

@@ -27,9 +27,9 @@ const ONE_OF_EACH_KIND = {
   visits: [buildVisit({ status: 'completed', address: 'Alzaibar 1320', mileageKm: 12.3, mileageSource: 'gps' })],
 };
 
-function buildFormat({ language = 'en', distanceUnit = 'km' } = {}) {
+function buildFormat({ language = 'en', distanceUnit = 'km', currency = 'USD' } = {}) {
   const { decimalSeparator, convertFromKm } = createNumberFormatters({ locale: language, distanceUnit });
-  return { t: createI18n(language).t, currency: 'USD', decimalSeparator, distanceUnit, convertFromKm };
+  return { t: createI18n(language).t, currency, decimalSeparator, distanceUnit, convertFromKm };
 }
 
 function openPhone(records) {
@@ -121,6 +121,27 @@ describe('exportWorkLog', () => {
     });
 
     expect((await exportRows(phone)).map((row) => row['Contract rate (USD/h)'])).toEqual(['80.00', '', '95.00']);
+  });
+
+  it.each([
+    ['a', 'b'],
+    ['b', 'a'],
+  ])('takes the rate of the managed contract, with the ids %s and %s', async (managedId, otherId) => {
+    const phone = await openPhone({
+      contracts: [
+        buildContract({ id: managedId, type: 'managed', hourlyRate: '95.00' }),
+        buildContract({ id: otherId }),
+      ],
+      'time-entries': [buildTimeEntry({ ticketId })],
+    });
+
+    expect(await exportRows(phone)).toMatchObject([{ 'Contract rate (USD/h)': '95.00' }]);
+  });
+
+  it("writes an amount with the currency's decimals", async () => {
+    const phone = await openPhone({ costs: [buildCost({ ticketId, quantity: '2.5', unitPrice: '1999' })] });
+
+    expect(await exportRows(phone, { currency: 'CLP' })).toMatchObject([{ 'Amount (CLP)': '4998' }]);
   });
 
   it('gives no rate to time that is not billable', async () => {

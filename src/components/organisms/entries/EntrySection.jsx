@@ -8,6 +8,7 @@ import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SkeletonCard } from '@components/molecules/SkeletonCard';
+import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
 import { useStyles } from '@hooks/useStyles';
 import { useIsDownloaded } from '@hooks/useSyncStatus';
 
@@ -33,6 +34,7 @@ export function EntrySection({ resource, query, title, totalText, addLabel, onAd
           {t('incompleteTotal')}
         </Text>
       )}
+      {hasEntries && <StaleDataNotice isCompact />}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { Skeleton } from '@components/atoms/Skeleton';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { Notice } from '@components/molecules/Notice';
 import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
+import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
 import { useSession } from '@context/SessionContext';
 import { useFormatters } from '@hooks/useFormatters';
 import { useAreInsightsComplete, useCustomerInsights } from '@hooks/useInsights';
@@ -76,6 +77,7 @@ export function InsightCards({ customerId }) {
           onPress={() => navigation.navigate('CustomerMonthCosts', { customerId })}
         />
       </View>
+      <StaleDataNotice isCompact />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { Notice } from '@components/molecules/Notice';
 import { WorkItemList } from '@components/organisms/entries/WorkItemList';
 import { WorkItemRow } from '@components/organisms/entries/WorkItemRow';
 import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
+import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
 import { useAreInsightsComplete } from '@hooks/useInsights';
 import { useMembersById } from '@hooks/useMembers';
 import { useStyles } from '@hooks/useStyles';
@@ -23,6 +24,7 @@ export function InsightRecords({ period, figure, rule, items, emptyState, childr
   const header = (
     <View style={styles.header}>
       {!isComplete && <Notice type="warning" icon={faCloudArrowDown} message={t('insights.incomplete')} />}
+      <StaleDataNotice />
       <RefusedWorkNotice isInTotals={(item) => item.customerId === customerId} />
       <Card style={styles.card}>
         <Text variant="secondary" weight="medium" color="onSurfaceVariant">

@@ -11,7 +11,7 @@ import { useStyles } from '@hooks/useStyles';
 const UNITS = ['week', 'month'];
 
 /** `period` is the result of `useWorkLogPeriod`. */
-export function PeriodPicker({ period: { unit, firstDay, lastDay, isCurrent, setUnit, movePeriod } }) {
+export function PeriodPicker({ period: { unit, firstDay, lastDay, hasNextPeriod, setUnit, movePeriod } }) {
   const { t } = useTranslation('workLog');
   const { formatDateRange, formatMonth } = useFormatters();
   const styles = useStyles(createStyles);
@@ -47,7 +47,7 @@ export function PeriodPicker({ period: { unit, firstDay, lastDay, isCurrent, set
           variant="appBar"
           icon={faChevronRight}
           label={t(`period.next.${unit}`)}
-          isDisabled={isCurrent}
+          isDisabled={!hasNextPeriod}
           onPress={() => movePeriod(1)}
         />
       </View>

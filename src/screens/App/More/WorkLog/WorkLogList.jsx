@@ -9,13 +9,15 @@ import { Notice } from '@components/molecules/Notice';
 import { WorkItemList } from '@components/organisms/entries/WorkItemList';
 import { WorkItemRow } from '@components/organisms/entries/WorkItemRow';
 import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
+import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
 import { useListRef } from '@hooks/useListRef';
 import { useStyles } from '@hooks/useStyles';
 import { useIsWorkLogComplete } from '@hooks/useWorkLog';
+import { FutureWorkNotice } from './FutureWorkNotice';
 import { WorkLogSummary } from './WorkLogSummary';
 
-export function WorkLogList({ workLog, onClearCustomer }) {
-  const { filter, items, customersById, membersById } = workLog;
+export function WorkLogList({ workLog, onClearCustomer, onShowDay }) {
+  const { filter, items, futureItems, customersById, membersById } = workLog;
   const { t } = useTranslation('workLog');
   const styles = useStyles(createStyles);
   const isComplete = useIsWorkLogComplete();
@@ -35,7 +37,9 @@ export function WorkLogList({ workLog, onClearCustomer }) {
   const header = (
     <View style={styles.header}>
       {!isComplete && <Notice type="warning" icon={faCloudArrowDown} message={t('incomplete')} />}
+      <StaleDataNotice />
       <RefusedWorkNotice isInTotals={createWorkLogPredicate(filter)} />
+      <FutureWorkNotice futureItems={futureItems} onShowDay={onShowDay} />
       {items.length > 0 && <WorkLogSummary workLog={workLog} />}
       {unsentCount > 0 && <Notice type="neutral" icon={faCloudArrowUp} message={t('unsent', { count: unsentCount })} />}
     </View>

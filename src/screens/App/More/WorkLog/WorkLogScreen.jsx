@@ -49,7 +49,9 @@ export function WorkLogScreen() {
         <CustomerFilter customerId={customerId} onChange={setCustomerId} />
       </View>
       <QueryState query={workLogQuery}>
-        {(workLog) => <WorkLogList workLog={workLog} onClearCustomer={() => setCustomerId(null)} />}
+        {(workLog) => (
+          <WorkLogList workLog={workLog} onClearCustomer={() => setCustomerId(null)} onShowDay={period.showDay} />
+        )}
       </QueryState>
     </Screen>
   );

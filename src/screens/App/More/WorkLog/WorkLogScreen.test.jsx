@@ -1,8 +1,15 @@
-import { screen } from '@testing-library/react-native';
-import { buildMember, buildTicket, buildTimeEntry, MANAGER } from '../../../../../dev/testing/recordFactories';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  buildCost,
+  buildMember,
+  buildTicket,
+  buildTimeEntry,
+  MANAGER,
+} from '../../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../../dev/testing/renderApp';
-import { findButton } from '../../../../../dev/testing/screenSteps';
+import { findButton, pressButton, pressButtonAndSync } from '../../../../../dev/testing/screenSteps';
 
+const HOUR_MS = 3_600_000;
 const TICKET = buildTicket();
 const ticketId = TICKET.id;
 const FORMER_MEMBER = buildMember({ removedAt: '2027-01-11T18:00:00.000Z' });
@@ -86,4 +93,87 @@ it('refuses to export, with the reason, while the download is incomplete', async
 
   expect(await screen.findByText(/^This phone is still downloading/)).toBeOnTheScreen();
   expect(app.services.documentSharing.sharedDocuments).toEqual([]);
+});
+
+it('shows billable and other time that add up to the total', async () => {
+  const timeEntries = [
+    buildTimeEntry({ ticketId, minutes: 200 }),
+    buildTimeEntry({ ticketId, minutes: 20, billable: false }),
+  ];
+  await renderWorkLog({ records: { tickets: [TICKET], 'time-entries': timeEntries } });
+
+  expect(await screen.findByLabelText('Time logged: 3 h 40 min')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Billable: 3 h 20 min')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Not billable: 20 min')).toBeOnTheScreen();
+});
+
+it('totals the lines that it shows in a currency without decimals', async () => {
+  const costs = [1, 2].map(() => buildCost({ ticketId, quantity: '2.5', unitPrice: '1999' }));
+  await renderWorkLog({ desk: { currency: 'CLP' }, records: { tickets: [TICKET], costs } });
+
+  expect(await screen.findByLabelText(/^Costs: CLP\s9,996$/)).toBeOnTheScreen();
+  expect(screen.getAllByText('CLP 4,998')).toHaveLength(2);
+});
+
+it('leads to a stored entry that starts in the future', async () => {
+  const timeEntry = buildTimeEntry({ ticketId, minutes: 180, start: '2027-12-12T09:00:00.000Z' });
+  const app = await renderWorkLog({ records: { tickets: [TICKET], 'time-entries': [timeEntry] } });
+
+  await pressButton(app, 'Show Dec 12, 2027');
+
+  expect(await screen.findByLabelText('Time logged: 3 h')).toBeOnTheScreen();
+});
+
+it('exports the newest work without a question while the server answers', async () => {
+  const app = await renderWorkLog();
+  await screen.findByLabelText('Time logged: 2 h');
+  app.backend.saveRecord('time-entries', buildTimeEntry({ ticketId, note: 'Sent a moment ago' }));
+
+  await pressButtonAndSync(app, 'Export CSV');
+
+  await waitFor(() => expect(app.services.documentSharing.sharedDocuments).toHaveLength(1));
+  expect(app.services.documentSharing.sharedDocuments[0].content).toContain('Sent a moment ago');
+});
+
+describe('while the server has answered 503 for hours', () => {
+  async function renderDuringOutage() {
+    const app = await renderWorkLog();
+    await screen.findByLabelText('Time logged: 2 h');
+    app.network.failRequests('GET', { status: 503, code: 'database_unavailable' });
+    await app.advanceClock(3 * HOUR_MS);
+    return app;
+  }
+
+  it('says when the phone last synced', async () => {
+    await renderDuringOutage();
+
+    expect(await screen.findByText('Last synced: Today, 09:00')).toBeOnTheScreen();
+  });
+
+  it('drops that notice after the next sync', async () => {
+    const app = await renderDuringOutage();
+    app.network.clearFaults();
+
+    await app.syncNow();
+
+    expect(screen.queryByText(/^Last synced/)).toBeNull();
+  });
+
+  it('exports nothing when the question is declined', async () => {
+    const app = await renderDuringOutage();
+    await pressButton(app, 'Export CSV');
+
+    await pressButtonAndSync(app, 'Cancel');
+
+    expect(app.services.documentSharing.sharedDocuments).toEqual([]);
+  });
+
+  it('exports when the question is accepted', async () => {
+    const app = await renderDuringOutage();
+    await pressButton(app, 'Export CSV');
+
+    await pressButton(app, 'Export anyway');
+
+    await waitFor(() => expect(app.services.documentSharing.sharedDocuments).toHaveLength(1));
+  });
 });

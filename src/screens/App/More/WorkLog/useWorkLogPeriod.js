@@ -6,7 +6,7 @@ import { useToday } from '@hooks/useToday';
 // expo-localization numbers the days from Sunday = 1, and date-fns from Sunday = 0.
 const MONDAY = 2;
 
-/** The chosen week or month. It starts as the current week and never moves past the current period. */
+/** The chosen week or month. It starts as the current week, and only `showDay` moves it past the current period. */
 export function useWorkLogPeriod() {
   const today = useToday();
   const [{ firstWeekday }] = useCalendars();
@@ -19,5 +19,5 @@ export function useWorkLogPeriod() {
     setSelectedDay(day > today ? today : day);
   }
 
-  return { unit, firstDay, lastDay, isCurrent: lastDay >= today, setUnit, movePeriod };
+  return { unit, firstDay, lastDay, hasNextPeriod: lastDay < today, setUnit, movePeriod, showDay: setSelectedDay };
 }
