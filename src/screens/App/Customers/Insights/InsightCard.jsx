@@ -7,18 +7,22 @@ import { useStyles } from '@hooks/useStyles';
 // Two cards fit a 320 pt screen. With larger text each takes a row.
 const MIN_WIDTH = 130;
 const MAX_LARGE_FIGURE_LENGTH = 9;
+// A card whose figure would break in half a row takes the whole row.
+const FIGURE_CHARACTER_WIDTH = 10;
+const HORIZONTAL_PADDING = 14;
 
 /** `children`, a chart or progress bar, are decorative: the card's label states the figures. */
 export function InsightCard({ icon, title, figure, figureSuffix, caption, isWarning = false, onPress, children }) {
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
+  const minWidth = Math.max(MIN_WIDTH, figure.length * FIGURE_CHARACTER_WIDTH + 2 * HORIZONTAL_PADDING);
   const figureText = [figure, figureSuffix].filter(Boolean).join(' ');
 
   return (
     <Card
       aria-label={[title, figureText, caption].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[styles.card, { flexBasis: MIN_WIDTH * fontScale }]}
+      style={[styles.card, { flexBasis: minWidth * fontScale }]}
     >
       <View style={styles.titleLine}>
         <Icon icon={icon} size={13} color="primary" />
@@ -67,7 +71,7 @@ function createStyles({ spacing }) {
       gap: spacing.xs,
       minWidth: '40%',
       minHeight: 96,
-      paddingHorizontal: 14,
+      paddingHorizontal: HORIZONTAL_PADDING,
       paddingVertical: spacing.md,
     },
     titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -30,6 +30,7 @@ export function PeriodPicker({ period: { unit, firstDay, lastDay, hasNextPeriod,
           variant="appBar"
           icon={faChevronLeft}
           label={t(`period.previous.${unit}`)}
+          isRepeatable
           onPress={() => movePeriod(-1)}
         />
         <Text
@@ -48,6 +49,7 @@ export function PeriodPicker({ period: { unit, firstDay, lastDay, hasNextPeriod,
           icon={faChevronRight}
           label={t(`period.next.${unit}`)}
           isDisabled={!hasNextPeriod}
+          isRepeatable
           onPress={() => movePeriod(1)}
         />
       </View>
