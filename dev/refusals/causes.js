@@ -15,6 +15,7 @@ const RECORD_NAMES = {
 /** What happens while the phone holds its write offline. Each takes the fixture's records, `phone` and `write`. */
 export const CAUSES = {
   'invalid value': ({ phone, write }) => queueUncheckedValues(phone, write.invalid),
+  'start in the future': ({ phone }) => queueUncheckedValues(phone, { start: '2999-01-01T09:00:00.000Z' }),
   'oversized body': ({ phone }) => queueUncheckedValues(phone, { padding: 'x'.repeat(1_100_000) }),
   'expired key': repeatWithExpiredKey,
   'reused key': reuseIdempotencyKey,

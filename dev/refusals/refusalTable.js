@@ -17,6 +17,7 @@ const STEPS = ['visits/start-travel', 'visits/arrive', 'visits/complete'];
 const ROWS = [
   [CLEANABLE_WRITES, 'invalid value', 'validation_failed', ['cleanAndSend']],
   [['tickets/create'], 'invalid value', 'validation_failed', ['correct']],
+  [['time-entries/create', 'time-entries/update'], 'start in the future', 'validation_failed', ['correct']],
   [['signatures/create'], 'oversized body', 'payload_too_large', []],
   [[...CREATIONS, 'visits/complete'], 'expired key', 'duplicate_id', DELIVERED],
   [['visits/start-travel', 'visits/arrive', 'visits/cancel'], 'expired key', 'invalid_visit_transition', DELIVERED],
@@ -52,7 +53,12 @@ const ROWS = [
 
   [['customers/delete'], 'customer given a ticket', 'customer_in_use', []],
   [['contracts/update'], 'contract start moved', 'invalid_time_order', ['sendWithoutFields', 'correct']],
-  [['contracts/create', 'contracts/update', 'contracts/delete'], 'demotion', 'manager_required', []],
+  [
+    ['contracts/create', 'contracts/update', 'contracts/delete', 'customers/delete'],
+    'demotion',
+    'manager_required',
+    [],
+  ],
   [['visits/create'], 'demotion', 'manager_required', ['assignToSelf']],
   [['visits/update (technician)'], 'demotion', 'manager_required', ['sendWithoutFields']],
   [["time-entries/update (colleague's)", 'time-entries/delete'], 'demotion', 'not_own_record', []],

@@ -1,7 +1,7 @@
 import { mixed, object } from 'yup';
 import { CONTRACT_DATE_FIELDS, FIELD_RULES, removeControlCharacters } from '@waydesk/domain';
 import { contractSchema } from './customerSchemas';
-import { createDecimalSchema, createRequiredSchema, createTextSchema } from './inputSchemas';
+import { createDecimalSchema, createEmailSchema, createRequiredSchema, createTextSchema } from './inputSchemas';
 import { plannedEndSchema } from './plannedEndSchema';
 
 const NULLABLE_FIELDS = ['phone', 'email', 'includedHours', 'returnMileageKm'];
@@ -46,6 +46,7 @@ function createFieldSchema(resource, field) {
   if (CONTRACT_DATE_FIELDS.includes(field)) return contractSchema.fields[field];
   if (field === 'plannedEnd') return plannedEndSchema;
   if (!rule) return field === 'assigneeId' ? mixed().nullable() : createRequiredSchema();
+  if (rule.isEmail) return createEmailSchema(rule);
   if (rule.type === 'text') return createTextSchema(rule);
   return createDecimalSchema({ ...rule, isRequired: !NULLABLE_FIELDS.includes(field) });
 }
