@@ -14,9 +14,19 @@ export function MapControls({ bottomInset, onCommand }) {
 
   return (
     <Card isPadded={false} style={[styles.controls, { marginBottom: bottomInset }]}>
-      <IconButton icon={faPlus} label={t('map.zoomIn')} onPress={() => onCommand({ type: 'zoom', step: 1 })} />
+      <IconButton
+        icon={faPlus}
+        label={t('map.zoomIn')}
+        isRepeatable
+        onPress={() => onCommand({ type: 'zoom', step: 1 })}
+      />
       <Divider />
-      <IconButton icon={faMinus} label={t('map.zoomOut')} onPress={() => onCommand({ type: 'zoom', step: -1 })} />
+      <IconButton
+        icon={faMinus}
+        label={t('map.zoomOut')}
+        isRepeatable
+        onPress={() => onCommand({ type: 'zoom', step: -1 })}
+      />
       <Divider />
       <IconButton icon={faExpand} label={t('map.recenter')} onPress={() => onCommand({ type: 'recenter' })} />
     </Card>
