@@ -1,3 +1,4 @@
+import { openSync } from '../steps/sync.js';
 import { openComposer, openTicket } from '../steps/tickets.js';
 import { expect, test } from '../support/screenshotFixtures.js';
 
@@ -40,10 +41,9 @@ test('termination while the camera is open', async ({ phone, page, desk, capture
   await capture('composer-picker-unavailable');
 });
 
-test('Sync now without a connection', async ({ phone, page, desk, capture }) => {
+test('Sync now without a connection', async ({ phone, page, desk, capture, t }) => {
   await phone.launchSignedIn(desk.technician);
-  await phone.openTab('more');
-  await page.getByRole('button', { name: /^Sync/ }).click();
+  await openSync(phone, t);
   await phone.goOffline();
 
   await page.getByRole('button', { name: 'Sync now' }).click();
