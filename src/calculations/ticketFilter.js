@@ -1,5 +1,6 @@
 import { endOfDay, parseISO } from 'date-fns';
-import { createSearchPredicate, normalizeSearchText } from './searchText';
+import { moveToFront } from './moveToFront';
+import { matchesSearch } from './search';
 
 /**
  * @typedef {object} TicketFilter
@@ -33,16 +34,29 @@ export function clearFilterCriteria({ sort }) {
 }
 
 /**
- * Every word of `searchText` must occur in the number, title or customer name.
+ * Every word of `query` must occur in the number, title, customer name or description.
+ * A ticket whose number was typed in full comes first, and so does `justAddedId` while there is no search. The filter
+ * does not hide either, and the row's `mark` says why it is there.
  * @param {import('./ticketIndex').TicketIndex} index
- * @param {{ filter: TicketFilter, searchText: string, userId: string }} query
- * @returns {import('./ticketIndex').TicketRow[]} in the filter's order, after a ticket whose number was typed in full
+ * @param {{ filter: TicketFilter, query: import('./search').SearchQuery, userId: string, justAddedId?: string }} options
+ * @returns {(import('./ticketIndex').TicketRow & { mark?: 'outsideFilters'|'justAdded' })[]} in the filter's order
  */
-export function filterTickets(index, { filter, searchText, userId }) {
-  const matchesSearch = createSearchPredicate(searchText);
+export function filterTickets(index, { filter, query, userId, justAddedId }) {
   const matchesFilter = createFilterPredicate(filter, userId);
-  const rows = index[filter.sort].filter((row) => matchesFilter(row.ticket) && matchesSearch(row.searchKey));
-  return moveNumberMatchFirst(rows, normalizeSearchText(searchText));
+  const [, numberSign, digits] = /^(#?) ?(\d+)$/.exec(query.text) ?? [];
+  const allRows = index[filter.sort];
+  const matchingRows = allRows.filter((row) => matchesFilter(row.ticket) && matchesSearch(row.searchEntry, query));
+  const rows = numberSign ? matchingRows.filter((row) => mentionsText(row, `#${digits}`)) : matchingRows;
+
+  function showFirst(row, mark) {
+    return row ? moveToFront(rows, { ...row, mark: matchesFilter(row.ticket) ? mark : 'outsideFilters' }) : rows;
+  }
+  if (digits) return showFirst(allRows.find(({ ticket }) => ticket.number === Number(digits)));
+  if (justAddedId && query.words.length === 0) {
+    const addedRow = allRows.find(({ id }) => id === justAddedId);
+    return showFirst(addedRow, 'justAdded');
+  }
+  return rows;
 }
 
 function createFilterPredicate({ statuses, priorities, assignee, customerId, from, to }, userId) {
@@ -57,8 +71,7 @@ function createFilterPredicate({ statuses, priorities, assignee, customerId, fro
     (!latestUpdate || ticket.updatedAt <= latestUpdate);
 }
 
-function moveNumberMatchFirst(rows, searchKey) {
-  const digits = /^#? ?(\d+)$/.exec(searchKey)?.[1];
-  const numberMatch = digits && rows.find(({ ticket }) => ticket.number === Number(digits));
-  return numberMatch ? [numberMatch, ...rows.filter((row) => row !== numberMatch)] : rows;
+/** Search ignores punctuation, so "#2" alone would match every description that has a 2. */
+function mentionsText({ searchEntry }, text) {
+  return searchEntry.texts.some((entryText) => entryText?.includes(text));
 }

@@ -1,4 +1,5 @@
 import { buildCustomer, buildTicket, CUSTOMER } from '../../dev/testing/recordFactories';
+import { createSearchQuery } from './search';
 import { countFilterCriteria, DEFAULT_TICKET_FILTER, filterTickets } from './ticketFilter';
 import { buildTicketIndex } from './ticketIndex';
 
@@ -7,8 +8,12 @@ const USER_ID = 'user-1';
 /** Numbers the tickets from 1, unless they have a number, and returns the numbers that match. */
 function findNumbers(ticketFields, { searchText = '', customers = [CUSTOMER], ...filter } = {}) {
   const tickets = ticketFields.map((fields, index) => buildTicket({ number: index + 1, ...fields }));
-  const query = { filter: { ...DEFAULT_TICKET_FILTER, ...filter }, searchText, userId: USER_ID };
-  return filterTickets(buildTicketIndex(tickets, customers), query).map(({ ticket }) => ticket.number);
+  return findRows(buildTicketIndex(tickets, customers), { searchText, ...filter }).map(({ ticket }) => ticket.number);
+}
+
+function findRows(index, { searchText = '', justAddedId, ...filter }) {
+  const query = createSearchQuery(searchText);
+  return filterTickets(index, { filter: { ...DEFAULT_TICKET_FILTER, ...filter }, query, userId: USER_ID, justAddedId });
 }
 
 function buildUpdatedAt(localTime) {
@@ -55,9 +60,45 @@ describe('search', () => {
 
     const index = buildTicketIndex(tickets, [{ ...CUSTOMER, name: 'Pier Clinic' }]);
 
-    expect(filterTickets(index, { filter: DEFAULT_TICKET_FILTER, searchText: 'pier', userId: USER_ID })).toHaveLength(
-      1,
-    );
+    expect(findRows(index, { searchText: 'pier' })).toHaveLength(1);
+  });
+
+  it('finds a serial number in the description', () => {
+    expect(findNumbers([{ description: 'S/N: CN-4X7 991' }, {}], { searchText: 'cn4x7991' })).toEqual([1]);
+  });
+
+  it('matches "#2" only where the number sign precedes the 2', () => {
+    const tickets = [{ description: '2 printers' }, {}, { description: 'Same as #2' }];
+
+    expect(findNumbers(tickets, { searchText: '#2' })).toEqual([2, 3]);
+  });
+});
+
+describe('a ticket that the filter hides', () => {
+  const hiddenTicket = buildTicket({ number: 2, status: 'closed' });
+  const shownTicket = buildTicket({ number: 20, status: 'open' });
+  const index = buildTicketIndex([hiddenTicket, shownTicket], [CUSTOMER]);
+
+  function findMarks(options) {
+    return findRows(index, { statuses: ['open'], ...options }).map(({ ticket, mark }) => [ticket.number, mark]);
+  }
+
+  it.each(['#2', '2', '＃２'])('comes first, marked, for "%s"', (searchText) => {
+    expect(findMarks({ searchText })).toEqual([
+      [2, 'outsideFilters'],
+      [20, undefined],
+    ]);
+  });
+
+  it('comes first, marked, when it was just added', () => {
+    expect(findMarks({ justAddedId: hiddenTicket.id })).toEqual([
+      [2, 'outsideFilters'],
+      [20, undefined],
+    ]);
+  });
+
+  it('stays hidden from a search for another ticket after it was added', () => {
+    expect(findMarks({ justAddedId: hiddenTicket.id, searchText: '#20' })).toEqual([[20, undefined]]);
   });
 });
 

@@ -1,18 +1,18 @@
 import { TICKET_PRIORITIES } from '@waydesk/domain';
 import { compareStrings } from './compareStrings';
 import { indexById } from './indexById';
-import { normalizeSearchText } from './searchText';
+import { createSearchEntry } from './search';
 
 /**
- * @typedef {{ id: string, ticket: object, customer: object|undefined, searchKey: string }} TicketRow
+ * @typedef {{ id: string, ticket: object, customer?: object, searchEntry: import('./search').SearchEntry }} TicketRow
  * @typedef {{ updated_desc: TicketRow[], priority_desc: TicketRow[] }} TicketIndex every ticket, in each sort order
  */
 
-// An unchanged record keeps its identity, so a rebuild after one edit normalizes one title.
+// An unchanged record keeps its identity, so a rebuild after one edit computes one search key.
 const rowsByTicket = new WeakMap();
 
 /**
- * Does the sorting and text normalization once, so that a search or a filter change is a single pass.
+ * Sorts once and keeps the search keys, so that a search or a filter change is a single pass.
  * @returns {TicketIndex}
  */
 export function buildTicketIndex(tickets, customers) {
@@ -29,14 +29,19 @@ export function compareByLatestUpdate(first, second) {
   return compareStrings(second.updatedAt, first.updatedAt) || second.number - first.number;
 }
 
+/** @returns {import('./searchMatches').SearchDetail[]} */
+export function listTicketSearchDetails({ description }) {
+  return description ? [{ type: 'text', text: description }] : [];
+}
+
 function getRow(ticket, customersById) {
   const customer = customersById.get(ticket.customerId);
   const cachedRow = rowsByTicket.get(ticket);
   if (cachedRow && cachedRow.customer === customer) return cachedRow;
 
   const numberText = ticket.number ? `#${ticket.number}` : '';
-  const searchKey = normalizeSearchText(`${numberText} ${ticket.title} ${customer?.name ?? ''}`);
-  const row = { id: ticket.id, ticket, customer, searchKey };
+  const searchEntry = createSearchEntry([ticket.title, numberText, customer?.name, ticket.description]);
+  const row = { id: ticket.id, ticket, customer, searchEntry };
   rowsByTicket.set(ticket, row);
   return row;
 }

@@ -4,6 +4,7 @@ import {
   deleteCustomer,
   listCustomerRows,
   listCustomers,
+  listCustomerSearchRows,
   updateCustomer,
 } from '@repositories/customerRepository';
 import { useScreenQuery } from './useScreenQuery';
@@ -14,11 +15,20 @@ export function useCustomers() {
   return useWorkspaceQuery({ queryKey: ['customers'], resources: ['customers'], read: listCustomers });
 }
 
-/** In alphabetical order, with search keys and open-ticket counts. */
+/** In alphabetical order, with what a search can match. */
+export function useCustomerSearchRows() {
+  return useWorkspaceQuery({
+    queryKey: ['customers', 'searchRows'],
+    resources: ['customers', 'contacts'],
+    read: listCustomerSearchRows,
+  });
+}
+
+/** As `useCustomerSearchRows`, with open-ticket counts. */
 export function useCustomerRows() {
   return useScreenQuery({
     queryKey: ['customers', 'rows'],
-    resources: ['customers', 'tickets'],
+    resources: ['customers', 'contacts', 'tickets'],
     read: listCustomerRows,
   });
 }

@@ -1,14 +1,16 @@
 /** @typedef {{ name: string, address?: string, phone?: string|null, notes?: string }} CustomerValues */
 
+import { buildCustomerSearchRows } from '@calculations/customerSearch';
 import { excludeRefused } from '@calculations/refusedRecords';
-import { normalizeSearchText } from '@calculations/searchText';
 import { assertCanDeleteCustomer, getLaterInstant, isTicketOpen } from '@waydesk/domain';
 import { getCurrentMember } from './memberRepository';
 import { createRecord, deleteRecord, updateRecord } from './recordCommands';
 import { assertResourcesAreDownloaded, listCustomerRecords, requireRecord } from './recordQueries';
 
-// `listRecords` returns the same array until a customer changes, so a ticket change does not repeat the sort.
+// `listRecords` returns the same array until a customer changes, so a ticket change repeats neither the sort
+// nor the search keys.
 const sortedCustomersByList = new WeakMap();
+const searchRowsByList = new WeakMap();
 
 export async function listCustomers(workspace) {
   const customers = await workspace.records.listRecords('customers');
@@ -20,19 +22,29 @@ export async function listCustomers(workspace) {
   return sortedCustomersByList.get(customers);
 }
 
-/** @returns {Promise<{ id: string, customer: object, searchKey: string, openTicketCount: number }[]>} by name */
+/** @returns {Promise<import('@calculations/customerSearch').CustomerSearchRow[]>} by name */
+export async function listCustomerSearchRows(workspace) {
+  const [customers, contacts] = await Promise.all([
+    listCustomers(workspace),
+    workspace.records.listRecords('contacts'),
+  ]);
+  if (searchRowsByList.get(customers)?.contacts !== contacts) {
+    searchRowsByList.set(customers, { contacts, rows: buildCustomerSearchRows(customers, contacts) });
+  }
+  return searchRowsByList.get(customers).rows;
+}
+
+/** Adds `openTicketCount` to the rows of `listCustomerSearchRows`. */
 export async function listCustomerRows(workspace) {
-  const [customers, tickets] = await Promise.all([listCustomers(workspace), workspace.records.listRecords('tickets')]);
+  const [rows, tickets] = await Promise.all([
+    listCustomerSearchRows(workspace),
+    workspace.records.listRecords('tickets'),
+  ]);
   const openTicketCounts = new Map();
   for (const { customerId } of excludeRefused(tickets).filter(isTicketOpen)) {
     openTicketCounts.set(customerId, (openTicketCounts.get(customerId) ?? 0) + 1);
   }
-  return customers.map((customer) => ({
-    id: customer.id,
-    customer,
-    searchKey: normalizeSearchText(customer.name),
-    openTicketCount: openTicketCounts.get(customer.id) ?? 0,
-  }));
+  return rows.map((row) => ({ ...row, openTicketCount: openTicketCounts.get(row.id) ?? 0 }));
 }
 
 /**

@@ -1,9 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { findMatchingDetails } from '@calculations/searchMatches';
+import { listTicketSearchDetails } from '@calculations/ticketIndex';
 import { Avatar } from '@components/atoms/Avatar';
 import { Card } from '@components/atoms/Card';
 import { Text } from '@components/atoms/Text';
+import { PositionChip } from '@components/molecules/PositionChip';
+import { describeDetail, highlightMatches, MatchingDetails } from '@components/molecules/SearchMatches';
 import { PriorityMark, SyncMark, TicketStatusChip } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';
 import { useMembersById } from '@hooks/useMembers';
@@ -12,8 +16,11 @@ import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useStyles } from '@hooks/useStyles';
 import { TICKET_STATUS_TONES } from '@themes/statusTones';
 
-/** Opens the ticket. An unchanged record keeps its identity, so a change to the list renders only the changed cards. */
-export const TicketCard = memo(function TicketCard({ ticket, customerName }) {
+/**
+ * Opens the ticket. An unchanged record keeps its identity, so a change to the list renders only the changed cards.
+ * In a searchable list, `query` is highlighted and `mark` is that of the ticket's row.
+ */
+export const TicketCard = memo(function TicketCard({ ticket, customerName, query, mark }) {
   const { t } = useTranslation('tickets');
   const { openTicket } = useRecordNavigation();
   const styles = useStyles(createStyles);
@@ -22,9 +29,14 @@ export const TicketCard = memo(function TicketCard({ ticket, customerName }) {
   const assigneeName = useMembersById().get(ticket.assigneeId)?.displayName;
   // A ticket without a number already says "Pending" in its position.
   const hasSyncMark = ticket.number ? Boolean(ticket.syncState) : ticket.syncState === 'failed';
+  const numberText = formatTicketNumber(ticket.number);
+  const shownTexts = [ticket.number && numberText, ticket.title, customerName].filter(Boolean);
+  const details = query ? findMatchingDetails(listTicketSearchDetails(ticket), shownTexts, query) : [];
   const labelParts = [
     formatTicketLabel(ticket),
     customerName,
+    mark && t(`input:search.${mark}`),
+    ...details.map((detail) => describeDetail(detail, query)),
     t(`ticketStatus.${ticket.status}`),
     t('card.priority', { priority: t(`priority.${ticket.priority}`) }),
     assigneeName ?? t('words.unassigned'),
@@ -38,12 +50,13 @@ export const TicketCard = memo(function TicketCard({ ticket, customerName }) {
       onPress={() => openTicket(ticket.id)}
       style={styles.card}
     >
+      {mark && <PositionChip mark={mark} />}
       <View style={styles.row}>
         <Text variant="secondary" color="onSurfaceSubtle" numberOfLines={1} style={styles.grow}>
           <Text variant="secondary" weight="semibold" color="onSurfaceVariant">
-            {formatTicketNumber(ticket.number)}
+            {ticket.number ? highlightMatches(numberText, query) : numberText}
           </Text>
-          {customerName && ` · ${customerName}`}
+          {customerName && highlightMatches(` · ${customerName}`, query)}
         </Text>
         {hasSyncMark ? (
           <SyncMark syncState={ticket.syncState} />
@@ -54,8 +67,9 @@ export const TicketCard = memo(function TicketCard({ ticket, customerName }) {
         )}
       </View>
       <Text variant="cardTitle" numberOfLines={2}>
-        {ticket.title}
+        {highlightMatches(ticket.title, query)}
       </Text>
+      <MatchingDetails details={details} query={query} />
       <View style={[styles.row, styles.footer]}>
         <TicketStatusChip status={ticket.status} />
         <PriorityMark priority={ticket.priority} />

@@ -1,16 +1,17 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createSearchPredicate, normalizeSearchText } from '@calculations/searchText';
+import { createSearchEntry, searchRows } from '@calculations/search';
 import { Button } from '@components/atoms/Button';
 import { IconTile } from '@components/atoms/IconTile';
 import { Text } from '@components/atoms/Text';
 import { OptionRow } from '@components/molecules/OptionRow';
 import { SearchField } from '@components/molecules/SearchField';
 import { ListCell } from '@components/organisms/ListCell';
+import { useSearch } from '@hooks/useSearch';
 import { useStyles } from '@hooks/useStyles';
 import { BottomSheet } from './BottomSheet';
 
@@ -28,13 +29,9 @@ export function PickerSheet({
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const [searchText, setSearchText] = useState('');
-  const searchKeys = useMemo(
-    () => options.map((option) => normalizeSearchText(`${option.label} ${option.description ?? ''}`)),
-    [options],
-  );
-  const matchesSearch = createSearchPredicate(searchText);
-  const matchingOptions = options.filter((option, index) => matchesSearch(searchKeys[index]));
+  const searchableOptions = useMemo(() => options.map(addSearchEntry), [options]);
+  const { query, searchText, setSearchText } = useSearch(searchableOptions);
+  const matchingOptions = useMemo(() => searchRows(searchableOptions, query), [searchableOptions, query]);
 
   function selectOption(selectedValue) {
     onDismiss();
@@ -66,7 +63,7 @@ export function PickerSheet({
           extraData={value}
           keyExtractor={(option) => String(option.value)}
           renderItem={({ item }) => (
-            <OptionRow option={item} isSelected={item.value === value} onSelect={selectOption} />
+            <OptionRow option={item} query={query} isSelected={item.value === value} onSelect={selectOption} />
           )}
           CellRendererComponent={ListCell}
           keyboardShouldPersistTaps="handled"
@@ -83,6 +80,11 @@ export function PickerSheet({
       </View>
     </BottomSheet>
   );
+}
+
+function addSearchEntry(option) {
+  const { label, description, details = [] } = option;
+  return { ...option, searchEntry: createSearchEntry([label, description, ...details.map(({ text }) => text)]) };
 }
 
 function createStyles({ spacing }) {

@@ -1,7 +1,7 @@
 import { useFormikContext } from 'formik';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { normalizeSearchText } from '@calculations/searchText';
+import { getNameKey } from '@calculations/searchText';
 import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
 import { useCustomers } from '@hooks/useCustomers';
@@ -44,11 +44,11 @@ function DuplicateNameNotice({ customerId }) {
   const { values, isSubmitting, hasUnsavedInput } = useFormikContext();
   const { data: customers } = useCustomers();
   const otherNames = useMemo(
-    () => new Set(customers?.filter(({ id }) => id !== customerId).map(({ name }) => normalizeSearchText(name))),
+    () => new Set(customers?.filter(({ id }) => id !== customerId).map(({ name }) => getNameKey(name))),
     [customers, customerId],
   );
 
   // A customer that this form has just saved would otherwise match itself.
-  if (isSubmitting || !hasUnsavedInput() || !otherNames.has(normalizeSearchText(values.name))) return null;
+  if (isSubmitting || !hasUnsavedInput() || !otherNames.has(getNameKey(values.name))) return null;
   return <Notice type="warning" message={t('form.duplicateName')} />;
 }

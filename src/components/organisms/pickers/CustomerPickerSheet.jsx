@@ -2,15 +2,15 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@components/atoms/Avatar';
 import { PickerSheet } from '@components/organisms/overlays/PickerSheet';
-import { useCustomers } from '@hooks/useCustomers';
+import { useCustomerSearchRows } from '@hooks/useCustomers';
 import { useIsDownloaded } from '@hooks/useSyncStatus';
 
 /** Returns the PickerSheet props that choose a customer. Each option also holds its `customer`. */
 export function useCustomerPicker() {
   const { t } = useTranslation('visits');
-  const { data: customers } = useCustomers();
-  const isLoaded = useIsDownloaded(['customers']) && Boolean(customers);
-  const options = useMemo(() => (customers ?? []).map(buildOption), [customers]);
+  const { data: rows } = useCustomerSearchRows();
+  const isLoaded = useIsDownloaded(['customers']) && Boolean(rows);
+  const options = useMemo(() => (rows ?? []).map(buildOption), [rows]);
 
   return {
     title: t('words.customer'),
@@ -20,11 +20,12 @@ export function useCustomerPicker() {
   };
 }
 
-function buildOption(customer) {
+function buildOption({ customer, details }) {
   return {
     value: customer.id,
     label: customer.name,
     description: customer.address,
+    details,
     leading: <Avatar name={customer.name} shape="square" size={36} />,
     customer,
   };

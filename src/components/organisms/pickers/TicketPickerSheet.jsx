@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listTicketSearchDetails } from '@calculations/ticketIndex';
 import { PickerSheet } from '@components/organisms/overlays/PickerSheet';
 import { useFormatters } from '@hooks/useFormatters';
 import { useIsDownloaded } from '@hooks/useSyncStatus';
@@ -18,6 +19,7 @@ export function useTicketPicker(customerId) {
         value: ticket.id,
         label: formatTicketLabel(ticket),
         description: `${t(`ticketStatus.${ticket.status}`)} · ${t(`priority.${ticket.priority}`)}`,
+        details: listTicketSearchDetails(ticket),
       })),
     [tickets, formatTicketLabel, t],
   );

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listTicketSearchDetails } from '@calculations/ticketIndex';
 import { PickerSheet } from '@components/organisms/overlays/PickerSheet';
 import { useFormatters } from '@hooks/useFormatters';
 import { useMoveTargets } from '@hooks/useRecovery';
@@ -15,6 +16,7 @@ export function MoveToTicketSheet({ operation, ...sheetProps }) {
         value: ticket.id,
         label: formatTicketLabel(ticket),
         description: [customer?.name, t(`ticketStatus.${ticket.status}`)].filter(Boolean).join(' · '),
+        details: listTicketSearchDetails(ticket),
       })),
     [targets, formatTicketLabel, t],
   );

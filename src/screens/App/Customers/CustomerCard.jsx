@@ -1,24 +1,30 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { findMatchingDetails } from '@calculations/searchMatches';
 import { Avatar } from '@components/atoms/Avatar';
 import { Card } from '@components/atoms/Card';
 import { Chip } from '@components/atoms/Chip';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { Text } from '@components/atoms/Text';
+import { PositionChip } from '@components/molecules/PositionChip';
+import { describeDetail, highlightMatches, MatchingDetails } from '@components/molecules/SearchMatches';
 import { SyncMark } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';
 import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useStyles } from '@hooks/useStyles';
 
-export function CustomerCard({ customer, openTicketCount }) {
+export function CustomerCard({ row: { customer, details, openTicketCount, mark }, query }) {
   const { t } = useTranslation('customers');
   const { formatNumber } = useFormatters();
   const styles = useStyles(createStyles);
   const { openCustomer } = useRecordNavigation();
+  const matchingDetails = findMatchingDetails(details, [customer.name, customer.address], query);
   const labelParts = [
     customer.name,
     customer.address,
+    mark && t(`input:search.${mark}`),
+    ...matchingDetails.map((detail) => describeDetail(detail, query)),
     openTicketCount > 0 && t('list.openTickets', { count: openTicketCount }),
     customer.syncState && t(`syncState.${customer.syncState}`),
   ];
@@ -31,10 +37,18 @@ export function CustomerCard({ customer, openTicketCount }) {
     >
       <Avatar name={customer.name} shape="square" size={44} />
       <View style={styles.texts}>
+        {mark && <PositionChip mark={mark} />}
         <Text variant="cardTitle" numberOfLines={2}>
-          {customer.name}
+          {highlightMatches(customer.name, query)}
         </Text>
-        {Boolean(customer.address) && <IconLabel icon={faLocationDot} label={customer.address} />}
+        {Boolean(customer.address) && (
+          <IconLabel
+            icon={faLocationDot}
+            label={highlightMatches(customer.address, query)}
+            numberOfLines={query.words.length > 0 ? 2 : 1}
+          />
+        )}
+        <MatchingDetails details={matchingDetails} query={query} />
       </View>
       {Boolean(openTicketCount > 0 || customer.syncState) && (
         <View style={styles.marks}>

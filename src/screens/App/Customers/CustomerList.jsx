@@ -7,24 +7,25 @@ import { useListRef } from '@hooks/useListRef';
 import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
 import { CustomerCard } from './CustomerCard';
 
-/** `rows` are those that match `searchText`. */
-export function CustomerList({ rows, searchText, onClearSearch }) {
+/** `rows` are those that match `query`. Scrolls back to the first row when `queryId` changes. */
+export function CustomerList({ rows, query, queryId, onClearSearch }) {
   const { t } = useTranslation('customers');
-  const isDownloaded = useIsDownloaded(['customers', 'tickets']);
+  const isDownloaded = useIsDownloaded(['customers', 'contacts', 'tickets']);
   const syncNow = useSyncNow();
-  const listRef = useListRef(searchText);
+  const listRef = useListRef(queryId);
 
   return (
     <List
       ref={listRef}
       data={rows}
+      extraData={query}
       renderItem={renderRow}
       header={isDownloaded ? null : <IncompleteListNotice />}
       emptyState={
         <EmptyState
           icon={faMagnifyingGlass}
           title={t('list.noMatchTitle')}
-          message={t('list.noMatchMessage', { searchText: searchText.trim() })}
+          message={t('list.noMatchMessage', { searchText: query.text })}
           actionLabel={t('actions.clearSearch')}
           actionVariant="tonal"
           onAction={onClearSearch}
@@ -36,6 +37,6 @@ export function CustomerList({ rows, searchText, onClearSearch }) {
   );
 }
 
-function renderRow({ item: row }) {
-  return <CustomerCard customer={row.customer} openTicketCount={row.openTicketCount} />;
+function renderRow({ item: row, extraData: query }) {
+  return <CustomerCard row={row} query={query} />;
 }

@@ -1,27 +1,38 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createSearchPredicate } from '@calculations/searchText';
+import { moveToFront } from '@calculations/moveToFront';
+import { searchRows } from '@calculations/search';
 import { FloatingButton } from '@components/atoms/FloatingButton';
 import { Text } from '@components/atoms/Text';
 import { SearchField } from '@components/molecules/SearchField';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
+import { useAddedRecord } from '@hooks/useAddedRecord';
 import { useCustomerRows } from '@hooks/useCustomers';
 import { useFormatters } from '@hooks/useFormatters';
+import { useSearch } from '@hooks/useSearch';
 import { CustomerList } from './CustomerList';
 import { NoCustomers } from './NoCustomers';
 
-export function CustomersScreen({ navigation }) {
+export function CustomersScreen() {
   const { t } = useTranslation('customers');
   const { formatNumber } = useFormatters();
   const rowsQuery = useCustomerRows();
   const searchFieldRef = useRef(null);
-  const [searchText, setSearchText] = useState('');
+  const { query, setSearchText } = useSearch(rowsQuery.data);
+  const { justAddedId, lastAddedId, openForm } = useAddedRecord({
+    resource: 'customers',
+    formRouteName: 'CustomerEdit',
+    onAdd: clearSearch,
+  });
   const hasCustomers = rowsQuery.data?.length > 0;
-  const rows = useMemo(() => filterRows(rowsQuery.data ?? [], searchText), [rowsQuery.data, searchText]);
+  const rows = useMemo(
+    () => selectRows(rowsQuery.data ?? [], query, justAddedId),
+    [rowsQuery.data, query, justAddedId],
+  );
 
-  function addCustomer() {
-    navigation.navigate('CustomerEdit');
+  function clearSearch() {
+    searchFieldRef.current.clear();
   }
 
   return (
@@ -39,17 +50,24 @@ export function CustomersScreen({ navigation }) {
     >
       {hasCustomers ? (
         <>
-          <CustomerList rows={rows} searchText={searchText} onClearSearch={() => searchFieldRef.current.clear()} />
-          <FloatingButton label={t('list.add')} onPress={addCustomer} />
+          <CustomerList
+            rows={rows}
+            query={query}
+            queryId={JSON.stringify([query.text, lastAddedId])}
+            onClearSearch={clearSearch}
+          />
+          <FloatingButton label={t('list.add')} onPress={openForm} />
         </>
       ) : (
-        <QueryState query={rowsQuery}>{() => <NoCustomers onAdd={addCustomer} />}</QueryState>
+        <QueryState query={rowsQuery}>{() => <NoCustomers onAdd={openForm} />}</QueryState>
       )}
     </Screen>
   );
 }
 
-function filterRows(rows, searchText) {
-  const matchesSearch = createSearchPredicate(searchText);
-  return rows.filter(({ searchKey }) => matchesSearch(searchKey));
+/** In its alphabetical position, a new customer could be far below the visible rows. */
+function selectRows(rows, query, justAddedId) {
+  if (query.words.length > 0) return searchRows(rows, query);
+  const addedRow = rows.find(({ id }) => id === justAddedId);
+  return addedRow ? moveToFront(rows, { ...addedRow, mark: 'justAdded' }) : rows;
 }

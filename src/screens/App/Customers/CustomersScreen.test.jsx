@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildCustomer, buildTicket, CUSTOMER, MANAGER } from '../../../../dev/testing/recordFactories';
+import { buildContact, buildCustomer, buildTicket, CUSTOMER, MANAGER } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { findButton } from '../../../../dev/testing/screenSteps';
 
@@ -26,6 +26,40 @@ describe('the list', () => {
 
     await waitFor(() => expect(screen.queryByRole('button', { name: /^Harbor Dental/ })).toBeNull());
     expect(screen.getByRole('button', { name: /^Café Aguada/ })).toBeOnTheScreen();
+  });
+
+  it("finds a customer by a contact's phone number, and shows that number", async () => {
+    const contacts = [buildContact({ name: 'Ana Ruiz', phone: '099 123 456' })];
+    const { user } = await renderApp({ records: { ...records, contacts }, route: 'Customers' });
+    await findButton(/^Harbor Dental/);
+
+    await user.paste(screen.getByRole('searchbox'), '099123456');
+
+    expect(await findButton(/^Harbor Dental.*099 123 456, Ana Ruiz/)).toHaveTextContent(/099 123 456 · Ana Ruiz/);
+    expect(screen.queryByRole('button', { name: /^Café Aguada/ })).toBeNull();
+  });
+
+  it('shows a customer that was added during a search', async () => {
+    const app = await renderApp({ records, route: 'Customers' });
+    await app.user.paste(await screen.findByRole('searchbox'), 'harbor');
+    await app.user.press(await findButton('Add customer'));
+    await app.user.paste(await screen.findByLabelText('Name'), 'Zeppelin Tours');
+    await app.user.press(await findButton('Save customer'));
+
+    await app.user.press(await findButton('Back'));
+
+    expect(await findButton(/^Zeppelin Tours, Just added/)).toBeOnTheScreen();
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  });
+
+  it('keeps the search when the form is closed without saving', async () => {
+    const { user } = await renderApp({ records, route: 'Customers' });
+    await user.paste(await screen.findByRole('searchbox'), 'harbor');
+    await user.press(await findButton('Add customer'));
+
+    await user.press(await findButton('Close'));
+
+    expect(await screen.findByRole('searchbox')).toHaveDisplayValue('harbor');
   });
 
   it('offers to clear a search without results', async () => {

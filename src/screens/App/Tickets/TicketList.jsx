@@ -6,7 +6,7 @@ import { useStyles } from '@hooks/useStyles';
 import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
 
 /** Scrolls back to the first row when `queryId` changes. */
-export function TicketList({ rows, queryId, emptyState }) {
+export function TicketList({ rows, query, queryId, emptyState }) {
   const styles = useStyles(createStyles);
   const syncNow = useSyncNow();
   const isDownloaded = useIsDownloaded(['tickets']);
@@ -16,6 +16,7 @@ export function TicketList({ rows, queryId, emptyState }) {
     <List
       ref={listRef}
       data={rows}
+      extraData={query}
       renderItem={renderRow}
       header={isDownloaded ? null : <IncompleteListNotice />}
       emptyState={emptyState}
@@ -26,8 +27,8 @@ export function TicketList({ rows, queryId, emptyState }) {
   );
 }
 
-function renderRow({ item: { ticket, customer } }) {
-  return <TicketCard ticket={ticket} customerName={customer?.name} />;
+function renderRow({ item: { ticket, customer, mark }, extraData: query }) {
+  return <TicketCard ticket={ticket} customerName={customer?.name} query={query} mark={mark} />;
 }
 
 function createStyles({ spacing }) {

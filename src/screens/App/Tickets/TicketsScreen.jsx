@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countFilterCriteria, DEFAULT_TICKET_FILTER, filterTickets } from '@calculations/ticketFilter';
 import { FloatingButton } from '@components/atoms/FloatingButton';
@@ -6,8 +6,10 @@ import { Text } from '@components/atoms/Text';
 import { SearchField } from '@components/molecules/SearchField';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
+import { useAddedRecord } from '@hooks/useAddedRecord';
 import { useFormatters } from '@hooks/useFormatters';
 import { useCurrentMember } from '@hooks/useMembers';
+import { useSearch } from '@hooks/useSearch';
 import { useTicketFilter } from '@hooks/useTicketFilter';
 import { useTicketIndex } from '@hooks/useTickets';
 import { NoMatchingTickets } from './NoMatchingTickets';
@@ -15,30 +17,35 @@ import { NoTickets } from './NoTickets';
 import { TicketFilterBar } from './TicketFilterBar';
 import { TicketList } from './TicketList';
 
-export function TicketsScreen({ navigation }) {
+export function TicketsScreen() {
   const { t } = useTranslation('tickets');
   const { userId } = useCurrentMember();
   const indexQuery = useTicketIndex();
   const filterQuery = useTicketFilter();
   const searchFieldRef = useRef(null);
-  const [searchText, setSearchText] = useState('');
+  const { query, setSearchText } = useSearch(indexQuery.data?.updated_desc);
+  const { justAddedId, lastAddedId, openForm } = useAddedRecord({
+    resource: 'tickets',
+    formRouteName: 'TicketEdit',
+    onAdd: clearSearch,
+  });
 
   const filter = filterQuery.data ?? DEFAULT_TICKET_FILTER;
   // Waiting for the saved filter keeps hidden tickets from flashing up at launch.
   const index = filterQuery.isPending ? undefined : indexQuery.data;
   const hasTickets = index?.updated_desc.length > 0;
-  const hasSearchText = searchText.trim() !== '';
+  const hasSearchText = query.text !== '';
   const rows = useMemo(
-    () => (index ? filterTickets(index, { filter, searchText, userId }) : []),
-    [index, filter, searchText, userId],
+    () => (index ? filterTickets(index, { filter, query, userId, justAddedId }) : []),
+    [index, filter, query, userId, justAddedId],
   );
 
   function countMatches(otherFilter) {
-    return filterTickets(index, { filter: otherFilter, searchText, userId }).length;
+    return filterTickets(index, { filter: otherFilter, query, userId, justAddedId }).length;
   }
 
-  function addTicket() {
-    navigation.navigate('TicketEdit');
+  function clearSearch() {
+    searchFieldRef.current.clear();
   }
 
   return (
@@ -51,24 +58,25 @@ export function TicketsScreen({ navigation }) {
       headerContent={<SearchField ref={searchFieldRef} placeholder={t('list.search')} onSearch={setSearchText} />}
     >
       {!hasTickets && (
-        <QueryState query={{ ...indexQuery, data: index }}>{() => <NoTickets onAdd={addTicket} />}</QueryState>
+        <QueryState query={{ ...indexQuery, data: index }}>{() => <NoTickets onAdd={openForm} />}</QueryState>
       )}
       {hasTickets && (
         <>
           <TicketFilterBar filter={filter} countMatches={countMatches} />
           <TicketList
             rows={rows}
-            queryId={JSON.stringify([filter, searchText])}
+            query={query}
+            queryId={JSON.stringify([filter, query.text, lastAddedId])}
             emptyState={
               <NoMatchingTickets
                 filter={filter}
                 hasSearchText={hasSearchText}
                 countMatches={countMatches}
-                onClearSearch={() => searchFieldRef.current.clear()}
+                onClearSearch={clearSearch}
               />
             }
           />
-          <FloatingButton label={t('list.add')} onPress={addTicket} />
+          <FloatingButton label={t('list.add')} onPress={openForm} />
         </>
       )}
     </Screen>

@@ -2,10 +2,18 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { createTicket } from '@repositories/ticketRepository';
 import { buildSavedFilter, buildTicket, TECHNICIAN } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { findButton } from '../../../../dev/testing/screenSteps';
 
 const TICKETS = [
   buildTicket({ number: 1, title: 'Printer offline', status: 'new', priority: 'urgent', assigneeId: TECHNICIAN.id }),
-  buildTicket({ number: 2, title: 'Mailbox full', status: 'resolved', priority: 'low', assigneeId: null }),
+  buildTicket({
+    number: 2,
+    title: 'Mailbox full',
+    description: 'Laptop S/N 4X7-991',
+    status: 'resolved',
+    priority: 'low',
+    assigneeId: null,
+  }),
 ];
 
 async function renderTickets(filterFields) {
@@ -40,6 +48,36 @@ it('narrows the list to the search text', async () => {
 
   await expectShownNumbers(['#2']);
   expect(screen.getByText('1 match')).toBeOnTheScreen();
+});
+
+it('shows the part of the description that the search matched', async () => {
+  await renderTickets();
+
+  searchFor('4x7991');
+
+  expect(await screen.findByText('Laptop S/N 4X7-991')).toBeOnTheScreen();
+});
+
+it('shows a ticket that the filter hides when its number is typed', async () => {
+  await renderTickets({ statuses: ['new'] });
+
+  searchFor('#2');
+
+  expect(await findButton(/^#2 /)).toHaveTextContent(/Outside your filters/);
+});
+
+it('shows a new ticket that the search and the filter would hide', async () => {
+  const { user } = await renderTickets({ assignee: 'me' });
+  searchFor('printer');
+  await user.press(await findButton('Add ticket'));
+  await user.press(await findButton(/^Customer/));
+  await user.press(await screen.findByRole('radio', { name: /Harbor Dental/ }));
+  await user.paste(screen.getByLabelText('Title'), 'Wi-Fi drops');
+  await user.press(await findButton('Create ticket'));
+
+  await user.press(await findButton('Back'));
+
+  expect(await findButton(/Wi-Fi drops/)).toHaveTextContent(/Outside your filters/);
 });
 
 it('counts the matches in the filter sheet before they are applied', async () => {

@@ -5,7 +5,9 @@ import { FloatingButton } from '@components/atoms/FloatingButton';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
+import { useAddedRecord } from '@hooks/useAddedRecord';
 import { useFormatters } from '@hooks/useFormatters';
+import { useCurrentMember } from '@hooks/useMembers';
 import { useNow } from '@hooks/useNow';
 import { useStyles } from '@hooks/useStyles';
 import { useVisitSchedule } from '@hooks/useVisits';
@@ -13,13 +15,19 @@ import { ActiveVisitBanner } from './ActiveVisitBanner';
 import { AttentionNotice } from './AttentionNotice';
 import { VisitList } from './VisitList/VisitList';
 
-export function VisitsScreen({ navigation }) {
+export function VisitsScreen() {
   const { t } = useTranslation('visits');
   const { formatLongDate } = useFormatters();
   const styles = useStyles(createStyles);
   const scheduleQuery = useVisitSchedule();
   const todayMs = startOfDay(useNow()).getTime();
   const [scope, setScope] = useState('mine');
+  const { userId } = useCurrentMember();
+  const { openForm } = useAddedRecord({ resource: 'visits', formRouteName: 'VisitEdit', onAdd: showAddedVisit });
+
+  function showAddedVisit({ technicianId }) {
+    if (technicianId !== userId) setScope('team');
+  }
 
   const scopeControl = (
     <SegmentedControl
@@ -43,7 +51,7 @@ export function VisitsScreen({ navigation }) {
         {/* The key starts each view at today, instead of at the other view's scroll offset. */}
         {(schedule) => <VisitList key={scope} {...schedule} isTeamView={scope === 'team'} todayMs={todayMs} />}
       </QueryState>
-      <FloatingButton label={t('list.add')} onPress={() => navigation.navigate('VisitEdit')} />
+      <FloatingButton label={t('list.add')} onPress={openForm} />
     </Screen>
   );
 }

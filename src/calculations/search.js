@@ -1,0 +1,74 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { normalizeTypedText } from '@waydesk/domain';
+import { foldWords } from './searchText';
+
+/**
+ * @typedef {{ text: string, pattern: RegExp }} SearchWord `pattern` finds the word in the result of `foldWords`
+ * @typedef {{ text: string, words: SearchWord[] }} SearchQuery without words, it matches everything
+ * @typedef {{ texts: (string|null|undefined)[], key: { spaced: string, compact: string }|null }} SearchEntry
+ */
+
+const LONG_NUMBER = /^[+( ]*(?:\d[ ()./-]*){6,}$/;
+// No word contains it, so no match spans two texts.
+const TEXT_SEPARATOR = '\n';
+
+/**
+ * @param {string|null} [regionCode] the country whose phone numbers are written without a country code
+ * @returns {SearchQuery}
+ */
+export function createSearchQuery(searchText, regionCode) {
+  const text = normalizeTypedText(searchText);
+  const words = LONG_NUMBER.test(text) ? [getSignificantDigits(text, regionCode)] : foldWords(text).split(' ');
+  return { text, words: words.filter(Boolean).map(createSearchWord) };
+}
+
+/**
+ * The first of `texts` is the record's name. The key is computed once, when it is first needed.
+ * @returns {SearchEntry}
+ */
+export function createSearchEntry(texts) {
+  return { texts, key: null };
+}
+
+export function computeSearchKey(entry) {
+  const spaced = entry.texts.map((text) => foldWords(text ?? '') + TEXT_SEPARATOR).join('');
+  entry.key = { spaced, compact: spaced.replaceAll(' ', '') };
+  return entry.key;
+}
+
+/** True when every word of `query` occurs in one of the entry's texts. */
+export function matchesSearch(entry, { words }) {
+  for (const { text, pattern } of words) {
+    const { spaced, compact } = entry.key ?? computeSearchKey(entry);
+    // The substring tests decide most entries, and are several times faster than the pattern on Hermes.
+    if (!compact.includes(text) || !(spaced.includes(text) || pattern.test(spaced))) return false;
+  }
+  return true;
+}
+
+/**
+ * Returns the matching rows in their order, except that those whose name alone matches come first.
+ * @param {{ searchEntry: SearchEntry }[]} rows
+ */
+export function searchRows(rows, query) {
+  if (query.words.length === 0) return rows;
+
+  function isNameMatch({ searchEntry: { key } }) {
+    return query.words.every(({ text }) => key.compact.indexOf(text) < key.compact.indexOf(TEXT_SEPARATOR));
+  }
+  const matchingRows = rows.filter((row) => matchesSearch(row.searchEntry, query));
+  return [...matchingRows.filter(isNameMatch), ...matchingRows.filter((row) => !isNameMatch(row))];
+}
+
+/** A phone number is found with or without its country code and trunk prefix. */
+function getSignificantDigits(text, regionCode) {
+  const digits = text.replace(/\D/g, '');
+  const phoneNumber = parsePhoneNumberFromString(text, regionCode ?? undefined);
+  return phoneNumber?.isPossible() && digits.endsWith(phoneNumber.nationalNumber) ? phoneNumber.nationalNumber : digits;
+}
+
+/** Spaces inside a number never count. Letters span only whole words: "wifi" finds "Wi Fi", "one" not "on each". */
+function createSearchWord(text) {
+  const spacedSource = [...text].join(' *');
+  return { text, pattern: new RegExp(/\d/.test(text) ? spacedSource : `${text}|\\b${spacedSource}\\b`) };
+}
