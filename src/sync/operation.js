@@ -1,11 +1,11 @@
-import { PER_USER_RESOURCES } from '@waydesk/domain';
+import { PER_USER_RESOURCES, VISIT_TIME_FIELDS } from '@waydesk/domain';
 
 /**
  * One unsent write.
  * @typedef {object} Operation
  * @property {string} id sent as the Idempotency-Key
  * @property {number} sequence its position in the queue
- * @property {'create'|'update'|'delete'|'start-travel'|'arrive'|'complete'|'cancel'} kind
+ * @property {'create'|'update'|'delete'|'start-travel'|'undo-travel'|'arrive'|'complete'|'cancel'} kind
  * @property {string} resource route name
  * @property {string} recordId
  * @property {object} [payload] the request body; for delete, the query
@@ -13,6 +13,7 @@ import { PER_USER_RESOURCES } from '@waydesk/domain';
  * @property {{ customerId?: string, ticketId?: string, visitId?: string }} references the records that it belongs to
  * @property {{ customers?: object, tickets?: object, visits?: object }} [parentRecords] copies of those records, which
  *   name them and can create them again once the server no longer has them
+ * @property {string} [timeEntryId] the time entry that follows this correction of a visit's times
  * @property {string[]} [independentIds] the operations that were refused before this one was made
  * @property {QueuedFile[]} files uploaded before the request is sent
  * @property {string} userId
@@ -29,10 +30,12 @@ import { PER_USER_RESOURCES } from '@waydesk/domain';
 
 const VISIT_STATUS_BY_KIND = {
   'start-travel': 'travelling',
+  'undo-travel': 'scheduled',
   arrive: 'on_site',
   complete: 'completed',
   cancel: 'cancelled',
 };
+const VISIT_STEP_KINDS = ['start-travel', 'arrive', 'complete'];
 
 /** @returns {string|undefined} the status that a visit action leads to */
 export function getTargetVisitStatus(operation) {
@@ -44,8 +47,12 @@ export function isVisitAction(operation) {
 }
 
 /** Start travel, Arrive and Complete. */
-export function isVisitStep(operation) {
-  return isVisitAction(operation) && operation.kind !== 'cancel';
+export function isVisitStep({ kind }) {
+  return VISIT_STEP_KINDS.includes(kind);
+}
+
+export function isStepTimeCorrection({ kind, resource, payload }) {
+  return resource === 'visits' && kind === 'update' && VISIT_TIME_FIELDS.some((field) => field in payload);
 }
 
 /** A saved filter and a dismissed conflict are not counted or listed as unsent work. */

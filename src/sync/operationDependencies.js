@@ -1,5 +1,5 @@
 import { isTicketSignable } from '@waydesk/domain';
-import { isVisitAction, isVisitStep } from './operation';
+import { isStepTimeCorrection, isVisitAction, isVisitStep } from './operation';
 
 const VISIT_UNAVAILABLE_CODES = ['not_visit_technician', 'visit_changed', 'record_not_found'];
 
@@ -54,7 +54,8 @@ export function isVisitUnavailable({ code, details }) {
 /** A visit's entries wait only if they have to move to a new visit with the step. */
 function dependsOnVisitStep(operation, step) {
   if (!involvesRecordOf(operation, step)) return false;
-  return isVisitStep(operation) || (step.isFailed && isVisitUnavailable(step.lastError));
+  if (isVisitStep(operation) || isStepTimeCorrection(operation)) return true;
+  return step.isFailed && isVisitUnavailable(step.lastError);
 }
 
 function makesTicketSignable({ resource, payload }) {

@@ -17,9 +17,10 @@ export function buildRequestPayload({ kind, resource, payload, baseRecord }) {
 /** Whether a refusal says that the server already is in the state that the operation asks for. */
 export function isAlreadyApplied({ kind, payload }, { code, details }) {
   if (code === 'duplicate_id') return true;
-  if (code === 'record_not_found') return kind === 'delete';
+  if (code === 'record_not_found') return kind === 'delete' || kind === 'undo-travel';
   if (code !== 'invalid_visit_transition') return false;
   if (kind === 'cancel') return details.fromStatus === 'cancelled';
+  if (kind === 'undo-travel') return details.fromStatus === 'scheduled';
   // A repeated Complete is a duplicate of its time entry.
   return kind !== 'complete' && details.recordedAt === payload.occurredAt;
 }

@@ -99,6 +99,8 @@ export function createRecordStore({ cache, queue }) {
     listChildRecords,
     /** Whether the resource has been downloaded to the end. Until then an absent record may still arrive. */
     isComplete: cache.isComplete,
+    /** It changes when the server is restored from a backup. */
+    getCacheVersion: () => cache.getState().cacheVersion,
     /** The listener receives the names of the resources that changed. */
     subscribe: changes.subscribe,
   };

@@ -5,7 +5,7 @@ const PREFERENCES_KEY = 'preferences';
  * @property {'system' | 'light' | 'dark'} [appearance]
  * @property {'system' | 'en' | 'es'} [language]
  * @property {'km' | 'mi'} [distanceUnit]
- * @property {boolean} [hasSeenBatteryWarning]
+ * @property {string[]} [batteryWarningUserIds] The users who have accepted the battery warning on this phone.
  * @property {boolean} [hasSeenAlwaysExplanation] The offer of the "always" location permission.
  */
 
