@@ -9,6 +9,7 @@ import { ScrollBody } from '@components/organisms/ScrollBody';
 import { useServices } from '@context/ServicesContext';
 import { useStyles } from '@hooks/useStyles';
 import { CreditRow } from './CreditRow';
+import { DiagnosticsRow } from './DiagnosticsRow';
 
 export function AboutScreen() {
   const { t } = useTranslation('more');
@@ -25,6 +26,11 @@ export function AboutScreen() {
           </Text>
           <Text color="onSurfaceVariant">{t('about.version', { version: appInfo.version })}</Text>
         </View>
+
+        <SectionHeader title={t('about.support')} />
+        <RowGroup>
+          <DiagnosticsRow />
+        </RowGroup>
 
         <SectionHeader title={t('about.mapData')} />
         <RowGroup>

@@ -1,0 +1,6 @@
+import { shareDiagnostics } from '@repositories/diagnosticsRepository';
+import { useWorkspaceCommand } from './useWorkspaceQuery';
+
+export function useShareDiagnostics() {
+  return useWorkspaceCommand(shareDiagnostics);
+}
