@@ -38,9 +38,10 @@ export function computeSearchKey(entry) {
 
 /** True when every word of `query` occurs in one of the entry's texts. */
 export function matchesSearch(entry, { words }) {
-  for (const { text, pattern } of words) {
+  // On Hermes, an index loop is faster than an iterator, and the substring tests are faster than the pattern.
+  for (let index = 0; index < words.length; index += 1) {
+    const { text, pattern } = words[index];
     const { spaced, compact } = entry.key ?? computeSearchKey(entry);
-    // The substring tests decide most entries, and are several times faster than the pattern on Hermes.
     if (!compact.includes(text) || !(spaced.includes(text) || pattern.test(spaced))) return false;
   }
   return true;

@@ -45,8 +45,10 @@ export function filterTickets(index, { filter, query, userId, justAddedId }) {
   const matchesFilter = createFilterPredicate(filter, userId);
   const [, numberSign, digits] = /^(#?) ?(\d+)$/.exec(query.text) ?? [];
   const allRows = index[filter.sort];
-  const matchingRows = allRows.filter((row) => matchesFilter(row.ticket) && matchesSearch(row.searchEntry, query));
-  const rows = numberSign ? matchingRows.filter((row) => mentionsText(row, `#${digits}`)) : matchingRows;
+  let rows = allRows;
+  if (countFilterCriteria(filter) > 0) rows = rows.filter((row) => matchesFilter(row.ticket));
+  if (query.words.length > 0) rows = rows.filter((row) => matchesSearch(row.searchEntry, query));
+  if (numberSign) rows = rows.filter((row) => mentionsText(row, `#${digits}`));
 
   function showFirst(row, mark) {
     return row ? moveToFront(rows, { ...row, mark: matchesFilter(row.ticket) ? mark : 'outsideFilters' }) : rows;

@@ -14,12 +14,16 @@ import { useFormatters } from '@hooks/useFormatters';
 import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useStyles } from '@hooks/useStyles';
 
+// Enough to keep a match at the end of an address in view on a narrow phone.
+const MATCHING_ADDRESS_LINE_COUNT = 4;
+
 export function CustomerCard({ row: { customer, details, openTicketCount, mark }, query }) {
   const { t } = useTranslation('customers');
   const { formatNumber } = useFormatters();
   const styles = useStyles(createStyles);
   const { openCustomer } = useRecordNavigation();
   const matchingDetails = findMatchingDetails(details, [customer.name, customer.address], query);
+  const addressLabel = highlightMatches(customer.address, query);
   const labelParts = [
     customer.name,
     customer.address,
@@ -44,8 +48,8 @@ export function CustomerCard({ row: { customer, details, openTicketCount, mark }
         {Boolean(customer.address) && (
           <IconLabel
             icon={faLocationDot}
-            label={highlightMatches(customer.address, query)}
-            numberOfLines={query.words.length > 0 ? 2 : 1}
+            label={addressLabel}
+            numberOfLines={addressLabel === customer.address ? 1 : MATCHING_ADDRESS_LINE_COUNT}
           />
         )}
         <MatchingDetails details={matchingDetails} query={query} />

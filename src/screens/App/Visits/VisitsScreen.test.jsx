@@ -3,6 +3,7 @@ import { createManualClock } from '../../../../dev/fakes/createManualClock';
 import { getLocalInstant } from '../../../../dev/testing/getLocalInstant';
 import { buildCustomer, buildTicket, buildVisit, CUSTOMER, MANAGER } from '../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { findButton } from '../../../../dev/testing/screenSteps';
 
 const HOUR_MS = 3_600_000;
 
@@ -15,6 +16,19 @@ describe('VisitsScreen', () => {
     await renderVisits({});
 
     expect(await screen.findByText('No visits scheduled')).toBeOnTheScreen();
+  });
+
+  it('shows the team once a visit is added for a colleague', async () => {
+    const { user } = await renderVisits({ customers: [CUSTOMER] }, { member: MANAGER });
+    await user.press(await findButton('Add visit'));
+    await user.press(await findButton(/^Customer/));
+    await user.press(await screen.findByRole('radio', { name: /Harbor Dental/ }));
+    await user.press(await findButton(/^Technician/));
+    await user.press(await screen.findByRole('radio', { name: /Sam Okoro/ }));
+
+    await user.press(await findButton('Save visit'));
+
+    expect(await screen.findByRole('radio', { name: 'Team' })).toBeChecked();
   });
 
   it('keeps the scope control from growing over the title', async () => {
