@@ -7,7 +7,7 @@ import { OutlinedInput } from './OutlinedInput';
 async function renderInput(props) {
   const ref = createRef();
   await renderComponent(<OutlinedInput ref={ref} label="Duration" value="30 min" {...props} />);
-  // React Native's Jest mock of TextInput lacks setSelection, and shares its other methods between instances.
+  // The mock of TextInput shares its methods between instances.
   const nativeInput = Object.assign(ref.current, { setSelection: jest.fn(), focus: jest.fn() });
   return { input: screen.getByLabelText('Duration'), nativeInput };
 }
