@@ -1,6 +1,7 @@
 import { createTestDevice, openTestPhone, startTestPhone } from '../../dev/testing/openTestPhone';
 import {
   buildContact,
+  buildContract,
   buildCustomer,
   buildTicket,
   buildVisit,
@@ -56,6 +57,15 @@ describe('deleteCustomer', () => {
       code: 'customer_in_use',
       details: { ticketCount: 1, visitCount: 2 },
     });
+  });
+
+  it('lets a manager delete a customer together with its contract', async () => {
+    const phone = await openTestPhone({ member: MANAGER, records: { contracts: [buildContract()] } });
+
+    await deleteCustomer(phone.workspace, CUSTOMER.id);
+    await phone.waitUntilIdle();
+
+    expect(phone.backend.listRecords('contracts')).toEqual([]);
   });
 
   it('rejects while the tickets are not downloaded', async () => {

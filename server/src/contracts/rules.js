@@ -18,6 +18,7 @@ export async function updateContract(write, id, body) {
 }
 
 export function deleteContract(write, id, query) {
-  assertCanDeleteContract({ member: write.member });
-  return deleteRecord(write, CONTRACTS, id, query);
+  return deleteRecord(write, CONTRACTS, id, query, {
+    beforeDelete: () => assertCanDeleteContract({ member: write.member }),
+  });
 }

@@ -1,4 +1,4 @@
-import { clampUpdatedAt, mergeDeletion, mergeRepeatedDeletion } from '@waydesk/domain';
+import { canChangeRecord, clampUpdatedAt, mergeDeletion, mergeRepeatedDeletion } from '@waydesk/domain';
 import { deleteOwnConflicts, storeConflicts } from '../conflicts/rules.js';
 import { createNotFoundError, findRow, setDeletedAt } from './records.js';
 
@@ -20,7 +20,9 @@ export async function deleteRecord(write, table, id, query, { beforeDelete, list
   const row = await findRow(write, table, id);
   if (!row) throw createNotFoundError(table, id);
   if (row.deletedAt) {
-    if (query.updatedAt) await saveRepeatedDeletion(write, table, row, deletion);
+    // A repeat dates the deletion anew, which decides whose edit can still restore the record.
+    const isEffective = query.updatedAt && canChangeRecord(write.member, table.resource, row.record);
+    if (isEffective) await saveRepeatedDeletion(write, table, row, deletion);
     return undefined;
   }
 

@@ -49,7 +49,8 @@ export async function createPopulatedDesk(server) {
   return { manager, removedMember: colleague, recordIds, references, cursors: await fetchCursors(manager) };
 }
 
-async function createConflict(author, otherMember) {
+/** @returns {Promise<string>} the id of a conflict of `author` */
+export async function createConflict(author, otherMember) {
   const { id } = await createRecord(author, 'customers');
   await updateRecord(otherMember, 'customers', id, { notes: 'Rear door', updatedAt: getInstant('10:00') });
   await updateRecord(author, 'customers', id, { notes: 'Front door' });

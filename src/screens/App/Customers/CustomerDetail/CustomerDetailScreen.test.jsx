@@ -143,6 +143,15 @@ it('names the ticket and visit counts that block a deletion', async () => {
   expect(await screen.findByText("This customer has 1 ticket and 2 visits and can't be deleted.")).toBeOnTheScreen();
 });
 
+it('tells a technician that only a manager can delete a customer with a contract', async () => {
+  const { user } = await renderCustomer({ contracts: [buildContract()] });
+
+  await user.press(await findButton('More actions'));
+  await user.press(await findButton('Delete customer'));
+
+  expect(await screen.findByText('This customer has a contract, so only a manager can delete it.')).toBeOnTheScreen();
+});
+
 it('shows "No longer available" once another member deletes the customer', async () => {
   const app = await renderCustomer();
   app.backend.actAs(MANAGER).deleteRecord('customers', CUSTOMER.id);
