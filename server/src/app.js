@@ -3,6 +3,7 @@ import cors from 'cors';
 import express from 'express';
 import { requireSession } from './auth/middleware.js';
 import { createAuthRoutes } from './auth/routes.js';
+import { createDeskQueue } from './capacity/deskQueue.js';
 import { createCommentRoutes } from './comments/routes.js';
 import { createConflictRoutes } from './conflicts/routes.js';
 import { createContactRoutes } from './contacts/routes.js';
@@ -15,9 +16,11 @@ import { createEventRoutes } from './events/routes.js';
 import { setCommonHeaders, setSecurityHeaders } from './http/headers.js';
 import { handleErrors, rejectUnknownRoute } from './http/problems.js';
 import { logRequests } from './http/requestLog.js';
+import { dropStalledBodies } from './http/stalledBodies.js';
 import { validateRequests } from './http/validation.js';
 import { createMaintenanceRoutes } from './maintenance/routes.js';
 import { createMediaRoutes } from './media/routes.js';
+import { limitUploadMemory } from './media/uploadLimit.js';
 import { createMemberRoutes } from './members/routes.js';
 import { createSavedFilterRoutes } from './saved-filters/routes.js';
 import { createSignatureRoutes } from './signatures/routes.js';
@@ -32,18 +35,26 @@ import { createVisitRoutes } from './visits/routes.js';
  * @param {{ sendMail: (mail: object) => Promise<void> }} options.mailer
  * @param {{ now: () => number }} options.clock
  * @param {import('pino').Logger} options.logger
+ * @param {typeof import('./capacity/limits.js').SERVER_LIMITS} options.limits
  * @param {string[]} [options.corsOrigins] browser origins; '*' allows any
  * @param {number|string} [options.trustProxy] Express's 'trust proxy' setting
  * @param {AbortSignal} [options.shutdownSignal] ends the event streams
  */
-export function createApp({ pool, mailer, clock, logger, corsOrigins = [], trustProxy = 0, shutdownSignal }) {
-  const context = { pool, mailer, clock, logger, shutdownSignal };
+export function createApp({ pool, mailer, clock, logger, limits, corsOrigins = [], trustProxy = 0, shutdownSignal }) {
+  const queues = {
+    writes: createDeskQueue('writes', limits.writes),
+    reads: createDeskQueue('reads', limits.reads),
+    images: createDeskQueue('images', limits.images),
+    largeImages: createDeskQueue('large images', limits.largeImages),
+  };
+  const context = { pool, mailer, clock, logger, limits, queues, shutdownSignal };
   const app = express();
   app.set('trust proxy', trustProxy);
   app.set('etag', false);
   app.set('case sensitive routing', true);
 
-  app.use(logRequests(logger), setCommonHeaders(clock), setSecurityHeaders());
+  app.use(logRequests(logger), dropStalledBodies(limits.transfers, logger));
+  app.use(setCommonHeaders(clock), setSecurityHeaders());
   app.use(
     cors({
       origin: corsOrigins.includes('*') ? '*' : corsOrigins,
@@ -60,6 +71,7 @@ export function createApp({ pool, mailer, clock, logger, corsOrigins = [], trust
   // Access is checked first, so that no body is read for a caller who has none.
   app.use(['/me', '/desks', '/media'], requireSession(context));
   app.use('/desks/:deskId', requireDeskMember);
+  app.post('/media', limitUploadMemory(limits.uploads));
   app.use(validateRequests());
 
   app.use('/desks/:deskId/members', createMemberRoutes(context));

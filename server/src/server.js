@@ -1,36 +1,49 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import pTimeout from 'p-timeout';
 import { createApp } from './app.js';
+import { SERVER_LIMITS } from './capacity/limits.js';
 import { createPool } from './database/pool.js';
 import { drainOnAbort } from './http/drain.js';
 import { createMailer } from './mail/mailer.js';
 import { schedulePruning } from './maintenance/pruning.js';
 
-// Longer than a load balancer's usual 60 s, so that it never reuses a connection that the server is closing.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const HTTP_TIMEOUTS = {
+  // Longer than a load balancer's usual 60 s, so that it never reuses a connection that the server is closing.
+  keepAliveTimeout: 65_000,
+  headersTimeout: 60_000,
+  // A body may take as long as it keeps arriving; see `dropStalledBodies`.
+  requestTimeout: 0,
+};
 
-/** @returns {Promise<{ port: number, stop: () => Promise<void> }>} `stop` resolves once requests and mails are done */
-export async function startServer({ config, logger, clock }) {
+/**
+ * @returns {Promise<{ port: number, stop: () => Promise<void> }>} `stop` resolves once requests and mails are done, or
+ *   after `limits.shutdown.timeoutMs`
+ */
+export async function startServer({ config, logger, clock, limits = SERVER_LIMITS }) {
   const shutdown = new AbortController();
-  const pool = createPool(config.DATABASE_URL, logger);
+  const pool = createPool(config.DATABASE_URL, logger, limits.database);
   const mailer = createMailer(config);
   const app = createApp({
     pool,
     mailer,
     clock,
     logger,
+    limits,
     corsOrigins: config.CORS_ORIGINS,
     trustProxy: config.TRUST_PROXY,
     shutdownSignal: shutdown.signal,
   });
 
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const httpServer = createServer(HTTP_TIMEOUTS, app);
+  // Frees a response that its client has stopped reading.
+  httpServer.setTimeout(limits.transfers.idleTimeoutMs);
   httpServer.listen(config.PORT, config.HOST);
   await once(httpServer, 'listening');
   schedulePruning({ pool, clock, logger, shutdownSignal: shutdown.signal });
 
   async function closeAfterDrain() {
-    await drainOnAbort(httpServer, shutdown.signal);
+    await drainOnAbort(httpServer, shutdown.signal, limits.shutdown.drainTimeoutMs);
     await mailer.close();
     await pool.end();
     logger.info('stopped');
@@ -41,7 +54,10 @@ export async function startServer({ config, logger, clock }) {
     port: httpServer.address().port,
     stop() {
       shutdown.abort();
-      return closed;
+      return pTimeout(closed, {
+        milliseconds: limits.shutdown.timeoutMs,
+        fallback: () => logger.warn('stopped without waiting for the database or the mail server'),
+      });
     },
   };
 }

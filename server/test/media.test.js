@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { beforeAll, expect, it } from 'vitest';
 import { buildImage, uploadImage } from './support/factories.js';
@@ -89,6 +90,24 @@ it('returns 413 for an image over 50 megapixels, from its header alone', async (
   file.writeUInt16BE(7200, frameHeaderIndex + 7);
 
   expect((await technician.upload(randomUUID(), file)).body).toMatchObject({ status: 413, code: 'image_too_large' });
+});
+
+/** Changes only the header of a small 16-bit PNG with transparency. */
+async function buildPngHeader({ width, height, isInterlaced }) {
+  const file = await buildImage().ensureAlpha().toColourspace('rgb16').png({ progressive: isInterlaced }).toBuffer();
+  file.writeUInt32BE(width, 16);
+  file.writeUInt32BE(height, 20);
+  file.writeUInt32BE(crc32(file.subarray(12, 29)), 29);
+  return file;
+}
+
+it.each([
+  ['is a million pixels wide', { width: 1_000_000, height: 50, isInterlaced: false }],
+  ['is interlaced and decodes to 400 MB', { width: 8160, height: 6120, isInterlaced: true }],
+])('returns 413 for a PNG that %s, from its header alone', async (description, header) => {
+  const response = await technician.upload(randomUUID(), await buildPngHeader(header));
+
+  expect(response.body).toMatchObject({ status: 413, code: 'image_too_large' });
 });
 
 it.each([

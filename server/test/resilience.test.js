@@ -6,7 +6,13 @@ import { holdDeskLock } from './support/deskLock.js';
 import { openEventStream } from './support/eventStream.js';
 import { buildBody, createRecord, postRecord } from './support/factories.js';
 import { runScript, spawnServer } from './support/processes.js';
-import { buildEnvironment, createTeam, generateEmail, setUpTestServer } from './support/testServer.js';
+import {
+  buildEnvironment,
+  createTeam,
+  generateEmail,
+  setUpTestServer,
+  startLimitedInstance,
+} from './support/testServer.js';
 
 const server = setUpTestServer();
 
@@ -29,6 +35,62 @@ describe('SIGTERM', () => {
 
     expect((await pendingWrite).status).toBe(201);
     expect(await exited).toEqual([0, null]);
+  });
+
+  it('exits while the database is frozen', async () => {
+    const proxy = await startDatabaseProxy(server.database.url);
+    onTestFinished(proxy.stop);
+    const { child, exited, url } = await spawnServer({ ...buildEnvironment(server), DATABASE_URL: proxy.url });
+    await createClient({ url }).get('/health');
+    proxy.freeze();
+
+    child.kill('SIGTERM');
+
+    expect(await exited).toEqual([0, null]);
+  });
+});
+
+it('stops after its timeout while a write still waits for a lock', async () => {
+  const { desk, technician } = await createTeam(server);
+  const instance = await startLimitedInstance(server, {
+    database: { lockTimeoutMs: 0, statementTimeoutMs: 0, responseTimeoutMs: 0 },
+    shutdown: { drainTimeoutMs: 50, timeoutMs: 100 },
+  });
+  const lock = await holdDeskLock(server, desk.id);
+  const pendingWrite = postRecord(instance.connect(technician), 'customers').catch((error) => error);
+  await lock.waitForBlockedWrites(1);
+
+  await instance.stop();
+
+  expect(await pendingWrite).toMatchObject({ code: 'ECONNRESET' });
+});
+
+describe('a frozen PostgreSQL', () => {
+  async function startFrozenDatabase(databaseLimits) {
+    const { technician } = await createTeam(server);
+    const proxy = await startDatabaseProxy(server.database.url);
+    const instance = await startLimitedInstance(server, { database: databaseLimits }, { DATABASE_URL: proxy.url });
+    onTestFinished(proxy.stop);
+    const member = instance.connect(technician);
+    await member.get('/me');
+    proxy.freeze();
+    return { member, proxy };
+  }
+
+  it('gives 503 from /health without waiting for its query', async () => {
+    const { member } = await startFrozenDatabase({ healthTimeoutMs: 100, responseTimeoutMs: 0, connectTimeoutMs: 0 });
+
+    expect(await member.get('/health')).toMatchObject({ status: 503, headers: { 'retry-after': '5' } });
+  });
+
+  it('gives 503 for a write, and normal answers once it runs again', async () => {
+    const { member, proxy } = await startFrozenDatabase({ responseTimeoutMs: 2000, connectTimeoutMs: 2000 });
+
+    const duringFreeze = await postRecord(member, 'customers');
+    proxy.unfreeze();
+
+    expect(duringFreeze.body).toMatchObject({ status: 503, code: 'database_unavailable' });
+    expect((await postRecord(member, 'customers')).status).toBe(201);
   });
 });
 

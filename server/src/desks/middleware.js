@@ -8,6 +8,11 @@ export function getActiveMember(session, deskId) {
   return member;
 }
 
+/** The desk whose limits apply to a request that names none in its path. */
+export function getDefaultDeskId({ linkedDeskId, members }) {
+  return linkedDeskId ?? members[0]?.deskId;
+}
+
 /** Sets `response.locals.member` for every route under /desks/{deskId}. */
 export function requireDeskMember(request, response, next) {
   const isVerifyRoute = request.params.deskId === 'verify' && request.path === '/';

@@ -1,6 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { getProblemStatus, RuleError } from '@waydesk/domain';
-import { isConnectionError } from '../database/pool.js';
+import { RETRY_AFTER_SECONDS } from '../capacity/limits.js';
+import { isConnectionError, isTimeoutError } from '../database/pool.js';
 
 export function rejectUnknownRoute(request) {
   throw new RuleError('route_not_found', `no route matches ${request.method} ${request.path}`);
@@ -15,7 +16,9 @@ export function handleErrors(logger) {
     const status = getProblemStatus(code);
     if (status >= 500) logger.error({ err: error, method: request.method, path: request.path }, 'request failed');
     if (status === 401) response.set('WWW-Authenticate', 'Bearer');
-    if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
+    if (status === 429 || status === 503) {
+      response.set('Retry-After', String(details.retryAfterSeconds ?? RETRY_AFTER_SECONDS));
+    }
 
     response.locals.problemCode = code;
     response.status(status).type('application/problem+json');
@@ -26,5 +29,6 @@ export function handleErrors(logger) {
 function convertToRuleError(error) {
   if (error instanceof RuleError) return error;
   if (isConnectionError(error)) return new RuleError('database_unavailable', 'the database is unavailable');
+  if (isTimeoutError(error)) return new RuleError('server_busy', 'a database lock or statement timed out');
   return new RuleError('internal_error', 'the request failed; the server log has the cause');
 }

@@ -10,7 +10,11 @@ export function createMediaRoutes(context) {
     const file = request.files?.find((part) => part.fieldname === 'file');
     if (!file) throw createValidationError('file', 'must be a file part');
 
-    const key = await storeImage(context, response.locals.session, { deskId, id, file: file.buffer });
+    const disconnection = new AbortController();
+    response.on('close', () => disconnection.abort());
+
+    const upload = { deskId, id, file: file.buffer, signal: disconnection.signal };
+    const key = await storeImage(context, response.locals.session, upload);
     response.status(201).json({ key });
   });
 

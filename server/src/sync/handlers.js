@@ -5,12 +5,13 @@ import { addStatusAuthor } from './refusals.js';
 
 // Each function returns the Express handler of one kind of resource route.
 
-export function handleList({ pool }, table) {
+export function handleList({ pool, queues }, table) {
   return async (request, response) => {
     const { deskId, userId } = response.locals.member;
     const { updatedSince, limit } = request.query;
     const parameters = [deskId, updatedSince ? new Date(updatedSince) : null, limit];
-    const { rows } = await pool.query(table.selectPage(table.isPerUser ? [...parameters, userId] : parameters));
+    const statement = table.selectPage(table.isPerUser ? [...parameters, userId] : parameters);
+    const { rows } = await queues.reads.runWork(deskId, () => pool.query(statement));
     response.type('json').send(rows[0].body);
   };
 }
@@ -49,7 +50,7 @@ function handleWrite(context, status, applyRequest) {
     const key = request.get('Idempotency-Key');
     const idempotency = key && { key, requestLine: `${request.method} ${request.originalUrl.split('?')[0]}` };
 
-    const body = await runDeskWrite(context, { deskId: member.deskId, member, idempotency }, async (write) => {
+    async function buildResponseBody(write) {
       try {
         const record = await applyRequest(write, request);
         return record ? JSON.stringify({ ...record, relatedRecords: groupRelatedRecords(write, record) }) : null;
@@ -57,7 +58,11 @@ function handleWrite(context, status, applyRequest) {
         await addStatusAuthor(write, error);
         throw error;
       }
-    });
+    }
+
+    const body = await context.queues.writes.runWork(member.deskId, () =>
+      runDeskWrite(context, { deskId: member.deskId, member, idempotency }, buildResponseBody),
+    );
     response
       .status(body ? status : 204)
       .type('json')

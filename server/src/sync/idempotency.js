@@ -2,6 +2,8 @@ import { RuleError } from '@waydesk/domain';
 import { prepareStatement } from '../database/statement.js';
 
 const RETENTION_MS = 90 * 24 * 60 * 60 * 1000;
+// After days without a running instance, one statement for all expired keys would time out.
+const DELETION_BATCH_SIZE = 10_000;
 
 const selectResponse = prepareStatement(`
   SELECT request_line AS "requestLine", response_body AS body
@@ -28,5 +30,11 @@ export async function storeResponse(client, { deskId, member, idempotency }, bod
 }
 
 export async function deleteExpiredIdempotencyKeys(pool, nowMs) {
-  await pool.query('DELETE FROM idempotency_keys WHERE created_at < $1', [new Date(nowMs - RETENTION_MS)]);
+  let rowCount;
+  do {
+    ({ rowCount } = await pool.query(
+      'DELETE FROM idempotency_keys WHERE ctid = ANY (ARRAY(SELECT ctid FROM idempotency_keys WHERE created_at < $1 LIMIT $2))',
+      [new Date(nowMs - RETENTION_MS), DELETION_BATCH_SIZE],
+    ));
+  } while (rowCount === DELETION_BATCH_SIZE);
 }

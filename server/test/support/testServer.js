@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeAll, beforeEach, inject, onTestFinished } from 'vitest';
 import { createDesk } from '../../src/admin/desks.js';
 import { addMember } from '../../src/admin/members.js';
 import { createSession } from '../../src/auth/sessions.js';
+import { SERVER_LIMITS } from '../../src/capacity/limits.js';
 import { createPool } from '../../src/database/pool.js';
 import { createLogger } from '../../src/logger.js';
 import { startServer } from '../../src/server.js';
@@ -46,14 +47,25 @@ export function buildEnvironment(server) {
   };
 }
 
-/** Starts another instance in this process, on the same database. */
-export async function startInstance(server, config = {}) {
+/** Starts another instance in this process, on the same database. `limitOverrides` has the shape of SERVER_LIMITS. */
+export async function startInstance(server, config = {}, limitOverrides = {}) {
+  const limits = Object.fromEntries(
+    Object.entries(SERVER_LIMITS).map(([group, values]) => [group, { ...values, ...limitOverrides[group] }]),
+  );
   const { port, stop } = await startServer({
     config: { ...buildEnvironment(server), ...config },
     logger: createLogger('trace', { write: (line) => server.logLines.push(line) }),
     clock: server.clock,
+    limits,
   });
   return { url: `http://127.0.0.1:${port}`, stop };
+}
+
+/** Starts an instance with other limits for one test. `connect(member)` returns that member's client for it. */
+export async function startLimitedInstance(server, limitOverrides, config) {
+  const instance = await startInstance(server, config, limitOverrides);
+  onTestFinished(instance.stop);
+  return { ...instance, connect: (member) => createClient({ ...member, url: instance.url }) };
 }
 
 /** Creates a desk with three signed-in members. Each is a client that also has the member's `userId` and `email`. */

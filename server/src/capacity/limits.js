@@ -1,0 +1,30 @@
+const MEGABYTE = 1024 * 1024;
+
+/**
+ * The limits of one instance. A write's wait for its queue and for the desk's lock add up to less than the 15 s after
+ * which a phone gives up.
+ */
+export const SERVER_LIMITS = {
+  database: {
+    connectionCount: 16,
+    connectTimeoutMs: 5_000,
+    // Below idleTransactionTimeoutMs, so that the writes which a frozen instance has queued at a lock never get it.
+    lockTimeoutMs: 5_000,
+    idleTransactionTimeoutMs: 10_000,
+    statementTimeoutMs: 10_000,
+    // Enforced by this process, for a database that has stopped answering.
+    responseTimeoutMs: 12_000,
+    healthTimeoutMs: 3_000,
+  },
+  // A write keeps its connection while it waits for the lock, so writes cannot have the whole pool.
+  writes: { deskConcurrency: 2, totalConcurrency: 12, maxWaitingCount: 100, waitTimeoutMs: 5_000 },
+  reads: { deskConcurrency: 4, totalConcurrency: 12, maxWaitingCount: 200, waitTimeoutMs: 10_000 },
+  // sharp shares libuv's four threads with gzip and scrypt. A large image takes seconds and up to 400 MB.
+  images: { deskConcurrency: 1, totalConcurrency: 2, maxWaitingCount: 40, waitTimeoutMs: 10_000 },
+  largeImages: { deskConcurrency: 1, totalConcurrency: 1, maxWaitingCount: 20, waitTimeoutMs: 10_000 },
+  uploads: { deskBytes: 40 * MEGABYTE, totalBytes: 160 * MEGABYTE, minReservedBytes: MEGABYTE },
+  transfers: { checkIntervalMs: 30_000, minBytesPerInterval: 15_000, idleTimeoutMs: 60_000 },
+  shutdown: { drainTimeoutMs: 15_000, timeoutMs: 18_000 },
+};
+
+export const RETRY_AFTER_SECONDS = 5;
