@@ -7,3 +7,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// The preset's TextInput lacks setSelection, which the real one has.
+jest.mock('react-native/Libraries/Components/TextInput/TextInput', () => {
+  const textInputModule = jest.requireActual('@react-native/jest-preset/jest/mocks/TextInput');
+  textInputModule.default.prototype.setSelection = () => {};
+  return textInputModule;
+});
