@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { SkeletonList } from '@components/molecules/SkeletonList';
 import { useIsDownloaded, useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
+import { PendingDownload } from './PendingDownload';
 import { ScrollBody } from './ScrollBody';
 
 /**
@@ -23,14 +24,16 @@ export function DownloadState({ resource, title, message, children }) {
       {isDownloaded ? (
         children
       ) : (
-        <EmptyState
-          icon={faCloudArrowDown}
-          title={title}
-          message={message}
-          actionLabel={t('actions.retry')}
-          actionVariant="tonal"
-          onAction={syncNow}
-        />
+        <PendingDownload>
+          <EmptyState
+            icon={faCloudArrowDown}
+            title={title}
+            message={message}
+            actionLabel={t('actions.retry')}
+            actionVariant="tonal"
+            onAction={syncNow}
+          />
+        </PendingDownload>
       )}
     </ScrollBody>
   );

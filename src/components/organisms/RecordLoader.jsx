@@ -1,6 +1,7 @@
 import { SkeletonList } from '@components/molecules/SkeletonList';
 import { useIsDownloaded } from '@hooks/useSyncStatus';
 import { useRecord } from '@hooks/useWorkspaceQuery';
+import { PendingDownload } from './PendingDownload';
 import { QueryState } from './QueryState';
 import { Screen } from './Screen';
 
@@ -10,9 +11,14 @@ export function RecordLoader({ resource, recordId, title, unavailableState, chil
   const isDownloaded = useIsDownloaded([resource]);
 
   if (recordQuery.data) return children(recordQuery.data);
+  const pendingState = (
+    <PendingDownload hasMargin>
+      <SkeletonList />
+    </PendingDownload>
+  );
   return (
     <Screen title={title}>
-      <QueryState query={recordQuery} unavailableState={isDownloaded ? unavailableState : <SkeletonList />} />
+      <QueryState query={recordQuery} unavailableState={isDownloaded ? unavailableState : pendingState} />
     </Screen>
   );
 }

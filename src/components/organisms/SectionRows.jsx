@@ -3,6 +3,7 @@ import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SkeletonCard } from '@components/molecules/SkeletonCard';
 import { useIsDownloaded } from '@hooks/useSyncStatus';
+import { PendingDownload } from './PendingDownload';
 
 /** The records of `query` as a card of rows, or that card's loading, error or empty state. */
 export function SectionRows({ query, resource, emptyIcon, emptyMessage, renderRow }) {
@@ -14,8 +15,15 @@ export function SectionRows({ query, resource, emptyIcon, emptyMessage, renderRo
   if (query.isError) {
     return <ErrorNotice error={query.error} onRetry={query.refetch} />;
   }
-  if (query.isPending || !isDownloaded) {
+  if (query.isPending) {
     return <SkeletonCard />;
+  }
+  if (!isDownloaded) {
+    return (
+      <PendingDownload>
+        <SkeletonCard />
+      </PendingDownload>
+    );
   }
   return (
     <RowGroup>

@@ -2,6 +2,7 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@context/ConfirmContext';
+import { useServices } from '@context/ServicesContext';
 import { showToast } from '@hooks/toast';
 import { useAction } from '@hooks/useAction';
 import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
@@ -13,6 +14,7 @@ export function useCustomerDeletion(customer) {
   const { t } = useTranslation('customers');
   const { formatError } = useFormatters();
   const navigation = useNavigation();
+  const { logger } = useServices();
   const confirm = useConfirm();
   const confirmDeletion = useConfirmDeletion();
   const assertIsDeletable = useAssertCustomerIsDeletable();
@@ -22,6 +24,7 @@ export function useCustomerDeletion(customer) {
     try {
       await assertIsDeletable(customer);
     } catch (error) {
+      logger.info('customer deletion is blocked', error);
       await confirm({ title: t('delete.blockedTitle'), message: formatError(error), icon: faLock, hasCancel: false });
       return;
     }
