@@ -25,11 +25,12 @@ export function createSceneMessage({ pin, path, ...settings }) {
   return { type: 'scene', ...settings, pin: pin && convertToCoordinate(pin), track: path.map(convertToCoordinate) };
 }
 
-export async function createRangeMessage(mapArchives, { requestId, archiveName, offset, length }) {
+export async function createRangeMessage(mapArchives, { requestId, archiveName, offset, length }, logger) {
   try {
     const bytes = await mapArchives.readRange(archiveName, offset, length);
     return { type: 'range', requestId, base64: encodeBase64(bytes) };
   } catch (error) {
+    logger.warn('reading a map archive failed', error);
     return { type: 'range', requestId, errorMessage: error.message };
   }
 }

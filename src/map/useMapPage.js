@@ -17,7 +17,7 @@ function roundCoordinate(degrees) {
  * `status` is 'starting', 'ready' (accepts messages), 'loaded' (has drawn) or 'failed'.
  */
 export function useMapPage({ sceneMessage, onPinChange }) {
-  const { clock, mapArchives } = useServices();
+  const { clock, logger, mapArchives } = useServices();
   const webViewRef = useRef(null);
   const restartTimesRef = useRef([]);
   const [status, setStatus] = useState('starting');
@@ -33,13 +33,15 @@ export function useMapPage({ sceneMessage, onPinChange }) {
 
   async function handleMessage({ nativeEvent }) {
     const { type, ...values } = JSON.parse(nativeEvent.data);
-    if (type === 'readRange') sendMessage(await createRangeMessage(mapArchives, values));
+    if (type === 'failed') logger.warn('map page failed');
+    if (type === 'readRange') sendMessage(await createRangeMessage(mapArchives, values, logger));
     else if (type === 'coverage') setCoverage(values);
     else if (type === 'pinPicked') onPinChange({ lat: roundCoordinate(values.lat), lng: roundCoordinate(values.lng) });
     else setStatus(type);
   }
 
   function restartPage() {
+    logger.info('map page process ended');
     const nowMs = clock.now();
     const recentRestartTimes = restartTimesRef.current.filter((timeMs) => nowMs - timeMs < RESTART_WINDOW_MS);
     restartTimesRef.current = [...recentRestartTimes, nowMs];
