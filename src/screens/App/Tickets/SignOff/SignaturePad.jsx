@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Rect } from 'react-native-svg';
+import { countInkPoints } from '@calculations/signatureInk';
 import { useServices } from '@context/ServicesContext';
 import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/useStyles';
@@ -38,11 +39,12 @@ export function SignaturePad({ ref, height, caption, error, isDisabled, onPointC
   const svgRef = useRef(null);
   const [size, setSize] = useState({ width: Infinity, height });
   const { ink, gesture } = useInkGesture({ size, isEnabled: !isDisabled });
-  const reportPointCount = useEffectEvent((pointCount) => onPointCountChange(pointCount));
+  const pointCount = countInkPoints(ink);
+  const reportPointCount = useEffectEvent((count) => onPointCountChange(count));
 
   useEffect(() => {
-    reportPointCount(ink.pointCount);
-  }, [ink.pointCount]);
+    reportPointCount(pointCount);
+  }, [pointCount]);
 
   useImperativeHandle(ref, () => ({
     captureImage: () => captureSignatureImage({ view: paperRef.current, svg: svgRef.current, clock }),
