@@ -29,7 +29,7 @@ function buildOperation(workspace, { record, files = [], ...operation }) {
 export function buildCreateOperation(workspace, resource, fields, { files, baseRecord } = {}) {
   const record = {
     id: createId(),
-    ...(RESOURCES_WITH_CREATION_TIME.includes(resource) && { createdAt: workspace.getCurrentTime() }),
+    ...(RESOURCES_WITH_CREATION_TIME.includes(resource) && { createdAt: workspace.getEditTime() }),
     ...fields,
     updatedAt: workspace.getEditTime(baseRecord),
   };

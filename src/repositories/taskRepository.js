@@ -14,7 +14,7 @@ export async function listTasks(workspace, ticketId) {
 /** @returns {Promise<string>} the task's id */
 export async function addTask(workspace, ticketId, text) {
   await assertTicketAcceptsTasks(workspace, ticketId);
-  const createdAt = workspace.getCurrentTime();
+  const createdAt = workspace.getEditTime();
   return createRecord(workspace, 'tasks', { ticketId, text, done: false, doneAt: null, createdAt });
 }
 
@@ -25,7 +25,7 @@ export async function renameTask(workspace, task, text) {
 
 export async function setTaskDone(workspace, task, done) {
   await assertTicketAcceptsTasks(workspace, task.ticketId);
-  await updateRecord(workspace, 'tasks', task, { done, doneAt: done ? workspace.getCurrentTime() : null });
+  await updateRecord(workspace, 'tasks', task, { done, doneAt: done ? workspace.getEditTime() : null });
 }
 
 export async function deleteTask(workspace, task) {
