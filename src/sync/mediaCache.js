@@ -1,8 +1,7 @@
 import { downloadMedia } from '@services/api/mediaApi';
+import { MEDIA_DIRECTORY } from '@services/storage/mediaDirectory';
 
 /** @typedef {'thumbnail'|'photo'|'signature'} ImageVariant */
-
-export const MEDIA_DIRECTORY = 'media';
 
 /** Finds an image on the phone, or downloads it. Thumbnails and signatures are kept for offline use. */
 export function createMediaCache({ apiClient, fileStorage, queue, userId, deskId }) {
