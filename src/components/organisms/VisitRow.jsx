@@ -1,6 +1,7 @@
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { isSameDay } from 'date-fns';
 import { View } from 'react-native';
+import { getListedTimes } from '@calculations/visitOrder';
 import { ListRow } from '@components/molecules/ListRow';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/useFormatters';
@@ -11,18 +12,19 @@ import { ClosedTicketMark } from './ClosedTicketMark';
 
 /** A visit in a RowGroup of a ticket or customer. It opens the visit. */
 export function VisitRow({ visit }) {
-  const { formatDayAndTimeRange, formatDayLabel, formatTimeRange } = useFormatters();
+  const { formatDayAndTimeRange, formatDayLabel, formatTime, formatTimeRange } = useFormatters();
   const styles = useStyles(createStyles);
   const { openVisit } = useRecordNavigation();
   const formatMemberName = useFormatMemberName();
-  const formatRange = isSameDay(visit.plannedStart, visit.plannedEnd) ? formatTimeRange : formatDayAndTimeRange;
+  const { start, end } = getListedTimes(visit);
+  const formatRange = isSameDay(start, end) ? formatTimeRange : formatDayAndTimeRange;
 
   return (
     <ListRow
       icon={faRoute}
       label={formatMemberName(visit.technicianId)}
-      title={formatDayLabel(visit.plannedStart)}
-      subtitle={formatRange(visit.plannedStart, visit.plannedEnd)}
+      title={formatDayLabel(start)}
+      subtitle={end ? formatRange(start, end) : formatTime(start)}
       status={
         <View style={styles.marks}>
           <VisitStatusChip status={visit.status} />

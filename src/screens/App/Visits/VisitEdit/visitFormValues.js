@@ -15,10 +15,11 @@ import {
   isSameDay,
   roundToNearestMinutes,
 } from 'date-fns';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { getAddressKey, isSamePin } from '@calculations/sitePin';
 import { findOverlappingVisits } from '@calculations/visitOverlap';
-import { createMessage, createRequiredSchema, createTextSchema } from '@formatters/inputSchemas';
+import { createRequiredSchema, createTextSchema } from '@formatters/inputSchemas';
+import { plannedEndSchema } from '@formatters/plannedEndSchema';
 import { isManager, LIMITS } from '@waydesk/domain';
 
 const DEFAULT_DURATION_MINUTES = 60;
@@ -28,11 +29,7 @@ export const visitSchema = object({
   customerId: createRequiredSchema('visits:edit.customerRequired'),
   address: createTextSchema(LIMITS.address),
   notes: createTextSchema(LIMITS.notes),
-  plannedEnd: string().test(
-    'afterStart',
-    createMessage('visits:edit.endBeforeStart'),
-    (plannedEnd, { parent }) => plannedEnd > parent.plannedStart,
-  ),
+  plannedEnd: plannedEndSchema,
 });
 
 /**

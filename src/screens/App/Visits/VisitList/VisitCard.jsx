@@ -5,6 +5,7 @@ import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { isSameDay } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getListedTimes } from '@calculations/visitOrder';
 import { Card } from '@components/atoms/Card';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { Text } from '@components/atoms/Text';
@@ -22,16 +23,16 @@ const TWENTY_FOUR_HOUR_TEXT_LENGTH = '00:00'.length;
 /** `isOverdue` adds the day, which the overdue group's header does not give. */
 export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
   const { t } = useTranslation('visits');
-  const { formatDayLabel, formatTicketLabel, formatTime } = useFormatters();
+  const { formatDayAndTime, formatDayLabel, formatTicketLabel, formatTime } = useFormatters();
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
   const { openVisit } = useRecordNavigation();
   const { data: ticket } = useRecord('tickets', visit.ticketId);
-  const { plannedStart, plannedEnd } = visit;
-  const startText = formatTime(plannedStart);
+  const { start, end, isOffPlan } = getListedTimes(visit);
+  const startText = formatTime(start);
   const timeColumnStyle = [styles.times, startText.length > TWENTY_FOUR_HOUR_TEXT_LENGTH && styles.twelveHourTimes];
-  const startDayText = formatDayLabel(plannedStart);
-  const isMultiDay = !isSameDay(plannedStart, plannedEnd);
+  const startDayText = formatDayLabel(start);
+  const isMultiDay = end !== null && !isSameDay(start, end);
 
   return (
     <Card
@@ -44,7 +45,7 @@ export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
           {startText}
         </Text>
         <Text variant="secondary" color="onSurfaceSubtle" isTabular>
-          {formatTime(plannedEnd)}
+          {end && formatTime(end)}
         </Text>
       </View>
       <View style={[styles.details, !isTextLarge && styles.detailsBesideTimes]}>
@@ -57,9 +58,16 @@ export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
         {(isOverdue || isMultiDay) && (
           <IconLabel
             icon={faCalendar}
-            label={isMultiDay ? `${startDayText} – ${formatDayLabel(plannedEnd)}` : startDayText}
+            label={isMultiDay ? `${startDayText} – ${formatDayLabel(end)}` : startDayText}
             color={isOverdue ? 'red' : undefined}
             weight="medium"
+            numberOfLines={2}
+          />
+        )}
+        {isOffPlan && (
+          <IconLabel
+            icon={faCalendar}
+            label={t('list.plannedFor', { time: formatDayAndTime(visit.plannedStart) })}
             numberOfLines={2}
           />
         )}
