@@ -9,6 +9,7 @@ import { MemberField } from '@components/organisms/pickers/MemberField';
 import { TicketField } from '@components/organisms/pickers/TicketField';
 import { useCurrentMember } from '@hooks/useMembers';
 import { isManager } from '@waydesk/domain';
+import { FinishedTicketField } from './FinishedTicketField';
 import { OverlapNotice } from './OverlapNotice';
 import { PinField } from './PinField';
 import { changeAddress, changeCustomer, moveStart } from './visitFormValues';
@@ -16,7 +17,7 @@ import { changeAddress, changeCustomer, moveStart } from './visitFormValues';
 const LOCKED_FIELD_PROPS = { isDisabled: true, icon: faLock };
 
 /** `visit` is the stored visit, or null for a new one. */
-export function VisitFields({ form, visit, lockedFields, findLastPin }) {
+export function VisitFields({ form, visit, lockedFields, findLastPin, finishedTicket, followUpTitle }) {
   const { t } = useTranslation('visits');
   const member = useCurrentMember();
   const [isAddressTyped, setIsAddressTyped] = useState(false);
@@ -43,6 +44,9 @@ export function VisitFields({ form, visit, lockedFields, findLastPin }) {
         {...getLockProps('customerId')}
       />
       <TicketField name="ticketId" customerId={values.customerId} {...getLockProps('ticketId')} />
+      {finishedTicket && (
+        <FinishedTicketField name="ticketChoice" ticket={finishedTicket} followUpTitle={followUpTitle} />
+      )}
       {isManager(member) && (
         <MemberField name="technicianId" label={t('edit.technician')} {...getLockProps('technicianId')} />
       )}

@@ -13,6 +13,7 @@ import { useRecordEdit } from '@hooks/useRecordEdit';
 import { useCreateVisit, useDeleteVisit, useHasVisitEntries, useUpdateVisit } from '@hooks/useVisits';
 import { useRecord } from '@hooks/useWorkspaceQuery';
 import { isVisitUnused, listLockedVisitFields } from '@waydesk/domain';
+import { useFinishedTicket } from './useFinishedTicket';
 import { VisitFields } from './VisitFields';
 import { buildInitialValues, buildVisitPlan, visitSchema } from './visitFormValues';
 
@@ -47,11 +48,15 @@ export function VisitForm({ title, records }) {
   const edit = useRecordEdit('visits', originalVisit, EDITED_FIELDS);
 
   const [findLastPin] = useState(() => createPinFinder(records.visits, originalVisit?.id));
-  const [initialValues] = useState(() => buildInitialValues(records, { findLastPin, nowMs: clock.now() }));
+  const [initialValues] = useState(() => ({
+    ...buildInitialValues(records, { findLastPin, nowMs: clock.now() }),
+    ticketChoice: null,
+  }));
   const form = useForm({ initialValues, validationSchema: visitSchema, onSubmit: visit ? saveChanges : saveNewVisit });
+  const { saveWithTicket, ...finishedTicketProps } = useFinishedTicket(form, visit);
 
-  async function saveNewVisit(values) {
-    const visitId = await createVisit(buildVisitPlan(values));
+  async function saveNewVisit({ ticketChoice, ...values }) {
+    const visitId = await saveWithTicket(buildVisitPlan(values), createVisit);
     const isOwnVisit = values.technicianId === records.member.userId;
     const name = records.members.find((member) => member.userId === values.technicianId)?.displayName;
     const time = formatDayAndTime(values.plannedStart);
@@ -61,8 +66,12 @@ export function VisitForm({ title, records }) {
     else navigation.goBack();
   }
 
-  async function saveChanges(values) {
-    if (!(await edit.saveEdit(buildVisitPlan(values), updateVisit))) return false;
+  function updateLinkedVisit(seenVisit, plan) {
+    return saveWithTicket(plan, (linkedPlan) => updateVisit(seenVisit, linkedPlan));
+  }
+
+  async function saveChanges({ ticketChoice, ...values }) {
+    if (!(await edit.saveEdit(buildVisitPlan(values), updateLinkedVisit))) return false;
     showToast({ message: t('edit.saved') });
     navigation.goBack();
     return true;
@@ -79,7 +88,13 @@ export function VisitForm({ title, records }) {
   return (
     <FormScreen form={form} title={title} submitLabel={t('edit.save')}>
       <ConcurrentChanges edit={edit} />
-      <VisitFields form={form} visit={visit} lockedFields={lockedFields} findLastPin={findLastPin} />
+      <VisitFields
+        form={form}
+        visit={visit}
+        lockedFields={lockedFields}
+        findLastPin={findLastPin}
+        {...finishedTicketProps}
+      />
       {visit && !isLocked && (
         <DeleteButton
           label={t('edit.delete')}
