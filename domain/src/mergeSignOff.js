@@ -1,5 +1,4 @@
 import { getLaterInstant, listAuthorLosses } from './mergeFields.js';
-import { isTicketOpen } from './tickets.js';
 
 /** @returns {object|undefined} the signature with the latest `signedAt`; a tie goes to the last of `signatures` */
 export function findLatestSignature(signatures) {
@@ -10,18 +9,18 @@ export function findLatestSignature(signatures) {
 }
 
 /**
- * A sign-off always resolves its ticket.
+ * A sign-off always resolves its ticket. Any other status that the technician has not seen is lost for its authors.
  * @param {import('./mergeFields.js').Row} ticketRow
- * @param {{ userId: string, updatedAt: string, reopen?: boolean, baseValues?: { status?: string } }} signOff
+ * @param {{ userId: string, updatedAt: string, baseValues?: { status?: string } }} signOff
  * @returns {{ fieldEdits: object, losses: import('./mergeFields.js').Loss[] }} as `mergeFields` does
  */
-export function mergeSignOff(ticketRow, { userId, updatedAt, reopen, baseValues }) {
+export function mergeSignOff(ticketRow, { userId, updatedAt, baseValues }) {
   const { record: ticket, fieldEdits } = ticketRow;
   const { status: seenStatus = ticket.status } = baseValues ?? {};
   const isStatusUnseen = seenStatus !== ticket.status || fieldEdits.status?.updatedAt > updatedAt;
-  const isKnowinglyReopened = reopen && !isTicketOpen(ticket);
-  const lostFields = isStatusUnseen && !isKnowinglyReopened ? ['status'] : [];
-  const earlierAuthorIds = ticket.status === 'resolved' ? (fieldEdits.status?.authorIds ?? []) : [];
+  const isResolved = ticket.status === 'resolved';
+  const lostFields = isStatusUnseen && !isResolved ? ['status'] : [];
+  const earlierAuthorIds = isResolved ? (fieldEdits.status?.authorIds ?? []) : [];
 
   return {
     fieldEdits: {

@@ -1,5 +1,6 @@
-import { sumCostTotals } from './costTotal';
+import { roundCostTotal, sumCostTotals } from './costTotal';
 import { sumMinutes } from './workItems';
+import { listSiteAddresses } from './workSites';
 
 /**
  * What the customer is shown and signs. It is stored with the signature, so it holds values and no ids.
@@ -7,6 +8,7 @@ import { sumMinutes } from './workItems';
  * @property {string} deskName
  * @property {string} customerName
  * @property {string} customerAddress
+ * @property {string[]} [siteAddresses] where the work was done; absent in the summaries of release 1.0
  * @property {number|null} ticketNumber null while the ticket is unsent
  * @property {string} ticketTitle
  * @property {string} technicianName
@@ -23,7 +25,8 @@ import { sumMinutes } from './workItems';
  * Copies only the listed fields, so internal comments, photos, time notes and billable flags never reach the customer.
  * @returns {WorkSummary}
  */
-export function buildWorkSummary({ desk, customer, ticket, technician, members, tasks, comments, timeEntries, costs }) {
+export function buildWorkSummary(records) {
+  const { desk, customer, ticket, technician, members, visits, tasks, comments, timeEntries, costs } = records;
   const namesByUserId = new Map(members.map(({ userId, displayName }) => [userId, displayName]));
 
   function getMemberName(userId) {
@@ -34,6 +37,7 @@ export function buildWorkSummary({ desk, customer, ticket, technician, members, 
     deskName: desk.name,
     customerName: customer.name,
     customerAddress: customer.address,
+    siteAddresses: listSiteAddresses(visits, { customer, technician, entries: [...timeEntries, ...costs] }),
     ticketNumber: ticket.number,
     ticketTitle: ticket.title,
     technicianName: technician.displayName,
@@ -48,7 +52,17 @@ export function buildWorkSummary({ desk, customer, ticket, technician, members, 
       minutes,
     })),
     totalMinutes: sumMinutes(timeEntries),
-    costs: costs.map(({ description, quantity, unitPrice, total }) => ({ description, quantity, unitPrice, total })),
-    costTotal: sumCostTotals(costs),
+    costs: costs.map(({ description, quantity, unitPrice, total }) => ({
+      description,
+      quantity,
+      unitPrice,
+      total: roundCostTotal(total, desk.currency),
+    })),
+    costTotal: sumCostTotals(costs, desk.currency),
   };
+}
+
+/** @returns {string[]} the sites of a summary, or the customer's own address if it names none */
+export function listShownAddresses({ siteAddresses = [], customerAddress }) {
+  return siteAddresses.length > 0 ? siteAddresses : [customerAddress];
 }

@@ -1,4 +1,6 @@
+import { lightFormat } from 'date-fns';
 import { getLocalDay } from '@calculations/dayRange';
+import { listShownAddresses } from '@calculations/workSummary';
 import { markup } from './markup';
 import { buildPrintDocument } from './printDocument';
 import { createWorkSummaryFormatters } from './workSummaryFormatters';
@@ -10,9 +12,9 @@ import { createWorkSummaryFormatters } from './workSummaryFormatters';
  * @returns {{ html: string, fileName: string }}
  */
 export function buildServiceReport({ signature, imageBase64, t, formatters }) {
-  const { workSummary, signedAt } = signature;
+  const { workSummary } = signature;
   const context = { t, ...formatters, ...createWorkSummaryFormatters({ t, formatters }, workSummary) };
-  const title = [t('report.title'), workSummary.ticketNumber, getLocalDay(signedAt)].filter(Boolean).join(' ');
+  const title = `${t('report.title')} ${formatReportReference(signature)}`;
 
   const body = markup`
   ${renderHeading(signature, context)}
@@ -23,6 +25,12 @@ export function buildServiceReport({ signature, imageBase64, t, formatters }) {
   ${renderSection(t('report.signature'), [renderSignature(signature, imageBase64, context)])}
 `;
   return { html: buildPrintDocument({ title, locale: formatters.locale, body }), fileName: `${title}.pdf` };
+}
+
+// The time tells apart the reports of tickets that have no number yet. A file name cannot hold a colon.
+function formatReportReference({ workSummary: { ticketNumber }, signedAt }) {
+  const day = getLocalDay(signedAt);
+  return ticketNumber ? `${ticketNumber} ${day}` : `${day} ${lightFormat(signedAt, 'HH.mm.ss')}`;
 }
 
 function renderHeading({ workSummary, signedAt }, { t, formatDate, formatTicketReference }) {
@@ -38,7 +46,7 @@ function renderHeading({ workSummary, signedAt }, { t, formatDate, formatTicketR
     <div class="main">
       <p class="label">${t('words.customer')}</p>
       <p class="strong">${workSummary.customerName}</p>
-      <p class="text">${workSummary.customerAddress}</p>
+      ${listShownAddresses(workSummary).map((address) => markup`<p class="text">${address}</p>`)}
     </div>
     <div class="main">
       <p class="label">${t('role.technician')}</p>

@@ -38,6 +38,28 @@ describe('buildServiceReport', () => {
     );
   });
 
+  it("names the sites in place of the customer's address", () => {
+    expect(getBodyText(buildReport({ siteAddresses: ['Colonia 1815', 'Rambla 400'] }))).toContain(
+      'Customer Harbor Dental Colonia 1815 Rambla 400 Technician',
+    );
+  });
+
+  it.each([
+    ['2027-01-01T24:59:00+01:00', 'Sam · – 1 h 15 min'],
+    ['1900-01-01T00:00:00+01:00', 'Sam · Dec 31, 1899, 23:00 1 h 15 min'],
+  ])('prints a summary that holds the instant %s', (instant, expectedText) => {
+    const report = buildReport({
+      comments: [{ authorName: 'Sam', body: 'Fixed.', createdAt: instant }],
+      timeEntries: [{ memberName: 'Sam', start: instant, minutes: 75 }],
+    });
+
+    expect(getBodyText(report)).toContain(expectedText);
+  });
+
+  it('prints an amount as it was signed, with decimals that its currency lacks', () => {
+    expect(getBodyText(buildReport({ currency: 'CLP', costTotal: '4997.50' }))).toContain('Total costs CLP 4,997.5');
+  });
+
   it('itemises the costs above their total', () => {
     expect(getBodyText(buildReport(buildWork('Toner')))).toContain('Costs Toner 3 × $12.50 $37.50 Total costs $37.50');
   });
@@ -77,7 +99,7 @@ describe('buildServiceReport', () => {
 
   it.each([
     [1042, 'Service report 1042 2027-01-12.pdf'],
-    [null, 'Service report 2027-01-12.pdf'],
+    [null, 'Service report 2027-01-12 10.45.00.pdf'],
   ])('names the file of ticket number %s "%s"', (ticketNumber, expectedFileName) => {
     expect(buildReport({ ticketNumber }).fileName).toBe(expectedFileName);
   });

@@ -23,6 +23,7 @@ export function createWorkSummaryFormatters({ t, formatters }, { currency }) {
     formatCostCalculation,
     formatByline,
     formatTicketReference,
+    formatDateTime: formatters.formatDateTime,
     formatDuration: formatters.formatDuration,
   };
 }

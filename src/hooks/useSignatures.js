@@ -3,6 +3,7 @@ import { useServices } from '@context/ServicesContext';
 import { buildServiceReport } from '@formatters/serviceReport';
 import { readImageBase64 } from '@repositories/mediaRepository';
 import {
+  findOutdatedSignature,
   getSignOffDraft,
   listSignatures,
   signOffTicket,
@@ -17,8 +18,17 @@ import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 export function useSignatures(ticketId) {
   return useWorkspaceQuery({
     queryKey: ['signatures', ticketId],
-    resources: ['signatures'],
+    resources: ['signatures', 'tickets'],
     read: (workspace) => listSignatures(workspace, ticketId),
+  });
+}
+
+/** `data` is null while the ticket's work is what was signed, or without `ticketId`. */
+export function useOutdatedSignature(ticketId) {
+  return useWorkspaceQuery({
+    queryKey: ['outdatedSignature', ticketId],
+    resources: [...WORK_SUMMARY_RESOURCES, 'signatures'],
+    read: (workspace) => findOutdatedSignature(workspace, ticketId),
   });
 }
 

@@ -1,15 +1,17 @@
 import { compareStrings } from '@calculations/compareStrings';
+import { findCurrentSignature } from '@calculations/currentSignature';
 import { excludeRefused } from '@calculations/refusedRecords';
+import { listWorkChanges } from '@calculations/workChanges';
 import { buildWorkSummary } from '@calculations/workSummary';
 import { StorageError } from '@services/storage/storageError';
 import { getOperationVisitId } from '@sync/operation';
 import { findHeldOperationIds } from '@sync/operationDependencies';
-import { assertCanSignOffTicket, isTicketSignable, LIMITS, RuleError } from '@waydesk/domain';
+import { assertCanSignOffTicket, isTicketOpen, isTicketSignable, LIMITS, RuleError } from '@waydesk/domain';
 import { ENTRY_RESOURCES, listEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
 import { createRecord } from './recordCommands';
 import { createId } from './recordOperations';
-import { assertResourcesAreDownloaded, requireRecord } from './recordQueries';
+import { assertResourcesAreDownloaded, findRecord, requireRecord } from './recordQueries';
 import { listTasks } from './taskRepository';
 import { updateTicket } from './ticketRepository';
 import { listTicketVisits } from './visitRepository';
@@ -19,6 +21,11 @@ import { listTicketVisits } from './visitRepository';
  * @property {object} ticket
  * @property {import('@calculations/workSummary').WorkSummary} workSummary
  * @property {string[]} unsentOperationIds the operations that the summary shows and the server may still refuse
+ *
+ * @typedef {object} OutdatedSignature
+ * @property {object} signature the ticket's current one
+ * @property {import('@calculations/workSummary').WorkSummary} currentSummary what the customer would sign now
+ * @property {import('@calculations/workChanges').WorkChange[]} changes at least one
  */
 
 export const WORK_SUMMARY_RESOURCES = ['members', 'customers', 'tickets', 'visits', 'tasks', ...ENTRY_RESOURCES];
@@ -26,10 +33,34 @@ export const WORK_SUMMARY_RESOURCES = ['members', 'customers', 'tickets', 'visit
 // Leaves room in the request body for the signature's other fields.
 const MAX_WORK_SUMMARY_BYTES = LIMITS.jsonBodyBytes.max - 4096;
 
-/** Newest first. */
+/** Newest first. A summary that was signed before the server numbered its ticket is read with that number. */
 export async function listSignatures(workspace, ticketId) {
-  const signatures = await workspace.records.listChildRecords('signatures', [ticketId]);
-  return signatures.sort((first, second) => compareStrings(first.signedAt, second.signedAt)).reverse();
+  const [ticket, signatures] = await Promise.all([
+    findRecord(workspace, 'tickets', ticketId),
+    workspace.records.listChildRecords('signatures', [ticketId]),
+  ]);
+  return signatures
+    .map((signature) => addTicketNumber(signature, ticket))
+    .sort((first, second) => compareStrings(first.signedAt, second.signedAt))
+    .reverse();
+}
+
+function addTicketNumber(signature, ticket) {
+  const ticketNumber = signature.workSummary.ticketNumber ?? ticket?.number ?? null;
+  return { ...signature, workSummary: { ...signature.workSummary, ticketNumber } };
+}
+
+/** @returns {Promise<OutdatedSignature|null>} null unless the ticket's work differs from its current signature */
+export async function findOutdatedSignature(workspace, ticketId) {
+  const ticket = await findRecord(workspace, 'tickets', ticketId);
+  // Work that has not been downloaded yet would look as if it had been removed.
+  const isDownloaded = [...WORK_SUMMARY_RESOURCES, 'signatures'].every(workspace.records.isComplete);
+  if (!ticket?.signatureId || !isDownloaded) return null;
+  const signature = findCurrentSignature(ticket, await listSignatures(workspace, ticketId));
+  if (!signature) return null;
+  const currentSummary = await readWorkSummary(workspace, ticket);
+  const changes = listWorkChanges(signature.workSummary, currentSummary);
+  return changes.length > 0 ? { signature, currentSummary, changes } : null;
 }
 
 /**
@@ -40,17 +71,23 @@ export async function getSignOffDraft(workspace, ticketId) {
   const ticket = await workspace.records.getRecord('tickets', ticketId);
   if (!ticket) return null;
   const unsentOperationIds = await listUnsentWorkIds(workspace, ticketId);
-  const [customer, technician, members, tasks, comments, timeEntries, costs] = await Promise.all([
+  return { ticket, workSummary: await readWorkSummary(workspace, ticket), unsentOperationIds };
+}
+
+async function readWorkSummary(workspace, ticket) {
+  const ticketId = ticket.id;
+  const [customer, technician, members, visits, tasks, comments, timeEntries, costs] = await Promise.all([
     requireRecord(workspace, 'customers', ticket.customerId),
     getCurrentMember(workspace),
     workspace.records.listRecords('members'),
+    listTicketVisits(workspace, ticketId).then(excludeRefused),
     listTasks(workspace, ticketId).then(excludeRefused),
     listEntries(workspace, 'comments', { ticketId }).then(excludeRefused),
     listEntries(workspace, 'time-entries', { ticketId }).then(excludeRefused),
     listEntries(workspace, 'costs', { ticketId }).then(excludeRefused),
   ]);
-  const records = { customer, ticket, technician, members, tasks, comments, timeEntries, costs };
-  return { ticket, workSummary: buildWorkSummary({ desk: workspace.desk, ...records }), unsentOperationIds };
+  const records = { customer, ticket, technician, members, visits, tasks, comments, timeEntries, costs };
+  return buildWorkSummary({ desk: workspace.desk, ...records });
 }
 
 async function listUnsentWorkIds(workspace, ticketId) {
@@ -71,7 +108,8 @@ function affectsSummary({ kind, resource, payload }) {
 }
 
 /**
- * Sets the ticket in progress unless it can be signed already, and takes the snapshot that the customer signs.
+ * Sets the ticket in progress unless it can be signed already, and takes the snapshot that the customer signs. A ticket
+ * that is signed again keeps its status until the customer accepts.
  * @returns {Promise<SignOffDraft>}
  */
 export async function startSignOff(workspace, ticketId) {
@@ -79,7 +117,7 @@ export async function startSignOff(workspace, ticketId) {
   await requireRecord(workspace, 'tickets', ticketId);
   const draft = await getSignOffDraft(workspace, ticketId);
   assertSummaryFitsRequest(draft.workSummary);
-  if (isTicketSignable(draft.ticket)) return draft;
+  if (isTicketSignable(draft.ticket) || isSignedOff(draft.ticket)) return draft;
   await updateTicket(workspace, draft.ticket, { status: 'in_progress' });
   return { ...draft, ticket: await requireRecord(workspace, 'tickets', ticketId) };
 }
@@ -94,14 +132,24 @@ export async function startSignOff(workspace, ticketId) {
  */
 export async function signOffTicket(workspace, draft, { signerName, imageBase64 }) {
   const { ticket, workSummary } = draft;
-  assertCanSignOffTicket({ ticket });
+  const reopen = isSignedOff(ticket);
+  assertCanSignOffTicket({ ticket, reopen });
   assertSummaryIsNotRefused(workspace, draft);
   const image = await storeImage(workspace, imageBase64);
-  // The latest signature is the current one, so a phone's wrong clock must not date it.
-  const signedAt = workspace.getEditTime();
+  // The latest signature is the current one, so a wrong clock must not date it, or put it before the previous one.
+  const signedAt = workspace.getEditTime(ticket);
   const fields = { ticketId: ticket.id, signerName, imageKey: image.key, signedAt, workSummary };
   const baseRecord = { ...ticket, ...(await workspace.records.getRecord('tickets', ticket.id)), status: ticket.status };
-  return createRecord(workspace, 'signatures', fields, { files: [image], baseRecord });
+  return createRecord(
+    workspace,
+    'signatures',
+    { ...fields, ...(reopen && { reopen }) },
+    { files: [image], baseRecord },
+  );
+}
+
+function isSignedOff(ticket) {
+  return !isTicketOpen(ticket) && Boolean(ticket.signatureId);
 }
 
 function assertSummaryIsNotRefused(workspace, { unsentOperationIds }) {

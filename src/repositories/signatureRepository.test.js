@@ -10,8 +10,15 @@ import {
   MANAGER,
 } from '../../dev/testing/recordFactories';
 import { IMAGE_BASE64 } from '../../dev/testing/testImages';
+import { createCost, deleteCost } from './costRepository';
 import { readImageBase64 } from './mediaRepository';
-import { getSignOffDraft, listSignatures, signOffTicket, startSignOff } from './signatureRepository';
+import {
+  findOutdatedSignature,
+  getSignOffDraft,
+  listSignatures,
+  signOffTicket,
+  startSignOff,
+} from './signatureRepository';
 import { updateTicket } from './ticketRepository';
 
 const TICKET = buildTicket({ status: 'in_progress' });
@@ -70,6 +77,51 @@ describe('getSignOffDraft', () => {
 
     expect(summary).toMatchObject({ totalMinutes: 40, costTotal: '2.02' });
   });
+
+  it("totals the costs as their lines show them, in the currency's unit", async () => {
+    const costs = [1, 2].map(() => buildCost({ ticketId, quantity: '2.5', unitPrice: '1999' }));
+    const { workspace } = await openPhone({ records: { costs }, desk: { currency: 'CLP' } });
+
+    const { workSummary } = await getSignOffDraft(workspace, ticketId);
+
+    expect(workSummary).toMatchObject({ costs: [{ total: '4998.00' }, { total: '4998.00' }], costTotal: '9996.00' });
+  });
+});
+
+describe('findOutdatedSignature', () => {
+  async function openPhoneWithSignature() {
+    const cost = buildCost({ ticketId });
+    const phone = await openPhone({ records: { costs: [cost] } });
+    await takeSignOff(phone);
+    return { phone, cost };
+  }
+
+  it('finds nothing while the costs are not downloaded', async () => {
+    const { phone } = await openPhoneWithSignature();
+    phone.network.failRequests('GET /costs');
+    await phone.workspace.sync.downloadAgain();
+
+    expect(await findOutdatedSignature(phone.workspace, ticketId)).toBeNull();
+  });
+
+  it('finds nothing once the ticket is reopened', async () => {
+    const { phone, cost } = await openPhoneWithSignature();
+    await deleteCost(phone.workspace, cost);
+    await updateTicket(phone.workspace, phone.backend.findRecord('tickets', ticketId), { status: 'open' });
+
+    expect(await findOutdatedSignature(phone.workspace, ticketId)).toBeNull();
+  });
+
+  it("finds a cost that was added to one of the ticket's visits", async () => {
+    const visit = buildVisit({ ticketId, status: 'completed' });
+    const phone = await openPhone({ records: { visits: [visit] } });
+    await takeSignOff(phone);
+
+    await createCost(phone.workspace, { visitId: visit.id }, { description: 'Cable', quantity: '1', unitPrice: '10' });
+
+    const { changes } = await findOutdatedSignature(phone.workspace, ticketId);
+    expect(changes).toMatchObject([{ kind: 'cost', current: { description: 'Cable' } }]);
+  });
 });
 
 describe('startSignOff', () => {
@@ -120,6 +172,17 @@ describe('signOffTicket', () => {
     const signatureId = await takeSignOff(phone);
 
     expect(phone.backend.findRecord('tickets', ticketId)).toMatchObject({ status: 'resolved', signatureId });
+  });
+
+  it('delivers a summary with a comment that release 1.0 stored in the year 1899', async () => {
+    const comments = [buildComment({ ticketId, internal: false, createdAt: '1899-12-31T23:00:00.000Z' })];
+    const phone = await openPhone({ records: { comments } });
+
+    await takeSignOff(phone);
+
+    expect(phone.backend.listRecords('signatures')).toMatchObject([
+      { workSummary: { comments: [{ body: 'Checked the cabling.' }] } },
+    ]);
   });
 
   it('keeps an offline signature and its image across a restart', async () => {

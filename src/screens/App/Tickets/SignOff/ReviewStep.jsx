@@ -1,10 +1,11 @@
 import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
+import { SkeletonList } from '@components/molecules/SkeletonList';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { useAction } from '@hooks/useAction';
-import { useIsWorkDownloaded, useSignOffDraft, useStartSignOff } from '@hooks/useSignatures';
+import { useIsWorkDownloaded, useOutdatedSignature, useSignOffDraft, useStartSignOff } from '@hooks/useSignatures';
 import { isTicketOpen, isTicketSignable } from '@waydesk/domain';
 import { DownloadPendingState } from './DownloadPendingState';
 import { FinishedTicketState } from './FinishedTicketState';
@@ -15,14 +16,21 @@ export function ReviewStep({ ticketId, onHandOver }) {
   const { t } = useTranslation('signOff');
   const isWorkDownloaded = useIsWorkDownloaded();
   const draftQuery = useSignOffDraft(ticketId);
+  const { data: outdatedSignature, isPending: isComparing } = useOutdatedSignature(ticketId);
   const startSignOff = useStartSignOff();
   const handOver = useAction(async () => onHandOver(await startSignOff(ticketId)));
   const ticket = draftQuery.data?.ticket;
+  const canHandOver = Boolean(ticket) && (isTicketOpen(ticket) || Boolean(outdatedSignature));
 
-  const footer = isWorkDownloaded && ticket && isTicketOpen(ticket) && (
+  function renderDraft(draft) {
+    if (canHandOver) return <WorkReview draft={draft} outdatedSignature={outdatedSignature} />;
+    return isComparing ? <SkeletonList cardCount={2} /> : <FinishedTicketState ticket={draft.ticket} />;
+  }
+
+  const footer = isWorkDownloaded && canHandOver && (
     <Button
       icon={faSignature}
-      label={t(isTicketSignable(ticket) ? 'review.handOver' : 'review.startAndHandOver')}
+      label={t(isTicketSignable(ticket) || outdatedSignature ? 'review.handOver' : 'review.startAndHandOver')}
       isLoading={handOver.isRunning}
       onPress={handOver.run}
     />
@@ -30,15 +38,7 @@ export function ReviewStep({ ticketId, onHandOver }) {
 
   return (
     <Screen variant="close" title={t('review.title')} footer={footer}>
-      {isWorkDownloaded ? (
-        <QueryState query={draftQuery}>
-          {(draft) =>
-            isTicketOpen(draft.ticket) ? <WorkReview draft={draft} /> : <FinishedTicketState ticket={draft.ticket} />
-          }
-        </QueryState>
-      ) : (
-        <DownloadPendingState />
-      )}
+      {isWorkDownloaded ? <QueryState query={draftQuery}>{renderDraft}</QueryState> : <DownloadPendingState />}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { pressButtonAndSync } from '../../../../../dev/testing/screenSteps';
 const ticketId = SIGNABLE_TICKET.id;
 
 describe('ReviewStep', () => {
-  it('Field case 26: includes time that was added offline just before', async () => {
+  it('includes time that was added offline just before', async () => {
     const app = await renderSignOff({ route: 'TicketDetail', isOnline: false });
     const timeEntry = { start: '2027-01-12T08:00:00.000Z', minutes: 25, billable: true, note: '' };
     await app.runAndSync(() => createTimeEntry(app.workspace, { ticketId }, timeEntry));
@@ -48,6 +48,34 @@ describe('ReviewStep', () => {
 
     await screen.findByText('What the customer will see');
     expect(screen.queryByText('Your visit is still on site')).toBeNull();
+  });
+
+  it('names a colleague who is still on site', async () => {
+    await renderSignOff({
+      records: { visits: [buildVisit({ ticketId, technicianId: MANAGER.id, status: 'on_site' })] },
+    });
+
+    expect(await screen.findByText('Maya Reyes is still on site')).toBeOnTheScreen();
+  });
+
+  it('names no colleague who has completed, or is on site for another ticket', async () => {
+    const visits = [
+      buildVisit({ ticketId, technicianId: MANAGER.id, status: 'completed' }),
+      buildVisit({ technicianId: MANAGER.id, status: 'on_site' }),
+    ];
+    await renderSignOff({ records: { visits } });
+
+    await screen.findByText('What the customer will see');
+    expect(screen.queryByText(/is still on site/)).toBeNull();
+  });
+
+  it("shows the customer the visit's address in place of their own", async () => {
+    const visits = [buildVisit({ ticketId, status: 'completed', address: 'Colonia 1815' })];
+    const app = await renderSignOff({ records: { visits } });
+
+    await pressButtonAndSync(app, 'Hand to customer');
+
+    expect(await screen.findByText('Ticket #1 · Harbor Dental · Colonia 1815')).toBeOnTheScreen();
   });
 
   it('sets an open ticket in progress and hands over with one tap', async () => {

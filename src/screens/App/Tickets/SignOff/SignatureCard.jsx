@@ -2,9 +2,9 @@ import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
+import { useWorkSummaryFormatters } from '@hooks/useWorkSummaryFormatters';
 import { SignatureImage } from './SignatureImage';
 import { SignerRow } from './SignerRow';
-import { useWorkSummaryFormatters } from './useWorkSummaryFormatters';
 
 export function SignatureCard({ signature, onOpenSummary }) {
   const { t } = useTranslation('signOff');

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { excludeRefused } from '@calculations/refusedRecords';
+import { findCurrentSignature } from '@calculations/currentSignature';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { useSignatures } from '@hooks/useSignatures';
-import { findLatestSignature, isTicketOpen } from '@waydesk/domain';
 import { SignatureCard } from './SignatureCard';
 import { SignedSummarySheet } from './SignedSummarySheet';
 import { SignerRow } from './SignerRow';
@@ -53,8 +52,8 @@ export function SignatureSection({ ticket }) {
   );
 }
 
-// A reopened ticket has no current signature. A refused one is not history: it still waits for a decision.
+// A refused signature is not history: it still waits for a decision.
 function selectCurrentSignatures(signatures, ticket) {
-  const latestSignature = isTicketOpen(ticket) ? undefined : findLatestSignature(excludeRefused(signatures).reverse());
-  return signatures.filter((signature) => signature.isRefused || signature === latestSignature);
+  const currentSignature = findCurrentSignature(ticket, signatures);
+  return signatures.filter((signature) => signature.isRefused || signature === currentSignature);
 }

@@ -42,6 +42,22 @@ describe('SignatureSection', () => {
     expect(await screen.findByText('Test print')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['no ticket number', { ticketNumber: null }, /^Ticket #1 · Harbor Dental · Alzaibar 1320/],
+    [
+      'an impossible instant',
+      { comments: [{ authorName: 'Sam Okoro', body: 'Fixed.', createdAt: '2027-01-01T24:59:00+01:00' }] },
+      'Sam Okoro · –',
+    ],
+  ])('shows a summary that release 1.0 stored with %s', async (_description, fields, expectedText) => {
+    const signatures = [{ ...SIGNATURE, workSummary: buildWorkSummary(fields) }];
+    const app = await renderSignedTicket('resolved', { records: { signatures } });
+
+    await pressButtonAndSync(app, /^Signed summary/);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('says so when the image cannot be downloaded', async () => {
     await renderSignedTicket('resolved', { isOnline: false });
 

@@ -2,22 +2,28 @@ import { View } from 'react-native';
 import { Text } from '@components/atoms/Text';
 import { useStyles } from '@hooks/useStyles';
 
-/** A label and its figure. The label wraps, so the figure always stays visible. Other props go to both texts. */
+/**
+ * A label and its figure. The label wraps, so the figure always stays visible, and `detail` has the full width below
+ * them, so that no number in it breaks. Other props go to the label and the figure.
+ */
 export function SummaryLine({ label, detail, value, ...textProps }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View accessible style={styles.line}>
-      <Text {...textProps} style={styles.label}>
-        {label}
-        {Boolean(detail) && (
-          // No-break spaces keep the calculation on one line.
-          <Text {...textProps} color="onSurfaceSubtle">{` (${detail.replaceAll(' ', '\u00a0')})`}</Text>
-        )}
-      </Text>
-      <Text {...textProps} isTabular align="right" style={styles.value}>
-        {value}
-      </Text>
+    <View accessible>
+      <View style={styles.line}>
+        <Text {...textProps} style={styles.label}>
+          {label}
+        </Text>
+        <Text {...textProps} isTabular align="right" style={styles.value}>
+          {value}
+        </Text>
+      </View>
+      {Boolean(detail) && (
+        <Text variant="caption" color="onSurfaceSubtle" isTabular>
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }

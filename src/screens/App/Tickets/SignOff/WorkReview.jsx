@@ -3,27 +3,36 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { ScrollBody } from '@components/organisms/ScrollBody';
+import { OutdatedSignatureCard } from '@components/organisms/signOff/OutdatedSignatureCard';
+import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
 import { isTicketSignable } from '@waydesk/domain';
+import { ColleagueOnSiteNotices } from './ColleagueOnSiteNotices';
 import { OnSiteVisitNotice } from './OnSiteVisitNotice';
 import { PublicNoteSheet } from './PublicNoteSheet';
 import { RefusedWorkSection } from './RefusedWorkSection';
 import { WorkSummaryCard } from './WorkSummaryCard';
 
-export function WorkReview({ draft: { ticket, workSummary } }) {
+/** With `outdatedSignature`, a resolved or closed ticket is signed again. */
+export function WorkReview({ draft: { ticket, workSummary }, outdatedSignature }) {
   const { t } = useTranslation('signOff');
   const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
+  const isClosed = ticket.status === 'closed';
 
   return (
     <ScrollBody>
-      {!isTicketSignable(ticket) && (
+      {outdatedSignature && <OutdatedSignatureCard {...outdatedSignature} />}
+      {outdatedSignature && isClosed && <Notice message={t('changes.closedTicket')} />}
+      {!outdatedSignature && !isTicketSignable(ticket) && (
         <Notice title={t(`notSignable.${ticket.status}`)} message={t('errors.ticket_not_signable')} />
       )}
       <RefusedWorkSection ticketId={ticket.id} />
       <OnSiteVisitNotice ticketId={ticket.id} />
+      <ColleagueOnSiteNotices ticketId={ticket.id} />
+      <StaleDataNotice />
       <SectionHeader
         title={t('review.heading')}
         actionLabel={t('note.add')}
-        onAction={() => setIsNoteSheetOpen(true)}
+        onAction={isClosed ? undefined : () => setIsNoteSheetOpen(true)}
       />
       <WorkSummaryCard workSummary={workSummary} />
       {isNoteSheetOpen && <PublicNoteSheet ticketId={ticket.id} onDismiss={() => setIsNoteSheetOpen(false)} />}

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Card } from '@components/atoms/Card';
 import { Divider } from '@components/atoms/Divider';
 import { useStyles } from '@hooks/useStyles';
+import { useWorkSummaryFormatters } from '@hooks/useWorkSummaryFormatters';
 import { HintedScrollView } from './HintedScrollView';
 import { SummaryLine } from './SummaryLine';
-import { useWorkSummaryFormatters } from './useWorkSummaryFormatters';
 import { WorkSummaryDetails } from './WorkSummaryDetails';
 
 /** With `isScrollable`, the card shrinks to the available height, and its details scroll above the total. */

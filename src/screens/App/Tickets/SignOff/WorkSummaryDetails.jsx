@@ -2,12 +2,13 @@ import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { listShownAddresses } from '@calculations/workSummary';
 import { Divider } from '@components/atoms/Divider';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { useStyles } from '@hooks/useStyles';
+import { useWorkSummaryFormatters } from '@hooks/useWorkSummaryFormatters';
 import { SummaryLine } from './SummaryLine';
-import { useWorkSummaryFormatters } from './useWorkSummaryFormatters';
 
 /** Every field of a work summary except the total cost, which WorkSummaryCard keeps in view. */
 export function WorkSummaryDetails({ workSummary }) {
@@ -15,14 +16,16 @@ export function WorkSummaryDetails({ workSummary }) {
   const styles = useStyles(createStyles);
   const { formatAmount, formatByline, formatCostCalculation, formatDuration, formatTicketReference } =
     useWorkSummaryFormatters(workSummary);
-  const { ticketNumber, ticketTitle, customerName, customerAddress, technicianName, deskName } = workSummary;
+  const { ticketNumber, ticketTitle, customerName, technicianName, deskName } = workSummary;
   const { tasks, comments, timeEntries, totalMinutes, costs } = workSummary;
 
   return (
     <View style={styles.details}>
       <View>
         <Text variant="caption" color="onSurfaceSubtle">
-          {[formatTicketReference(ticketNumber), customerName, customerAddress].filter(Boolean).join(' · ')}
+          {[formatTicketReference(ticketNumber), customerName, ...listShownAddresses(workSummary)]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
         <Text role="heading" variant="cardTitle">
           {ticketTitle}

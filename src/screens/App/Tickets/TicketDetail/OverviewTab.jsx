@@ -6,6 +6,7 @@ import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { ScrollBody } from '@components/organisms/ScrollBody';
+import { OutdatedSignatureNotice } from '@components/organisms/signOff/OutdatedSignatureNotice';
 import { Conflicts } from '@components/organisms/sync/Conflicts';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { useRecordNavigation } from '@hooks/useRecordNavigation';
@@ -26,6 +27,7 @@ export function OverviewTab({ ticket, customer }) {
     <ScrollBody onRefresh={syncNow}>
       <FailedChanges scope={{ ticketId: ticket.id }} />
       <Conflicts scope={{ ticketId: ticket.id }} />
+      <OutdatedSignatureNotice ticketId={ticket.id} />
       {isReadOnly && <Notice type="neutral" icon={faLock} message={t('detail.closedNotice')} />}
       <TriageCard ticket={ticket} isReadOnly={isReadOnly} />
       <DescriptionCard ticket={ticket} />

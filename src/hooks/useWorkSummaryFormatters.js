@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { createWorkSummaryFormatters } from '@formatters/workSummaryFormatters';
-import { useFormatters } from '@hooks/useFormatters';
+import { useFormatters } from './useFormatters';
 
 export function useWorkSummaryFormatters(workSummary) {
   const { t } = useTranslation('signOff');

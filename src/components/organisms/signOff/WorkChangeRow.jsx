@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@components/atoms/Text';
+import { useStyles } from '@hooks/useStyles';
+
+/** @param {{ line: import('@formatters/workChangeFormatters').WorkChangeLine, isTotal?: boolean }} props */
+export function WorkChangeRow({ line, isTotal = false }) {
+  const { t } = useTranslation('signOff');
+  const styles = useStyles(createStyles);
+  const { label, detail, signedText, currentText } = line;
+  const kind = getChangeKind(line);
+  const caption = [kind !== 'edited' && t(`changes.${kind}`), detail].filter(Boolean).join(' · ');
+  const spokenFigures = t(`changes.spoken.${kind}`, { signed: signedText, current: currentText });
+
+  return (
+    <View accessible aria-label={[label, spokenFigures, detail].filter(Boolean).join('. ')} style={styles.row}>
+      <View style={styles.texts}>
+        <Text variant="secondary" weight={isTotal ? 'semibold' : 'medium'} numberOfLines={3}>
+          {label}
+        </Text>
+        {caption !== '' && (
+          <Text variant="caption" color="onSurfaceSubtle">
+            {caption}
+          </Text>
+        )}
+      </View>
+      <View style={styles.figures}>
+        {Boolean(signedText) && signedText !== currentText && (
+          <Text variant="secondary" color="onSurfaceSubtle" isTabular style={styles.signedFigure}>
+            {signedText}
+          </Text>
+        )}
+        {Boolean(currentText) && (
+          <Text variant="secondary" weight="semibold" isTabular>
+            {currentText}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function getChangeKind({ signedText, currentText }) {
+  if (!signedText) return 'added';
+  return currentText ? 'edited' : 'removed';
+}
+
+function createStyles({ spacing }) {
+  return {
+    row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+    texts: { flex: 1 },
+    figures: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
+      columnGap: spacing.sm,
+      maxWidth: '50%',
+    },
+    signedFigure: { textDecorationLine: 'line-through' },
+  };
+}

@@ -1,0 +1,61 @@
+import { hasSameStart } from '@calculations/workChanges';
+
+/**
+ * A difference from a signed summary, as it is shown. An added line has no `signedText`, a removed one no `currentText`.
+ * @typedef {{ label: string, detail?: string, signedText?: string, currentText?: string }} WorkChangeLine
+ */
+
+/** `t` translates the `signOff` namespace, and `formatters` is the result of `createWorkSummaryFormatters`. */
+export function createWorkChangeFormatters({ t, formatters }) {
+  const { formatAmount, formatByline, formatCostCalculation, formatDateTime, formatDuration } = formatters;
+
+  function formatTimeChange({ signed, current }) {
+    const { memberName, start } = current ?? signed;
+    const isMoved = signed && current && !hasSameStart(signed, current);
+    return {
+      label: formatByline(memberName, start),
+      detail: isMoved ? t('changes.was', { value: formatDateTime(signed.start) }) : undefined,
+      signedText: signed && formatDuration(signed.minutes),
+      currentText: current && formatDuration(current.minutes),
+    };
+  }
+
+  function formatCostChange({ signed, current }) {
+    const cost = current ?? signed;
+    const signedCalculation = signed && current && t('changes.was', { value: formatCostCalculation(signed) });
+    return {
+      label: cost.description,
+      detail: [formatCostCalculation(cost), signedCalculation].filter(Boolean).join(' · '),
+      signedText: signed && formatAmount(signed.total),
+      currentText: current && formatAmount(current.total),
+    };
+  }
+
+  function formatTaskChange({ signed, current }) {
+    const doneText = t('changes.done');
+    return { label: (current ?? signed).text, signedText: signed && doneText, currentText: current && doneText };
+  }
+
+  /**
+   * @param {import('@calculations/workChanges').WorkChange} change
+   * @returns {WorkChangeLine}
+   */
+  function formatWorkChange(change) {
+    return { time: formatTimeChange, cost: formatCostChange, task: formatTaskChange }[change.kind](change);
+  }
+
+  /** @returns {WorkChangeLine[]} the totals that `changes` affect */
+  function formatTotalChanges(changes, signedSummary, currentSummary) {
+    function buildLine(kind, labelKey, formatTotal) {
+      if (!changes.some((change) => change.kind === kind)) return null;
+      return { label: t(labelKey), signedText: formatTotal(signedSummary), currentText: formatTotal(currentSummary) };
+    }
+
+    return [
+      buildLine('time', 'summary.totalTime', ({ totalMinutes }) => formatDuration(totalMinutes)),
+      buildLine('cost', 'summary.totalCosts', ({ costTotal }) => formatAmount(costTotal)),
+    ].filter(Boolean);
+  }
+
+  return { formatWorkChange, formatTotalChanges };
+}
