@@ -19,13 +19,12 @@ export function hasMainAction({ visit, member, canSignOff }) {
 
 export function VisitMainAction({ visit, onArrive, onComplete }) {
   const { t } = useTranslation('visitDetail');
-  const { checkNoActiveVisit, runStartTravel } = useStartVisitFlow(visit);
+  const { confirmStart, runStartTravel } = useStartVisitFlow(visit);
   const { openSignOff, openReschedule } = useFollowUps(visit);
   const startTravel = useAction(runStartTravel);
-
-  async function arriveWithoutTravel() {
-    if (await checkNoActiveVisit()) onArrive();
-  }
+  const arriveWithoutTravel = useAction(async () => {
+    if (await confirmStart()) onArrive();
+  });
 
   switch (visit.status) {
     case 'scheduled':
@@ -36,7 +35,7 @@ export function VisitMainAction({ visit, onArrive, onComplete }) {
             variant="text"
             size="small"
             label={t('steps.alreadyOnSite')}
-            onPress={arriveWithoutTravel}
+            onPress={arriveWithoutTravel.run}
             style={styles.alternative}
           />
         </>

@@ -9,6 +9,7 @@ import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
+import { ClosedTicketMark } from '@components/organisms/ClosedTicketMark';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { useOpenInMaps } from './useOpenInMaps';
@@ -43,6 +44,7 @@ export function VisitSummaryCard({ visit, children }) {
           <SyncMark syncState={visit.syncState} />
         </View>
       </View>
+      <ClosedTicketMark visit={visit} />
       <Divider />
       {children}
     </Card>

@@ -6,6 +6,8 @@ import { findLocationProblem } from '@calculations/trackingState';
 import { useConfirm } from '@context/ConfirmContext';
 import { usePreferences } from '@context/PreferencesContext';
 import { useServices } from '@context/ServicesContext';
+import { useWorkspace } from '@context/WorkspaceContext';
+import { useClosedTicketCheck } from '@hooks/useClosedTicketCheck';
 import { useLocationPermission } from '@hooks/useLocationPermission';
 import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useActiveVisit, useStartTravel } from '@hooks/useVisitProgress';
@@ -16,9 +18,15 @@ export function useStartVisitFlow(visit) {
   const { t } = useTranslation('visitDetail');
   const { openVisit } = useRecordNavigation();
   const confirm = useConfirm();
+  const { userId } = useWorkspace();
+  const confirmStartOnClosedTicket = useClosedTicketCheck(visit);
   const { locationService } = useServices();
-  const { hasSeenBatteryWarning, hasSeenNotificationPrompt, hasSeenAlwaysExplanation, updatePreferences } =
-    usePreferences();
+  const {
+    batteryWarningUserIds = [],
+    hasSeenNotificationPrompt,
+    hasSeenAlwaysExplanation,
+    updatePreferences,
+  } = usePreferences();
   const { requestForeground, requestBackground } = useLocationPermission();
   const { data: activeVisit } = useActiveVisit();
   const { data: activeCustomer } = useRecord('customers', activeVisit?.customerId);
@@ -38,15 +46,20 @@ export function useStartVisitFlow(visit) {
     return false;
   }
 
+  /** Resolves to whether the visit can begin, with or without a drive. */
+  async function confirmStart() {
+    return (await checkNoActiveVisit()) && confirmStartOnClosedTicket();
+  }
+
   async function confirmBatteryUse() {
-    if (hasSeenBatteryWarning) return true;
+    if (batteryWarningUserIds.includes(userId)) return true;
     const isAccepted = await confirm({
       icon: faBatteryHalf,
       title: t('battery.title'),
       message: t('battery.message'),
       confirmLabel: t('actions.continue'),
     });
-    if (isAccepted) await updatePreferences({ hasSeenBatteryWarning: true });
+    if (isAccepted) await updatePreferences({ batteryWarningUserIds: [...batteryWarningUserIds, userId] });
     return isAccepted;
   }
 
@@ -70,7 +83,7 @@ export function useStartVisitFlow(visit) {
   }
 
   async function runStartTravel() {
-    if (!(await checkNoActiveVisit()) || !(await confirmBatteryUse())) return;
+    if (!(await confirmStart()) || !(await confirmBatteryUse())) return;
     const permission = await requestForeground();
     await offerNotificationPermission(permission);
     // Travel starts first: on Android the "always" request leaves the app, and GPS cannot start in the background.
@@ -78,5 +91,5 @@ export function useStartVisitFlow(visit) {
     await offerAlwaysPermission(permission);
   }
 
-  return { checkNoActiveVisit, runStartTravel };
+  return { confirmStart, runStartTravel };
 }
