@@ -3,6 +3,7 @@ import { startTravel } from '@repositories/visitProgressRepository';
 import { replayRoute } from '../fakes/routeReplay';
 import { openTestPhone } from './openTestPhone';
 import { buildVisit } from './recordFactories';
+import { buildTrack } from './trackFactories';
 
 /** Lets sync and the tracking reconciler, which trigger each other, both finish. */
 export async function waitForTracking(phone) {
@@ -13,6 +14,13 @@ export async function waitForTracking(phone) {
 
 export function driveRoute(phone, routeOptions) {
   return replayRoute({ ...phone.services, ...routeOptions });
+}
+
+/** Drives the `legs` of `buildTrack` from now, and moves the clock to their end. */
+export async function driveLegs({ services: { clock, locationService } }, legs) {
+  const points = buildTrack(legs, clock.now());
+  await clock.advance(Date.parse(points.at(-1).ts) - clock.now());
+  await locationService.emitPoints(points);
 }
 
 /** Opens a phone whose technician has answered the location prompt and started travel to a new visit. */

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { replayRoute } from '../fakes/routeReplay';
 import { buildVisit } from './recordFactories';
 import { renderApp } from './renderApp';
@@ -24,6 +24,13 @@ export async function renderVisitDetail({ visitFields, records = {}, scenario = 
     await pressButton(name);
   }
 
+  /** Sets the date and time field `label` to `time`, such as "08:45". */
+  async function pickTime(label, time) {
+    await pressButton(new RegExp(`^${label}, time`));
+    fireEvent(await screen.findByTestId('date-time-picker'), 'valueChange', new Date(`2027-01-12T${time}Z`));
+    await pressButton('Done');
+  }
+
   /** Starts the user's first drive, declining the "always" permission where it is offered. */
   async function startFirstTravel() {
     await pressButton('Start travel');
@@ -36,6 +43,7 @@ export async function renderVisitDetail({ visitFields, records = {}, scenario = 
     visit,
     pressButton,
     pressInDialog,
+    pickTime,
     startFirstTravel,
     driveRoute: (routeOptions) => app.runAndSync(() => replayRoute({ ...app.services, ...routeOptions })),
     getServerVisit: () => app.backend.findRecord('visits', visit.id),

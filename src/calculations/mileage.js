@@ -1,3 +1,4 @@
+import { LIMITS } from '@waydesk/domain';
 import { calculateDistanceM, calculatePathLengthM } from './distance';
 import { createStandstillFilter } from './standstillFilter';
 
@@ -5,10 +6,10 @@ import { createStandstillFilter } from './standstillFilter';
  * @typedef {{lat: number, lng: number, accuracyM: number|null, ts: string}} TrackPoint
  * @typedef {{lat: number, lng: number, timeMs: number}} Fix A usable track point with its parsed time.
  * @typedef {{travelStartedAt: string, arrivedAt: string|null}} TravelInterval
- * @typedef {{mileageKm: number, lastFix: Fix|null, hasGap: boolean, standstillStartMs: number|null}} TrackSummary
+ * @typedef {{mileageKm: number, lastFix: Fix|null, hasGap: boolean}} TrackSummary
  */
 
-const MAX_ACCURACY_M = 50;
+export const MAX_ACCURACY_M = 50;
 const MAX_SPEED_KMH = 200;
 export const MAX_GAP_MS = 120_000;
 
@@ -75,16 +76,11 @@ export function createMileageAccumulator(travelStartedAt, onFixFinalized) {
 
   /** @returns {TrackSummary} `hasGap` covers the interval from the start of travel to `lastFix`. */
   function getSummary() {
-    if (!lastFix) return { mileageKm: 0, lastFix: null, hasGap: false, standstillStartMs: null };
+    if (!lastFix) return { mileageKm: 0, lastFix: null, hasGap: false };
     const bufferedFixes = standstillFilter.getBufferedFixes();
     const totalM = finalizedM + calculatePathLengthM([lastFinalizedFix ?? firstFix, ...bufferedFixes]);
     const hasStartGap = firstFix.timeMs - Date.parse(travelStartedAt) > MAX_GAP_MS;
-    return {
-      mileageKm: Math.round(totalM / 100) / 10,
-      lastFix,
-      hasGap: hasStartGap || hasInnerGap,
-      standstillStartMs: standstillFilter.getStandstillStartMs(),
-    };
+    return { mileageKm: Math.round(totalM / 100) / 10, lastFix, hasGap: hasStartGap || hasInnerGap };
   }
 
   return { addFix, getSummary, getBufferedFixes: standstillFilter.getBufferedFixes };
@@ -119,4 +115,21 @@ export function calculateMileageKm(trackPoints, interval) {
  */
 export function isTrackIncomplete({ lastFix, hasGap }, endMs) {
   return !lastFix || hasGap || endMs - lastFix.timeMs > MAX_GAP_MS;
+}
+
+/**
+ * Returns the fields that record a drive, or null when the track has no usable point.
+ *
+ * @param {TrackPoint[]} trackPoints
+ * @param {TravelInterval} interval Without `arrivedAt` it ends with the track.
+ * @returns {{mileageKm: number, mileageSource: 'gps'|'gps_incomplete'}|null}
+ */
+export function measureMileage(trackPoints, interval) {
+  const summary = summarizeTrack(trackPoints, interval);
+  if (!summary.lastFix) return null;
+  const endMs = interval.arrivedAt ? Date.parse(interval.arrivedAt) : summary.lastFix.timeMs;
+  return {
+    mileageKm: Math.min(summary.mileageKm, LIMITS.mileageKm.max),
+    mileageSource: isTrackIncomplete(summary, endMs) ? 'gps_incomplete' : 'gps',
+  };
 }

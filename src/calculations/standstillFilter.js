@@ -1,10 +1,12 @@
 import { calculateDistanceM } from './distance';
 
-const STANDSTILL_RADIUS_M = 150;
+export const STANDSTILL_RADIUS_M = 150;
 const STANDSTILL_DURATION_MS = 180_000;
 
-function isStandstill(run) {
-  return run[run.length - 1].timeMs - run[0].timeMs >= STANDSTILL_DURATION_MS;
+/** @param {import('./mileage').Fix[]} run in time order */
+export function isStandstill(run) {
+  const [first, last] = [run[0], run[run.length - 1]];
+  return last.timeMs - first.timeMs >= STANDSTILL_DURATION_MS && calculateDistanceM(first, last) <= STANDSTILL_RADIUS_M;
 }
 
 /**
@@ -33,8 +35,6 @@ export function createStandstillFilter(onFixFinalized) {
   return {
     addFix,
     getBufferedFixes: () => run,
-    /** Returns when the standstill that the track ends in began, or null if it ends in motion. */
-    getStandstillStartMs: () => (run.length > 0 && isStandstill(run) ? run[0].timeMs : null),
     clearBuffer() {
       run = [];
     },

@@ -1,4 +1,4 @@
-import { isTrackIncomplete, MAX_GAP_MS } from './mileage';
+import { MAX_GAP_MS } from './mileage';
 
 /**
  * Returns why GPS cannot measure mileage, or null when it can.
@@ -23,9 +23,12 @@ export function findMileageProblem({ visit, track, permission, nowMs }) {
   if (visit.status === 'travelling') return findLocationProblem(permission) ?? findSignalProblem(visit, track, nowMs);
 
   const wasDriven = Boolean(visit.arrivedAt) && visit.arrivedAt !== visit.travelStartedAt;
-  if (!wasDriven) return null;
-  if (!visit.mileageSource) return 'unrecorded';
-  return track.lastFix && isTrackIncomplete(track, Date.parse(visit.arrivedAt)) ? 'incomplete' : null;
+  return wasDriven && !visit.mileageSource ? 'unrecorded' : findRecordedProblem(visit);
+}
+
+/** Returns the problem that is stored with the visit, which everyone who opens it sees. */
+export function findRecordedProblem(visit) {
+  return visit.mileageSource === 'gps_incomplete' ? 'incomplete' : null;
 }
 
 function findSignalProblem(visit, track, nowMs) {

@@ -1,5 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns';
-import { calculateWorkMinutes, isVisitActive } from '@waydesk/domain';
+import { calculateWorkMinutes, getLaterInstant, isVisitActive, pickFields, VISIT_TIME_FIELDS } from '@waydesk/domain';
+
+const MAX_OVERRUN_MS = 6 * 3_600_000;
 
 /** Returns the time of the visit's latest step, or null while it is scheduled. */
 export function getLastEventTime(visit) {
@@ -12,9 +14,39 @@ export function clampEventTime(visit, timeMs) {
   return new Date(Math.max(timeMs, lastEventTime ? Date.parse(lastEventTime) : timeMs)).toISOString();
 }
 
+/** Whether a cancelled visit says when its drive or work really ended. A time before its last step is outdated. */
+export function hasStopTime(visit) {
+  return visit.status === 'cancelled' && Boolean(visit.stoppedAt) && visit.stoppedAt >= getLastEventTime(visit);
+}
+
+/** Returns when the drive or work of a finished visit ended, or null while it is not finished. */
+export function getVisitEndTime(visit) {
+  if (visit.status !== 'cancelled') return visit.completedAt;
+  return hasStopTime(visit) ? visit.stoppedAt : getLaterInstant(visit.cancelledAt, getLastEventTime(visit));
+}
+
+/** @returns {Record<string, string>} the times that can be corrected, by field and in order; none before the start */
+export function getCorrectableTimes(visit) {
+  const stepTimes = pickFields(
+    visit,
+    VISIT_TIME_FIELDS.filter((field) => visit[field]),
+  );
+  const isInterrupted = visit.status === 'cancelled' && Boolean(visit.travelStartedAt);
+  return isInterrupted ? { ...stepTimes, stoppedAt: getVisitEndTime(visit) } : stepTimes;
+}
+
+/** The time picker has no seconds, so a time in the same minute as the one before it is moved up to that one. */
+export function raiseToPreviousTimes(times) {
+  const entries = Object.entries(times);
+  const instants = entries.map(([, time]) => time);
+  return Object.fromEntries(
+    entries.map(([field], index) => [field, instants.slice(0, index + 1).reduce(getLaterInstant)]),
+  );
+}
+
 /** @returns {import('./mileage').TravelInterval} A visit cancelled on the way stops travelling then. */
 export function getTravelInterval(visit) {
-  return { travelStartedAt: visit.travelStartedAt, arrivedAt: visit.arrivedAt ?? visit.cancelledAt ?? null };
+  return { travelStartedAt: visit.travelStartedAt, arrivedAt: visit.arrivedAt ?? getVisitEndTime(visit) };
 }
 
 export function calculateTravelMinutes(visit, nowMs) {
@@ -27,20 +59,22 @@ export function calculateTimerMinutes(visit, nowMs) {
   return visit.status === 'on_site' ? calculateWorkMinutes(visit.arrivedAt, clampEventTime(visit, nowMs)) : 0;
 }
 
-export function isActiveSinceEarlierDay(visit, nowMs) {
-  return isVisitActive(visit) && differenceInCalendarDays(nowMs, Date.parse(getLastEventTime(visit))) > 0;
+/**
+ * Whether the visit's next step was probably never recorded: its last one was on an earlier day, and too long ago for
+ * a drive or job that runs past midnight.
+ */
+export function isVisitLeftOpen(visit, nowMs) {
+  if (!isVisitActive(visit)) return false;
+  const lastEventMs = Date.parse(getLastEventTime(visit));
+  const plannedMs = visit.status === 'on_site' ? calculatePlannedMs(visit) : 0;
+  return differenceInCalendarDays(nowMs, lastEventMs) > 0 && nowMs - lastEventMs > plannedMs + MAX_OVERRUN_MS;
 }
 
-/** Returns the arrival time to propose: now, or for a forgotten visit the end of its track or its planned start. */
-export function suggestArrivalTime(visit, trackSummary, nowMs) {
-  if (!isActiveSinceEarlierDay(visit, nowMs)) return clampEventTime(visit, nowMs);
-  const likelyMs = trackSummary.standstillStartMs ?? trackSummary.lastFix?.timeMs ?? Date.parse(visit.plannedStart);
-  return clampEventTime(visit, Math.min(likelyMs, nowMs));
+/** Estimates the finish of a visit that was left open: its arrival plus its planned duration. */
+export function estimateFinishTime(visit) {
+  return new Date(Date.parse(visit.arrivedAt) + calculatePlannedMs(visit)).toISOString();
 }
 
-/** Returns the finish time to propose: now, or for a forgotten visit its arrival plus its planned duration. */
-export function suggestFinishTime(visit, nowMs) {
-  if (!isActiveSinceEarlierDay(visit, nowMs)) return clampEventTime(visit, nowMs);
-  const plannedDurationMs = Date.parse(visit.plannedEnd) - Date.parse(visit.plannedStart);
-  return clampEventTime(visit, Math.min(Date.parse(visit.arrivedAt) + plannedDurationMs, nowMs));
+function calculatePlannedMs({ plannedStart, plannedEnd }) {
+  return Date.parse(plannedEnd) - Date.parse(plannedStart);
 }

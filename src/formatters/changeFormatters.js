@@ -1,6 +1,7 @@
-import { calculateWorkMinutes } from '@waydesk/domain';
+import { calculateWorkMinutes, VISIT_TIME_FIELDS } from '@waydesk/domain';
 
 const TEXT_FIELDS = ['displayName', 'name', 'title', 'text', 'description', 'body', 'signerName', 'role', 'address'];
+const CORRECTED_TIME_FIELDS = [...VISIT_TIME_FIELDS, 'stoppedAt'];
 const TRAILING_TEXT_FIELDS = ['phone', 'email', 'note', 'notes'];
 
 /**
@@ -35,6 +36,7 @@ export function createChangeFormatters({ t, formatters, currency }) {
     if (resource === 'visits' && kind === 'update' && ('mileageKm' in payload || 'returnMileageKm' in payload)) {
       return t('change.visits.mileage', values);
     }
+    if (resource === 'visits' && listCorrectedTimeFields(payload).length > 0) return t('change.visits.times', values);
     if (resource === 'tasks' && kind === 'update' && 'done' in payload) {
       return t(payload.done ? 'change.tasks.done' : 'change.tasks.undone', values);
     }
@@ -60,6 +62,9 @@ export function createChangeFormatters({ t, formatters, currency }) {
     ];
     const lines = [
       ...TEXT_FIELDS.map((field) => values[field]),
+      ...listCorrectedTimeFields(payload).map(
+        (field) => `${t(`field.${field}`)}: ${formatters.formatDateTime(payload[field])}`,
+      ),
       figures.filter(Boolean).join(' · '),
       ...TRAILING_TEXT_FIELDS.map((field) => values[field]),
     ];
@@ -76,4 +81,8 @@ export function createChangeFormatters({ t, formatters, currency }) {
   }
 
   return { formatChangeTitle, formatChangeContent, formatRecordName };
+}
+
+function listCorrectedTimeFields(payload = {}) {
+  return CORRECTED_TIME_FIELDS.filter((field) => payload[field]);
 }

@@ -48,6 +48,7 @@ export function createFieldFormatters({ t, formatters, currency }) {
       case 'travelStartedAt':
       case 'arrivedAt':
       case 'completedAt':
+      case 'stoppedAt':
         return formatters.formatDateTime(value);
       case 'minutes':
         return formatters.formatDuration(value);

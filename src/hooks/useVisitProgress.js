@@ -7,6 +7,7 @@ import {
   saveManualMileage,
   saveReturnMileage,
   startTravel,
+  undoTravel,
 } from '@repositories/visitProgressRepository';
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
@@ -26,6 +27,10 @@ function useCommandWithHaptics(command) {
 
 export function useStartTravel() {
   return useCommandWithHaptics(startTravel);
+}
+
+export function useUndoTravel() {
+  return useWorkspaceCommand(undoTravel);
 }
 
 export function useArriveAtVisit() {

@@ -1,13 +1,15 @@
 import { useEffect, useState } from 'react';
-import { findMileageProblem, getCurrentMileageKm } from '@calculations/trackingState';
+import { findMileageProblem, findRecordedProblem, getCurrentMileageKm } from '@calculations/trackingState';
 import { useWorkspace } from '@context/WorkspaceContext';
-import { watchTrack } from '@repositories/tracking/trackRepository';
+import { readDrive, watchTrack } from '@repositories/tracking/trackRepository';
 import { isVisitActive } from '@waydesk/domain';
 import { useLocationPermission } from './useLocationPermission';
 import { useNow } from './useNow';
+import { useWorkspaceQuery } from './useWorkspaceQuery';
 
 const TIMER_INTERVAL_MS = 10_000;
-const EMPTY_TRACK = { mileageKm: 0, lastFix: null, hasGap: false, standstillStartMs: null, path: [] };
+const EMPTY_TRACK = { mileageKm: 0, lastFix: null, hasGap: false, path: [] };
+const EMPTY_DRIVE = { stops: [], endMs: null };
 
 /**
  * Returns the visit's track as this phone recorded it, or null until it is first read.
@@ -29,6 +31,16 @@ export function useTrack(visit, arrivedAt = visit.arrivedAt) {
   return hasTrack ? snapshot : EMPTY_TRACK;
 }
 
+/** Returns the visit's drive as it was when the component mounted, or null until it is read. */
+export function useDrive(visit) {
+  const { data = EMPTY_DRIVE, isPending } = useWorkspaceQuery({
+    queryKey: ['drive', visit.id, visit.travelStartedAt],
+    resources: [],
+    read: (workspace) => readDrive(workspace, visit),
+  });
+  return isPending ? null : data;
+}
+
 /** Returns the live state of a visit: its track, mileage, the current time, and any problem with the mileage. */
 export function useVisitTracking(visit) {
   const isOwnVisit = visit.technicianId === useWorkspace().userId;
@@ -37,7 +49,8 @@ export function useVisitTracking(visit) {
   const track = useTrack(visit);
   const nowMs = useNow(TIMER_INTERVAL_MS);
   const isLoaded = Boolean(track && permission);
-  const mileageProblem = isOwnVisit && isLoaded ? findMileageProblem({ visit, track, permission, nowMs }) : null;
+  const mileageProblem =
+    isOwnVisit && isLoaded ? findMileageProblem({ visit, track, permission, nowMs }) : findRecordedProblem(visit);
   const isMeasuring = isOwnDrive && isLoaded && !mileageProblem && visit.mileageSource !== 'manual';
 
   return {

@@ -1,3 +1,5 @@
+import { findStopAt } from '@calculations/driveStops';
+import { measureMileage } from '@calculations/mileage';
 import { getVisitPin } from '@calculations/sitePin';
 import { clampEventTime } from '@calculations/visitTimes';
 import {
@@ -6,14 +8,18 @@ import {
   assertCanCompleteVisit,
   assertCanEditVisit,
   assertCanStartTravel,
+  assertCanUndoTravel,
   isVisitActive,
 } from '@waydesk/domain';
 import { getCurrentMember } from './memberRepository';
-import { enqueueOperations } from './operationQueueing';
+import { enqueueOperations, requeueOperations } from './operationQueueing';
 import { buildCreateOperation, buildUpdateOperation, buildVisitActionOperation, createId } from './recordOperations';
 import { requireRecord } from './recordQueries';
 import { resendFinishedVisits } from './recovery/resendFinishedVisits';
-import { readGpsMileageKm } from './tracking/trackRepository';
+import { readDrive, readTrackPoints } from './tracking/trackRepository';
+
+// The time picker has no seconds, so a chosen time that means "now" can be this old.
+const MAX_CURRENT_ARRIVAL_AGE_MS = 90_000;
 
 /** Resolves to the user's visit that is travelling or on site, or to null. */
 export async function findActiveVisit(workspace) {
@@ -36,8 +42,16 @@ function runVisitCommand(workspace, visitId, buildOperations) {
 
 async function runFinalVisitCommand(workspace, visitId, buildOperations) {
   await runVisitCommand(workspace, visitId, buildOperations);
-  // The step is stored by now. If this fails, the refused visits keep their Retry action.
-  await Promise.allSettled([resendFinishedVisits(workspace)]);
+  await resendBlockedVisits(workspace);
+}
+
+/** The user's step is stored by now. If this fails, the refused visits keep their Retry action. */
+async function resendBlockedVisits(workspace) {
+  try {
+    await resendFinishedVisits(workspace);
+  } catch (error) {
+    workspace.services.logger.warn('resending finished visits failed', error);
+  }
 }
 
 async function buildStartOperation(workspace, { member, visit, occurredAt }) {
@@ -49,12 +63,20 @@ function buildManualMileageOperation(workspace, visit, mileageKm) {
   return buildUpdateOperation(workspace, 'visits', visit, { mileageKm, mileageSource: 'manual' });
 }
 
-/** Resolves to the phone's position if the visit needs a pin and the technician can still be at the site. */
-async function findMissingPin(workspace, visitId, isAtSite) {
+/** Resolves to where the phone was at the arrival, if that is known and the visit needs a pin. */
+async function findMissingPin(workspace, visitId, occurredAt) {
+  const { clock, locationService, logger } = workspace.services;
   const visit = await requireRecord(workspace, 'visits', visitId);
-  if (!isAtSite || getVisitPin(visit)) return null;
-  // The pin is optional, so a location failure must not prevent the arrival.
-  return workspace.services.locationService.getCurrentPosition().catch(() => null);
+  if (getVisitPin(visit)) return null;
+  try {
+    const isNow = !occurredAt || clock.now() - Date.parse(occurredAt) <= MAX_CURRENT_ARRIVAL_AGE_MS;
+    if (isNow) return await locationService.getCurrentPosition();
+    return findStopAt((await readDrive(workspace, visit)).stops, Date.parse(occurredAt))?.position ?? null;
+  } catch (error) {
+    // The pin is optional, so this must not prevent the arrival.
+    logger.warn('finding the position of an arrival failed', error);
+    return null;
+  }
 }
 
 export function startTravel(workspace, visitId) {
@@ -64,19 +86,45 @@ export function startTravel(workspace, visitId) {
 }
 
 /**
+ * Makes a travelling visit scheduled again. An unsent start is withdrawn, and the undo is sent all the same, because the
+ * start may have reached the server without its response reaching the phone.
+ */
+export async function undoTravel(workspace, visitId) {
+  await workspace.runExclusive(async () => {
+    const visit = await requireRecord(workspace, 'visits', visitId);
+    const occurredAt = clampEventTime(visit, workspace.services.clock.now());
+    assertCanUndoTravel({ member: await getCurrentMember(workspace), visit, occurredAt });
+    const undo = buildVisitActionOperation(workspace, 'undo-travel', visit, { occurredAt });
+    await requeueOperations(workspace, listUnsentDriveOperations(workspace, visitId), [undo]);
+  });
+  await resendBlockedVisits(workspace);
+}
+
+/** Lists the start of a travelling visit, and the edits of its time and mileage, that wait to be sent. */
+export function listUnsentDriveOperations(workspace, visitId) {
+  return workspace.queue
+    .listOperations()
+    .filter(({ recordId, isFailed }) => recordId === visitId && !isFailed)
+    .filter(
+      ({ kind, payload }) =>
+        kind === 'start-travel' || (kind === 'update' && ('travelStartedAt' in payload || 'mileageKm' in payload)),
+    );
+}
+
+/**
  * Arrives with the GPS total up to `occurredAt`. A scheduled visit ("Already on site") starts at the same instant.
  *
- * @param {{occurredAt?: string, manualMileageKm?: number|null, isAtSite?: boolean}} [arrival]
+ * @param {{occurredAt?: string, manualMileageKm?: number|null}} [arrival] It is now, without `occurredAt`.
  */
-export async function arriveAtVisit(workspace, visitId, { occurredAt, manualMileageKm = null, isAtSite = true } = {}) {
-  const pin = await findMissingPin(workspace, visitId, isAtSite);
+export async function arriveAtVisit(workspace, visitId, { occurredAt, manualMileageKm = null } = {}) {
+  const pin = await findMissingPin(workspace, visitId, occurredAt);
   return runVisitCommand(workspace, visitId, async ({ member, visit, currentTime }) => {
     const arrivedAt = occurredAt ?? currentTime;
     const isScheduled = visit.status === 'scheduled';
     if (!isScheduled) assertCanArrive({ member, visit, occurredAt: arrivedAt });
     const travelStartedAt = visit.travelStartedAt ?? arrivedAt;
-    const mileageKm = await readGpsMileageKm(workspace, visitId, { travelStartedAt, arrivedAt });
-    const body = { occurredAt: arrivedAt, ...(mileageKm !== null && { mileageKm }), ...pin };
+    const mileage = measureMileage(await readTrackPoints(workspace, visitId), { travelStartedAt, arrivedAt });
+    const body = { occurredAt: arrivedAt, ...mileage, ...pin };
     return [
       isScheduled && (await buildStartOperation(workspace, { member, visit, occurredAt: arrivedAt })),
       buildVisitActionOperation(workspace, 'arrive', visit, body),
@@ -99,9 +147,12 @@ export function cancelVisit(workspace, visitId, { reason } = {}) {
   return runFinalVisitCommand(workspace, visitId, ({ member, visit, currentTime }) => {
     assertCanCancelVisit({ member, visit, occurredAt: currentTime });
     const comment = { visitId, ticketId: visit.ticketId, body: reason, internal: true, photoKeys: [] };
+    // The cancellation counts as delivered if the office's came first, so the end of the work is sent on its own.
+    const isOwnWork = isVisitActive(visit) && visit.technicianId === member.userId;
     return [
       reason && buildCreateOperation(workspace, 'comments', comment),
       buildVisitActionOperation(workspace, 'cancel', visit, { occurredAt: currentTime }),
+      isOwnWork && buildUpdateOperation(workspace, 'visits', visit, { stoppedAt: currentTime }),
     ];
   });
 }

@@ -1,7 +1,8 @@
 import { openTestPhone } from '../../dev/testing/openTestPhone';
-import { driveRoute, openTravellingPhone, waitForTracking } from '../../dev/testing/openTravellingPhone';
+import { driveLegs, driveRoute, openTravellingPhone, waitForTracking } from '../../dev/testing/openTravellingPhone';
 import { buildVisit, MANAGER } from '../../dev/testing/recordFactories';
-import { arriveAtVisit, cancelVisit, completeVisit, startTravel } from './visitProgressRepository';
+import { SITE_AND_HOME_LEGS } from '../../dev/testing/trackFactories';
+import { arriveAtVisit, cancelVisit, completeVisit, startTravel, undoTravel } from './visitProgressRepository';
 
 const MINUTE_MS = 60_000;
 
@@ -25,6 +26,45 @@ describe('startTravel', () => {
     const phone = await openTestPhone({ records: { visits: [activeVisit, nextVisit] } });
 
     await expect(startTravel(phone.workspace, nextVisit.id)).rejects.toMatchObject({ code: 'visit_already_active' });
+  });
+});
+
+describe('undoTravel', () => {
+  it('stops GPS, deletes the track and makes the visit scheduled again', async () => {
+    const { phone, visitId, locationService, readPoints, getServerVisit } = await openTravellingPhone();
+    await driveRoute(phone, { toFraction: 0.1 });
+
+    await undoTravel(phone.workspace, visitId);
+    await waitForTracking(phone);
+
+    expect(getServerVisit()).toMatchObject({ status: 'scheduled', travelStartedAt: null, mileageKm: 0 });
+    expect(locationService.isTracking()).toBe(false);
+    expect(await readPoints()).toEqual([]);
+  });
+
+  it('delivers only the second start when the first was undone offline', async () => {
+    const { phone, visitId, getServerVisit } = await openTravellingPhone({ isOnline: false });
+    await undoTravel(phone.workspace, visitId);
+    await phone.services.clock.advance(30 * MINUTE_MS);
+    await startTravel(phone.workspace, visitId);
+
+    await phone.setOnline(true);
+
+    expect(getServerVisit()).toMatchObject({ status: 'travelling', travelStartedAt: '2027-01-12T09:30:00.000Z' });
+    expect(phone.workspace.queue.listOperations()).toEqual([]);
+  });
+
+  it('undoes a start whose response was lost', async () => {
+    const { phone, visitId, getServerVisit } = await openPhoneWithVisit();
+    phone.network.loseResponses('start-travel', { count: Infinity });
+    await startTravel(phone.workspace, visitId);
+    await phone.waitUntilIdle();
+    expect(getServerVisit().status).toBe('travelling');
+
+    await undoTravel(phone.workspace, visitId);
+    await phone.syncNow();
+
+    expect(getServerVisit().status).toBe('scheduled');
   });
 });
 
@@ -71,10 +111,31 @@ describe('arriveAtVisit', () => {
     expect(getServerVisit()).toMatchObject({ lat: expect.closeTo(-34.909711, 6), lng: expect.closeTo(-56.207242, 6) });
   });
 
-  it('saves no pin when the technician has left the site', async () => {
-    const { phone, visitId, getServerVisit } = await openTravellingPhone({ visitFields: { lat: null, lng: null } });
+  it('saves the stop of an earlier arrival as the pin, and not the current position', async () => {
+    const { phone, visitId, getServerVisit } = await openTravellingPhone();
+    await driveLegs(phone, SITE_AND_HOME_LEGS);
 
-    await arriveAtVisit(phone.workspace, visitId, { isAtSite: false });
+    await arriveAtVisit(phone.workspace, visitId, { occurredAt: '2027-01-12T09:10:00.000Z' });
+    await waitForTracking(phone);
+
+    expect(getServerVisit()).toMatchObject({ lat: expect.closeTo(0.054, 3), lng: 0, mileageKm: 6 });
+  });
+
+  it('saves no pin for an earlier arrival at which the phone was moving', async () => {
+    const { phone, visitId, getServerVisit } = await openTravellingPhone();
+    await driveLegs(phone, SITE_AND_HOME_LEGS);
+
+    await arriveAtVisit(phone.workspace, visitId, { occurredAt: '2027-01-12T09:05:00.000Z' });
+    await waitForTracking(phone);
+
+    expect(getServerVisit()).toMatchObject({ status: 'on_site', lat: null });
+  });
+
+  it('saves no pin for an earlier arrival without a track', async () => {
+    const { phone, visitId, getServerVisit } = await openPhoneWithVisit();
+    await phone.services.locationService.requestForegroundPermission();
+
+    await arriveAtVisit(phone.workspace, visitId, { occurredAt: '2027-01-12T08:40:00.000Z' });
     await waitForTracking(phone);
 
     expect(getServerVisit()).toMatchObject({ status: 'on_site', lat: null });
@@ -132,6 +193,17 @@ describe('completeVisit', () => {
 });
 
 describe('cancelVisit', () => {
+  it("keeps the technician's time on site when the office had cancelled first", async () => {
+    const { phone, visitId, getServerVisit } = await openPhoneWithVisit({ status: 'on_site' }, { isOnline: false });
+    phone.backend.actAs(MANAGER).runVisitAction(visitId, 'cancel');
+    await phone.services.clock.advance(80 * MINUTE_MS);
+
+    await cancelVisit(phone.workspace, visitId);
+    await phone.setOnline(true);
+
+    expect(getServerVisit().stoppedAt).toBe('2027-01-12T10:20:00.000Z');
+  });
+
   it('keeps the reason as an internal comment', async () => {
     const { phone, visitId } = await openPhoneWithVisit({ status: 'on_site' });
 

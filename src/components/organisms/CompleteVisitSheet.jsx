@@ -1,19 +1,22 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { boolean, object } from 'yup';
-import { clampEventTime, isActiveSinceEarlierDay, suggestFinishTime } from '@calculations/visitTimes';
+import { createInterval } from '@calculations/timeIntervals';
+import { estimateFinishTime, isVisitLeftOpen } from '@calculations/visitTimes';
 import { FigureCard } from '@components/molecules/FigureCard';
 import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SwitchRow } from '@components/molecules/SwitchRow';
 import { useServices } from '@context/ServicesContext';
-import { createEventTimeSchema } from '@formatters/visitSchemas';
+import { createEventTimeSchema } from '@formatters/visitTimeSchemas';
 import { useFormatters } from '@hooks/useFormatters';
 import { useCompleteVisit } from '@hooks/useVisitProgress';
 import { calculateWorkMinutes } from '@waydesk/domain';
-import { DateTimeField } from './forms/DateTimeField';
+import { EventTimeField, useEventTime } from './EventTimeField';
 import { FormSheet } from './forms/FormSheet';
+import { TimeOverlapNotice } from './TimeOverlapNotice';
 
 /** Completes a visit that is on site. `onCompleted` runs once the step is stored, before `onDismiss`. */
 export function CompleteVisitSheet({ visit, onCompleted, onDismiss }) {
@@ -21,7 +24,7 @@ export function CompleteVisitSheet({ visit, onCompleted, onDismiss }) {
   const { clock } = useServices();
   const formatters = useFormatters();
   const completeVisit = useCompleteVisit();
-  const [openedAtMs] = useState(() => clock.now());
+  const [estimatedTime] = useState(() => (isVisitLeftOpen(visit, clock.now()) ? estimateFinishTime(visit) : null));
   const schema = object({ occurredAt: createEventTimeSchema({ visit, clock, formatters }), billable: boolean() });
 
   async function saveCompletion(values) {
@@ -29,45 +32,43 @@ export function CompleteVisitSheet({ visit, onCompleted, onDismiss }) {
     onCompleted?.();
   }
 
-  function formatWorkTime(finishTime) {
-    const completedAt = clampEventTime(visit, Date.parse(finishTime));
-    return formatters.formatDuration(calculateWorkMinutes(visit.arrivedAt, completedAt));
-  }
-
   return (
     <FormSheet
       title={t('complete.title')}
-      initialValues={{ occurredAt: suggestFinishTime(visit, openedAtMs), billable: true }}
+      initialValues={{ occurredAt: estimatedTime, billable: true }}
       validationSchema={schema}
       submitLabel={t('complete.submit')}
       submitIcon={faCheck}
       onSubmit={saveCompletion}
       onDismiss={onDismiss}
     >
-      {({ values, setFieldValue }) => (
-        <>
-          <FigureCard
-            figure={formatWorkTime(values.occurredAt)}
-            caption={t('complete.caption', { time: formatters.formatDayAndTime(visit.arrivedAt) })}
-          />
-          {isActiveSinceEarlierDay(visit, openedAtMs) && (
-            <Notice
-              type="warning"
-              message={t('complete.estimated')}
-              actionLabel={t('eventTime.useNow')}
-              onAction={() => setFieldValue('occurredAt', clampEventTime(visit, clock.now()))}
-            />
-          )}
-          <DateTimeField name="occurredAt" label={t('complete.finishedAt')} />
-          <RowGroup>
-            <SwitchRow
-              label={t('complete.billable')}
-              isOn={values.billable}
-              onChange={(isOn) => setFieldValue('billable', isOn)}
-            />
-          </RowGroup>
-        </>
-      )}
+      <CompleteFields visit={visit} estimatedTime={estimatedTime} />
     </FormSheet>
+  );
+}
+
+function CompleteFields({ visit, estimatedTime }) {
+  const { t } = useTranslation('visitDetail');
+  const { formatDayAndTime, formatDuration } = useFormatters();
+  const { values, setFieldValue } = useFormikContext();
+  const finishTime = useEventTime(visit);
+
+  return (
+    <>
+      <FigureCard
+        figure={formatDuration(calculateWorkMinutes(visit.arrivedAt, finishTime))}
+        caption={t('complete.caption', { time: formatDayAndTime(visit.arrivedAt) })}
+      />
+      {Boolean(estimatedTime) && <Notice type="warning" message={t('complete.estimated')} />}
+      <EventTimeField label={t('complete.finishedAt')} eventTime={finishTime} />
+      <TimeOverlapNotice userId={visit.technicianId} interval={createInterval(visit.arrivedAt, finishTime)} />
+      <RowGroup>
+        <SwitchRow
+          label={t('complete.billable')}
+          isOn={values.billable}
+          onChange={(isOn) => setFieldValue('billable', isOn)}
+        />
+      </RowGroup>
+    </>
   );
 }

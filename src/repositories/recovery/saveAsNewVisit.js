@@ -1,14 +1,17 @@
+import { getLastEventTime } from '@calculations/visitTimes';
 import { getOperationVisitId, isVisitStep } from '@sync/operation';
 import { getRecordCopies, listWithDependents, requeueOperations } from '../operationQueueing';
-import { buildCreateOperation, changePayload } from '../recordOperations';
+import { buildCreateOperation, buildUpdateOperation, changePayload, getChangedFields } from '../recordOperations';
 import { copyTrack, getTrackId } from '../tracking/trackRepository';
 import { findAcceptedRecord } from './obstacle';
 import { buildParentOperations } from './restoration';
-import { buildEarlierSteps } from './visitTimes';
+import { buildRecordedSteps } from './visitTimes';
+
+const DRIVE_FIELDS = ['travelStartedAt', 'mileageKm'];
 
 /**
  * Moves the refused times, mileage, entries and comments of a visit to a new one, planned as the user last saw it.
- * What the server had already accepted stays on the old visit, so nothing is counted twice.
+ * Accepted entries stay on the old visit, and so does a drive whose arrival was accepted. Nothing is counted twice.
  * @returns {Promise<string>} the new visit's id
  */
 export async function saveAsNewVisit(workspace, failedOperation) {
@@ -36,50 +39,84 @@ export async function saveAsNewVisit(workspace, failedOperation) {
   };
   const createOperation = buildCreateOperation(workspace, 'visits', plan);
   const newVisit = createOperation.payload;
+  const acceptedVisit = await findAcceptedRecord(workspace, 'visits', oldVisit.id);
+  const firstStep = operations.find(isVisitStep);
+  const keepsDrive = firstStep?.kind === 'complete' && Boolean(acceptedVisit?.arrivedAt);
   const newOperations = [
     ...(parentOperations ?? []),
     createOperation,
-    ...(await buildLeadingSteps(workspace, newVisit, operations.find(isVisitStep))),
-    ...moveOperations(operations, newVisit),
+    ...(firstStep ? buildLeadingSteps(workspace, newVisit, firstStep, keepsDrive) : []),
+    ...moveOperations(operations, newVisit, keepsDrive),
+    ...buildOldVisitOperations(workspace, acceptedVisit, firstStep),
   ];
 
   const hasTravel = operations.some(({ kind }) => kind === 'start-travel' || kind === 'arrive');
   if (hasTravel) await copyTrack(workspace, oldVisit.id, newVisit.id);
   await requeueOperations(workspace, operations, newOperations);
-  // The new visit is stored by now. If this fails, the tracking reconciler settles the old track.
-  const { trackStorage } = workspace.services;
-  if (hasTravel) await Promise.allSettled([trackStorage.deleteTrack(getTrackId(workspace, oldVisit.id))]);
+  if (hasTravel) await deleteOldTrack(workspace, oldVisit.id);
   return newVisit.id;
 }
 
-/** Builds the steps that bring the new visit to where the first refused one begins. */
-async function buildLeadingSteps(workspace, newVisit, firstStep) {
-  if (!firstStep) return [];
-  const { id, travelStartedAt, arrivedAt } = firstStep.baseRecord;
-  const isDriveCounted = Boolean((await findAcceptedRecord(workspace, 'visits', id))?.arrivedAt);
-  if (firstStep.kind === 'complete' && isDriveCounted) {
-    const stepWithoutDrive = { ...firstStep, baseRecord: { ...firstStep.baseRecord, mileageSource: null } };
-    return buildEarlierSteps(workspace, newVisit, stepWithoutDrive, { travelStartedAt: arrivedAt, arrivedAt });
+/** The new visit is stored by now. If this fails, the tracking reconciler deletes the track. */
+async function deleteOldTrack(workspace, visitId) {
+  const { logger, trackStorage } = workspace.services;
+  try {
+    await trackStorage.deleteTrack(getTrackId(workspace, visitId));
+  } catch (error) {
+    logger.warn('deleting the track of a replaced visit failed', error);
   }
-  const times = { travelStartedAt: travelStartedAt ?? arrivedAt ?? firstStep.payload.occurredAt, arrivedAt };
-  return buildEarlierSteps(workspace, newVisit, firstStep, times);
 }
 
-function moveOperations(operations, newVisit) {
+/** Builds the steps that bring the new visit to where the first refused one begins. */
+function buildLeadingSteps(workspace, newVisit, { kind, payload, baseRecord }, keepsDrive) {
+  if (kind === 'start-travel') return [];
+  const withoutDrive = { travelStartedAt: baseRecord.arrivedAt, mileageSource: null };
+  const withDrive = { travelStartedAt: baseRecord.travelStartedAt ?? baseRecord.arrivedAt ?? payload.occurredAt };
+  return buildRecordedSteps(workspace, newVisit, {
+    ...baseRecord,
+    ...(keepsDrive ? withoutDrive : withDrive),
+    arrivedAt: kind === 'complete' ? baseRecord.arrivedAt : null,
+  });
+}
+
+/** Ends a cancelled visit where the new one takes over: at its arrival, or at its start and without mileage. */
+function buildOldVisitOperations(workspace, visit, firstStep) {
+  const isOwnCancelledVisit = visit?.status === 'cancelled' && visit.technicianId === workspace.userId;
+  const isContinued = firstStep?.kind === 'arrive' || firstStep?.kind === 'complete';
+  if (!isOwnCancelledVisit || !isContinued || !visit.travelStartedAt) return [];
+
+  const stoppedAt = getLastEventTime(visit);
+  const isDriveMoved = firstStep.kind === 'arrive' || !visit.arrivedAt;
+  const changes = getChangedFields('visits', visit, {
+    stoppedAt,
+    ...(isDriveMoved && { travelStartedAt: stoppedAt }),
+    ...(isDriveMoved && visit.mileageKm > 0 && { mileageKm: 0, mileageSource: 'manual' }),
+  });
+  return [buildUpdateOperation(workspace, 'visits', visit, changes)];
+}
+
+function moveOperations(operations, newVisit, keepsDrive) {
   const unsentEntryIds = new Set(
     operations.map(({ kind, recordId, payload }) => (kind === 'create' ? recordId : payload?.timeEntryId)),
   );
   return operations
     .filter(({ resource, kind }) => resource !== 'visits' || kind !== 'delete')
     .map((operation) => {
-      if (operation.resource === 'visits') return moveVisitOperation(operation, newVisit);
+      if (operation.resource === 'visits') return moveVisitOperation(operation, newVisit, keepsDrive);
       return unsentEntryIds.has(operation.recordId) ? moveEntryOperation(operation, newVisit) : operation;
     });
 }
 
-function moveVisitOperation(operation, newVisit) {
+function moveVisitOperation(operation, newVisit, keepsDrive) {
   // The new visit's customer and technician are final.
   const { customerId, technicianId, ...payload } = operation.payload;
+  if (keepsDrive && (payload.arrivedAt || payload.completedAt)) {
+    // The new visit has no drive, so it starts when it is reached.
+    delete payload.travelStartedAt;
+    if (payload.arrivedAt) payload.travelStartedAt = payload.arrivedAt;
+  } else if (keepsDrive && DRIVE_FIELDS.some((field) => field in payload)) {
+    return operation;
+  }
   return {
     ...operation,
     recordId: newVisit.id,

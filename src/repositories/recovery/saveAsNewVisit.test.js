@@ -1,3 +1,4 @@
+import { calculateTravelMinutes } from '@calculations/visitTimes';
 import { replayRoute } from '../../../dev/fakes/routeReplay';
 import { openTestPhone } from '../../../dev/testing/openTestPhone';
 import { buildCustomer, buildVisit, CUSTOMER, MANAGER, TECHNICIAN } from '../../../dev/testing/recordFactories';
@@ -5,8 +6,10 @@ import { reconnectPhone, recoverFirstFailure } from '../../../dev/testing/recove
 import { addComment } from '../comments/commentRepository';
 import { createCost } from '../costRepository';
 import { listEntries } from '../entryRepository';
+import { listUnloggedTime } from '../loggedTimeRepository';
 import { updateTimeEntry } from '../timeEntryRepository';
-import { arriveAtVisit, completeVisit, startTravel } from '../visitProgressRepository';
+import { correctVisitTimes } from '../visitCorrectionRepository';
+import { arriveAtVisit, completeVisit, saveManualMileage, startTravel } from '../visitProgressRepository';
 
 const otherCustomer = buildCustomer({ name: 'Kiln Bakery' });
 const COST = { description: 'Patch cable', quantity: '3', unitPrice: '12.50' };
@@ -113,4 +116,74 @@ it('counts the drive once when the visit was cancelled during it', async () => {
   const newVisit = await saveNewVisit(phone);
 
   expect([phone.backend.findRecord('visits', visit.id).mileageKm, newVisit.mileageKm]).toEqual([0, 12.3]);
+});
+
+describe('a visit that the office cancelled after its start', () => {
+  async function finishOffline(visitFields, finishVisit) {
+    const visit = buildVisit(visitFields);
+    const phone = await openOfflinePhone(visit);
+    await finishVisit(phone.workspace, visit.id);
+    await phone.services.clock.advance(30 * 60_000);
+    phone.backend.actAs(MANAGER).runVisitAction(visit.id, 'cancel');
+    await reconnectPhone(phone);
+    return { phone, getOldVisit: () => phone.backend.findRecord('visits', visit.id) };
+  }
+
+  it('has no unlogged time while its completion is refused', async () => {
+    const { phone, getOldVisit } = await finishOffline({ status: 'on_site' }, completeVisit);
+
+    expect(await listUnloggedTime(phone.workspace, getOldVisit())).toEqual([]);
+  });
+
+  it('has no unlogged time once a new visit holds the work, though it was cancelled after the finish', async () => {
+    const { phone, getOldVisit } = await finishOffline({ status: 'on_site' }, completeVisit);
+
+    await saveNewVisit(phone);
+
+    expect(await listUnloggedTime(phone.workspace, getOldVisit())).toEqual([]);
+  });
+
+  it.each([
+    ['on_site', completeVisit, [30, 0]],
+    ['travelling', arriveAtVisit, [0, 75]],
+  ])('shows its travel time on one visit only, if it was %s', async (status, takeStep, expectedMinutes) => {
+    const { phone, getOldVisit } = await finishOffline({ status }, takeStep);
+
+    const newVisit = await saveNewVisit(phone);
+
+    expect([getOldVisit(), newVisit].map((visit) => calculateTravelMinutes(visit))).toEqual(expectedMinutes);
+  });
+
+  it('hands the mileage that was typed on the way to the new visit', async () => {
+    const visitFields = { status: 'travelling', mileageKm: 14, mileageSource: 'manual' };
+    const { phone, getOldVisit } = await finishOffline(visitFields, arriveAtVisit);
+
+    const newVisit = await saveNewVisit(phone);
+
+    expect([getOldVisit().mileageKm, newVisit.mileageKm]).toEqual([0, 14]);
+  });
+
+  it('takes a later correction of the mileage of the drive that it keeps', async () => {
+    const visitFields = { status: 'on_site', mileageKm: 12.3, mileageSource: 'gps' };
+    const { phone, getOldVisit } = await finishOffline(visitFields, async (workspace, visitId) => {
+      await completeVisit(workspace, visitId);
+      await saveManualMileage(workspace, await workspace.records.getRecord('visits', visitId), 14);
+    });
+
+    const newVisit = await saveNewVisit(phone);
+
+    expect([getOldVisit().mileageKm, newVisit.mileageKm]).toEqual([14, 0]);
+  });
+
+  it('passes a corrected arrival on to the time entry of the new visit', async () => {
+    const { phone } = await finishOffline({ status: 'on_site' }, async (workspace, visitId) => {
+      await completeVisit(workspace, visitId);
+      const visit = await workspace.records.getRecord('visits', visitId);
+      await correctVisitTimes(workspace, visit, { arrivedAt: '2027-01-12T08:00:00.000Z' });
+    });
+
+    await saveNewVisit(phone);
+
+    expect(phone.backend.listRecords('time-entries')).toMatchObject([{ minutes: 60 }]);
+  });
 });

@@ -1,8 +1,11 @@
 import { excludeRefused } from '@calculations/refusedRecords';
+import { calculateOverlapMs, createInterval } from '@calculations/timeIntervals';
 import { getTargetVisitStatus, isVisitStep } from '@sync/operation';
 import {
   calculateWorkMinutes,
   canReplaceMileage,
+  findTimeEntryCorrection,
+  hasGpsMileage,
   LIMITS,
   pickFields,
   TIME_FIELD_BY_STATUS,
@@ -45,9 +48,10 @@ export async function findCompletionEntry(workspace, visit) {
   if (!visit.completedAt) return undefined;
   const entries = excludeRefused(await workspace.records.listChildRecords('time-entries', [visit.id]));
   const ownEntries = entries.filter(({ userId }) => userId === visit.technicianId);
+  const timeOnSite = createInterval(visit.arrivedAt, visit.completedAt);
   const overlappingEntries = ownEntries
-    .filter((entry) => calculateOverlapMs(entry, visit) > 0)
-    .sort((first, second) => calculateOverlapMs(second, visit) - calculateOverlapMs(first, visit));
+    .filter((entry) => calculateOverlapMs(entry, timeOnSite) > 0)
+    .sort((first, second) => calculateOverlapMs(second, timeOnSite) - calculateOverlapMs(first, timeOnSite));
   return ownEntries.find(({ start }) => start === visit.arrivedAt) ?? overlappingEntries[0];
 }
 
@@ -69,7 +73,12 @@ export async function buildOwnTimeOperations(workspace, chain) {
   const otherOperations = chain.filter((operation) => !isVisitStep(operation));
   if (!visit.completedAt) return [...correctionOperations, ...missingSteps, ...otherOperations];
 
-  const entry = await findCompletionEntry(workspace, visit);
+  const storedEntry = await findCompletionEntry(workspace, visit);
+  // The server moves an unedited entry with the corrected times, so the user's values are sent on top of that.
+  const entry = storedEntry && {
+    ...storedEntry,
+    ...findTimeEntryCorrection(visit, corrections, [storedEntry])?.changes,
+  };
   const hasNewWorkTime = steps.some(({ kind }) => kind === 'complete') || (entry && corrections.arrivedAt);
   const entryValues = getOwnEntryValues(chain, times);
   return [
@@ -97,18 +106,29 @@ export function getOwnEntryValues(chain, { arrivedAt, completedAt }) {
  * Builds the steps before `firstStep` that the server acknowledged and no longer has, with the mileage of that drive.
  * @param {{ travelStartedAt: string, arrivedAt?: string }} times
  */
-export function buildEarlierSteps(workspace, visit, firstStep, { travelStartedAt, arrivedAt }) {
-  if (firstStep.kind === 'start-travel') return [];
-  const start = buildVisitActionOperation(workspace, 'start-travel', visit, { occurredAt: travelStartedAt });
-  if (firstStep.kind === 'arrive') return [start];
+export function buildEarlierSteps(workspace, visit, { kind, baseRecord }, { travelStartedAt, arrivedAt }) {
+  if (kind === 'start-travel') return [];
+  return buildRecordedSteps(workspace, visit, {
+    ...baseRecord,
+    travelStartedAt,
+    arrivedAt: kind === 'complete' ? arrivedAt : null,
+  });
+}
 
-  const { mileageKm, mileageSource, lat, lng } = firstStep.baseRecord;
-  const arrival = { occurredAt: arrivedAt, lat, lng, ...(mileageSource === 'gps' && { mileageKm }) };
+/** Builds the start of `visit`, and its arrival if `recordedVisit` has one, with the times and mileage of the latter. */
+export function buildRecordedSteps(workspace, visit, recordedVisit) {
+  const { travelStartedAt, arrivedAt, mileageKm, mileageSource, lat, lng } = recordedVisit;
+  const start = buildVisitActionOperation(workspace, 'start-travel', visit, {
+    occurredAt: travelStartedAt,
+    customerId: visit.customerId,
+  });
+  const mileage = { mileageKm, mileageSource };
+  const arrival = { occurredAt: arrivedAt, lat, lng, ...(hasGpsMileage(mileage) && mileage) };
   const lacksTypedMileage = mileageSource === 'manual' && visit.mileageSource !== 'manual';
   return [
     start,
-    buildVisitActionOperation(workspace, 'arrive', visit, arrival),
-    ...(lacksTypedMileage ? [buildUpdateOperation(workspace, 'visits', visit, { mileageKm, mileageSource })] : []),
+    ...(arrivedAt ? [buildVisitActionOperation(workspace, 'arrive', visit, arrival)] : []),
+    ...(lacksTypedMileage ? [buildUpdateOperation(workspace, 'visits', visit, mileage)] : []),
   ];
 }
 
@@ -120,16 +140,11 @@ function getTimeField(step) {
   return TIME_FIELD_BY_STATUS[getTargetVisitStatus(step)];
 }
 
-function calculateOverlapMs({ start, minutes }, { arrivedAt, completedAt }) {
-  const endMs = Math.min(Date.parse(start) + minutes * MINUTE_MS, Date.parse(completedAt));
-  return endMs - Math.max(Date.parse(start), Date.parse(arrivedAt));
-}
-
 /** An Arrive that is sent delivers its own GPS total. */
 function getMileageCorrection(visit, steps) {
-  const mileageKm = steps.find(({ kind }) => kind === 'arrive')?.payload.mileageKm ?? null;
-  const isNeeded = mileageKm !== null && visit.arrivedAt && canReplaceMileage(visit, 'gps');
-  return isNeeded ? { mileageKm, mileageSource: 'gps' } : {};
+  const { mileageKm = null, mileageSource = 'gps' } = steps.find(({ kind }) => kind === 'arrive')?.payload ?? {};
+  const isNeeded = mileageKm !== null && visit.arrivedAt && canReplaceMileage(visit, mileageSource);
+  return isNeeded ? { mileageKm, mileageSource } : {};
 }
 
 /**

@@ -1,17 +1,24 @@
+import { analyzeDrive } from '@calculations/driveStops';
 import { createLiveTrack } from '@calculations/liveTrack';
-import { summarizeTrack } from '@calculations/mileage';
-import { LIMITS } from '@waydesk/domain';
+import { measureMileage } from '@calculations/mileage';
 
 /** @returns {import('@services/storage/trackStorage').TrackId} */
 export function getTrackId({ userId, deskId }, visitId) {
   return { userId, deskId, visitId };
 }
 
+export function readTrackPoints(workspace, visitId) {
+  return workspace.services.trackStorage.readPoints(getTrackId(workspace, visitId));
+}
+
+/** @returns {Promise<import('@calculations/driveStops').Drive>} without stops unless this phone has the visit's track */
+export async function readDrive(workspace, { id, travelStartedAt }) {
+  return analyzeDrive(await readTrackPoints(workspace, id), travelStartedAt);
+}
+
 /** Resolves to the GPS total for `interval`, or to null when the track has no usable point. */
 export async function readGpsMileageKm(workspace, visitId, interval) {
-  const points = await workspace.services.trackStorage.readPoints(getTrackId(workspace, visitId));
-  const { mileageKm, lastFix } = summarizeTrack(points, interval);
-  return lastFix ? Math.min(mileageKm, LIMITS.mileageKm.max) : null;
+  return measureMileage(await readTrackPoints(workspace, visitId), interval)?.mileageKm ?? null;
 }
 
 /** Call it inside `workspace.runExclusive`, with the step that queues the new visit, or the copy is deleted as unused. */
@@ -28,7 +35,7 @@ export function copyTrack(workspace, sourceVisitId, targetVisitId) {
  * @returns {() => void} stops watching
  */
 export function watchTrack(workspace, visitId, interval, onSnapshot) {
-  const { appLifecycle, trackStorage } = workspace.services;
+  const { appLifecycle, logger, trackStorage } = workspace.services;
   const liveTrack = createLiveTrack(interval);
   let isReporting = false;
   let isStopped = false;
@@ -50,7 +57,10 @@ export function watchTrack(workspace, visitId, interval, onSnapshot) {
     reportSnapshot();
   });
   // A track that cannot be read shows as incomplete, which asks the technician for the figure.
-  trackStorage.readPoints(getTrackId(workspace, visitId)).then(startReporting, () => startReporting([]));
+  readTrackPoints(workspace, visitId).then(startReporting, (error) => {
+    logger.warn('reading a GPS track failed', error);
+    startReporting([]);
+  });
 
   return () => {
     isStopped = true;

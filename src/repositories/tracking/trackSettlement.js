@@ -1,7 +1,10 @@
-import { getTravelInterval } from '@calculations/visitTimes';
+import { analyzeDrive } from '@calculations/driveStops';
+import { measureMileage } from '@calculations/mileage';
+import { getTravelInterval, hasStopTime } from '@calculations/visitTimes';
+import { hasGpsMileage } from '@waydesk/domain';
 import { enqueueOperations } from '../operationQueueing';
 import { buildUpdateOperation } from '../recordOperations';
-import { getTrackId, readGpsMileageKm } from './trackRepository';
+import { getTrackId, readTrackPoints } from './trackRepository';
 
 /** Queues the GPS total of each stored track whose drive has ended, and deletes the tracks of finished visits. */
 export async function settleTracks(workspace) {
@@ -16,7 +19,7 @@ async function settleTrack(workspace, visitId) {
   if (visit?.status === 'travelling' || hasUnappliedTravel(workspace, visitId, visit)) return;
   if (visit?.status === 'on_site' && visit.mileageSource) return;
 
-  if (visit?.travelStartedAt) await queueGpsTotal(workspace, visit);
+  if (visit?.travelStartedAt) await queueMeasuredDrive(workspace, visit);
   if (visit?.status !== 'on_site') await workspace.services.trackStorage.deleteTrack(getTrackId(workspace, visitId));
 }
 
@@ -29,11 +32,24 @@ function hasUnappliedTravel(workspace, visitId, visit) {
     .some(({ kind, payload }) => payload.occurredAt !== eventTimeByKind[kind]);
 }
 
-async function queueGpsTotal(workspace, visit) {
-  if (visit.mileageSource === 'manual') return;
-  const mileageKm = await readGpsMileageKm(workspace, visit.id, getTravelInterval(visit));
-  // The user's second phone may have stayed behind, so the longer of two GPS totals stands.
-  if (mileageKm === null || (visit.mileageSource === 'gps' && mileageKm <= visit.mileageKm)) return;
-  const operation = buildUpdateOperation(workspace, 'visits', visit, { mileageKm, mileageSource: 'gps' });
-  await enqueueOperations(workspace, [operation]);
+async function queueMeasuredDrive(workspace, visit) {
+  const points = await readTrackPoints(workspace, visit.id);
+  const stopChanges = getStopChanges(visit, points);
+  const mileage = measureMileage(points, getTravelInterval({ ...visit, ...stopChanges }));
+  const changes = { ...stopChanges, ...(mileage && shouldReplaceMileage(visit, mileage) && mileage) };
+  if (Object.keys(changes).length === 0) return;
+  await enqueueOperations(workspace, [buildUpdateOperation(workspace, 'visits', visit, changes)]);
+}
+
+/** GPS runs until the phone learns of a cancellation, and all that was driven until then counts. */
+function getStopChanges(visit, points) {
+  if (visit.status !== 'cancelled' || visit.arrivedAt || hasStopTime(visit)) return {};
+  const { endMs } = analyzeDrive(points, visit.travelStartedAt);
+  return endMs > Date.parse(visit.cancelledAt) ? { stoppedAt: new Date(endMs).toISOString() } : {};
+}
+
+/** The user's second phone may have stayed behind, so the longer of two GPS totals stands. */
+function shouldReplaceMileage(visit, { mileageKm, mileageSource }) {
+  if (!hasGpsMileage(visit)) return visit.mileageSource === null;
+  return mileageKm === visit.mileageKm ? mileageSource !== visit.mileageSource : mileageKm > visit.mileageKm;
 }

@@ -1,4 +1,4 @@
-import { driveRoute, openTravellingPhone, waitForTracking } from '../../../dev/testing/openTravellingPhone';
+import { driveLegs, driveRoute, openTravellingPhone, waitForTracking } from '../../../dev/testing/openTravellingPhone';
 import { MANAGER, TECHNICIAN } from '../../../dev/testing/recordFactories';
 import { arriveAtVisit, cancelVisit, completeVisit, saveManualMileage } from '../visitProgressRepository';
 
@@ -40,6 +40,35 @@ it('sends the total and deletes the points when another phone cancels the visit'
 
   expect(context.getServerVisit().mileageKm).toBe(12.3);
   expect(await context.readPoints()).toEqual([]);
+});
+
+describe('when the office cancels at 1.2 km and the phone learns of it at 12.3 km', () => {
+  async function driveThroughCancellation({ parkedMinutes }) {
+    const context = await openTravellingPhone();
+    const { phone, visitId } = context;
+    await phone.setOnline(false);
+    await driveLegs(phone, [{ minutes: 2, northM: 1200 }, { minutes: 18, northM: 11_100 }, { minutes: parkedMinutes }]);
+    phone.backend.actAs(MANAGER).runVisitAction(visitId, 'cancel', { occurredAt: '2027-01-12T09:02:00.000Z' });
+    await phone.setOnline(true);
+    await waitForTracking(phone);
+    return context.getServerVisit();
+  }
+
+  it('counts the whole drive', async () => {
+    expect(await driveThroughCancellation({ parkedMinutes: 0 })).toMatchObject({
+      mileageKm: 12.3,
+      mileageSource: 'gps',
+      cancelledAt: '2027-01-12T09:02:00.000Z',
+      stoppedAt: '2027-01-12T09:20:00.000Z',
+    });
+  });
+
+  it('ends the drive where the van was parked', async () => {
+    expect(await driveThroughCancellation({ parkedMinutes: 40 })).toMatchObject({
+      mileageKm: 12.3,
+      stoppedAt: '2027-01-12T09:20:00.000Z',
+    });
+  });
 });
 
 it("sends the total when the user's other phone arrives without one", async () => {

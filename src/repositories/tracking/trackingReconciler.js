@@ -1,6 +1,7 @@
 import { findLocationProblem } from '@calculations/trackingState';
 import { createCoalescedTask } from '@sync/coalescedTask';
 import { findActiveVisit } from '../visitProgressRepository';
+import { reconcileActiveVisit } from './activeVisitReconciliation';
 import { getTrackId } from './trackRepository';
 import { settleTracks } from './trackSettlement';
 
@@ -8,8 +9,12 @@ import { settleTracks } from './trackSettlement';
 const RECHECK_DELAY_MS = 15_000;
 
 /** Turns GPS off. The active track goes first, because without one the background task also stops itself. */
-export async function stopTracking({ locationService, trackStorage }) {
-  await Promise.allSettled([trackStorage.clearActiveTrack()]);
+export async function stopTracking({ locationService, logger, trackStorage }) {
+  try {
+    await trackStorage.clearActiveTrack();
+  } catch (error) {
+    logger.warn('clearing the active track failed', error);
+  }
   await locationService.stopTracking();
 }
 
@@ -18,9 +23,12 @@ export async function stopTracking({ locationService, trackStorage }) {
  * relaunch, a discarded operation and a change from another phone all take the same path.
  */
 export function startTrackingReconciler(workspace) {
-  const { appLifecycle, clock, locationService, trackStorage } = workspace.services;
+  const { appLifecycle, clock, locationService, logger, trackStorage } = workspace.services;
   // A failed run is repeated. Meanwhile the screen reports the missing GPS signal.
-  const task = createCoalescedTask(reconcileTracking, scheduleRecheck);
+  const task = createCoalescedTask(reconcileTracking, (error) => {
+    logger.warn('reconciling GPS tracking failed', error);
+    scheduleRecheck();
+  });
   let trackedVisitId = null;
   let isKnownStopped = false;
   let isDetached = false;
@@ -58,6 +66,10 @@ export function startTrackingReconciler(workspace) {
     if (visit?.status === 'travelling') await ensureTracking(visit.id);
     // While visits are being downloaded again, the travelling one may only be missing.
     else if (workspace.records.isComplete('visits') || (await isTrackedVisitCached())) await ensureStopped();
+
+    if (!workspace.records.isComplete('visits')) return;
+    // A start that is queued again keeps its track from being deleted, so this comes first.
+    await reconcileActiveVisit(workspace);
     await settleTracks(workspace);
   }
 

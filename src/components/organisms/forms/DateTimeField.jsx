@@ -9,15 +9,16 @@ import { DateTimeInput } from './DateTimeInput';
 const DATE_WIDTH = 150;
 const TIME_WIDTH = 128;
 
-/** An instant, as a day and a time side by side. The form value is an ISO string. */
-export function DateTimeField({ name, label, hint, onValueChange }) {
+/** An instant, as a day and a time side by side. The form value is an ISO string; `fallbackValue` shows without one. */
+export function DateTimeField({ name, label, hint, fallbackValue, onValueChange }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   const field = useFormField(name);
   const message = field.error || hint;
+  const shownValue = field.value || fallbackValue;
   const inputProps = {
-    value: field.value ? new Date(field.value) : null,
+    value: shownValue ? new Date(shownValue) : null,
     isInvalid: Boolean(field.error),
     onChange: changeDate,
   };

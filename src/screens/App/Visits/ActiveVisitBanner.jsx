@@ -1,7 +1,7 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { calculateTimerMinutes, calculateTravelMinutes, isActiveSinceEarlierDay } from '@calculations/visitTimes';
+import { calculateTimerMinutes, calculateTravelMinutes, isVisitLeftOpen } from '@calculations/visitTimes';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
@@ -24,7 +24,7 @@ function useProgressText(visit) {
   const { formatDistance, formatDuration, formatTime } = useFormatters();
   const { nowMs, mileageKm, mileageProblem, isMeasuring } = useVisitTracking(visit);
 
-  if (isActiveSinceEarlierDay(visit, nowMs)) return t('banner.forgotten');
+  if (isVisitLeftOpen(visit, nowMs)) return t('banner.leftOpen');
   if (visit.status === 'on_site') {
     const duration = formatDuration(calculateTimerMinutes(visit, nowMs));
     return t('banner.timer', { duration, time: formatTime(visit.arrivedAt) });

@@ -1,15 +1,16 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import { isSameDay } from 'date-fns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { clampEventTime, isActiveSinceEarlierDay, suggestArrivalTime } from '@calculations/visitTimes';
+import { estimateArrivalTime, listArrivalStops } from '@calculations/arrivalSuggestion';
+import { isVisitLeftOpen } from '@calculations/visitTimes';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useServices } from '@context/ServicesContext';
-import { createDistanceSchema, createEventTimeSchema } from '@formatters/visitSchemas';
+import { createDistanceSchema } from '@formatters/visitSchemas';
+import { createEventTimeSchema } from '@formatters/visitTimeSchemas';
 import { useFormatters } from '@hooks/useFormatters';
 import { useArriveAtVisit } from '@hooks/useVisitProgress';
-import { useTrack } from '@hooks/useVisitTracking';
+import { useDrive } from '@hooks/useVisitTracking';
 import { ArriveFields } from './ArriveFields';
 
 /** Confirms the arrival of a travelling visit, or of a scheduled one ("Already on site"). */
@@ -17,17 +18,17 @@ export function ArriveSheet({ visit: currentVisit, onDismiss }) {
   const { clock } = useServices();
   // The sheet keeps its content while the save changes the visit's status.
   const [{ visit, openedAtMs }] = useState(() => ({ visit: currentVisit, openedAtMs: clock.now() }));
-  const track = useTrack(visit, clampEventTime(visit, openedAtMs));
+  const drive = useDrive(visit);
 
-  return track && <ArriveForm visit={visit} track={track} openedAtMs={openedAtMs} onDismiss={onDismiss} />;
+  return drive && <ArriveForm visit={visit} drive={drive} openedAtMs={openedAtMs} onDismiss={onDismiss} />;
 }
 
-function ArriveForm({ visit, track, openedAtMs, onDismiss }) {
+function ArriveForm({ visit, drive, openedAtMs, onDismiss }) {
   const { t } = useTranslation('visitDetail');
   const { clock } = useServices();
   const formatters = useFormatters();
   const arriveAtVisit = useArriveAtVisit();
-  const isForgotten = isActiveSinceEarlierDay(visit, openedAtMs);
+  const isEstimated = isVisitLeftOpen(visit, openedAtMs);
   const schema = object({
     occurredAt: createEventTimeSchema({ visit, clock, formatters }),
     distance: createDistanceSchema({ formatters, isRequired: false }),
@@ -35,20 +36,20 @@ function ArriveForm({ visit, track, openedAtMs, onDismiss }) {
 
   function saveArrival({ occurredAt, distance }) {
     const manualMileageKm = distance === null ? null : formatters.convertToKm(distance);
-    return arriveAtVisit(visit.id, { occurredAt, manualMileageKm, isAtSite: isSameDay(occurredAt, openedAtMs) });
+    return arriveAtVisit(visit.id, { occurredAt, manualMileageKm });
   }
 
   return (
     <FormSheet
       title={t(visit.status === 'scheduled' ? 'steps.alreadyOnSite' : 'arrive.title')}
-      initialValues={{ occurredAt: suggestArrivalTime(visit, track, openedAtMs), distance: '' }}
+      initialValues={{ occurredAt: isEstimated ? estimateArrivalTime(visit, drive, openedAtMs) : null, distance: '' }}
       validationSchema={schema}
       submitLabel={t('arrive.submit')}
       submitIcon={faLocationDot}
       onSubmit={saveArrival}
       onDismiss={onDismiss}
     >
-      <ArriveFields visit={visit} parkedSinceMs={track.standstillStartMs} isForgotten={isForgotten} />
+      <ArriveFields visit={visit} stops={listArrivalStops(drive)} isEstimated={isEstimated} />
     </FormSheet>
   );
 }

@@ -1,34 +1,47 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { calculateIntervalMinutes } from '@calculations/timeIntervals';
 import { Notice } from '@components/molecules/Notice';
 import { TimeEntrySheet } from '@components/organisms/entries/TimeEntrySheet';
-import { useEntries } from '@hooks/useEntries';
 import { useFormatters } from '@hooks/useFormatters';
+import { useUnloggedTime } from '@hooks/useLoggedTime';
 import { useCurrentMember } from '@hooks/useMembers';
-import { calculateWorkMinutes } from '@waydesk/domain';
+import { LIMITS } from '@waydesk/domain';
 
-/** Cancelling creates no time entry, and a manager can cancel while the technician works. This offers to log that time. */
+/** Cancelling creates no time entry. This names the time on site that no entry covers, and lets its technician log it. */
 export function UnloggedTimeNotice({ visit }) {
   const { t } = useTranslation('visitDetail');
-  const { formatDuration } = useFormatters();
+  const { formatDayAndTimeRange, formatDuration, formatTimeRange } = useFormatters();
   const { userId } = useCurrentMember();
-  const { data: timeEntries } = useEntries('time-entries', { visitId: visit.id });
-  const [isLogging, setIsLogging] = useState(false);
-  const minutes = visit.arrivedAt && visit.cancelledAt ? calculateWorkMinutes(visit.arrivedAt, visit.cancelledAt) : 0;
-  const isUnlogged = minutes > 0 && visit.technicianId === userId && timeEntries?.length === 0;
+  const { data: intervals = [] } = useUnloggedTime(visit);
+  const [suggestion, setSuggestion] = useState(null);
+  const [firstInterval] = intervals;
+  const minutes = intervals.reduce((sum, interval) => sum + calculateIntervalMinutes(interval), 0);
+
+  function logFirstInterval() {
+    setSuggestion({
+      start: new Date(firstInterval.startMs).toISOString(),
+      minutes: Math.min(calculateIntervalMinutes(firstInterval), LIMITS.timeEntryMinutes.max),
+    });
+  }
 
   return (
     <>
-      {isUnlogged && (
+      {firstInterval && (
         <Notice
           type="warning"
-          message={t('unloggedTime.message', { duration: formatDuration(minutes) })}
-          actionLabel={t('unloggedTime.log')}
-          onAction={() => setIsLogging(true)}
+          title={t('unloggedTime.title', { duration: formatDuration(minutes) })}
+          message={intervals.map(({ startMs, endMs }) => formatDayAndTimeRange(startMs, endMs)).join('\n')}
+          actionLabel={
+            intervals.length === 1
+              ? t('unloggedTime.log')
+              : t('unloggedTime.logPart', { times: formatTimeRange(firstInterval.startMs, firstInterval.endMs) })
+          }
+          onAction={visit.technicianId === userId ? logFirstInterval : undefined}
         />
       )}
-      {isLogging && (
-        <TimeEntrySheet visitId={visit.id} suggestedMinutes={minutes} onDismiss={() => setIsLogging(false)} />
+      {suggestion && (
+        <TimeEntrySheet visitId={visit.id} suggestion={suggestion} onDismiss={() => setSuggestion(null)} />
       )}
     </>
   );

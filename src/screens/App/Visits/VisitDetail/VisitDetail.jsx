@@ -20,6 +20,7 @@ import { useRecord } from '@hooks/useWorkspaceQuery';
 import { canEditVisit, canTransitionVisit } from '@waydesk/domain';
 import { ArriveSheet } from './ArriveSheet';
 import { CancelVisitSheet } from './CancelVisitSheet';
+import { LateStopNotice } from './LateStopNotice';
 import { UnloggedTimeNotice } from './UnloggedTimeNotice';
 import { useFollowUps } from './useFollowUps';
 import { useOpenInMaps } from './useOpenInMaps';
@@ -91,8 +92,9 @@ export function VisitDetail({ visit }) {
         <RefusedWorkNotice isInTotals={({ visitId }) => visitId === visit.id} hasAction={false} />
         <FailedChanges scope={{ visitId: visit.id }} />
         <Conflicts scope={{ visitId: visit.id }} />
+        <LateStopNotice visit={visit} />
         <UnloggedTimeNotice visit={visit} />
-        <VisitTimeline visit={visit} />
+        <VisitTimeline visit={visit} canEdit={canEdit} />
         <VisitInfoRows visit={visit} customer={customer} canEdit={canEdit} />
         <VisitEntries visitId={visit.id} />
       </ScrollBody>

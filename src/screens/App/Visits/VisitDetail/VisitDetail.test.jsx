@@ -1,16 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildContact, buildTicket, MANAGER } from '../../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../../dev/testing/renderApp';
 import { renderVisitDetail } from '../../../../../dev/testing/renderVisitDetail';
 
 const ON_SITE = { status: 'on_site' };
 const COMPLETED = { status: 'completed', mileageKm: 12.3, mileageSource: 'gps' };
-
-async function pickFinishTime({ pressButton }, isoTime) {
-  await pressButton(/^Finished, time/);
-  fireEvent(await screen.findByTestId('date-time-picker'), 'valueChange', new Date(isoTime));
-  await pressButton('Done');
-}
 
 async function replaceText({ app }, label, text) {
   await app.user.clear(await screen.findByLabelText(label));
@@ -34,7 +28,7 @@ describe('Complete', () => {
     const context = await renderVisitDetail({ visitFields: ON_SITE });
 
     await context.pressButton('Complete');
-    await pickFinishTime(context, '2027-01-12T08:45:00Z');
+    await context.pickTime('Finished', '08:45');
     await context.app.user.press(await screen.findByRole('switch', { name: 'Billable' }));
     await context.pressButton('Complete visit');
 
@@ -42,13 +36,13 @@ describe('Complete', () => {
   });
 
   it.each([
-    ['2027-01-12T08:14:00Z', /The finish can't be before the arrival/],
-    ['2027-01-12T09:01:00Z', "That time hasn't happened yet"],
+    ['08:14', /The finish can't be before the arrival/],
+    ['09:01', "That time hasn't happened yet"],
   ])('refuses the finish time %s', async (finishTime, expectedMessage) => {
     const context = await renderVisitDetail({ visitFields: ON_SITE });
 
     await context.pressButton('Complete');
-    await pickFinishTime(context, finishTime);
+    await context.pickTime('Finished', finishTime);
     await context.pressButton('Complete visit');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
@@ -165,7 +159,7 @@ it('calls the chosen contact', async () => {
   await pressButton(/^Bo/);
 
   await screen.findByRole('button', { name: 'Start travel' });
-  expect(callPhone).toHaveBeenCalledWith('555 0102');
+  expect(callPhone).toHaveBeenCalledWith('5550102');
 });
 
 it("offers a technician no step or edit on a colleague's visit", async () => {

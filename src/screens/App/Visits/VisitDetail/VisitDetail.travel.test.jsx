@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { buildVisit } from '../../../../../dev/testing/recordFactories';
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildVisit, MANAGER, TECHNICIAN } from '../../../../../dev/testing/recordFactories';
 import { renderVisitDetail } from '../../../../../dev/testing/renderVisitDetail';
 
 const MINUTE_MS = 60_000;
@@ -13,6 +13,19 @@ describe('Start travel', () => {
 
     expect(getServerVisit().status).toBe('scheduled');
     expect(app.services.locationService.getShownPrompts()).toEqual([]);
+  });
+
+  it.each([
+    ['shows the battery warning to a second person on the phone', MANAGER, 'GPS uses more battery'],
+    ['does not repeat the battery warning for the same person', TECHNICIAN, 'Keep measuring in the background'],
+  ])('%s', async (_, warnedMember, expectedDialog) => {
+    const preferences = JSON.stringify({ batteryWarningUserIds: [warnedMember.id] });
+    const prepare = ({ services }) => services.keyValueStorage.setItem('preferences', preferences);
+    const { pressButton } = await renderVisitDetail({ prepare });
+
+    await pressButton('Start travel');
+
+    expect(await screen.findByRole('heading', { name: expectedDialog })).toBeOnTheScreen();
   });
 
   it('asks for the "always" permission after the foreground one, with GPS already running', async () => {
@@ -117,6 +130,28 @@ describe('Arrive', () => {
 
     expect(await screen.findByRole('button', { name: 'Complete' })).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Check mileage' })).toBeOnTheScreen();
+  });
+
+  it('keeps the mark of a missed part after Complete, until the figure is confirmed', async () => {
+    const { app, startFirstTravel, driveRoute, pressButton, getServerVisit } = await renderVisitDetail();
+    await startFirstTravel();
+    await app.advanceClock(5 * MINUTE_MS);
+    await driveRoute({ fromFraction: 0.9 });
+    for (const name of ['Arrive', 'Confirm arrival', 'Complete', 'Complete visit']) await pressButton(name);
+
+    await pressButton('Check mileage');
+    await pressButton('Save mileage');
+
+    expect(getServerVisit()).toMatchObject({ status: 'completed', mileageKm: 1.2, mileageSource: 'manual' });
+    await waitFor(() => expect(screen.queryByText('GPS missed part of the drive')).toBeNull());
+  });
+
+  it('shows the mark of a missed part to a manager', async () => {
+    const visitFields = { status: 'completed', mileageKm: 1.2, mileageSource: 'gps_incomplete' };
+
+    await renderVisitDetail({ visitFields, member: MANAGER });
+
+    expect(await screen.findByText('GPS missed part of the drive')).toBeOnTheScreen();
   });
 
   it('offers the time of parking as the arrival time', async () => {

@@ -5,6 +5,7 @@ import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useContacts } from '@hooks/useContacts';
 import { useCurrentMember, useFormatMemberName } from '@hooks/useMembers';
+import { isVisitActive } from '@waydesk/domain';
 import { ReturnTripRow } from './ReturnTripRow';
 import { VisitContactRow } from './VisitContactRow';
 import { VisitTicketRow } from './VisitTicketRow';
@@ -15,7 +16,8 @@ export function VisitInfoRows({ visit, customer, canEdit }) {
   const formatMemberName = useFormatMemberName();
   const { data: contacts = [] } = useContacts(visit.customerId);
   const callableContacts = [...contacts, customer].filter((contact) => contact?.phone);
-  const hasReturnRow = visit.returnMileageKm !== null || (canEdit && visit.status === 'completed');
+  const isTripOver = Boolean(visit.travelStartedAt) && !isVisitActive(visit);
+  const hasReturnRow = visit.returnMileageKm !== null || (canEdit && isTripOver);
 
   return (
     <RowGroup>

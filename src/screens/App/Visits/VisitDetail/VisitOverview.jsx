@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getVisitPin } from '@calculations/sitePin';
-import { getLastEventTime, isActiveSinceEarlierDay } from '@calculations/visitTimes';
+import { getLastEventTime, isVisitLeftOpen } from '@calculations/visitTimes';
 import { Notice } from '@components/molecules/Notice';
 import { useFormatters } from '@hooks/useFormatters';
 import { useSaveManualMileage } from '@hooks/useVisitProgress';
@@ -37,21 +37,23 @@ export function VisitOverview({ visit, canEdit }) {
           onEditMileage={canEditMileage ? editMileage : undefined}
         />
       </VisitSummaryCard>
-      {isActiveSinceEarlierDay(visit, nowMs) && (
+      {isVisitLeftOpen(visit, nowMs) && (
         <Notice
           type="warning"
-          title={t('forgotten.title')}
-          message={t(`forgotten.${visit.status}`, { time: formatDayAndTime(getLastEventTime(visit)) })}
+          title={t('leftOpen.title')}
+          message={t(`leftOpen.${visit.status}`, { time: formatDayAndTime(getLastEventTime(visit)) })}
         />
       )}
-      {mileageProblem && <MileageNotice problem={mileageProblem} onEditMileage={editMileage} />}
+      {mileageProblem && (
+        <MileageNotice problem={mileageProblem} onEditMileage={canEditMileage ? editMileage : undefined} />
+      )}
       {isEditingMileage && (
         <DistanceSheet
           visit={visit}
           field="mileageKm"
           title={t('mileage.title')}
           label={t('totals.mileage')}
-          hint={t(visit.status === 'travelling' ? 'mileage.travellingHint' : 'mileage.hint')}
+          hint={t(getMileageHintKey(visit))}
           submitLabel={t('mileage.save')}
           distanceKm={mileageKm}
           onSave={saveManualMileage}
@@ -60,4 +62,9 @@ export function VisitOverview({ visit, canEdit }) {
       )}
     </>
   );
+}
+
+function getMileageHintKey({ status, mileageSource }) {
+  if (status === 'travelling') return 'mileage.travellingHint';
+  return mileageSource === 'gps_incomplete' ? 'mileage.confirmHint' : 'mileage.hint';
 }

@@ -9,6 +9,7 @@ import { Text } from '@components/atoms/Text';
 import { useFormatters } from '@hooks/useFormatters';
 import { useStyles } from '@hooks/useStyles';
 import { isVisitActive } from '@waydesk/domain';
+import { TimelineActions } from './TimelineActions';
 
 const MARKER_SIZE = 20;
 // Below this width per unit of text scale, four labels do not fit side by side.
@@ -31,7 +32,7 @@ function getStepState(visit, { status, time }) {
   return time ? 'done' : 'upcoming';
 }
 
-export function VisitTimeline({ visit }) {
+export function VisitTimeline({ visit, canEdit }) {
   const { t } = useTranslation('visitDetail');
   const styles = useStyles(createStyles);
   const { formatDayLabel, formatTime } = useFormatters();
@@ -45,45 +46,48 @@ export function VisitTimeline({ visit }) {
   }
 
   return (
-    <Card role="list" aria-label={t('timeline')} style={!isVertical && styles.horizontal}>
-      {steps.map((step, index) => {
-        const nextStep = steps[index + 1];
-        const state = getStepState(visit, step);
-        return (
-          <View
-            key={step.status}
-            role="listitem"
-            accessible
-            style={[isVertical ? styles.verticalStep : styles.step, !nextStep && styles.lastStep]}
-          >
-            <View style={[styles.rail, !isVertical && styles.horizontal]}>
-              <View style={[styles.marker, styles[state]]}>
-                {state === 'done' && <Icon icon={faCheck} size={10} color="onPrimary" />}
-                {state === 'cancelled' && <Icon icon={faXmark} size={11} color="surface" />}
+    <Card>
+      <View role="list" aria-label={t('timeline')} style={!isVertical && styles.horizontal}>
+        {steps.map((step, index) => {
+          const nextStep = steps[index + 1];
+          const state = getStepState(visit, step);
+          return (
+            <View
+              key={step.status}
+              role="listitem"
+              accessible
+              style={[isVertical ? styles.verticalStep : styles.step, !nextStep && styles.lastStep]}
+            >
+              <View style={[styles.rail, !isVertical && styles.horizontal]}>
+                <View style={[styles.marker, styles[state]]}>
+                  {state === 'done' && <Icon icon={faCheck} size={10} color="onPrimary" />}
+                  {state === 'cancelled' && <Icon icon={faXmark} size={11} color="surface" />}
+                </View>
+                {nextStep && (
+                  <View
+                    style={[
+                      styles.line,
+                      isVertical ? styles.verticalLine : styles.horizontalLine,
+                      nextStep.time && styles.reachedLine,
+                    ]}
+                  />
+                )}
               </View>
-              {nextStep && (
-                <View
-                  style={[
-                    styles.line,
-                    isVertical ? styles.verticalLine : styles.horizontalLine,
-                    nextStep.time && styles.reachedLine,
-                  ]}
-                />
-              )}
-            </View>
-            <View style={isVertical ? styles.verticalTexts : styles.texts}>
-              <Text variant="caption" weight="semibold" color={step.time ? 'onSurface' : 'onSurfaceSubtle'}>
-                {t(`visitStatus.${step.status}`)}
-              </Text>
-              {Boolean(step.time) && (
-                <Text variant="caption" color="onSurfaceSubtle" isTabular>
-                  {formatStepTime(step.time)}
+              <View style={isVertical ? styles.verticalTexts : styles.texts}>
+                <Text variant="caption" weight="semibold" color={step.time ? 'onSurface' : 'onSurfaceSubtle'}>
+                  {t(`visitStatus.${step.status}`)}
                 </Text>
-              )}
+                {Boolean(step.time) && (
+                  <Text variant="caption" color="onSurfaceSubtle" isTabular>
+                    {formatStepTime(step.time)}
+                  </Text>
+                )}
+              </View>
             </View>
-          </View>
-        );
-      })}
+          );
+        })}
+      </View>
+      {canEdit && Boolean(visit.travelStartedAt) && <TimelineActions visit={visit} />}
     </Card>
   );
 }

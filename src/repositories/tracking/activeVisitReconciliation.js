@@ -1,0 +1,71 @@
+import { hasStopTime, isVisitLeftOpen } from '@calculations/visitTimes';
+import { createActiveVisitStorage } from '@services/storage/activeVisitStorage';
+import { isVisitAction } from '@sync/operation';
+import { calculateWorkMinutes, hasChangedFields, TIME_FIELD_BY_STATUS } from '@waydesk/domain';
+import { enqueueOperations } from '../operationQueueing';
+import { buildUpdateOperation } from '../recordOperations';
+import { buildRecordedSteps } from '../recovery/visitTimes';
+import { findActiveVisit } from '../visitProgressRepository';
+
+/**
+ * Compares the visit that this phone last showed in progress with its current record, and queues what the phone
+ * measured and the server lacks. Then it stores the visit that is in progress now.
+ */
+export function reconcileActiveVisit(workspace) {
+  const { records, services } = workspace;
+  const storage = createActiveVisitStorage(services.keyValueStorage, workspace, services.logger);
+
+  return workspace.runExclusive(async () => {
+    const copy = await storage.readCopy();
+    const cacheVersion = records.getCacheVersion();
+    const visit = copy && (await records.getRecord('visits', copy.visit.id));
+    const activeVisit = await findActiveVisit(workspace);
+    // A download can have cleared the cache during these reads.
+    if (!records.isComplete('visits') || records.getCacheVersion() !== cacheVersion) return;
+
+    const operations = copy ? buildMissingOperations(workspace, copy, visit) : [];
+    // Queueing them changes the visit, which causes another run.
+    if (operations.length > 0) await enqueueOperations(workspace, operations);
+    else await updateCopy(storage, copy, activeVisit, cacheVersion);
+  });
+}
+
+function buildMissingOperations(workspace, { visit: shownVisit, cacheVersion }, visit) {
+  const hasUnsentAction = workspace.queue
+    .listOperations()
+    .some((operation) => isVisitAction(operation) && operation.recordId === shownVisit.id);
+  // If that action is refused, its card delivers the steps before it too.
+  if (hasUnsentAction) return [];
+
+  const isBackupRestored = cacheVersion !== workspace.records.getCacheVersion();
+  const lacksStep = !visit?.[TIME_FIELD_BY_STATUS[shownVisit.status]];
+  if (isBackupRestored && lacksStep) return buildLostSteps(workspace, shownVisit, visit);
+  return visit ? buildTimerStop(workspace, shownVisit, visit) : [];
+}
+
+function buildLostSteps(workspace, shownVisit, visit) {
+  const baseVisit = { ...shownVisit, notes: visit?.notes ?? '', mileageSource: visit?.mileageSource ?? null };
+  return buildRecordedSteps(workspace, baseVisit, shownVisit).filter(
+    ({ kind }) => kind !== 'start-travel' || !visit?.travelStartedAt,
+  );
+}
+
+/** The work timer runs until the phone learns of a cancellation, unless the technician had left it running. */
+function buildTimerStop(workspace, shownVisit, visit) {
+  const isInterrupted = shownVisit.status === 'on_site' && visit.status === 'cancelled' && Boolean(visit.arrivedAt);
+  if (!isInterrupted || hasStopTime(visit) || isVisitLeftOpen(shownVisit, workspace.services.clock.now())) return [];
+  const stoppedAt = workspace.getCurrentTime();
+  if (calculateWorkMinutes(visit.cancelledAt, stoppedAt) < 1) return [];
+  return [buildUpdateOperation(workspace, 'visits', visit, { stoppedAt })];
+}
+
+async function updateCopy(storage, copy, activeVisit, cacheVersion) {
+  if (!activeVisit) {
+    if (copy) await storage.deleteCopy();
+    return;
+  }
+  // The copy stays after sign-out, and notes can hold access codes.
+  const { notes, syncState, ...visit } = activeVisit;
+  const isCurrent = copy?.cacheVersion === cacheVersion && !hasChangedFields(copy.visit, visit);
+  if (!isCurrent) await storage.writeCopy({ visit, cacheVersion });
+}

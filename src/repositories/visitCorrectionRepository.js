@@ -1,0 +1,80 @@
+import { analyzeDrive, findStopAt, isNearby } from '@calculations/driveStops';
+import { measureMileage, summarizeTrack } from '@calculations/mileage';
+import { excludeRefused } from '@calculations/refusedRecords';
+import { getVisitPin } from '@calculations/sitePin';
+import { getCorrectableTimes, getTravelInterval, raiseToPreviousTimes } from '@calculations/visitTimes';
+import { assertCanUpdateVisit, findTimeEntryCorrection, hasGpsMileage, pickFields } from '@waydesk/domain';
+import { getCurrentMember } from './memberRepository';
+import { enqueueOperations } from './operationQueueing';
+import { buildUpdateOperation, getChangedFields } from './recordOperations';
+import { requireRecord } from './recordQueries';
+import { findCompletionEntry } from './recovery/visitTimes';
+import { readTrackPoints } from './tracking/trackRepository';
+
+/**
+ * Everything that a correction of a visit's times changes.
+ * @typedef {object} TimeCorrection
+ * @property {object} changes of the visit: its times, and the mileage and pin that follow from its track
+ * @property {object} [timeEntry] the entry that completing the visit created
+ * @property {{ start: string, minutes: number }} [timeEntryChanges] absent if that entry does not follow
+ */
+
+/**
+ * @param {object} seenVisit the visit as the user saw it
+ * @param {Record<string, string>} times see `getCorrectableTimes`
+ * @returns {Promise<TimeCorrection>}
+ */
+export async function planTimeCorrection(workspace, seenVisit, times) {
+  const visit = await requireRecord(workspace, 'visits', seenVisit.id);
+  const seenTimes = getCorrectableTimes(seenVisit);
+  const timeChanges = getChangedFields('visits', seenTimes, raiseToPreviousTimes({ ...seenTimes, ...times }));
+  const timeEntries = excludeRefused(await workspace.records.listChildRecords('time-entries', [visit.id]));
+  const entryCorrection = findTimeEntryCorrection(visit, timeChanges, timeEntries);
+  return {
+    changes: { ...timeChanges, ...(await readTrackChanges(workspace, visit, timeChanges)) },
+    timeEntry: entryCorrection?.timeEntry ?? (await findCompletionEntry(workspace, visit)),
+    timeEntryChanges: entryCorrection?.changes,
+  };
+}
+
+/** Takes the parameters of `planTimeCorrection`. */
+export function correctVisitTimes(workspace, seenVisit, times) {
+  return workspace.runExclusive(async () => {
+    const { changes, timeEntry, timeEntryChanges } = await planTimeCorrection(workspace, seenVisit, times);
+    if (Object.keys(changes).length === 0) return;
+    const visit = await requireRecord(workspace, 'visits', seenVisit.id);
+    assertCanUpdateVisit({ member: await getCurrentMember(workspace), visit, changes });
+
+    const baseVisit = { ...visit, ...pickFields(seenVisit, Object.keys(times)) };
+    const operation = buildUpdateOperation(workspace, 'visits', baseVisit, changes);
+    await enqueueOperations(workspace, [{ ...operation, ...(timeEntryChanges && { timeEntryId: timeEntry.id }) }]);
+  });
+}
+
+/** The track is kept until the visit is finished. While it is travelling, neither mileage nor pin is recorded yet. */
+async function readTrackChanges(workspace, visit, timeChanges) {
+  if (visit.status !== 'on_site' || Object.keys(timeChanges).length === 0) return {};
+  const points = await readTrackPoints(workspace, visit.id);
+  const correctedVisit = { ...visit, ...timeChanges };
+  return getChangedFields('visits', visit, {
+    ...getCorrectedMileage(visit, correctedVisit, points),
+    ...(timeChanges.arrivedAt && findCorrectedPin(visit, correctedVisit, points)),
+  });
+}
+
+/** A figure that was typed, or measured by another phone, stays. */
+function getCorrectedMileage(visit, correctedVisit, points) {
+  const isMeasuredHere =
+    hasGpsMileage(visit) && measureMileage(points, getTravelInterval(visit))?.mileageKm === visit.mileageKm;
+  if (!isMeasuredHere) return {};
+  return measureMileage(points, getTravelInterval(correctedVisit)) ?? { mileageKm: 0, mileageSource: 'gps_incomplete' };
+}
+
+/** The pin goes to the stop of the corrected arrival if there is none, or if it marks the mistaken arrival. */
+function findCorrectedPin(visit, { travelStartedAt, arrivedAt }, points) {
+  const stop = findStopAt(analyzeDrive(points, travelStartedAt).stops, Date.parse(arrivedAt));
+  const pin = getVisitPin(visit);
+  if (!stop || !pin) return stop?.position;
+  const { lastFix } = summarizeTrack(points, getTravelInterval(visit));
+  return lastFix && isNearby(pin, lastFix) && !isNearby(pin, stop.position) ? stop.position : undefined;
+}

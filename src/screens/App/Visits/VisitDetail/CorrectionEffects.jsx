@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { getEntryInterval } from '@calculations/timeIntervals';
+import { getTravelInterval } from '@calculations/visitTimes';
+import { Notice } from '@components/molecules/Notice';
+import { TimeOverlapNotice } from '@components/organisms/TimeOverlapNotice';
+import { useFormatters } from '@hooks/useFormatters';
+import { useNow } from '@hooks/useNow';
+import { useTimeCorrectionPlan } from '@hooks/useVisitCorrection';
+import { calculateWorkMinutes, hasChangedFields } from '@waydesk/domain';
+
+/** Says what corrected `times` do to the visit's time entry, mileage and pin, before they are saved. */
+export function CorrectionEffects({ visit, times }) {
+  const { t } = useTranslation('visitDetail');
+  const { formatDistance, formatDuration } = useFormatters();
+  const nowMs = useNow();
+  const { data: plan } = useTimeCorrectionPlan(visit, times);
+  if (!plan) return null;
+  const { changes, timeEntry, timeEntryChanges } = plan;
+
+  function describeTimeEntry() {
+    if (!timeEntry || !times.completedAt || !(changes.arrivedAt || changes.completedAt)) return null;
+    const previous = formatDuration(timeEntry.minutes);
+    const minutes = calculateWorkMinutes(times.arrivedAt, times.completedAt);
+    if (minutes === timeEntry.minutes) return null;
+    if (!timeEntryChanges) return t('correction.entryStays', { previous });
+    return t('correction.entryFollows', { previous, next: formatDuration(timeEntryChanges.minutes) });
+  }
+
+  function describeMileage() {
+    const previous = formatDistance(visit.mileageKm);
+    if ('mileageKm' in changes && changes.mileageKm !== visit.mileageKm) {
+      return t('correction.mileageFollows', { previous, next: formatDistance(changes.mileageKm) });
+    }
+    const isDriveChanged = hasChangedFields(getTravelInterval(visit), getTravelInterval({ ...visit, ...changes }));
+    return isDriveChanged && visit.mileageKm > 0 && t('correction.mileageStays', { previous });
+  }
+
+  const lines = [describeTimeEntry(), describeMileage(), 'lat' in changes && t('correction.pinFollows')].filter(
+    Boolean,
+  );
+  const timerInterval = visit.status === 'on_site' && { startMs: Date.parse(times.arrivedAt), endMs: nowMs };
+  const workInterval = timeEntryChanges ? getEntryInterval(timeEntryChanges) : timerInterval;
+
+  return (
+    <>
+      {lines.length > 0 && <Notice message={lines.join('\n')} />}
+      {workInterval && (
+        <TimeOverlapNotice userId={visit.technicianId} interval={workInterval} excludedEntryId={timeEntry?.id} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { hasStopTime } from '@calculations/visitTimes';
+import { Notice } from '@components/molecules/Notice';
+import { useFormatters } from '@hooks/useFormatters';
+import { calculateWorkMinutes } from '@waydesk/domain';
+
+/** Explains the figures of a visit whose drive or work went on after it was cancelled. */
+export function LateStopNotice({ visit }) {
+  const { t } = useTranslation('visitDetail');
+  const { formatDayAndTime } = useFormatters();
+  if (!hasStopTime(visit) || calculateWorkMinutes(visit.cancelledAt, visit.stoppedAt) < 1) return null;
+
+  const keyPrefix = visit.arrivedAt ? 'lateStop.on_site' : 'lateStop.travelling';
+  const times = { cancelledAt: formatDayAndTime(visit.cancelledAt), stoppedAt: formatDayAndTime(visit.stoppedAt) };
+  return <Notice title={t(`${keyPrefix}.title`)} message={t(`${keyPrefix}.message`, times)} />;
+}
