@@ -25,7 +25,7 @@ export async function createDeskRecords(fixture) {
     cost: await api.createCost({ ticketId }),
     timeEntry: await technician.api.createTimeEntry({ ticketId }),
     colleagueTimeEntry: await colleague.api.createTimeEntry({ ticketId }),
-    visit: await technician.api.createVisit({ customerId }),
+    visit: await technician.api.createVisit({ customerId, notes: 'Side entrance' }),
     otherVisit: await technician.api.createVisit({ customerId }),
     colleagueVisit: await createVisitOnSite(colleague, getPastInstant(60), { customerId }),
   };

@@ -7,6 +7,7 @@ import { updateDisplayName } from '@repositories/memberRepository';
 import * as tasks from '@repositories/taskRepository';
 import * as tickets from '@repositories/ticketRepository';
 import * as timeEntries from '@repositories/timeEntryRepository';
+import { correctVisitTimes } from '@repositories/visitCorrectionRepository';
 import * as progress from '@repositories/visitProgressRepository';
 import * as visits from '@repositories/visitRepository';
 import { writeOutboxImage } from '../testing/testImages';
@@ -179,7 +180,7 @@ export const WRITES = {
     delivered: { notes: TEXT },
   },
   'visits/update (times)': {
-    run: (workspace, { visit }) => visits.updateVisit(workspace, visit, { travelStartedAt: STEP_TIMES.finish }),
+    run: (workspace, { visit }) => correctVisitTimes(workspace, visit, { travelStartedAt: STEP_TIMES.finish }),
     delivered: { travelStartedAt: STEP_TIMES.finish },
     prepare: ['start-travel'],
   },
@@ -187,6 +188,11 @@ export const WRITES = {
   'visits/start-travel': {
     run: (workspace, { visit }) => progress.arriveAtVisit(workspace, visit.id, { occurredAt: STEP_TIMES.start }),
     delivered: { travelStartedAt: STEP_TIMES.start },
+  },
+  'visits/undo-travel': {
+    run: (workspace, { visit }) => progress.undoTravel(workspace, visit.id),
+    delivered: { status: 'scheduled', notes: 'Side entrance' },
+    prepare: ['start-travel'],
   },
   'visits/arrive': {
     run: (workspace, { visit }) => progress.arriveAtVisit(workspace, visit.id, { occurredAt: STEP_TIMES.arrival }),

@@ -1,3 +1,4 @@
+import { hasGpsMileage } from '@waydesk/domain';
 import { describeOperation } from './deliveryInvariants';
 import { isSameValue, listWrites } from './fieldWrites';
 
@@ -26,7 +27,7 @@ export function findConflictViolations({ runLog, serverRecords }) {
 
 function findLostValues(write, { operations, writes, conflicts, serverRecords }) {
   const { operation, resource, recordId, fields } = write;
-  if (fields.mileageSource === 'gps') return [];
+  if (write.isOptional || hasGpsMileage(fields)) return [];
   const record = serverRecords[resource].find(({ id }) => id === recordId);
   const otherWrites = writes.filter((other) => other !== write && other.recordId === recordId && other.isEdit);
   const deletions = operations.filter(

@@ -44,6 +44,7 @@ export function describeOperation({ id, kind, resource, recordId, payload }) {
 function isAlreadyOnServer(operation, runLog) {
   const { code, fromStatus, recordedAt } = runLog.getRefusal(operation) ?? {};
   if (operation.kind === 'delete') return code === 'record_not_found';
+  if (operation.kind === 'undo-travel') return fromStatus === 'scheduled' || code === 'record_not_found';
   if (operation.kind === 'cancel') return fromStatus === 'cancelled';
   return code === 'duplicate_id' || (isVisitStep(operation) && recordedAt === operation.payload.occurredAt);
 }

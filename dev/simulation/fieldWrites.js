@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { UNSTARTED_VISIT_FIELDS } from '@waydesk/domain';
 
 const DECIMAL_FIELDS = ['quantity', 'unitPrice', 'hourlyRate'];
 const EVENT_TIME_FIELDS = {
@@ -20,7 +21,7 @@ const EVENT_TIME_FIELDS = {
  * @property {boolean} [isEdit] a user chose these values, in place of others
  * @property {boolean} [isAction] it applies whatever the time
  * @property {boolean} [isOptional] the server may ignore it
- * @property {boolean} [replacesAnything] the user chose to reopen the ticket, whatever its status
+ * @property {boolean} [replacesAnything] the user chose to reopen the ticket or undo the start, whatever it holds
  */
 
 /** @returns {FieldWrite[]} */
@@ -42,7 +43,16 @@ export function listWrites(operation) {
   if (fields.visitId) delete fields.ticketId;
   if (kind === 'create') return [{ ...write, timeMs: -Infinity }];
 
-  const writes = [{ ...write, fields: { [EVENT_TIME_FIELDS[kind]]: occurredAt }, timeMs: -Infinity }];
+  if (kind === 'undo-travel') {
+    const { status, ...clearedFields } = UNSTARTED_VISIT_FIELDS;
+    // The visit can be started again, so the cleared values need not last.
+    return [
+      { ...write, fields: clearedFields, isEdit: true, isAction: true, isOptional: true, replacesAnything: true },
+    ];
+  }
+
+  const stepWrite = { ...write, fields: { [EVENT_TIME_FIELDS[kind]]: occurredAt }, timeMs: -Infinity };
+  const writes = [{ ...stepWrite, isAction: kind === 'start-travel' }];
   if (kind === 'arrive') writes.push({ ...write, isAction: true, isOptional: true });
   if (kind === 'complete') {
     const timeEntry = { resource: 'time-entries', recordId: payload.timeEntryId, fields: { visitId: recordId } };

@@ -1,3 +1,4 @@
+import { hasGpsMileage } from '@waydesk/domain';
 import { describeOperation } from './deliveryInvariants';
 import { isSameValue, listWrites } from './fieldWrites';
 
@@ -31,7 +32,7 @@ function findWriteViolations(write, { writes, operations, serverRecords }) {
       deletedIds.includes(recordId) || (isCustomerChild && deletedIds.includes(operation.references.customerId));
     return isDeleted ? [] : [`${describeOperation(operation)} has no record on the server`];
   }
-  if (write.isOptional || (fields.mileageSource === 'gps' && record.mileageSource === 'manual')) return [];
+  if (write.isOptional || (hasGpsMileage(fields) && record.mileageSource === 'manual')) return [];
 
   const recordWrites = writes.filter((other) => other.recordId === recordId);
   // The server drops a new ticket's assignee who has been removed.

@@ -1,8 +1,11 @@
+import { getCorrectableTimes } from '@calculations/visitTimes';
+import { correctVisitTimes } from '@repositories/visitCorrectionRepository';
 import * as progress from '@repositories/visitProgressRepository';
 import * as visits from '@repositories/visitRepository';
 import { canEditVisit, canTransitionVisit, isManager } from '@waydesk/domain';
 import { assertIsPossible, chooseRecord, chooseRecordToDelete } from '../recordChoice';
 
+const MINUTE_MS = 60_000;
 const HOUR_MS = 3_600_000;
 
 export async function createVisit(context) {
@@ -46,6 +49,27 @@ export async function deleteVisit(context) {
 
 export async function startTravel(context) {
   await progress.startTravel(context.workspace, (await chooseOwnVisit(context, ['scheduled'])).id);
+}
+
+/** It withdraws an unsent start, which the run log has to know first. */
+export async function undoTravel(context) {
+  const { workspace, runLog } = context;
+  const visit = await chooseOwnVisit(context, ['travelling']);
+  runLog.recordRelease(progress.listUnsentDriveOperations(workspace, visit.id), 'discarded');
+  await progress.undoTravel(workspace, visit.id);
+}
+
+/** Moves the visit's first time earlier, or its last one later. */
+export async function correctTimes(context) {
+  const { workspace, random } = context;
+  const visit = await chooseEditableVisit(context, ({ travelStartedAt }) => Boolean(travelStartedAt));
+  const times = Object.entries(getCorrectableTimes(visit));
+  const [[field, time], direction] = random.drawItem([
+    [times[0], -1],
+    [times.at(-1), 1],
+  ]);
+  const correctedMs = Date.parse(time) + direction * random.drawInteger(1, 30) * MINUTE_MS;
+  await correctVisitTimes(workspace, visit, { [field]: new Date(correctedMs).toISOString() });
 }
 
 export async function arriveAtVisit(context) {

@@ -19,8 +19,16 @@ const USER_ACTIONS_BY_WEIGHT = {
     visits.linkVisitTicket,
     visits.deleteVisit,
     visits.saveMileage,
+    visits.undoTravel,
   ],
-  5: [tickets.signOffTicket, tickets.changeTicketStatus, tickets.closeTicket, visits.createVisit, visits.cancelVisit],
+  5: [
+    tickets.signOffTicket,
+    tickets.changeTicketStatus,
+    tickets.closeTicket,
+    visits.createVisit,
+    visits.cancelVisit,
+    visits.correctTimes,
+  ],
   10: [
     tickets.editTicket,
     tickets.signOffTicketWithRefusedWork,
