@@ -2,6 +2,7 @@ import { faRotate } from '@fortawesome/free-solid-svg-icons/faRotate';
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '@components/atoms/ProgressBar';
 import { EmptyState } from '@components/molecules/EmptyState';
+import { PendingDownload } from '@components/organisms/PendingDownload';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
 
@@ -14,15 +15,17 @@ export function DownloadPendingState() {
 
   return (
     <ScrollBody>
-      <ProgressBar progress={firstSyncFraction} label={t('download.title')} />
-      <EmptyState
-        icon={faRotate}
-        title={t('download.title')}
-        message={t(isStalled ? 'download.stalled' : 'download.message')}
-        actionLabel={t('actions.retry')}
-        actionVariant="tonal"
-        onAction={isStalled ? syncNow : undefined}
-      />
+      <PendingDownload>
+        <ProgressBar progress={firstSyncFraction} label={t('download.title')} />
+        <EmptyState
+          icon={faRotate}
+          title={t('download.title')}
+          message={t(isStalled ? 'download.stalled' : 'download.message')}
+          actionLabel={t('actions.retry')}
+          actionVariant="tonal"
+          onAction={isStalled ? syncNow : undefined}
+        />
+      </PendingDownload>
     </ScrollBody>
   );
 }

@@ -32,7 +32,7 @@ const InkPath = memo(function InkPath({ pathData, color }) {
  */
 export function SignaturePad({ ref, height, caption, error, isDisabled, onPointCountChange }) {
   const { t } = useTranslation('signOff');
-  const { clock } = useServices();
+  const { clock, logger } = useServices();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const paperRef = useRef(null);
@@ -47,7 +47,7 @@ export function SignaturePad({ ref, height, caption, error, isDisabled, onPointC
   }, [pointCount]);
 
   useImperativeHandle(ref, () => ({
-    captureImage: () => captureSignatureImage({ view: paperRef.current, svg: svgRef.current, clock }),
+    captureImage: () => captureSignatureImage({ view: paperRef.current, svg: svgRef.current, clock, logger }),
   }));
 
   return (

@@ -12,10 +12,11 @@ class CaptureError extends Error {
  * export is the fallback.
  * @returns {Promise<string>} a PNG as base64
  */
-export async function captureSignatureImage({ view, svg, clock }) {
+export async function captureSignatureImage({ view, svg, clock, logger }) {
   try {
     return await captureRef(view, { format: 'png', result: 'base64' });
   } catch (viewShotError) {
+    logger.warn('capturing the signature view failed', viewShotError);
     const imageBase64 = await exportSvg(svg, clock);
     if (imageBase64) return imageBase64;
     throw new CaptureError('captureRef failed and Svg.toDataURL returned no image', { cause: viewShotError });

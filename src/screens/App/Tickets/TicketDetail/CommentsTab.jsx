@@ -7,6 +7,7 @@ import { SkeletonList } from '@components/molecules/SkeletonList';
 import { CommentCard } from '@components/organisms/comments/CommentCard';
 import { CommentDraftCard } from '@components/organisms/comments/CommentDraftCard';
 import { List } from '@components/organisms/List';
+import { PendingDownload } from '@components/organisms/PendingDownload';
 import { QueryState } from '@components/organisms/QueryState';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { useCurrentMember } from '@hooks/useMembers';
@@ -37,7 +38,11 @@ function CommentThread({ ticket, comments }) {
     setListKey(latestOwnCommentId);
   }
   if (comments.length === 0 && !isDownloaded) {
-    return <SkeletonList cardCount={2} />;
+    return (
+      <PendingDownload hasMargin>
+        <SkeletonList cardCount={2} />
+      </PendingDownload>
+    );
   }
   return (
     <>
