@@ -8,6 +8,7 @@ import {
   assertCanCancelVisit,
   assertCanCompleteVisit,
   assertCanStartTravel,
+  assertCanUndoTravel,
 } from './visitTransitions.js';
 
 const VISIT_ASSERTIONS = {
@@ -15,6 +16,7 @@ const VISIT_ASSERTIONS = {
   update: assertCanUpdateVisit,
   delete: assertCanDeleteVisit,
   'start-travel': assertCanStartTravel,
+  'undo-travel': assertCanUndoTravel,
   arrive: assertCanArrive,
   complete: assertCanCompleteVisit,
   cancel: assertCanCancelVisit,

@@ -8,6 +8,7 @@ import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SkeletonCard } from '@components/molecules/SkeletonCard';
+import { PendingDownload } from '@components/organisms/PendingDownload';
 import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
 import { useStyles } from '@hooks/useStyles';
 import { useIsDownloaded } from '@hooks/useSyncStatus';
@@ -21,14 +22,19 @@ export function EntrySection({ resource, query, title, totalText, addLabel, onAd
   const isDownloaded = useIsDownloaded([resource]);
   const entries = query.data ?? [];
   const hasEntries = entries.length > 0;
-  const isLoading = query.isPending || (!hasEntries && !isDownloaded);
+  const awaitsDownload = query.isSuccess && !hasEntries && !isDownloaded;
 
   return (
     <View style={styles.section}>
       <SectionHeader title={hasEntries ? `${title} · ${totalText}` : title} actionLabel={addLabel} onAction={onAdd} />
       {query.isError && <ErrorNotice error={query.error} onRetry={query.refetch} />}
-      {!query.isError && isLoading && <SkeletonCard />}
-      {!query.isError && !isLoading && <EntryRows entries={entries} {...rowsProps} />}
+      {query.isPending && <SkeletonCard />}
+      {awaitsDownload && (
+        <PendingDownload>
+          <SkeletonCard />
+        </PendingDownload>
+      )}
+      {query.isSuccess && !awaitsDownload && <EntryRows entries={entries} {...rowsProps} />}
       {hasEntries && !isDownloaded && (
         <Text variant="caption" color="onSurfaceSubtle">
           {t('incompleteTotal')}
