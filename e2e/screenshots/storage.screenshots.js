@@ -1,4 +1,6 @@
+import { getExactButton } from '../steps/controls.js';
 import { openSync } from '../steps/sync.js';
+import { openTicket } from '../steps/tickets.js';
 import { expect, test } from '../support/screenshotFixtures.js';
 
 /** Runs a write that fits only after images, signatures and comments have been evicted. */
@@ -23,6 +25,12 @@ test('full storage', { tag: '@main' }, async ({ phone, page, desk, capture, t })
   await capture('storage-full-visits');
 
   await expect(page.getByText(t('sync:storageFull.toast'))).toBeHidden({ timeout: 10_000 });
+  await openTicket(phone, 'Printer offline at reception');
+  await page.getByRole('tab', { name: t('tickets:detail.comments') }).click();
+  await expect(page.getByText(t('sync:storageFull.missing')).last()).toBeVisible();
+  await capture('storage-full-comments');
+
+  await getExactButton(page, t('actions.back')).click();
   await openSync(phone, t);
   await expect(page.getByText(t('sync:storageFull.message'))).toBeVisible();
   await capture('storage-full-sync');
