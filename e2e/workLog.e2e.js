@@ -72,3 +72,17 @@ test.describe('on a Spanish phone', () => {
     ]);
   });
 });
+
+test('an export without a connection asks first', async ({ phone, page, desk, t }) => {
+  await createWork(desk);
+  await phone.launchSignedIn(desk.technician);
+  await openCompleteWorkLog(phone, t);
+  await phone.goOffline();
+  await expect(page.getByText(/^Last synced: Today/)).toBeVisible();
+  await phone.expectAccessible();
+
+  await getButton(page, 'Export CSV').click();
+  await getButton(page, 'Export anyway').click();
+
+  await expect.poll(() => phone.devTools.getSharedDocuments()).toHaveLength(1);
+});
