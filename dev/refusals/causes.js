@@ -45,6 +45,7 @@ export const CAUSES = {
   'visit cancelled': ({ office, visit }) => office.api.runVisitAction(visit.id, 'cancel'),
   // A minute ahead, so that it cannot share a millisecond with the phone's write.
   'visit started on another phone': (context) => takeSteps(context, ['start-travel'], -1),
+  'start undone on another phone': (context) => takeSteps(context, ['undo-travel'], 20),
   'visit reached on another phone': (context) => takeSteps(context, ['arrive'], 20),
   'visit completed by the office': ({ office, visit }) => office.api.runVisitAction(visit.id, 'complete'),
   'visit done on another phone': (context) => takeSteps(context, ['start-travel', 'arrive', 'complete'], 20),

@@ -92,6 +92,14 @@ const ROWS = [
   [['visits/cancel'], 'visit started on another phone', 'invalid_time_order', ['cancelAnyway']],
   [['visits/cancel'], 'visit done on another phone', 'invalid_visit_transition', []],
 
+  [['visits/update (times)'], 'start undone on another phone', 'visit_locked', []],
+  [['visits/undo-travel'], 'expired key', 'invalid_visit_transition', DELIVERED],
+  [['visits/undo-travel'], 'backup without the steps', 'invalid_visit_transition', DELIVERED],
+  [['visits/undo-travel'], 'visit reached on another phone', 'invalid_visit_transition', []],
+  [['visits/undo-travel'], 'visit cancelled', 'invalid_visit_transition', []],
+  [['visits/undo-travel'], 'backup of a later start', 'invalid_time_order', []],
+  [['visits/undo-travel'], 'backup of a reassigned visit', 'not_visit_technician', []],
+
   [STEPS, 'visit cancelled', 'invalid_visit_transition', ['saveAsNewVisit']],
   [STEPS, 'backup without the record', 'record_not_found', ['saveAsNewVisit']],
   [['visits/start-travel'], 'visit deleted', 'record_not_found', ['saveAsNewVisit']],

@@ -2,6 +2,8 @@ import { startOfMinute, subMinutes } from 'date-fns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
+import { getEntryInterval } from '@calculations/timeIntervals';
+import { getVisitEndTime } from '@calculations/visitTimes';
 import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SwitchRow } from '@components/molecules/SwitchRow';
@@ -11,8 +13,10 @@ import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges
 import { DateTimeField } from '@components/organisms/forms/DateTimeField';
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
+import { TimeOverlapNotice } from '@components/organisms/TimeOverlapNotice';
 import { useServices } from '@context/ServicesContext';
-import { createDurationSchema } from '@formatters/durationInput';
+import { useWorkspace } from '@context/WorkspaceContext';
+import { createDurationSchema, parseDuration } from '@formatters/durationInput';
 import { createTextSchema } from '@formatters/inputSchemas';
 import { showToast } from '@hooks/toast';
 import { useFormatters } from '@hooks/useFormatters';
@@ -26,24 +30,25 @@ import { DurationField } from './DurationField';
 
 const EDITED_FIELDS = ['minutes', 'start', 'note', 'billable'];
 
-/** Adds time to a visit or ticket, or edits `timeEntry`. It is open while it is mounted. */
-export function TimeEntrySheet({ ticketId, visitId, timeEntry, suggestedMinutes, onDismiss }) {
+/** Adds time to a visit or ticket, starting from the `start` and `minutes` of `suggestion`, or edits `timeEntry`. */
+export function TimeEntrySheet({ ticketId, visitId, timeEntry, suggestion, onDismiss }) {
   const visitQuery = useRecord('visits', visitId);
   if (visitQuery.isPending) return null;
   return (
     <TimeEntryForm
       parent={{ ticketId, visitId }}
-      finishedAt={visitQuery.data?.completedAt ?? visitQuery.data?.cancelledAt}
-      suggestedMinutes={suggestedMinutes}
+      finishedAt={visitQuery.data && getVisitEndTime(visitQuery.data)}
+      suggestion={suggestion}
       timeEntry={timeEntry}
       onDismiss={onDismiss}
     />
   );
 }
 
-function TimeEntryForm({ parent, finishedAt, timeEntry, suggestedMinutes = 0, onDismiss }) {
+function TimeEntryForm({ parent, finishedAt, timeEntry, suggestion, onDismiss }) {
   const { t } = useTranslation('entries');
   const { clock } = useServices();
+  const initialTime = timeEntry ?? suggestion;
   const { formatDayAndTime, formatDuration } = useFormatters();
   const createTimeEntry = useCreateTimeEntry();
   const updateTimeEntry = useUpdateTimeEntry();
@@ -52,11 +57,11 @@ function TimeEntryForm({ parent, finishedAt, timeEntry, suggestedMinutes = 0, on
   const { data: activeVisit } = useActiveVisit();
   const startSchema = useTimeEntryStartSchema(timeEntry?.isRefused ? undefined : timeEntry?.start);
   const [defaultEnd] = useState(() => startOfMinute(finishedAt ?? clock.now()));
-  const [isStartChosen, setIsStartChosen] = useState(Boolean(timeEntry));
+  const [isStartChosen, setIsStartChosen] = useState(Boolean(initialTime));
 
   const initialValues = {
-    minutes: timeEntry || suggestedMinutes ? formatDuration(timeEntry?.minutes ?? suggestedMinutes) : '',
-    start: timeEntry?.start ?? subMinutes(defaultEnd, suggestedMinutes).toISOString(),
+    minutes: initialTime ? formatDuration(initialTime.minutes) : '',
+    start: initialTime?.start ?? defaultEnd.toISOString(),
     billable: timeEntry?.billable ?? true,
     note: timeEntry?.note ?? '',
   };
@@ -105,6 +110,7 @@ function TimeEntryForm({ parent, finishedAt, timeEntry, suggestedMinutes = 0, on
             onMinutesChange={(minutes) => moveDefaultStart(form, minutes)}
           />
           <DateTimeField name="start" label={t('time.start')} onValueChange={() => setIsStartChosen(true)} />
+          <EntryOverlapNotice timeEntry={timeEntry} values={form.values} />
           <TextField name="note" label={t('fields.optional', { label: t('time.note') })} lineCount={2} />
           <RowGroup>
             <SwitchRow
@@ -125,6 +131,14 @@ function TimeEntryForm({ parent, finishedAt, timeEntry, suggestedMinutes = 0, on
       )}
     </FormSheet>
   );
+}
+
+function EntryOverlapNotice({ timeEntry, values }) {
+  const { userId } = useWorkspace();
+  const { minutes } = parseDuration(values.minutes);
+  if (!minutes) return null;
+  const interval = getEntryInterval({ start: values.start, minutes });
+  return <TimeOverlapNotice userId={timeEntry?.userId ?? userId} interval={interval} excludedEntryId={timeEntry?.id} />;
 }
 
 function isTimerRunning(activeVisit, { ticketId, visitId }) {

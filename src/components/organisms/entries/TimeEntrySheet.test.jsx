@@ -32,6 +32,32 @@ describe('TimeEntrySheet', () => {
     ]);
   });
 
+  it('names an entry that the new time overlaps', async () => {
+    const visit = buildVisit();
+    const timeEntry = buildTimeEntry({ visitId: visit.id, start: '2027-01-12T08:13:00.000Z', minutes: 41 });
+    const records = { visits: [visit], 'time-entries': [timeEntry] };
+    const app = await renderApp({ route: 'VisitDetail', params: { visitId: visit.id }, records });
+    await app.user.press(await screen.findByRole('button', { name: 'Add time' }));
+
+    await app.user.paste(await screen.findByLabelText('Duration'), '40');
+
+    expect(await screen.findByText(/^34 min at Harbor Dental/)).toBeOnTheScreen();
+  });
+
+  it("logs a cancelled visit's unlogged time from its own start", async () => {
+    const times = { travelStartedAt: '2027-01-12T07:00:00.000Z', arrivedAt: '2027-01-12T07:15:00.000Z' };
+    const visit = buildVisit({ status: 'cancelled', ...times });
+    const timeEntry = buildTimeEntry({ visitId: visit.id, start: '2027-01-12T08:30:00.000Z', minutes: 15 });
+    const records = { visits: [visit], 'time-entries': [timeEntry] };
+    const app = await renderApp({ route: 'VisitDetail', params: { visitId: visit.id }, records });
+
+    await app.user.press(await screen.findByRole('button', { name: 'Log this time' }));
+    await app.user.press(await screen.findByRole('button', { name: 'Save time' }));
+    await app.waitUntilIdle();
+
+    expect(app.backend.listRecords('time-entries')[1]).toMatchObject({ start: times.arrivedAt, minutes: 75 });
+  });
+
   it("ends a completed visit's new entry at completedAt", async () => {
     const app = await openAddTime(buildVisit({ status: 'completed', completedAt: '2027-01-12T08:45:00.000Z' }));
 
