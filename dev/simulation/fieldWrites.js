@@ -21,7 +21,7 @@ const EVENT_TIME_FIELDS = {
  * @property {boolean} [isEdit] a user chose these values, in place of others
  * @property {boolean} [isAction] it applies whatever the time
  * @property {boolean} [isOptional] the server may ignore it
- * @property {boolean} [replacesAnything] the user chose to reopen the ticket or undo the start, whatever it holds
+ * @property {boolean} [replacesAnything] the user chose to undo the start, whatever its time and mileage
  */
 
 /** @returns {FieldWrite[]} */
@@ -34,10 +34,7 @@ export function listWrites(operation) {
   if (resource === 'saved-filters') return [write];
   if (resource === 'signatures') {
     const resolution = { resource: 'tickets', recordId: payload.ticketId, fields: { status: 'resolved' } };
-    return [
-      write,
-      { ...write, ...resolution, baseValues: baseRecord, isEdit: true, isAction: true, replacesAnything: reopen },
-    ];
+    return [write, { ...write, ...resolution, baseValues: baseRecord, isEdit: true, isAction: true }];
   }
   // The server takes the ticket of a visit's entry from the visit.
   if (fields.visitId) delete fields.ticketId;

@@ -71,7 +71,7 @@ function signOffTicket(write) {
     signature,
   ]);
   const changes = { status: 'resolved', signatureId: latestSignature.id };
-  const { fieldEdits, losses } = mergeSignOff(row, { userId: member.userId, updatedAt, reopen, baseValues });
+  const { fieldEdits, losses } = mergeSignOff(row, { userId: member.userId, updatedAt, baseValues });
 
   write.saveRelatedRecord('tickets', { ...row.record, ...changes, updatedAt }, fieldEdits);
   settleConflicts(write, body.ticketId, { resource: 'tickets', changes, baseValues });

@@ -10,6 +10,7 @@ import { IconButton } from '@components/atoms/IconButton';
 import { CompleteVisitSheet } from '@components/organisms/CompleteVisitSheet';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
+import { OutdatedSignatureNotice } from '@components/organisms/signOff/OutdatedSignatureNotice';
 import { Conflicts } from '@components/organisms/sync/Conflicts';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
@@ -96,6 +97,7 @@ export function VisitDetail({ visit }) {
         <UnloggedTimeNotice visit={visit} />
         <VisitTimeline visit={visit} canEdit={canEdit} />
         <VisitInfoRows visit={visit} customer={customer} canEdit={canEdit} />
+        <OutdatedSignatureNotice ticketId={visit.ticketId} />
         <VisitEntries visitId={visit.id} />
       </ScrollBody>
       {openSheet === 'arrive' && <ArriveSheet visit={visit} onDismiss={closeSheet} />}
