@@ -24,18 +24,19 @@ export function reconcileActiveVisit(workspace) {
     if (!records.isComplete('visits') || records.getCacheVersion() !== cacheVersion) return;
 
     const operations = copy ? buildMissingOperations(workspace, copy, visit) : [];
-    // Queueing them changes the visit, which causes another run.
-    if (operations.length > 0) await enqueueOperations(workspace, operations);
-    else await updateCopy(storage, copy, activeVisit, cacheVersion);
+    if (operations.length > 0) {
+      // This changes the visit, so another run follows and stores the copy.
+      await enqueueOperations(workspace, operations);
+      return;
+    }
+    const nextCopy = buildNextCopy(workspace, copy, activeVisit);
+    if (nextCopy !== copy) await (nextCopy ? storage.writeCopy(nextCopy) : storage.deleteCopy());
   });
 }
 
-function buildMissingOperations(workspace, { visit: shownVisit, cacheVersion }, visit) {
-  const hasUnsentAction = workspace.queue
-    .listOperations()
-    .some((operation) => isVisitAction(operation) && operation.recordId === shownVisit.id);
-  // If that action is refused, its card delivers the steps before it too.
-  if (hasUnsentAction) return [];
+function buildMissingOperations(workspace, { visit: shownVisit, cacheVersion, isUndone }, visit) {
+  // If an unsent action is refused, its card delivers the steps before it too.
+  if (isUndone || listUnsentActions(workspace, shownVisit.id).length > 0) return [];
 
   const isBackupRestored = cacheVersion !== workspace.records.getCacheVersion();
   const lacksStep = !visit?.[TIME_FIELD_BY_STATUS[shownVisit.status]];
@@ -59,13 +60,22 @@ function buildTimerStop(workspace, shownVisit, visit) {
   return [buildUpdateOperation(workspace, 'visits', visit, { stoppedAt })];
 }
 
-async function updateCopy(storage, copy, activeVisit, cacheVersion) {
+/** @returns {import('@services/storage/activeVisitStorage').ActiveVisitCopy|null} `copy` itself if it is current */
+function buildNextCopy(workspace, copy, activeVisit) {
   if (!activeVisit) {
-    if (copy) await storage.deleteCopy();
-    return;
+    const isUndone = copy && listUnsentActions(workspace, copy.visit.id).some(({ kind }) => kind === 'undo-travel');
+    // An undo that counts as delivered leaves the visit travelling in the cache until the next download.
+    return isUndone ? { ...copy, isUndone } : null;
   }
   // The copy stays after sign-out, and notes can hold access codes.
   const { notes, syncState, ...visit } = activeVisit;
+  const cacheVersion = workspace.records.getCacheVersion();
   const isCurrent = copy?.cacheVersion === cacheVersion && !hasChangedFields(copy.visit, visit);
-  if (!isCurrent) await storage.writeCopy({ visit, cacheVersion });
+  return isCurrent ? copy : { visit, cacheVersion };
+}
+
+function listUnsentActions(workspace, visitId) {
+  return workspace.queue
+    .listOperations()
+    .filter((operation) => isVisitAction(operation) && operation.recordId === visitId);
 }
