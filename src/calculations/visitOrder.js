@@ -1,5 +1,6 @@
 import { isSameDay } from 'date-fns';
 import { compareStrings } from './compareStrings';
+import { getVisitEndTime } from './visitTimes';
 
 export function isVisitFinished(visit) {
   return visit.status === 'completed' || visit.status === 'cancelled';
@@ -19,12 +20,7 @@ export function getListedTimes(visit) {
   if (isSameDay(start, visit.plannedStart)) {
     return { start: visit.plannedStart, end: visit.plannedEnd, isOffPlan: false };
   }
-  return { start, end: getFinishTime(visit), isOffPlan: true };
-}
-
-/** Returns when the visit's drive or work ended, or null while it is unfinished. */
-export function getFinishTime({ completedAt, stoppedAt, cancelledAt }) {
-  return completedAt ?? stoppedAt ?? cancelledAt;
+  return { start, end: getVisitEndTime(visit), isOffPlan: true };
 }
 
 /** Earliest planned start first. The id breaks a tie, so that rows keep their order between reads. */

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { compareStrings } from './compareStrings';
 import { getLocalDay } from './dayRange';
-import { getFinishTime } from './visitOrder';
+import { getVisitEndTime } from './visitTimes';
 
 /**
  * A time entry, cost or trip, in the one shape that insights, the work log and its export share.
@@ -20,6 +20,7 @@ import { getFinishTime } from './visitOrder';
  * @property {boolean} [billable] time only
  * @property {string} [total] costs only
  * @property {number} [distanceKm] trips only
+ * @property {boolean} [isUnconfirmed] trips only: GPS missed part of the drive, and nobody has checked the distance
  *
  * @typedef {{ ticketsById: Map<string, object>, visitsById: Map<string, object> }} ParentIndex
  * @typedef {{ visit: object, kind: 'trip'|'returnTrip', occurredAt: string, distanceKm: number }} Trip
@@ -44,7 +45,7 @@ export function buildCostItem(cost, parents) {
 export function listTrips(visit) {
   const { plannedStart, travelStartedAt } = visit;
   const departedAt = travelStartedAt ?? plannedStart;
-  const returnedAt = (travelStartedAt && getFinishTime(visit)) ?? departedAt;
+  const returnedAt = (travelStartedAt && getVisitEndTime(visit)) ?? departedAt;
   const trips = [
     { visit, kind: 'trip', occurredAt: departedAt, distanceKm: visit.mileageKm },
     { visit, kind: 'returnTrip', occurredAt: returnedAt, distanceKm: visit.returnMileageKm },
@@ -59,7 +60,8 @@ export function listTrips(visit) {
 export function buildTripItem({ visit, ...trip }, parents) {
   const { id, technicianId, address, syncState } = visit;
   const entry = { id: `${id}:${trip.kind}`, userId: technicianId, visitId: id, syncState };
-  return { ...resolveEntry(entry, parents), ...trip, text: address };
+  const isUnconfirmed = trip.kind === 'trip' && visit.mileageSource === 'gps_incomplete';
+  return { ...resolveEntry(entry, parents), ...trip, text: address, isUnconfirmed };
 }
 
 // An entry takes its visit's current ticket, so that it follows a link that is still unsent.

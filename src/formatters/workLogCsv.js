@@ -62,13 +62,14 @@ function buildRow(item, { membersById, customersById, contracts }, { t, decimalS
   }
 
   const day = getLocalDay(item.occurredAt);
+  const text = formatWorkItemText(item, t);
   const contract = item.billable && findCustomerContract(contracts, item.customerId, day);
   return {
     date: day,
     member: membersById.get(item.userId)?.displayName,
     customer: customersById.get(item.customerId)?.name,
     ticket: item.ticket && (item.ticket.number ?? t('syncState.pending')),
-    description: formatWorkItemText(item, t),
+    description: item.isUnconfirmed ? `${text} (${t('workLog:item.unconfirmed')})` : text,
     billable: item.kind === 'time' ? t(item.billable ? 'workLog:csv.yes' : 'workLog:csv.no') : null,
     minutes: item.minutes,
     rate: contract ? formatDecimal(contract.hourlyRate, 2) : null,

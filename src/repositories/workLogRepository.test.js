@@ -144,6 +144,19 @@ describe('exportWorkLog', () => {
     expect(await exportRows(phone, { currency: 'CLP' })).toMatchObject([{ 'Amount (CLP)': '4998' }]);
   });
 
+  it('marks a distance that GPS measured only in part', async () => {
+    const visit = buildVisit({
+      status: 'completed',
+      address: 'Alzaibar 1320',
+      mileageKm: 4,
+      mileageSource: 'gps_incomplete',
+    });
+
+    expect(await exportRows(await openPhone({ visits: [visit] }))).toMatchObject([
+      { Description: 'Trip to site: Alzaibar 1320 (GPS incomplete)' },
+    ]);
+  });
+
   it('gives no rate to time that is not billable', async () => {
     const phone = await openPhone({
       contracts: [buildContract()],

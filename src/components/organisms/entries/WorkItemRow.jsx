@@ -61,9 +61,10 @@ export function WorkItemRow({ item, customerName, memberName }) {
         <Text variant="secondary" color="onSurfaceSubtle" numberOfLines={2}>
           {details.filter(Boolean).join(' · ')}
         </Text>
-        {Boolean(isNotBillable || item.syncState) && (
+        {Boolean(isNotBillable || item.isUnconfirmed || item.syncState) && (
           <View style={styles.chips}>
             {isNotBillable && <Chip label={t('totals.notBillable')} />}
+            {item.isUnconfirmed && <Chip label={t('item.unconfirmed')} tone="amber" />}
             <SyncChip syncState={item.syncState} />
           </View>
         )}

@@ -4,6 +4,7 @@ import {
   buildMember,
   buildTicket,
   buildTimeEntry,
+  buildVisit,
   MANAGER,
 } from '../../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../../dev/testing/renderApp';
@@ -113,6 +114,13 @@ it('totals the lines that it shows in a currency without decimals', async () => 
 
   expect(await screen.findByLabelText(/^Costs: CLP\s9,996$/)).toBeOnTheScreen();
   expect(screen.getAllByText('CLP 4,998')).toHaveLength(2);
+});
+
+it('marks a trip that GPS measured only in part', async () => {
+  const visit = buildVisit({ status: 'completed', mileageKm: 4, mileageSource: 'gps_incomplete' });
+  await renderWorkLog({ records: { visits: [visit] } });
+
+  expect(await findButton(/^Trip to site/)).toHaveTextContent(/GPS incomplete/);
 });
 
 it('leads to a stored entry that starts in the future', async () => {
