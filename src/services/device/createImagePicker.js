@@ -1,9 +1,28 @@
+import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { normalizePhoto } from './normalizePhoto';
 
 /** @returns {import('./interfaces').ImagePicker} */
-export function createImagePicker() {
+export function createImagePicker({ logger }) {
   let openPickerCount = 0;
+
+  // An asset is the picker's full-size copy in the cache directory, with the photo's GPS tags.
+  function deleteAsset({ uri }) {
+    try {
+      new File(uri).delete();
+    } catch (error) {
+      logger.warn("deleting the picker's copy of a photo failed", error);
+    }
+  }
+
+  async function convertAssets(assets, limit = assets.length) {
+    try {
+      // Older Android pickers ignore selectionLimit.
+      return await normalizeAssets(assets.slice(0, limit));
+    } finally {
+      assets.forEach(deleteAsset);
+    }
+  }
 
   async function pickWithLauncher(launchPicker, limit) {
     // When Android destroys the activity under a picker, that launch never settles and every later one cancels at once.
@@ -13,8 +32,7 @@ export function createImagePicker() {
       openPickerCount -= 1;
     });
     if (canceled) return { status: isBlocked ? 'unavailable' : 'cancelled', uris: [] };
-    // Older Android pickers ignore selectionLimit.
-    return { status: 'picked', uris: await normalizeAssets(assets.slice(0, limit)) };
+    return { status: 'picked', uris: await convertAssets(assets, limit) };
   }
 
   async function takePhoto() {
@@ -30,6 +48,11 @@ export function createImagePicker() {
     return pickWithLauncher(() => ImagePicker.launchImageLibraryAsync(options), limit);
   }
 
+  async function getPendingPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return convertAssets(result?.assets ?? []);
+  }
+
   return { getCameraPermission, takePhoto, choosePhotos, getPendingPhotos };
 }
 
@@ -38,11 +61,6 @@ async function getCameraPermission() {
   if (granted) return 'granted';
   // Android reports an expired "Only this time" grant as denied, although it will prompt again.
   return canAskAgain ? 'undetermined' : 'denied';
-}
-
-async function getPendingPhotos() {
-  const result = await ImagePicker.getPendingResultAsync();
-  return normalizeAssets(result?.assets ?? []);
 }
 
 async function normalizeAssets(assets) {

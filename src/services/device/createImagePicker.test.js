@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { createImagePicker } from './createImagePicker';
 
@@ -22,7 +23,7 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
     manipulate(uri) {
-      let { width, height } = mockDecodedSizes[uri];
+      let { width, height } = mockDecodedSizes[uri.split('/').pop()];
       return {
         resize(size) {
           const scale = size.width ? size.width / width : size.height / height;
@@ -40,7 +41,8 @@ jest.mock('expo-image-manipulator', () => ({
   },
 }));
 
-const imagePicker = createImagePicker();
+const logger = { warn: jest.fn() };
+const imagePicker = createImagePicker({ logger });
 
 function selectInGallery(...assets) {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
@@ -72,6 +74,31 @@ it('truncates a selection that exceeds the limit', async () => {
   expect((await imagePicker.choosePhotos(2)).uris).toEqual(['encoded-800x600.jpeg', 'encoded-2048x1536.jpeg']);
 });
 
+describe("the picker's full-size copies", () => {
+  function selectCachedFiles(...names) {
+    const files = names.map((name) => new File(Paths.cache, name));
+    files.forEach((file) => file.write('image'));
+    selectInGallery(...files.map(({ uri }) => ({ uri })));
+    return files;
+  }
+
+  it('are deleted, also beyond the limit', async () => {
+    const files = selectCachedFiles('small.jpg', 'landscape.jpg');
+
+    await imagePicker.choosePhotos(1);
+
+    expect(files.map(({ exists }) => exists)).toEqual([false, false]);
+  });
+
+  it('are deleted when one cannot be decoded', async () => {
+    const [file] = selectCachedFiles('damaged.jpg');
+
+    await expect(imagePicker.choosePhotos(1)).rejects.toThrow();
+
+    expect(file.exists).toBe(false);
+  });
+});
+
 it('does not open the gallery when the limit is 0', async () => {
   expect(await imagePicker.choosePhotos(0)).toEqual({ status: 'cancelled', uris: [] });
   expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
@@ -84,7 +111,7 @@ it('reports a cancelled picker', async () => {
 });
 
 it('reports a cancellation as unavailable while an earlier picker has never returned', async () => {
-  const blockedPicker = createImagePicker();
+  const blockedPicker = createImagePicker({ logger });
   ImagePicker.launchImageLibraryAsync.mockReturnValueOnce(new Promise(() => {}));
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
   blockedPicker.choosePhotos(5);
