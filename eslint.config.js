@@ -97,7 +97,12 @@ const MISSING_IN_HERMES = [
 
 const TRANSLATION_MESSAGE = 'Text that users see comes from i18n.';
 const TEXT_PROPS = '/^(accessibilityHint|accessibilityLabel|aria-label|label|message|placeholder|title)$/';
+const LOGGER_CALL = "CallExpression:matches([callee.object.name='logger'], [callee.object.property.name='logger'])";
 const RESTRICTED_APP_SYNTAX = [
+  {
+    selector: `${LOGGER_CALL}[arguments.length>0]:not([arguments.0.type=/^(Literal|ConditionalExpression)$/])`,
+    message: "A log message is a constant, so that it cannot hold a token or a customer's text.",
+  },
   { selector: 'JSXText[value=/[A-Za-z]/]', message: TRANSLATION_MESSAGE },
   { selector: 'JSXElement > JSXExpressionContainer > Literal[value=/[A-Za-z]/]', message: TRANSLATION_MESSAGE },
   { selector: `JSXAttribute[name.name=${TEXT_PROPS}] > Literal[value=/[A-Za-z]/]`, message: TRANSLATION_MESSAGE },
