@@ -224,3 +224,44 @@ test('"Reopen and send" delivers a sign-off that was queued while the ticket was
   await expect(page.getByRole('button', { name: 'Status: Resolved' })).toBeVisible();
   await expect(getSignatureImage(page, SIGNER_NAME)).toBeVisible();
 });
+
+test('the pad refuses 20 taps on one spot, and accepts a large X of 18 points', async ({ phone, page, desk }) => {
+  await createSignableTicket(desk);
+  await openSigning(phone, desk.technician);
+  await page.getByRole('textbox', { name: 'Signer name' }).fill(SIGNER_NAME);
+  const steps = Array.from({ length: 9 }, (_, index) => index / 8);
+
+  await dragFinger(getSignaturePad(page), Array(20).fill([[0.5, 0.4]]));
+  await page.getByRole('button', { name: 'Accept' }).click();
+  await expect(page.getByText('Signature required')).toBeVisible();
+
+  await dragFinger(getSignaturePad(page), [
+    steps.map((step) => [0.3 + 0.4 * step, 0.1 + 0.6 * step]),
+    steps.map((step) => [0.7 - 0.4 * step, 0.1 + 0.6 * step]),
+  ]);
+  await acceptSignature(page);
+  await expect(getSignatureImage(page, SIGNER_NAME)).toBeVisible();
+});
+
+test('a price that changed after signing is signed for again while offline', async ({ phone, page, desk }) => {
+  const { api } = desk.manager;
+  const ticket = await createSignableTicket(desk);
+  const cost = await api.createCost({ ticketId: ticket.id, quantity: '1', unitPrice: '10' });
+  await openReview(phone, desk.technician);
+  await takeSignOff(page, 'Ana Silva');
+  await expect.poll(() => api.listRecords('signatures')).toHaveLength(1);
+  await api.updateRecord('costs', cost.id, { unitPrice: '25' });
+  await expect(page.getByText('Changed since it was signed')).toBeVisible();
+  await phone.expectAccessible();
+
+  await phone.goOffline();
+  await page.getByRole('button', { name: 'Sign again' }).click();
+  await takeSignOff(page, SIGNER_NAME);
+  await expect(page.getByText('Changed since it was signed')).toBeHidden();
+  expect(await shareReport(phone)).toContain('$25.00');
+  await phone.goOnline();
+
+  await expect
+    .poll(() => api.listRecords('signatures'))
+    .toMatchObject([{ workSummary: { costTotal: '10.00' } }, { workSummary: { costTotal: '25.00' } }]);
+});

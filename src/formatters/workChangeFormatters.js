@@ -9,12 +9,16 @@ import { hasSameStart } from '@calculations/workChanges';
 export function createWorkChangeFormatters({ t, formatters }) {
   const { formatAmount, formatByline, formatCostCalculation, formatDateTime, formatDuration } = formatters;
 
+  function formatDetail(detail, signedDetail) {
+    return signedDetail ? `${detail} · ${t('changes.was', { value: signedDetail })}` : detail;
+  }
+
   function formatTimeChange({ signed, current }) {
     const { memberName, start } = current ?? signed;
     const isMoved = signed && current && !hasSameStart(signed, current);
     return {
-      label: formatByline(memberName, start),
-      detail: isMoved ? t('changes.was', { value: formatDateTime(signed.start) }) : undefined,
+      label: t('summary.time'),
+      detail: formatDetail(formatByline(memberName, start), isMoved && formatDateTime(signed.start)),
       signedText: signed && formatDuration(signed.minutes),
       currentText: current && formatDuration(current.minutes),
     };
@@ -22,10 +26,9 @@ export function createWorkChangeFormatters({ t, formatters }) {
 
   function formatCostChange({ signed, current }) {
     const cost = current ?? signed;
-    const signedCalculation = signed && current && t('changes.was', { value: formatCostCalculation(signed) });
     return {
       label: cost.description,
-      detail: [formatCostCalculation(cost), signedCalculation].filter(Boolean).join(' · '),
+      detail: formatDetail(formatCostCalculation(cost), signed && current && formatCostCalculation(signed)),
       signedText: signed && formatAmount(signed.total),
       currentText: current && formatAmount(current.total),
     };

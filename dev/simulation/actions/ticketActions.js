@@ -65,7 +65,8 @@ export async function saveFilter(context) {
 }
 
 export async function signOffTicket(context) {
-  await takeSignature(context, await chooseRecord(context, 'tickets', isTicketOpen));
+  const canBeSigned = (ticket) => isTicketOpen(ticket) || Boolean(ticket.signatureId);
+  await takeSignature(context, await chooseRecord(context, 'tickets', canBeSigned));
 }
 
 export async function signOffTicketWithRefusedWork(context) {

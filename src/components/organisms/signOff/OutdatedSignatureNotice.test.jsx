@@ -56,7 +56,9 @@ describe('the difference', () => {
   it('shows an edited time entry and its total', async () => {
     await renderSignedTicket({ 'time-entries': [{ ...TIME_ENTRY, minutes: 90 }] });
 
-    expect(await screen.findByLabelText(/^Sam Okoro .* Signed: 30 min\. Now: 1 h 30 min$/)).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/^Time worked\. Signed: 30 min\. Now: 1 h 30 min\. Sam Okoro/),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Total time. Signed: 30 min. Now: 1 h 30 min')).toBeOnTheScreen();
   });
 

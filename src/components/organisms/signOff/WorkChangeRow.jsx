@@ -13,29 +13,29 @@ export function WorkChangeRow({ line, isTotal = false }) {
   const spokenFigures = t(`changes.spoken.${kind}`, { signed: signedText, current: currentText });
 
   return (
-    <View accessible aria-label={[label, spokenFigures, detail].filter(Boolean).join('. ')} style={styles.row}>
-      <View style={styles.texts}>
-        <Text variant="secondary" weight={isTotal ? 'semibold' : 'medium'} numberOfLines={3}>
+    <View accessible aria-label={[label, spokenFigures, detail].filter(Boolean).join('. ')}>
+      <View style={styles.row}>
+        <Text variant="secondary" weight={isTotal ? 'semibold' : 'medium'} numberOfLines={3} style={styles.label}>
           {label}
         </Text>
-        {caption !== '' && (
-          <Text variant="caption" color="onSurfaceSubtle">
-            {caption}
-          </Text>
-        )}
+        <View style={styles.figures}>
+          {Boolean(signedText) && signedText !== currentText && (
+            <Text variant="secondary" color="onSurfaceSubtle" isTabular style={styles.signedFigure}>
+              {signedText}
+            </Text>
+          )}
+          {Boolean(currentText) && (
+            <Text variant="secondary" weight="semibold" isTabular>
+              {currentText}
+            </Text>
+          )}
+        </View>
       </View>
-      <View style={styles.figures}>
-        {Boolean(signedText) && signedText !== currentText && (
-          <Text variant="secondary" color="onSurfaceSubtle" isTabular style={styles.signedFigure}>
-            {signedText}
-          </Text>
-        )}
-        {Boolean(currentText) && (
-          <Text variant="secondary" weight="semibold" isTabular>
-            {currentText}
-          </Text>
-        )}
-      </View>
+      {caption !== '' && (
+        <Text variant="caption" color="onSurfaceSubtle">
+          {caption}
+        </Text>
+      )}
     </View>
   );
 }
@@ -48,13 +48,13 @@ function getChangeKind({ signedText, currentText }) {
 function createStyles({ spacing }) {
   return {
     row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-    texts: { flex: 1 },
+    label: { flex: 1 },
     figures: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'flex-end',
       columnGap: spacing.sm,
-      maxWidth: '50%',
+      maxWidth: '60%',
     },
     signedFigure: { textDecorationLine: 'line-through' },
   };
