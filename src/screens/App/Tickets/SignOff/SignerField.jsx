@@ -1,7 +1,7 @@
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
-import { normalizeSearchText } from '@calculations/searchText';
+import { createSearchEntry, createSearchQuery, matchesSearch } from '@calculations/search';
 import { FilterChip } from '@components/molecules/FilterChip';
 import { TextField } from '@components/molecules/TextField';
 import { useContacts } from '@hooks/useContacts';
@@ -14,8 +14,8 @@ export function SignerField({ customerId }) {
   const styles = useStyles(createStyles);
   const { value, setValue } = useFormField('signerName');
   const { data: contacts = [] } = useContacts(customerId);
-  const searchText = normalizeSearchText(value);
-  const suggestions = contacts.filter(({ name }) => name !== value && normalizeSearchText(name).includes(searchText));
+  const query = createSearchQuery(value);
+  const suggestions = contacts.filter(({ name }) => name !== value && matchesSearch(createSearchEntry([name]), query));
 
   function chooseName(name) {
     setValue(name);
