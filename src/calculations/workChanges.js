@@ -11,9 +11,9 @@ import { parseISO } from 'date-fns';
  * @returns {WorkChange[]}
  */
 export function listWorkChanges(signedSummary, currentSummary) {
-  function compareLines(kind, field, isEqual, ...editTests) {
+  function compareLines(kind, field, isEqual, ...editPredicates) {
     const { unpairedSigned, unpairedCurrent } = pairLines(signedSummary[field], currentSummary[field], isEqual);
-    return pairEditedLines(unpairedSigned, unpairedCurrent, editTests).map((change) => ({ kind, ...change }));
+    return pairEditedLines(unpairedSigned, unpairedCurrent, editPredicates).map((change) => ({ kind, ...change }));
   }
 
   return [
@@ -23,11 +23,11 @@ export function listWorkChanges(signedSummary, currentSummary) {
   ];
 }
 
-// A summary holds no ids, so an edited line is recognised by what it kept. `editTests` are tried in order.
-function pairEditedLines(signedLines, currentLines, [isEdit, ...otherEditTests]) {
+// A summary holds no ids, so an edited line is recognised by what it kept. The predicates are tried in order.
+function pairEditedLines(signedLines, currentLines, [isEdit, ...otherPredicates]) {
   if (!isEdit) return [...signedLines.map((signed) => ({ signed })), ...currentLines.map((current) => ({ current }))];
   const { pairs, unpairedSigned, unpairedCurrent } = pairLines(signedLines, currentLines, isEdit);
-  return [...pairs, ...pairEditedLines(unpairedSigned, unpairedCurrent, otherEditTests)];
+  return [...pairs, ...pairEditedLines(unpairedSigned, unpairedCurrent, otherPredicates)];
 }
 
 function pairLines(signedLines, currentLines, isPair) {

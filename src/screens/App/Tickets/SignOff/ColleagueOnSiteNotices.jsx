@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
 import { useFormatters } from '@hooks/useFormatters';
 import { useCurrentMember, useFormatMemberName } from '@hooks/useMembers';
-import { useTicketVisits } from '@hooks/useVisits';
 
-/** Names each colleague who is on site for the ticket, because their time is logged only once they complete. */
-export function ColleagueOnSiteNotices({ ticketId }) {
+/** Names each colleague who is on site in one of `visits`, because their time is logged only once they complete. */
+export function ColleagueOnSiteNotices({ visits }) {
   const { t } = useTranslation('signOff');
   const { formatDayAndTime } = useFormatters();
   const { userId } = useCurrentMember();
   const formatMemberName = useFormatMemberName();
-  const { data: visits = [] } = useTicketVisits(ticketId);
 
   return visits
     .filter(({ status, technicianId }) => status === 'on_site' && technicianId !== userId)

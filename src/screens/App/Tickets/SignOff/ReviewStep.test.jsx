@@ -69,6 +69,15 @@ describe('ReviewStep', () => {
     expect(screen.queryByText(/is still on site/)).toBeNull();
   });
 
+  it('offers to log the time on site of a cancelled visit', async () => {
+    const visit = buildVisit({ ticketId, status: 'on_site' });
+    const visits = [{ ...visit, status: 'cancelled', cancelledAt: '2027-01-12T08:45:00.000Z' }];
+    await renderSignOff({ records: { visits } });
+
+    expect(await screen.findByText("30 min on site isn't logged")).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Log this time' })).toBeOnTheScreen();
+  });
+
   it("shows the customer the visit's address in place of their own", async () => {
     const visits = [buildVisit({ ticketId, status: 'completed', address: 'Colonia 1815' })];
     const app = await renderSignOff({ records: { visits } });

@@ -5,7 +5,9 @@ import { SectionHeader } from '@components/molecules/SectionHeader';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { OutdatedSignatureCard } from '@components/organisms/signOff/OutdatedSignatureCard';
 import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
+import { useTicketVisits } from '@hooks/useVisits';
 import { isTicketSignable } from '@waydesk/domain';
+import { UnloggedTimeNotice } from '../../Visits/VisitDetail/UnloggedTimeNotice';
 import { ColleagueOnSiteNotices } from './ColleagueOnSiteNotices';
 import { OnSiteVisitNotice } from './OnSiteVisitNotice';
 import { PublicNoteSheet } from './PublicNoteSheet';
@@ -16,6 +18,7 @@ import { WorkSummaryCard } from './WorkSummaryCard';
 export function WorkReview({ draft: { ticket, workSummary }, outdatedSignature }) {
   const { t } = useTranslation('signOff');
   const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
+  const { data: visits = [] } = useTicketVisits(ticket.id);
   const isClosed = ticket.status === 'closed';
 
   return (
@@ -27,7 +30,10 @@ export function WorkReview({ draft: { ticket, workSummary }, outdatedSignature }
       )}
       <RefusedWorkSection ticketId={ticket.id} />
       <OnSiteVisitNotice ticketId={ticket.id} />
-      <ColleagueOnSiteNotices ticketId={ticket.id} />
+      <ColleagueOnSiteNotices visits={visits} />
+      {visits.map((visit) => (
+        <UnloggedTimeNotice key={visit.id} visit={visit} />
+      ))}
       <StaleDataNotice />
       <SectionHeader
         title={t('review.heading')}
