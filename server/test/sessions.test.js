@@ -67,7 +67,17 @@ describe('a refresh token', () => {
     const { technician } = await createTeam(server);
     server.clock.advance({ days: 60 });
 
-    expect((await refreshTokens(technician)).body).toMatchObject({ status: 401, code: 'unauthenticated' });
+    expect((await refreshTokens(technician)).body).toMatchObject({
+      status: 401,
+      code: 'unauthenticated',
+      reason: 'expired',
+    });
+  });
+
+  it('is refused as revoked when it is unknown', async () => {
+    const response = await refreshTokens({ refreshToken: 'a'.repeat(43) });
+
+    expect(response.body).toMatchObject({ status: 401, code: 'unauthenticated', reason: 'revoked' });
   });
 
   it('lasts 60 days from its last use', async () => {

@@ -1,3 +1,6 @@
+import { findUserByEmail } from '../auth/codeSql.js';
+import { resolveAccountEmail } from '../auth/email.js';
+import { revokeAllSessions, revokeUserSessions } from '../auth/sessions.js';
 import { readMailConfig } from '../config.js';
 import { createMailer } from '../mail/mailer.js';
 import { buildInvitationMail } from '../mail/messages.js';
@@ -31,6 +34,21 @@ export async function runRemoveMember(context, options) {
   return { record: member, text: `${member.displayName} (${member.email}) no longer has access to "${desk.name}".` };
 }
 
+export async function runSignOut(context, options) {
+  const email = await resolveAccountEmail(context.pool, options.email);
+  const user = await findUserByEmail(context.pool, email);
+  if (!user) throw new Error(`no account has the address ${email}; list-members shows them`);
+  const sessionCount = await revokeUserSessions(context, user.id);
+  return {
+    record: { email, sessionCount },
+    text: [
+      `Sessions of ${user.displayName} (${email}) ended: ${sessionCount}.`,
+      "Each phone locks and deletes the desk's data when it next reaches the server. Unsent work stays on it.",
+      'Whoever can read this mailbox can sign in again. If a lost phone can, sign it out of the mailbox too.',
+    ].join('\n'),
+  };
+}
+
 export async function runListDesks({ pool }) {
   const desks = await listDesks(pool);
   const rows = desks.map((desk) => [desk.identifier, desk.currency, desk.name]);
@@ -47,10 +65,16 @@ export async function runListMembers({ pool }, options) {
 }
 
 export async function runInvalidateCaches(context) {
+  const sessionCount = await revokeAllSessions(context);
   const results = await invalidateCaches(context);
   return {
     record: results,
-    text: `Desks invalidated: ${results.length}. Phones download their data again on the next sync.`,
+    text: [
+      `Desks invalidated: ${results.length}. Sessions ended: ${sessionCount}.`,
+      'Everyone signs in again. Their phones then download the desk and send their unsent work.',
+      'Review members and roles with list-members before you start the server: a restored backup undoes every ' +
+        'remove-member, add-member and role change made since it was taken.',
+    ].join('\n'),
   };
 }
 

@@ -10,8 +10,9 @@ import {
   runListDesks,
   runListMembers,
   runRemoveMember,
+  runSignOut,
 } from './commands.js';
-import { parseCurrency, parseDeskName, parseDisplayName, parseEmail, parseIdentifier } from './options.js';
+import { parseCurrency, parseDeskName, parseDisplayName, parseIdentifier } from './options.js';
 
 const UNDEFINED_TABLE = '42P01';
 
@@ -25,7 +26,7 @@ program
   .command('create-desk')
   .description('create a desk, and invite its owner as a manager')
   .requiredOption('--name <name>', "the desk's name, as shown in the app and on reports", parseDeskName)
-  .requiredOption('--owner-email <email>', "the owner's sign-in address", parseEmail)
+  .requiredOption('--owner-email <email>', "the owner's sign-in address")
   .requiredOption('--owner-name <name>', "the owner's display name", parseDisplayName)
   .option('--currency <code>', 'ISO 4217 currency', parseCurrency, 'USD')
   .option('--identifier <identifier>', 'what members type to connect (default: from the name)', parseIdentifier)
@@ -35,7 +36,7 @@ program
   .command('add-member')
   .description("invite a member, or change a current member's name and role")
   .requiredOption('--desk <identifier>', "the desk's identifier", parseIdentifier)
-  .requiredOption('--email <email>', "the member's sign-in address", parseEmail)
+  .requiredOption('--email <email>', "the member's sign-in address")
   .requiredOption('--name <name>', "the member's display name", parseDisplayName)
   .addOption(new Option('--role <role>', "the member's role").choices(MEMBER_ROLES).makeOptionMandatory())
   .action(createAction(runAddMember));
@@ -44,8 +45,14 @@ program
   .command('remove-member')
   .description("end a member's access at once; their name stays on their past work")
   .requiredOption('--desk <identifier>', "the desk's identifier", parseIdentifier)
-  .requiredOption('--email <email>', "the member's sign-in address", parseEmail)
+  .requiredOption('--email <email>', "the member's sign-in address")
   .action(createAction(runRemoveMember));
+
+program
+  .command('sign-out')
+  .description("end a person's sessions on every phone, such as when one is lost")
+  .requiredOption('--email <email>', "the person's sign-in address")
+  .action(createAction(runSignOut));
 
 program.command('list-desks').description('list every desk').action(createAction(runListDesks));
 
@@ -57,7 +64,7 @@ program
 
 program
   .command('invalidate-caches')
-  .description('make every phone download its desk again; run this after restoring a backup')
+  .description('end every session and make every phone download its desk again; run this after restoring a backup')
   .action(createAction(runInvalidateCaches));
 
 await program.parseAsync();

@@ -1,4 +1,5 @@
 import { isManager } from '@waydesk/domain';
+import { resolveAccountEmail } from '../auth/email.js';
 import { deleteDeskLink } from '../desks/sql.js';
 import { MEMBERS } from '../members/sql.js';
 import { runDeskWrite } from '../sync/deskWrite.js';
@@ -25,8 +26,9 @@ export function addMember(context, deskId, { email, name: displayName, role }) {
   });
 }
 
-export function removeMember(context, deskId, email) {
+export function removeMember(context, deskId, typedEmail) {
   return runDeskWrite(context, { deskId }, async (write) => {
+    const email = await resolveAccountEmail(write.client, typedEmail);
     const members = await listDeskMembers(write.client, deskId);
     const member = members.find((candidate) => candidate.email === email);
     if (!member) throw new Error(`${email} is not a member of this desk; list-members shows them`);

@@ -1,18 +1,8 @@
 import { InvalidArgumentError } from 'commander';
-import { LIMITS } from '@waydesk/domain';
-import { normalizeEmail } from '../auth/email.js';
-import { normalizeIdentifier } from '../desks/rules.js';
-
-export function parseEmail(value) {
-  const email = normalizeEmail(value);
-  if (!/^[^\s@<>,;"]+@[^\s@<>,;"]+$/.test(email) || email.length > LIMITS.email.max) {
-    throw new InvalidArgumentError('Expected one email address, such as dana@example.com.');
-  }
-  return email;
-}
+import { LIMITS, normalizeTypedIdentifier } from '@waydesk/domain';
 
 export function parseIdentifier(value) {
-  const identifier = normalizeIdentifier(value);
+  const identifier = normalizeTypedIdentifier(value);
   if (!/^[a-z0-9-]+$/.test(identifier) || identifier.length > LIMITS.deskIdentifier.max) {
     throw new InvalidArgumentError(`Expected up to ${LIMITS.deskIdentifier.max} letters, digits and hyphens.`);
   }

@@ -1,12 +1,13 @@
+import { requireAccountEmail } from '../auth/email.js';
 import { DESK_FIELDS_SQL } from '../desks/sql.js';
 import { MEMBERS } from '../members/sql.js';
 
-/** An existing account keeps its display name. */
+/** `email` is as typed. An existing account keeps its display name. */
 export async function upsertUser(client, { email, displayName }) {
   const { rows } = await client.query(
     `INSERT INTO users (email, display_name) VALUES ($1, $2)
      ON CONFLICT (email) DO UPDATE SET email = excluded.email RETURNING id`,
-    [email, displayName],
+    [await requireAccountEmail(client, email), displayName],
   );
   return rows[0].id;
 }

@@ -1,5 +1,8 @@
 import { prepareStatement } from '../database/statement.js';
 
+// A phone deletes its downloaded data when its session is unknown, but not when it has only expired.
+const EXPIRED_SESSION_RETENTION_MS = 365 * 24 * 60 * 60 * 1000;
+
 // One query authenticates a request and loads its memberships, so a removal takes effect on the next request.
 const selectSession = prepareStatement(`
   SELECT sessions.id, linked_desk_id AS "linkedDeskId",
@@ -51,6 +54,13 @@ export async function renewTokenPair(client, { refreshTokenHash, now, refreshExp
   return rows[0];
 }
 
+export async function hasRefreshToken(client, refreshTokenHash) {
+  const { rowCount } = await client.query('SELECT FROM session_tokens WHERE refresh_token_hash = $1', [
+    refreshTokenHash,
+  ]);
+  return rowCount === 1;
+}
+
 /** Deletes every pair of the session except this one and those issued for it. */
 export async function deleteOtherTokenPairs(client, pair) {
   await client.query(
@@ -68,10 +78,22 @@ export async function deleteSessionByToken(pool, sessionTokenHash) {
   return rows[0]?.id;
 }
 
+/** @returns {Promise<string[]>} the ids of the deleted sessions */
+export async function deleteUserSessions(pool, userId) {
+  const { rows } = await pool.query('DELETE FROM sessions WHERE user_id = $1 RETURNING id', [userId]);
+  return rows.map(({ id }) => id);
+}
+
+/** @returns {Promise<string[]>} the ids of the deleted sessions */
+export async function deleteAllSessions(pool) {
+  const { rows } = await pool.query('DELETE FROM sessions RETURNING id');
+  return rows.map(({ id }) => id);
+}
+
 export async function deleteExpiredSessions(pool, nowMs) {
   await pool.query(
     `DELETE FROM sessions
      WHERE NOT EXISTS (SELECT FROM session_tokens WHERE session_id = sessions.id AND refresh_expires_at > $1)`,
-    [new Date(nowMs)],
+    [new Date(nowMs - EXPIRED_SESSION_RETENTION_MS)],
   );
 }

@@ -2,10 +2,14 @@ import { createHash, randomBytes } from 'node:crypto';
 import { RuleError } from '@waydesk/domain';
 import { runTransaction } from '../database/transaction.js';
 import { notifySessionEnded } from '../events/sql.js';
+import { deleteAllSignInCodes } from './codeSql.js';
 import {
+  deleteAllSessions,
   deleteOtherTokenPairs,
   deleteSessionByToken,
+  deleteUserSessions,
   findSession,
+  hasRefreshToken,
   insertSession,
   insertTokenPair,
   renewTokenPair,
@@ -32,13 +36,17 @@ export async function getSession({ pool, clock }, sessionToken) {
  */
 export function refreshSession({ pool, clock }, refreshToken) {
   const nowMs = clock.now();
+  const refreshTokenHash = hashToken(refreshToken);
   return runTransaction(pool, async (client) => {
     const pair = await renewTokenPair(client, {
-      refreshTokenHash: hashToken(refreshToken),
+      refreshTokenHash,
       now: new Date(nowMs),
       refreshExpiresAt: new Date(nowMs + REFRESH_TOKEN_LIFETIME_MS),
     });
-    if (!pair) throw new RuleError('unauthenticated', 'refreshToken is unknown, expired or replaced');
+    if (!pair) {
+      const reason = (await hasRefreshToken(client, refreshTokenHash)) ? 'expired' : 'revoked';
+      throw new RuleError('unauthenticated', `refreshToken is ${reason}`, { reason });
+    }
 
     await deleteOtherTokenPairs(client, pair);
     return issueTokens(client, { sessionId: pair.sessionId, parentId: pair.id, nowMs });
@@ -49,6 +57,28 @@ export function refreshSession({ pool, clock }, refreshToken) {
 export async function endSession({ pool }, sessionToken) {
   const sessionId = await deleteSessionByToken(pool, hashToken(sessionToken));
   if (sessionId) await notifySessionEnded(pool, sessionId);
+}
+
+/** @returns {Promise<number>} how many sessions were revoked */
+export async function revokeUserSessions({ pool }, userId) {
+  const sessionIds = await deleteUserSessions(pool, userId);
+  await closeEventStreams(pool, sessionIds);
+  return sessionIds.length;
+}
+
+/**
+ * Also deletes the sign-in codes, because a restored backup brings back codes that have been used since.
+ * @returns {Promise<number>} how many sessions were revoked
+ */
+export async function revokeAllSessions({ pool }) {
+  await deleteAllSignInCodes(pool);
+  const sessionIds = await deleteAllSessions(pool);
+  await closeEventStreams(pool, sessionIds);
+  return sessionIds.length;
+}
+
+async function closeEventStreams(pool, sessionIds) {
+  for (const sessionId of sessionIds) await notifySessionEnded(pool, sessionId);
 }
 
 async function issueTokens(client, { sessionId, parentId, nowMs }) {
@@ -69,6 +99,6 @@ function generateToken() {
   return randomBytes(32).toString('base64url');
 }
 
-function hashToken(token) {
+export function hashToken(token) {
   return createHash('sha256').update(token).digest();
 }

@@ -1,45 +1,89 @@
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
-import { RuleError } from '@waydesk/domain';
+import { LONG_SIGN_IN_CODE, RuleError, SHORT_SIGN_IN_CODE } from '@waydesk/domain';
 import { runTransaction } from '../database/transaction.js';
-import { claimCodeAttempt, deleteSignInCode, findUserByEmail, saveSignInCode } from './codeSql.js';
-import { createSession } from './sessions.js';
+import {
+  countShortCodeAttempt,
+  deleteLongCode,
+  deleteShortCode,
+  findUserByEmail,
+  insertLongCode,
+  saveShortCode,
+} from './codeSql.js';
+import { createSession, hashToken } from './sessions.js';
 
-export const CODE_LIFETIME_MINUTES = 10;
-const MAX_ATTEMPT_COUNT = 5;
+// A code is stored for any address, so that neither its request nor a later guess reveals whether it has an account.
 
-/**
- * Stores a code for any address, so that neither this request nor a later guess reveals whether it has an account.
- * @returns {Promise<{ code: string, user?: object }>}
- */
-export async function issueSignInCode({ pool, clock }, email) {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+const MINUTE_MS = 60_000;
+
+const REFUSAL_MESSAGES = {
+  incorrect: 'code does not match',
+  expired: 'code has expired, was already used or was never requested',
+  attempts_exhausted: `code is void after ${SHORT_SIGN_IN_CODE.maxAttemptCount} failed attempts`,
+};
+
+/** Replaces the previous short code of `email`. */
+export async function issueShortCode({ pool, clock }, email) {
+  const code = generateDigits(SHORT_SIGN_IN_CODE.length);
   const salt = randomBytes(16);
-  const expiresAt = new Date(clock.now() + CODE_LIFETIME_MINUTES * 60_000);
-  await saveSignInCode(pool, { email, salt, codeHash: await hashCode(code, salt), expiresAt });
-  return { code, user: await findUserByEmail(pool, email) };
+  const expiresAt = new Date(clock.now() + SHORT_SIGN_IN_CODE.lifetimeMinutes * MINUTE_MS);
+  await saveShortCode(pool, { email, salt, codeHash: await hashShortCode(code, salt), expiresAt });
+  return code;
 }
 
-export async function redeemSignInCode({ pool, clock }, email, code) {
-  const nowMs = clock.now();
-  const storedCode = await claimCodeAttempt(pool, { email, maxAttemptCount: MAX_ATTEMPT_COUNT, now: new Date(nowMs) });
-  if (!storedCode) throw createInvalidCodeError();
-  const codeHash = await hashCode(code.replace(/\s/g, ''), storedCode.salt);
-  if (!timingSafeEqual(codeHash, storedCode.codeHash)) throw createInvalidCodeError();
+/** @returns {Promise<?string>} null if an unused code was issued in this mail interval, and so is in the inbox */
+export async function issueLongCode({ pool, clock }, email) {
+  const code = generateDigits(LONG_SIGN_IN_CODE.length);
+  const isInserted = await insertLongCode(pool, {
+    email,
+    periodNumber: Math.floor(clock.now() / (LONG_SIGN_IN_CODE.mailIntervalMinutes * MINUTE_MS)),
+    codeHash: hashToken(code),
+    expiresAt: new Date(clock.now() + LONG_SIGN_IN_CODE.lifetimeMinutes * MINUTE_MS),
+  });
+  return isInserted ? code : null;
+}
 
+export async function redeemShortCode({ pool, clock }, email, code) {
+  const { maxAttemptCount } = SHORT_SIGN_IN_CODE;
+  const storedCode = await countShortCodeAttempt(pool, { email, now: new Date(clock.now()) });
+  if (!storedCode) throw createInvalidCodeError('expired');
+  if (storedCode.attemptCount > maxAttemptCount) throw createInvalidCodeError('attempts_exhausted');
+
+  const codeHash = await hashShortCode(code, storedCode.salt);
+  if (!timingSafeEqual(codeHash, storedCode.codeHash)) {
+    throw createInvalidCodeError(storedCode.attemptCount === maxAttemptCount ? 'attempts_exhausted' : 'incorrect');
+  }
   return runTransaction(pool, async (client) => {
-    const isFirstUse = await deleteSignInCode(client, { email, codeHash });
-    const user = await findUserByEmail(client, email);
-    if (!isFirstUse || !user) throw createInvalidCodeError();
-    return { ...(await createSession(client, user.id, nowMs)), user };
+    const isFirstUse = await deleteShortCode(client, { email, codeHash });
+    if (!isFirstUse) throw createInvalidCodeError('expired');
+    return signInUser(client, email, clock.now());
   });
 }
 
+export function redeemLongCode({ pool, clock }, email, code) {
+  return runTransaction(pool, async (client) => {
+    const storedCode = await deleteLongCode(client, { email, codeHash: hashToken(code), now: new Date(clock.now()) });
+    if (!storedCode) throw createInvalidCodeError('incorrect');
+    if (storedCode.isExpired) throw createInvalidCodeError('expired');
+    return signInUser(client, email, clock.now());
+  });
+}
+
+async function signInUser(client, email, nowMs) {
+  const user = await findUserByEmail(client, email);
+  if (!user) throw createInvalidCodeError('incorrect');
+  return { ...(await createSession(client, user.id, nowMs)), user };
+}
+
+function generateDigits(length) {
+  return Array.from({ length }, () => randomInt(10)).join('');
+}
+
 // A fast hash of 6 digits could be reversed at once by anyone who reads the table.
-function hashCode(code, salt) {
+function hashShortCode(code, salt) {
   return promisify(scrypt)(code, salt, 32, { cost: 4096 });
 }
 
-function createInvalidCodeError() {
-  return new RuleError('invalid_code', 'code is wrong, expired, already used or out of attempts');
+function createInvalidCodeError(reason) {
+  return new RuleError('invalid_code', REFUSAL_MESSAGES[reason], { reason });
 }

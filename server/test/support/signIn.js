@@ -3,7 +3,7 @@ import { createClient } from './client.js';
 export async function requestCode(server, email) {
   await createClient(server).post('/auth/start', { email });
   const mail = await server.inbox.takeMail(email);
-  return mail.text.match(/\b\d{6}\b/)[0];
+  return mail.subject.match(/^[\d ]+\d/)[0];
 }
 
 export function verifyCode(server, email, code) {
