@@ -1,5 +1,17 @@
+import Constants from 'expo-constants';
 import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as createUuid } from 'uuid';
+
+// The picker's copies, the re-encoded photos, printed PDFs, and the HTTP caches of Android and of iOS.
+const TEMPORARY_DIRECTORY_NAMES = [
+  'ImagePicker',
+  'ImageManipulator',
+  'Print',
+  'http-cache',
+  Constants.expoConfig?.ios?.bundleIdentifier,
+];
+// expo-asset's copies of the fonts and the map, which are in use.
+const ASSET_FILE_PREFIX = 'ExponentAsset-';
 
 /**
  * Files under the document directory, which the system does not purge. Callers store relative paths, because the
@@ -16,6 +28,7 @@ export function createFileStorage() {
     getFileSize: async (path) => getFile(path).size ?? 0,
     deleteFile: async (path) => deleteIfExists(getFile(path)),
     deleteDirectory: async (directory) => deleteIfExists(new Directory(Paths.document, directory)),
+    deleteTemporaryFiles,
     getFileUri,
     listFileNames,
     createUploadPart,
@@ -35,13 +48,30 @@ async function moveFile(sourceFile, path) {
 // File.write is not atomic: an interrupted write would leave a truncated image under its final name.
 async function writeAtomically(path, content, writeOptions) {
   const temporaryFile = new File(Paths.cache, createUuid());
-  temporaryFile.create();
-  temporaryFile.write(content, writeOptions);
-  await moveFile(temporaryFile, path);
+  try {
+    temporaryFile.create();
+    temporaryFile.write(content, writeOptions);
+    await moveFile(temporaryFile, path);
+  } catch (error) {
+    // On full storage, a partial file would use up the space that is freed for the retry.
+    deleteIfExists(temporaryFile);
+    throw error;
+  }
 }
 
 function deleteIfExists(entry) {
   if (entry.exists) entry.delete();
+}
+
+// Shared documents are files directly in the cache directory.
+async function deleteTemporaryFiles() {
+  for (const entry of Paths.cache.list()) {
+    const isTemporary =
+      entry instanceof Directory
+        ? TEMPORARY_DIRECTORY_NAMES.includes(entry.name)
+        : !entry.name.startsWith(ASSET_FILE_PREFIX);
+    if (isTemporary) entry.delete();
+  }
 }
 
 async function getFileUri(path) {

@@ -94,3 +94,54 @@ it("moves a cached photo to the document directory and describes it in React Nat
     type: 'image/jpeg',
   });
 });
+
+describe('deleteTemporaryFiles', () => {
+  function createCacheFile(path) {
+    const file = new File(Paths.cache, path);
+    file.create({ intermediates: true, overwrite: true });
+    return file;
+  }
+
+  it.each([
+    'Service report 1042.pdf',
+    'Work log.csv',
+    'ImagePicker/original.jpeg',
+    'ImageManipulator/resized.jpg',
+    'Print/page.pdf',
+    'http-cache/journal',
+  ])('deletes %s from the cache directory', async (path) => {
+    const file = createCacheFile(path);
+
+    await createFileStorage().deleteTemporaryFiles();
+
+    expect(file.exists).toBe(false);
+  });
+
+  it.each(['ExponentAsset-1a2b.pmtiles', 'WebView/index'])('keeps %s', async (path) => {
+    const file = createCacheFile(path);
+
+    await createFileStorage().deleteTemporaryFiles();
+
+    expect(file.exists).toBe(true);
+  });
+
+  it('keeps the files of unsent work', async () => {
+    const fileStorage = createFileStorage();
+    await fileStorage.writeBytes('outbox/1/a.jpg', BYTES);
+
+    await fileStorage.deleteTemporaryFiles();
+
+    expect(await fileStorage.getFileSize('outbox/1/a.jpg')).toBe(3);
+  });
+});
+
+it('leaves no partial file when a write fails', async () => {
+  const entryCount = Paths.cache.list().length;
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('ENOSPC');
+  });
+
+  await expect(createFileStorage().writeBytes('outbox/a.jpg', BYTES)).rejects.toThrow('ENOSPC');
+
+  expect(Paths.cache.list()).toHaveLength(entryCount);
+});
