@@ -5,7 +5,9 @@ import { IMAGE_BASE64 } from '../testing/testImages';
 export function describeAccountContract(target) {
   describe('sign-in', () => {
     it('answers 202 for an email without an account', async () => {
-      expect((await target.post('/auth/start', { email: 'nobody@example.com' })).status).toBe(202);
+      const response = await target.post('/auth/start', { email: 'nobody@example.com' });
+
+      expect(response).toMatchObject({ status: 202, data: { codeLength: 6 } });
     });
 
     it('accepts a code once', async () => {
@@ -16,7 +18,7 @@ export function describeAccountContract(target) {
       const second = await target.post('/auth/verify', { email, code });
 
       expect(first.data.user).toEqual({ id: target.technician.id, email, displayName: 'Sam Okoro' });
-      expect(second).toMatchObject({ status: 401, data: { code: 'invalid_code' } });
+      expect(second).toMatchObject({ status: 401, data: { code: 'invalid_code', reason: 'expired' } });
     });
 
     it('returns 401 for an unknown session token', async () => {
@@ -39,7 +41,8 @@ export function describeAccountContract(target) {
 
       await target.createClient(signInResult).send('POST', '/auth/sign-out');
 
-      expect((await target.post('/auth/refresh', { refreshToken: signInResult.refreshToken })).status).toBe(401);
+      const response = await target.post('/auth/refresh', { refreshToken: signInResult.refreshToken });
+      expect(response).toMatchObject({ status: 401, data: { code: 'unauthenticated', reason: 'revoked' } });
     });
   });
 

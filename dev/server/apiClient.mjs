@@ -24,13 +24,25 @@ export async function sendRequest(apiUrl, method, path, { body, headers } = {}) 
  * Creates one member's client for one desk.
  *
  * @param {object} options
+ * @param {() => Promise<string>} [options.renewSessionToken] Signs in again after a 401, as after a restored backup.
  * @param {() => string} [options.createId] Makes record ids and idempotency keys.
  */
-export function createApiClient({ apiUrl, sessionToken, deskId, createId = randomUUID }) {
+export function createApiClient({ apiUrl, sessionToken, renewSessionToken, deskId, createId = randomUUID }) {
   const deskPath = `/desks/${deskId}`;
+  let currentToken = sessionToken;
 
-  function request(method, path, body) {
-    const headers = { Authorization: `Bearer ${sessionToken}` };
+  async function request(method, path, body) {
+    try {
+      return await sendWithToken(method, path, body);
+    } catch (error) {
+      if (error.status !== 401 || !renewSessionToken) throw error;
+    }
+    currentToken = await renewSessionToken();
+    return sendWithToken(method, path, body);
+  }
+
+  function sendWithToken(method, path, body) {
+    const headers = { Authorization: `Bearer ${currentToken}` };
     if (method !== 'GET') {
       headers['Idempotency-Key'] = createId();
     }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createApiClient, signInByMail } from './apiClient.mjs';
 import { queryDatabase } from './database.mjs';
 import { createDatabaseBackup } from './databaseBackup.mjs';
@@ -20,6 +21,9 @@ export async function startLocalServer(baseEnvironment) {
   const { apiUrl } = serverProcess;
   const databaseUrl = environment.DATABASE_URL;
 
+  // A second code for one email would replace the first.
+  const runExclusive = pLimit(1);
+
   async function resetRateLimits() {
     await queryDatabase(databaseUrl, 'DELETE FROM rate_limits');
   }
@@ -27,29 +31,37 @@ export async function startLocalServer(baseEnvironment) {
   /** Opens a new session and returns `{ sessionToken, refreshToken, user }`. */
   async function signIn(email) {
     await resetRateLimits();
-    return signInByMail({ apiUrl, mailReceiver }, email);
+    return runExclusive(() => signInByMail({ apiUrl, mailReceiver }, email));
   }
 
   /** Signs a member in, links `desk`, and returns the user with their `tokens` and an `api` client. */
   async function connectMember(desk, email, { isLinked = true, createId } = {}) {
     const { user, ...tokens } = await signIn(email);
-    const api = createApiClient({ apiUrl, sessionToken: tokens.sessionToken, deskId: desk.id, createId });
+    const renewSessionToken = async () => (await signIn(email)).sessionToken;
+    const api = createApiClient({
+      apiUrl,
+      sessionToken: tokens.sessionToken,
+      renewSessionToken,
+      deskId: desk.id,
+      createId,
+    });
     if (isLinked) {
       await api.request('POST', '/desks/verify', { deskIdentifier: desk.identifier });
     }
     return { ...user, tokens, api: addRecordFactories(api, user.id) };
   }
 
-  /** Ends the sessions of `email`, or of everybody, so that neither token is accepted. */
+  /** Lets the sessions of `email`, or of everybody, expire, so that neither token is accepted. */
   async function expireSessions(email = null) {
     await queryDatabase(
       databaseUrl,
-      'DELETE FROM sessions WHERE user_id IN (SELECT id FROM users WHERE $1::text IS NULL OR email = $1)',
+      `UPDATE session_tokens SET session_expires_at = now() - interval '1 day', refresh_expires_at = now() - interval '1 day'
+       FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = session_id AND ($1::text IS NULL OR email = $1)`,
       [email],
     );
   }
 
-  /** Restores the result of `createBackup` by the documented steps. */
+  /** Restores the result of `createBackup` by the documented steps, which end every session. */
   async function restoreBackup(backup) {
     await backup.restore();
     await runAdminCommand(environment, 'invalidate-caches');
@@ -67,6 +79,7 @@ export async function startLocalServer(baseEnvironment) {
     signIn,
     connectMember,
     expireSessions,
+    revokeSessions: (email) => runAdminCommand(environment, 'sign-out', { email }),
     createBackup: () => createDatabaseBackup(databaseUrl),
     restoreBackup,
     async stop() {

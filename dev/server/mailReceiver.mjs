@@ -3,14 +3,14 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 const MAIL_TIMEOUT_MS = 30_000;
-const SIGN_IN_CODE_PATTERN = /^\d{6}\b/;
+const SIGN_IN_CODE_PATTERN = /^\d[\d ]+(?= is your)/;
 
 /** Starts an SMTP server on a free loopback port that delivers nothing and reads the sign-in codes. */
 export async function startMailReceiver() {
   const codeEvents = new EventEmitter();
 
   function recordSignInCode(email, mail) {
-    const code = mail.subject.match(SIGN_IN_CODE_PATTERN)?.[0];
+    const code = mail.subject.match(SIGN_IN_CODE_PATTERN)?.[0].replaceAll(' ', '');
     if (code) {
       codeEvents.emit(email, code);
       codeEvents.emit('signInCode', { email, code });

@@ -24,3 +24,11 @@ export async function signOut(app) {
   await app.user.press(dialog.getByRole('button', { name: 'Sign out' }));
   await screen.findByLabelText('Work email');
 }
+
+/** @param {'expired'|'revoked'} lockReason */
+export async function endSession(app, lockReason) {
+  if (lockReason === 'expired') app.backend.expireSessions();
+  else app.backend.revokeSessions();
+  await app.syncNow();
+  await screen.findByRole('heading', { name: 'Sign in again' });
+}

@@ -15,7 +15,7 @@ import { startTestPhone } from './openTestPhone';
  * @param {(fixture: object) => Promise<void>} [prepare] runs once, and every test starts from its result
  */
 export function setUpServerFixture(prepare) {
-  const fixture = { openPhone, signIn };
+  const fixture = { openPhone, signIn, reconnect };
   let phones = [];
   let initialState;
 
@@ -56,9 +56,17 @@ export function setUpServerFixture(prepare) {
 
   async function signIn(phone, { email }) {
     const { commands } = phone.session;
+    await fixture.server.resetRateLimits();
     const code = await fixture.server.mailReceiver.captureSignInCode(email, () => commands.requestSignInCode(email));
     await commands.verifySignInCode({ email, code });
     await phone.waitUntilIdle();
+  }
+
+  /** Takes the phone online, and signs its user in again if it locks, as it does after a restored backup. */
+  async function reconnect(phone) {
+    await phone.setOnline(true);
+    const { user, lockReason } = phone.session.getState();
+    if (lockReason) await signIn(phone, user);
   }
 
   return fixture;

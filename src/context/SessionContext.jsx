@@ -9,6 +9,8 @@ export function SessionProvider({ children }) {
   const services = useServices();
   const [session] = useState(() => createSession(services));
   const state = useSyncExternalStore(session.subscribe, session.getState);
+  // Screens behind the sign-in prompt would lose their records, and unmount their forms with them.
+  const [refreshPause] = useState({ isActive: () => session.getState().awaitsDownload, subscribe: session.subscribe });
   const value = useMemo(() => ({ ...state, ...session.commands }), [state, session]);
 
   useEffect(() => {
@@ -20,7 +22,9 @@ export function SessionProvider({ children }) {
 
   return (
     <SessionContext.Provider value={value}>
-      <WorkspaceProvider workspace={state.workspace}>{children}</WorkspaceProvider>
+      <WorkspaceProvider workspace={state.workspace} refreshPause={refreshPause}>
+        {children}
+      </WorkspaceProvider>
     </SessionContext.Provider>
   );
 }

@@ -1,12 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { OverlayHost } from '@components/organisms/overlays/OverlayHost';
 import { useSession } from '@context/SessionContext';
 import { useTheme } from '@context/ThemeContext';
 import { createNavigationTheme } from '@themes/libraryThemes';
-import { connectDeskRoutes, signInRoutes } from './authRoutes';
+import { connectDeskRoutes, deskDownloadRoutes, signInRoutes } from './authRoutes';
 import { commentRoutes } from './commentRoutes';
+import { ConcealableLayer } from './ConcealableLayer';
 import { customerRoutes } from './customerRoutes';
 import { HomeTabs } from './HomeTabs';
 import { moreRoutes } from './moreRoutes';
@@ -29,26 +30,41 @@ const deskRoutes = (
   </Stack.Group>
 );
 
-const ROUTES_BY_SESSION_STATUS = { signedOut: signInRoutes, needsDesk: connectDeskRoutes, ready: deskRoutes };
+const ACCOUNT_ROUTES_BY_STATUS = { signedOut: signInRoutes, needsDesk: connectDeskRoutes, ready: deskDownloadRoutes };
 
 export function RootNavigator() {
-  const { status, loadError, restoreSession } = useSession();
-  const theme = useTheme();
-  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const { status, workspace, awaitsDownload, loadError, restoreSession } = useSession();
+  // A desk's screens stay mounted behind the sign-in prompt for as long as its workspace is open, to keep their input.
+  const [enteredWorkspace, setEnteredWorkspace] = useState(null);
+  if (enteredWorkspace !== workspace && (status === 'ready' || enteredWorkspace)) {
+    setEnteredWorkspace(status === 'ready' ? workspace : null);
+  }
 
   if (status === 'loading') {
     return loadError && <SessionLoadError onRetry={restoreSession} />;
   }
-  // The key unmounts every screen, sheet and dialog of the previous status before its workspace is gone.
+  const isDeskShown = status === 'ready' && !awaitsDownload;
   return (
-    <NavigationContainer
-      key={status}
-      theme={navigationTheme}
-      documentTitle={{ enabled: false }}
-      onReady={hideSplashScreen}
-    >
+    <>
+      {enteredWorkspace && (
+        <ConcealableLayer key={`${enteredWorkspace.userId}:${enteredWorkspace.deskId}`} isConcealed={!isDeskShown}>
+          <NavigationRoot routes={deskRoutes} />
+        </ConcealableLayer>
+      )}
+      {!isDeskShown && <NavigationRoot key={status} routes={ACCOUNT_ROUTES_BY_STATUS[status]} />}
+    </>
+  );
+}
+
+/** A stack of screens with its own sheets, dialogs and toasts. */
+function NavigationRoot({ routes }) {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }} onReady={hideSplashScreen}>
       <OverlayHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>{ROUTES_BY_SESSION_STATUS[status]}</Stack.Navigator>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>{routes}</Stack.Navigator>
       </OverlayHost>
     </NavigationContainer>
   );

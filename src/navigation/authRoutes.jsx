@@ -1,5 +1,6 @@
 import { CodeEntryScreen } from '@screens/Auth/CodeEntry/CodeEntryScreen';
 import { ConnectDeskScreen } from '@screens/Auth/ConnectDesk/ConnectDeskScreen';
+import { DeskDownloadScreen } from '@screens/Auth/ConnectDesk/DeskDownloadScreen';
 import { SignInScreen } from '@screens/Auth/SignIn/SignInScreen';
 import { Stack } from './Stack';
 
@@ -11,3 +12,5 @@ export const signInRoutes = (
 );
 
 export const connectDeskRoutes = <Stack.Screen name="ConnectDesk" component={ConnectDeskScreen} />;
+
+export const deskDownloadRoutes = <Stack.Screen name="DeskDownload" component={DeskDownloadScreen} />;

@@ -9,7 +9,7 @@ import { createUserTable } from './userTable';
 
 /**
  * The server's routes for one desk, as an axios adapter. Request bodies are checked against server/openapi.yaml.
- * It has no rate limits and no token lifetimes, and it returns images as they were uploaded.
+ * It counts no requests towards rate limits and has no token lifetimes, and it returns images as they were uploaded.
  *
  * @param {object} options
  * @param {Record<string, object[]>} options.records the stored records by resource; each of `members` is a user
@@ -17,7 +17,10 @@ import { createUserTable } from './userTable';
  */
 export function createInMemoryBackend({ clock, desk, records, images = {} }) {
   const tables = createDeskTables({ deskId: desk.id, clock });
-  const users = createUserTable(records.members.map(({ id, email, displayName }) => ({ id, email, displayName })));
+  const users = createUserTable(
+    records.members.map(({ id, email, displayName }) => ({ id, email, displayName })),
+    clock,
+  );
   const backend = {
     clock,
     desk,
@@ -76,6 +79,7 @@ export function createInMemoryBackend({ clock, desk, records, images = {} }) {
     desk,
     actAs,
     removeMember,
+    /** Changes `cacheVersion` alone. */
     invalidateCaches,
     listRecords: tables.listRecords,
     findRecord: tables.findRecord,
@@ -88,6 +92,10 @@ export function createInMemoryBackend({ clock, desk, records, images = {} }) {
     expireSessionTokens: users.expireSessionTokens,
     /** The refresh tokens expire too, so users must sign in again. */
     expireSessions: users.expireSessions,
+    /** Ends every session, as the admin commands `sign-out` and `invalidate-caches` do. */
+    revokeSessions: users.revokeSessions,
+    /** Puts an email at its rate limit, so that it gets a long code. */
+    limitSignIn: users.limitSignIn,
   };
 }
 

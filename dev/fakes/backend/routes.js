@@ -1,6 +1,5 @@
-import { assertIsActiveMember, LIMITS, RuleError } from '@waydesk/domain';
+import { assertIsActiveMember, findDeskByTypedIdentifier, LIMITS, RuleError } from '@waydesk/domain';
 import { applyWrite } from './recordWrites';
-import { normalizeInput } from './userTable';
 
 const KINDS_BY_METHOD = { POST: 'create', PATCH: 'update', DELETE: 'delete' };
 const IMAGE_FIRST_BYTES = [0xff, 0x89];
@@ -16,8 +15,7 @@ export async function handleRequest(backend, request) {
     case '/health':
       return { status: 204 };
     case '/auth/start':
-      users.startSignIn(body.email);
-      return { status: 202 };
+      return { status: 202, data: users.startSignIn(body.email) };
     case '/auth/verify':
       return { status: 200, data: users.verifySignIn(body) };
     case '/auth/refresh':
@@ -40,7 +38,7 @@ async function handleUserRequest(backend, request, session) {
     case '/me':
       return { status: 200, data: { user, desk: isMember && linkedUserIds.has(user.id) ? deskWithRole : null } };
     case '/desks/verify':
-      if (!isMember || normalizeInput(request.body.deskIdentifier) !== desk.identifier) throwDeskNotFound();
+      if (!isMember || !findDeskByTypedIdentifier([desk], request.body.deskIdentifier)) throwDeskNotFound();
       linkedUserIds.add(user.id);
       return { status: 200, data: deskWithRole };
     case '/desks/{deskId}/link':

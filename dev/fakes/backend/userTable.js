@@ -1,19 +1,16 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { RuleError } from '@waydesk/domain';
+import { createInvalidCodeError, createSignInCodes } from './signInCodes';
 
 /** Users, their sign-in codes and their sessions. */
-export function createUserTable(users) {
-  const codesByEmail = new Map();
+export function createUserTable(users, clock) {
+  const codes = createSignInCodes(clock);
   const sessions = new Set();
 
-  function startSignIn(email) {
-    codesByEmail.set(normalizeInput(email), String(randomInt(100_000, 1_000_000)));
-  }
-
   function verifySignIn({ email, code }) {
+    codes.redeemCode(normalizeInput(email), code);
     const user = users.find((candidate) => candidate.email === normalizeInput(email));
-    if (!user || codesByEmail.get(user.email) !== code) throw new RuleError('invalid_code', 'code is not valid');
-    codesByEmail.delete(user.email);
+    if (!user) throw createInvalidCodeError('incorrect');
     return { ...openSession(user.id), user };
   }
 
@@ -25,7 +22,8 @@ export function createUserTable(users) {
 
   function requireSession(isMatch) {
     const session = [...sessions].find(isMatch);
-    if (!session) throw new RuleError('unauthenticated', 'token is unknown or has expired');
+    if (!session) throw new RuleError('unauthenticated', 'token is unknown', { reason: 'revoked' });
+    if (session.isExpired) throw new RuleError('unauthenticated', 'token has expired', { reason: 'expired' });
     return session;
   }
 
@@ -48,18 +46,20 @@ export function createUserTable(users) {
   }
 
   return {
-    startSignIn,
+    startSignIn: (email) => codes.issueCode(normalizeInput(email)),
     verifySignIn,
     authenticate,
     refreshSession,
     expireSessionTokens,
     closeSession: (session) => sessions.delete(session),
-    expireSessions: () => sessions.clear(),
-    getSignInCode: (email) => codesByEmail.get(normalizeInput(email)),
+    expireSessions: () => sessions.forEach((session) => Object.assign(session, { isExpired: true })),
+    revokeSessions: () => sessions.clear(),
+    limitSignIn: codes.limitEmail,
+    getSignInCode: (email) => codes.getCode(normalizeInput(email)),
   };
 }
 
-export function normalizeInput(text) {
+function normalizeInput(text) {
   return text.trim().toLowerCase();
 }
 

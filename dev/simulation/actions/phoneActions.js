@@ -31,6 +31,10 @@ export async function expireSession({ phone, server }) {
   await server.expireSessions(phone.member.email);
 }
 
+export async function revokeSession({ phone, server }) {
+  await server.revokeSessions(phone.member.email);
+}
+
 export async function signOut({ phone }) {
   await phone.process.session.commands.signOut();
 }

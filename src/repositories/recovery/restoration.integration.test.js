@@ -1,4 +1,5 @@
 import { queryDatabase } from '../../../dev/server/database.mjs';
+import { waitForTracking } from '../../../dev/testing/openTravellingPhone';
 import { addPhotoComment } from '../../../dev/testing/operationFactories';
 import { recoverFirstFailure } from '../../../dev/testing/recoverySteps';
 import { setUpServerFixture } from '../../../dev/testing/serverFixture';
@@ -6,7 +7,7 @@ import { addMinutes, addTime, createVisitOnSite, getPastInstant, signTicket } fr
 import { listDesksWithUnsentWork } from '../session/unsentWorkRepository';
 import { createTicket } from '../ticketRepository';
 import { getTrackId } from '../tracking/trackRepository';
-import { arriveAtVisit, completeVisit } from '../visitProgressRepository';
+import { arriveAtVisit, completeVisit, findActiveVisit } from '../visitProgressRepository';
 
 const fixture = setUpServerFixture();
 
@@ -31,7 +32,7 @@ describe('a visit whose steps the restored backup lacks', () => {
     await arriveAtVisit(phone.workspace, visit.id, { occurredAt: addMinutes(travelStartedAt, 20) });
     await completeVisit(phone.workspace, visit.id, { occurredAt: addMinutes(travelStartedAt, 80) });
     await fixture.server.restoreBackup(backup);
-    await phone.setOnline(true);
+    await fixture.reconnect(phone);
 
     await recoverFirstFailure(phone, 'sendOwnTimes');
 
@@ -47,12 +48,51 @@ describe('a visit whose steps the restored backup lacks', () => {
     const phone = await fixture.openPhone({ isOnline: false });
     await completeVisit(phone.workspace, visit.id);
     await fixture.server.restoreBackup(backup);
-    await phone.setOnline(true);
+    await fixture.reconnect(phone);
 
     await recoverFirstFailure(phone, 'saveAsNewVisit');
 
     expect(await fixture.office.api.listRecords('visits')).toMatchObject([
       { status: 'completed', customerId: visit.customerId, travelStartedAt: visit.travelStartedAt, mileageKm: 12.3 },
+    ]);
+  });
+});
+
+describe('a drive in progress, with nothing queued, when a backup is restored', () => {
+  async function restoreDuringDrive(visit, backup) {
+    const travelStartedAt = getPastInstant(30);
+    await fixture.technician.api.runVisitAction(visit.id, 'start-travel', { occurredAt: travelStartedAt });
+    const phone = await fixture.openPhone({ isOnline: false });
+    await waitForTracking(phone);
+    await recordDrive(phone, visit.id, travelStartedAt);
+    await fixture.server.restoreBackup(backup);
+    await fixture.reconnect(phone);
+    await waitForTracking(phone);
+    return { phone, travelStartedAt };
+  }
+
+  it('goes on after the sign-in when the backup lacks its start', async () => {
+    const visit = await fixture.technician.api.createVisit();
+    const { phone, travelStartedAt } = await restoreDuringDrive(visit, await fixture.server.createBackup());
+
+    await arriveAtVisit(phone.workspace, visit.id);
+    await waitForTracking(phone);
+
+    expect(await fixture.office.api.listRecords('visits')).toMatchObject([
+      { status: 'on_site', travelStartedAt, mileageKm: 1.1 },
+    ]);
+  });
+
+  it('can be saved as a new visit when the backup lacks the visit', async () => {
+    const backup = await fixture.server.createBackup();
+    const { phone, travelStartedAt } = await restoreDuringDrive(await fixture.technician.api.createVisit(), backup);
+    await recoverFirstFailure(phone, 'saveAsNewVisit');
+
+    await arriveAtVisit(phone.workspace, (await findActiveVisit(phone.workspace)).id);
+    await waitForTracking(phone);
+
+    expect(await fixture.office.api.listRecords('visits')).toMatchObject([
+      { status: 'on_site', travelStartedAt, mileageKm: 1.1 },
     ]);
   });
 });
@@ -64,7 +104,7 @@ it('creates a ticket again that the restored backup lacks, and sends its time an
   await addTime(phone, { ticketId: ticket.id });
   await signTicket(phone, ticket.id);
   await fixture.server.restoreBackup(backup);
-  await phone.setOnline(true);
+  await fixture.reconnect(phone);
 
   await recoverFirstFailure(phone, 'restoreAndSend');
 
@@ -102,7 +142,7 @@ it('keeps the queue of a member whom the restored desk does not have, while thei
   await addTime(phone, { ticketId: ticket.id });
   await fixture.server.restoreBackup(backup);
 
-  await phone.setOnline(true);
+  await fixture.reconnect(phone);
   await phone.session.commands.dismissRemovedDesk();
 
   expect(await listDesksWithUnsentWork(phone.services, member.id)).toMatchObject([{ id: fixture.desk.id }]);

@@ -7,7 +7,7 @@ import { deleteUnsentWork } from './unsentWorkRepository';
  * backup was restored gets a new id. No workspace may be open on it, and it can be repeated after a failure.
  */
 export async function adoptUnsentWork(services, user) {
-  const scopes = await listScopesOfEmail(services.keyValueStorage, user.email);
+  const scopes = await listScopesOfEmail(services.keyValueStorage, user.email, services.logger);
   for (const scope of scopes.filter(({ userId }) => userId !== user.id)) {
     await copyOutboxFiles(services.fileStorage, scope, { ...scope, userId: user.id });
     await copyScopeValues(services.keyValueStorage, scope, user.id);

@@ -1,4 +1,5 @@
 import { isDraftEmpty } from '@calculations/commentDraft';
+import { createActiveVisitStorage } from '@services/storage/activeVisitStorage';
 import { createCommentDraftStorage } from '@services/storage/commentDraftStorage';
 import { createOperationStorage } from '@services/storage/operationStorage';
 import { createUnsentWorkStorage } from '@services/storage/unsentWorkStorage';
@@ -19,17 +20,17 @@ import { getOutboxDirectory } from '@sync/workspace';
  */
 
 /** @returns {Promise<object[]>} the desks that `userId` left on this phone with unsent work */
-export async function listDesksWithUnsentWork({ keyValueStorage }, userId) {
-  const allLabels = await createUnsentWorkStorage(keyValueStorage, userId).listLabels();
+export async function listDesksWithUnsentWork({ keyValueStorage, logger }, userId) {
+  const allLabels = await createUnsentWorkStorage(keyValueStorage, userId, logger).listLabels();
   return allLabels.map(({ desk }) => desk);
 }
 
 /** @returns {Promise<UnsentWork>} */
-export async function readUnsentWork({ keyValueStorage }, scope) {
-  const queue = await openOperationQueue(keyValueStorage, scope);
+export async function readUnsentWork({ keyValueStorage, logger }, scope) {
+  const queue = await openOperationQueue(keyValueStorage, scope, logger);
   const operations = queue.listOperations().filter(isUserWork);
-  const drafts = await createCommentDraftStorage(keyValueStorage, scope).listDrafts();
-  const allLabels = await createUnsentWorkStorage(keyValueStorage, scope.userId).listLabels();
+  const drafts = await createCommentDraftStorage(keyValueStorage, scope, logger).listDrafts();
+  const allLabels = await createUnsentWorkStorage(keyValueStorage, scope.userId, logger).listLabels();
   const labels = allLabels.find(({ desk }) => desk.id === scope.deskId);
   const isPosted = (draft) => operations.some(({ recordId }) => recordId === draft.id);
 
@@ -56,12 +57,13 @@ export async function readImageDataUris({ fileStorage }, files) {
 }
 
 /** Deletes the operations, comment drafts, files and GPS tracks of `scope`. It can be repeated after a failure. */
-export async function deleteUnsentWork({ keyValueStorage, fileStorage, trackStorage }, scope) {
-  await createOperationStorage(keyValueStorage, scope).deleteAllOperations();
-  await createCommentDraftStorage(keyValueStorage, scope).deleteAllDrafts();
+export async function deleteUnsentWork({ keyValueStorage, fileStorage, trackStorage, logger }, scope) {
+  await createOperationStorage(keyValueStorage, scope, logger).deleteAllOperations();
+  await createCommentDraftStorage(keyValueStorage, scope, logger).deleteAllDrafts();
+  await createActiveVisitStorage(keyValueStorage, scope, logger).deleteCopy();
   await fileStorage.deleteDirectory(getOutboxDirectory(scope));
   for (const visitId of await trackStorage.listVisitIds(scope)) {
     await trackStorage.deleteTrack({ ...scope, visitId });
   }
-  await createUnsentWorkStorage(keyValueStorage, scope.userId).deleteLabels(scope.deskId);
+  await createUnsentWorkStorage(keyValueStorage, scope.userId, logger).deleteLabels(scope.deskId);
 }

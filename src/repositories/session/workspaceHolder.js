@@ -6,14 +6,13 @@ export function createWorkspaceHolder(services) {
   let workspace = null;
   let trackingReconciler = null;
 
-  /** Opens the workspace unless it is open, and starts its sync. */
-  async function openOrResumeWorkspace({ apiClient, user, desk }) {
+  /** Opens the workspace unless it is open. Its sync is not started. */
+  async function ensureWorkspaceOpen({ apiClient, user, desk }) {
     if (workspace && (workspace.userId !== user.id || workspace.deskId !== desk.id)) await closeWorkspace();
     if (!workspace) {
       workspace = await openWorkspace({ services, apiClient, user, desk });
       trackingReconciler = startTrackingReconciler(workspace);
     }
-    workspace.sync.startSync();
     return workspace;
   }
 
@@ -22,9 +21,22 @@ export function createWorkspaceHolder(services) {
     const closingWorkspace = workspace;
     workspace = null;
     await trackingReconciler?.detach();
-    // A failure to stop GPS must not leave the desk's data on the phone.
-    await Promise.allSettled([stopTracking(services)]);
-    await closingWorkspace?.clearDownloadedData();
+    try {
+      await stopTracking(services);
+    } catch (error) {
+      // A failure to stop GPS must not leave the desk's data on the phone.
+      services.logger.error('stopping GPS failed', error);
+    }
+    await removeDownloadedData(closingWorkspace);
+  }
+
+  async function removeDownloadedData(clearedWorkspace) {
+    try {
+      await services.fileStorage.deleteTemporaryFiles();
+    } catch (error) {
+      services.logger.error('deleting the temporary files failed', error);
+    }
+    await clearedWorkspace?.clearDownloadedData();
   }
 
   /** Stops sync and reconciling, as the end of the process would. GPS keeps recording. */
@@ -32,5 +44,11 @@ export function createWorkspaceHolder(services) {
     await Promise.all([workspace?.sync.stopSync(), trackingReconciler?.detach()]);
   }
 
-  return { openWorkspace: openOrResumeWorkspace, closeWorkspace, suspendWorkspace };
+  return {
+    openWorkspace: ensureWorkspaceOpen,
+    closeWorkspace,
+    suspendWorkspace,
+    /** Stops sync and removes the downloaded data. The workspace stays open, and GPS keeps recording. */
+    clearDownloadedData: () => removeDownloadedData(workspace),
+  };
 }

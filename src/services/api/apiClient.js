@@ -8,7 +8,8 @@ const MAX_CLOCK_SAMPLE_DURATION_MS = 5_000;
 /**
  * Sends requests as one user. It never uses stored tokens that belong to another `userId`.
  * @param {object} options
- * @param {(error: ApiError) => void} options.onAccessLost called when the session has expired or membership was removed
+ * @param {(error: ApiError) => void} options.onAccessLost called when the server refuses the refresh token, no token is
+ *   stored, or the membership was removed
  */
 export function createApiClient({ services, userId, onAccessLost }) {
   const { apiTransport, tokenStorage, clock } = services;
@@ -22,10 +23,14 @@ export function createApiClient({ services, userId, onAccessLost }) {
       const storedTokens = await tokenStorage.readTokens();
       if (storedTokens?.userId === userId) tokens ??= storedTokens;
     }
-    if (!tokens) {
-      throw new ApiError({ code: 'unauthenticated', status: 401, message: `no tokens are stored for user ${userId}` });
-    }
-    return tokens;
+    if (tokens) return tokens;
+    const error = new ApiError({
+      code: 'unauthenticated',
+      status: 401,
+      message: `no tokens are stored for user ${userId}`,
+    });
+    onAccessLost(error);
+    throw error;
   }
 
   async function getSessionToken() {
@@ -38,8 +43,13 @@ export function createApiClient({ services, userId, onAccessLost }) {
   }
 
   async function rotateTokens(signal) {
+    const { refreshToken } = tokens;
     try {
-      await saveTokens(await refreshSession(apiTransport, tokens.refreshToken, signal));
+      await saveTokens(await refreshSession(apiTransport, refreshToken, signal));
+    } catch (error) {
+      // A proxy's 401 has no such code, and a sign-in may have replaced the refused token meanwhile.
+      if (error.code === 'unauthenticated' && refreshToken === tokens.refreshToken) onAccessLost(error);
+      throw error;
     } finally {
       activeRefresh = null;
     }
@@ -74,7 +84,7 @@ export function createApiClient({ services, userId, onAccessLost }) {
     try {
       return await sendWithRefresh({ ...config, signal: controller.signal });
     } catch (error) {
-      if (isAccessLost(error)) onAccessLost(error);
+      if (isMembershipLost(error)) onAccessLost(error);
       throw error;
     }
   }

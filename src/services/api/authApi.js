@@ -2,8 +2,10 @@ import { sendRequest } from './sendRequest';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
+/** @returns {Promise<{ codeLength: number }>} */
 export async function startSignIn(apiTransport, email) {
-  await sendRequest(apiTransport, { method: 'POST', url: '/auth/start', data: { email } });
+  const response = await sendRequest(apiTransport, { method: 'POST', url: '/auth/start', data: { email } });
+  return response.data;
 }
 
 /** @returns {Promise<{ sessionToken: string, refreshToken: string, user: Schemas['User'] }>} */

@@ -10,6 +10,10 @@ async function renderCodeEntry() {
   return { app, code: app.backend.getSignInCode(TECHNICIAN.email) };
 }
 
+function getWrongCode(code) {
+  return code === '000000' ? '111111' : '000000';
+}
+
 function findConnectDeskHeading() {
   return screen.findByRole('heading', { name: 'Link your service desk' });
 }
@@ -32,11 +36,78 @@ it('signs in once the sixth digit is typed', async () => {
 it('refuses a wrong code and clears it', async () => {
   const { code } = await renderCodeEntry();
 
-  await replaceText('Sign-in code', code === '000000' ? '111111' : '000000');
+  await replaceText('Sign-in code', getWrongCode(code));
 
   expect(await screen.findByText('Sign-in failed, try again')).toBeOnTheScreen();
-  expect(screen.getByText('That code is wrong or has expired.')).toBeOnTheScreen();
+  expect(screen.getByText("That code isn't right. Check it against your latest email.")).toBeOnTheScreen();
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+});
+
+it('says to send a new code when the code has expired', async () => {
+  const { app, code } = await renderCodeEntry();
+  await app.advanceClock(600_000);
+
+  await replaceText('Sign-in code', code);
+
+  expect(await screen.findByText('Sign-in failed, try again')).toBeOnTheScreen();
+  expect(screen.getByText('That code has expired or was already used. Send a new code.')).toBeOnTheScreen();
+});
+
+it('offers a new code at once when the right one follows 5 wrong ones', async () => {
+  const { app, code } = await renderCodeEntry();
+  for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {
+    await replaceText('Sign-in code', getWrongCode(code));
+    await app.waitUntilIdle();
+  }
+
+  await replaceText('Sign-in code', code);
+
+  expect(await screen.findByText(/^That code no longer works after too many wrong tries/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+});
+
+describe('an address that a stranger has rate limited', () => {
+  async function renderLongCodeEntry() {
+    const app = await renderSignedOutApp();
+    app.backend.limitSignIn(TECHNICIAN.email);
+    await requestSignInCode(app, TECHNICIAN.email);
+    return { app, code: app.backend.getSignInCode(TECHNICIAN.email) };
+  }
+
+  it('signs in with a long code that is typed', async () => {
+    const { app, code } = await renderLongCodeEntry();
+    await app.user.type(screen.getByLabelText('Sign-in code'), code.slice(0, 19), { skipBlur: true });
+
+    await replaceText('Sign-in code', code);
+
+    expect(await findConnectDeskHeading()).toBeOnTheScreen();
+    expect(app.network.listRequests('POST /auth/verify')).toHaveLength(1);
+  });
+
+  it('names the length and lifetime of the long code', async () => {
+    await renderLongCodeEntry();
+
+    expect(screen.getByText(/a 20-digit code. It works for 30 minutes/)).toBeOnTheScreen();
+  });
+
+  it('counts down the 5 minutes until another long code is mailed', async () => {
+    await renderLongCodeEntry();
+
+    expect(screen.getByText('New code available in 5 min')).toBeOnTheScreen();
+  });
+
+  it('leads from the refused short code to a long one', async () => {
+    const { app, code } = await renderCodeEntry();
+    app.backend.limitSignIn(TECHNICIAN.email);
+    await replaceText('Sign-in code', code);
+    await screen.findByText(/^There have been too many tries. Send a new code/);
+    await pressButton(app, 'Send a new code');
+    await screen.findByText(/a 20-digit code/);
+
+    await replaceText('Sign-in code', app.backend.getSignInCode(TECHNICIAN.email));
+
+    expect(await findConnectDeskHeading()).toBeOnTheScreen();
+  });
 });
 
 it('keeps the code after a network error, so that one tap repeats it', async () => {

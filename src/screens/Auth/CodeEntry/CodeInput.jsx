@@ -1,43 +1,61 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { Text } from '@components/atoms/Text';
 import { useTheme } from '@context/ThemeContext';
-import { SIGN_IN_CODE_LENGTH } from '@formatters/signInCodeInput';
+import { useAutoFocus } from '@hooks/useAutoFocus';
 import { useStyles } from '@hooks/useStyles';
-
-const DIGIT_INDEXES = Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => index);
+import { LONG_SIGN_IN_CODE } from '@waydesk/domain';
 
 /**
- * One box for each digit, under a single text input, so that autofill, paste and screen readers see one field.
+ * One box for each digit, or for each group of a long code. They lie under a single text input, so that autofill, paste
+ * and screen readers see one field.
  * The input has no `maxLength`, which would cut a pasted sentence before its code.
  */
-export function CodeInput({ label, code, isInvalid, onChangeText }) {
+export function CodeInput({ label, code, codeLength, isInvalid, onChangeText }) {
   const { isDark } = useTheme();
   const styles = useStyles(createStyles);
+  const inputRef = useRef(null);
+  const shouldFocusOnMount = useAutoFocus(inputRef);
   const [isFocused, setIsFocused] = useState(false);
+  const isLongCode = codeLength === LONG_SIGN_IN_CODE.length;
+  const digitsPerBox = isLongCode ? LONG_SIGN_IN_CODE.groupLength : 1;
+  const boxOffsets = Array.from({ length: codeLength / digitsPerBox }, (_, index) => index * digitsPerBox);
+  const nextBoxOffset = code.length - (code.length % digitsPerBox);
 
   return (
     <View>
-      <View aria-hidden style={styles.boxes}>
-        {DIGIT_INDEXES.map((index) => (
+      <View aria-hidden style={[styles.boxes, isLongCode && styles.longCodeBoxes]}>
+        {boxOffsets.map((offset) => (
           <View
-            key={index}
-            style={[styles.box, isInvalid && styles.invalidBox, isFocused && index === code.length && styles.nextBox]}
+            key={offset}
+            style={[
+              styles.box,
+              isInvalid && styles.invalidBox,
+              isFocused && offset === nextBoxOffset && styles.nextBox,
+            ]}
           >
-            <Text variant="title" weight="semibold" isTabular maxFontSizeMultiplier={1.3}>
-              {code[index]}
+            <Text
+              variant={isLongCode ? 'body' : 'title'}
+              weight="semibold"
+              isTabular
+              maxFontSizeMultiplier={1.3}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {code.slice(offset, offset + digitsPerBox)}
             </Text>
           </View>
         ))}
       </View>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         aria-invalid={isInvalid}
         value={code}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        autoFocus
+        autoFocus={shouldFocusOnMount}
         caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
@@ -51,6 +69,7 @@ export function CodeInput({ label, code, isInvalid, onChangeText }) {
 function createStyles({ colors, radii, spacing }) {
   return {
     boxes: { flexDirection: 'row', gap: spacing.sm },
+    longCodeBoxes: { gap: spacing.xs },
     box: {
       flex: 1,
       alignItems: 'center',

@@ -8,22 +8,20 @@ import { useAction } from '@hooks/useAction';
 import { useNow } from '@hooks/useNow';
 import { useStyles } from '@hooks/useStyles';
 
-// A new code replaces the previous one, so the first email gets time to arrive.
-const RESEND_DELAY_SECONDS = 30;
-
-/** A countdown, and then the button. The countdown restarts when `onResend` resolves. */
-export function ResendButton({ onResend }) {
+/** A countdown, and then the button, which `isCodeVoid` shows at once. The countdown restarts when `onResend` resolves. */
+export function ResendButton({ delaySeconds, isCodeVoid, onResend }) {
   const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
   const { clock } = useServices();
   const [sentAtMs, setSentAtMs] = useState(() => clock.now());
   const elapsedSeconds = Math.max(0, Math.floor((useNow(1000) - sentAtMs) / 1000));
+  const remainingSeconds = delaySeconds - elapsedSeconds;
   const resend = useAction(async () => {
     await onResend();
     setSentAtMs(clock.now());
   });
 
-  if (elapsedSeconds >= RESEND_DELAY_SECONDS) {
+  if (isCodeVoid || remainingSeconds <= 0) {
     return (
       <Button variant="tonal" size="small" label={t('code.resend')} isLoading={resend.isRunning} onPress={resend.run} />
     );
@@ -31,7 +29,9 @@ export function ResendButton({ onResend }) {
   return (
     <View style={styles.countdown}>
       <Text variant="label" weight="medium" color="onSurfaceVariant" align="center" isTabular>
-        {t('code.resendIn', { seconds: RESEND_DELAY_SECONDS - elapsedSeconds })}
+        {remainingSeconds > 60
+          ? t('code.resendInMinutes', { minutes: Math.ceil(remainingSeconds / 60) })
+          : t('code.resendIn', { seconds: remainingSeconds })}
       </Text>
     </View>
   );

@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '@context/ServicesContext';
 import { useSession } from '@context/SessionContext';
-import { parseSignInCode, SIGN_IN_CODE_LENGTH } from '@formatters/signInCodeInput';
+import { parseSignInCode } from '@formatters/signInCodeInput';
 import { showToast } from '@hooks/toast';
 import { useAction } from '@hooks/useAction';
+import { LONG_SIGN_IN_CODE } from '@waydesk/domain';
 
 /** Holds the code for `email`, and verifies it as soon as it is complete. */
-export function useCodeEntry(email) {
+export function useCodeEntry({ email, codeLength: requestedCodeLength }) {
   const { t } = useTranslation('auth');
+  const { logger } = useServices();
   const { requestSignInCode, verifySignInCode } = useSession();
+  const [codeLength, setCodeLength] = useState(requestedCodeLength);
   const [code, setCode] = useState('');
   const [error, setError] = useState(null);
   const [isMalformed, setIsMalformed] = useState(false);
@@ -19,35 +23,55 @@ export function useCodeEntry(email) {
     try {
       await verifySignInCode({ email, code: completeCode });
     } catch (verificationError) {
+      logger.warn('verifying the sign-in code failed', verificationError);
       setError(verificationError);
       // After any other failure the same code may still work.
-      if (verificationError.code === 'invalid_code') setCode('');
+      if (getCodeRefusal(verificationError)) setCode('');
     }
   }
 
   function changeText(text) {
     if (verification.isRunning) return;
-    const nextCode = parseSignInCode(text, code);
+    const nextCode = parseSignInCode(text, code, codeLength);
     setError(null);
     setIsMalformed(nextCode === null);
     if (nextCode === null) return;
     setCode(nextCode);
-    if (nextCode.length === SIGN_IN_CODE_LENGTH) verification.run(nextCode);
+    // A stranger's request can mail a long code after this screen has asked for a short one.
+    if (nextCode.length > codeLength) setCodeLength(nextCode.length);
+    if (nextCode.length >= codeLength) verification.run(nextCode);
   }
 
   function submitCode() {
-    const isComplete = code.length === SIGN_IN_CODE_LENGTH;
+    const isComplete = code.length === codeLength;
     setIsMalformed(!isComplete);
     if (isComplete) verification.run(code);
   }
 
   async function resendCode() {
-    await requestSignInCode(email);
+    const { codeLength: nextCodeLength } = await requestSignInCode(email);
+    setCodeLength(nextCodeLength);
     setCode('');
     setError(null);
     setIsMalformed(false);
-    showToast({ message: t('code.resent') });
+    showToast({ message: t(nextCodeLength === LONG_SIGN_IN_CODE.length ? 'code.resentLong' : 'code.resent') });
   }
 
-  return { code, error, isMalformed, isVerifying: verification.isRunning, changeText, submitCode, resendCode };
+  return {
+    code,
+    codeLength,
+    error,
+    refusal: error && getCodeRefusal(error),
+    isMalformed,
+    isVerifying: verification.isRunning,
+    changeText,
+    submitCode,
+    resendCode,
+  };
+}
+
+/** @returns {'incorrect'|'expired'|'attempts_exhausted'|'rate_limited'|null} null if the code was not the cause */
+function getCodeRefusal({ code, details }) {
+  if (code === 'rate_limited') return code;
+  return code === 'invalid_code' ? (details.reason ?? 'incorrect') : null;
 }

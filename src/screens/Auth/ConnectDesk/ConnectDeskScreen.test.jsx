@@ -34,6 +34,14 @@ it('shows "No service desk found for this account" for an unknown identifier', a
   expect(await screen.findByText('No service desk found for this account')).toBeOnTheScreen();
 });
 
+it('says what to do about an unknown identifier', async () => {
+  const app = await renderConnectDesk();
+
+  await submitIdentifier(app, 'southside-it');
+
+  expect(await screen.findByText(/^Check the identifier in your invitation email/)).toBeOnTheScreen();
+});
+
 it('keeps the identifier after a network error', async () => {
   const app = await renderConnectDesk();
   await app.setOnline(false);

@@ -1,10 +1,13 @@
 import { faHeadset } from '@fortawesome/free-solid-svg-icons/faHeadset';
 import { FormikProvider } from 'formik';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
+import { Notice } from '@components/molecules/Notice';
 import { SubmitButton } from '@components/molecules/SubmitButton';
 import { TextField } from '@components/molecules/TextField';
 import { UnsentWorkCard } from '@components/organisms/sync/UnsentWorkCard';
+import { useServices } from '@context/ServicesContext';
 import { useSession } from '@context/SessionContext';
 import { createMessage, createTextSchema } from '@formatters/inputSchemas';
 import { useAction } from '@hooks/useAction';
@@ -20,17 +23,22 @@ const deskSchema = object({
 
 export function DeskForm() {
   const { t } = useTranslation('auth');
+  const { logger } = useServices();
   const session = useSession();
+  const [isDeskUnknown, setIsDeskUnknown] = useState(false);
   const signOut = useAction(session.signOut);
   const earlierDesks = useDesksWithUnsentWork();
   const form = useForm({ initialValues: { identifier: '' }, validationSchema: deskSchema, onSubmit: connectDesk });
 
   async function connectDesk({ identifier }, { setFieldError }) {
+    setIsDeskUnknown(false);
     try {
       await session.connectDesk(identifier);
       return true;
     } catch (error) {
       if (error.code !== 'desk_not_found') throw error;
+      logger.info('desk identifier refused', error);
+      setIsDeskUnknown(true);
       setFieldError('identifier', createMessage('errors.desk_not_found'));
       return false;
     }
@@ -54,6 +62,7 @@ export function DeskForm() {
           enterKeyHint="go"
           onSubmitEditing={form.submit}
         />
+        {isDeskUnknown && <Notice message={t('connectDesk.notFoundHelp')} />}
         <SignedInCard />
         {earlierDesks.map((desk) => (
           <UnsentWorkCard

@@ -3,6 +3,7 @@ import { Avatar } from '@components/atoms/Avatar';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useSession } from '@context/SessionContext';
+import { formatEmail } from '@formatters/emailText';
 
 export function SignedInCard() {
   const { t } = useTranslation('auth');
@@ -10,7 +11,11 @@ export function SignedInCard() {
 
   return (
     <RowGroup>
-      <ListRow leading={<Avatar name={user.displayName} />} label={t('connectDesk.signedInAs')} title={user.email} />
+      <ListRow
+        leading={<Avatar name={user.displayName} />}
+        label={t('connectDesk.signedInAs')}
+        title={formatEmail(user.email)}
+      />
     </RowGroup>
   );
 }

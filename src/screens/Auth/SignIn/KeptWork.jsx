@@ -3,23 +3,31 @@ import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '@components/molecules/Notice';
+import { useSession } from '@context/SessionContext';
 import { useStyles } from '@hooks/useStyles';
+import { useTravellingVisit } from '@hooks/useTravellingVisit';
 import { useWorkInProgress } from '@hooks/useWorkInProgress';
 
-/** Tells a user whose session has expired that nothing is lost. It needs the open workspace. */
+/** Tells the user of a locked phone that nothing is lost. It needs the open workspace. */
 export function KeptWork() {
   const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
+  const { lockReason } = useSession();
   const { unsentCount, activeVisit, customerName } = useWorkInProgress();
+  const { data: travellingVisit } = useTravellingVisit();
 
   return (
     <View style={styles.notices}>
       <Notice
         icon={faCloudArrowUp}
-        message={unsentCount > 0 ? t('expired.unsent', { count: unsentCount }) : t('expired.nothingLost')}
+        message={unsentCount > 0 ? t('locked.unsent', { count: unsentCount }) : t('locked.nothingLost')}
       />
-      {activeVisit && (
-        <Notice type="warning" icon={faRoute} message={t('expired.activeVisit', { customer: customerName })} />
+      {/* A revoked phone may be in a stranger's hands, so it names no customer. */}
+      {lockReason === 'revoked' && travellingVisit && (
+        <Notice type="warning" icon={faRoute} message={t('locked.drive')} />
+      )}
+      {lockReason === 'expired' && activeVisit && (
+        <Notice type="warning" icon={faRoute} message={t('locked.activeVisit', { customer: customerName })} />
       )}
     </View>
   );

@@ -9,6 +9,7 @@ import { Text } from '@components/atoms/Text';
 import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
 import { useSession } from '@context/SessionContext';
+import { formatEmail } from '@formatters/emailText';
 import { createEmailSchema } from '@formatters/inputSchemas';
 import { useForm } from '@hooks/useForm';
 import { useStyles } from '@hooks/useStyles';
@@ -18,6 +19,7 @@ import { SignInFailure } from '../SignInFailure';
 import { KeptWork } from './KeptWork';
 import { SignInHero } from './SignInHero';
 import { SignInLayout } from './SignInLayout';
+import { UnusualEmailButton } from './UnusualEmailButton';
 
 const signInSchema = object({
   email: createEmailSchema({ ...LIMITS.email, isRequired: true, requiredKey: 'auth:signIn.emailRequired' }),
@@ -26,7 +28,7 @@ const signInSchema = object({
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
-  const { user, workspace, isExpired, requestSignInCode } = useSession();
+  const { user, workspace, lockReason, requestSignInCode } = useSession();
   const { isOnline } = useSyncStatus();
   const form = useForm({
     initialValues: { email: user?.email ?? '' },
@@ -36,23 +38,23 @@ export function SignInScreen({ navigation }) {
   const isOtherAccount = Boolean(workspace) && form.values.email.trim().toLowerCase() !== user.email;
 
   async function requestCode({ email }) {
-    await requestSignInCode(email);
-    navigation.navigate('CodeEntry', { email });
+    const { codeLength } = await requestSignInCode(email);
+    navigation.navigate('CodeEntry', { email, codeLength });
   }
 
   return (
     <FormikProvider value={form}>
-      <SignInLayout hero={<SignInHero hasNotices={isExpired} />}>
+      <SignInLayout hero={<SignInHero hasNotices={Boolean(lockReason)} />}>
         <View style={styles.heading}>
           <Text role="heading" variant="heading">
-            {t(isExpired ? 'expired.title' : 'signIn.title')}
+            {t(lockReason ? 'locked.title' : 'signIn.title')}
           </Text>
-          {isExpired && <Text color="onSurfaceVariant">{t('expired.message')}</Text>}
+          {lockReason && <Text color="onSurfaceVariant">{t(`locked.${lockReason}`)}</Text>}
         </View>
         <TextField
           name="email"
           label={t('signIn.email')}
-          hint={isOtherAccount ? t('expired.otherAccount', { email: user.email }) : undefined}
+          hint={isOtherAccount ? t('locked.otherAccount', { email: formatEmail(user.email) }) : undefined}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"
@@ -63,6 +65,7 @@ export function SignInScreen({ navigation }) {
         {form.submitError && <SignInFailure error={form.submitError} />}
         {!isOnline && !form.submitError && <Notice type="neutral" message={t('signIn.offline')} />}
         <Button label={t('signIn.submit')} isLoading={form.isSubmitting} onPress={form.submit} />
+        <UnusualEmailButton onSubmit={requestCode} />
         {workspace && <KeptWork />}
         <View style={styles.note}>
           <Icon icon={faCircleInfo} size={15} style={styles.noteIcon} />

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { requestSignInCode, signIn, signOut } from '../../../../dev/testing/accountSteps';
+import { screen, waitFor } from '@testing-library/react-native';
+import { endSession, requestSignInCode, signIn, signOut } from '../../../../dev/testing/accountSteps';
 import { buildTicket, buildVisit, MANAGER, TECHNICIAN } from '../../../../dev/testing/recordFactories';
 import { renderApp, renderSignedOutApp } from '../../../../dev/testing/renderApp';
 import { pressButton, replaceText } from '../../../../dev/testing/screenSteps';
@@ -13,11 +13,6 @@ async function submitEmail(app, email) {
 function renderAppWithUnsentComment() {
   const ticket = buildTicket();
   return renderApp({ records: { tickets: [ticket] }, prepare: (phone) => queueUnsentComment(phone, ticket) });
-}
-
-async function expireSession(app) {
-  app.backend.expireSessions();
-  await app.syncNow();
 }
 
 describe('requesting a code', () => {
@@ -35,6 +30,24 @@ describe('requesting a code', () => {
     await submitEmail(app, 'sam@');
 
     expect(await screen.findByText('Enter a valid email address')).toBeOnTheScreen();
+  });
+
+  it('takes the address from a text that a mail program copied', async () => {
+    const app = await renderSignedOutApp();
+
+    await requestSignInCode(app, '“Okoro, Sam” <sam@example.com>;');
+
+    expect(app.backend.getSignInCode('sam@example.com')).toMatch(/^\d{6}$/);
+  });
+
+  it('sends a code to an address without a top-level domain once the user confirms it', async () => {
+    const app = await renderSignedOutApp();
+    await submitEmail(app, 'root@localhost');
+    await screen.findByText('Enter a valid email address');
+
+    await pressButton(app, 'My account uses this address');
+
+    await waitFor(() => expect(app.backend.getSignInCode('root@localhost')).toMatch(/^\d{6}$/));
   });
 
   it('names the waiting time of a rate limit', async () => {
@@ -55,7 +68,7 @@ describe('an expired session', () => {
   it('prefills the email and counts the unsent changes', async () => {
     const app = await renderAppWithUnsentComment();
 
-    await expireSession(app);
+    await endSession(app, 'expired');
 
     expect(await screen.findByLabelText('Work email')).toHaveDisplayValue('sam@example.com');
     expect(screen.getByText(/^1 unsent change is kept on this phone/)).toBeOnTheScreen();
@@ -67,7 +80,7 @@ describe('an expired session', () => {
       prepare: ({ services }) => services.locationService.requestForegroundPermission(),
     });
 
-    await expireSession(app);
+    await endSession(app, 'expired');
 
     expect(await screen.findByText('Your visit to Harbor Dental is still being tracked.')).toBeOnTheScreen();
     expect(app.services.locationService.isTracking()).toBe(true);
@@ -75,7 +88,7 @@ describe('an expired session', () => {
 
   it('warns before another account replaces the current one', async () => {
     const app = await renderApp();
-    await expireSession(app);
+    await endSession(app, 'expired');
 
     await replaceText('Work email', MANAGER.email);
 
@@ -85,11 +98,31 @@ describe('an expired session', () => {
   it("opens another member's desk without the unsent changes", async () => {
     const app = await renderAppWithUnsentComment();
     app.backend.linkDesk(MANAGER);
-    await expireSession(app);
+    await endSession(app, 'expired');
 
     await signIn(app, MANAGER);
 
     expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
+  });
+});
+
+describe('a revoked session', () => {
+  it("says that the desk's data was removed", async () => {
+    const app = await renderApp();
+
+    await endSession(app, 'revoked');
+
+    expect(await screen.findByText(/^This phone was signed out, and the desk's data was removed/)).toBeOnTheScreen();
+  });
+
+  it('says that the drive is still tracked, and names no customer', async () => {
+    const app = await renderApp({ records: { visits: [buildVisit({ status: 'travelling' })] } });
+    await endSession(app, 'revoked');
+
+    await app.restart();
+
+    expect(await screen.findByText('Your drive is still being tracked.')).toBeOnTheScreen();
+    expect(screen.queryByText(/Harbor Dental/, { includeHiddenElements: true })).toBeNull();
   });
 });
 
