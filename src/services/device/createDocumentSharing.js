@@ -1,9 +1,12 @@
 import { File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
+import { getPaperSize } from './paperSize';
 
 // iOS ignores the document's @page margins, and Android ignores this option.
 const IOS_PAGE_MARGINS_PT = { top: 36, right: 36, bottom: 36, left: 36 };
+// Without it, Android's WebView scales the text by the system font size.
+const ANDROID_TEXT_ZOOM_PERCENT = 100;
 
 /** @returns {import('./interfaces').DocumentSharing} */
 export function createDocumentSharing() {
@@ -11,7 +14,12 @@ export function createDocumentSharing() {
 }
 
 async function sharePdf({ html, fileName }) {
-  const { uri } = await Print.printToFileAsync({ html, margins: IOS_PAGE_MARGINS_PT });
+  const { uri } = await Print.printToFileAsync({
+    html,
+    ...getPaperSize(),
+    margins: IOS_PAGE_MARGINS_PT,
+    textZoom: ANDROID_TEXT_ZOOM_PERCENT,
+  });
   const file = getCacheFile(fileName);
   await new File(uri).move(file, { overwrite: true });
   await Sharing.shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

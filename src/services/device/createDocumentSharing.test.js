@@ -1,8 +1,10 @@
 import { File, Paths } from 'expo-file-system';
+import { getLocales } from 'expo-localization';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { createDocumentSharing } from './createDocumentSharing';
 
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ regionCode: 'US' }]) }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -28,6 +30,25 @@ it('shares the printed PDF under the given file name', async () => {
     UTI: 'com.adobe.pdf',
   });
   expect(await getSharedFile().text()).toBe('PDF of <p>Done</p>');
+});
+
+it.each([
+  ['US', { width: 612, height: 792 }],
+  ['MX', { width: 612, height: 792 }],
+  ['UY', { width: 595, height: 842 }],
+  [null, { width: 595, height: 842 }],
+])('prints in the region %s on paper of %j points', async (regionCode, expectedSize) => {
+  getLocales.mockReturnValueOnce([{ regionCode }]);
+
+  await documentSharing.sharePdf({ html: '<p>Done</p>', fileName: 'report-12.pdf' });
+
+  expect(Print.printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining(expectedSize));
+});
+
+it("prints text at its own size, whatever Android's font scale", async () => {
+  await documentSharing.sharePdf({ html: '<p>Done</p>', fileName: 'report-12.pdf' });
+
+  expect(Print.printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
 });
 
 it('replaces a text file that was shared before', async () => {

@@ -1,0 +1,11 @@
+import { getLocales } from 'expo-localization';
+
+const A4_SIZE_PT = { width: 595, height: 842 };
+const LETTER_SIZE_PT = { width: 612, height: 792 };
+// From paperSize in Unicode CLDR's supplemental data. Every other region uses A4.
+const LETTER_REGIONS = ['BZ', 'CA', 'CL', 'CO', 'CR', 'GT', 'MX', 'NI', 'PA', 'PH', 'PR', 'SV', 'US', 'VE'];
+
+/** The paper size of the phone's region, in whole points, as Android's print options require. */
+export function getPaperSize() {
+  return LETTER_REGIONS.includes(getLocales()[0].regionCode) ? LETTER_SIZE_PT : A4_SIZE_PT;
+}
