@@ -8,7 +8,7 @@ import { splitIntoGroups } from '@waydesk/domain';
  */
 export function createFieldFormatters({ t, formatters, currency }) {
   function formatFieldLabel(field) {
-    return t(`field.${field}`);
+    return t([`field.${field}`, 'field.unknown']);
   }
 
   function formatFieldLabels(fields) {
@@ -63,7 +63,8 @@ export function createFieldFormatters({ t, formatters, currency }) {
       case 'hourlyRate':
         return formatters.formatMoney(value, currency);
       default:
-        return value;
+        // A field of a newer server can hold any JSON value.
+        return typeof value === 'string' ? value : JSON.stringify(value);
     }
   }
 
