@@ -41,7 +41,7 @@ const USER_ACTIONS_BY_WEIGHT = {
 };
 
 const PHONE_EVENTS_BY_WEIGHT = {
-  1: [phone.expireSession, phone.signOut, phone.downloadAgain, ...Object.values(operator)],
+  1: [phone.expireSession, phone.revokeSession, phone.signOut, phone.downloadAgain, ...Object.values(operator)],
   3: [phone.terminateApp],
   8: [phone.advanceClock],
   16: [phone.goOffline, phone.goOnline, phone.receivePush],

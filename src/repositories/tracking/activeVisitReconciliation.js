@@ -4,6 +4,7 @@ import { isVisitAction } from '@sync/operation';
 import { calculateWorkMinutes, hasChangedFields, TIME_FIELD_BY_STATUS } from '@waydesk/domain';
 import { enqueueOperations } from '../operationQueueing';
 import { buildUpdateOperation } from '../recordOperations';
+import { findRecord } from '../recordQueries';
 import { buildRecordedSteps } from '../recovery/visitTimes';
 import { findActiveVisit } from '../visitProgressRepository';
 
@@ -20,6 +21,7 @@ export function reconcileActiveVisit(workspace) {
     const cacheVersion = records.getCacheVersion();
     const visit = copy && (await records.getRecord('visits', copy.visit.id));
     const activeVisit = await findActiveVisit(workspace);
+    const parentRecords = activeVisit && (await readParentRecords(workspace, activeVisit));
     // A download can have cleared the cache during these reads.
     if (!records.isComplete('visits') || records.getCacheVersion() !== cacheVersion) return;
 
@@ -29,18 +31,27 @@ export function reconcileActiveVisit(workspace) {
       await enqueueOperations(workspace, operations);
       return;
     }
-    const nextCopy = buildNextCopy(workspace, copy, activeVisit);
+    const nextCopy = buildNextCopy(workspace, copy, activeVisit, parentRecords);
     if (nextCopy !== copy) await (nextCopy ? storage.writeCopy(nextCopy) : storage.deleteCopy());
   });
 }
 
-function buildMissingOperations(workspace, { visit: shownVisit, cacheVersion, isUndone }, visit) {
+/** A restored backup can lack the visit's customer and ticket too, and recovery creates them again from these. */
+async function readParentRecords(workspace, { customerId, ticketId }) {
+  const customer = await findRecord(workspace, 'customers', customerId);
+  const ticket = await findRecord(workspace, 'tickets', ticketId);
+  return { ...(customer && { customers: { ...customer, notes: '' } }), ...(ticket && { tickets: ticket }) };
+}
+
+function buildMissingOperations(workspace, { visit: shownVisit, parentRecords, cacheVersion, isUndone }, visit) {
   // If an unsent action is refused, its card delivers the steps before it too.
   if (isUndone || listUnsentActions(workspace, shownVisit.id).length > 0) return [];
 
   const isBackupRestored = cacheVersion !== workspace.records.getCacheVersion();
   const lacksStep = !visit?.[TIME_FIELD_BY_STATUS[shownVisit.status]];
-  if (isBackupRestored && lacksStep) return buildLostSteps(workspace, shownVisit, visit);
+  if (isBackupRestored && lacksStep) {
+    return buildLostSteps(workspace, shownVisit, visit).map((operation) => ({ ...operation, parentRecords }));
+  }
   return visit ? buildTimerStop(workspace, shownVisit, visit) : [];
 }
 
@@ -61,7 +72,7 @@ function buildTimerStop(workspace, shownVisit, visit) {
 }
 
 /** @returns {import('@services/storage/activeVisitStorage').ActiveVisitCopy|null} `copy` itself if it is current */
-function buildNextCopy(workspace, copy, activeVisit) {
+function buildNextCopy(workspace, copy, activeVisit, parentRecords) {
   if (!activeVisit) {
     const isUndone = copy && listUnsentActions(workspace, copy.visit.id).some(({ kind }) => kind === 'undo-travel');
     // An undo that counts as delivered leaves the visit travelling in the cache until the next download.
@@ -70,8 +81,11 @@ function buildNextCopy(workspace, copy, activeVisit) {
   // The copy stays after sign-out, and notes can hold access codes.
   const { notes, syncState, ...visit } = activeVisit;
   const cacheVersion = workspace.records.getCacheVersion();
-  const isCurrent = copy?.cacheVersion === cacheVersion && !hasChangedFields(copy.visit, visit);
-  return isCurrent ? copy : { visit, cacheVersion };
+  const isCurrent =
+    copy?.cacheVersion === cacheVersion &&
+    !hasChangedFields(copy.visit, visit) &&
+    JSON.stringify(copy.parentRecords) === JSON.stringify(parentRecords);
+  return isCurrent ? copy : { visit, parentRecords, cacheVersion };
 }
 
 function listUnsentActions(workspace, visitId) {

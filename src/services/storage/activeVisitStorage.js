@@ -4,7 +4,7 @@ const FORMAT_VERSION = 1;
 
 /**
  * The user's visit that is travelling or on site, as this phone last showed it. It outlasts the cache, like unsent work.
- * @typedef {{ visit: object, cacheVersion: string, isUndone?: boolean }} ActiveVisitCopy `isUndone`: the user has
+ * @typedef {{ visit: object, parentRecords: object, cacheVersion: string, isUndone?: boolean }} ActiveVisitCopy `isUndone`: the user has
  *   undone its start
  */
 
