@@ -7,6 +7,7 @@ const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 3);
 const ACTION_COUNT = Number(process.env.SIMULATION_ACTION_COUNT ?? 100);
 
 const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
+const MAX_CONTROL_SEED = 5;
 const SEED_TIMEOUT_MS = 60_000 + ACTION_COUNT * 2_000;
 // Which form a repeated write takes depends on the timing of the requests, which the seed does not fix.
 const REPEATED_WRITE_VIOLATION = /was applied \d+ times$|exists twice$|is on the server, but still queued/;
@@ -34,9 +35,14 @@ it(
   async () => {
     const alterRequest = (config) => config.headers.delete('Idempotency-Key');
 
-    const { violations } = await runSimulation({ server, seed: 1, actionCount: 100, alterRequest });
+    // Not every seed loses the response to a write that is harmful to repeat.
+    let repeatedWrite;
+    for (let seed = 1; seed <= MAX_CONTROL_SEED && !repeatedWrite; seed += 1) {
+      const { violations } = await runSimulation({ server, seed, actionCount: 100, alterRequest });
+      repeatedWrite = violations.find((violation) => REPEATED_WRITE_VIOLATION.test(violation));
+    }
 
-    expect(violations).toContainEqual(expect.stringMatching(REPEATED_WRITE_VIOLATION));
+    expect(repeatedWrite).toBeDefined();
   },
-  SEED_TIMEOUT_MS,
+  SEED_TIMEOUT_MS * MAX_CONTROL_SEED,
 );
