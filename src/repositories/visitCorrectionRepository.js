@@ -14,7 +14,8 @@ import { readTrackPoints } from './tracking/trackRepository';
 /**
  * Everything that a correction of a visit's times changes.
  * @typedef {object} TimeCorrection
- * @property {object} changes of the visit: its times, and the mileage and pin that follow from its track
+ * @property {object} changes of the visit: its times, and the mileage that follows from its track
+ * @property {{ lat: number, lng: number }} [pin] the stop of the corrected arrival, if the pin should move there
  * @property {object} [timeEntry] the entry that completing the visit created
  * @property {{ start: string, minutes: number }} [timeEntryChanges] absent if that entry does not follow
  */
@@ -30,35 +31,30 @@ export async function planTimeCorrection(workspace, seenVisit, times) {
   const timeChanges = getChangedFields('visits', seenTimes, raiseToPreviousTimes({ ...seenTimes, ...times }));
   const timeEntries = excludeRefused(await workspace.records.listChildRecords('time-entries', [visit.id]));
   const entryCorrection = findTimeEntryCorrection(visit, timeChanges, timeEntries);
+  // The track is kept until the visit is finished. While it is travelling, neither mileage nor pin is recorded yet.
+  const points = visit.status === 'on_site' ? await readTrackPoints(workspace, visit.id) : [];
+  const correctedVisit = { ...visit, ...timeChanges };
+  const mileageChanges = getChangedFields('visits', visit, getCorrectedMileage(visit, correctedVisit, points));
   return {
-    changes: { ...timeChanges, ...(await readTrackChanges(workspace, visit, timeChanges)) },
+    changes: { ...timeChanges, ...mileageChanges },
+    pin: timeChanges.arrivedAt && findCorrectedPin(visit, correctedVisit, points),
     timeEntry: entryCorrection?.timeEntry ?? (await findCompletionEntry(workspace, visit)),
     timeEntryChanges: entryCorrection?.changes,
   };
 }
 
-/** Takes the parameters of `planTimeCorrection`. */
-export function correctVisitTimes(workspace, seenVisit, times) {
+/** Saves what `planTimeCorrection` plans, and its pin only with `movesPin`. */
+export function correctVisitTimes(workspace, seenVisit, times, { movesPin = true } = {}) {
   return workspace.runExclusive(async () => {
-    const { changes, timeEntry, timeEntryChanges } = await planTimeCorrection(workspace, seenVisit, times);
-    if (Object.keys(changes).length === 0) return;
+    const { pin, timeEntry, timeEntryChanges, ...plan } = await planTimeCorrection(workspace, seenVisit, times);
+    if (Object.keys(plan.changes).length === 0) return;
     const visit = await requireRecord(workspace, 'visits', seenVisit.id);
+    const changes = { ...plan.changes, ...(movesPin && pin && getChangedFields('visits', visit, pin)) };
     assertCanUpdateVisit({ member: await getCurrentMember(workspace), visit, changes });
 
     const baseVisit = { ...visit, ...pickFields(seenVisit, Object.keys(times)) };
     const operation = buildUpdateOperation(workspace, 'visits', baseVisit, changes);
     await enqueueOperations(workspace, [{ ...operation, ...(timeEntryChanges && { timeEntryId: timeEntry.id }) }]);
-  });
-}
-
-/** The track is kept until the visit is finished. While it is travelling, neither mileage nor pin is recorded yet. */
-async function readTrackChanges(workspace, visit, timeChanges) {
-  if (visit.status !== 'on_site' || Object.keys(timeChanges).length === 0) return {};
-  const points = await readTrackPoints(workspace, visit.id);
-  const correctedVisit = { ...visit, ...timeChanges };
-  return getChangedFields('visits', visit, {
-    ...getCorrectedMileage(visit, correctedVisit, points),
-    ...(timeChanges.arrivedAt && findCorrectedPin(visit, correctedVisit, points)),
   });
 }
 

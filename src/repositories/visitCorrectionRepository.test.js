@@ -8,8 +8,8 @@ import { updateTimeEntry } from './timeEntryRepository';
 import { correctVisitTimes } from './visitCorrectionRepository';
 import { arriveAtVisit, completeVisit } from './visitProgressRepository';
 
-async function correctTimes({ workspace }, visitId, times) {
-  await correctVisitTimes(workspace, await workspace.records.getRecord('visits', visitId), times);
+async function correctTimes({ workspace }, visitId, times, options) {
+  await correctVisitTimes(workspace, await workspace.records.getRecord('visits', visitId), times, options);
 }
 
 describe('a visit that was on site from 08:15 to 09:00, completed offline', () => {
@@ -72,11 +72,11 @@ describe('a visit that was on site from 08:15 to 09:00, completed offline', () =
 });
 
 describe('moving an arrival that was confirmed at home back to the stop at the site', () => {
-  async function correctArrival({ visitFields, arrival } = {}) {
+  async function correctArrival({ visitFields, arrival, options } = {}) {
     const { phone, visitId, getServerVisit } = await openTravellingPhone({ visitFields });
     await driveLegs(phone, SITE_AND_HOME_LEGS);
     await arriveAtVisit(phone.workspace, visitId, arrival);
-    await correctTimes(phone, visitId, { arrivedAt: '2027-01-12T09:10:00.000Z' });
+    await correctTimes(phone, visitId, { arrivedAt: '2027-01-12T09:10:00.000Z' }, options);
     await completeVisit(phone.workspace, visitId);
     await waitForTracking(phone);
     return getServerVisit();
@@ -88,6 +88,10 @@ describe('moving an arrival that was confirmed at home back to the stop at the s
 
   it('moves the pin from home to that stop', async () => {
     expect((await correctArrival()).lat).toBeCloseTo(0.054, 3);
+  });
+
+  it('leaves the pin when the user declines to move it', async () => {
+    expect((await correctArrival({ options: { movesPin: false } })).lat).toBeCloseTo(0.135, 3);
   });
 
   it('keeps a typed mileage', async () => {

@@ -12,7 +12,7 @@ const MAX_LISTED_COUNT = 3;
  */
 export function TimeOverlapNotice({ userId, interval, excludedEntryId, onStartAfter }) {
   const { t } = useTranslation('visitDetail');
-  const { formatDayAndTimeRange, formatDuration, formatTicketLabel, formatTime } = useFormatters();
+  const { formatDuration, formatTicketLabel, formatTime, formatTimeRange } = useFormatters();
   const { data: overlaps = [] } = useTimeOverlaps({ userId, interval, excludedEntryId });
   if (overlaps.length === 0) return null;
 
@@ -22,7 +22,7 @@ export function TimeOverlapNotice({ userId, interval, excludedEntryId, onStartAf
     return t('overlap.entry', {
       duration: formatDuration(minutes),
       name: name || t('overlap.unnamed'),
-      times: formatDayAndTimeRange(startMs, endMs),
+      times: formatTimeRange(startMs, endMs),
     });
   }
 
@@ -35,7 +35,7 @@ export function TimeOverlapNotice({ userId, interval, excludedEntryId, onStartAf
     <Notice
       type="warning"
       title={t('overlap.title')}
-      message={lines.join('\n')}
+      message={lines.length === 1 ? lines[0] : lines.map((line) => `• ${line}`).join('\n')}
       actionLabel={t('eventTime.use', { time: formatTime(lastEndMs) })}
       onAction={canStartAfter ? () => onStartAfter(new Date(lastEndMs).toISOString()) : undefined}
     />

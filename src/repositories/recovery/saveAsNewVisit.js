@@ -1,13 +1,12 @@
 import { getLastEventTime } from '@calculations/visitTimes';
 import { getOperationVisitId, isVisitStep } from '@sync/operation';
+import { omitFields } from '@waydesk/domain';
 import { getRecordCopies, listWithDependents, requeueOperations } from '../operationQueueing';
 import { buildCreateOperation, buildUpdateOperation, changePayload, getChangedFields } from '../recordOperations';
 import { copyTrack, getTrackId } from '../tracking/trackRepository';
 import { findAcceptedRecord } from './obstacle';
 import { buildParentOperations } from './restoration';
 import { buildRecordedSteps } from './visitTimes';
-
-const DRIVE_FIELDS = ['travelStartedAt', 'mileageKm'];
 
 /**
  * Moves the refused times, mileage, entries and comments of a visit to a new one, planned as the user last saw it.
@@ -108,20 +107,21 @@ function moveOperations(operations, newVisit, keepsDrive) {
 }
 
 function moveVisitOperation(operation, newVisit, keepsDrive) {
-  // The new visit's customer and technician are final.
-  const { customerId, technicianId, ...payload } = operation.payload;
-  if (keepsDrive && (payload.arrivedAt || payload.completedAt)) {
-    // The new visit has no drive, so it starts when it is reached.
-    delete payload.travelStartedAt;
-    if (payload.arrivedAt) payload.travelStartedAt = payload.arrivedAt;
-  } else if (keepsDrive && DRIVE_FIELDS.some((field) => field in payload)) {
-    return operation;
-  }
+  const { arrivedAt, completedAt, travelStartedAt, mileageSource } = operation.payload;
+  const editsOnlyDrive = Boolean(travelStartedAt || mileageSource) && !arrivedAt && !completedAt;
+  if (keepsDrive && editsOnlyDrive) return operation;
+
+  // The new visit's customer and technician are final. Without a drive, it starts when it is reached.
+  const payload = omitFields(operation.payload, [
+    'customerId',
+    'technicianId',
+    ...(keepsDrive ? ['travelStartedAt'] : []),
+  ]);
   return {
     ...operation,
     recordId: newVisit.id,
     baseRecord: { ...operation.baseRecord, id: newVisit.id, technicianId: newVisit.technicianId },
-    payload,
+    payload: keepsDrive && arrivedAt ? { ...payload, travelStartedAt: arrivedAt } : payload,
   };
 }
 

@@ -106,7 +106,7 @@ export function getOwnEntryValues(chain, { arrivedAt, completedAt }) {
  * Builds the steps before `firstStep` that the server acknowledged and no longer has, with the mileage of that drive.
  * @param {{ travelStartedAt: string, arrivedAt?: string }} times
  */
-export function buildEarlierSteps(workspace, visit, { kind, baseRecord }, { travelStartedAt, arrivedAt }) {
+function buildEarlierSteps(workspace, visit, { kind, baseRecord }, { travelStartedAt, arrivedAt }) {
   if (kind === 'start-travel') return [];
   return buildRecordedSteps(workspace, visit, {
     ...baseRecord,

@@ -1,4 +1,5 @@
 import { useFormikContext } from 'formik';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listArrivalStops } from '@calculations/arrivalSuggestion';
 import { getCorrectableTimes } from '@calculations/visitTimes';
@@ -22,7 +23,12 @@ export function CorrectTimesSheet({ visit: currentVisit, onDismiss }) {
   const visit = edit.openedRecord;
   const recordedTimes = getCorrectableTimes(visit);
   const drive = useDrive(visit);
+  const [movesPin, setMovesPin] = useState(true);
   if (!drive) return null;
+
+  function saveTimes(formTimes) {
+    return edit.saveEdit(formTimes, (seenVisit, times) => correctVisitTimes(seenVisit, times, { movesPin }));
+  }
 
   return (
     <FormSheet
@@ -30,16 +36,21 @@ export function CorrectTimesSheet({ visit: currentVisit, onDismiss }) {
       initialValues={recordedTimes}
       validationSchema={createTimeCorrectionSchema(recordedTimes, clock)}
       submitLabel={t('correction.save')}
-      onSubmit={(times) => edit.saveEdit(times, correctVisitTimes)}
+      onSubmit={saveTimes}
       onDismiss={onDismiss}
     >
       <ConcurrentChanges edit={edit} />
-      <CorrectionFields visit={visit} stops={visit.arrivedAt ? listArrivalStops(drive) : []} />
+      <CorrectionFields
+        visit={visit}
+        stops={visit.arrivedAt ? listArrivalStops(drive) : []}
+        movesPin={movesPin}
+        onMovesPinChange={setMovesPin}
+      />
     </FormSheet>
   );
 }
 
-function CorrectionFields({ visit, stops }) {
+function CorrectionFields({ visit, stops, ...pinProps }) {
   const { t } = useTranslation('visitDetail');
   const { values, dirty, isValid, setFieldTouched, setValues } = useFormikContext();
   const fields = Object.keys(values);
@@ -62,7 +73,7 @@ function CorrectionFields({ visit, stops }) {
           onValueChange={(time) => changeTime(field, time)}
         />
       ))}
-      {dirty && isValid && <CorrectionEffects visit={visit} times={values} />}
+      {dirty && isValid && <CorrectionEffects visit={visit} times={values} {...pinProps} />}
       {stops.length > 0 && (
         <StopOptions stops={stops} arrivedAt={values.arrivedAt} onSelect={(time) => changeTime('arrivedAt', time)} />
       )}

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { getEntryInterval } from '@calculations/timeIntervals';
 import { getTravelInterval } from '@calculations/visitTimes';
 import { Notice } from '@components/molecules/Notice';
+import { RowGroup } from '@components/molecules/RowGroup';
+import { SwitchRow } from '@components/molecules/SwitchRow';
 import { TimeOverlapNotice } from '@components/organisms/TimeOverlapNotice';
 import { useFormatters } from '@hooks/useFormatters';
 import { useNow } from '@hooks/useNow';
@@ -9,13 +11,13 @@ import { useTimeCorrectionPlan } from '@hooks/useVisitCorrection';
 import { calculateWorkMinutes, hasChangedFields } from '@waydesk/domain';
 
 /** Says what corrected `times` do to the visit's time entry, mileage and pin, before they are saved. */
-export function CorrectionEffects({ visit, times }) {
+export function CorrectionEffects({ visit, times, movesPin, onMovesPinChange }) {
   const { t } = useTranslation('visitDetail');
   const { formatDistance, formatDuration } = useFormatters();
   const nowMs = useNow();
   const { data: plan } = useTimeCorrectionPlan(visit, times);
   if (!plan) return null;
-  const { changes, timeEntry, timeEntryChanges } = plan;
+  const { changes, pin, timeEntry, timeEntryChanges } = plan;
 
   function describeTimeEntry() {
     if (!timeEntry || !times.completedAt || !(changes.arrivedAt || changes.completedAt)) return null;
@@ -35,15 +37,18 @@ export function CorrectionEffects({ visit, times }) {
     return isDriveChanged && visit.mileageKm > 0 && t('correction.mileageStays', { previous });
   }
 
-  const lines = [describeTimeEntry(), describeMileage(), 'lat' in changes && t('correction.pinFollows')].filter(
-    Boolean,
-  );
+  const lines = [describeTimeEntry(), describeMileage()].filter(Boolean);
   const timerInterval = visit.status === 'on_site' && { startMs: Date.parse(times.arrivedAt), endMs: nowMs };
   const workInterval = timeEntryChanges ? getEntryInterval(timeEntryChanges) : timerInterval;
 
   return (
     <>
       {lines.length > 0 && <Notice message={lines.join('\n')} />}
+      {pin && (
+        <RowGroup>
+          <SwitchRow label={t('correction.movePin')} isOn={movesPin} onChange={onMovesPinChange} />
+        </RowGroup>
+      )}
       {workInterval && (
         <TimeOverlapNotice userId={visit.technicianId} interval={workInterval} excludedEntryId={timeEntry?.id} />
       )}

@@ -7,10 +7,11 @@ import { calculateWorkMinutes } from '@waydesk/domain';
 /** Explains the figures of a visit whose drive or work went on after it was cancelled. */
 export function LateStopNotice({ visit }) {
   const { t } = useTranslation('visitDetail');
-  const { formatDayAndTime } = useFormatters();
-  if (!hasStopTime(visit) || calculateWorkMinutes(visit.cancelledAt, visit.stoppedAt) < 1) return null;
+  const { formatDuration, formatTime } = useFormatters();
+  const minutes = hasStopTime(visit) ? calculateWorkMinutes(visit.cancelledAt, visit.stoppedAt) : 0;
+  if (minutes < 1) return null;
 
   const keyPrefix = visit.arrivedAt ? 'lateStop.on_site' : 'lateStop.travelling';
-  const times = { cancelledAt: formatDayAndTime(visit.cancelledAt), stoppedAt: formatDayAndTime(visit.stoppedAt) };
-  return <Notice title={t(`${keyPrefix}.title`)} message={t(`${keyPrefix}.message`, times)} />;
+  const values = { duration: formatDuration(minutes), time: formatTime(visit.stoppedAt) };
+  return <Notice title={t(`${keyPrefix}.title`)} message={t(`${keyPrefix}.message`, values)} />;
 }

@@ -1,6 +1,6 @@
 import { faSquareParking } from '@fortawesome/free-solid-svg-icons/faSquareParking';
+import { isSameMinute } from 'date-fns';
 import { useTranslation } from 'react-i18next';
-import { findStopAt } from '@calculations/driveStops';
 import { calculateIntervalMinutes } from '@calculations/timeIntervals';
 import { OptionRow } from '@components/molecules/OptionRow';
 import { RowGroup } from '@components/molecules/RowGroup';
@@ -11,7 +11,6 @@ import { useFormatters } from '@hooks/useFormatters';
 export function StopOptions({ stops, arrivedAt, onSelect }) {
   const { t } = useTranslation('visitDetail');
   const { formatDayAndTime, formatDistance, formatDuration } = useFormatters();
-  const selectedStop = findStopAt(stops, Date.parse(arrivedAt));
 
   function buildOption(stop) {
     const figures = {
@@ -34,7 +33,7 @@ export function StopOptions({ stops, arrivedAt, onSelect }) {
           <OptionRow
             key={stop.startMs}
             option={buildOption(stop)}
-            isSelected={stop === selectedStop}
+            isSelected={isSameMinute(stop.startMs, arrivedAt)}
             onSelect={onSelect}
           />
         ))}
