@@ -1,12 +1,6 @@
-import axios from 'axios';
 import { createAccountStorage } from '@services/storage/accountStorage';
-import { blockTransportWhileOffline } from '../fakes/blockTransportWhileOffline';
-import { createFakePushGateway } from '../fakes/createFakePushGateway';
-import { createInMemoryServices } from '../fakes/createInMemoryServices';
-import { createManualClock } from '../fakes/createManualClock';
-import { createFakeConnectivityService } from '../fakes/deviceStateServices';
 import { startTestServer } from '../server/testServer.mjs';
-import { createTestNetwork } from './createTestNetwork';
+import { createServerDevice } from './createServerDevice';
 import { startTestPhone } from './openTestPhone';
 
 /**
@@ -37,14 +31,7 @@ export function setUpServerFixture(prepare) {
   /** Opens a synced test phone. Its time runs with the server's, plus what `shiftClock(durationMs)` has added. */
   async function openPhone({ member = fixture.technician, isOnline = true, clockSkewMs = 0 } = {}) {
     let skewMs = clockSkewMs;
-    const network = createTestNetwork(axios.getAdapter('http'));
-    const connectivityService = createFakeConnectivityService();
-    const apiTransport = axios.create({ baseURL: fixture.server.apiUrl, proxy: false, adapter: network.adapter });
-    blockTransportWhileOffline(apiTransport, connectivityService);
-    const clock = { ...createManualClock(), now: () => Date.now() + skewMs };
-    // Without an endpoint to store, the phone sends no request that a test cannot wait for.
-    const pushGateway = { ...createFakePushGateway(), register: async () => null };
-    const services = createInMemoryServices({ apiTransport, connectivityService, clock, pushGateway });
+    const { network, services } = createServerDevice(fixture.server.apiUrl, () => Date.now() + skewMs);
 
     await services.tokenStorage.writeTokens({ userId: member.id, ...member.tokens });
     await createAccountStorage(services.keyValueStorage).writeAccount(await member.api.request('GET', '/me'));
