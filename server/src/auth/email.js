@@ -1,10 +1,6 @@
 import { domainToASCII, domainToUnicode } from 'node:url';
 import { parseEmailAddress } from '@waydesk/domain';
 
-export function normalizeEmail(email) {
-  return email.trim().toLowerCase();
-}
-
 /**
  * Returns the address under which the account that `text` names is stored, or would be stored.
  * The result has the same form for an unknown account, so a caller reveals nothing by using it.

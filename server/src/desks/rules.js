@@ -1,9 +1,5 @@
-import { findDeskByTypedIdentifier, normalizeTypedIdentifier, RuleError } from '@waydesk/domain';
+import { findDeskByTypedIdentifier, RuleError } from '@waydesk/domain';
 import { listUserDesks, saveDeskLink } from './sql.js';
-
-export function normalizeIdentifier(identifier) {
-  return normalizeTypedIdentifier(identifier);
-}
 
 /** @returns {Promise<?object>} null if `deskId` is null or the user is not a current member */
 export async function findUserDesk(pool, { userId, deskId }) {
