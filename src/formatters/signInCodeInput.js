@@ -9,7 +9,11 @@ const COMPLETE_CODE_PATTERN = /(?:^|\D)((?:\d{4}[\s-]*){4}\d{4}|\d{3}[\s-]?\d{3}
  */
 export function parseSignInCode(text, previousCode = '', codeLength = SHORT_SIGN_IN_CODE.length) {
   const insertedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : text;
-  const pastedCode = normalizeTypedText(insertedText).match(COMPLETE_CODE_PATTERN)?.[1];
-  const code = (pastedCode ?? normalizeTypedText(text)).replace(/\D/g, '');
+  const pastedCode = extractDigits(normalizeTypedText(insertedText).match(COMPLETE_CODE_PATTERN)?.[1] ?? '');
+  const code = pastedCode.length >= codeLength ? pastedCode : extractDigits(normalizeTypedText(text));
   return code.length <= codeLength || code.length === LONG_SIGN_IN_CODE.length ? code : null;
+}
+
+function extractDigits(text) {
+  return text.replace(/\D/g, '');
 }

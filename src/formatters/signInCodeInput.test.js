@@ -38,3 +38,7 @@ it('appends the seventh digit of a long code', () => {
 it('replaces typed digits with a pasted long code', () => {
   expect(parseSignInCode('040482 9153 7720 6184 3365', '04', 20)).toBe('04829153772061843365');
 });
+
+it('appends six dictated digits to a long code', () => {
+  expect(parseSignInCode('04829153772061843365', '04829153772061', 20)).toBe('04829153772061843365');
+});
