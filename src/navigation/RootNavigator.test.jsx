@@ -94,6 +94,15 @@ describe('the screens behind the sign-in prompt', () => {
     expect(screen.getByText('Save cost', { includeHiddenElements: true })).not.toBeVisible();
   });
 
+  it('ignore touches', async () => {
+    const app = await renderCostSheet();
+    await endSession(app, 'expired');
+
+    await app.user.press(screen.getByText('Save cost', { includeHiddenElements: true }));
+
+    expect(app.workspace.queue.listOperations()).toEqual([]);
+  });
+
   it('stay hidden offline', async () => {
     const app = await renderCostSheet();
     await endSession(app, 'expired');
