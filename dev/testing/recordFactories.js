@@ -96,6 +96,7 @@ export function buildVisit({ status = 'scheduled', plannedStart = '2027-01-12T10
     arrivedAt: hasArrived ? '2027-01-12T08:15:00.000Z' : null,
     completedAt: status === 'completed' ? '2027-01-12T08:45:00.000Z' : null,
     cancelledAt: status === 'cancelled' ? '2027-01-12T08:45:00.000Z' : null,
+    stoppedAt: null,
     ...fields,
   });
 }
