@@ -19,7 +19,7 @@ export const SERVER_LIMITS = {
   // A write keeps its connection while it waits for the lock, so writes cannot have the whole pool.
   writes: { deskConcurrency: 2, totalConcurrency: 12, maxWaitingCount: 100, waitTimeoutMs: 5_000 },
   reads: { deskConcurrency: 4, totalConcurrency: 12, maxWaitingCount: 200, waitTimeoutMs: 10_000 },
-  // sharp shares libuv's four threads with gzip and scrypt. A large image takes seconds and up to 400 MB.
+  // sharp shares libuv's four threads with gzip and scrypt. A large image takes seconds and about 300 MB.
   images: { deskConcurrency: 1, totalConcurrency: 2, maxWaitingCount: 40, waitTimeoutMs: 10_000 },
   largeImages: { deskConcurrency: 1, totalConcurrency: 1, maxWaitingCount: 20, waitTimeoutMs: 10_000 },
   uploads: { deskBytes: 40 * MEGABYTE, totalBytes: 160 * MEGABYTE, minReservedBytes: MEGABYTE },

@@ -5,10 +5,12 @@ const IMAGE_EDGE_PIXELS = 4096;
 const THUMBNAIL_EDGE_PIXELS = 480;
 // The decoder buffers whole rows, and all of an interlaced or progressive image. These two bound its memory.
 const MAX_INPUT_EDGE_PIXELS = 20_000;
-const MAX_PROGRESSIVE_BYTES = 300_000_000;
+const MAX_PROGRESSIVE_BYTES = 200_000_000;
 
 // No image is processed twice, so the cache would only keep decoded pixels in memory.
 sharp.cache(false);
+// On some platforms the default is a thread per core for each image, which would leave none for other requests.
+sharp.concurrency(1);
 
 const FILE_SIGNATURES = {
   jpeg: Buffer.from([0xff, 0xd8, 0xff]),
