@@ -11,14 +11,14 @@ function createUniqueEmail(displayName) {
 }
 
 /** Starts the server on a free loopback port, on a database that the caller has migrated and will drop. */
-export async function startServerOnDatabase(databaseUrl, { corsOrigin = '' } = {}) {
+export async function startServerOnDatabase(databaseUrl, { corsOrigin = '', logLevel = 'error' } = {}) {
   return startLocalServer({
     ...readDevelopmentEnvironment(),
     DATABASE_URL: databaseUrl,
     HOST: '127.0.0.1',
     PORT: String(await probePort(0)),
     CORS_ORIGINS: corsOrigin,
-    LOG_LEVEL: 'error',
+    LOG_LEVEL: logLevel,
   });
 }
 
@@ -68,15 +68,16 @@ async function createTestDesk(server, { name = 'Northside IT', currency = 'USD',
 /**
  * Starts the production server on a temporary database, which `stop()` drops.
  *
- * @param {{ corsOrigin?: string, templateDatabaseUrl?: string }} [options] A template is copied, not migrated.
+ * @param {{ corsOrigin?: string, logLevel?: string, templateDatabaseUrl?: string }} [options] A template is copied, not
+ *   migrated.
  */
-export async function startTestServer({ corsOrigin, templateDatabaseUrl } = {}) {
+export async function startTestServer({ templateDatabaseUrl, ...serverOptions } = {}) {
   const databaseUrl = await createTemporaryDatabase(templateDatabaseUrl);
   try {
     if (!templateDatabaseUrl) {
       await migrateDatabase(databaseUrl);
     }
-    const server = await startServerOnDatabase(databaseUrl, { corsOrigin });
+    const server = await startServerOnDatabase(databaseUrl, serverOptions);
     return {
       ...server,
       createDesk: (options) => createTestDesk(server, options),
