@@ -1,4 +1,4 @@
-import { foldWords } from './searchText';
+import { foldWords, getFoldedLength } from './searchText';
 
 /**
  * A searchable text that a row shows only when the search matches it. `label` says whose it is.
@@ -6,9 +6,9 @@ import { foldWords } from './searchText';
  */
 
 // About a third of a line on a narrow phone.
-const MAX_LEADING_LENGTH = 16;
-// More than two lines, and little enough for a screen reader.
-const MAX_EXCERPT_LENGTH = 140;
+const MAX_LEADING_LENGTH = 12;
+// More than a line on a wide phone.
+const MAX_EXCERPT_LENGTH = 70;
 
 /**
  * Splits `text` around the first occurrence of each word of `query`.
@@ -84,7 +84,7 @@ function locateMatch(text, match) {
   for (const character of text) {
     // A combining accent stays with its letter.
     if (foldedLength >= match.index + match[0].length && !/[\u0300-\u036f]/.test(character)) break;
-    foldedLength += foldWords(character).length;
+    foldedLength += getFoldedLength(character);
     range.end += character.length;
     if (foldedLength <= match.index) range.start = range.end;
   }

@@ -26,6 +26,9 @@ export function foldWords(text) {
   return text.toLowerCase().replace(FOLDABLE_CHARACTER, foldLetter);
 }
 
+/** The length of one character in the result of `foldWords`: 2 for "ß", and 0 for "-". */
+export const getFoldedLength = memoize((character) => foldWords(character).length);
+
 /** Equal for two names that differ only in case, accents, punctuation or spaces. */
 export function getNameKey(name) {
   return foldWords(name).replaceAll(' ', '');

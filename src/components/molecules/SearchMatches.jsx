@@ -22,7 +22,7 @@ export function MatchingDetails({ details, query }) {
     <IconLabel
       key={index}
       icon={DETAIL_ICONS[detail.type]}
-      numberOfLines={2}
+      numberOfLines={detail.type === 'text' ? 1 : 2}
       label={
         <>
           {highlightMatches(formatDetailText(detail, query), query)}

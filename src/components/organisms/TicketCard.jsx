@@ -16,6 +16,11 @@ import { useRecordNavigation } from '@hooks/useRecordNavigation';
 import { useStyles } from '@hooks/useStyles';
 import { TICKET_STATUS_TONES } from '@themes/statusTones';
 
+// The list recycles its cards for other tickets, which often have the same status, priority or assignee.
+const MemoizedStatusChip = memo(TicketStatusChip);
+const MemoizedPriorityMark = memo(PriorityMark);
+const MemoizedAvatar = memo(Avatar);
+
 /**
  * Opens the ticket. An unchanged record keeps its identity, so a change to the list renders only the changed cards.
  * In a searchable list, `query` is highlighted and `mark` is that of the ticket's row.
@@ -71,10 +76,10 @@ export const TicketCard = memo(function TicketCard({ ticket, customerName, query
       </Text>
       <MatchingDetails details={details} query={query} />
       <View style={[styles.row, styles.footer]}>
-        <TicketStatusChip status={ticket.status} />
-        <PriorityMark priority={ticket.priority} />
+        <MemoizedStatusChip status={ticket.status} />
+        <MemoizedPriorityMark priority={ticket.priority} />
         <View style={styles.assignee}>
-          {assigneeName && <Avatar name={assigneeName} size={26} />}
+          {assigneeName && <MemoizedAvatar name={assigneeName} size={26} />}
           {!ticket.assigneeId && (
             <Text variant="caption" color="onSurfaceSubtle">
               {t('words.unassigned')}
