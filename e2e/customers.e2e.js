@@ -82,7 +82,7 @@ test('a contact is called, emailed, edited and deleted', async ({ phone, page, d
   await getButton(page, 'Call Front Desk').click();
   await getButton(page, 'Email Front Desk').click();
   expect(await phone.devTools.getOpenedLinks()).toMatchObject([
-    { target: '555 0143' },
+    { target: '5550143' },
     { target: 'reception@harbor.example' },
   ]);
 
