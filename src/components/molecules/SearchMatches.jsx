@@ -16,13 +16,13 @@ export function highlightMatches(text, query) {
   return segments.map((segment, index) => (segment.isMatch ? <Match key={index}>{segment.text}</Match> : segment.text));
 }
 
-/** @param {{ details: import('@calculations/searchMatches').SearchDetail[], query: object }} props */
-export function MatchingDetails({ details, query }) {
+/** @param {{ details: import('@calculations/searchMatches').SearchDetail[], query: object, numberOfLines?: number }} props */
+export function MatchingDetails({ details, query, numberOfLines = 2 }) {
   return details.map((detail, index) => (
     <IconLabel
       key={index}
       icon={DETAIL_ICONS[detail.type]}
-      numberOfLines={detail.type === 'text' ? 1 : 2}
+      numberOfLines={numberOfLines}
       label={
         <>
           {highlightMatches(formatDetailText(detail, query), query)}

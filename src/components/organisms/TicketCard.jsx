@@ -74,7 +74,7 @@ export const TicketCard = memo(function TicketCard({ ticket, customerName, query
       <Text variant="cardTitle" numberOfLines={2}>
         {highlightMatches(ticket.title, query)}
       </Text>
-      <MatchingDetails details={details} query={query} />
+      <MatchingDetails details={details} query={query} numberOfLines={1} />
       <View style={[styles.row, styles.footer]}>
         <MemoizedStatusChip status={ticket.status} />
         <MemoizedPriorityMark priority={ticket.priority} />
