@@ -1,4 +1,4 @@
-import { createSession } from '@repositories/session/createSession';
+import { createSession } from '@session/createSession';
 import { decodeBase64 } from '../fakes/base64';
 import { createFakeFileStorage } from '../fakes/createFakeFileStorage';
 import { createFakeKeyValueStorage } from '../fakes/createFakeKeyValueStorage';

@@ -1,5 +1,5 @@
-import { createFormatters } from '@formatters/createFormatters';
-import { createSyncFormatters } from '@formatters/syncFormatters';
+import { createFormatters } from '@formatters/display/createFormatters';
+import { createSyncFormatters } from '@formatters/display/syncFormatters';
 import { createI18n } from '@i18n/createI18n';
 import { listFailedChanges } from '@repositories/recovery/failedChanges';
 import { readFailureDetails } from '@repositories/recovery/failureDetails';

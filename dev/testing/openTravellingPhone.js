@@ -1,4 +1,4 @@
-import { getTrackId } from '@repositories/tracking/trackRepository';
+import { getTrackId } from '@repositories/trackRepository';
 import { startTravel } from '@repositories/visitProgressRepository';
 import { replayRoute } from '../fakes/routeReplay';
 import { openTestPhone } from './openTestPhone';

@@ -1,7 +1,7 @@
 import { useCalendars, useLocales } from 'expo-localization';
 import { createContext, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { createFormatters } from '@formatters/createFormatters';
+import { createFormatters } from '@formatters/display/createFormatters';
 import { createI18n } from '@i18n/createI18n';
 import { resolveLocale } from '@i18n/resolveLocale';
 import { usePreferences } from './PreferencesContext';

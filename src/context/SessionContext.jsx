@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { createSession } from '@repositories/session/createSession';
+import { createSession } from '@session/createSession';
 import { useServices } from './ServicesContext';
 import { WorkspaceProvider } from './WorkspaceContext';
 

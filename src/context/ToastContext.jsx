@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useId, useLayoutEffect, useState } from 'react';
-import { subscribeToToasts } from '@hooks/toast';
+import { subscribeToToasts } from '@hooks/actions/toast';
 
 const DURATION_MS_BY_TYPE = { success: 2500, info: 5000, error: 6000 };
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { useServices } from '@context/ServicesContext';
-import { useAction } from '@hooks/useAction';
-import { useStyles } from '@hooks/useStyles';
+import { useAction } from '@hooks/actions/useAction';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const STREET_LICENSE_URL = 'https://www.openstreetmap.org/copyright';
 const WORLD_LICENSE_URL = 'https://creativecommons.org/licenses/by/4.0/';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@components/atoms/Card';
 import { Divider } from '@components/atoms/Divider';
 import { IconButton } from '@components/atoms/IconButton';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /** Buttons for what otherwise takes two fingers. */
 export function MapControls({ bottomInset, onCommand }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '@context/ServicesContext';
 import { useTheme } from '@context/ThemeContext';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { DARK_MAP_COLORS, LIGHT_MAP_COLORS } from '@themes/mapColors';
 import { MapCaptions } from './MapCaptions';
 import { MapControls } from './MapControls';

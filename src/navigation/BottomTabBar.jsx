@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
-import { useStyles } from '@hooks/useStyles';
-import { useUnsentCount } from '@hooks/useSyncStatus';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useUnsentCount } from '@hooks/sync/useSyncStatus';
 
 const MAX_BADGE_COUNT = 99;
 

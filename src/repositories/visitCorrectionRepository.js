@@ -9,7 +9,7 @@ import { enqueueOperations } from './operationQueueing';
 import { buildUpdateOperation, getChangedFields } from './recordOperations';
 import { requireRecord } from './recordQueries';
 import { findCompletionEntry } from './recovery/visitTimes';
-import { readTrackPoints } from './tracking/trackRepository';
+import { readTrackPoints } from './trackRepository';
 
 /**
  * Everything that a correction of a visit's times changes.

@@ -16,7 +16,7 @@ import { enqueueOperations, requeueOperations } from './operationQueueing';
 import { buildCreateOperation, buildUpdateOperation, buildVisitActionOperation, createId } from './recordOperations';
 import { requireRecord } from './recordQueries';
 import { resendFinishedVisits } from './recovery/resendFinishedVisits';
-import { readDrive, readTrackPoints } from './tracking/trackRepository';
+import { readDrive, readTrackPoints } from './trackRepository';
 
 // The time picker has no seconds, so a chosen time that means "now" can be this old.
 const MAX_CURRENT_ARRIVAL_AGE_MS = 90_000;

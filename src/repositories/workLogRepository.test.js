@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { createNumberFormatters } from '@formatters/numberFormatters';
+import { createNumberFormatters } from '@formatters/display/numberFormatters';
 import { createI18n } from '@i18n/createI18n';
 import { openTestPhone } from '../../dev/testing/openTestPhone';
 import {

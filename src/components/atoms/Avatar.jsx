@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@context/ThemeContext';
-import { formatInitials } from '@formatters/textFormatters';
+import { formatInitials } from '@formatters/display/textFormatters';
 import { Text } from './Text';
 
 const AVATAR_COLORS = {

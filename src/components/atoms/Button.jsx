@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '@context/ThemeContext';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '@context/ThemeContext';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { Touchable } from './Touchable';
 
 /** `stripeTone` draws the status stripe and `fillTone` tints the card. With `onPress` the card is a button. */

@@ -1,6 +1,6 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { View } from 'react-native';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { Icon } from './Icon';
 
 /** The box alone. The row around it has the checkbox role and handles the press. */

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '@context/ThemeContext';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -1,6 +1,6 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { useBottomInset } from '@hooks/useBottomInset';
-import { useStyles } from '@hooks/useStyles';
+import { useBottomInset } from '@hooks/layout/useBottomInset';
+import { useStyles } from '@hooks/layout/useStyles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

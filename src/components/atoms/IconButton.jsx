@@ -1,5 +1,5 @@
 import { useTheme } from '@context/ThemeContext';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { BUTTON_COLORS } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';

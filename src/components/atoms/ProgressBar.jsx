@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '@context/ThemeContext';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /** `progress` is a fraction from 0 to 1; values outside that range are clamped. */
 export function ProgressBar({ progress, label, tone = 'primary', style }) {

@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { View } from 'react-native';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /** Buttons side by side. They wrap onto more lines when their labels do not fit. */
 export function ButtonRow({ style, children }) {

@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 // On a shorter screen the illustration would push the action out of view.
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 640;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '@hooks/useFormatters';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { Notice } from './Notice';
 
 /** The user's text for `error`. `onRetry` adds a retry action, and makes `title` default to that of a failed read. */

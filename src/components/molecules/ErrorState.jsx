@@ -1,7 +1,7 @@
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '@hooks/useFormatters';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { EmptyState } from './EmptyState';
 
 export function ErrorState({ error, onRetry }) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 function getAccentColor({ isInvalid, isFocused }) {
   if (isInvalid) {

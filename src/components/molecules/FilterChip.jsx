@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /** A button, or a toggle when `role` is "checkbox" or "radio". `onClear` adds a remove button. */
 export function FilterChip({ label, icon, isSelected = false, role = 'button', onPress, onClear }) {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /** A row of a virtualized list. Consecutive rows look like one RowGroup. */
 export function JoinedRow({ isFirst, isLast, children }) {

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
-import { useIsTextLarge } from '@hooks/useIsTextLarge';
-import { useStyles } from '@hooks/useStyles';
+import { useIsTextLarge } from '@hooks/layout/useIsTextLarge';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /**
  * `trailing` is content inside the pressable area. `actions` holds buttons, which sit outside it

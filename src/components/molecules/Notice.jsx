@@ -7,7 +7,7 @@ import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { useTheme } from '@context/ThemeContext';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const NOTICE_TYPES = {
   info: { tone: 'teal', icon: faCircleInfo },

@@ -2,8 +2,8 @@ import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconLabel } from '@components/atoms/IconLabel';
-import { useStyles } from '@hooks/useStyles';
-import { useSyncStatus } from '@hooks/useSyncStatus';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useSyncStatus } from '@hooks/sync/useSyncStatus';
 
 export function OfflineStrip() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Icon } from '@components/atoms/Icon';
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { FieldFrame } from './FieldFrame';
 
 /** A field whose value is chosen in a sheet or picker. */

@@ -4,8 +4,8 @@ import { Platform, TextInput } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { useTheme } from '@context/ThemeContext';
-import { useAutoFocus } from '@hooks/useAutoFocus';
-import { useStyles } from '@hooks/useStyles';
+import { useAutoFocus } from '@hooks/forms/useAutoFocus';
+import { useStyles } from '@hooks/layout/useStyles';
 import { countCharacters } from '@waydesk/domain';
 import { FieldFrame } from './FieldFrame';
 

@@ -7,7 +7,7 @@ import { TextInput, View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { IconButton } from '@components/atoms/IconButton';
 import { useTheme } from '@context/ThemeContext';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const DEBOUNCE_DELAY_MS = 150;
 

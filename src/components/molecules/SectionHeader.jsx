@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 export function SectionHeader({ title, titleColor = 'onSurfaceVariant', detail, actionLabel, onAction, style }) {
   const styles = useStyles(createStyles);

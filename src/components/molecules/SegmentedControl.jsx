@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const SEGMENT_COLORS = {
   surface: { selected: 'onSurface', unselected: 'onSurfaceVariant' },

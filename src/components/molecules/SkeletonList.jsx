@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@components/atoms/Card';
 import { Skeleton } from '@components/atoms/Skeleton';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 export function SkeletonList({ cardCount = 4, style }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { ListRow } from './ListRow';
 
 /** The whole row is the switch, so the touch target is larger than a native Switch. */

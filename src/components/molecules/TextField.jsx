@@ -1,4 +1,4 @@
-import { useFormField } from '@hooks/useFormField';
+import { useFormField } from '@hooks/forms/useFormField';
 import { OutlinedInput } from './OutlinedInput';
 
 export function TextField({ name, error, onValueChange, ...inputProps }) {

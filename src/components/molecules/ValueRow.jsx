@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
-import { useIsTextLarge } from '@hooks/useIsTextLarge';
-import { useStyles } from '@hooks/useStyles';
+import { useIsTextLarge } from '@hooks/layout/useIsTextLarge';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /** A label on the left and a value on the right. `children` replace the `value` text, which still names the button. */
 export function ValueRow({ icon, label, value, onPress, children }) {

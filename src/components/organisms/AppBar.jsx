@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@components/atoms/Icon';
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { OverflowMenu } from './overlays/OverflowMenu';
 
 const MAX_TITLE_FONT_SCALE = 1.4;

@@ -2,7 +2,7 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useTranslation } from 'react-i18next';
 import { isVisitFinished } from '@calculations/visitOrder';
 import { IconLabel } from '@components/atoms/IconLabel';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 
 /** Marks an unfinished visit whose ticket is closed. Renders nothing for any other. */
 export function ClosedTicketMark({ visit }) {

@@ -1,9 +1,9 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
-import { useAction } from '@hooks/useAction';
-import { useReopenTicket } from '@hooks/useTickets';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useAction } from '@hooks/actions/useAction';
+import { useReopenTicket } from '@hooks/records/useTickets';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 
 /** For a form whose ticket was closed while it was open. Renders nothing for any other status, or without `ticketId`. */
 export function ClosedTicketNotice({ ticketId }) {

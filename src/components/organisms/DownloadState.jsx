@@ -2,7 +2,7 @@ import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrow
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { SkeletonList } from '@components/molecules/SkeletonList';
-import { useIsDownloaded, useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
+import { useIsDownloaded, useSyncNow, useSyncStatus } from '@hooks/sync/useSyncStatus';
 import { PendingDownload } from './PendingDownload';
 import { ScrollBody } from './ScrollBody';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { clampEventTime } from '@calculations/visitTimes';
 import { Button } from '@components/atoms/Button';
-import { useNow } from '@hooks/useNow';
+import { useNow } from '@hooks/device/useNow';
 import { DateTimeField } from './forms/DateTimeField';
 
 const CLOCK_INTERVAL_MS = 10_000;

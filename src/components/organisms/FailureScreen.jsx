@@ -2,7 +2,7 @@ import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTrian
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@components/molecules/EmptyState';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { ScrollBody } from './ScrollBody';
 
 /** A full-screen error that needs no navigator. Other props go to EmptyState. */

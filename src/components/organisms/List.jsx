@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { useTheme } from '@context/ThemeContext';
-import { useBottomInset } from '@hooks/useBottomInset';
-import { useRefreshControl } from '@hooks/useRefreshControl';
+import { useBottomInset } from '@hooks/layout/useBottomInset';
+import { useRefreshControl } from '@hooks/layout/useRefreshControl';
 import { ListCell } from './ListCell';
 import { ScrollBody } from './ScrollBody';
 

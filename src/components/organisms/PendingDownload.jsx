@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
 import { useTheme } from '@context/ThemeContext';
-import { useIsStorageFull } from '@hooks/useSyncStatus';
+import { useIsStorageFull } from '@hooks/sync/useSyncStatus';
 
 /**
  * Shows `children`, the placeholder of records that are not downloaded yet. While storage is full no download is

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { OfflineStrip } from '@components/molecules/OfflineStrip';
-import { useBottomInset } from '@hooks/useBottomInset';
-import { useStyles } from '@hooks/useStyles';
+import { useBottomInset } from '@hooks/layout/useBottomInset';
+import { useStyles } from '@hooks/layout/useStyles';
 import { AppBar } from './AppBar';
 import { ToastSlot } from './overlays/ToastSlot';
 

@@ -1,8 +1,8 @@
 import { KeyboardScrollView } from '@components/molecules/KeyboardScrollView';
 import { useTheme } from '@context/ThemeContext';
-import { useBottomInset } from '@hooks/useBottomInset';
-import { useRefreshControl } from '@hooks/useRefreshControl';
-import { useStyles } from '@hooks/useStyles';
+import { useBottomInset } from '@hooks/layout/useBottomInset';
+import { useRefreshControl } from '@hooks/layout/useRefreshControl';
+import { useStyles } from '@hooks/layout/useStyles';
 
 export function ScrollBody({ onRefresh, isPadded = true, contentStyle, children, ...scrollViewProps }) {
   const { spacing } = useTheme();

@@ -2,7 +2,7 @@ import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SkeletonCard } from '@components/molecules/SkeletonCard';
-import { useIsDownloaded } from '@hooks/useSyncStatus';
+import { useIsDownloaded } from '@hooks/sync/useSyncStatus';
 import { PendingDownload } from './PendingDownload';
 
 /** The records of `query` as a card of rows, or that card's loading, error or empty state. */

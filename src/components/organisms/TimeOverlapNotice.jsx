@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { getEntryInterval } from '@calculations/timeIntervals';
 import { Notice } from '@components/molecules/Notice';
-import { useFormatters } from '@hooks/useFormatters';
-import { useTimeOverlaps } from '@hooks/useLoggedTime';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useTimeOverlaps } from '@hooks/records/useLoggedTime';
 
 const MAX_LISTED_COUNT = 3;
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { OfflineStrip } from '@components/molecules/OfflineStrip';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /**
  * Tabs below the app bar, with the offline strip below them.

@@ -1,10 +1,10 @@
 import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listPhoneNumbers } from '@formatters/phoneInput';
-import { showToast } from '@hooks/toast';
-import { useContactLinks } from '@hooks/useContactLinks';
-import { useRegionCode } from '@hooks/useRegionCode';
+import { listPhoneNumbers } from '@formatters/input/phoneInput';
+import { showToast } from '@hooks/actions/toast';
+import { useContactLinks } from '@hooks/device/useContactLinks';
+import { useRegionCode } from '@hooks/device/useRegionCode';
 import { ActionSheet } from './overlays/ActionSheet';
 
 /**

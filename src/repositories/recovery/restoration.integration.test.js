@@ -4,9 +4,9 @@ import { addPhotoComment } from '../../../dev/testing/operationFactories';
 import { recoverFirstFailure } from '../../../dev/testing/recoverySteps';
 import { setUpServerFixture } from '../../../dev/testing/serverFixture';
 import { addMinutes, addTime, createVisitOnSite, getPastInstant, signTicket } from '../../../dev/testing/workSteps';
-import { listDesksWithUnsentWork } from '../session/unsentWorkRepository';
+import { listDesksWithUnsentWork } from '@session/unsentWorkRepository';
 import { createTicket } from '../ticketRepository';
-import { getTrackId } from '../tracking/trackRepository';
+import { getTrackId } from '../trackRepository';
 import { arriveAtVisit, completeVisit, findActiveVisit } from '../visitProgressRepository';
 
 const fixture = setUpServerFixture();

@@ -3,7 +3,7 @@ import { getOperationVisitId, isVisitStep } from '@sync/operation';
 import { omitFields } from '@waydesk/domain';
 import { getRecordCopies, listWithDependents, requeueOperations } from '../operationQueueing';
 import { buildCreateOperation, buildUpdateOperation, changePayload, getChangedFields } from '../recordOperations';
-import { copyTrack, getTrackId } from '../tracking/trackRepository';
+import { copyTrack, getTrackId } from '../trackRepository';
 import { findAcceptedRecord } from './obstacle';
 import { buildParentOperations } from './restoration';
 import { buildRecordedSteps } from './visitTimes';

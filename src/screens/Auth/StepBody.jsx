@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { ScrollBody } from '@components/organisms/ScrollBody';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { StepIntro } from './StepIntro';
 import { useKeyboardScroll } from './useKeyboardScroll';
 

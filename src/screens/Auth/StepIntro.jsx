@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { IconTile } from '@components/atoms/IconTile';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /** The icon, heading and explanation at the top of each step between sign-in and the desk. */
 export function StepIntro({ icon, tone, title, message }) {

@@ -7,9 +7,9 @@ import { Card } from '@components/atoms/Card';
 import { Chip } from '@components/atoms/Chip';
 import { Text } from '@components/atoms/Text';
 import { SyncMark } from '@components/molecules/StatusChips';
-import { useFormatters } from '@hooks/useFormatters';
-import { useFormatMemberName } from '@hooks/useMembers';
-import { useStyles } from '@hooks/useStyles';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useFormatMemberName } from '@hooks/records/useMembers';
+import { useStyles } from '@hooks/layout/useStyles';
 import { CommentPhotos } from './CommentPhotos';
 
 export function CommentCard({ comment }) {

@@ -11,12 +11,12 @@ import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useSession } from '@context/SessionContext';
-import { createDecimalSchema, createTextSchema } from '@formatters/inputSchemas';
-import { showToast } from '@hooks/toast';
-import { useCreateCost, useDeleteCost, useUpdateCost } from '@hooks/useCosts';
-import { useFormatters } from '@hooks/useFormatters';
-import { useRecordEdit } from '@hooks/useRecordEdit';
-import { useStyles } from '@hooks/useStyles';
+import { createDecimalSchema, createTextSchema } from '@formatters/input/inputSchemas';
+import { showToast } from '@hooks/actions/toast';
+import { useCreateCost, useDeleteCost, useUpdateCost } from '@hooks/records/useCosts';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useRecordEdit } from '@hooks/forms/useRecordEdit';
+import { useStyles } from '@hooks/layout/useStyles';
 import { LIMITS } from '@waydesk/domain';
 
 const EDITED_FIELDS = ['description', 'quantity', 'unitPrice'];

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FilterChip } from '@components/molecules/FilterChip';
 import { TextField } from '@components/molecules/TextField';
-import { parseDuration } from '@formatters/durationInput';
-import { useFormatters } from '@hooks/useFormatters';
-import { useFormField } from '@hooks/useFormField';
-import { useStyles } from '@hooks/useStyles';
+import { parseDuration } from '@formatters/input/durationInput';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useFormField } from '@hooks/forms/useFormField';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const PRESET_MINUTES = [15, 30, 45, 60, 120];
 

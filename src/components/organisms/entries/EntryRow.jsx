@@ -6,7 +6,7 @@ import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { SyncChip } from '@components/molecules/StatusChips';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /**
  * A time entry or cost. The amount has its own line, so that no length of text can push it out of view.

@@ -10,8 +10,8 @@ import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SkeletonCard } from '@components/molecules/SkeletonCard';
 import { PendingDownload } from '@components/organisms/PendingDownload';
 import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
-import { useStyles } from '@hooks/useStyles';
-import { useIsDownloaded } from '@hooks/useSyncStatus';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useIsDownloaded } from '@hooks/sync/useSyncStatus';
 
 const COLLAPSED_ROW_COUNT = 20;
 

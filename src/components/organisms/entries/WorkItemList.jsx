@@ -5,9 +5,9 @@ import { JoinedRow } from '@components/molecules/JoinedRow';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { List } from '@components/organisms/List';
 import { useSession } from '@context/SessionContext';
-import { useFormatters } from '@hooks/useFormatters';
-import { useStyles } from '@hooks/useStyles';
-import { useSyncNow } from '@hooks/useSyncStatus';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useSyncNow } from '@hooks/sync/useSyncStatus';
 
 /**
  * Work items under a heading per day. Each item is a list row of its own, because a team's day can have hundreds.

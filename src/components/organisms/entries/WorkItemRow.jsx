@@ -10,9 +10,9 @@ import { Touchable } from '@components/atoms/Touchable';
 import { SyncChip } from '@components/molecules/StatusChips';
 import { useSession } from '@context/SessionContext';
 import { formatWorkItemText } from '@formatters/workItemText';
-import { useFormatters } from '@hooks/useFormatters';
-import { useRecordNavigation } from '@hooks/useRecordNavigation';
-import { useStyles } from '@hooks/useStyles';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const TILES_BY_KIND = {
   time: { icon: faClock, tone: 'primary' },

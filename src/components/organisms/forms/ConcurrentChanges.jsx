@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@components/atoms/Card';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { ChangeContent } from '@components/organisms/sync/ChangeContent';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /** What has changed in a form's fields since it was opened, or nothing. `edit` comes from `useRecordEdit`. */
 export function ConcurrentChanges({ edit: { concurrentChanges } }) {

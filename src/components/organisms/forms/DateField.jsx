@@ -1,4 +1,4 @@
-import { useFormField } from '@hooks/useFormField';
+import { useFormField } from '@hooks/forms/useFormField';
 import { DayInput } from './DayInput';
 
 /** A calendar day. The form value is a `YYYY-MM-DD` string or null. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@components/atoms/Text';
-import { useFormField } from '@hooks/useFormField';
-import { useStyles } from '@hooks/useStyles';
+import { useFormField } from '@hooks/forms/useFormField';
+import { useStyles } from '@hooks/layout/useStyles';
 import { DateTimeInput } from './DateTimeInput';
 
 // Widths at font scale 1. Larger text wraps the time onto its own line.

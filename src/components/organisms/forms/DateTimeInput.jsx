@@ -9,7 +9,7 @@ import { OutlinedButton } from '@components/molecules/OutlinedButton';
 import { BottomSheet } from '@components/organisms/overlays/BottomSheet';
 import { useServices } from '@context/ServicesContext';
 import { useTheme } from '@context/ThemeContext';
-import { useFormatters } from '@hooks/useFormatters';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 
 // The picker of iOS has no bounds of its own, and the server refuses years before 1900 or after 2999.
 const DATE_BOUNDS = { minimumDate: new Date(1901, 0, 1), maximumDate: new Date(2100, 11, 31) };

@@ -1,7 +1,7 @@
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { Button } from '@components/atoms/Button';
-import { useAction } from '@hooks/useAction';
-import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
+import { useAction } from '@hooks/actions/useAction';
+import { useConfirmDeletion } from '@hooks/actions/useConfirmDeletion';
 
 /** Asks `confirmTitle` and `confirmMessage` before it calls the async `onDelete`. A rejection is shown as a toast. */
 export function DeleteButton({ label, confirmTitle, confirmMessage, onDelete }) {

@@ -4,7 +4,7 @@ import { Text } from '@components/atoms/Text';
 import { SubmitButton } from '@components/molecules/SubmitButton';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
-import { useDiscardGuard } from '@hooks/useDiscardGuard';
+import { useDiscardGuard } from '@hooks/forms/useDiscardGuard';
 
 /** A Screen for a `useForm` form: scrolling fields, a fixed submit button, and a question before input is discarded. */
 export function FormScreen({ form, submitLabel, children, ...screenProps }) {

@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { SubmitButton } from '@components/molecules/SubmitButton';
 import { OverlayPortal } from '@components/organisms/overlays/OverlayPortal';
 import { SheetFrame } from '@components/organisms/overlays/SheetFrame';
-import { hideToast } from '@hooks/toast';
-import { useConfirmDiscard } from '@hooks/useDiscardGuard';
-import { useForm } from '@hooks/useForm';
+import { hideToast } from '@hooks/actions/toast';
+import { useConfirmDiscard } from '@hooks/forms/useDiscardGuard';
+import { useForm } from '@hooks/forms/useForm';
 
 /**
  * A bottom sheet that owns its form, closes after a save and asks before discarding input.

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { OutlinedButton } from '@components/molecules/OutlinedButton';
 import { SelectSheet } from '@components/organisms/overlays/SelectSheet';
-import { useFormField } from '@hooks/useFormField';
+import { useFormField } from '@hooks/forms/useFormField';
 
 /** `pickerProps` go to PickerSheet, and give the sheet search however short the list is. */
 export function SelectField({ name, label, options, isClearable = false, onValueChange, pickerProps, ...buttonProps }) {

@@ -4,7 +4,7 @@ import { Button } from '@components/atoms/Button';
 import { IconTile } from '@components/atoms/IconTile';
 import { Text } from '@components/atoms/Text';
 import { ButtonRow } from '@components/molecules/ButtonRow';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { Overlay } from './Overlay';
 import { OverlayPortal } from './OverlayPortal';
 

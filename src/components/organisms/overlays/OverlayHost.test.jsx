@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { showToast } from '@hooks/toast';
+import { showToast } from '@hooks/actions/toast';
 import { renderComponent } from '../../../../dev/testing/renderComponent';
 import { Screen } from '../Screen';
 import { BottomSheet } from './BottomSheet';

@@ -11,8 +11,8 @@ import { Text } from '@components/atoms/Text';
 import { OptionRow } from '@components/molecules/OptionRow';
 import { SearchField } from '@components/molecules/SearchField';
 import { ListCell } from '@components/organisms/ListCell';
-import { useSearch } from '@hooks/useSearch';
-import { useStyles } from '@hooks/useStyles';
+import { useSearch } from '@hooks/forms/useSearch';
+import { useStyles } from '@hooks/layout/useStyles';
 import { BottomSheet } from './BottomSheet';
 
 /** A long single choice with search. It dismisses itself before it calls `onSelect(value)` or `onAction(searchText)`. */

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
 import { KeyboardScrollView } from '@components/molecules/KeyboardScrollView';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { Overlay } from './Overlay';
 import { ToastSlot } from './ToastSlot';
 

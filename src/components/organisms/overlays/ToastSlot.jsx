@@ -8,8 +8,8 @@ import { IconTile } from '@components/atoms/IconTile';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { useSlotToast } from '@context/ToastContext';
-import { hideToast } from '@hooks/toast';
-import { useStyles } from '@hooks/useStyles';
+import { hideToast } from '@hooks/actions/toast';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const TOAST_TYPES = {
   success: { tone: 'green', icon: faCircleCheck },

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '@components/organisms/forms/SelectField';
-import { useFormField } from '@hooks/useFormField';
+import { useFormField } from '@hooks/forms/useFormField';
 import { useCustomerPicker } from './CustomerPickerSheet';
 import { NewCustomerSheet } from './NewCustomerSheet';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getNameKey } from '@calculations/searchText';
 import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
-import { useCustomers } from '@hooks/useCustomers';
+import { useCustomers } from '@hooks/records/useCustomers';
 
 /** The name, address and phone of a `customerSchema` form. `customerId` is set when it edits a customer. */
 export function CustomerFields({ customerId }) {

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@components/atoms/Avatar';
 import { PickerSheet } from '@components/organisms/overlays/PickerSheet';
-import { useCustomerSearchRows } from '@hooks/useCustomers';
-import { useIsDownloaded } from '@hooks/useSyncStatus';
+import { useCustomerSearchRows } from '@hooks/records/useCustomers';
+import { useIsDownloaded } from '@hooks/sync/useSyncStatus';
 
 /** Returns the PickerSheet props that choose a customer. Each option also holds its `customer`. */
 export function useCustomerPicker() {

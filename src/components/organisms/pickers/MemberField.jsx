@@ -1,5 +1,5 @@
 import { SelectField } from '@components/organisms/forms/SelectField';
-import { useFormField } from '@hooks/useFormField';
+import { useFormField } from '@hooks/forms/useFormField';
 import { useMemberOptions } from './MemberPickerSheet';
 
 /** The form value is a user id. The sheet has search once the team is large. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@components/atoms/Avatar';
 import { IconTile } from '@components/atoms/IconTile';
 import { SelectSheet } from '@components/organisms/overlays/SelectSheet';
-import { useCurrentMember, useMembers } from '@hooks/useMembers';
+import { useCurrentMember, useMembers } from '@hooks/records/useMembers';
 
 /** Returns an option per member, the signed-in one first. A removed member is listed only as `selectedUserId`. */
 export function useMemberOptions(selectedUserId) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
-import { customerSchema } from '@formatters/customerSchemas';
-import { useCreateCustomer } from '@hooks/useCustomers';
+import { customerSchema } from '@formatters/input/customerSchemas';
+import { useCreateCustomer } from '@hooks/records/useCustomers';
 import { CustomerFields } from './CustomerFields';
 
 /** Adds a customer without leaving the form that needs one. `onCreate` receives its `id` and fields. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '@components/organisms/forms/SelectField';
-import { useFormatters } from '@hooks/useFormatters';
-import { useFormField } from '@hooks/useFormField';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useFormField } from '@hooks/forms/useFormField';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { useTicketPicker } from './TicketPickerSheet';
 
 /** An optional ticket of `customerId`. The form value is its id, or null. */

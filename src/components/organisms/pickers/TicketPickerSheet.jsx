@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listTicketSearchDetails } from '@calculations/ticketIndex';
 import { PickerSheet } from '@components/organisms/overlays/PickerSheet';
-import { useFormatters } from '@hooks/useFormatters';
-import { useIsDownloaded } from '@hooks/useSyncStatus';
-import { useCustomerTickets } from '@hooks/useTickets';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useIsDownloaded } from '@hooks/sync/useSyncStatus';
+import { useCustomerTickets } from '@hooks/records/useTickets';
 
 /** Returns the PickerSheet props that choose one of a customer's tickets. */
 export function useTicketPicker(customerId) {

@@ -5,9 +5,9 @@ import { Button } from '@components/atoms/Button';
 import { Divider } from '@components/atoms/Divider';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { AttentionCard } from '@components/organisms/sync/AttentionCard';
-import { createWorkChangeFormatters } from '@formatters/workChangeFormatters';
-import { useStyles } from '@hooks/useStyles';
-import { useWorkSummaryFormatters } from '@hooks/useWorkSummaryFormatters';
+import { createWorkChangeFormatters } from '@formatters/display/workChangeFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useWorkSummaryFormatters } from '@hooks/formatting/useWorkSummaryFormatters';
 import { WorkChangeRow } from './WorkChangeRow';
 
 const COLLAPSED_CHANGE_COUNT = 3;

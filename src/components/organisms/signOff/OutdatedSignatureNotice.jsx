@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useOutdatedSignature } from '@hooks/useSignatures';
+import { useOutdatedSignature } from '@hooks/records/useSignatures';
 import { OutdatedSignatureCard } from './OutdatedSignatureCard';
 
 /** How a ticket's work differs from what its current signature confirms. Renders nothing while the two agree. */

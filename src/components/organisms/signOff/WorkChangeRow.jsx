@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
-/** @param {{ line: import('@formatters/workChangeFormatters').WorkChangeLine, isTotal?: boolean }} props */
+/** @param {{ line: import('@formatters/display/workChangeFormatters').WorkChangeLine, isTotal?: boolean }} props */
 export function WorkChangeRow({ line, isTotal = false }) {
   const { t } = useTranslation('signOff');
   const styles = useStyles(createStyles);

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Card } from '@components/atoms/Card';
 import { Chip } from '@components/atoms/Chip';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /** The frame of a card about the user's own work that waits for their decision. */
 export function AttentionCard({ tone, title, chipLabel, message, children }) {

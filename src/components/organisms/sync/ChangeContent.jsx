@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
-import { useCopyText } from '@hooks/useCopyText';
-import { useStyles } from '@hooks/useStyles';
+import { useCopyText } from '@hooks/device/useCopyText';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const COLLAPSED_LINE_COUNT = 4;
 const MAX_UNCOLLAPSED_LENGTH = 200;

@@ -1,4 +1,4 @@
-import { useOpenConflicts } from '@hooks/useConflicts';
+import { useOpenConflicts } from '@hooks/sync/useConflicts';
 import { ConflictCard } from './ConflictCard';
 
 /**

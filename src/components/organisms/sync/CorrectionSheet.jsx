@@ -13,10 +13,10 @@ import {
   convertCorrection,
   createCorrectionSchema,
   getInputType,
-} from '@formatters/correctionSchema';
-import { useChangeFormatters } from '@hooks/useChangeFormatters';
-import { useFormatters } from '@hooks/useFormatters';
-import { useTimeEntryStartSchema } from '@hooks/useTimeEntryStartSchema';
+} from '@formatters/input/correctionSchema';
+import { useChangeFormatters } from '@hooks/formatting/useChangeFormatters';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useTimeEntryStartSchema } from '@hooks/forms/useTimeEntryStartSchema';
 
 const LONG_TEXT_FIELDS = ['description', 'notes', 'note', 'body', 'text'];
 

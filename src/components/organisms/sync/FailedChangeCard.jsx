@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Skeleton } from '@components/atoms/Skeleton';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
-import { useChangeFormatters } from '@hooks/useChangeFormatters';
-import { useFailureDetails } from '@hooks/useRecovery';
+import { useChangeFormatters } from '@hooks/formatting/useChangeFormatters';
+import { useFailureDetails } from '@hooks/sync/useRecovery';
 import { AttentionCard } from './AttentionCard';
 import { ChangeContent } from './ChangeContent';
 import { HeldChangeList } from './HeldChangeList';

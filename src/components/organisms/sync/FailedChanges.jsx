@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useFailedChanges } from '@hooks/useUnsentChanges';
+import { useFailedChanges } from '@hooks/sync/useUnsentChanges';
 import { FailedChangeCard } from './FailedChangeCard';
 
 /**

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listTicketSearchDetails } from '@calculations/ticketIndex';
 import { PickerSheet } from '@components/organisms/overlays/PickerSheet';
-import { useFormatters } from '@hooks/useFormatters';
-import { useMoveTargets } from '@hooks/useRecovery';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useMoveTargets } from '@hooks/sync/useRecovery';
 
 /** Chooses the ticket that takes a refused time entry, cost, comment, task or signature. */
 export function MoveToTicketSheet({ operation, ...sheetProps }) {

@@ -5,8 +5,8 @@ import { sumDistances, sumMinutes } from '@calculations/workItems';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { Notice } from '@components/molecules/Notice';
 import { useSession } from '@context/SessionContext';
-import { useFormatters } from '@hooks/useFormatters';
-import { useRefusedWork } from '@hooks/useRecovery';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useRefusedWork } from '@hooks/sync/useRecovery';
 
 /**
  * Says which refused work the totals on this screen leave out, or nothing. A screen that shows the cards of

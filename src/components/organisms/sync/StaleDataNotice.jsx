@@ -2,8 +2,8 @@ import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRota
 import { useTranslation } from 'react-i18next';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { Notice } from '@components/molecules/Notice';
-import { useFormatters } from '@hooks/useFormatters';
-import { useStaleSyncTime } from '@hooks/useStaleSyncTime';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useStaleSyncTime } from '@hooks/sync/useStaleSyncTime';
 
 /** Says when the phone last synced while the figures beside it may be stale, or nothing. `isCompact` is one line. */
 export function StaleDataNotice({ isCompact = false }) {

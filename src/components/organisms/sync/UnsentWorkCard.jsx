@@ -6,11 +6,11 @@ import { Card } from '@components/atoms/Card';
 import { Text } from '@components/atoms/Text';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { Notice } from '@components/molecules/Notice';
-import { showToast } from '@hooks/toast';
-import { useAction } from '@hooks/useAction';
-import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
-import { useStyles } from '@hooks/useStyles';
-import { useUnsentWork } from '@hooks/useUnsentWork';
+import { showToast } from '@hooks/actions/toast';
+import { useAction } from '@hooks/actions/useAction';
+import { useConfirmDeletion } from '@hooks/actions/useConfirmDeletion';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useUnsentWork } from '@hooks/session/useUnsentWork';
 
 const PREVIEW_COUNT = 3;
 

@@ -1,8 +1,8 @@
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@context/ConfirmContext';
-import { useAction } from '@hooks/useAction';
-import { useRecoveryCommands } from '@hooks/useRecovery';
+import { useAction } from '@hooks/actions/useAction';
+import { useRecoveryCommands } from '@hooks/sync/useRecovery';
 
 /** Returns an action that discards a failed change after a confirmation that lists everything that goes with it. */
 export function useDiscardChange({ operation, leadOperation }, formatTitle) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
-import { useCommentDraft } from '@hooks/useCommentDraft';
+import { useCommentDraft } from '@hooks/records/useCommentDraft';
 import { CommentComposer } from './CommentComposer';
 
 export function CommentComposerScreen({ route }) {

@@ -2,7 +2,7 @@ import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { PHOTO_TILE_SIZE } from '@components/organisms/comments/PhotoTile';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 export function PhotoSourceTile({ icon, label, isDisabled, onPress }) {
   const styles = useStyles(createStyles);

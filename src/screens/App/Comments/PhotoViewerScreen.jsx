@@ -7,7 +7,7 @@ import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { PhotoThumbnail } from '@components/organisms/comments/PhotoTile';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { FullSizePhoto } from './FullSizePhoto';
 
 const STRIP_TILE_SIZE = 48;

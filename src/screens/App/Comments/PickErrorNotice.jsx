@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
-import { useFormatters } from '@hooks/useFormatters';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { LIMITS } from '@waydesk/domain';
 
 /** Says why a photo was not added to the draft. */

@@ -6,11 +6,11 @@ import { Keyboard } from 'react-native';
 import { boolean, object } from 'yup';
 import { isDraftEmpty } from '@calculations/commentDraft';
 import { useServices } from '@context/ServicesContext';
-import { createTextSchema } from '@formatters/inputSchemas';
-import { showToast } from '@hooks/toast';
-import { useAction } from '@hooks/useAction';
-import { useDraftCommands } from '@hooks/useCommentDraft';
-import { useForm } from '@hooks/useForm';
+import { createTextSchema } from '@formatters/input/inputSchemas';
+import { showToast } from '@hooks/actions/toast';
+import { useAction } from '@hooks/actions/useAction';
+import { useDraftCommands } from '@hooks/records/useCommentDraft';
+import { useForm } from '@hooks/forms/useForm';
 import { LIMITS } from '@waydesk/domain';
 
 const AUTOSAVE_DELAY_MS = 300;

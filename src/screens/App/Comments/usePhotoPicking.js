@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useServices } from '@context/ServicesContext';
-import { useAction } from '@hooks/useAction';
-import { useCameraPermission } from '@hooks/useCameraPermission';
-import { useDraftCommands } from '@hooks/useCommentDraft';
+import { useAction } from '@hooks/actions/useAction';
+import { useCameraPermission } from '@hooks/device/useCameraPermission';
+import { useDraftCommands } from '@hooks/records/useCommentDraft';
 
 /** Adds and removes the photos of `draft`. `pickError` is why the last photo was not added. */
 export function usePhotoPicking(draft, { isPhotoLost }) {

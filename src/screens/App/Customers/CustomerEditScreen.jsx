@@ -6,10 +6,10 @@ import { FormScreen } from '@components/organisms/forms/FormScreen';
 import { CustomerFields } from '@components/organisms/pickers/CustomerFields';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
-import { customerSchema } from '@formatters/customerSchemas';
-import { useCreateCustomer, useCustomerToEdit, useUpdateCustomer } from '@hooks/useCustomers';
-import { useForm } from '@hooks/useForm';
-import { useRecordEdit } from '@hooks/useRecordEdit';
+import { customerSchema } from '@formatters/input/customerSchemas';
+import { useCreateCustomer, useCustomerToEdit, useUpdateCustomer } from '@hooks/records/useCustomers';
+import { useForm } from '@hooks/forms/useForm';
+import { useRecordEdit } from '@hooks/forms/useRecordEdit';
 
 const EDITED_FIELDS = ['name', 'address', 'phone', 'notes'];
 

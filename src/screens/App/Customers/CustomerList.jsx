@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 import { List } from '@components/organisms/List';
-import { useListRef } from '@hooks/useListRef';
-import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
+import { useListRef } from '@hooks/layout/useListRef';
+import { useIsDownloaded, useSyncNow } from '@hooks/sync/useSyncStatus';
 import { CustomerCard } from './CustomerCard';
 
 /** `rows` are those that match `query`. Scrolls back to the first row when `queryId` changes. */

@@ -7,10 +7,10 @@ import { Text } from '@components/atoms/Text';
 import { SearchField } from '@components/molecules/SearchField';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
-import { useAddedRecord } from '@hooks/useAddedRecord';
-import { useCustomerRows } from '@hooks/useCustomers';
-import { useFormatters } from '@hooks/useFormatters';
-import { useSearch } from '@hooks/useSearch';
+import { useAddedRecord } from '@hooks/records/useAddedRecord';
+import { useCustomerRows } from '@hooks/records/useCustomers';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useSearch } from '@hooks/forms/useSearch';
 import { CustomerList } from './CustomerList';
 import { NoCustomers } from './NoCustomers';
 

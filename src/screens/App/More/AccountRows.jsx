@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useTheme } from '@context/ThemeContext';
-import { useLeaveDesk } from '@hooks/useLeaveDesk';
+import { useLeaveDesk } from '@hooks/session/useLeaveDesk';
 
 export function AccountRows() {
   const { t } = useTranslation('more');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { useSession } from '@context/SessionContext';
-import { useMembers } from '@hooks/useMembers';
+import { useMembers } from '@hooks/records/useMembers';
 
 export function DeskRow({ onPress }) {
   const { t } = useTranslation('more');

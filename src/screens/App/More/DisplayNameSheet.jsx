@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { TextField } from '@components/molecules/TextField';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
-import { createTextSchema } from '@formatters/inputSchemas';
-import { useUpdateDisplayName } from '@hooks/useMembers';
+import { createTextSchema } from '@formatters/input/inputSchemas';
+import { useUpdateDisplayName } from '@hooks/records/useMembers';
 import { LIMITS } from '@waydesk/domain';
 
 const displayNameSchema = object({

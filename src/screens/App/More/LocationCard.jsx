@@ -8,9 +8,9 @@ import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useServices } from '@context/ServicesContext';
-import { useAction } from '@hooks/useAction';
-import { useLocationPermission } from '@hooks/useLocationPermission';
-import { useStyles } from '@hooks/useStyles';
+import { useAction } from '@hooks/actions/useAction';
+import { useLocationPermission } from '@hooks/device/useLocationPermission';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const ACCESS_TONES = {
   always: 'green',

@@ -13,7 +13,7 @@ import { SectionHeader } from '@components/molecules/SectionHeader';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { useServices } from '@context/ServicesContext';
-import { useSyncNow } from '@hooks/useSyncStatus';
+import { useSyncNow } from '@hooks/sync/useSyncStatus';
 import { AccountRows } from './AccountRows';
 import { DeskRow } from './DeskRow';
 import { LocationCard } from './LocationCard';

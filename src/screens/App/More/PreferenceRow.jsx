@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ValueRow } from '@components/molecules/ValueRow';
 import { OptionsSheet } from '@components/organisms/overlays/OptionsSheet';
 import { usePreferences } from '@context/PreferencesContext';
-import { useAction } from '@hooks/useAction';
+import { useAction } from '@hooks/actions/useAction';
 
 /** Shows the preference `name`, and opens a sheet with its `values`. */
 export function PreferenceRow({ name, icon, values }) {

@@ -8,10 +8,10 @@ import { Chip } from '@components/atoms/Chip';
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
 import { SyncChip } from '@components/molecules/StatusChips';
-import { formatEmail } from '@formatters/emailText';
-import { useCurrentMember } from '@hooks/useMembers';
-import { useStyles } from '@hooks/useStyles';
-import { useIsDownloaded } from '@hooks/useSyncStatus';
+import { formatEmail } from '@formatters/display/emailText';
+import { useCurrentMember } from '@hooks/records/useMembers';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useIsDownloaded } from '@hooks/sync/useSyncStatus';
 import { DisplayNameSheet } from './DisplayNameSheet';
 
 export function ProfileCard() {

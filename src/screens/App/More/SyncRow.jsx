@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@components/atoms/Chip';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
-import { useOrphanedDrafts } from '@hooks/useCommentDraft';
-import { useOpenConflicts } from '@hooks/useConflicts';
-import { useSyncStatus } from '@hooks/useSyncStatus';
-import { useDesksWithUnsentWork } from '@hooks/useUnsentWork';
+import { useOrphanedDrafts } from '@hooks/records/useCommentDraft';
+import { useOpenConflicts } from '@hooks/sync/useConflicts';
+import { useSyncStatus } from '@hooks/sync/useSyncStatus';
+import { useDesksWithUnsentWork } from '@hooks/session/useUnsentWork';
 
 export function SyncRow({ onPress }) {
   const { t } = useTranslation('more');

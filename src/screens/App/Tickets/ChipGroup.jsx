@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { FilterChip } from '@components/molecules/FilterChip';
 import { SectionHeader } from '@components/molecules/SectionHeader';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /**
  * A titled set of chips. With `isMultiple`, `value` is an array, kept in the order of `options`.

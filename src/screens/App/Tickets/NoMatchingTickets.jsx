@@ -2,9 +2,9 @@ import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyin
 import { useTranslation } from 'react-i18next';
 import { clearFilterCriteria, countFilterCriteria } from '@calculations/ticketFilter';
 import { EmptyState } from '@components/molecules/EmptyState';
-import { useAction } from '@hooks/useAction';
-import { useFormatters } from '@hooks/useFormatters';
-import { useUpdateTicketFilter } from '@hooks/useTicketFilter';
+import { useAction } from '@hooks/actions/useAction';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useUpdateTicketFilter } from '@hooks/records/useTicketFilter';
 
 /** "Clear" keeps a search that has matches without the filters, since those are what the user is looking for. */
 export function NoMatchingTickets({ filter, hasSearchText, countMatches, onClearSearch }) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { TicketForm } from './TicketForm';
 
 /** Edits `ticketId`, or creates a ticket: for `customerId`, for the customer of `visitId`, or for one to choose. */

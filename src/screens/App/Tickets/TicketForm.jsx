@@ -10,11 +10,11 @@ import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges
 import { FormScreen } from '@components/organisms/forms/FormScreen';
 import { CustomerField } from '@components/organisms/pickers/CustomerField';
 import { MemberField } from '@components/organisms/pickers/MemberField';
-import { createRequiredSchema, createTextSchema } from '@formatters/inputSchemas';
-import { useForm } from '@hooks/useForm';
-import { useCurrentMember } from '@hooks/useMembers';
-import { useRecordEdit } from '@hooks/useRecordEdit';
-import { useCreateTicket, useUpdateTicket } from '@hooks/useTickets';
+import { createRequiredSchema, createTextSchema } from '@formatters/input/inputSchemas';
+import { useForm } from '@hooks/forms/useForm';
+import { useCurrentMember } from '@hooks/records/useMembers';
+import { useRecordEdit } from '@hooks/forms/useRecordEdit';
+import { useCreateTicket, useUpdateTicket } from '@hooks/records/useTickets';
 import { LIMITS } from '@waydesk/domain';
 import { ChipGroup } from './ChipGroup';
 import { buildPriorityOptions } from './ticketOptions';

@@ -1,9 +1,9 @@
 import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 import { List } from '@components/organisms/List';
 import { TicketCard } from '@components/organisms/TicketCard';
-import { useListRef } from '@hooks/useListRef';
-import { useStyles } from '@hooks/useStyles';
-import { useIsDownloaded, useSyncNow } from '@hooks/useSyncStatus';
+import { useListRef } from '@hooks/layout/useListRef';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useIsDownloaded, useSyncNow } from '@hooks/sync/useSyncStatus';
 
 /** Scrolls back to the first row when `queryId` changes. */
 export function TicketList({ rows, query, queryId, emptyState }) {

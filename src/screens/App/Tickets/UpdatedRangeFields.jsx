@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { DayInput } from '@components/organisms/forms/DayInput';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const MIN_FIELD_WIDTH = 168;
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '@hooks/useFormatters';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 
 /** @returns {{ key: string, label: string, removal: object }[]} a chip per active criterion; `removal` clears it */
 export function useCriterionChips({ statuses, priorities, customerId, from, to }) {

@@ -5,12 +5,12 @@ import { calculateTimerMinutes, calculateTravelMinutes, isVisitLeftOpen } from '
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
-import { useFormatters } from '@hooks/useFormatters';
-import { useRecordNavigation } from '@hooks/useRecordNavigation';
-import { useStyles } from '@hooks/useStyles';
-import { useActiveVisit } from '@hooks/useVisitProgress';
-import { useVisitTracking } from '@hooks/useVisitTracking';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useActiveVisit } from '@hooks/records/useVisitProgress';
+import { useVisitTracking } from '@hooks/records/useVisitTracking';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { ACTIVE_STATUS_ICONS } from './VisitDetail/VisitSummaryCard';
 
 /** Shows the user's visit in progress, and renders nothing without one. */

@@ -5,7 +5,7 @@ import { Button } from '@components/atoms/Button';
 import { Text } from '@components/atoms/Text';
 import { Notice } from '@components/molecules/Notice';
 import { Screen } from '@components/organisms/Screen';
-import { formatEmail } from '@formatters/emailText';
+import { formatEmail } from '@formatters/display/emailText';
 import { LONG_SIGN_IN_CODE, SHORT_SIGN_IN_CODE } from '@waydesk/domain';
 import { SignInFailure } from '../SignInFailure';
 import { StepBody } from '../StepBody';

@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { Text } from '@components/atoms/Text';
 import { useTheme } from '@context/ThemeContext';
-import { useAutoFocus } from '@hooks/useAutoFocus';
-import { useStyles } from '@hooks/useStyles';
+import { useAutoFocus } from '@hooks/forms/useAutoFocus';
+import { useStyles } from '@hooks/layout/useStyles';
 import { LONG_SIGN_IN_CODE } from '@waydesk/domain';
 
 /**

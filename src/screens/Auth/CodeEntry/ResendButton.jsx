@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { Text } from '@components/atoms/Text';
 import { useServices } from '@context/ServicesContext';
-import { useAction } from '@hooks/useAction';
-import { useNow } from '@hooks/useNow';
-import { useStyles } from '@hooks/useStyles';
+import { useAction } from '@hooks/actions/useAction';
+import { useNow } from '@hooks/device/useNow';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /** A countdown, and then the button, which `isCodeVoid` shows at once. The countdown restarts when `onResend` resolves. */
 export function ResendButton({ delaySeconds, isCodeVoid, onResend }) {

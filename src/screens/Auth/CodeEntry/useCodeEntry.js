@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@context/ServicesContext';
 import { useSession } from '@context/SessionContext';
-import { parseSignInCode } from '@formatters/signInCodeInput';
-import { showToast } from '@hooks/toast';
-import { useAction } from '@hooks/useAction';
+import { parseSignInCode } from '@formatters/input/signInCodeInput';
+import { showToast } from '@hooks/actions/toast';
+import { useAction } from '@hooks/actions/useAction';
 import { LONG_SIGN_IN_CODE } from '@waydesk/domain';
 
 /** Holds the code for `email`, and verifies it as soon as it is complete. */

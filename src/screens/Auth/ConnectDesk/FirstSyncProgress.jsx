@@ -5,8 +5,8 @@ import { ProgressBar } from '@components/atoms/ProgressBar';
 import { Text } from '@components/atoms/Text';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { Notice } from '@components/molecules/Notice';
-import { useStyles } from '@hooks/useStyles';
-import { useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useSyncNow, useSyncStatus } from '@hooks/sync/useSyncStatus';
 
 function getStage({ isFirstSyncComplete, hasEssentialData }) {
   if (isFirstSyncComplete) return 'complete';

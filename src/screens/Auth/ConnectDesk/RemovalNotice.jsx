@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { UnsentWorkCard } from '@components/organisms/sync/UnsentWorkCard';
 import { useSession } from '@context/SessionContext';
-import { useAction } from '@hooks/useAction';
+import { useAction } from '@hooks/actions/useAction';
 import { ConnectDeskFrame } from './ConnectDeskFrame';
 import { SignedInCard } from './SignedInCard';
 

@@ -3,7 +3,7 @@ import { Avatar } from '@components/atoms/Avatar';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useSession } from '@context/SessionContext';
-import { formatEmail } from '@formatters/emailText';
+import { formatEmail } from '@formatters/display/emailText';
 
 export function SignedInCard() {
   const { t } = useTranslation('auth');

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '@components/molecules/Notice';
 import { useSession } from '@context/SessionContext';
-import { useStyles } from '@hooks/useStyles';
-import { useTravellingVisit } from '@hooks/useTravellingVisit';
-import { useWorkInProgress } from '@hooks/useWorkInProgress';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useTravellingVisit } from '@hooks/session/useTravellingVisit';
+import { useWorkInProgress } from '@hooks/session/useWorkInProgress';
 
 /** Tells the user of a locked phone that nothing is lost. It needs the open workspace. */
 export function KeptWork() {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Logo } from '@components/atoms/Logo';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { RouteDrawing } from './RouteDrawing';
 
 const MAX_FONT_SCALE = 1.3;

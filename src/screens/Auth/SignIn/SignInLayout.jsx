@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@context/ThemeContext';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { useKeyboardScroll } from '../useKeyboardScroll';
 
 /** `hero` on navy, above a panel with `children`. The hero scrolls away when the keyboard opens. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
-import { useAction } from '@hooks/useAction';
-import { useFormField } from '@hooks/useFormField';
+import { useAction } from '@hooks/actions/useAction';
+import { useFormField } from '@hooks/forms/useFormField';
 import { isPossibleAccountEmail } from '@waydesk/domain';
 
 /**

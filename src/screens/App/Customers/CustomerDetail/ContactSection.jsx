@@ -10,8 +10,8 @@ import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SyncMark } from '@components/molecules/StatusChips';
 import { SectionRows } from '@components/organisms/SectionRows';
 import { usePhoneCall } from '@components/organisms/usePhoneCall';
-import { useContactLinks } from '@hooks/useContactLinks';
-import { useContacts } from '@hooks/useContacts';
+import { useContactLinks } from '@hooks/device/useContactLinks';
+import { useContacts } from '@hooks/records/useContacts';
 import { ContactSheet } from './ContactSheet';
 
 export function ContactSection({ customerId }) {

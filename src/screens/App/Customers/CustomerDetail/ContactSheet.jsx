@@ -4,10 +4,10 @@ import { TextField } from '@components/molecules/TextField';
 import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
-import { contactSchema } from '@formatters/customerSchemas';
-import { showToast } from '@hooks/toast';
-import { useCreateContact, useDeleteContact, useUpdateContact } from '@hooks/useContacts';
-import { useRecordEdit } from '@hooks/useRecordEdit';
+import { contactSchema } from '@formatters/input/customerSchemas';
+import { showToast } from '@hooks/actions/toast';
+import { useCreateContact, useDeleteContact, useUpdateContact } from '@hooks/records/useContacts';
+import { useRecordEdit } from '@hooks/forms/useRecordEdit';
 
 const EDITED_FIELDS = ['name', 'role', 'phone', 'email'];
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { findOverlappingContracts } from '@calculations/contractTerm';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { Notice } from '@components/molecules/Notice';
-import { useContracts } from '@hooks/useContracts';
+import { useContracts } from '@hooks/records/useContracts';
 import { useContractText } from '../useContractText';
 
 /** Names the customer's other contracts that share a day with the term being entered, or nothing. */

@@ -5,7 +5,7 @@ import { Chip } from '@components/atoms/Chip';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { ListRow } from '@components/molecules/ListRow';
 import { SyncMark } from '@components/molecules/StatusChips';
-import { useFormatters } from '@hooks/useFormatters';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useContractText } from '../useContractText';
 
 const STATUS_TONES = { active: 'green', overlapped: 'amber', upcoming: 'blue', ended: 'gray' };

@@ -5,10 +5,10 @@ import { findContractInForce, getContractStatus } from '@calculations/contractTe
 import { excludeRefused } from '@calculations/refusedRecords';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SectionRows } from '@components/organisms/SectionRows';
-import { useContracts } from '@hooks/useContracts';
-import { useAreInsightsComplete, useCustomerInsights } from '@hooks/useInsights';
-import { useCurrentMember } from '@hooks/useMembers';
-import { useToday } from '@hooks/useToday';
+import { useContracts } from '@hooks/records/useContracts';
+import { useAreInsightsComplete, useCustomerInsights } from '@hooks/records/useInsights';
+import { useCurrentMember } from '@hooks/records/useMembers';
+import { useToday } from '@hooks/device/useToday';
 import { isManager } from '@waydesk/domain';
 import { ContractRow } from './ContractRow';
 import { ContractSheet } from './ContractSheet';

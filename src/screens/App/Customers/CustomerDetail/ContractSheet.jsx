@@ -6,12 +6,12 @@ import { DateField } from '@components/organisms/forms/DateField';
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useSession } from '@context/SessionContext';
-import { contractSchema } from '@formatters/customerSchemas';
-import { showToast } from '@hooks/toast';
-import { useCreateContract, useDeleteContract, useUpdateContract } from '@hooks/useContracts';
-import { useFormatters } from '@hooks/useFormatters';
-import { useRecordEdit } from '@hooks/useRecordEdit';
-import { useToday } from '@hooks/useToday';
+import { contractSchema } from '@formatters/input/customerSchemas';
+import { showToast } from '@hooks/actions/toast';
+import { useCreateContract, useDeleteContract, useUpdateContract } from '@hooks/records/useContracts';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useRecordEdit } from '@hooks/forms/useRecordEdit';
+import { useToday } from '@hooks/device/useToday';
 import { CONTRACT_TYPES } from '@waydesk/domain';
 import { ContractOverlapNotice } from './ContractOverlapNotice';
 

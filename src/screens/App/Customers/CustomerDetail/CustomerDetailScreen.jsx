@@ -8,7 +8,7 @@ import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { Conflicts } from '@components/organisms/sync/Conflicts';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
-import { useSyncNow } from '@hooks/useSyncStatus';
+import { useSyncNow } from '@hooks/sync/useSyncStatus';
 import { InsightCards } from '../Insights/InsightCards';
 import { ContactSection } from './ContactSection';
 import { ContractSection } from './ContractSection';

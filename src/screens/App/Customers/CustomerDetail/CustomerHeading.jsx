@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Avatar } from '@components/atoms/Avatar';
 import { Text } from '@components/atoms/Text';
 import { SyncChip } from '@components/molecules/StatusChips';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 // The heading is fixed, so it must leave room for the body at large text sizes.
 const MAX_FONT_SCALE = 1.2;

@@ -10,7 +10,7 @@ import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { useServices } from '@context/ServicesContext';
-import { useAction } from '@hooks/useAction';
+import { useAction } from '@hooks/actions/useAction';
 
 const COLLAPSED_LINE_COUNT = 5;
 const MAX_UNCOLLAPSED_LENGTH = 240;

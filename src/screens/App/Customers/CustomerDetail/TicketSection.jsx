@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SectionRows } from '@components/organisms/SectionRows';
 import { TicketCard } from '@components/organisms/TicketCard';
-import { useFormatters } from '@hooks/useFormatters';
-import { useCustomerTickets } from '@hooks/useTickets';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useCustomerTickets } from '@hooks/records/useTickets';
 
 const MAX_TICKET_COUNT = 4;
 

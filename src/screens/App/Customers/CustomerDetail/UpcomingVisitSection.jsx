@@ -5,7 +5,7 @@ import { isVisitFinished } from '@calculations/visitOrder';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SectionRows } from '@components/organisms/SectionRows';
 import { VisitRow } from '@components/organisms/VisitRow';
-import { useCustomerVisits } from '@hooks/useVisits';
+import { useCustomerVisits } from '@hooks/records/useVisits';
 
 const MAX_VISIT_COUNT = 4;
 

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@context/ConfirmContext';
 import { useServices } from '@context/ServicesContext';
-import { showToast } from '@hooks/toast';
-import { useAction } from '@hooks/useAction';
-import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
-import { useAssertCustomerIsDeletable, useDeleteCustomer } from '@hooks/useCustomers';
-import { useFormatters } from '@hooks/useFormatters';
+import { showToast } from '@hooks/actions/toast';
+import { useAction } from '@hooks/actions/useAction';
+import { useConfirmDeletion } from '@hooks/actions/useConfirmDeletion';
+import { useAssertCustomerIsDeletable, useDeleteCustomer } from '@hooks/records/useCustomers';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 
 /** Returns the function that explains why `customer` cannot be deleted, or asks and then deletes it. */
 export function useCustomerDeletion(customer) {

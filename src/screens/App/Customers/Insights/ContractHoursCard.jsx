@@ -1,6 +1,6 @@
 import { faFileContract } from '@fortawesome/free-solid-svg-icons/faFileContract';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '@hooks/useFormatters';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { ContractProgress } from './ContractProgress';
 import { InsightCard } from './InsightCard';
 

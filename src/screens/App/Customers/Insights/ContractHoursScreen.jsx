@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@components/atoms/Text';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { DownloadState } from '@components/organisms/DownloadState';
-import { useFormatters } from '@hooks/useFormatters';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useContractText } from '../useContractText';
 import { ContractProgress } from './ContractProgress';
 import { InsightRecords } from './InsightRecords';

@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@components/atoms/Card';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 // Two cards fit a 320 pt screen. With larger text each takes a row.
 const MIN_WIDTH = 130;

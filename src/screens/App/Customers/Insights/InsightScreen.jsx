@@ -1,7 +1,7 @@
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
-import { useCustomerInsights } from '@hooks/useInsights';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useCustomerInsights } from '@hooks/records/useInsights';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 
 /** The frame of the screens behind the insight cards. `children` is a function of the customer's insights. */
 export function InsightScreen({ customerId, title, children }) {

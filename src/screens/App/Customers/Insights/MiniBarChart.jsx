@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const CHART_HEIGHT = 18;
 const MIN_BAR_HEIGHT = 4;

@@ -2,7 +2,7 @@ import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { useSession } from '@context/SessionContext';
-import { useFormatters } from '@hooks/useFormatters';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { InsightRecords } from './InsightRecords';
 import { InsightScreen } from './InsightScreen';
 

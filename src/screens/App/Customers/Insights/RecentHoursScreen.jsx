@@ -1,7 +1,7 @@
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@components/molecules/EmptyState';
-import { useFormatters } from '@hooks/useFormatters';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { InsightRecords } from './InsightRecords';
 import { InsightScreen } from './InsightScreen';
 

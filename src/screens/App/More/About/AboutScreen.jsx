@@ -7,7 +7,7 @@ import { SectionHeader } from '@components/molecules/SectionHeader';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { useServices } from '@context/ServicesContext';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { CreditRow } from './CreditRow';
 import { DiagnosticsRow } from './DiagnosticsRow';
 

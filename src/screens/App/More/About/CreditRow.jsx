@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@components/atoms/Icon';
 import { ListRow } from '@components/molecules/ListRow';
 import { useServices } from '@context/ServicesContext';
-import { useAction } from '@hooks/useAction';
+import { useAction } from '@hooks/actions/useAction';
 
 /** Credits the source `name`, and opens its licence at `url` in the browser. */
 export function CreditRow({ name, url }) {

@@ -4,8 +4,8 @@ import { ActivityIndicator } from 'react-native';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { useTheme } from '@context/ThemeContext';
-import { useAction } from '@hooks/useAction';
-import { useShareDiagnostics } from '@hooks/useDiagnostics';
+import { useAction } from '@hooks/actions/useAction';
+import { useShareDiagnostics } from '@hooks/sync/useDiagnostics';
 
 export function DiagnosticsRow() {
   const { t } = useTranslation('more');

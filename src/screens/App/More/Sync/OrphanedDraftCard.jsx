@@ -3,10 +3,10 @@ import { Button } from '@components/atoms/Button';
 import { Card } from '@components/atoms/Card';
 import { Text } from '@components/atoms/Text';
 import { CommentDraftCard } from '@components/organisms/comments/CommentDraftCard';
-import { useAction } from '@hooks/useAction';
-import { useDraftCommands } from '@hooks/useCommentDraft';
-import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
-import { useStyles } from '@hooks/useStyles';
+import { useAction } from '@hooks/actions/useAction';
+import { useDraftCommands } from '@hooks/records/useCommentDraft';
+import { useConfirmDeletion } from '@hooks/actions/useConfirmDeletion';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /** A comment draft whose ticket or visit no longer exists. The user can open it to read and copy it, or delete it. */
 export function OrphanedDraftCard({ draft }) {

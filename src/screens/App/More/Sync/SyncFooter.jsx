@@ -6,12 +6,12 @@ import { Text } from '@components/atoms/Text';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useConfirm } from '@context/ConfirmContext';
-import { showToast } from '@hooks/toast';
-import { useAction } from '@hooks/useAction';
-import { useFormatters } from '@hooks/useFormatters';
-import { useStyles } from '@hooks/useStyles';
-import { useSyncStatus } from '@hooks/useSyncStatus';
-import { useDownloadAgain, useQueuedPhotoBytes } from '@hooks/useUnsentChanges';
+import { showToast } from '@hooks/actions/toast';
+import { useAction } from '@hooks/actions/useAction';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useSyncStatus } from '@hooks/sync/useSyncStatus';
+import { useDownloadAgain, useQueuedPhotoBytes } from '@hooks/sync/useUnsentChanges';
 import { LIMITS } from '@waydesk/domain';
 
 export function SyncFooter() {

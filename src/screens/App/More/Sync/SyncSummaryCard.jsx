@@ -7,11 +7,11 @@ import { ListRow } from '@components/molecules/ListRow';
 import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useServices } from '@context/ServicesContext';
-import { showToast } from '@hooks/toast';
-import { useAction } from '@hooks/useAction';
-import { useFormatters } from '@hooks/useFormatters';
-import { useStyles } from '@hooks/useStyles';
-import { useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
+import { showToast } from '@hooks/actions/toast';
+import { useAction } from '@hooks/actions/useAction';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useSyncNow, useSyncStatus } from '@hooks/sync/useSyncStatus';
 
 export function SyncSummaryCard() {
   const { t } = useTranslation('sync');

@@ -11,8 +11,8 @@ import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { IconTile } from '@components/atoms/IconTile';
 import { JoinedRow } from '@components/molecules/JoinedRow';
 import { ListRow } from '@components/molecules/ListRow';
-import { useChangeFormatters } from '@hooks/useChangeFormatters';
-import { useChangeSubject } from '@hooks/useUnsentChanges';
+import { useChangeFormatters } from '@hooks/formatting/useChangeFormatters';
+import { useChangeSubject } from '@hooks/sync/useUnsentChanges';
 import { WaitingChangeStatus } from './WaitingChangeStatus';
 
 const RESOURCE_ICONS = {

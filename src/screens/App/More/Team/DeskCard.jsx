@@ -4,7 +4,7 @@ import { IconButton } from '@components/atoms/IconButton';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useSession } from '@context/SessionContext';
-import { useCopyText } from '@hooks/useCopyText';
+import { useCopyText } from '@hooks/device/useCopyText';
 
 export function DeskCard() {
   const { t } = useTranslation('more');

@@ -7,8 +7,8 @@ import { IconButton } from '@components/atoms/IconButton';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useSession } from '@context/SessionContext';
-import { formatEmail } from '@formatters/emailText';
-import { useContactLinks } from '@hooks/useContactLinks';
+import { formatEmail } from '@formatters/display/emailText';
+import { useContactLinks } from '@hooks/device/useContactLinks';
 import { isManager } from '@waydesk/domain';
 
 export function MemberCard({ member }) {

@@ -6,9 +6,9 @@ import { SkeletonList } from '@components/molecules/SkeletonList';
 import { List } from '@components/organisms/List';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
-import { useMembers } from '@hooks/useMembers';
-import { useStyles } from '@hooks/useStyles';
-import { useSyncNow } from '@hooks/useSyncStatus';
+import { useMembers } from '@hooks/records/useMembers';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useSyncNow } from '@hooks/sync/useSyncStatus';
 import { DeskCard } from './DeskCard';
 import { MemberCard } from './MemberCard';
 

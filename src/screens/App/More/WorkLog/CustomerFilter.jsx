@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChip } from '@components/molecules/FilterChip';
 import { CustomerPickerSheet } from '@components/organisms/pickers/CustomerPickerSheet';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 
 /** `customerId` is null for every customer. */
 export function CustomerFilter({ customerId, onChange }) {

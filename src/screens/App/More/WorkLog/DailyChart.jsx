@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { convertMinutesToHours } from '@calculations/workItems';
 import { Text } from '@components/atoms/Text';
-import { useFormatters } from '@hooks/useFormatters';
-import { useStyles } from '@hooks/useStyles';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const PLOT_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 3;

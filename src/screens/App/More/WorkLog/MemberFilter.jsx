@@ -7,7 +7,7 @@ import { IconTile } from '@components/atoms/IconTile';
 import { FilterChip } from '@components/molecules/FilterChip';
 import { SelectSheet } from '@components/organisms/overlays/SelectSheet';
 import { useMemberOptions } from '@components/organisms/pickers/MemberPickerSheet';
-import { useMembers } from '@hooks/useMembers';
+import { useMembers } from '@hooks/records/useMembers';
 
 /** `userId` is null for the whole team. Former members are listed too, since their last work still has to be paid. */
 export function MemberFilter({ userId, onChange }) {

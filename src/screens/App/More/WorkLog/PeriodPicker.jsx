@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
-import { useFormatters } from '@hooks/useFormatters';
-import { useStyles } from '@hooks/useStyles';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const UNITS = ['week', 'month'];
 

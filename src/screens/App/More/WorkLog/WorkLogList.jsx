@@ -10,9 +10,9 @@ import { WorkItemList } from '@components/organisms/entries/WorkItemList';
 import { WorkItemRow } from '@components/organisms/entries/WorkItemRow';
 import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
 import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
-import { useListRef } from '@hooks/useListRef';
-import { useStyles } from '@hooks/useStyles';
-import { useIsWorkLogComplete } from '@hooks/useWorkLog';
+import { useListRef } from '@hooks/layout/useListRef';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useIsWorkLogComplete } from '@hooks/records/useWorkLog';
 import { FutureWorkNotice } from './FutureWorkNotice';
 import { WorkLogSummary } from './WorkLogSummary';
 

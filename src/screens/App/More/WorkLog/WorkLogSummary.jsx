@@ -9,8 +9,8 @@ import { Card } from '@components/atoms/Card';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { Text } from '@components/atoms/Text';
 import { useSession } from '@context/SessionContext';
-import { useFormatters } from '@hooks/useFormatters';
-import { useStyles } from '@hooks/useStyles';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
 import { DailyChart } from './DailyChart';
 
 /** Times are in hours and minutes, because rounded decimal hours do not always add up. */

@@ -1,7 +1,7 @@
 import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { addPeriodsToDay, getPeriod } from '@calculations/workLog';
-import { useToday } from '@hooks/useToday';
+import { useToday } from '@hooks/device/useToday';
 
 // expo-localization numbers the days from Sunday = 1, and date-fns from Sunday = 0.
 const MONDAY = 2;

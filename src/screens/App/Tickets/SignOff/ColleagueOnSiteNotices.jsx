@@ -1,8 +1,8 @@
 import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
-import { useFormatters } from '@hooks/useFormatters';
-import { useCurrentMember, useFormatMemberName } from '@hooks/useMembers';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useCurrentMember, useFormatMemberName } from '@hooks/records/useMembers';
 
 /** Names each colleague who is on site in one of `visits`, because their time is logged only once they complete. */
 export function ColleagueOnSiteNotices({ visits }) {

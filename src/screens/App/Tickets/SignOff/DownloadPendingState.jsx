@@ -4,7 +4,7 @@ import { ProgressBar } from '@components/atoms/ProgressBar';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { PendingDownload } from '@components/organisms/PendingDownload';
 import { ScrollBody } from '@components/organisms/ScrollBody';
-import { useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
+import { useSyncNow, useSyncStatus } from '@hooks/sync/useSyncStatus';
 
 /** Replaces the summary during the first sync, when its totals could be partial. */
 export function DownloadPendingState() {

@@ -3,8 +3,8 @@ import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { ScrollBody } from '@components/organisms/ScrollBody';
-import { useAction } from '@hooks/useAction';
-import { useReopenTicket } from '@hooks/useTickets';
+import { useAction } from '@hooks/actions/useAction';
+import { useReopenTicket } from '@hooks/records/useTickets';
 
 /** Says why a resolved or closed ticket cannot be signed, and offers to reopen it. */
 export function FinishedTicketState({ ticket }) {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
 import { CompleteVisitSheet } from '@components/organisms/CompleteVisitSheet';
-import { useActiveVisit } from '@hooks/useVisitProgress';
+import { useActiveVisit } from '@hooks/records/useVisitProgress';
 
 /** Offers to complete the user's visit for the ticket, whose time is not logged while it is on site. */
 export function OnSiteVisitNotice({ ticketId }) {

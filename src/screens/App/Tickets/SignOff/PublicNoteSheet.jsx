@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { TextField } from '@components/molecules/TextField';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
-import { createTextSchema } from '@formatters/inputSchemas';
-import { useAddComment } from '@hooks/useComments';
+import { createTextSchema } from '@formatters/input/inputSchemas';
+import { useAddComment } from '@hooks/records/useComments';
 import { LIMITS } from '@waydesk/domain';
 
 const noteSchema = object({ body: createTextSchema(LIMITS.commentBody) });

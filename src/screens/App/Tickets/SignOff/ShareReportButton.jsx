@@ -1,8 +1,8 @@
 import { faFilePdf } from '@fortawesome/free-solid-svg-icons/faFilePdf';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
-import { useAction } from '@hooks/useAction';
-import { useShareServiceReport } from '@hooks/useSignatures';
+import { useAction } from '@hooks/actions/useAction';
+import { useShareServiceReport } from '@hooks/records/useSignatures';
 
 export function ShareReportButton({ signature, ...buttonProps }) {
   const { t } = useTranslation('signOff');

@@ -2,7 +2,7 @@ import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
-import { useSignatures } from '@hooks/useSignatures';
+import { useSignatures } from '@hooks/records/useSignatures';
 import { ShareReportButton } from './ShareReportButton';
 
 /** Ticket Detail's main action: Sign-off, or the service report once the ticket is signed. */

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { hideToast } from '@hooks/toast';
+import { hideToast } from '@hooks/actions/toast';
 import { ReviewStep } from './ReviewStep';
 import { SigningStep } from './SigningStep';
 import { ThankYouStep } from './ThankYouStep';

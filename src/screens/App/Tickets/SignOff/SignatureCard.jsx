@@ -2,7 +2,7 @@ import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
-import { useWorkSummaryFormatters } from '@hooks/useWorkSummaryFormatters';
+import { useWorkSummaryFormatters } from '@hooks/formatting/useWorkSummaryFormatters';
 import { SignatureImage } from './SignatureImage';
 import { SignerRow } from './SignerRow';
 

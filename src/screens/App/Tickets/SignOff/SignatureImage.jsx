@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Text } from '@components/atoms/Text';
 import { useTheme } from '@context/ThemeContext';
-import { useImageUri } from '@hooks/useImageUri';
-import { useStyles } from '@hooks/useStyles';
+import { useImageUri } from '@hooks/records/useImageUri';
+import { useStyles } from '@hooks/layout/useStyles';
 
 export function SignatureImage({ signature }) {
   const { t } = useTranslation('signOff');

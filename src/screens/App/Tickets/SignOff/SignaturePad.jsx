@@ -6,7 +6,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { countInkPoints } from '@calculations/signatureInk';
 import { useServices } from '@context/ServicesContext';
 import { useTheme } from '@context/ThemeContext';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { captureSignatureImage } from './captureSignatureImage';
 import { SignaturePadGuide } from './SignaturePadGuide';
 import { useInkGesture } from './useInkGesture';

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /** The pad's outline, line and caption. It overlays the pad, so it is not captured and an error moves nothing. */
 export const SignaturePadGuide = memo(function SignaturePadGuide({ caption, error }) {

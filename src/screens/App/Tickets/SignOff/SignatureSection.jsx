@@ -4,7 +4,7 @@ import { findCurrentSignature } from '@calculations/currentSignature';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
-import { useSignatures } from '@hooks/useSignatures';
+import { useSignatures } from '@hooks/records/useSignatures';
 import { SignatureCard } from './SignatureCard';
 import { SignedSummarySheet } from './SignedSummarySheet';
 import { SignerRow } from './SignerRow';

@@ -2,7 +2,7 @@ import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@components/molecules/ListRow';
 import { SyncChip } from '@components/molecules/StatusChips';
-import { useFormatters } from '@hooks/useFormatters';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 
 export function SignerRow({ signature, ...rowProps }) {
   const { t } = useTranslation('signOff');

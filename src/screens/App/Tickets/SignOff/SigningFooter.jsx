@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const MAX_FONT_SCALE_WITH_ICONS = 1.3;
 

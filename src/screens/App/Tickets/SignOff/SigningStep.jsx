@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Notice } from '@components/molecules/Notice';
 import { Screen } from '@components/organisms/Screen';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { SignaturePad } from './SignaturePad';
 import { SignerField } from './SignerField';
 import { SigningFooter } from './SigningFooter';

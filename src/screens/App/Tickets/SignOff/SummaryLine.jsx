@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /**
  * A label and its figure. The label wraps, so the figure always stays visible, and `detail` has the full width below

@@ -5,7 +5,7 @@ import { SectionHeader } from '@components/molecules/SectionHeader';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { OutdatedSignatureCard } from '@components/organisms/signOff/OutdatedSignatureCard';
 import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
-import { useTicketVisits } from '@hooks/useVisits';
+import { useTicketVisits } from '@hooks/records/useVisits';
 import { isTicketSignable } from '@waydesk/domain';
 import { UnloggedTimeNotice } from '../../Visits/VisitDetail/UnloggedTimeNotice';
 import { ColleagueOnSiteNotices } from './ColleagueOnSiteNotices';

@@ -6,8 +6,8 @@ import { listShownAddresses } from '@calculations/workSummary';
 import { Divider } from '@components/atoms/Divider';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/useStyles';
-import { useWorkSummaryFormatters } from '@hooks/useWorkSummaryFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useWorkSummaryFormatters } from '@hooks/formatting/useWorkSummaryFormatters';
 import { SummaryLine } from './SummaryLine';
 
 /** Every field of a work summary except the total cost, which WorkSummaryCard keeps in view. */

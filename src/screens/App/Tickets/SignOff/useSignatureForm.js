@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { number, object } from 'yup';
 import { useServices } from '@context/ServicesContext';
-import { createMessage, createTextSchema } from '@formatters/inputSchemas';
-import { useForm } from '@hooks/useForm';
-import { useSignOffTicket } from '@hooks/useSignatures';
+import { createMessage, createTextSchema } from '@formatters/input/inputSchemas';
+import { useForm } from '@hooks/forms/useForm';
+import { useSignOffTicket } from '@hooks/records/useSignatures';
 import { LIMITS } from '@waydesk/domain';
 
 const signatureSchema = object({

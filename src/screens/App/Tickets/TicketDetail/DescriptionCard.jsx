@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { Card } from '@components/atoms/Card';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 
 // On the narrowest phone, the heading cuts off a title of about this length.
 const MAX_HEADING_TITLE_LENGTH = 60;

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { CheckboxRow } from '@components/molecules/CheckboxRow';
 import { SyncMark } from '@components/molecules/StatusChips';
 import { OverflowMenu } from '@components/organisms/overlays/OverflowMenu';
-import { useAction } from '@hooks/useAction';
-import { useConfirmDeletion } from '@hooks/useConfirmDeletion';
-import { useTaskCommands } from '@hooks/useTasks';
+import { useAction } from '@hooks/actions/useAction';
+import { useConfirmDeletion } from '@hooks/actions/useConfirmDeletion';
+import { useTaskCommands } from '@hooks/records/useTasks';
 
 export function TaskRow({ task, isReadOnly, onRename }) {
   const { t } = useTranslation('tickets');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SectionRows } from '@components/organisms/SectionRows';
-import { useTasks } from '@hooks/useTasks';
+import { useTasks } from '@hooks/records/useTasks';
 import { TaskRow } from './TaskRow';
 import { TaskSheet } from './TaskSheet';
 

@@ -4,9 +4,9 @@ import { TextField } from '@components/molecules/TextField';
 import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
 import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
-import { createTextSchema } from '@formatters/inputSchemas';
-import { useRecordEdit } from '@hooks/useRecordEdit';
-import { useTaskCommands } from '@hooks/useTasks';
+import { createTextSchema } from '@formatters/input/inputSchemas';
+import { useRecordEdit } from '@hooks/forms/useRecordEdit';
+import { useTaskCommands } from '@hooks/records/useTasks';
 import { LIMITS } from '@waydesk/domain';
 
 const EDITED_FIELDS = ['text'];

@@ -3,8 +3,8 @@ import { faLockOpen } from '@fortawesome/free-solid-svg-icons/faLockOpen';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { ButtonRow } from '@components/molecules/ButtonRow';
-import { useAction } from '@hooks/useAction';
-import { useReopenTicket } from '@hooks/useTickets';
+import { useAction } from '@hooks/actions/useAction';
+import { useReopenTicket } from '@hooks/records/useTickets';
 import { SignOffButton } from '../SignOff/SignOffButton';
 
 export function TicketFooter({ ticket, onComment }) {

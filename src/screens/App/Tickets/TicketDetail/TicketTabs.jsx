@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { TopTabBar } from '@components/organisms/TopTabBar';
-import { useComments } from '@hooks/useComments';
+import { useComments } from '@hooks/records/useComments';
 import { CommentsTab } from './CommentsTab';
 import { OverviewTab } from './OverviewTab';
 import { TimeAndCostsTab } from './TimeAndCostsTab';

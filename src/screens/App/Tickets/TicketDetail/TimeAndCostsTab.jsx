@@ -3,7 +3,7 @@ import { TimeEntryList } from '@components/organisms/entries/TimeEntryList';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { OutdatedSignatureNotice } from '@components/organisms/signOff/OutdatedSignatureNotice';
 import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
-import { useSyncNow } from '@hooks/useSyncStatus';
+import { useSyncNow } from '@hooks/sync/useSyncStatus';
 
 export function TimeAndCostsTab({ ticketId }) {
   const syncNow = useSyncNow();

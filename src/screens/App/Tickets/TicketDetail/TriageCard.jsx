@@ -8,10 +8,10 @@ import { PriorityChip, TicketStatusChip } from '@components/molecules/StatusChip
 import { ValueRow } from '@components/molecules/ValueRow';
 import { OptionsSheet } from '@components/organisms/overlays/OptionsSheet';
 import { MemberPickerSheet } from '@components/organisms/pickers/MemberPickerSheet';
-import { useAction } from '@hooks/useAction';
-import { useMembersById } from '@hooks/useMembers';
-import { useTicketClosing } from '@hooks/useTicketClosing';
-import { useUpdateTicket } from '@hooks/useTickets';
+import { useAction } from '@hooks/actions/useAction';
+import { useMembersById } from '@hooks/records/useMembers';
+import { useTicketClosing } from '@hooks/records/useTicketClosing';
+import { useUpdateTicket } from '@hooks/records/useTickets';
 import { buildPriorityOptions } from '../ticketOptions';
 import { StatusSheet } from './StatusSheet';
 

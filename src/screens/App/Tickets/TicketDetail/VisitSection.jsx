@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SectionRows } from '@components/organisms/SectionRows';
 import { VisitRow } from '@components/organisms/VisitRow';
-import { useTicketVisits } from '@hooks/useVisits';
+import { useTicketVisits } from '@hooks/records/useVisits';
 
 export function VisitSection({ ticketId, isReadOnly }) {
   const { t } = useTranslation('tickets');

@@ -6,9 +6,9 @@ import { FigureCard } from '@components/molecules/FigureCard';
 import { Notice } from '@components/molecules/Notice';
 import { EventTimeField, useEventTime } from '@components/organisms/EventTimeField';
 import { TimeOverlapNotice } from '@components/organisms/TimeOverlapNotice';
-import { useFormatters } from '@hooks/useFormatters';
-import { useNow } from '@hooks/useNow';
-import { useTrack } from '@hooks/useVisitTracking';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useNow } from '@hooks/device/useNow';
+import { useTrack } from '@hooks/records/useVisitTracking';
 import { StopOptions } from './StopOptions';
 
 /** The arrival time, the GPS total up to that time, and a mileage field when GPS missed part of the drive. */

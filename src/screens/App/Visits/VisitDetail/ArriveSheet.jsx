@@ -6,11 +6,11 @@ import { estimateArrivalTime, listArrivalStops } from '@calculations/arrivalSugg
 import { isVisitLeftOpen } from '@calculations/visitTimes';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useServices } from '@context/ServicesContext';
-import { createDistanceSchema } from '@formatters/visitSchemas';
-import { createEventTimeSchema } from '@formatters/visitTimeSchemas';
-import { useFormatters } from '@hooks/useFormatters';
-import { useArriveAtVisit } from '@hooks/useVisitProgress';
-import { useDrive } from '@hooks/useVisitTracking';
+import { createDistanceSchema } from '@formatters/input/visitSchemas';
+import { createEventTimeSchema } from '@formatters/input/visitTimeSchemas';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useArriveAtVisit } from '@hooks/records/useVisitProgress';
+import { useDrive } from '@hooks/records/useVisitTracking';
 import { ArriveFields } from './ArriveFields';
 
 /** Confirms the arrival of a travelling visit, or of a scheduled one ("Already on site"). */

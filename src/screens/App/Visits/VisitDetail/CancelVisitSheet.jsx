@@ -4,8 +4,8 @@ import { object } from 'yup';
 import { Text } from '@components/atoms/Text';
 import { TextField } from '@components/molecules/TextField';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
-import { createTextSchema } from '@formatters/inputSchemas';
-import { useCancelVisit } from '@hooks/useVisitProgress';
+import { createTextSchema } from '@formatters/input/inputSchemas';
+import { useCancelVisit } from '@hooks/records/useVisitProgress';
 import { isVisitActive } from '@waydesk/domain';
 
 const MAX_REASON_LENGTH = 1000;

@@ -7,10 +7,10 @@ import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges
 import { DateTimeField } from '@components/organisms/forms/DateTimeField';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useServices } from '@context/ServicesContext';
-import { createTimeCorrectionSchema } from '@formatters/visitTimeSchemas';
-import { useRecordEdit } from '@hooks/useRecordEdit';
-import { useCorrectVisitTimes } from '@hooks/useVisitCorrection';
-import { useDrive } from '@hooks/useVisitTracking';
+import { createTimeCorrectionSchema } from '@formatters/input/visitTimeSchemas';
+import { useRecordEdit } from '@hooks/forms/useRecordEdit';
+import { useCorrectVisitTimes } from '@hooks/records/useVisitCorrection';
+import { useDrive } from '@hooks/records/useVisitTracking';
 import { CorrectionEffects } from './CorrectionEffects';
 import { StopOptions } from './StopOptions';
 

@@ -5,9 +5,9 @@ import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SwitchRow } from '@components/molecules/SwitchRow';
 import { TimeOverlapNotice } from '@components/organisms/TimeOverlapNotice';
-import { useFormatters } from '@hooks/useFormatters';
-import { useNow } from '@hooks/useNow';
-import { useTimeCorrectionPlan } from '@hooks/useVisitCorrection';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useNow } from '@hooks/device/useNow';
+import { useTimeCorrectionPlan } from '@hooks/records/useVisitCorrection';
 import { calculateWorkMinutes, hasChangedFields } from '@waydesk/domain';
 
 /** Says what corrected `times` do to the visit's time entry, mileage and pin, before they are saved. */

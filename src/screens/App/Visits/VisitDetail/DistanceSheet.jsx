@@ -3,9 +3,9 @@ import { object } from 'yup';
 import { DecimalField } from '@components/molecules/DecimalField';
 import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
-import { createDistanceSchema } from '@formatters/visitSchemas';
-import { useFormatters } from '@hooks/useFormatters';
-import { useRecordEdit } from '@hooks/useRecordEdit';
+import { createDistanceSchema } from '@formatters/input/visitSchemas';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useRecordEdit } from '@hooks/forms/useRecordEdit';
 
 /**
  * Edits the distance in `visit[field]`, in the user's unit. `onSave` receives the visit as the user saw it, and

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
-import { useAction } from '@hooks/useAction';
-import { useLocationPermission } from '@hooks/useLocationPermission';
+import { useAction } from '@hooks/actions/useAction';
+import { useLocationPermission } from '@hooks/device/useLocationPermission';
 
 const PERMISSION_PROBLEMS = ['denied', 'approximate'];
 

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { ListRow } from '@components/molecules/ListRow';
-import { useAction } from '@hooks/useAction';
-import { useFormatters } from '@hooks/useFormatters';
-import { useSaveReturnMileage } from '@hooks/useVisitProgress';
+import { useAction } from '@hooks/actions/useAction';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useSaveReturnMileage } from '@hooks/records/useVisitProgress';
 import { DistanceSheet } from './DistanceSheet';
 
 export function ReturnTripRow({ visit, canEdit }) {

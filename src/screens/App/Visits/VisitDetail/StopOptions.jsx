@@ -5,7 +5,7 @@ import { calculateIntervalMinutes } from '@calculations/timeIntervals';
 import { OptionRow } from '@components/molecules/OptionRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
-import { useFormatters } from '@hooks/useFormatters';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 
 /** Offers the start of each of a drive's `stops` as the arrival time. */
 export function StopOptions({ stops, arrivedAt, onSelect }) {

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { useConfirm } from '@context/ConfirmContext';
-import { useAction } from '@hooks/useAction';
-import { useCurrentMember } from '@hooks/useMembers';
-import { useStyles } from '@hooks/useStyles';
-import { useUndoTravel } from '@hooks/useVisitProgress';
+import { useAction } from '@hooks/actions/useAction';
+import { useCurrentMember } from '@hooks/records/useMembers';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useUndoTravel } from '@hooks/records/useVisitProgress';
 import { CorrectTimesSheet } from './CorrectTimesSheet';
 
 /** Corrects the steps of a visit that has started. Only its technician undoes the start. */

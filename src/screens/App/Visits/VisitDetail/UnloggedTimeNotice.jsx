@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { calculateIntervalMinutes } from '@calculations/timeIntervals';
 import { Notice } from '@components/molecules/Notice';
 import { TimeEntrySheet } from '@components/organisms/entries/TimeEntrySheet';
-import { useFormatters } from '@hooks/useFormatters';
-import { useUnloggedTime } from '@hooks/useLoggedTime';
-import { useCurrentMember } from '@hooks/useMembers';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useUnloggedTime } from '@hooks/records/useLoggedTime';
+import { useCurrentMember } from '@hooks/records/useMembers';
 import { LIMITS } from '@waydesk/domain';
 
 /** Cancelling creates no time entry. This names the time on site that no entry covers, and lets its technician log it. */

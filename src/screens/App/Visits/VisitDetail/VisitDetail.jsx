@@ -14,10 +14,10 @@ import { OutdatedSignatureNotice } from '@components/organisms/signOff/OutdatedS
 import { Conflicts } from '@components/organisms/sync/Conflicts';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
-import { useCurrentMember } from '@hooks/useMembers';
-import { useRecordNavigation } from '@hooks/useRecordNavigation';
-import { useSyncNow } from '@hooks/useSyncStatus';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useCurrentMember } from '@hooks/records/useMembers';
+import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
+import { useSyncNow } from '@hooks/sync/useSyncStatus';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { canEditVisit, canTransitionVisit } from '@waydesk/domain';
 import { ArriveSheet } from './ArriveSheet';
 import { CancelVisitSheet } from './CancelVisitSheet';

@@ -13,7 +13,7 @@ import { CostList } from '@components/organisms/entries/CostList';
 import { CostSheet } from '@components/organisms/entries/CostSheet';
 import { TimeEntryList } from '@components/organisms/entries/TimeEntryList';
 import { TimeEntrySheet } from '@components/organisms/entries/TimeEntrySheet';
-import { useComments } from '@hooks/useComments';
+import { useComments } from '@hooks/records/useComments';
 
 export function VisitEntries({ visitId }) {
   const { t } = useTranslation('visitDetail');

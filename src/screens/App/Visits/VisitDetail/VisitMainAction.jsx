@@ -6,7 +6,7 @@ import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@components/atoms/Button';
-import { useAction } from '@hooks/useAction';
+import { useAction } from '@hooks/actions/useAction';
 import { canEditVisit } from '@waydesk/domain';
 import { useFollowUps } from './useFollowUps';
 import { useStartVisitFlow } from './useStartVisitFlow';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Touchable } from '@components/atoms/Touchable';
-import { useStyles } from '@hooks/useStyles';
+import { useStyles } from '@hooks/layout/useStyles';
 import { SiteMap } from '@map/SiteMap';
 
 const MAP_HEIGHT = 200;

@@ -4,8 +4,8 @@ import { getVisitPin } from '@calculations/sitePin';
 import { Button } from '@components/atoms/Button';
 import { RecordLoader } from '@components/organisms/RecordLoader';
 import { Screen } from '@components/organisms/Screen';
-import { useTrack } from '@hooks/useVisitTracking';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useTrack } from '@hooks/records/useVisitTracking';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { SiteMap } from '@map/SiteMap';
 import { useOpenInMaps } from './useOpenInMaps';
 

@@ -10,8 +10,8 @@ import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { ClosedTicketMark } from '@components/organisms/ClosedTicketMark';
-import { useFormatters } from '@hooks/useFormatters';
-import { useStyles } from '@hooks/useStyles';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
 import { useOpenInMaps } from './useOpenInMaps';
 
 export const ACTIVE_STATUS_ICONS = { travelling: faCar, on_site: faLocationDot };

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@components/molecules/ListRow';
 import { TicketStatusChip } from '@components/molecules/StatusChips';
 import { TicketPickerSheet } from '@components/organisms/pickers/TicketPickerSheet';
-import { useAction } from '@hooks/useAction';
-import { useFormatters } from '@hooks/useFormatters';
-import { useRecordNavigation } from '@hooks/useRecordNavigation';
-import { useLinkVisitTicket } from '@hooks/useVisits';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useAction } from '@hooks/actions/useAction';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
+import { useLinkVisitTicket } from '@hooks/records/useVisits';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 
 /** Opens the visit's ticket. Without one, it links an existing ticket or creates one, in any status. */
 export function VisitTicketRow({ visit }) {

@@ -6,8 +6,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@components/atoms/Card';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
-import { useFormatters } from '@hooks/useFormatters';
-import { useStyles } from '@hooks/useStyles';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
 import { isVisitActive } from '@waydesk/domain';
 import { TimelineActions } from './TimelineActions';
 

@@ -7,9 +7,9 @@ import { sumMinutes } from '@calculations/workItems';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
-import { useEntries } from '@hooks/useEntries';
-import { useFormatters } from '@hooks/useFormatters';
-import { useStyles } from '@hooks/useStyles';
+import { useEntries } from '@hooks/records/useEntries';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const NO_VALUE = '–';
 

@@ -3,8 +3,8 @@ import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@context/ConfirmContext';
-import { useFormatters } from '@hooks/useFormatters';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { isTicketOpen } from '@waydesk/domain';
 
 /** What can follow a finished visit: sign-off after a completion, a new date after a cancellation. */

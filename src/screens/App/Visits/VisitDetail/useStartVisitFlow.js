@@ -7,11 +7,11 @@ import { useConfirm } from '@context/ConfirmContext';
 import { usePreferences } from '@context/PreferencesContext';
 import { useServices } from '@context/ServicesContext';
 import { useWorkspace } from '@context/WorkspaceContext';
-import { useClosedTicketCheck } from '@hooks/useClosedTicketCheck';
-import { useLocationPermission } from '@hooks/useLocationPermission';
-import { useRecordNavigation } from '@hooks/useRecordNavigation';
-import { useActiveVisit, useStartTravel } from '@hooks/useVisitProgress';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useClosedTicketCheck } from '@hooks/records/useClosedTicketCheck';
+import { useLocationPermission } from '@hooks/device/useLocationPermission';
+import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
+import { useActiveVisit, useStartTravel } from '@hooks/records/useVisitProgress';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 
 /** The questions that come before and after the start of a visit, in order. */
 export function useStartVisitFlow(visit) {

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { Notice } from '@components/molecules/Notice';
 import { OptionRow } from '@components/molecules/OptionRow';
 import { RowGroup } from '@components/molecules/RowGroup';
-import { createMessage } from '@formatters/inputSchemas';
-import { useFormField } from '@hooks/useFormField';
-import { useStyles } from '@hooks/useStyles';
+import { createMessage } from '@formatters/input/inputSchemas';
+import { useFormField } from '@hooks/forms/useFormField';
+import { useStyles } from '@hooks/layout/useStyles';
 
 /** Asks what happens to a resolved or closed ticket. The form value is 'reopen', 'create', 'keep' or null. */
 export function FinishedTicketField({ name, ticket: { status }, followUpTitle }) {

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findOverlappingVisits } from '@calculations/visitOverlap';
 import { Notice } from '@components/molecules/Notice';
-import { useFormatters } from '@hooks/useFormatters';
-import { useCurrentMember, useFormatMemberName } from '@hooks/useMembers';
-import { useVisitSchedule } from '@hooks/useVisits';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useCurrentMember, useFormatMemberName } from '@hooks/records/useMembers';
+import { useVisitSchedule } from '@hooks/records/useVisits';
 
 export function OverlapNotice({ visitId, technicianId, plannedStart, plannedEnd }) {
   const { t } = useTranslation('visits');

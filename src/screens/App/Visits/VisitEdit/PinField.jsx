@@ -6,7 +6,7 @@ import { isSamePin } from '@calculations/sitePin';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
-import { useFormField } from '@hooks/useFormField';
+import { useFormField } from '@hooks/forms/useFormField';
 import { PinSheet } from './PinSheet';
 import { isPinForAnotherAddress } from './visitFormValues';
 

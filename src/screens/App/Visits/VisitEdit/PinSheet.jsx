@@ -11,11 +11,11 @@ import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useServices } from '@context/ServicesContext';
-import { formatCoordinates, parseCoordinates } from '@formatters/coordinateInput';
-import { createMessage } from '@formatters/inputSchemas';
-import { useAction } from '@hooks/useAction';
-import { useFormField } from '@hooks/useFormField';
-import { useStyles } from '@hooks/useStyles';
+import { formatCoordinates, parseCoordinates } from '@formatters/input/coordinateInput';
+import { createMessage } from '@formatters/input/inputSchemas';
+import { useAction } from '@hooks/actions/useAction';
+import { useFormField } from '@hooks/forms/useFormField';
+import { useStyles } from '@hooks/layout/useStyles';
 import { SiteMap } from '@map/SiteMap';
 import { useCurrentPosition } from './useCurrentPosition';
 

@@ -4,7 +4,7 @@ import { EmptyState } from '@components/molecules/EmptyState';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
-import { useVisitFormRecords } from '@hooks/useVisits';
+import { useVisitFormRecords } from '@hooks/records/useVisits';
 import { canEditVisit } from '@waydesk/domain';
 import { VisitForm } from './VisitForm';
 

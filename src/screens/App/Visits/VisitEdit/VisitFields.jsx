@@ -7,7 +7,7 @@ import { DateTimeField } from '@components/organisms/forms/DateTimeField';
 import { CustomerField } from '@components/organisms/pickers/CustomerField';
 import { MemberField } from '@components/organisms/pickers/MemberField';
 import { TicketField } from '@components/organisms/pickers/TicketField';
-import { useCurrentMember } from '@hooks/useMembers';
+import { useCurrentMember } from '@hooks/records/useMembers';
 import { isManager } from '@waydesk/domain';
 import { FinishedTicketField } from './FinishedTicketField';
 import { OverlapNotice } from './OverlapNotice';

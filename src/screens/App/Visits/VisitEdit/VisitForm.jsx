@@ -6,12 +6,12 @@ import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormScreen } from '@components/organisms/forms/FormScreen';
 import { useServices } from '@context/ServicesContext';
-import { showToast } from '@hooks/toast';
-import { useForm } from '@hooks/useForm';
-import { useFormatters } from '@hooks/useFormatters';
-import { useRecordEdit } from '@hooks/useRecordEdit';
-import { useCreateVisit, useDeleteVisit, useHasVisitEntries, useUpdateVisit } from '@hooks/useVisits';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { showToast } from '@hooks/actions/toast';
+import { useForm } from '@hooks/forms/useForm';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useRecordEdit } from '@hooks/forms/useRecordEdit';
+import { useCreateVisit, useDeleteVisit, useHasVisitEntries, useUpdateVisit } from '@hooks/records/useVisits';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { isVisitUnused, listLockedVisitFields } from '@waydesk/domain';
 import { useFinishedTicket } from './useFinishedTicket';
 import { VisitFields } from './VisitFields';

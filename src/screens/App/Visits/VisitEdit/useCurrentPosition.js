@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { findLocationProblem } from '@calculations/trackingState';
 import { useServices } from '@context/ServicesContext';
-import { useAction } from '@hooks/useAction';
-import { useLocationPermission } from '@hooks/useLocationPermission';
+import { useAction } from '@hooks/actions/useAction';
+import { useLocationPermission } from '@hooks/device/useLocationPermission';
 
 /**
  * `requestPosition()` asks for the foreground permission if needed, then calls `onPosition({ lat, lng })` or sets `problem`

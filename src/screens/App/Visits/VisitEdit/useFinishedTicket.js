@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '@hooks/useFormatters';
-import { useCreateTicket, useReopenTicket } from '@hooks/useTickets';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useCreateTicket, useReopenTicket } from '@hooks/records/useTickets';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { isTicketOpen, LIMITS } from '@waydesk/domain';
 
 /**

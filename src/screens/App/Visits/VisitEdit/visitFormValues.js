@@ -18,8 +18,8 @@ import {
 import { object } from 'yup';
 import { getAddressKey, isSamePin } from '@calculations/sitePin';
 import { findOverlappingVisits } from '@calculations/visitOverlap';
-import { createRequiredSchema, createTextSchema } from '@formatters/inputSchemas';
-import { plannedEndSchema } from '@formatters/plannedEndSchema';
+import { createRequiredSchema, createTextSchema } from '@formatters/input/inputSchemas';
+import { plannedEndSchema } from '@formatters/input/plannedEndSchema';
 import { isManager, LIMITS } from '@waydesk/domain';
 
 const DEFAULT_DURATION_MINUTES = 60;

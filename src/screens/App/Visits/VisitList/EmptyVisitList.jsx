@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { ErrorState } from '@components/molecules/ErrorState';
 import { SkeletonList } from '@components/molecules/SkeletonList';
-import { useIsDownloaded, useSyncNow, useSyncStatus } from '@hooks/useSyncStatus';
+import { useIsDownloaded, useSyncNow, useSyncStatus } from '@hooks/sync/useSyncStatus';
 
 /** Until the visits are downloaded, an empty list does not mean that none is scheduled. */
 export function EmptyVisitList({ hasTeamVisits }) {

@@ -11,11 +11,11 @@ import { IconLabel } from '@components/atoms/IconLabel';
 import { Text } from '@components/atoms/Text';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { ClosedTicketMark } from '@components/organisms/ClosedTicketMark';
-import { useFormatters } from '@hooks/useFormatters';
-import { useIsTextLarge } from '@hooks/useIsTextLarge';
-import { useRecordNavigation } from '@hooks/useRecordNavigation';
-import { useStyles } from '@hooks/useStyles';
-import { useRecord } from '@hooks/useWorkspaceQuery';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useIsTextLarge } from '@hooks/layout/useIsTextLarge';
+import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { VISIT_STATUS_TONES } from '@themes/statusTones';
 
 const TWENTY_FOUR_HOUR_TEXT_LENGTH = '00:00'.length;

@@ -6,8 +6,8 @@ import { Text } from '@components/atoms/Text';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
-import { useFormatters } from '@hooks/useFormatters';
-import { useStyles } from '@hooks/useStyles';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
 
 export function VisitGroupHeader({ group }) {
   const { t } = useTranslation('visits');

@@ -1,0 +1,6 @@
+import { shareDiagnostics } from '@repositories/diagnosticsRepository';
+import { useWorkspaceCommand } from '../records/useWorkspaceQuery';
+
+export function useShareDiagnostics() {
+  return useWorkspaceCommand(shareDiagnostics);
+}

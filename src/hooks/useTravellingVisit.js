@@ -1,7 +1,0 @@
-import { findTravellingVisit } from '@repositories/session/travellingVisit';
-import { useWorkspaceQuery } from './useWorkspaceQuery';
-
-/** Unlike `useActiveVisit`, it finds the visit also on a phone whose downloaded data was deleted. */
-export function useTravellingVisit() {
-  return useWorkspaceQuery({ queryKey: ['visits', 'travelling'], resources: ['visits'], read: findTravellingVisit });
-}
