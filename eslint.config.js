@@ -12,7 +12,7 @@ const TEST_FILES = ['**/*.test.{js,jsx}'];
 
 /** Each directory under src/, with the directories that it must not import. */
 const UI_LAYERS = ['screens', 'navigation', 'components', 'hooks', 'context'];
-const DATA_LAYERS = ['repositories', 'sync', 'services'];
+const DATA_LAYERS = ['session', 'tracking', 'repositories', 'sync', 'services'];
 const FORBIDDEN_LAYERS = {
   screens: DATA_LAYERS,
   navigation: DATA_LAYERS,
@@ -20,22 +20,26 @@ const FORBIDDEN_LAYERS = {
   'components/atoms': ['components/molecules', 'components/organisms'],
   'components/molecules': ['components/organisms'],
   hooks: ['screens', 'navigation', 'components'],
-  context: ['screens', 'navigation'],
-  map: ['screens', 'navigation', 'repositories', 'sync'],
-  repositories: UI_LAYERS,
-  sync: [...UI_LAYERS, 'repositories'],
-  services: [...UI_LAYERS, 'repositories', 'sync'],
+  context: ['screens', 'navigation', 'components'],
+  map: ['screens', 'navigation', ...listLayersAbove('services')],
+  ...Object.fromEntries(DATA_LAYERS.map((layer) => [layer, [...UI_LAYERS, ...listLayersAbove(layer)]])),
   calculations: [...UI_LAYERS, ...DATA_LAYERS],
   formatters: [...UI_LAYERS, ...DATA_LAYERS],
+  'formatters/display': ['formatters/input', 'formatters/reports'],
+  'formatters/input': ['formatters/reports'],
   i18n: [...UI_LAYERS, ...DATA_LAYERS],
   themes: ['screens', 'navigation', 'components', ...DATA_LAYERS],
 };
+
+function listLayersAbove(layer) {
+  return DATA_LAYERS.slice(0, DATA_LAYERS.indexOf(layer));
+}
 
 const IMPORT_ZONES = [
   ...Object.entries(FORBIDDEN_LAYERS).map(([layer, forbiddenLayers]) => ({
     target: `src/${layer}`,
     from: forbiddenLayers.map((forbiddenLayer) => `src/${forbiddenLayer}`),
-    message: 'Imports run one way: screens → hooks → repositories → sync → services.',
+    message: 'Imports run one way: screens → hooks → session → tracking → repositories → sync → services.',
   })),
   {
     target: ['src', 'App.js', 'index.js', 'domain/src'],
@@ -145,7 +149,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['src/**/*.test.{js,jsx}', 'dev/**'],
+    files: ['{src,domain/src}/**/*.test.{js,jsx}', 'dev/**'],
     languageOptions: { globals: globals.jest },
   },
   {

@@ -23,7 +23,7 @@ const moduleNameMapper = Object.fromEntries(
 );
 
 const sharedConfig = {
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/domain/src'],
   modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
   moduleNameMapper,
   transformIgnorePatterns: [

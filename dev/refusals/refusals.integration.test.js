@@ -1,6 +1,6 @@
 import { requeueOperations } from '@repositories/operationQueueing';
 import { readFailureDetails } from '@repositories/recovery/failureDetails';
-import { getProblemStatus, PER_USER_RESOURCES, PROBLEM_CODES, RESOURCES } from '@waydesk/domain';
+import { getProblemStatus, isPerUserResource, PROBLEM_CODES, RESOURCES } from '@waydesk/domain';
 import { API_DESCRIPTION } from '../fakes/backend/apiDescription';
 import { readFailureCard } from '../testing/failureTexts';
 import { findFirstFailure, listOfferedActions, recoverFirstFailure } from '../testing/recoverySteps';
@@ -82,7 +82,7 @@ describe('the table', () => {
     const kindsByMethod = { post: 'create', patch: 'update', delete: 'delete' };
     const apiKinds = Object.entries(paths).flatMap(([route, operations]) => {
       const [, , , resource, , action] = route.split('/');
-      if (!RESOURCES.includes(resource) || PER_USER_RESOURCES.includes(resource)) return [];
+      if (!RESOURCES.includes(resource) || isPerUserResource(resource)) return [];
       const methods = Object.keys(operations).filter((method) => method in kindsByMethod);
       return methods.map((method) => `${resource}/${action ?? kindsByMethod[method]}`);
     });

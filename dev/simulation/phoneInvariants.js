@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { getDraftStorage } from '@repositories/comments/commentDraftRepository';
 import { openRecordCache } from '@services/storage/recordCache';
 import { openOperationQueue } from '@sync/operationQueue';
-import { PER_USER_RESOURCES, RESOURCES } from '@waydesk/domain';
+import { isPerUserResource, RESOURCES } from '@waydesk/domain';
 
 /**
  * The phone shows and stores what the server has, and after a restart, which this causes, it holds exactly the files
@@ -14,7 +14,7 @@ export async function findPhoneViolations(phone, serverRecords) {
   const violations = [];
   for (const resource of RESOURCES) {
     const expected = serverRecords[resource].filter(
-      ({ userId }) => !PER_USER_RESOURCES.includes(resource) || userId === workspace.userId,
+      ({ userId }) => !isPerUserResource(resource) || userId === workspace.userId,
     );
     const shown = await workspace.records.listRecords(resource);
     const markedIds = shown.filter(({ syncState }) => syncState).map(({ id }) => id);

@@ -1,5 +1,5 @@
 import { getCurrentMember } from '@repositories/memberRepository';
-import { PER_USER_RESOURCES, RESOURCES, RuleError } from '@waydesk/domain';
+import { isPerUserResource, RESOURCES, RuleError } from '@waydesk/domain';
 import { PHONE_EVENTS, USER_ACTIONS } from './actions/weightedActions';
 import { INJECTED_STORAGE_ERROR_CODE } from './appProcess';
 import { findConflictViolations } from './conflictInvariants';
@@ -152,7 +152,7 @@ async function readServerRecords(server, desk, phones) {
   const emails = [...new Set(phones.map(({ member }) => member.email))];
   const clients = await Promise.all(emails.map(async (email) => (await server.connectMember(desk, email)).api));
   const entries = RESOURCES.map(async (resource) => {
-    const readers = PER_USER_RESOURCES.includes(resource) ? clients : clients.slice(0, 1);
+    const readers = isPerUserResource(resource) ? clients : clients.slice(0, 1);
     return [resource, (await Promise.all(readers.map((client) => client.listRecords(resource)))).flat()];
   });
   return Object.fromEntries(await Promise.all(entries));

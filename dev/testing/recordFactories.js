@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { calculateCostTotal } from '@calculations/costTotal';
+import { calculateCostTotal } from '@waydesk/domain';
 
 // One day before the manual clock starts.
 const CREATED_AT = '2027-01-11T09:00:00.000Z';

@@ -1,23 +1,3 @@
-/** The synchronised resources, by their route names. */
-export const RESOURCES = [
-  'members',
-  'customers',
-  'contacts',
-  'contracts',
-  'tickets',
-  'tasks',
-  'comments',
-  'visits',
-  'time-entries',
-  'costs',
-  'signatures',
-  'saved-filters',
-  'conflicts',
-];
-
-/** A member lists only their own records of these. */
-export const PER_USER_RESOURCES = ['saved-filters', 'conflicts'];
-
 export const MEMBER_ROLES = ['technician', 'manager'];
 export const CONTRACT_TYPES = ['time', 'managed'];
 export const CONTRACT_DATE_FIELDS = ['startDate', 'endDate'];

@@ -1,54 +1,21 @@
 import { isEmailAddress } from './emailAddress.js';
-import { LIMITS } from './limits.js';
+import { RESOURCE_DEFINITIONS } from './resources.js';
 import { RuleError } from './ruleError.js';
 
 /**
  * @typedef {{ type: 'text'|'decimal'|'number', min?: number, max: number, decimals?: number, unit?: string,
- *   isEmail?: boolean }} FieldRule
+ *   isEmail?: boolean }} FieldRule `text` and `decimal` fields are strings
  */
-
-/**
- * The fields that users type, by resource. `text` and `decimal` fields are strings.
- * @type {Record<string, Record<string, FieldRule>>}
- */
-export const FIELD_RULES = {
-  members: { displayName: defineText('displayName') },
-  customers: {
-    name: defineText('customerName'),
-    address: defineText('address'),
-    phone: defineText('phone'),
-    notes: defineText('notes'),
-  },
-  contacts: {
-    name: defineText('contactName'),
-    role: defineText('contactRole'),
-    phone: defineText('phone'),
-    email: { ...defineText('email'), isEmail: true },
-  },
-  contracts: { includedHours: defineNumber('includedHours'), hourlyRate: defineDecimal('hourlyRate') },
-  tickets: { title: defineText('ticketTitle'), description: defineText('ticketDescription') },
-  tasks: { text: defineText('taskText') },
-  comments: { body: defineText('commentBody') },
-  visits: {
-    address: defineText('address'),
-    notes: defineText('notes'),
-    mileageKm: defineNumber('mileageKm'),
-    returnMileageKm: defineNumber('mileageKm'),
-  },
-  'time-entries': { minutes: defineNumber('timeEntryMinutes'), note: defineText('timeEntryNote') },
-  costs: {
-    description: defineText('costDescription'),
-    quantity: defineDecimal('quantity'),
-    unitPrice: defineDecimal('unitPrice'),
-  },
-  signatures: { signerName: defineText('signerName') },
-};
 
 // With the u flag, the surrogate range matches only an unpaired half.
-
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f-\u009f\ud800-\udfff]/gu;
 const LINE_BREAKS = /\r\n?|[\v\f\u0085]/g;
 const DECIMAL_PATTERN = /^\d+(?:\.(\d+))?$/;
+
+/** @returns {Record<string, FieldRule>} */
+export function getFieldRules(resource) {
+  return RESOURCE_DEFINITIONS[resource].fieldRules ?? {};
+}
 
 /** Counts code points, as PostgreSQL and JSON Schema do. `length` counts an emoji twice. */
 export function countCharacters(text) {
@@ -87,7 +54,7 @@ export function findDecimalProblem(decimal, { min = 0, max = Infinity, decimals 
 
 /** @returns {{ field: string, message: string }[]} one entry for each of `values` that breaks its rule */
 export function listFieldErrors(resource, values) {
-  return Object.entries(FIELD_RULES[resource] ?? {}).flatMap(([field, rule]) => {
+  return Object.entries(getFieldRules(resource)).flatMap(([field, rule]) => {
     const value = values[field] ?? null;
     const problem = value === null ? null : findProblem(value, rule);
     return problem ? [{ field, message: describeProblem(problem, rule) }] : [];
@@ -115,16 +82,4 @@ function describeProblem(problem, { min = 0, max }) {
 function findRangeProblem(number, { min, max }) {
   if (number < min) return 'min';
   return number > max ? 'max' : null;
-}
-
-function defineText(limitName) {
-  return { type: 'text', ...LIMITS[limitName] };
-}
-
-function defineDecimal(limitName) {
-  return { type: 'decimal', ...LIMITS[limitName] };
-}
-
-function defineNumber(limitName) {
-  return { type: 'number', ...LIMITS[limitName] };
 }

@@ -1,3 +1,5 @@
+import { RESOURCE_DEFINITIONS } from './resources.js';
+
 const DECIMAL_FIELDS = ['quantity', 'unitPrice', 'hourlyRate'];
 const INSTANT_FIELDS = [
   'start',
@@ -10,15 +12,6 @@ const INSTANT_FIELDS = [
   'doneAt',
 ];
 
-const FIELD_GROUPS = {
-  visits: [
-    ['address', 'lat', 'lng'],
-    ['plannedStart', 'plannedEnd'],
-    ['mileageKm', 'mileageSource'],
-  ],
-  tasks: [['done', 'doneAt']],
-};
-
 // These describe another field of their group, so two values that differ only in them are equal.
 const METADATA_FIELDS = ['doneAt', 'mileageSource'];
 
@@ -29,7 +22,7 @@ export function hasGpsMileage({ mileageSource }) {
 
 /** @returns {string[]} the fields that are sent and merged together with `field`, itself included */
 export function getFieldGroup(resource, field) {
-  return FIELD_GROUPS[resource]?.find((group) => group.includes(field)) ?? [field];
+  return RESOURCE_DEFINITIONS[resource].mergeGroups?.find((group) => group.includes(field)) ?? [field];
 }
 
 /** @returns {object[]} `values`, split into one object per field group */

@@ -1,24 +1,24 @@
 import Big from 'big.js';
 import { lastDayOfMonth, parseISO, startOfMonth } from 'date-fns';
 import { isTicketOpen } from '@waydesk/domain';
-import { findContractInForce } from './contractTerm';
-import { sumCostTotals } from './costTotal';
-import { addDaysToDay, getDayRange, getLocalDay, isInRange } from './dayRange';
-import { indexById } from './indexById';
+import { findContractInForce } from '@waydesk/domain';
+import { sumCostTotals } from '@waydesk/domain';
+import { addDaysToDay, getDayRange, getLocalDay, isInRange } from '@waydesk/domain';
+import { indexById } from '@waydesk/domain';
 import {
   buildCostItem,
   buildTimeItem,
   compareByLatestOccurrence,
   convertMinutesToHours,
   sumMinutes,
-} from './workItems';
+} from '@waydesk/domain';
 
 const RECENT_DAY_COUNT = 30;
 const DAYS_PER_BAR = 3;
 
 /**
  * Each figure comes with the `items` behind it, latest first.
- * @typedef {import('./workItems').WorkItem} WorkItem
+ * @typedef {import('@waydesk/domain').WorkItem} WorkItem
  * @typedef {object} CustomerInsights
  * @property {{ count: number, urgentCount: number, highCount: number }} openTickets
  * @property {{ firstDay: string, lastDay: string, hours: number, barMinutes: number[], items: WorkItem[] }} recentHours

@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { normalizeTypedText } from '@waydesk/domain';
-import { foldWords } from './searchText';
+import { foldWords } from '@waydesk/domain';
 
 /**
  * @typedef {{ text: string, pattern: RegExp }} SearchWord `pattern` finds the word in the result of `foldWords`

@@ -1,4 +1,4 @@
-import { foldWords, getFoldedLength } from './searchText';
+import { foldWords, getFoldedLength } from '@waydesk/domain';
 
 /**
  * A searchable text that a row shows only when the search matches it. `label` says whose it is.

@@ -1,9 +1,4 @@
-import { normalizeSearchText } from './searchText';
-
-/** Ignores case, accents, spacing, commas and full stops. */
-export function getAddressKey(address) {
-  return normalizeSearchText(address.replace(/[.,]/g, ' '));
-}
+import { getAddressKey } from '@waydesk/domain';
 
 /** Returns the visit's `{lat, lng}`, or null when it has no pin. */
 export function getVisitPin({ lat, lng }) {

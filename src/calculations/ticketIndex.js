@@ -1,6 +1,6 @@
 import { TICKET_PRIORITIES } from '@waydesk/domain';
-import { compareStrings } from './compareStrings';
-import { indexById } from './indexById';
+import { compareStrings } from '@waydesk/domain';
+import { indexById } from '@waydesk/domain';
 import { createSearchEntry } from './search';
 
 /**

@@ -1,4 +1,4 @@
-import { compareStrings } from './compareStrings';
+import { compareStrings } from '@waydesk/domain';
 
 /** @typedef {{ startMs: number, endMs: number }} Interval */
 

@@ -1,16 +1,17 @@
 import { addDays, startOfDay } from 'date-fns';
-import { compareStrings } from './compareStrings';
-import { isInRange } from './dayRange';
+import { compareStrings } from '@waydesk/domain';
+import { isInRange } from '@waydesk/domain';
 import { excludeRefused } from './refusedRecords';
-import { compareByPlannedStart, getEffectiveStart, isVisitFinished } from './visitOrder';
-import { listTrips } from './workItems';
+import { compareByPlannedStart, isVisitFinished } from './visitOrder';
+import { getEffectiveStart } from '@waydesk/domain';
+import { listTrips } from '@waydesk/domain';
 
 /**
  * @typedef {object} VisitGroup
  * @property {'today'|'overdue'|'later'|'past'} kind
  * @property {string|null} dayStart local midnight as an ISO instant; null for the overdue group, which spans days
  * @property {object[]} visits earliest first
- * @property {import('./workItems').Trip[]} trips those that the work log counts on that day
+ * @property {import('@waydesk/domain').Trip[]} trips those that the work log counts on that day
  */
 
 /**
@@ -74,7 +75,7 @@ function sortWithinDay(visits, range) {
   );
 }
 
-/** @returns {import('./dayRange').DayRange} */
+/** @returns {import('@waydesk/domain').DayRange} */
 function getDayBounds(instant) {
   return { start: startOfDay(instant).toISOString(), end: startOfDay(addDays(instant, 1)).toISOString() };
 }

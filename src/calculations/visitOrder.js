@@ -1,14 +1,10 @@
+import { getEffectiveStart } from '@waydesk/domain';
 import { isSameDay } from 'date-fns';
-import { compareStrings } from './compareStrings';
-import { getVisitEndTime } from './visitTimes';
+import { compareStrings } from '@waydesk/domain';
+import { getVisitEndTime } from '@waydesk/domain';
 
 export function isVisitFinished(visit) {
   return visit.status === 'completed' || visit.status === 'cancelled';
-}
-
-/** Returns the instant that decides a visit's day: its arrival, else the start of travel, else the planned start. */
-export function getEffectiveStart({ arrivedAt, travelStartedAt, plannedStart }) {
-  return arrivedAt ?? travelStartedAt ?? plannedStart;
 }
 
 /**

@@ -1,28 +1,13 @@
+import { getLastEventTime, getVisitEndTime } from '@waydesk/domain';
 import { differenceInCalendarDays } from 'date-fns';
 import { calculateWorkMinutes, getLaterInstant, isVisitActive, pickFields, VISIT_TIME_FIELDS } from '@waydesk/domain';
 
 const MAX_OVERRUN_MS = 6 * 3_600_000;
 
-/** Returns the time of the visit's latest step, or null while it is scheduled. */
-export function getLastEventTime(visit) {
-  return visit.arrivedAt ?? visit.travelStartedAt ?? null;
-}
-
 /** Returns `timeMs` as ISO UTC, but never earlier than the visit's latest step: clocks differ and can be set back. */
 export function clampEventTime(visit, timeMs) {
   const lastEventTime = getLastEventTime(visit);
   return new Date(Math.max(timeMs, lastEventTime ? Date.parse(lastEventTime) : timeMs)).toISOString();
-}
-
-/** Whether a cancelled visit says when its drive or work really ended. A time before its last step is outdated. */
-export function hasStopTime(visit) {
-  return visit.status === 'cancelled' && Boolean(visit.stoppedAt) && visit.stoppedAt >= getLastEventTime(visit);
-}
-
-/** Returns when the drive or work of a finished visit ended, or null while it is not finished. */
-export function getVisitEndTime(visit) {
-  if (visit.status !== 'cancelled') return visit.completedAt;
-  return hasStopTime(visit) ? visit.stoppedAt : getLaterInstant(visit.cancelledAt, getLastEventTime(visit));
 }
 
 /** @returns {Record<string, string>} the times that can be corrected, by field and in order; none before the start */

@@ -1,3 +1,4 @@
+import { RESOURCE_DEFINITIONS } from '@waydesk/domain';
 import { getOperationTicketId, getOperationVisitId } from '@sync/operation';
 import { findRecord } from './recordQueries';
 
@@ -6,14 +7,11 @@ import { findRecord } from './recordQueries';
  * @typedef {{ ticket: object|null, visit: object|null, customer: object|null }} ChangeSubject
  */
 
-const REFERENCED_RESOURCES = {
-  assigneeId: 'members',
-  technicianId: 'members',
-  changedBy: 'members',
-  replacedBy: 'members',
-  customerId: 'customers',
-  ticketId: 'tickets',
-};
+// Every field that names a record: those of the resources, and the members that refusals and conflicts name.
+const REFERENCED_RESOURCES = Object.assign(
+  { changedBy: 'members', replacedBy: 'members' },
+  ...Object.values(RESOURCE_DEFINITIONS).map(({ references }) => references),
+);
 
 /** @returns {Promise<ChangeSubject>} the operation's own copy stands in for a record that no longer exists */
 export async function getChangeSubject(workspace, operation) {
@@ -27,7 +25,7 @@ export async function getChangeSubject(workspace, operation) {
   return { visit, ticket, customer };
 }
 
-/** @returns {Promise<Map<string, object>>} the members, customers and tickets that the id fields of `valueSets` name */
+/** @returns {Promise<Map<string, object>>} the records that the id fields of `valueSets` name */
 export async function readReferencedRecords(workspace, valueSets) {
   const records = await Promise.all(
     valueSets.flatMap((values) =>

@@ -1,4 +1,4 @@
-import { compareStrings } from '@calculations/compareStrings';
+import { compareStrings } from '@waydesk/domain';
 import { getOperationTicketId } from '@sync/operation';
 import { listDifferingFields, RuleError, splitIntoGroups } from '@waydesk/domain';
 import { getChangeSubject, readReferencedRecords } from './changeSubjectRepository';

@@ -7,7 +7,7 @@
  * @property {string} hourlyRate a decimal string
  */
 
-import { compareByPrecedence } from '@calculations/contractTerm';
+import { compareByPrecedence } from '@waydesk/domain';
 import { assertCanDeleteContract, assertCanSaveContract } from '@waydesk/domain';
 import { getCurrentMember } from './memberRepository';
 import { createRecord, deleteRecord, updateRecord } from './recordCommands';

@@ -1,14 +1,15 @@
+import { listChildResources } from '@waydesk/domain';
 /**
  * Comments, time entries and costs are entries: each belongs to a visit, or directly to a ticket.
  * @typedef {{ ticketId?: string|null, visitId?: string|null }} EntryParent a visit if `visitId` is set, else a ticket
  */
 
-import { compareStrings } from '@calculations/compareStrings';
+import { compareStrings } from '@waydesk/domain';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { assertCanChangeEntry } from '@waydesk/domain';
 import { requireRecord } from './recordQueries';
 
-export const ENTRY_RESOURCES = ['comments', 'time-entries', 'costs'];
+export const ENTRY_RESOURCES = listChildResources('visitId');
 
 /**
  * Lists the entries of the given tickets and visits, each once and in no particular order.

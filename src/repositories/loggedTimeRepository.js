@@ -5,7 +5,7 @@ import {
   findOverlappingEntries,
   listUnloggedIntervals,
 } from '@calculations/timeIntervals';
-import { getVisitEndTime } from '@calculations/visitTimes';
+import { getVisitEndTime } from '@waydesk/domain';
 import { findRecord } from './recordQueries';
 
 /** @typedef {{ timeEntry: object, minutes: number, ticket: object|null, customer: object|null }} TimeOverlap */

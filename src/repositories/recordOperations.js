@@ -1,19 +1,19 @@
+import { listReferences, RESOURCE_DEFINITIONS } from '@waydesk/domain';
 import { v4 as createUuid } from 'uuid';
 import { getFieldGroup, hasChangedField } from '@waydesk/domain';
-
-const RESOURCES_WITH_CREATION_TIME = ['customers', 'tickets', 'comments', 'costs'];
 
 export function createId() {
   return createUuid();
 }
 
 function buildOperation(workspace, { record, files = [], ...operation }) {
-  const { customerId, ticketId, visitId } = record;
+  // A member is named by a record, but the record does not belong to them.
+  const references = listReferences(operation.resource, record).filter(({ resource }) => resource !== 'members');
   return {
     id: createId(),
     ...operation,
     recordId: record.id,
-    references: { ...(customerId && { customerId }), ...(ticketId && { ticketId }), ...(visitId && { visitId }) },
+    references: Object.fromEntries(references.map(({ field, id }) => [field, id])),
     files,
     userId: workspace.userId,
     deskId: workspace.deskId,
@@ -27,9 +27,10 @@ function buildOperation(workspace, { record, files = [], ...operation }) {
  *   `baseRecord` is the record that this one belongs to: the ticket of a signature, or the visit of an entry
  */
 export function buildCreateOperation(workspace, resource, fields, { files, baseRecord } = {}) {
+  const { creationFields = [] } = RESOURCE_DEFINITIONS[resource];
   const record = {
     id: createId(),
-    ...(RESOURCES_WITH_CREATION_TIME.includes(resource) && { createdAt: workspace.getEditTime() }),
+    ...(creationFields.includes('createdAt') && { createdAt: workspace.getEditTime() }),
     ...fields,
     updatedAt: workspace.getEditTime(baseRecord),
   };

@@ -1,4 +1,5 @@
-import { getParentId, isChildResource } from '@services/storage/partitioning';
+import { isCachedByParent } from '@services/storage/partitioning';
+import { getParentId } from '@waydesk/domain';
 import { RuleError } from '@waydesk/domain';
 
 /** Resolves to null when `id` is not set or the record is absent. */
@@ -8,8 +9,8 @@ export async function findRecord(workspace, resource, id) {
 
 /** Resolves to the current version of `copy`, which can be of a child resource, or to null. */
 export async function findCurrentRecord(workspace, resource, copy) {
-  if (!isChildResource(resource)) return workspace.records.getRecord(resource, copy.id);
-  const siblings = await workspace.records.listChildRecords(resource, [getParentId(copy)]);
+  if (!isCachedByParent(resource)) return workspace.records.getRecord(resource, copy.id);
+  const siblings = await workspace.records.listChildRecords(resource, [getParentId(resource, copy)]);
   return siblings.find(({ id }) => id === copy.id) ?? null;
 }
 

@@ -1,8 +1,8 @@
-import { compareStrings } from '@calculations/compareStrings';
+import { compareStrings } from '@waydesk/domain';
 import { findCurrentSignature } from '@calculations/currentSignature';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { listWorkChanges } from '@calculations/workChanges';
-import { buildWorkSummary } from '@calculations/workSummary';
+import { buildWorkSummary } from '@waydesk/domain';
 import { StorageError } from '@services/storage/storageError';
 import { getOperationVisitId } from '@sync/operation';
 import { findHeldOperationIds } from '@sync/operationDependencies';
@@ -19,12 +19,12 @@ import { listTicketVisits } from './visitRepository';
 /**
  * @typedef {object} SignOffDraft
  * @property {object} ticket
- * @property {import('@calculations/workSummary').WorkSummary} workSummary
+ * @property {import('@waydesk/domain').WorkSummary} workSummary
  * @property {string[]} unsentOperationIds the operations that the summary shows and the server may still refuse
  *
  * @typedef {object} OutdatedSignature
  * @property {object} signature the ticket's current one
- * @property {import('@calculations/workSummary').WorkSummary} currentSummary what the customer would sign now
+ * @property {import('@waydesk/domain').WorkSummary} currentSummary what the customer would sign now
  * @property {import('@calculations/workChanges').WorkChange[]} changes at least one
  */
 

@@ -1,4 +1,4 @@
-import { compareStrings } from '@calculations/compareStrings';
+import { compareStrings } from '@waydesk/domain';
 import { assertCanChangeTask } from '@waydesk/domain';
 import { createRecord, deleteRecord, updateRecord } from './recordCommands';
 import { requireRecord } from './recordQueries';

@@ -11,7 +11,7 @@
  * @property {string} notes
  */
 
-import { indexById } from '@calculations/indexById';
+import { indexById } from '@waydesk/domain';
 import { sortUnfinishedFirst } from '@calculations/visitOrder';
 import { assertCanCreateVisit, assertCanDeleteVisit, assertCanUpdateVisit } from '@waydesk/domain';
 import { hasVisitEntries } from './entryRepository';

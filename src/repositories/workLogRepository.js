@@ -1,11 +1,11 @@
-/** @typedef {import('@calculations/workLog').WorkLogFilter} WorkLogFilter */
+/** @typedef {import('@waydesk/domain').WorkLogFilter} WorkLogFilter */
 
-import { getLocalDay } from '@calculations/dayRange';
-import { indexById } from '@calculations/indexById';
+import { getLocalDay } from '@waydesk/domain';
+import { indexById } from '@waydesk/domain';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { isSyncStale } from '@calculations/syncAge';
-import { selectFutureWorkItems, selectWorkItems } from '@calculations/workLog';
-import { buildWorkLogCsv, buildWorkLogFileName } from '@formatters/workLogCsv';
+import { selectFutureWorkItems, selectWorkItems } from '@waydesk/domain';
+import { buildWorkLogCsv, buildWorkLogFileName } from '@waydesk/domain';
 import { isManager, RuleError } from '@waydesk/domain';
 import { getCurrentMember } from './memberRepository';
 import { assertResourcesAreDownloaded } from './recordQueries';
@@ -56,7 +56,7 @@ export async function refreshWorkLog(workspace) {
 /**
  * Rejects with `download_incomplete` rather than share a file that lacks rows.
  * @param {WorkLogFilter} filter
- * @param {import('@formatters/workLogCsv').CsvFormat} format
+ * @param {import('@waydesk/domain').CsvFormat} format
  */
 export async function exportWorkLog(workspace, filter, format) {
   assertResourcesAreDownloaded(workspace, WORK_LOG_RESOURCES);

@@ -1,4 +1,4 @@
-import { PER_USER_RESOURCES, VISIT_TIME_FIELDS } from '@waydesk/domain';
+import { isPerUserResource, VISIT_TIME_FIELDS } from '@waydesk/domain';
 
 /**
  * One unsent write.
@@ -57,7 +57,7 @@ export function isStepTimeCorrection({ kind, resource, payload }) {
 
 /** A saved filter and a dismissed conflict are not counted or listed as unsent work. */
 export function isUserWork(operation) {
-  return !PER_USER_RESOURCES.includes(operation.resource);
+  return !isPerUserResource(operation.resource);
 }
 
 export function listUnsentFiles(operation) {

@@ -1,3 +1,4 @@
+import { listReferences } from '@waydesk/domain';
 import { isTicketSignable } from '@waydesk/domain';
 import { isStepTimeCorrection, isVisitAction, isVisitStep } from './operation';
 
@@ -66,8 +67,8 @@ function isSameRecord(operation, other) {
   return operation.resource === other.resource && operation.recordId === other.recordId;
 }
 
-function isNamedInPayload({ payload = {} }, other) {
-  return [payload.customerId, payload.ticketId, payload.visitId].includes(other.recordId);
+function isNamedInPayload({ resource, payload }, other) {
+  return listReferences(resource, payload).some(({ id }) => id === other.recordId);
 }
 
 function involvesRecordOf(operation, other) {

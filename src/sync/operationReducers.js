@@ -1,4 +1,5 @@
-import { calculateCostTotal } from '@calculations/costTotal';
+import { getInitialValues, RESOURCE_DEFINITIONS } from '@waydesk/domain';
+import { calculateCostTotal } from '@waydesk/domain';
 import {
   buildCompletionTimeEntry,
   canReplaceMileage,
@@ -18,8 +19,6 @@ import { getTargetVisitStatus, isVisitAction } from './operation';
  * @typedef {{ resource: string, recordId: string, reduce: (record?: object) => object|undefined }} RecordReducer
  */
 
-const TICKET_ACTIVITY_RESOURCES = ['comments', 'tasks', 'time-entries', 'costs'];
-
 /** @returns {RecordReducer[]} the reducer of the operation's own record, then those of related records */
 export function listRecordReducers(operation) {
   const { kind, resource, recordId, payload, references } = operation;
@@ -36,7 +35,7 @@ export function listRecordReducers(operation) {
   if (resource === 'signatures') {
     reducers.push(createTicketReducer(payload.ticketId, (ticket) => signOffTicket(ticket, payload)));
   }
-  if (references.ticketId && (kind === 'complete' || TICKET_ACTIVITY_RESOURCES.includes(resource))) {
+  if (references.ticketId && (kind === 'complete' || RESOURCE_DEFINITIONS[resource].isTicketActivity)) {
     const updatedAt = payload?.updatedAt;
     reducers.push(createTicketReducer(references.ticketId, (ticket) => mergeChanges(ticket, { updatedAt })));
   }
@@ -49,7 +48,7 @@ function createTicketReducer(ticketId, reduceTicket) {
 
 function reduceOwnRecord(record, operation) {
   const { kind, resource, payload } = operation;
-  if (resource === 'saved-filters') return { ...record, ...payload, userId: operation.userId };
+  if (RESOURCE_DEFINITIONS[resource].isSingleton) return { ...record, ...buildCreatedRecord(operation) };
   if (kind === 'create') return record ?? buildCreatedRecord(operation);
   if (!record) return undefined;
   if (kind === 'delete') return undefined;
@@ -59,46 +58,21 @@ function reduceOwnRecord(record, operation) {
 
 /** Adds the fields that the server sets. */
 function buildCreatedRecord({ resource, payload, references, userId, deskId }) {
-  const entryParents = { ticketId: references.ticketId ?? null, visitId: references.visitId ?? null };
-  switch (resource) {
-    case 'customers':
-      return { deskId, ...payload };
-    case 'tickets':
-      return { deskId, number: null, status: 'new', assigneeId: null, signatureId: null, ...payload };
-    case 'visits':
-      return {
-        deskId,
-        status: 'scheduled',
-        mileageKm: 0,
-        mileageSource: null,
-        returnMileageKm: null,
-        travelStartedAt: null,
-        arrivedAt: null,
-        completedAt: null,
-        cancelledAt: null,
-        stoppedAt: null,
-        ...payload,
-      };
-    case 'comments':
-      return { ...payload, ...entryParents, authorId: userId };
-    case 'time-entries':
-      return { ...payload, ...entryParents, userId };
-    case 'costs':
-      return { ...payload, ...entryParents, userId, total: calculateCostTotal(payload) };
-    case 'signatures': {
-      const { reopen, ...signature } = payload;
-      return { ...signature, userId };
-    }
-    default:
-      return payload;
-  }
+  const { parentFields = [] } = RESOURCE_DEFINITIONS[resource];
+  // `reopen` tells the server how to handle a signature, and is not stored.
+  const { reopen, ...fields } = payload;
+  const parentIds = Object.fromEntries(parentFields.map((field) => [field, references[field] ?? fields[field] ?? null]));
+  return addComputedFields(resource, { deskId, ...getInitialValues(resource, userId), ...fields, ...parentIds });
+}
+
+function addComputedFields(resource, record) {
+  return resource === 'costs' ? { ...record, total: calculateCostTotal(record) } : record;
 }
 
 function updateRecord(resource, record, changes) {
   if (resource === 'tickets' && !canTicketAccept(record, changes)) return record;
   if (changes.mileageSource && !canReplaceMileage(record, changes.mileageSource)) return record;
-  const updated = mergeChanges(record, changes);
-  return resource === 'costs' ? { ...updated, total: calculateCostTotal(updated) } : updated;
+  return addComputedFields(resource, mergeChanges(record, changes));
 }
 
 function canTicketAccept(ticket, { status = ticket.status }) {

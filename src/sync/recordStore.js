@@ -1,5 +1,5 @@
 import { createEmitter } from '@services/emitter';
-import { getParentId } from '@services/storage/partitioning';
+import { getParentId } from '@waydesk/domain';
 import { findHeldOperationIds } from './operationDependencies';
 import { listRecordReducers } from './operationReducers';
 
@@ -89,7 +89,7 @@ export function createRecordStore({ cache, queue }) {
   async function listChildRecords(resource, parentIds) {
     const parentIdSet = new Set(parentIds);
     const records = applyOperations(resource, await cache.listChildRecords(resource, parentIds));
-    return records.filter((record) => parentIdSet.has(getParentId(record)));
+    return records.filter((record) => parentIdSet.has(getParentId(resource, record)));
   }
 
   return {

@@ -1,5 +1,5 @@
 import { fetchChanges } from '@services/api/recordApi';
-import { isChildResource } from '@services/storage/partitioning';
+import { isCachedByParent } from '@services/storage/partitioning';
 
 // Storing a batch rewrites nearly every partition. Batches double in size, which keeps the total work linear.
 const MIN_BATCH_RECORD_COUNT = 10_000;
@@ -46,7 +46,7 @@ function addPage(batch, resource, { items, deletedIds, deletedParentIds, nextUpd
     batch.itemsById.delete(id);
     batch.deletedIds.add(id);
   }
-  (isChildResource(resource) ? deletedParentIds : deletedIds).forEach((id) => batch.deletedPartitionIds.add(id));
+  (isCachedByParent(resource) ? deletedParentIds : deletedIds).forEach((id) => batch.deletedPartitionIds.add(id));
   for (const item of items) {
     batch.deletedIds.delete(item.id);
     batch.itemsById.set(item.id, item);

@@ -1,4 +1,5 @@
-import { hasStopTime, isVisitLeftOpen } from '@calculations/visitTimes';
+import { isVisitLeftOpen } from '@calculations/visitTimes';
+import { hasStopTime } from '@waydesk/domain';
 import { createActiveVisitStorage } from '@services/storage/activeVisitStorage';
 import { isVisitAction } from '@sync/operation';
 import { calculateWorkMinutes, hasChangedFields, TIME_FIELD_BY_STATUS } from '@waydesk/domain';

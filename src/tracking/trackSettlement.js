@@ -1,6 +1,7 @@
 import { analyzeDrive } from '@calculations/driveStops';
 import { measureMileage } from '@calculations/mileage';
-import { getTravelInterval, hasStopTime } from '@calculations/visitTimes';
+import { getTravelInterval } from '@calculations/visitTimes';
+import { hasStopTime } from '@waydesk/domain';
 import { hasGpsMileage } from '@waydesk/domain';
 import { enqueueOperations } from '@repositories/operationQueueing';
 import { buildUpdateOperation } from '@repositories/recordOperations';

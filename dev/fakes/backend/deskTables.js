@@ -1,5 +1,6 @@
-import { getParentId, isChildResource } from '@services/storage/partitioning';
-import { PER_USER_RESOURCES, RESOURCES, RuleError } from '@waydesk/domain';
+import { isCachedByParent } from '@services/storage/partitioning';
+import { getParentId } from '@waydesk/domain';
+import { isPerUserResource, RESOURCES, RuleError } from '@waydesk/domain';
 
 /** One desk's rows. A row is `{ record, fieldEdits, isDeleted }`; a deleted row stays as a tombstone. */
 export function createDeskTables({ deskId, clock }) {
@@ -48,7 +49,7 @@ export function createDeskTables({ deskId, clock }) {
 
   function listVisibleRows(resource, userId) {
     const rows = [...tables.get(resource).values()];
-    return PER_USER_RESOURCES.includes(resource) ? rows.filter(({ record }) => record.userId === userId) : rows;
+    return isPerUserResource(resource) ? rows.filter(({ record }) => record.userId === userId) : rows;
   }
 
   function listChanges(resource, { userId, updatedSince = '', limit }) {
@@ -60,7 +61,7 @@ export function createDeskTables({ deskId, clock }) {
     return {
       items: pageRows.filter((row) => !row.isDeleted).map((row) => row.record),
       deletedIds: deletedRecords.map(({ id }) => id),
-      deletedParentIds: isChildResource(resource) ? [...new Set(deletedRecords.map(getParentId))] : [],
+      deletedParentIds: isCachedByParent(resource) ? [...new Set(deletedRecords.map((record) => getParentId(resource, record)))] : [],
       nextUpdatedSince: pageRows.at(-1)?.record.changedAt ?? (updatedSince || null),
       hasMore: rows.length > limit,
     };

@@ -1,3 +1,4 @@
+import { RESOURCE_DEFINITIONS } from '@waydesk/domain';
 import { listRecordReducers } from '@sync/operationReducers';
 import {
   clampUpdatedAt,
@@ -34,15 +35,15 @@ export function applyWrite(backend, { body: sentBody, ...request }) {
     write.relatedRecords[resource].push(write.tables.saveRecord(resource, fields, fieldEdits));
   };
 
-  const create = write.resource === 'saved-filters' ? saveFilter : createRecord;
+  const create = RESOURCE_DEFINITIONS[write.resource].isSingleton ? saveSingleton : createRecord;
   const record = ({ create, update: updateRecord, delete: deleteRecord }[write.kind] ?? runVisitAction)(write);
   return record && { ...record, relatedRecords: write.relatedRecords };
 }
 
-function saveFilter({ tables, member: { userId }, body, updatedAt }) {
-  const stored = tables.findRecord('saved-filters', userId);
+function saveSingleton({ tables, resource, member: { userId }, body, updatedAt }) {
+  const stored = tables.findRecord(resource, userId);
   if (stored?.updatedAt > updatedAt) return stored;
-  return tables.saveRecord('saved-filters', { ...body, id: userId, userId, updatedAt });
+  return tables.saveRecord(resource, { ...body, id: userId, userId, updatedAt });
 }
 
 function createRecord(write) {

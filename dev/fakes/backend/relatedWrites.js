@@ -1,14 +1,13 @@
+import { listChildResources } from '@waydesk/domain';
 import { ENTRY_RESOURCES } from '@repositories/entryRepository';
 import { findTimeEntryCorrection, listDeleterLosses } from '@waydesk/domain';
 import { storeConflicts } from './conflictWrites';
 
 // The changes to other records that only the server makes. `saveRelatedRecord` also reports a record in the response.
 
-const CUSTOMER_CHILD_RESOURCES = ['contacts', 'contracts'];
-
 /** @returns {{ resource: string, record: object }[]} */
 export function listCustomerChildren(tables, customerId) {
-  return CUSTOMER_CHILD_RESOURCES.flatMap((resource) =>
+  return listChildResources('customerId').flatMap((resource) =>
     tables
       .listRecords(resource)
       .filter((record) => record.customerId === customerId)

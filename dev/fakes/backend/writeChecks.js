@@ -1,20 +1,10 @@
 import { ENTRY_RESOURCES } from '@repositories/entryRepository';
 import * as rules from '@waydesk/domain';
 
-const REFERENCED_RESOURCES = {
-  customerId: 'customers',
-  ticketId: 'tickets',
-  visitId: 'visits',
-  assigneeId: 'members',
-  technicianId: 'members',
-};
-
 /** Throws unless every record and image that `fields` names exists. */
-export function assertReferencesExist({ tables, images }, fields) {
+export function assertReferencesExist({ tables, images, resource }, fields) {
   const missingField =
-    Object.keys(REFERENCED_RESOURCES).find(
-      (field) => fields[field] && !isUsable(tables.findRecord(REFERENCED_RESOURCES[field], fields[field])),
-    ) ?? ['photoKeys', 'imageKey'].find((field) => [fields[field] ?? []].flat().some((key) => !images.has(key)));
+    rules.listReferences(resource, fields).find((reference) => !isUsable(tables.findRecord(reference.resource, reference.id)))?.field ?? ['photoKeys', 'imageKey'].find((field) => [fields[field] ?? []].flat().some((key) => !images.has(key)));
   if (missingField) {
     const message = `${missingField} ${fields[missingField]} does not exist`;
     throw new rules.RuleError('reference_not_found', message, { field: missingField });

@@ -4,5 +4,5 @@ import { COMMENTS } from './sql.js';
 
 export async function createComment(write, { photoKeys = [], ...body }) {
   await assertMediaExists(write, 'photoKeys', photoKeys);
-  return insertEntry(write, COMMENTS, { internal: true, ...body, photoKeys, authorId: write.member.userId });
+  return insertEntry(write, COMMENTS, { ...body, photoKeys });
 }

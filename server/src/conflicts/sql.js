@@ -14,7 +14,6 @@ export const CONFLICTS = defineRecordTable({
     replacedBy: PLAIN,
     replacedAt: INSTANT,
   },
-  isDeletable: true,
 });
 
 const selectOwnConflicts = prepareStatement(`

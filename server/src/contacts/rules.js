@@ -6,7 +6,7 @@ import { CONTACTS } from './sql.js';
 
 export async function createContact(write, body) {
   await ensureCustomerExists(write, body.customerId);
-  return insertRecord(write, CONTACTS, { role: '', ...body });
+  return insertRecord(write, CONTACTS, body);
 }
 
 export async function updateContact(write, id, body) {

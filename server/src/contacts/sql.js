@@ -10,6 +10,4 @@ export const CONTACTS = defineRecordTable({
     phone: TEXT,
     email: TEXT,
   },
-  isMergeable: true,
-  isDeletable: true,
 });

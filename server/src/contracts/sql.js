@@ -11,6 +11,4 @@ export const CONTRACTS = defineRecordTable({
     includedHours: PLAIN,
     hourlyRate: DECIMAL,
   },
-  isMergeable: true,
-  isDeletable: true,
 });

@@ -6,7 +6,7 @@ import { insertEntry } from '../visits/entries.js';
 import { COSTS } from './sql.js';
 
 export function createCost(write, body) {
-  return insertEntry(write, COSTS, { ...body, userId: write.member.userId });
+  return insertEntry(write, COSTS, body);
 }
 
 export async function updateCost(write, id, body) {

@@ -13,7 +13,4 @@ export const COSTS = defineRecordTable({
     total: createComputedType('total::text'),
     createdAt: INSTANT,
   },
-  isMergeable: true,
-  isDeletable: true,
-  parentIdSql: 'coalesce(visit_id, ticket_id)',
 });

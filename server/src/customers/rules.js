@@ -5,7 +5,7 @@ import { insertRecord } from '../sync/records.js';
 import { countCustomerReferences, CUSTOMERS, listCustomerChildren } from './sql.js';
 
 export function createCustomer(write, body) {
-  return insertRecord(write, CUSTOMERS, { address: '', notes: '', ...body });
+  return insertRecord(write, CUSTOMERS, body);
 }
 
 export async function updateCustomer(write, id, body) {

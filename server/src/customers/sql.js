@@ -13,8 +13,6 @@ export const CUSTOMERS = defineRecordTable({
     notes: TEXT,
     createdAt: INSTANT,
   },
-  isMergeable: true,
-  isDeletable: true,
 });
 
 const selectReferenceCounts = prepareStatement(`

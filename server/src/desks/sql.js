@@ -1,4 +1,4 @@
-import { PER_USER_RESOURCES, RESOURCES } from '@waydesk/domain';
+import { isPerUserResource, RESOURCES } from '@waydesk/domain';
 import { formatInstant, prepareStatement } from '../database/statement.js';
 
 export const DESK_FIELDS_SQL = `
@@ -13,7 +13,7 @@ const selectChangeCursors = prepareStatement(`
   FROM desks WHERE id = $1`);
 
 function buildCursorSql(resource) {
-  const scopeSql = PER_USER_RESOURCES.includes(resource) ? 'desk_id = $1 AND user_id = $2' : 'desk_id = $1';
+  const scopeSql = isPerUserResource(resource) ? 'desk_id = $1 AND user_id = $2' : 'desk_id = $1';
   return `'${resource}', (SELECT ${formatInstant('max(changed_at)')} FROM ${resource.replace('-', '_')} WHERE ${scopeSql})`;
 }
 

@@ -12,7 +12,6 @@ export const MEMBERS = defineRecordTable({
     removedAt: INSTANT,
   },
   idColumn: 'user_id',
-  isMergeable: true,
 });
 
 export async function updateUserDisplayName(client, userId, displayName) {

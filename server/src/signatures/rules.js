@@ -13,7 +13,7 @@ export async function signOffTicket(write, { reopen, baseValues, ...body }) {
 
   const { userId } = write.member;
   const signedAt = clampUpdatedAt(body.signedAt, write.nowMs);
-  const signature = await insertRecord(write, SIGNATURES, { updatedAt: signedAt, ...body, signedAt, userId });
+  const signature = await insertRecord(write, SIGNATURES, { updatedAt: signedAt, ...body, signedAt });
   await resolveTicket(write, ticketRow, signature, { userId, updatedAt: signature.updatedAt, baseValues });
   return signature;
 }

@@ -19,7 +19,8 @@ const updateDeskCounters = prepareStatement(`
  */
 export function runDeskWrite({ pool, clock }, request, work) {
   return runWithClient(pool, async (client) => {
-    // The statements run in order, so the key is looked up after a concurrent first attempt has committed.
+    // Both batches in this function rely on the pool's pipelining, which sends statements in the order of the calls and
+    // in one round trip. So the key is looked up under the lock, after a concurrent first attempt has committed.
     const [, { rows }, storedResponse] = await Promise.all([
       client.query('BEGIN'),
       client.query(lockDesk([request.deskId])),

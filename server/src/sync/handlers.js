@@ -1,4 +1,4 @@
-import { assertValidFields, PER_USER_RESOURCES, RuleError } from '@waydesk/domain';
+import { assertValidFields, isPerUserResource, RuleError } from '@waydesk/domain';
 import { runDeskWrite } from './deskWrite.js';
 import { createDuplicateError, findRow } from './records.js';
 import { addStatusAuthor } from './refusals.js';
@@ -76,7 +76,7 @@ function groupRelatedRecords(write, mainRecord) {
     // changedAt is unique within a desk, while an id is unique only within its resource.
     const isMainRecord = record.changedAt === mainRecord.changedAt;
     // A write can store a conflict of another member.
-    if (isMainRecord || PER_USER_RESOURCES.includes(resource)) continue;
+    if (isMainRecord || isPerUserResource(resource)) continue;
     relatedRecords[resource] ??= [];
     relatedRecords[resource].push(record);
   }

@@ -9,7 +9,7 @@ const ESTIMATED_BYTES_PER_FIELD = 40;
  * string_agg takes the order of `candidates`; sorting again there would add half to the query's time.
  * Parameters: $1 desk id, $2 updatedSince or null, $3 limit, and for a per-user table $4 user id.
  */
-export function buildPageQuery({ name, columns, selectList, deletedAtSql, isPerUser, parentIdSql = 'NULL::uuid' }) {
+export function buildPageQuery({ name, columns, selectList, deletedAtSql, isPerUser, parentIdSql }) {
   const scopeSql = isPerUser ? 'desk_id = $1 AND user_id = $4' : 'desk_id = $1';
   const textSizes = columns.filter((column) => column.measure).map((column) => column.measure(column.name));
   const byteCountSql = [columns.length * ESTIMATED_BYTES_PER_FIELD, ...textSizes].join(' + ');

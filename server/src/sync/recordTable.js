@@ -1,22 +1,21 @@
-import { PER_USER_RESOURCES } from '@waydesk/domain';
+import { RESOURCE_DEFINITIONS } from '@waydesk/domain';
 import { prepareStatement } from '../database/statement.js';
 import { INSTANT, PLAIN } from './fieldTypes.js';
 import { buildPageQuery } from './pageQuery.js';
 
 /**
  * Describes the table of a synchronised resource, and prepares the statements that all of them share.
+ * A mergeable resource's table has field_edits, and a deletable one's has deleted_at.
  * Table and column names are the snake_case of the resource and field names.
  * @param {object} definition
  * @param {string} definition.resource route name
  * @param {Record<string, import('./fieldTypes.js').FieldType>} definition.fields all but id, deskId, updatedAt and changedAt
  * @param {string} [definition.idColumn]
- * @param {boolean} [definition.isMergeable] has field_edits
- * @param {boolean} [definition.isDeletable] has deleted_at
- * @param {string} [definition.parentIdSql] what a deleted row adds to `deletedParentIds`
  */
 export function defineRecordTable(definition) {
-  const { resource, fields, idColumn = 'id', isMergeable = false, isDeletable = false } = definition;
-  const name = resource.replace('-', '_');
+  const { resource, fields, idColumn = 'id' } = definition;
+  const { isMergeable, isDeletable, isPerUser, parentFields, cache } = RESOURCE_DEFINITIONS[resource];
+  const name = resource.replaceAll('-', '_');
   const columns = Object.entries({ id: PLAIN, deskId: PLAIN, ...fields, updatedAt: INSTANT, changedAt: INSTANT }).map(
     ([field, type]) => ({ ...type, field, name: field === 'id' ? idColumn : `"${convertToSnakeCase(field)}"` }),
   );
@@ -34,7 +33,6 @@ export function defineRecordTable(definition) {
     (columnName, index) => buildAssignment(columnName, index + 2),
   );
 
-  const isPerUser = PER_USER_RESOURCES.includes(resource);
   const table = {
     ...definition,
     name,
@@ -44,7 +42,11 @@ export function defineRecordTable(definition) {
     recordSql,
     rowSql,
     deletedAtSql,
+    isMergeable,
+    isDeletable,
     isPerUser,
+    // What a deleted row adds to `deletedParentIds`.
+    parentIdSql: cache.isByParent ? `coalesce(${parentFields.map(convertToSnakeCase).join(', ')})` : 'NULL::uuid',
   };
   return {
     ...table,

@@ -1,3 +1,4 @@
+import { getInitialValues } from '@waydesk/domain';
 import { clampUpdatedAt, getLaterInstant, RuleError } from '@waydesk/domain';
 
 // The functions here take the `write` of `runDeskWrite` and a table from `defineRecordTable`.
@@ -45,12 +46,13 @@ export function describeAuthor(fieldEdit) {
   return changedBy ? { changedBy } : {};
 }
 
-/** Fields that `values` omits are null, except `createdAt`, which defaults to `updatedAt`. */
+/** Fields that `values` omits get the resource's initial values, or else null. `createdAt` defaults to `updatedAt`. */
 export async function insertRecord(write, table, values) {
   const updatedAt = clampUpdatedAt(values.updatedAt, write.nowMs);
   const fieldEdits = table.isDeletable ? { creation: { updatedAt, authorIds: [write.member.userId] } } : {};
   const createdAt = clampUpdatedAt(values.createdAt ?? updatedAt, write.nowMs);
-  const parameters = buildParameters(write, table, { ...values, createdAt, updatedAt }, fieldEdits);
+  const initialValues = getInitialValues(table.resource, write.member?.userId);
+  const parameters = buildParameters(write, table, { ...initialValues, ...values, createdAt, updatedAt }, fieldEdits);
   const { rows } = await write.client.query(table.insertRow(parameters));
   if (rows.length === 0) throw createDuplicateError(table, values.id);
   return write.trackRecord(table, rows[0].record);

@@ -11,7 +11,6 @@ export async function createTask(write, body) {
 
   const task = await insertRecord(write, TASKS, {
     ...body,
-    done: body.done ?? false,
     doneAt: getDoneAt(write, body, body.updatedAt),
   });
   await recordTicketActivity(write, ticket, body.updatedAt);

@@ -10,7 +10,4 @@ export const TASKS = defineRecordTable({
     doneAt: INSTANT,
     createdAt: INSTANT,
   },
-  isMergeable: true,
-  isDeletable: true,
-  parentIdSql: 'ticket_id',
 });

@@ -12,13 +12,10 @@ export async function createTicket(write, body) {
   const assignee = await getReferencedRecord(write, MEMBERS, 'assigneeId', body.assigneeId);
 
   const ticket = await insertRecord(write, TICKETS, {
-    description: '',
-    priority: 'normal',
     ...body,
     // Refusing an assignee who was removed meanwhile would hold back the ticket and all work queued on it.
     assigneeId: assignee?.removedAt ? null : body.assigneeId,
     number: write.issueTicketNumber(),
-    status: 'new',
   });
   if (assignee?.removedAt) {
     const lostValues = { assigneeId: assignee.id };

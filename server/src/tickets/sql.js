@@ -14,5 +14,4 @@ export const TICKETS = defineRecordTable({
     signatureId: PLAIN,
     createdAt: INSTANT,
   },
-  isMergeable: true,
 });

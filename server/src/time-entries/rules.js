@@ -7,7 +7,7 @@ import { TIME_ENTRIES } from './sql.js';
 
 export function createTimeEntry(write, body) {
   assertStartNotInFuture({ timeEntry: body, serverTimeMs: write.nowMs });
-  return insertEntry(write, TIME_ENTRIES, { billable: true, note: '', ...body, userId: write.member.userId });
+  return insertEntry(write, TIME_ENTRIES, body);
 }
 
 export async function updateTimeEntry(write, id, body) {

@@ -12,7 +12,4 @@ export const TIME_ENTRIES = defineRecordTable({
     billable: PLAIN,
     note: TEXT,
   },
-  isMergeable: true,
-  isDeletable: true,
-  parentIdSql: 'coalesce(visit_id, ticket_id)',
 });

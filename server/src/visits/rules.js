@@ -16,12 +16,12 @@ import { correctCompletionEntry, moveVisitEntriesToTicket } from './entries.js';
 import { hasVisitEntries, VISITS } from './sql.js';
 
 export async function createVisit(write, body) {
-  const visit = { technicianId: write.member.userId, address: '', notes: '', ...body };
+  const visit = { technicianId: write.member.userId, ...body };
   await ensureCustomerExists(write, visit.customerId);
   assertCanCreateVisit({ member: write.member, visit, ticket: await getReferencedTicket(write, visit) });
 
   await assignTechnician(write, visit.id, visit.technicianId);
-  return insertRecord(write, VISITS, { ...visit, status: 'scheduled', mileageKm: 0 });
+  return insertRecord(write, VISITS, visit);
 }
 
 export async function updateVisit(write, id, body) {

@@ -24,8 +24,6 @@ export const VISITS = defineRecordTable({
     cancelledAt: INSTANT,
     stoppedAt: INSTANT,
   },
-  isMergeable: true,
-  isDeletable: true,
 });
 
 const selectActiveVisit = prepareStatement(`

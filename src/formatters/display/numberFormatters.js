@@ -1,5 +1,5 @@
-import { roundCostTotal } from '@calculations/costTotal';
-import { getCurrencyDecimalCount } from '@calculations/currencyDecimals';
+import { roundCostTotal } from '@waydesk/domain';
+import { getCurrencyDecimalCount } from '@waydesk/domain';
 import { parseDecimal } from '../input/decimalInput';
 
 const KM_PER_DISTANCE_UNIT = { km: 1, mi: 1.609344 };

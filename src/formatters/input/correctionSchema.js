@@ -1,5 +1,5 @@
 import { mixed, object } from 'yup';
-import { CONTRACT_DATE_FIELDS, FIELD_RULES, removeControlCharacters } from '@waydesk/domain';
+import { CONTRACT_DATE_FIELDS, getFieldRules, removeControlCharacters } from '@waydesk/domain';
 import { contractSchema } from './customerSchemas';
 import { createDecimalSchema, createEmailSchema, createRequiredSchema, createTextSchema } from './inputSchemas';
 import { plannedEndSchema } from './plannedEndSchema';
@@ -11,7 +11,7 @@ const INSTANT_FIELDS = ['start', 'plannedStart', 'plannedEnd'];
 export function getInputType(resource, field) {
   if (CONTRACT_DATE_FIELDS.includes(field)) return 'date';
   if (INSTANT_FIELDS.includes(field)) return 'instant';
-  return FIELD_RULES[resource][field]?.type ?? (field === 'customerId' ? 'customer' : 'member');
+  return getFieldRules(resource)[field]?.type ?? (field === 'customerId' ? 'customer' : 'member');
 }
 
 /** `startSchema` validates the start of a time entry, which takes the clocks. */
@@ -42,7 +42,7 @@ export function convertCorrection(resource, values) {
 }
 
 function createFieldSchema(resource, field) {
-  const rule = FIELD_RULES[resource][field];
+  const rule = getFieldRules(resource)[field];
   if (CONTRACT_DATE_FIELDS.includes(field)) return contractSchema.fields[field];
   if (field === 'plannedEnd') return plannedEndSchema;
   if (!rule) return field === 'assigneeId' ? mixed().nullable() : createRequiredSchema();

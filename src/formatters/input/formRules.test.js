@@ -1,12 +1,13 @@
+import { RESOURCES } from '@waydesk/domain';
 import fc from 'fast-check';
-import { FIELD_RULES, hasNulCharacter, listFieldErrors } from '@waydesk/domain';
+import { getFieldRules, hasNulCharacter, listFieldErrors } from '@waydesk/domain';
 import { matchRequest } from '../../../dev/fakes/backend/apiDescription';
 import { DESK } from '../../../dev/testing/recordFactories';
 import { createDecimalSchema, createEmailSchema, createTextSchema } from './inputSchemas';
 
 const PROPERTY_OPTIONS = { seed: 20270112, numRuns: 300 };
-const RULES = Object.entries(FIELD_RULES).flatMap(([resource, rules]) =>
-  Object.entries(rules).map(([field, rule]) => ({ resource, field, rule })),
+const RULES = RESOURCES.flatMap((resource) =>
+  Object.entries(getFieldRules(resource)).map(([field, rule]) => ({ resource, field, rule })),
 );
 // Comments and signatures have no PATCH route. Their text rules have the same form as the others.
 const EDITABLE_RULES = RULES.filter(({ resource }) => resource !== 'comments' && resource !== 'signatures');
@@ -52,17 +53,17 @@ it.each(EDITABLE_RULES)('a form accepts no $field of $resource that the API refu
 });
 
 it('counts two emoji as two characters', () => {
-  expect(createTextSchema(FIELD_RULES.tickets.title).isValidSync('🔥🔥')).toBe(false);
+  expect(createTextSchema(getFieldRules('tickets').title).isValidSync('🔥🔥')).toBe(false);
 });
 
 it('accepts 200 emoji where 200 characters fit', () => {
-  expect(createTextSchema(FIELD_RULES.tickets.title).isValidSync('🔥'.repeat(200))).toBe(true);
+  expect(createTextSchema(getFieldRules('tickets').title).isValidSync('🔥'.repeat(200))).toBe(true);
 });
 
 it('removes a pasted NUL', () => {
-  expect(createTextSchema(FIELD_RULES.signatures.signerName).cast('Jordan\0 Ellis')).toBe('Jordan Ellis');
+  expect(createTextSchema(getFieldRules('signatures').signerName).cast('Jordan\0 Ellis')).toBe('Jordan Ellis');
 });
 
 it('reads a unit price of -0 as 0', () => {
-  expect(createDecimalSchema(FIELD_RULES.costs.unitPrice).cast('-0')).toBe('0');
+  expect(createDecimalSchema(getFieldRules('costs').unitPrice).cast('-0')).toBe('0');
 });

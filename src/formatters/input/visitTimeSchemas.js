@@ -1,6 +1,7 @@
 import { startOfMinute } from 'date-fns';
 import { object, string } from 'yup';
-import { clampEventTime, getLastEventTime } from '@calculations/visitTimes';
+import { clampEventTime } from '@calculations/visitTimes';
+import { getLastEventTime } from '@waydesk/domain';
 import { createMessage } from './inputSchemas';
 
 const FUTURE_MESSAGE = createMessage('visitDetail:eventTime.future');

@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns';
-import { getLocalDay } from '@calculations/dayRange';
-import { listShownAddresses } from '@calculations/workSummary';
+import { getLocalDay } from '@waydesk/domain';
+import { listShownAddresses } from '@waydesk/domain';
 import { markup } from './markup';
 import { buildPrintDocument } from './printDocument';
 import { createWorkSummaryFormatters } from '../display/workSummaryFormatters';

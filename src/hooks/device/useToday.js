@@ -1,4 +1,4 @@
-import { getLocalDay } from '@calculations/dayRange';
+import { getLocalDay } from '@waydesk/domain';
 import { useNow } from './useNow';
 
 /** Returns the phone's calendar day as YYYY-MM-DD. It changes at midnight while a screen stays open. */

@@ -8,7 +8,7 @@ import { useFormatters } from '../formatting/useFormatters';
 import { useIsDownloaded } from '../sync/useSyncStatus';
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
-/** @param {import('@calculations/workLog').WorkLogFilter} filter */
+/** @param {import('@waydesk/domain').WorkLogFilter} filter */
 export function useWorkLog(filter) {
   return useWorkspaceQuery({
     queryKey: ['workLog', filter],

@@ -1,7 +1,7 @@
 import {
   assertValidFields,
   CONTRACT_DATE_FIELDS,
-  FIELD_RULES,
+  getFieldRules,
   listFieldErrors,
   omitFields,
   pickFields,
@@ -32,7 +32,7 @@ export function listCorrectableFields(operation, { code, details }) {
   // A server of another version may have refused a value that this app accepts.
   return invalidFields.length > 0
     ? invalidFields
-    : Object.keys(FIELD_RULES[resource] ?? {}).filter((field) => field in payload);
+    : Object.keys(getFieldRules(resource)).filter((field) => field in payload);
 }
 
 /** @returns {string[]} the fields that cause `obstacle`, if the operation can be sent without them */

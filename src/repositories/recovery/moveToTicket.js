@@ -1,4 +1,4 @@
-import { indexById } from '@calculations/indexById';
+import { indexById } from '@waydesk/domain';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { compareByLatestUpdate } from '@calculations/ticketIndex';
 import { assertCanChangeEntry } from '@waydesk/domain';

@@ -1,3 +1,4 @@
+import { listReferences } from '@waydesk/domain';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { isVisitAction } from '@sync/operation';
 import { assertCanWrite, RuleError } from '@waydesk/domain';
@@ -14,13 +15,6 @@ import { findActiveVisit } from '../visitProgressRepository';
 
 // These follow from what the operation holds, so no change on the server removes them.
 const CONTENT_CODES = ['validation_failed', 'payload_too_large', 'ticket_customer_mismatch'];
-const REFERENCED_RESOURCES = {
-  visitId: 'visits',
-  ticketId: 'tickets',
-  customerId: 'customers',
-  technicianId: 'members',
-  assigneeId: 'members',
-};
 const FILE_CODES = ['unsupported_image', 'image_too_large', 'payload_too_large', 'validation_failed', 'duplicate_id'];
 
 /**
@@ -90,20 +84,19 @@ async function listUnusableFileKeys(workspace, { files, lastError }) {
 
 /** @returns {Promise<string|null>} a field in which the operation names a missing record or a former member */
 async function findMissingReference(workspace, operation, record) {
-  const { payload = {} } = operation;
-  for (const [field, resource] of listReferenceFields(operation)) {
-    if (!payload[field] || payload[field] === record[field]) continue;
-    const referencedRecord = await findAcceptedRecord(workspace, resource, payload[field]);
+  for (const { field, resource, id } of listCheckedReferences(operation)) {
+    if (id === record[field]) continue;
+    const referencedRecord = await findAcceptedRecord(workspace, resource, id);
     if (!referencedRecord || referencedRecord.removedAt) return field;
   }
   return null;
 }
 
-function listReferenceFields(operation) {
+function listCheckedReferences(operation) {
   // The customerId of Start travel is only compared with the visit's.
   if (isVisitAction(operation)) return [];
   // An operation of release 1.0 has no copy to create its customer from. The server restores one that was deleted.
-  return Object.entries(REFERENCED_RESOURCES).filter(([field]) => field !== 'customerId' || operation.parentRecords);
+  return listReferences(operation.resource, operation.payload).filter(({ field }) => field !== 'customerId' || operation.parentRecords);
 }
 
 async function readRelatedRecords(workspace, { kind, resource, record, changes }) {

@@ -1,5 +1,5 @@
 import { clampEventTime } from '@calculations/visitTimes';
-import { PER_USER_RESOURCES, RESOURCES, RuleError } from '@waydesk/domain';
+import { isPerUserResource, RESOURCES, RuleError } from '@waydesk/domain';
 import { listWithDependents, requeueOperations } from '../operationQueueing';
 import { changePayload } from '../recordOperations';
 import { requireRecord } from '../recordQueries';
@@ -13,7 +13,7 @@ import { planRestoration } from './restoration';
 import { saveAsNewVisit } from './saveAsNewVisit';
 import { buildOwnTimeOperations } from './visitTimes';
 
-const DESK_RESOURCES = RESOURCES.filter((resource) => !PER_USER_RESOURCES.includes(resource));
+const DESK_RESOURCES = RESOURCES.filter((resource) => !isPerUserResource(resource));
 
 /**
  * @typedef {object} RecoveryPlan

@@ -1,4 +1,4 @@
-import { calculateCostTotal } from '@calculations/costTotal';
+import { calculateCostTotal } from '@waydesk/domain';
 import { getOperationVisitId } from '@sync/operation';
 import { listHeldOperations } from '@sync/operationDependencies';
 import { calculateWorkMinutes } from '@waydesk/domain';

@@ -1,3 +1,4 @@
+import { RESOURCE_DEFINITIONS } from '@waydesk/domain';
 import { listFieldErrors, pickFields } from '@waydesk/domain';
 import { getRecordCopies } from '../operationQueueing';
 import { buildCreateOperation, buildUpdateOperation } from '../recordOperations';
@@ -8,17 +9,6 @@ import { buildReopenOperation } from './reopenAndSend';
 // The phone cannot tell a deleted record from one that a restored backup never had. It sends the creation in both
 // cases: for a deleted record that is a duplicate, which counts as delivered, and the write after it restores the
 // record.
-
-const CREATION_FIELDS = {
-  customers: ['name', 'address', 'phone', 'notes', 'createdAt'],
-  contacts: ['customerId', 'name', 'role', 'phone', 'email'],
-  contracts: ['customerId', 'type', 'startDate', 'endDate', 'includedHours', 'hourlyRate'],
-  tickets: ['customerId', 'title', 'description', 'priority', 'assigneeId', 'createdAt'],
-  tasks: ['ticketId', 'text', 'done', 'doneAt', 'createdAt'],
-  visits: ['customerId', 'ticketId', 'technicianId', 'address', 'lat', 'lng', 'plannedStart', 'plannedEnd', 'notes'],
-  'time-entries': ['ticketId', 'visitId', 'start', 'minutes', 'billable', 'note'],
-  costs: ['ticketId', 'visitId', 'description', 'quantity', 'unitPrice', 'createdAt'],
-};
 
 /**
  * Builds what brings back the operation's missing parents and its own record.
@@ -83,11 +73,12 @@ async function buildTicketOperations(workspace, ticket) {
 
 /** A creation makes the sender the owner of a time entry, and a visit starts as scheduled. */
 function canCreateAgain(workspace, resource, record) {
-  if (!(resource in CREATION_FIELDS) || listFieldErrors(resource, record).length > 0) return false;
+  if (!RESOURCE_DEFINITIONS[resource].creationFields || listFieldErrors(resource, record).length > 0) return false;
   if (resource === 'time-entries') return record.userId === workspace.userId;
   return resource !== 'visits' || record.status === 'scheduled';
 }
 
 function buildCreation(workspace, resource, record) {
-  return buildCreateOperation(workspace, resource, pickFields(record, ['id', ...CREATION_FIELDS[resource]]));
+  const { creationFields } = RESOURCE_DEFINITIONS[resource];
+  return buildCreateOperation(workspace, resource, pickFields(record, ['id', ...creationFields]));
 }

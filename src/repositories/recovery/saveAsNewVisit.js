@@ -1,4 +1,4 @@
-import { getLastEventTime } from '@calculations/visitTimes';
+import { getLastEventTime } from '@waydesk/domain';
 import { getOperationVisitId, isVisitStep } from '@sync/operation';
 import { omitFields } from '@waydesk/domain';
 import { getRecordCopies, listWithDependents, requeueOperations } from '../operationQueueing';

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
-import { indexById } from '@calculations/indexById';
+import { indexById } from '@waydesk/domain';
 import { splitIntoBatches } from './jsonStorage';
-import { isChildResource, listPartitionIndexes } from './partitioning';
+import { isCachedByParent, listPartitionIndexes } from './partitioning';
 
 // Reads can run between two batches, so a screen does not wait for a whole download to be stored.
 const BATCH_PARTITION_COUNT = 32;
@@ -59,7 +59,7 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
     await jsonStorage.writeValues(keys.map((key, keyIndex) => [key, [...partitions[keyIndex].values()]]));
     keys.forEach((key, keyIndex) => {
       // Child records stay out of memory until a screen asks for them.
-      if (loadedPartitions.has(key) || !isChildResource(resource)) loadedPartitions.set(key, partitions[keyIndex]);
+      if (loadedPartitions.has(key) || !isCachedByParent(resource)) loadedPartitions.set(key, partitions[keyIndex]);
     });
   }
 

@@ -4,7 +4,8 @@ import { createEmitter } from '../emitter';
 import { EMPTY_CACHE_STATE, getCursorResetChanges, openCacheState } from './cacheState';
 import { createDownloadPauses } from './downloadPauses';
 import { createJsonStorage } from './jsonStorage';
-import { getParentId, getPartitionId, getPartitionIndex, listPartitionIndexes } from './partitioning';
+import { getPartitionId, getPartitionIndex, listPartitionIndexes } from './partitioning';
+import { getParentId } from '@waydesk/domain';
 import { createPartitionStore } from './partitionStore';
 
 export const CACHE_KEY_PREFIX = 'cache:';
@@ -51,7 +52,7 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
     const parentIdSet = new Set(parentIds);
     const indexes = [...new Set(parentIds.map((parentId) => getPartitionIndex(resource, parentId)))];
     const records = listPartitionRecords(await partitions.readPartitions(resource, indexes));
-    return records.filter((record) => parentIdSet.has(getParentId(record)));
+    return records.filter((record) => parentIdSet.has(getParentId(resource, record)));
   }
 
   function getCursor(resource) {

@@ -1,7 +1,7 @@
 import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sumCostTotals } from '@calculations/costTotal';
+import { sumCostTotals } from '@waydesk/domain';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { useSession } from '@context/SessionContext';
 import { useEntries } from '@hooks/records/useEntries';

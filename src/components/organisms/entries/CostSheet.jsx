@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { object } from 'yup';
-import { calculateCostTotal } from '@calculations/costTotal';
+import { calculateCostTotal } from '@waydesk/domain';
 import { Text } from '@components/atoms/Text';
 import { DecimalField } from '@components/molecules/DecimalField';
 import { TextField } from '@components/molecules/TextField';

@@ -2,7 +2,7 @@ import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { excludeRefused } from '@calculations/refusedRecords';
-import { sumMinutes } from '@calculations/workItems';
+import { sumMinutes } from '@waydesk/domain';
 import { ValueRow } from '@components/molecules/ValueRow';
 import { useEntries } from '@hooks/records/useEntries';
 import { useFormatters } from '@hooks/formatting/useFormatters';

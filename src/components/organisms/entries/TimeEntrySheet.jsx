@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { getEntryInterval } from '@calculations/timeIntervals';
-import { getVisitEndTime } from '@calculations/visitTimes';
+import { getVisitEndTime } from '@waydesk/domain';
 import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SwitchRow } from '@components/molecules/SwitchRow';

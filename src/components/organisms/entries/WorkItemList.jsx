@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { groupItemsByDay } from '@calculations/workItems';
-import { calculateWorkTotals } from '@calculations/workLog';
+import { groupItemsByDay } from '@waydesk/domain';
+import { calculateWorkTotals } from '@waydesk/domain';
 import { JoinedRow } from '@components/molecules/JoinedRow';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { List } from '@components/organisms/List';

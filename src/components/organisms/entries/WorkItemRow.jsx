@@ -9,7 +9,7 @@ import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { SyncChip } from '@components/molecules/StatusChips';
 import { useSession } from '@context/SessionContext';
-import { formatWorkItemText } from '@formatters/workItemText';
+import { formatWorkItemText } from '@waydesk/domain';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
 import { useStyles } from '@hooks/layout/useStyles';

@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns';
-import { getLocalDay } from '@calculations/dayRange';
+import { getLocalDay } from '@waydesk/domain';
 import { DateTimeInput } from './DateTimeInput';
 
 /** A controlled calendar day. `day` is `YYYY-MM-DD` or null. */

@@ -1,7 +1,7 @@
 import { useFormikContext } from 'formik';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getNameKey } from '@calculations/searchText';
+import { getNameKey } from '@waydesk/domain';
 import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
 import { useCustomers } from '@hooks/records/useCustomers';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { sumCostTotals } from '@calculations/costTotal';
-import { sumDistances, sumMinutes } from '@calculations/workItems';
+import { sumCostTotals } from '@waydesk/domain';
+import { sumDistances, sumMinutes } from '@waydesk/domain';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { Notice } from '@components/molecules/Notice';
 import { useSession } from '@context/SessionContext';

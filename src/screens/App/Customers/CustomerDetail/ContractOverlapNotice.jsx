@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { findOverlappingContracts } from '@calculations/contractTerm';
+import { findOverlappingContracts } from '@waydesk/domain';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { Notice } from '@components/molecules/Notice';
 import { useContracts } from '@hooks/records/useContracts';

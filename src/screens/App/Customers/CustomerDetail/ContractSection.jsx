@@ -1,7 +1,7 @@
 import { faFileContract } from '@fortawesome/free-solid-svg-icons/faFileContract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findContractInForce, getContractStatus } from '@calculations/contractTerm';
+import { findContractInForce, getContractStatus } from '@waydesk/domain';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SectionRows } from '@components/organisms/SectionRows';

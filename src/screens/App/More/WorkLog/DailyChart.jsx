@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { convertMinutesToHours } from '@calculations/workItems';
+import { convertMinutesToHours } from '@waydesk/domain';
 import { Text } from '@components/atoms/Text';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';

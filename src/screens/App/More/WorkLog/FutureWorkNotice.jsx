@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getLocalDay } from '@calculations/dayRange';
+import { getLocalDay } from '@waydesk/domain';
 import { Notice } from '@components/molecules/Notice';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 

@@ -3,7 +3,7 @@ import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrow
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createWorkLogPredicate } from '@calculations/workLog';
+import { createWorkLogPredicate } from '@waydesk/domain';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { Notice } from '@components/molecules/Notice';
 import { WorkItemList } from '@components/organisms/entries/WorkItemList';

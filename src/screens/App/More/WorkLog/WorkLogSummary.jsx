@@ -4,7 +4,7 @@ import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { calculateDailyMinutes, calculateWorkTotals } from '@calculations/workLog';
+import { calculateDailyMinutes, calculateWorkTotals } from '@waydesk/domain';
 import { Card } from '@components/atoms/Card';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { Text } from '@components/atoms/Text';

@@ -1,6 +1,6 @@
 import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
-import { addPeriodsToDay, getPeriod } from '@calculations/workLog';
+import { addPeriodsToDay, getPeriod } from '@waydesk/domain';
 import { useToday } from '@hooks/device/useToday';
 
 // expo-localization numbers the days from Sunday = 1, and date-fns from Sunday = 0.

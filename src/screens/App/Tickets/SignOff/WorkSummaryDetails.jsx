@@ -2,7 +2,7 @@ import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { listShownAddresses } from '@calculations/workSummary';
+import { listShownAddresses } from '@waydesk/domain';
 import { Divider } from '@components/atoms/Divider';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { hasStopTime } from '@calculations/visitTimes';
+import { hasStopTime } from '@waydesk/domain';
 import { Notice } from '@components/molecules/Notice';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { calculateWorkMinutes } from '@waydesk/domain';

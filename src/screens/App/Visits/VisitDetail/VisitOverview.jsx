@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getVisitPin } from '@calculations/sitePin';
-import { getLastEventTime, isVisitLeftOpen } from '@calculations/visitTimes';
+import { isVisitLeftOpen } from '@calculations/visitTimes';
+import { getLastEventTime } from '@waydesk/domain';
 import { Notice } from '@components/molecules/Notice';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useSaveManualMileage } from '@hooks/records/useVisitProgress';

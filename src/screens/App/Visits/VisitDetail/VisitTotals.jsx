@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { calculateTimerMinutes, calculateTravelMinutes } from '@calculations/visitTimes';
-import { sumMinutes } from '@calculations/workItems';
+import { sumMinutes } from '@waydesk/domain';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';

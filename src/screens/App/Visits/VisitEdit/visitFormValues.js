@@ -16,7 +16,8 @@ import {
   roundToNearestMinutes,
 } from 'date-fns';
 import { object } from 'yup';
-import { getAddressKey, isSamePin } from '@calculations/sitePin';
+import { isSamePin } from '@calculations/sitePin';
+import { getAddressKey } from '@waydesk/domain';
 import { findOverlappingVisits } from '@calculations/visitOverlap';
 import { createRequiredSchema, createTextSchema } from '@formatters/input/inputSchemas';
 import { plannedEndSchema } from '@formatters/input/plannedEndSchema';

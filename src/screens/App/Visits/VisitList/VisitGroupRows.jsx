@@ -1,7 +1,7 @@
 import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { sumDistances } from '@calculations/workItems';
+import { sumDistances } from '@waydesk/domain';
 import { Text } from '@components/atoms/Text';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';

@@ -1,5 +1,6 @@
-import { compareStrings } from './compareStrings';
-import { getAddressKey } from './sitePin';
+import { getEffectiveStart } from '../visitTimes.js';
+import { compareStrings } from '../compareStrings.js';
+import { getAddressKey } from '../searchText.js';
 
 /**
  * Lists the addresses at which a ticket's work was done, each once and in the order of the visits.
@@ -10,7 +11,7 @@ export function listSiteAddresses(visits, { customer, technician, entries }) {
   const visitIdsWithEntries = new Set(entries.map(({ visitId }) => visitId));
   const addresses = visits
     .filter((visit) => visitIdsWithEntries.has(visit.id) || hasReachedSite(visit, technician))
-    .sort((first, second) => compareStrings(getVisitTime(first), getVisitTime(second)))
+    .sort((first, second) => compareStrings(getEffectiveStart(first), getEffectiveStart(second)))
     .map(({ address }) => address || customer.address)
     .filter(Boolean);
   return [...new Map(addresses.map((address) => [getAddressKey(address), address])).values()];
@@ -20,8 +21,4 @@ export function listSiteAddresses(visits, { customer, technician, entries }) {
 function hasReachedSite({ status, technicianId }, technician) {
   if (status === 'travelling') return technicianId === technician.userId;
   return status === 'on_site' || status === 'completed';
-}
-
-function getVisitTime({ arrivedAt, travelStartedAt, plannedStart }) {
-  return arrivedAt ?? travelStartedAt ?? plannedStart;
 }

@@ -1,16 +1,14 @@
-import {
-  addMonths,
-  addWeeks,
-  eachDayOfInterval,
-  endOfMonth,
-  endOfWeek,
-  parseISO,
-  startOfMonth,
-  startOfWeek,
-} from 'date-fns';
-import { sumCostTotals } from './costTotal';
-import { addDaysToDay, getDayRange, getLocalDay, isInRange } from './dayRange';
-import { indexById } from './indexById';
+import { addMonths } from 'date-fns/addMonths';
+import { addWeeks } from 'date-fns/addWeeks';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfWeek } from 'date-fns/endOfWeek';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import { sumCostTotals } from './costTotal.js';
+import { addDaysToDay, getDayRange, getLocalDay, isInRange } from '../dayRange.js';
+import { indexById } from '../indexById.js';
 import {
   buildCostItem,
   buildTimeItem,
@@ -20,7 +18,7 @@ import {
   listTrips,
   sumDistances,
   sumMinutes,
-} from './workItems';
+} from './workItems.js';
 
 /**
  * @typedef {object} WorkLogFilter
@@ -28,6 +26,7 @@ import {
  * @property {string|null} lastDay YYYY-MM-DD, included; null for no end
  * @property {string|null} userId null for the whole team
  * @property {string|null} customerId null for every customer
+ * @property {string} [timeZone] of the days; by default the runtime's
  */
 
 /**
@@ -51,10 +50,10 @@ export function addPeriodsToDay(unit, day, periodCount) {
 
 /**
  * @param {WorkLogFilter} filter
- * @returns {import('./workItems').WorkItem[]} latest first
+ * @returns {import('./workItems.js').WorkItem[]} latest first
  */
 export function selectWorkItems({ tickets, visits, timeEntries, costs }, filter) {
-  const range = getDayRange(filter.firstDay, filter.lastDay);
+  const range = getDayRange(filter.firstDay, filter.lastDay, filter.timeZone);
   const parents = { ticketsById: indexById(tickets), visitsById: indexById(visits) };
   const items = [
     ...timeEntries.filter(({ start }) => isInRange(start, range)).map((entry) => buildTimeItem(entry, parents)),
@@ -70,7 +69,7 @@ export function selectWorkItems({ tickets, visits, timeEntries, costs }, filter)
 /**
  * Selects the work that is dated after both `today` and the filter's period, which only a wrong date or clock causes.
  * @param {WorkLogFilter} filter
- * @returns {import('./workItems').WorkItem[]} latest first
+ * @returns {import('./workItems.js').WorkItem[]} latest first
  */
 export function selectFutureWorkItems(records, filter, today) {
   const firstDay = addDaysToDay(filter.lastDay > today ? filter.lastDay : today, 1);
@@ -78,8 +77,8 @@ export function selectFutureWorkItems(records, filter, today) {
 }
 
 /** @param {WorkLogFilter} filter */
-export function createWorkLogPredicate({ firstDay, lastDay, userId, customerId }) {
-  const range = getDayRange(firstDay, lastDay);
+export function createWorkLogPredicate({ firstDay, lastDay, userId, customerId, timeZone }) {
+  const range = getDayRange(firstDay, lastDay, timeZone);
   return (item) =>
     isInRange(item.occurredAt, range) &&
     (!userId || item.userId === userId) &&
@@ -97,9 +96,9 @@ export function calculateWorkTotals(items, { convertFromKm, currency }) {
 }
 
 /** @returns {{ day: string, minutes: number, billableMinutes: number }[]} every day of the period, in order */
-export function calculateDailyMinutes(items, { firstDay, lastDay }) {
-  const itemsByDay = groupItemsByDay(items);
-  const days = eachDayOfInterval({ start: parseISO(firstDay), end: parseISO(lastDay) }).map(getLocalDay);
+export function calculateDailyMinutes(items, { firstDay, lastDay, timeZone }) {
+  const itemsByDay = groupItemsByDay(items, timeZone);
+  const days = eachDayOfInterval({ start: parseISO(firstDay), end: parseISO(lastDay) }).map((date) => getLocalDay(date));
   return days.map((day) => ({ day, ...calculateMinuteTotals(itemsByDay.get(day) ?? []) }));
 }
 

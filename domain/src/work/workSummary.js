@@ -1,6 +1,6 @@
-import { roundCostTotal, sumCostTotals } from './costTotal';
-import { sumMinutes } from './workItems';
-import { listSiteAddresses } from './workSites';
+import { roundCostTotal, sumCostTotals } from './costTotal.js';
+import { sumMinutes } from './workItems.js';
+import { listSiteAddresses } from './workSites.js';
 
 /**
  * What the customer is shown and signs. It is stored with the signature, so it holds values and no ids.

@@ -1,5 +1,5 @@
 import ASCIIFolder from 'fold-to-ascii';
-import { normalizeTypedText } from '@waydesk/domain';
+import { normalizeTypedText } from './typedText.js';
 
 // Surrogates stay as they are: half of a pair cannot be normalized.
 const FOLDABLE_CHARACTER = /[^a-z0-9 \ud800-\udfff]/g;
@@ -32,6 +32,11 @@ export const getFoldedLength = memoize((character) => foldWords(character).lengt
 /** Equal for two names that differ only in case, accents, punctuation or spaces. */
 export function getNameKey(name) {
   return foldWords(name).replaceAll(' ', '');
+}
+
+/** Ignores case, accents, spacing, commas and full stops. */
+export function getAddressKey(address) {
+  return normalizeSearchText(address.replace(/[.,]/g, ' '));
 }
 
 function memoize(convert) {

@@ -3,8 +3,8 @@
 
 import { buildContract, buildCost, buildTicket, buildTimeEntry } from '../../dev/testing/recordFactories';
 import { calculateCustomerInsights } from './customerInsights';
-import { getDayRange, getLocalDay } from './dayRange';
-import { calculateDailyMinutes, selectWorkItems } from './workLog';
+import { getDayRange, getLocalDay } from '@waydesk/domain';
+import { calculateDailyMinutes, selectWorkItems } from '@waydesk/domain';
 
 const TICKET = buildTicket();
 const NO_RECORDS = { tickets: [TICKET], visits: [], contracts: [], timeEntries: [], costs: [] };

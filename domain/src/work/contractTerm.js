@@ -1,4 +1,4 @@
-import { compareStrings } from './compareStrings';
+import { compareStrings } from '../compareStrings.js';
 
 const OPEN_END_DATE = '9999-12-31';
 

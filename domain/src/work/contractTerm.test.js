@@ -1,5 +1,5 @@
-import { buildContract } from '../../dev/testing/recordFactories';
-import { findContractInForce, findOverlappingContracts } from './contractTerm';
+import { buildContract } from '../../../dev/testing/recordFactories.js';
+import { findContractInForce, findOverlappingContracts } from './contractTerm.js';
 
 describe.each([
   ['a', 'b'],

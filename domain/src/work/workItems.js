@@ -1,7 +1,7 @@
 import Big from 'big.js';
-import { compareStrings } from './compareStrings';
-import { getLocalDay } from './dayRange';
-import { getVisitEndTime } from './visitTimes';
+import { compareStrings } from '../compareStrings.js';
+import { getLocalDay } from '../dayRange.js';
+import { getVisitEndTime } from '../visitTimes.js';
 
 /**
  * A time entry, cost or trip, in the one shape that insights, the work log and its export share.
@@ -89,10 +89,10 @@ function getItemFigure({ minutes, total, distanceKm }) {
 }
 
 /** @returns {Map<string, WorkItem[]>} by local day (YYYY-MM-DD), in the order of `items` */
-export function groupItemsByDay(items) {
+export function groupItemsByDay(items, timeZone) {
   const itemsByDay = new Map();
   for (const item of items) {
-    const day = getLocalDay(item.occurredAt);
+    const day = getLocalDay(item.occurredAt, timeZone);
     if (!itemsByDay.has(day)) itemsByDay.set(day, []);
     itemsByDay.get(day).push(item);
   }

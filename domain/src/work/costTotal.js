@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { getCurrencyDecimalCount } from './currencyDecimals';
+import { getCurrencyDecimalCount } from './currencyDecimals.js';
 
 /** @returns {string} the stored total: quantity × unitPrice, rounded half up to 2 decimals in any currency */
 export function calculateCostTotal({ quantity, unitPrice }) {

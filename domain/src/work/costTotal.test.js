@@ -1,4 +1,4 @@
-import { calculateCostTotal, roundCostTotal, sumCostTotals } from './costTotal';
+import { calculateCostTotal, roundCostTotal, sumCostTotals } from './costTotal.js';
 
 it('keeps 2 decimals in a stored total', () => {
   expect(calculateCostTotal({ quantity: '2.5', unitPrice: '1999' })).toBe('4997.50');

@@ -5,8 +5,8 @@ import {
   buildVisit,
   MANAGER,
   TECHNICIAN,
-} from '../../dev/testing/recordFactories';
-import { addPeriodsToDay, calculateWorkTotals, getPeriod, selectWorkItems } from './workLog';
+} from '../../../dev/testing/recordFactories.js';
+import { addPeriodsToDay, calculateWorkTotals, getPeriod, selectWorkItems } from './workLog.js';
 
 const TICKET = buildTicket();
 const ticketId = TICKET.id;

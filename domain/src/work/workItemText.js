@@ -1,6 +1,6 @@
 /**
  * Returns the text that names a work item. Time without a note is named after its ticket or visit.
- * @param {import('@calculations/workItems').WorkItem} item
+ * @param {import('./workItems.js').WorkItem} item
  */
 export function formatWorkItemText({ kind, text, ticket, visitId }, t) {
   if (kind === 'trip' || kind === 'returnTrip') {

@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import fc from 'fast-check';
-import { LIMITS } from '@waydesk/domain';
-import { queryDatabase } from '../../dev/server/database.mjs';
-import { startTestServer } from '../../dev/server/testServer.mjs';
-import { calculateCostTotal, sumCostTotals } from './costTotal';
+import { LIMITS } from '../limits.js';
+import { queryDatabase } from '../../../dev/server/database.mjs';
+import { startTestServer } from '../../../dev/server/testServer.mjs';
+import { calculateCostTotal, sumCostTotals } from './costTotal.js';
 
 const SEED = 20270112;
 

@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import Papa from 'papaparse';
-import { findContractInForce } from '@calculations/contractTerm';
-import { getCurrencyDecimalCount } from '@calculations/currencyDecimals';
-import { getLocalDay } from '@calculations/dayRange';
-import { formatWorkItemText } from './workItemText';
+import { findContractInForce } from './contractTerm.js';
+import { getCurrencyDecimalCount } from './currencyDecimals.js';
+import { getLocalDay } from '../dayRange.js';
+import { formatWorkItemText } from './workItemText.js';
 
 /**
  * @typedef {object} CsvFormat
@@ -56,12 +56,14 @@ export function buildWorkLogFileName({ filter, membersById, customersById }, { t
   return `${[t('workLog:title'), ...names, filter.firstDay, filter.lastDay].join('_').replace(/\s+/g, '-')}.csv`;
 }
 
-function buildRow(item, { membersById, customersById, contracts }, { t, decimalSeparator, currency, convertFromKm }) {
+function buildRow(item, { filter, membersById, customersById, contracts }, format) {
+  const { t, decimalSeparator, currency, convertFromKm } = format;
+
   function formatDecimal(value, decimalCount) {
     return new Big(value).toFixed(decimalCount, Big.roundHalfUp).replace('.', decimalSeparator);
   }
 
-  const day = getLocalDay(item.occurredAt);
+  const day = getLocalDay(item.occurredAt, filter.timeZone);
   const text = formatWorkItemText(item, t);
   const contract = item.billable && findCustomerContract(contracts, item.customerId, day);
   return {

@@ -1,4 +1,4 @@
-import { getNameKey, normalizeSearchText } from './searchText';
+import { getNameKey, normalizeSearchText } from './searchText.js';
 
 it('removes case and accents', () => {
   expect(normalizeSearchText('Catégorie ÑANDÚ')).toBe('categorie nandu');

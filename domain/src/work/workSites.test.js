@@ -1,5 +1,5 @@
-import { buildCost, buildVisit, CUSTOMER, MANAGER, TECHNICIAN } from '../../dev/testing/recordFactories';
-import { listSiteAddresses } from './workSites';
+import { buildCost, buildVisit, CUSTOMER, MANAGER, TECHNICIAN } from '../../../dev/testing/recordFactories.js';
+import { listSiteAddresses } from './workSites.js';
 
 const SITE = 'Rambla 25 de Agosto 400';
 const USER_IDS = { 'the user': TECHNICIAN.userId, 'a colleague': MANAGER.userId };
