@@ -25,8 +25,8 @@ const FORBIDDEN_LAYERS = {
   ...Object.fromEntries(DATA_LAYERS.map((layer) => [layer, [...UI_LAYERS, ...listLayersAbove(layer)]])),
   calculations: [...UI_LAYERS, ...DATA_LAYERS],
   formatters: [...UI_LAYERS, ...DATA_LAYERS],
-  'formatters/display': ['formatters/input', 'formatters/reports'],
-  'formatters/input': ['formatters/reports'],
+  'formatters/display': ['formatters/reports'],
+  'formatters/input': ['formatters/display', 'formatters/reports'],
   i18n: [...UI_LAYERS, ...DATA_LAYERS],
   themes: ['screens', 'navigation', 'components', ...DATA_LAYERS],
 };
@@ -106,6 +106,14 @@ const RESTRICTED_APP_SYNTAX = [
   {
     selector: `${LOGGER_CALL}[arguments.length>0]:not([arguments.0.type=/^(Literal|ConditionalExpression)$/])`,
     message: "A log message is a constant, so that it cannot hold a token or a customer's text.",
+  },
+  {
+    selector: "MemberExpression[object.name='workspace'][property.name='runExclusive']",
+    message: "Only defineCommand takes the workspace's lock.",
+  },
+  {
+    selector: "Property[key.name='resources'] > ArrayExpression[elements.length=0]",
+    message: 'A read that follows no resource is a useWorkspaceSnapshot.',
   },
   { selector: 'JSXText[value=/[A-Za-z]/]', message: TRANSLATION_MESSAGE },
   { selector: 'JSXElement > JSXExpressionContainer > Literal[value=/[A-Za-z]/]', message: TRANSLATION_MESSAGE },

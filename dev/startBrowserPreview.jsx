@@ -13,6 +13,7 @@ const SETTINGS_KEY = 'waydesk-dev-settings';
 // On a phone a covered screen keeps its size. Under `display: none` its rows measure 0, and FlashList mounts them all.
 const PHONE_LAYOUT_CSS = `
   #root { overflow: clip }
+  #root :is(input, textarea) { outline: none }
   #root [aria-hidden='true'][style*='display: none'] { display: flex !important; content-visibility: hidden }
 `;
 

@@ -63,7 +63,7 @@ test('a cost is added to a visit, edited and deleted', async ({ phone, page, des
 test.describe('on a 320 pt screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
-  test('Field case 19: a 120-character description hides no amount or control', async ({ phone, page, desk, t }) => {
+  test('a 120-character description hides no amount or control', async ({ phone, page, desk, t }) => {
     const { api } = desk.technician;
     const ticket = await api.createTicket();
     await api.createCost({ ticketId: ticket.id, description: LONG_DESCRIPTION, quantity: '12', unitPrice: '1049.95' });

@@ -72,7 +72,7 @@ test("a manager's visit for a technician appears on that technician's phone", as
   await secondPhone.expectAccessible();
 });
 
-test('Field case 2: a double tap on Save visit creates one visit', async ({ phone, page, desk }) => {
+test('a double tap on Save visit creates one visit', async ({ phone, page, desk }) => {
   await desk.manager.api.createCustomer();
   await openNewVisit(phone, desk.technician);
   await chooseOption(page, /^Customer/, 'Harbor Dental');

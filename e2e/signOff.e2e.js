@@ -75,11 +75,7 @@ test('Acceptance check 9: a blank signature is refused, and a real one resolves 
   await phone.expectAccessible();
 });
 
-test('Field case 24: scrolling the summary and opening the keyboard leave the strokes unchanged', async ({
-  phone,
-  page,
-  desk,
-}) => {
+test('scrolling the summary and opening the keyboard leave the strokes unchanged', async ({ phone, page, desk }) => {
   const { id: ticketId } = await createSignableTicket(desk);
   await desk.technician.api.createComment({ ticketId, internal: false, body: 'Replaced the toner.\n'.repeat(40) });
   await openSigning(phone, desk.technician);
@@ -102,7 +98,7 @@ test('Field case 24: scrolling the summary and opening the keyboard leave the st
   await expect.poll(() => getSignaturePad(page).boundingBox()).toEqual(expectedPadBox);
 });
 
-test('Field case 25: a signature taken in dark mode reaches the server as dark ink on white', async ({
+test('a signature taken in dark mode reaches the server as dark ink on white', async ({
   phone,
   page,
   secondPhone,

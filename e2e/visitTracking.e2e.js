@@ -99,7 +99,7 @@ test('Acceptance check 11: with location denied, travel starts and mileage is ma
     .toMatchObject({ status: 'travelling', mileageKm: 18.4, mileageSource: 'manual' });
 });
 
-test('Field case 13: an offline drive survives a restart halfway', async ({ phone, page, desk, t }) => {
+test('an offline drive survives a restart halfway', async ({ phone, page, desk, t }) => {
   const { api } = desk.technician;
   const visit = await api.createVisit();
   await phone.launchSignedIn(desk.technician);

@@ -9,8 +9,8 @@ let server;
 let sam;
 
 async function fetchChangeCursors() {
-  const { desk } = await sam.api.request('GET', '/me');
-  return sam.api.request('GET', `/desks/${desk.id}/change-cursors`);
+  const { desk } = await sam.api.sendAuthorizedRequest('GET', '/me');
+  return sam.api.sendAuthorizedRequest('GET', `/desks/${desk.id}/change-cursors`);
 }
 
 beforeAll(async () => {

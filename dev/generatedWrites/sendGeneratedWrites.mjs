@@ -42,7 +42,12 @@ export async function sendGeneratedWrites(server, { seed, roundCount }) {
 
   const { api, id: userId } = desk.manager;
   const lists = await Promise.all(RESOURCES.map(async (resource) => [resource, await api.listRecords(resource)]));
-  return { desk: await api.request('GET', `/desks/${desk.id}`), userId, outcomes, records: Object.fromEntries(lists) };
+  return {
+    desk: await api.sendAuthorizedRequest('GET', `/desks/${desk.id}`),
+    userId,
+    outcomes,
+    records: Object.fromEntries(lists),
+  };
 }
 
 /** The colleague has edited each record, so an edit that is dated earlier is stored as a conflict. */
@@ -76,12 +81,15 @@ async function sendWrite(context, operation) {
     const input = hasQuery
       ? drawValue(fc.record({ updatedAt: INSTANT, baseChangedAt: INSTANT }, { requiredKeys: [] }))
       : {};
-    return { input, status: await getStatus(member.api.request('DELETE', `${url}?${new URLSearchParams(input)}`)) };
+    return {
+      input,
+      status: await getStatus(member.api.sendAuthorizedRequest('DELETE', `${url}?${new URLSearchParams(input)}`)),
+    };
   }
 
   const { schema } = operation.requestBody.content['application/json'];
   const input = drawValue(buildBodyArbitrary(schema, { resource, knownValues: listKnownValues(context, operation) }));
-  const status = await getStatus(member.api.request(operation.method.toUpperCase(), url, input));
+  const status = await getStatus(member.api.sendAuthorizedRequest(operation.method.toUpperCase(), url, input));
   if (operation.path.includes('/visits/{id}/')) await endVisit(member, recordId);
   return { input, status };
 }

@@ -31,7 +31,7 @@ export function createApiClient({ apiUrl, sessionToken, renewSessionToken, deskI
   const deskPath = `/desks/${deskId}`;
   let currentToken = sessionToken;
 
-  async function request(method, path, body) {
+  async function sendAuthorizedRequest(method, path, body) {
     try {
       return await sendWithToken(method, path, body);
     } catch (error) {
@@ -50,17 +50,17 @@ export function createApiClient({ apiUrl, sessionToken, renewSessionToken, deskI
   }
 
   async function listRecords(resource) {
-    let page = await request('GET', `${deskPath}/${resource}`);
+    let page = await sendAuthorizedRequest('GET', `${deskPath}/${resource}`);
     const records = [...page.items];
     while (page.hasMore) {
-      page = await request('GET', `${deskPath}/${resource}?updatedSince=${page.nextUpdatedSince}`);
+      page = await sendAuthorizedRequest('GET', `${deskPath}/${resource}?updatedSince=${page.nextUpdatedSince}`);
       records.push(...page.items);
     }
     return records;
   }
 
   return {
-    request,
+    sendAuthorizedRequest,
     createId,
     listRecords,
 
@@ -69,7 +69,7 @@ export function createApiClient({ apiUrl, sessionToken, renewSessionToken, deskI
     },
 
     createRecord(resource, fields) {
-      return request('POST', `${deskPath}/${resource}`, {
+      return sendAuthorizedRequest('POST', `${deskPath}/${resource}`, {
         id: createId(),
         updatedAt: new Date().toISOString(),
         ...fields,
@@ -77,16 +77,19 @@ export function createApiClient({ apiUrl, sessionToken, renewSessionToken, deskI
     },
 
     updateRecord(resource, id, changes) {
-      return request('PATCH', `${deskPath}/${resource}/${id}`, { updatedAt: new Date().toISOString(), ...changes });
+      return sendAuthorizedRequest('PATCH', `${deskPath}/${resource}/${id}`, {
+        updatedAt: new Date().toISOString(),
+        ...changes,
+      });
     },
 
     deleteRecord(resource, id) {
-      return request('DELETE', `${deskPath}/${resource}/${id}`);
+      return sendAuthorizedRequest('DELETE', `${deskPath}/${resource}/${id}`);
     },
 
     /** @param {'start-travel' | 'arrive' | 'complete' | 'cancel'} action */
     runVisitAction(visitId, action, fields) {
-      return request('POST', `${deskPath}/visits/${visitId}/${action}`, {
+      return sendAuthorizedRequest('POST', `${deskPath}/visits/${visitId}/${action}`, {
         occurredAt: new Date().toISOString(),
         ...(action === 'complete' && { timeEntryId: createId() }),
         ...fields,
@@ -99,7 +102,7 @@ export function createApiClient({ apiUrl, sessionToken, renewSessionToken, deskI
       form.append('deskId', deskId);
       form.append('id', createId());
       form.append('file', new Blob([bytes], { type: mimeType }), 'image');
-      return (await request('POST', '/media', form)).key;
+      return (await sendAuthorizedRequest('POST', '/media', form)).key;
     },
   };
 }

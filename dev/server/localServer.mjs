@@ -46,7 +46,7 @@ export async function startLocalServer(baseEnvironment) {
       createId,
     });
     if (isLinked) {
-      await api.request('POST', '/desks/verify', { deskIdentifier: desk.identifier });
+      await api.sendAuthorizedRequest('POST', '/desks/verify', { deskIdentifier: desk.identifier });
     }
     return { ...user, tokens, api: addRecordFactories(api, user.id) };
   }

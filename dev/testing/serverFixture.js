@@ -34,7 +34,9 @@ export function setUpServerFixture(prepare) {
     const { network, services } = createServerDevice(fixture.server.apiUrl, () => Date.now() + skewMs);
 
     await services.tokenStorage.writeTokens({ userId: member.id, ...member.tokens });
-    await createAccountStorage(services.keyValueStorage).writeAccount(await member.api.request('GET', '/me'));
+    await createAccountStorage(services.keyValueStorage).writeAccount(
+      await member.api.sendAuthorizedRequest('GET', '/me'),
+    );
     const phone = await startTestPhone({ network, services });
     phones.push(phone);
     await phone.setOnline(isOnline);

@@ -104,7 +104,17 @@ export const RESOURCE_DEFINITIONS = {
   },
   visits: {
     references: { ticketId: 'tickets', customerId: 'customers', technicianId: 'members' },
-    creationFields: ['customerId', 'ticketId', 'technicianId', 'address', 'lat', 'lng', 'plannedStart', 'plannedEnd', 'notes'],
+    creationFields: [
+      'customerId',
+      'ticketId',
+      'technicianId',
+      'address',
+      'lat',
+      'lng',
+      'plannedStart',
+      'plannedEnd',
+      'notes',
+    ],
     defaults: {
       address: '',
       notes: '',

@@ -87,7 +87,7 @@ test('a cost that a closed ticket refused', async ({ phone, page, server, captur
   await desk.manager.api.createTicket({ title: 'Scanner jams', customerId: ticket.customerId });
   await desk.manager.api.updateRecord('costs', cost.id, { unitPrice: '25' });
   const deletionQuery = `updatedAt=${cost.updatedAt}&baseChangedAt=${cost.changedAt}`;
-  await desk.technician.api.request('DELETE', `/desks/${desk.id}/costs/${cost.id}?${deletionQuery}`);
+  await desk.technician.api.sendAuthorizedRequest('DELETE', `/desks/${desk.id}/costs/${cost.id}?${deletionQuery}`);
   await phone.launchSignedIn(desk.technician);
   await openTicket(phone, ticket.title);
   await page.getByRole('tab', { name: t('tickets:detail.timeAndCosts') }).click();

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect } from 'vitest';
 import { listRecords } from './support/client.js';
 import {
   createRecord,
@@ -9,13 +9,14 @@ import {
   postRecord,
   updateRecord,
 } from './support/factories.js';
+import { createTeamTest } from './support/teamTest.js';
 import { createTeam, setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer();
+const it = createTeamTest(server);
 
 describe('deleting a customer', () => {
-  it('returns 409 with the counts of its tickets and visits', async () => {
-    const { technician } = await createTeam(server);
+  it('returns 409 with the counts of its tickets and visits', async ({ technician }) => {
     const { customerId } = await createTicket(technician);
     await createTicket(technician, { customerId });
     await createVisit(technician, { customerId });
@@ -25,16 +26,14 @@ describe('deleting a customer', () => {
     expect(response.body).toMatchObject({ status: 409, code: 'customer_in_use', ticketCount: 2, visitCount: 1 });
   });
 
-  it('is not blocked by a deleted visit', async () => {
-    const { technician } = await createTeam(server);
+  it('is not blocked by a deleted visit', async ({ technician }) => {
     const visit = await createVisit(technician);
     await technician.delete(`visits/${visit.id}`);
 
     expect((await technician.delete(`customers/${visit.customerId}`)).status).toBe(204);
   });
 
-  it('deletes its contacts and contracts', async () => {
-    const { manager } = await createTeam(server);
+  it('deletes its contacts and contracts', async ({ manager }) => {
     const { id: customerId } = await createRecord(manager, 'customers');
     const contact = await createRecord(manager, 'contacts', { customerId });
     const contract = await createRecord(manager, 'contracts', { customerId });
@@ -45,16 +44,14 @@ describe('deleting a customer', () => {
     expect((await manager.get('contracts')).body).toMatchObject({ items: [], deletedIds: [contract.id] });
   });
 
-  it('returns 204 when it is deleted already', async () => {
-    const { technician } = await createTeam(server);
+  it('returns 204 when it is deleted already', async ({ technician }) => {
     const { id } = await createRecord(technician, 'customers');
     await technician.delete(`customers/${id}`);
 
     expect((await technician.delete(`customers/${id}`)).status).toBe(204);
   });
 
-  it('makes a later edit return 404', async () => {
-    const { technician } = await createTeam(server);
+  it('makes a later edit return 404', async ({ technician }) => {
     const { id } = await createRecord(technician, 'customers');
     await technician.delete(`customers/${id}`);
 
@@ -83,8 +80,7 @@ describe('deleting a customer', () => {
     },
   );
 
-  it('is not undone by a visit that is refused', async () => {
-    const { technician } = await createTeam(server);
+  it('is not undone by a visit that is refused', async ({ technician }) => {
     const { id: customerId } = await createRecord(technician, 'customers');
     await technician.delete(`customers/${customerId}`);
 
@@ -94,8 +90,7 @@ describe('deleting a customer', () => {
   });
 });
 
-it("updates a contact's fields", async () => {
-  const { technician } = await createTeam(server);
+it("updates a contact's fields", async ({ technician }) => {
   const { id: customerId } = await createRecord(technician, 'customers');
   const { id } = await createRecord(technician, 'contacts', { customerId, phone: '555 0100' });
 
@@ -105,8 +100,7 @@ it("updates a contact's fields", async () => {
 });
 
 describe('a contract', () => {
-  it('returns its dates and rate as strings and its hours as a number', async () => {
-    const { manager } = await createTeam(server);
+  it('returns its dates and rate as strings and its hours as a number', async ({ manager }) => {
     const { id: customerId } = await createRecord(manager, 'customers');
 
     const contract = await createRecord(manager, 'contracts', {
@@ -123,8 +117,7 @@ describe('a contract', () => {
     });
   });
 
-  it('cannot be created, changed or deleted by a technician', async () => {
-    const { manager, technician } = await createTeam(server);
+  it('cannot be created, changed or deleted by a technician', async ({ manager, technician }) => {
     const { id: customerId } = await createRecord(manager, 'customers');
     const { id } = await createRecord(manager, 'contracts', { customerId });
 
@@ -141,8 +134,7 @@ describe('a contract', () => {
     ]);
   });
 
-  it('cannot be changed to end before it starts', async () => {
-    const { manager } = await createTeam(server);
+  it('cannot be changed to end before it starts', async ({ manager }) => {
     const { id: customerId } = await createRecord(manager, 'customers');
     const { id } = await createRecord(manager, 'contracts', { customerId });
 

@@ -19,7 +19,7 @@ async function uploadAndInspect(image, query = '') {
   return { ...(await sharp(download.body).metadata()), contentType: download.type };
 }
 
-it('Field case 9: turns a JPEG with EXIF orientation 6 upright, and removes its GPS tags', async () => {
+it('turns a JPEG with EXIF orientation 6 upright, and removes its GPS tags', async () => {
   const image = buildImage({ width: 40, height: 20 })
     .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '52/1 31/1 0/1' } })
     .withMetadata({ orientation: 6 })

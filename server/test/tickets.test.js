@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect } from 'vitest';
 import { removeMember } from '../src/admin/members.js';
 import { runConcurrently } from './support/concurrency.js';
 import {
@@ -10,9 +10,11 @@ import {
   postRecord,
   updateRecord,
 } from './support/factories.js';
+import { createTeamTest } from './support/teamTest.js';
 import { createTeam, setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer();
+const it = createTeamTest(server);
 
 describe('a new ticket', () => {
   it('gets number 1 and status new in each desk', async () => {
@@ -26,8 +28,7 @@ describe('a new ticket', () => {
     });
   });
 
-  it('Field case 7: gets a distinct number from 1 to 20 when 2 users create 20 at once', async () => {
-    const { technician, colleague } = await createTeam(server);
+  it('gets a distinct number from 1 to 20 when 2 users create 20 at once', async ({ technician, colleague }) => {
     const { id: customerId } = await createRecord(technician, 'customers');
 
     const tickets = await runConcurrently(20, (index) =>
@@ -38,8 +39,7 @@ describe('a new ticket', () => {
     expect(numbers).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15, 16, 17, 18, 19, 20]);
   });
 
-  it('leaves no gap in the numbers when its id is a duplicate', async () => {
-    const { technician } = await createTeam(server);
+  it('leaves no gap in the numbers when its id is a duplicate', async ({ technician }) => {
     const { id, customerId } = await createTicket(technician);
 
     const duplicate = await postRecord(technician, 'tickets', { id, customerId });
@@ -48,8 +48,7 @@ describe('a new ticket', () => {
     expect((await createTicket(technician)).number).toBe(2);
   });
 
-  it('is stored unassigned when its assignee has been removed', async () => {
-    const { desk, manager, technician } = await createTeam(server);
+  it('is stored unassigned when its assignee has been removed', async ({ desk, manager, technician }) => {
     await removeMember(server, desk.id, technician.email);
 
     expect((await createTicket(manager, { assigneeId: technician.userId })).assigneeId).toBeNull();
@@ -57,8 +56,7 @@ describe('a new ticket', () => {
 });
 
 describe('a ticket update', () => {
-  it('returns 409 for resolved to in_progress', async () => {
-    const { technician } = await createTeam(server);
+  it('returns 409 for resolved to in_progress', async ({ technician }) => {
     const { id } = await createTicket(technician, { status: 'resolved' });
 
     const response = await patchRecord(technician, 'tickets', id, { status: 'in_progress' });
@@ -70,16 +68,14 @@ describe('a ticket update', () => {
     });
   });
 
-  it('cannot change the customer', async () => {
-    const { technician } = await createTeam(server);
+  it('cannot change the customer', async ({ technician }) => {
     const { id } = await createTicket(technician);
     const { id: customerId } = await createRecord(technician, 'customers');
 
     expect((await patchRecord(technician, 'tickets', id, { customerId })).body.errors[0].field).toBe('customerId');
   });
 
-  it('cannot assign a removed member', async () => {
-    const { desk, manager, technician } = await createTeam(server);
+  it('cannot assign a removed member', async ({ desk, manager, technician }) => {
     const { id } = await createTicket(manager);
     await removeMember(server, desk.id, technician.email);
 
@@ -155,8 +151,7 @@ describe('ticket activity', () => {
     },
   );
 
-  it('does not supersede an earlier edit of the ticket', async () => {
-    const { technician } = await createTeam(server);
+  it('does not supersede an earlier edit of the ticket', async ({ technician }) => {
     const { id: ticketId } = await createTicket(technician);
     await createRecord(technician, 'comments', { ticketId, updatedAt: getInstant('11:00') });
 
@@ -167,15 +162,13 @@ describe('ticket activity', () => {
 });
 
 describe('a task', () => {
-  it('takes the edit time as doneAt when none is sent', async () => {
-    const { technician } = await createTeam(server);
+  it('takes the edit time as doneAt when none is sent', async ({ technician }) => {
     const { id } = await createRecord(technician, 'tasks', { ticketId: (await createTicket(technician)).id });
 
     expect((await updateRecord(technician, 'tasks', id, { done: true })).doneAt).toBe('2027-01-12T09:00:00.000Z');
   });
 
-  it('loses doneAt when it is unticked', async () => {
-    const { technician } = await createTeam(server);
+  it('loses doneAt when it is unticked', async ({ technician }) => {
     const { id } = await createRecord(technician, 'tasks', {
       ticketId: (await createTicket(technician)).id,
       done: true,

@@ -2,6 +2,8 @@ import { isNearby } from './driveStops';
 import { getVisitPin } from './sitePin';
 import { clampEventTime } from './visitTimes';
 
+/** @import { Visit } from '@services/api/recordTypes' */
+
 // Anything shorter is traffic, and a stop this close to the start is the wait before driving off.
 const MIN_STOP_DURATION_MS = 5 * 60_000;
 const MIN_STOP_MILEAGE_KM = 0.2;
@@ -18,6 +20,7 @@ export function listArrivalStops({ stops }) {
  * Estimates the arrival of a visit that was left open: the stop at its pin, else the longest stop that the technician
  * drove away from, else the end of the drive, else the planned start.
  *
+ * @param {Visit} visit
  * @param {import('./driveStops').Drive} drive
  */
 export function estimateArrivalTime(visit, drive, nowMs) {

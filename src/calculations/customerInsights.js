@@ -1,17 +1,22 @@
 import Big from 'big.js';
 import { lastDayOfMonth, parseISO, startOfMonth } from 'date-fns';
-import { isTicketOpen } from '@waydesk/domain';
-import { findContractInForce } from '@waydesk/domain';
-import { sumCostTotals } from '@waydesk/domain';
-import { addDaysToDay, getDayRange, getLocalDay, isInRange } from '@waydesk/domain';
-import { indexById } from '@waydesk/domain';
 import {
+  addDaysToDay,
   buildCostItem,
   buildTimeItem,
   compareByLatestOccurrence,
   convertMinutesToHours,
+  findContractInForce,
+  getDayRange,
+  getLocalDay,
+  indexById,
+  isInRange,
+  isTicketOpen,
+  sumCostTotals,
   sumMinutes,
 } from '@waydesk/domain';
+
+/** @import { Contract, Cost, Ticket, TimeEntry, Visit } from '@services/api/recordTypes' */
 
 const RECENT_DAY_COUNT = 30;
 const DAYS_PER_BAR = 3;
@@ -22,14 +27,14 @@ const DAYS_PER_BAR = 3;
  * @typedef {object} CustomerInsights
  * @property {{ count: number, urgentCount: number, highCount: number }} openTickets
  * @property {{ firstDay: string, lastDay: string, hours: number, barMinutes: number[], items: WorkItem[] }} recentHours
- * @property {{ contract: object, hours: number, overrunHours: number, items: WorkItem[] }|null} contractHours
+ * @property {{ contract: Contract, hours: number, overrunHours: number, items: WorkItem[] }|null} contractHours
  *   of the contract in force
  * @property {Map<string, number>} hoursByContractId the hours used within each contract's own term
  * @property {{ firstDay: string, total: string, items: WorkItem[] }} monthCosts
  */
 
 /**
- * @param {{ tickets: object[], visits: object[], contracts: object[], timeEntries: object[], costs: object[] }} records
+ * @param {{ tickets: Ticket[], visits: Visit[], contracts: Contract[], timeEntries: TimeEntry[], costs: Cost[] }} records
  *   of one customer
  * @param {string} today YYYY-MM-DD
  * @param {string} currency

@@ -66,7 +66,7 @@ describe('a visit without a ticket', () => {
 });
 
 describe('contractHours', () => {
-  it('Field case 20: counts 15 billable minutes as 0.25 h', () => {
+  it('counts 15 billable minutes as 0.25 h', () => {
     const timeEntries = [buildTimeEntry({ ticketId, minutes: 15 })];
 
     expect(calculateInsights({ contracts: [buildContract()], timeEntries }).contractHours.hours).toBe(0.25);

@@ -1,15 +1,19 @@
 import { createSearchEntry } from './search';
 
+/** @import { Contact, Customer } from '@services/api/recordTypes' */
+
 /**
  * @typedef {object} CustomerSearchRow
  * @property {string} id
- * @property {object} customer
+ * @property {Customer} customer
  * @property {import('./searchMatches').SearchDetail[]} details
  * @property {import('./search').SearchEntry} searchEntry
  */
 
 /**
  * A customer is found by name, address, phone and notes, and by each contact's name, role, phone and email.
+ * @param {Customer[]} customers
+ * @param {Contact[]} contacts
  * @returns {CustomerSearchRow[]} in the order of `customers`
  */
 export function buildCustomerSearchRows(customers, contacts) {

@@ -1,7 +1,7 @@
+import { calculateWorkTotals, selectWorkItems } from '@waydesk/domain';
 import { buildContract, buildCost, buildTicket, buildTimeEntry, buildVisit } from '../../dev/testing/recordFactories';
 import { calculateCustomerInsights } from './customerInsights';
 import { groupVisitsByDay } from './visitGroups';
-import { calculateWorkTotals, selectWorkItems } from '@waydesk/domain';
 
 // The first and last instants that release 1.0 stored, from an offset on 1 January 1900 or 31 December 2999.
 const FIRST_INSTANT = '1899-12-31T23:00:00.000Z';

@@ -1,10 +1,9 @@
 /** @jest-environment ./dev/jest/timeZoneEnvironment.js */
 /* global setTimeZone */
 
+import { calculateDailyMinutes, getDayRange, getLocalDay, selectWorkItems } from '@waydesk/domain';
 import { buildContract, buildCost, buildTicket, buildTimeEntry } from '../../dev/testing/recordFactories';
 import { calculateCustomerInsights } from './customerInsights';
-import { getDayRange, getLocalDay } from '@waydesk/domain';
-import { calculateDailyMinutes, selectWorkItems } from '@waydesk/domain';
 
 const TICKET = buildTicket();
 const NO_RECORDS = { tickets: [TICKET], visits: [], contracts: [], timeEntries: [], costs: [] };

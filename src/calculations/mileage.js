@@ -98,13 +98,13 @@ export function summarizeTrack(trackPoints, interval) {
 }
 
 /**
- * Returns the distance driven, rounded to 0.1 km. `arrivedAt` is null while travelling.
+ * Returns the distance driven, rounded to 0.1 km and at most the limit. `arrivedAt` is null while travelling.
  *
  * @param {TrackPoint[]} trackPoints
  * @param {TravelInterval} interval
  */
 export function calculateMileageKm(trackPoints, interval) {
-  return summarizeTrack(trackPoints, interval).mileageKm;
+  return Math.min(summarizeTrack(trackPoints, interval).mileageKm, LIMITS.mileageKm.max);
 }
 
 /**
@@ -129,7 +129,7 @@ export function measureMileage(trackPoints, interval) {
   if (!summary.lastFix) return null;
   const endMs = interval.arrivedAt ? Date.parse(interval.arrivedAt) : summary.lastFix.timeMs;
   return {
-    mileageKm: Math.min(summary.mileageKm, LIMITS.mileageKm.max),
+    mileageKm: calculateMileageKm(trackPoints, interval),
     mileageSource: isTrackIncomplete(summary, endMs) ? 'gps_incomplete' : 'gps',
   };
 }

@@ -66,7 +66,7 @@ describe('calculateMileageKm', () => {
     expect(calculateMileageKm(buildDrive({ pointCount: 201, stepM: 5 }), TRAVELLING)).toBe(1);
   });
 
-  it('Field case 10: measures 0.0 km while parked for 10 minutes with 20 m of drift', () => {
+  it('measures 0.0 km while parked for 10 minutes with 20 m of drift', () => {
     const points = Array.from({ length: 121 }, (_, index) => ({
       ...buildPoint(index * 5, (index % 2) * 20),
       accuracyM: 30,
@@ -75,7 +75,7 @@ describe('calculateMileageKm', () => {
     expect(calculateMileageKm(points, TRAVELLING)).toBe(0);
   });
 
-  it('Field case 11: measures 12.3 km with a stale first fix and a batch out of order', () => {
+  it('measures 12.3 km with a stale first fix and a batch out of order', () => {
     const route = createRoutePoints({ startMs: START_MS + 1000 });
     const staleFix = { lat: -34.86, lng: -56.2, accuracyM: 10, ts: START_TIME };
     const points = [staleFix, ...route.slice(0, 50), ...route.slice(80), ...route.slice(50, 80)];

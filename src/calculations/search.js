@@ -1,6 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import { normalizeTypedText } from '@waydesk/domain';
-import { foldWords } from '@waydesk/domain';
+import { foldWords, normalizeTypedText } from '@waydesk/domain';
 
 /**
  * @typedef {{ text: string, pattern: RegExp }} SearchWord `pattern` finds the word in the result of `foldWords`

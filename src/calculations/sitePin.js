@@ -1,5 +1,7 @@
 import { getAddressKey } from '@waydesk/domain';
 
+/** @import { Visit } from '@services/api/recordTypes' */
+
 /** Returns the visit's `{lat, lng}`, or null when it has no pin. */
 export function getVisitPin({ lat, lng }) {
   return Number.isFinite(lat) && Number.isFinite(lng) ? { lat, lng } : null;
@@ -12,6 +14,7 @@ export function isSamePin(first, second) {
 /**
  * Returns a function that finds the pin of the last visit at an address, as `{ lat, lng }` or null.
  * The visit with `excludedVisitId` is left out, so that a visit never reuses its own pin.
+ * @param {Visit[]} visits
  */
 export function createPinFinder(visits, excludedVisitId) {
   const pinnedVisits = visits.filter((visit) => visit.lat !== null && visit.id !== excludedVisitId);

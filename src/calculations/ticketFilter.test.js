@@ -21,7 +21,7 @@ function buildUpdatedAt(localTime) {
 }
 
 describe('search', () => {
-  it('Field case 8: finds "Catégorie" for "catego"', () => {
+  it('finds "Catégorie" for "catego"', () => {
     expect(findNumbers([{ title: 'Catégorie' }, { title: 'Printer' }], { searchText: 'catego' })).toEqual([1]);
   });
 

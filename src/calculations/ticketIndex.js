@@ -1,10 +1,10 @@
-import { TICKET_PRIORITIES } from '@waydesk/domain';
-import { compareStrings } from '@waydesk/domain';
-import { indexById } from '@waydesk/domain';
+import { compareStrings, indexById, TICKET_PRIORITIES } from '@waydesk/domain';
 import { createSearchEntry } from './search';
 
+/** @import { Customer, Ticket } from '@services/api/recordTypes' */
+
 /**
- * @typedef {{ id: string, ticket: object, customer?: object, searchEntry: import('./search').SearchEntry }} TicketRow
+ * @typedef {{ id: string, ticket: Ticket, customer?: Customer, searchEntry: import('./search').SearchEntry }} TicketRow
  * @typedef {{ updated_desc: TicketRow[], priority_desc: TicketRow[] }} TicketIndex every ticket, in each sort order
  */
 
@@ -13,6 +13,8 @@ const rowsByTicket = new WeakMap();
 
 /**
  * Sorts once and keeps the search keys, so that a search or a filter change is a single pass.
+ * @param {Ticket[]} tickets
+ * @param {Customer[]} customers
  * @returns {TicketIndex}
  */
 export function buildTicketIndex(tickets, customers) {

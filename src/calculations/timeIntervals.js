@@ -1,5 +1,7 @@
 import { compareStrings } from '@waydesk/domain';
 
+/** @import { TimeEntry } from '@services/api/recordTypes' */
+
 /** @typedef {{ startMs: number, endMs: number }} Interval */
 
 const MINUTE_MS = 60_000;
@@ -19,12 +21,16 @@ export function calculateIntervalMinutes({ startMs, endMs }) {
   return Math.round((endMs - startMs) / MINUTE_MS);
 }
 
-/** It is negative if the entry lies outside `interval`. */
+/**
+ * It is negative if the entry lies outside `interval`.
+ * @param {TimeEntry} timeEntry
+ */
 export function calculateOverlapMs(timeEntry, interval) {
   const { startMs, endMs } = getEntryInterval(timeEntry);
   return Math.min(endMs, interval.endMs) - Math.max(startMs, interval.startMs);
 }
 
+/** @param {TimeEntry} timeEntry */
 export function calculateOverlapMinutes(timeEntry, interval) {
   return Math.round(calculateOverlapMs(timeEntry, interval) / MINUTE_MS);
 }
@@ -32,6 +38,7 @@ export function calculateOverlapMinutes(timeEntry, interval) {
 /**
  * Lists the time entries that share time with `interval`, earliest first. Durations are whole minutes, so an overlap
  * of less than one is rounding.
+ * @param {TimeEntry[]} timeEntries
  */
 export function findOverlappingEntries(timeEntries, interval) {
   return timeEntries
@@ -39,7 +46,10 @@ export function findOverlappingEntries(timeEntries, interval) {
     .sort((first, second) => compareStrings(first.start, second.start));
 }
 
-/** @returns {Interval[]} the parts of `interval`, of a minute or more, that none of `timeEntries` covers */
+/**
+ * @param {TimeEntry[]} timeEntries
+ * @returns {Interval[]} the parts of `interval`, of a minute or more, that none of `timeEntries` covers
+ */
 export function listUnloggedIntervals(timeEntries, interval) {
   const gaps = [];
   let startMs = interval.startMs;

@@ -1,5 +1,7 @@
 import { MAX_GAP_MS } from './mileage';
 
+/** @import { Visit } from '@services/api/recordTypes' */
+
 /**
  * Returns why GPS cannot measure mileage, or null when it can.
  *
@@ -15,7 +17,7 @@ export function findLocationProblem({ foreground, isPrecise, areServicesEnabled 
 /**
  * Returns why the technician should enter or check the mileage of their visit, or null.
  *
- * @param {{visit: object, track: import('./mileage').TrackSummary, permission: object, nowMs: number}} state
+ * @param {{visit: Visit, track: import('./mileage').TrackSummary, permission: object, nowMs: number}} state
  * @returns {'servicesOff'|'denied'|'approximate'|'noSignal'|'incomplete'|'unrecorded'|null}
  */
 export function findMileageProblem({ visit, track, permission, nowMs }) {
@@ -26,7 +28,10 @@ export function findMileageProblem({ visit, track, permission, nowMs }) {
   return wasDriven && !visit.mileageSource ? 'unrecorded' : findRecordedProblem(visit);
 }
 
-/** Returns the problem that is stored with the visit, which everyone who opens it sees. */
+/**
+ * Returns the problem that is stored with the visit, which everyone who opens it sees.
+ * @param {Visit} visit
+ */
 export function findRecordedProblem(visit) {
   return visit.mileageSource === 'gps_incomplete' ? 'incomplete' : null;
 }
@@ -37,7 +42,10 @@ function findSignalProblem(visit, track, nowMs) {
   return track.hasGap ? 'incomplete' : null;
 }
 
-/** Returns the mileage to show: the live total while travelling, else the recorded one, or null without either. */
+/**
+ * Returns the mileage to show: the live total while travelling, else the recorded one, or null without either.
+ * @param {Visit} visit
+ */
 export function getCurrentMileageKm(visit, track) {
   const isLive = visit.status === 'travelling' && visit.mileageSource !== 'manual' && Boolean(track?.lastFix);
   if (isLive) return track.mileageKm;

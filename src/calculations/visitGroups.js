@@ -1,16 +1,15 @@
 import { addDays, startOfDay } from 'date-fns';
-import { compareStrings } from '@waydesk/domain';
-import { isInRange } from '@waydesk/domain';
+import { compareStrings, getEffectiveStart, isInRange, listTrips } from '@waydesk/domain';
 import { excludeRefused } from './refusedRecords';
 import { compareByPlannedStart, isVisitFinished } from './visitOrder';
-import { getEffectiveStart } from '@waydesk/domain';
-import { listTrips } from '@waydesk/domain';
+
+/** @import { Visit } from '@services/api/recordTypes' */
 
 /**
  * @typedef {object} VisitGroup
  * @property {'today'|'overdue'|'later'|'past'} kind
  * @property {string|null} dayStart local midnight as an ISO instant; null for the overdue group, which spans days
- * @property {object[]} visits earliest first
+ * @property {Visit[]} visits earliest first
  * @property {import('@waydesk/domain').Trip[]} trips those that the work log counts on that day
  */
 
@@ -18,6 +17,7 @@ import { listTrips } from '@waydesk/domain';
  * Groups visits by the local day on which they took place, or else are planned: today (even when empty), overdue,
  * later days, then past days with the newest first. An unfinished visit from an earlier day is overdue, unless it is
  * planned to run into today.
+ * @param {Visit[]} visits
  * @returns {VisitGroup[]}
  */
 export function groupVisitsByDay(visits, nowMs) {

@@ -1,14 +1,16 @@
-import { getEffectiveStart } from '@waydesk/domain';
 import { isSameDay } from 'date-fns';
-import { compareStrings } from '@waydesk/domain';
-import { getVisitEndTime } from '@waydesk/domain';
+import { compareStrings, getEffectiveStart, getVisitEndTime } from '@waydesk/domain';
 
+/** @import { Visit } from '@services/api/recordTypes' */
+
+/** @param {Visit} visit */
 export function isVisitFinished(visit) {
   return visit.status === 'completed' || visit.status === 'cancelled';
 }
 
 /**
  * Returns the times that a list shows: the planned ones, unless the visit took place on another day.
+ * @param {Visit} visit
  * @returns {{ start: string, end: string|null, isOffPlan: boolean }} `end` is null while such a visit is under way
  */
 export function getListedTimes(visit) {
@@ -24,7 +26,10 @@ export function compareByPlannedStart(first, second) {
   return compareStrings(first.plannedStart, second.plannedStart) || compareStrings(first.id, second.id);
 }
 
-/** Returns the unfinished visits, earliest first, followed by the finished ones, latest first. */
+/**
+ * Returns the unfinished visits, earliest first, followed by the finished ones, latest first.
+ * @param {Visit[]} visits
+ */
 export function sortUnfinishedFirst(visits) {
   const sortedVisits = [...visits].sort(
     (first, second) =>

@@ -1,16 +1,31 @@
-import { getLastEventTime, getVisitEndTime } from '@waydesk/domain';
 import { differenceInCalendarDays } from 'date-fns';
-import { calculateWorkMinutes, getLaterInstant, isVisitActive, pickFields, VISIT_TIME_FIELDS } from '@waydesk/domain';
+import {
+  calculateWorkMinutes,
+  getLastEventTime,
+  getLaterInstant,
+  getVisitEndTime,
+  isVisitActive,
+  pickFields,
+  VISIT_TIME_FIELDS,
+} from '@waydesk/domain';
+
+/** @import { Visit } from '@services/api/recordTypes' */
 
 const MAX_OVERRUN_MS = 6 * 3_600_000;
 
-/** Returns `timeMs` as ISO UTC, but never earlier than the visit's latest step: clocks differ and can be set back. */
+/**
+ * Returns `timeMs` as ISO UTC, but never earlier than the visit's latest step: clocks differ and can be set back.
+ * @param {Visit} visit
+ */
 export function clampEventTime(visit, timeMs) {
   const lastEventTime = getLastEventTime(visit);
   return new Date(Math.max(timeMs, lastEventTime ? Date.parse(lastEventTime) : timeMs)).toISOString();
 }
 
-/** @returns {Record<string, string>} the times that can be corrected, by field and in order; none before the start */
+/**
+ * @param {Visit} visit
+ * @returns {Record<string, string>} the times that can be corrected, by field and in order; none before the start
+ */
 export function getCorrectableTimes(visit) {
   const stepTimes = pickFields(
     visit,
@@ -29,17 +44,24 @@ export function raiseToPreviousTimes(times) {
   );
 }
 
-/** @returns {import('./mileage').TravelInterval} A visit cancelled on the way stops travelling then. */
+/**
+ * @param {Visit} visit
+ * @returns {import('./mileage').TravelInterval} A visit cancelled on the way stops travelling then.
+ */
 export function getTravelInterval(visit) {
   return { travelStartedAt: visit.travelStartedAt, arrivedAt: visit.arrivedAt ?? getVisitEndTime(visit) };
 }
 
+/** @param {Visit} visit */
 export function calculateTravelMinutes(visit, nowMs) {
   const { travelStartedAt, arrivedAt } = getTravelInterval(visit);
   return travelStartedAt ? calculateWorkMinutes(travelStartedAt, arrivedAt ?? clampEventTime(visit, nowMs)) : 0;
 }
 
-/** Returns the minutes on the work timer, which runs only while the visit is on site. */
+/**
+ * Returns the minutes on the work timer, which runs only while the visit is on site.
+ * @param {Visit} visit
+ */
 export function calculateTimerMinutes(visit, nowMs) {
   return visit.status === 'on_site' ? calculateWorkMinutes(visit.arrivedAt, clampEventTime(visit, nowMs)) : 0;
 }
@@ -47,6 +69,7 @@ export function calculateTimerMinutes(visit, nowMs) {
 /**
  * Whether the visit's next step was probably never recorded: its last one was on an earlier day, and too long ago for
  * a drive or job that runs past midnight.
+ * @param {Visit} visit
  */
 export function isVisitLeftOpen(visit, nowMs) {
   if (!isVisitActive(visit)) return false;
@@ -55,7 +78,10 @@ export function isVisitLeftOpen(visit, nowMs) {
   return differenceInCalendarDays(nowMs, lastEventMs) > 0 && nowMs - lastEventMs > plannedMs + MAX_OVERRUN_MS;
 }
 
-/** Estimates the finish of a visit that was left open: its arrival plus its planned duration. */
+/**
+ * Estimates the finish of a visit that was left open: its arrival plus its planned duration.
+ * @param {Visit} visit
+ */
 export function estimateFinishTime(visit) {
   return new Date(Date.parse(visit.arrivedAt) + calculatePlannedMs(visit)).toISOString();
 }

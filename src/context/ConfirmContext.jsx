@@ -1,5 +1,4 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { ConfirmDialog } from '@components/organisms/overlays/ConfirmDialog';
 
 const ConfirmContext = createContext(null);
 const DialogPropsContext = createContext(null);
@@ -30,10 +29,9 @@ export function ConfirmProvider({ children }) {
   );
 }
 
-/** Goes inside the portal host, so that the dialog is drawn above an open sheet. */
-export function PendingConfirmDialog() {
-  const dialogProps = useContext(DialogPropsContext);
-  return dialogProps && <ConfirmDialog {...dialogProps} />;
+/** @returns {object|null} the props of the ConfirmDialog that waits for an answer */
+export function usePendingConfirmation() {
+  return useContext(DialogPropsContext);
 }
 
 /**

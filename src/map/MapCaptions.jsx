@@ -39,7 +39,7 @@ function Caption({ label, url }) {
 
   if (!url) return caption;
   return (
-    <Touchable role="link" onPress={openLink.run} style={styles.link}>
+    <Touchable role="link" onPress={openLink.runAction} style={styles.link}>
       {caption}
     </Touchable>
   );

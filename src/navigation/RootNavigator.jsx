@@ -62,7 +62,7 @@ function NavigationRoot({ routes }) {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }} onReady={hideSplashScreen}>
+    <NavigationContainer theme={navigationTheme} onReady={hideSplashScreen}>
       <OverlayHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>{routes}</Stack.Navigator>
       </OverlayHost>

@@ -1,10 +1,12 @@
-import { RESOURCE_DEFINITIONS } from '@waydesk/domain';
 import { getOperationTicketId, getOperationVisitId } from '@sync/operation';
+import { RESOURCE_DEFINITIONS } from '@waydesk/domain';
 import { findRecord } from './recordQueries';
+
+/** @import { Customer, Ticket, Visit } from '@services/api/recordTypes' */
 
 /**
  * The records that name an operation for the user. Each is null when it is unknown.
- * @typedef {{ ticket: object|null, visit: object|null, customer: object|null }} ChangeSubject
+ * @typedef {{ ticket: Ticket|null, visit: Visit|null, customer: Customer|null }} ChangeSubject
  */
 
 // Every field that names a record: those of the resources, and the members that refusals and conflicts name.

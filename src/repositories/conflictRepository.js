@@ -1,8 +1,8 @@
-import { compareStrings } from '@waydesk/domain';
 import { getOperationTicketId } from '@sync/operation';
-import { listDifferingFields, RuleError, splitIntoGroups } from '@waydesk/domain';
+import { compareStrings, listDifferingFields, RuleError, splitIntoGroups } from '@waydesk/domain';
 import { getChangeSubject, readReferencedRecords } from './changeSubjectRepository';
 import { getCustomerDeletionBase } from './customerRepository';
+import { defineCommand } from './defineCommand';
 import { requeueOperations } from './operationQueueing';
 import { deleteRecord } from './recordCommands';
 import { buildDeleteOperation, buildUpdateOperation } from './recordOperations';
@@ -12,10 +12,12 @@ import { TICKET_STATUS_CODES } from './recovery/recoveryActions';
 import { buildReopenOperation, rebaseOnReopening } from './recovery/reopenAndSend';
 import { planRestoration } from './recovery/restoration';
 
+/** @import { Conflict } from '@services/api/recordTypes' */
+
 /**
  * One of the user's conflicts, as it stands now.
  * @typedef {object} OpenConflict
- * @property {import('@services/api/schema').components['schemas']['Conflict']} conflict
+ * @property {Conflict} conflict
  * @property {object} lostValues those that still differ from the record
  * @property {object|null} record the current record; null if it is deleted
  * @property {object} operation the write that "Use mine" repeats, which also names the record
@@ -38,19 +40,18 @@ export async function listOpenConflicts(workspace) {
  * "Use mine": saves the lost values, or deletes the record again, as a new edit on top of what the user was shown.
  * @param {OpenConflict} shownConflict
  */
-export function applyLostChange(workspace, { conflict, lostValues, record }) {
-  return workspace.runExclusive(async () => {
-    if (!(await findRecord(workspace, 'conflicts', conflict.id))) return;
-    const operation = await buildRepeatOperation(workspace, conflict, { lostValues, record });
-    const { action, obstacle, operations } = await planRepeat(workspace, operation);
-    if (!action) throw new RuleError(obstacle.code, `conflict ${conflict.id} cannot be applied`, obstacle.details);
-    await requeueOperations(workspace, [], [...operations, buildDeleteOperation(workspace, 'conflicts', conflict)]);
-  });
-}
+export const applyLostChange = defineCommand(async (workspace, { conflict, lostValues, record }) => {
+  if (!(await findRecord(workspace, 'conflicts', conflict.id))) return;
+  const operation = await buildRepeatOperation(workspace, conflict, { lostValues, record });
+  const { action, obstacle, operations } = await planRepeat(workspace, operation);
+  if (!action) throw new RuleError(obstacle.code, `conflict ${conflict.id} cannot be applied`, obstacle.details);
+  await requeueOperations(workspace, [], [...operations, buildDeleteOperation(workspace, 'conflicts', conflict)]);
+});
 
-export function dismissConflict(workspace, conflict) {
+/** @param {Conflict} conflict */
+export const dismissConflict = defineCommand((workspace, conflict) => {
   return deleteRecord(workspace, 'conflicts', conflict);
-}
+});
 
 async function readOpenConflict(workspace, conflict) {
   const { resource, kind } = conflict;

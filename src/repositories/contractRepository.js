@@ -1,20 +1,17 @@
-/**
- * @typedef {object} ContractValues
- * @property {'time'|'managed'} type
- * @property {string} startDate YYYY-MM-DD
- * @property {string|null} endDate YYYY-MM-DD, included in the term
- * @property {number|null} includedHours
- * @property {string} hourlyRate a decimal string
- */
-
-import { compareByPrecedence } from '@waydesk/domain';
-import { assertCanDeleteContract, assertCanSaveContract } from '@waydesk/domain';
+import { assertCanDeleteContract, assertCanSaveContract, compareByPrecedence } from '@waydesk/domain';
+import { defineCommand } from './defineCommand';
 import { getCurrentMember } from './memberRepository';
 import { createRecord, deleteRecord, updateRecord } from './recordCommands';
 import { getChangedFields } from './recordOperations';
 import { listCustomerRecords, requireRecord } from './recordQueries';
 
-/** Lists a customer's contracts, the latest start first. */
+/** @import { Contract, Values } from '@services/api/recordTypes' */
+/** @typedef {Omit<Values<'ContractCreate'>, 'customerId'>} ContractValues */
+
+/**
+ * Lists a customer's contracts, the latest start first.
+ * @returns {Promise<Contract[]>}
+ */
 export async function listContracts(workspace, customerId) {
   const contracts = await listCustomerRecords(workspace, 'contracts', customerId);
   return contracts.sort(compareByPrecedence);
@@ -24,24 +21,25 @@ export async function listContracts(workspace, customerId) {
  * @param {ContractValues} values
  * @returns {Promise<string>} the new contract's id
  */
-export async function createContract(workspace, customerId, values) {
+export const createContract = defineCommand(async (workspace, customerId, values) => {
   assertCanSaveContract({ member: await getCurrentMember(workspace), contract: values });
   await requireRecord(workspace, 'customers', customerId);
   return createRecord(workspace, 'contracts', { customerId, ...values });
-}
+});
 
 /**
- * @param {object} contract the contract as the user saw it
+ * @param {Contract} contract the contract as the user saw it
  * @param {Partial<ContractValues>} values
  */
-export async function updateContract(workspace, contract, values) {
+export const updateContract = defineCommand(async (workspace, contract, values) => {
   const currentContract = await requireRecord(workspace, 'contracts', contract.id);
   const changes = getChangedFields('contracts', contract, values);
   assertCanSaveContract({ member: await getCurrentMember(workspace), contract: { ...currentContract, ...changes } });
   await updateRecord(workspace, 'contracts', contract, changes);
-}
+});
 
-export async function deleteContract(workspace, contract) {
+/** @param {Contract} contract */
+export const deleteContract = defineCommand(async (workspace, contract) => {
   assertCanDeleteContract({ member: await getCurrentMember(workspace) });
   await deleteRecord(workspace, 'contracts', contract);
-}
+});

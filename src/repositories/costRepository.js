@@ -1,23 +1,29 @@
-/** @typedef {{ description: string, quantity: string, unitPrice: string }} CostValues the numbers are decimal strings */
-
+import { defineCommand } from './defineCommand';
 import { resolveEntryParent } from './entryRepository';
 import { createRecord, deleteRecord, updateRecord } from './recordCommands';
+
+/** @import { Cost, Values } from '@services/api/recordTypes' */
+/** @typedef {Required<Values<'CostPatch'>>} CostValues */
 
 /**
  * @param {import('./entryRepository').EntryParent} parent
  * @param {CostValues} values
  */
-export async function createCost(workspace, parent, values) {
+export const createCost = defineCommand(async (workspace, parent, values) => {
   return createRecord(workspace, 'costs', { ...(await resolveEntryParent(workspace, parent)), ...values });
-}
+});
 
-/** @param {Partial<CostValues>} values */
-export async function updateCost(workspace, cost, values) {
+/**
+ * @param {Cost} cost
+ * @param {Partial<CostValues>} values
+ */
+export const updateCost = defineCommand(async (workspace, cost, values) => {
   await resolveEntryParent(workspace, cost);
   await updateRecord(workspace, 'costs', cost, values);
-}
+});
 
-export async function deleteCost(workspace, cost) {
+/** @param {Cost} cost */
+export const deleteCost = defineCommand(async (workspace, cost) => {
   await resolveEntryParent(workspace, cost);
   await deleteRecord(workspace, 'costs', cost);
-}
+});

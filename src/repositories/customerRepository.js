@@ -1,17 +1,20 @@
-/** @typedef {{ name: string, address?: string, phone?: string|null, notes?: string }} CustomerValues */
-
 import { buildCustomerSearchRows } from '@calculations/customerSearch';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { assertCanDeleteCustomer, getLaterInstant, isTicketOpen } from '@waydesk/domain';
+import { defineCommand } from './defineCommand';
 import { getCurrentMember } from './memberRepository';
 import { createRecord, deleteRecord, updateRecord } from './recordCommands';
 import { assertResourcesAreDownloaded, listCustomerRecords, requireRecord } from './recordQueries';
+
+/** @import { Customer, Values } from '@services/api/recordTypes' */
+/** @typedef {Values<'CustomerCreate'>} CustomerValues */
 
 // `listRecords` returns the same array until a customer changes, so a ticket change repeats neither the sort
 // nor the search keys.
 const sortedCustomersByList = new WeakMap();
 const searchRowsByList = new WeakMap();
 
+/** @returns {Promise<Customer[]>} */
 export async function listCustomers(workspace) {
   const customers = await workspace.records.listRecords('customers');
   if (!sortedCustomersByList.has(customers)) {
@@ -51,20 +54,23 @@ export async function listCustomerRows(workspace) {
  * @param {CustomerValues} values
  * @returns {Promise<string>} the new customer's id
  */
-export function createCustomer(workspace, { name, address = '', phone = null, notes = '' }) {
+export const createCustomer = defineCommand((workspace, { name, address = '', phone = null, notes = '' }) => {
   return createRecord(workspace, 'customers', { name, address, phone, notes });
-}
+});
 
 /**
- * @param {object} customer the customer as the user saw it
+ * @param {Customer} customer the customer as the user saw it
  * @param {Partial<CustomerValues>} values
  */
-export async function updateCustomer(workspace, customer, values) {
+export const updateCustomer = defineCommand(async (workspace, customer, values) => {
   await requireRecord(workspace, 'customers', customer.id);
   await updateRecord(workspace, 'customers', customer, values);
-}
+});
 
-/** Rejects with `customer_in_use` or `manager_required`, or with `download_incomplete` while the counts cannot be known. */
+/**
+ * Rejects with `customer_in_use` or `manager_required`, or with `download_incomplete` while the counts cannot be known.
+ * @param {Customer} customer
+ */
 export async function assertCustomerIsDeletable(workspace, customer) {
   assertResourcesAreDownloaded(workspace, ['tickets', 'visits', 'contracts']);
   const [member, tickets, visits, contracts] = await Promise.all([
@@ -83,15 +89,14 @@ export async function assertCustomerIsDeletable(workspace, customer) {
 }
 
 /** The server deletes the customer's contacts and contracts with it. */
-export function deleteCustomer(workspace, customerId) {
-  return workspace.runExclusive(async () => {
-    const customer = await requireRecord(workspace, 'customers', customerId);
-    await assertCustomerIsDeletable(workspace, customer);
-    await deleteRecord(workspace, 'customers', customer, await getCustomerDeletionBase(workspace, customer));
-  });
-}
+export const deleteCustomer = defineCommand(async (workspace, customerId) => {
+  const customer = await requireRecord(workspace, 'customers', customerId);
+  await assertCustomerIsDeletable(workspace, customer);
+  await deleteRecord(workspace, 'customers', customer, await getCustomerDeletionBase(workspace, customer));
+});
 
 /**
+ * @param {Customer} customer
  * @returns {Promise<{ baseChangedAt?: string }>} the latest change that the phone has of the customer and its children
  */
 export async function getCustomerDeletionBase(workspace, customer) {

@@ -1,13 +1,11 @@
-import { listChildResources } from '@waydesk/domain';
+import { excludeRefused } from '@calculations/refusedRecords';
+import { assertCanChangeEntry, compareStrings, listChildResources } from '@waydesk/domain';
+import { requireRecord } from './recordQueries';
+
 /**
  * Comments, time entries and costs are entries: each belongs to a visit, or directly to a ticket.
  * @typedef {{ ticketId?: string|null, visitId?: string|null }} EntryParent a visit if `visitId` is set, else a ticket
  */
-
-import { compareStrings } from '@waydesk/domain';
-import { excludeRefused } from '@calculations/refusedRecords';
-import { assertCanChangeEntry } from '@waydesk/domain';
-import { requireRecord } from './recordQueries';
 
 export const ENTRY_RESOURCES = listChildResources('visitId');
 

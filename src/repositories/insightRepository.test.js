@@ -25,7 +25,7 @@ async function openWorkspace(records) {
   return (await openTestPhone({ records: { tickets: [TICKET], ...records }, isOnline: false })).workspace;
 }
 
-it('Field case 21: counts 120 minutes on a ticket with 5 photos, 2 costs and a visit as 2 h', async () => {
+it('counts 120 minutes on a ticket with 5 photos, 2 costs and a visit as 2 h', async () => {
   const visit = buildVisit({ ticketId, status: 'completed' });
   const workspace = await openWorkspace({
     contracts: [buildContract()],

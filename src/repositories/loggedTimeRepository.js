@@ -8,7 +8,9 @@ import {
 import { getVisitEndTime } from '@waydesk/domain';
 import { findRecord } from './recordQueries';
 
-/** @typedef {{ timeEntry: object, minutes: number, ticket: object|null, customer: object|null }} TimeOverlap */
+/** @import { Customer, Ticket, TimeEntry, Visit } from '@services/api/recordTypes' */
+
+/** @typedef {{ timeEntry: TimeEntry, minutes: number, ticket: Ticket|null, customer: Customer|null }} TimeOverlap */
 
 /**
  * Lists a user's time entries that `interval` would count a second time, with the `minutes` that they share.
@@ -32,6 +34,7 @@ export async function listTimeOverlaps(workspace, { userId, interval, excludedEn
 /**
  * Lists the time on site of a cancelled visit for which its technician has no entry, on this visit or elsewhere.
  * A refused entry or completion counts as logged, because its card can still deliver it.
+ * @param {Visit} visit
  * @returns {Promise<import('@calculations/timeIntervals').Interval[]>}
  */
 export async function listUnloggedTime(workspace, visit) {

@@ -1,6 +1,7 @@
-import { listReferences, RESOURCE_DEFINITIONS } from '@waydesk/domain';
 import { v4 as createUuid } from 'uuid';
-import { getFieldGroup, hasChangedField } from '@waydesk/domain';
+import { getFieldGroup, hasChangedField, listReferences, RESOURCE_DEFINITIONS } from '@waydesk/domain';
+
+/** @import { Visit } from '@services/api/recordTypes' */
 
 export function createId() {
   return createUuid();
@@ -54,7 +55,10 @@ export function buildDeleteOperation(workspace, resource, baseRecord, query) {
   return buildOperation(workspace, { kind: 'delete', resource, record: baseRecord, baseRecord, payload });
 }
 
-/** @param {'start-travel'|'arrive'|'complete'|'cancel'} kind */
+/**
+ * @param {'start-travel'|'arrive'|'complete'|'cancel'} kind
+ * @param {Visit} visit
+ */
 export function buildVisitActionOperation(workspace, kind, visit, body) {
   const payload = { ...body, updatedAt: workspace.getEditTime(visit) };
   return buildOperation(workspace, { kind, resource: 'visits', record: visit, baseRecord: visit, payload });

@@ -1,6 +1,5 @@
 import { isCachedByParent } from '@services/storage/partitioning';
-import { getParentId } from '@waydesk/domain';
-import { RuleError } from '@waydesk/domain';
+import { getParentId, RuleError } from '@waydesk/domain';
 
 /** Resolves to null when `id` is not set or the record is absent. */
 export async function findRecord(workspace, resource, id) {

@@ -1,4 +1,5 @@
 import { DEFAULT_TICKET_FILTER } from '@calculations/ticketFilter';
+import { defineCommand } from './defineCommand';
 import { buildCreateOperation } from './recordOperations';
 
 const RESOURCE = 'saved-filters';
@@ -15,15 +16,13 @@ export async function getTicketFilter(workspace) {
 }
 
 /** The operation carries the whole filter, so it replaces the unsent one and the queue holds at most one. */
-export function updateTicketFilter(workspace, changes) {
-  return workspace.runExclusive(async () => {
-    const { userId, records, queue } = workspace;
-    const filter = { id: userId, ...(await getTicketFilter(workspace)), ...changes };
-    const baseRecord = await records.getRecord(RESOURCE, userId);
-    const unsentOperations = queue.listOperations().filter(({ resource }) => resource === RESOURCE);
-    await queue.replaceOperations(
-      unsentOperations.map(({ id }) => id),
-      [buildCreateOperation(workspace, RESOURCE, filter, { baseRecord })],
-    );
-  });
-}
+export const updateTicketFilter = defineCommand(async (workspace, changes) => {
+  const { userId, records, queue } = workspace;
+  const filter = { id: userId, ...(await getTicketFilter(workspace)), ...changes };
+  const baseRecord = await records.getRecord(RESOURCE, userId);
+  const unsentOperations = queue.listOperations().filter(({ resource }) => resource === RESOURCE);
+  await queue.replaceOperations(
+    unsentOperations.map(({ id }) => id),
+    [buildCreateOperation(workspace, RESOURCE, filter, { baseRecord })],
+  );
+});

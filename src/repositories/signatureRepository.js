@@ -1,12 +1,19 @@
-import { compareStrings } from '@waydesk/domain';
 import { findCurrentSignature } from '@calculations/currentSignature';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { listWorkChanges } from '@calculations/workChanges';
-import { buildWorkSummary } from '@waydesk/domain';
 import { StorageError } from '@services/storage/storageError';
 import { getOperationVisitId } from '@sync/operation';
 import { findHeldOperationIds } from '@sync/operationDependencies';
-import { assertCanSignOffTicket, isTicketOpen, isTicketSignable, LIMITS, RuleError } from '@waydesk/domain';
+import {
+  assertCanSignOffTicket,
+  buildWorkSummary,
+  compareStrings,
+  isTicketOpen,
+  isTicketSignable,
+  LIMITS,
+  RuleError,
+} from '@waydesk/domain';
+import { defineCommand } from './defineCommand';
 import { ENTRY_RESOURCES, listEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
 import { createRecord } from './recordCommands';
@@ -16,14 +23,16 @@ import { listTasks } from './taskRepository';
 import { updateTicket } from './ticketRepository';
 import { listTicketVisits } from './visitRepository';
 
+/** @import { Signature, Ticket } from '@services/api/recordTypes' */
+
 /**
  * @typedef {object} SignOffDraft
- * @property {object} ticket
+ * @property {Ticket} ticket
  * @property {import('@waydesk/domain').WorkSummary} workSummary
  * @property {string[]} unsentOperationIds the operations that the summary shows and the server may still refuse
  *
  * @typedef {object} OutdatedSignature
- * @property {object} signature the ticket's current one
+ * @property {Signature} signature the ticket's current one
  * @property {import('@waydesk/domain').WorkSummary} currentSummary what the customer would sign now
  * @property {import('@calculations/workChanges').WorkChange[]} changes at least one
  */
@@ -33,7 +42,10 @@ export const WORK_SUMMARY_RESOURCES = ['members', 'customers', 'tickets', 'visit
 // Leaves room in the request body for the signature's other fields.
 const MAX_WORK_SUMMARY_BYTES = LIMITS.jsonBodyBytes.max - 4096;
 
-/** Newest first. A summary that was signed before the server numbered its ticket is read with that number. */
+/**
+ * Newest first. A summary that was signed before the server numbered its ticket is read with that number.
+ * @returns {Promise<Signature[]>}
+ */
 export async function listSignatures(workspace, ticketId) {
   const [ticket, signatures] = await Promise.all([
     findRecord(workspace, 'tickets', ticketId),
@@ -112,7 +124,7 @@ function affectsSummary({ kind, resource, payload }) {
  * that is signed again keeps its status until the customer accepts.
  * @returns {Promise<SignOffDraft>}
  */
-export async function startSignOff(workspace, ticketId) {
+export const startSignOff = defineCommand(async (workspace, ticketId) => {
   assertResourcesAreDownloaded(workspace, WORK_SUMMARY_RESOURCES);
   await requireRecord(workspace, 'tickets', ticketId);
   const draft = await getSignOffDraft(workspace, ticketId);
@@ -120,7 +132,7 @@ export async function startSignOff(workspace, ticketId) {
   if (isTicketSignable(draft.ticket) || isSignedOff(draft.ticket)) return draft;
   await updateTicket(workspace, draft.ticket, { status: 'in_progress' });
   return { ...draft, ticket: await requireRecord(workspace, 'tickets', ticketId) };
-}
+});
 
 /**
  * Stores the image and queues the signature. The status is checked on the draft's ticket: if another member changed it
@@ -130,7 +142,7 @@ export async function startSignOff(workspace, ticketId) {
  * @param {{ signerName: string, imageBase64: string }} signature `imageBase64` is a PNG
  * @returns {Promise<string>} the signature's id
  */
-export async function signOffTicket(workspace, draft, { signerName, imageBase64 }) {
+export const signOffTicket = defineCommand(async (workspace, draft, { signerName, imageBase64 }) => {
   const { ticket, workSummary } = draft;
   const reopen = isSignedOff(ticket);
   assertCanSignOffTicket({ ticket, reopen });
@@ -146,7 +158,7 @@ export async function signOffTicket(workspace, draft, { signerName, imageBase64 
     { ...fields, ...(reopen && { reopen }) },
     { files: [image], baseRecord },
   );
-}
+});
 
 function isSignedOff(ticket) {
   return !isTicketOpen(ticket) && Boolean(ticket.signatureId);

@@ -1,9 +1,14 @@
-import { compareStrings } from '@waydesk/domain';
-import { assertCanChangeTask } from '@waydesk/domain';
+import { assertCanChangeTask, compareStrings } from '@waydesk/domain';
+import { defineCommand } from './defineCommand';
 import { createRecord, deleteRecord, updateRecord } from './recordCommands';
 import { requireRecord } from './recordQueries';
 
-/** In the order in which they were added. */
+/** @import { Task } from '@services/api/recordTypes' */
+
+/**
+ * In the order in which they were added.
+ * @returns {Promise<Task[]>}
+ */
 export async function listTasks(workspace, ticketId) {
   const tasks = await workspace.records.listChildRecords('tasks', [ticketId]);
   return tasks.sort(
@@ -12,26 +17,29 @@ export async function listTasks(workspace, ticketId) {
 }
 
 /** @returns {Promise<string>} the task's id */
-export async function addTask(workspace, ticketId, text) {
+export const addTask = defineCommand(async (workspace, ticketId, text) => {
   await assertTicketAcceptsTasks(workspace, ticketId);
   const createdAt = workspace.getEditTime();
   return createRecord(workspace, 'tasks', { ticketId, text, done: false, doneAt: null, createdAt });
-}
+});
 
-export async function renameTask(workspace, task, text) {
+/** @param {Task} task */
+export const renameTask = defineCommand(async (workspace, task, text) => {
   await assertTicketAcceptsTasks(workspace, task.ticketId);
   await updateRecord(workspace, 'tasks', task, { text });
-}
+});
 
-export async function setTaskDone(workspace, task, done) {
+/** @param {Task} task */
+export const setTaskDone = defineCommand(async (workspace, task, done) => {
   await assertTicketAcceptsTasks(workspace, task.ticketId);
   await updateRecord(workspace, 'tasks', task, { done, doneAt: done ? workspace.getEditTime() : null });
-}
+});
 
-export async function deleteTask(workspace, task) {
+/** @param {Task} task */
+export const deleteTask = defineCommand(async (workspace, task) => {
   await assertTicketAcceptsTasks(workspace, task.ticketId);
   await deleteRecord(workspace, 'tasks', task);
-}
+});
 
 async function assertTicketAcceptsTasks(workspace, ticketId) {
   assertCanChangeTask({ ticket: await requireRecord(workspace, 'tickets', ticketId) });

@@ -1,12 +1,15 @@
 import { excludeRefused } from '@calculations/refusedRecords';
 import { canEditVisit } from '@waydesk/domain';
+import { defineCommand } from './defineCommand';
 import { getCurrentMember } from './memberRepository';
 import { cancelVisit } from './visitProgressRepository';
 import { listTicketVisits } from './visitRepository';
 
+/** @import { Visit } from '@services/api/recordTypes' */
+
 /**
  * Lists a ticket's scheduled visits, earliest first, by whether the user may cancel them.
- * @returns {Promise<{ cancellableVisits: object[], colleagueVisits: object[] }>}
+ * @returns {Promise<{ cancellableVisits: Visit[], colleagueVisits: Visit[] }>}
  */
 export async function getScheduledVisits(workspace, ticketId) {
   const [member, visits] = await Promise.all([getCurrentMember(workspace), listTicketVisits(workspace, ticketId)]);
@@ -18,9 +21,9 @@ export async function getScheduledVisits(workspace, ticketId) {
 }
 
 /** Skips those of `visitIds` that were started, reassigned or moved to another ticket since the user saw them. */
-export async function cancelScheduledVisits(workspace, ticketId, visitIds) {
+export const cancelScheduledVisits = defineCommand(async (workspace, ticketId, visitIds) => {
   const { cancellableVisits } = await getScheduledVisits(workspace, ticketId);
   for (const { id } of cancellableVisits.filter((visit) => visitIds.includes(visit.id))) {
     await cancelVisit(workspace, id);
   }
-}
+});

@@ -21,7 +21,7 @@ export async function readGpsMileageKm(workspace, visitId, interval) {
   return measureMileage(await readTrackPoints(workspace, visitId), interval)?.mileageKm ?? null;
 }
 
-/** Call it inside `workspace.runExclusive`, with the step that queues the new visit, or the copy is deleted as unused. */
+/** Call it inside the command that queues the new visit, or the copy is deleted as unused. */
 export function copyTrack(workspace, sourceVisitId, targetVisitId) {
   const { trackStorage } = workspace.services;
   return trackStorage.copyTrack(getTrackId(workspace, sourceVisitId), getTrackId(workspace, targetVisitId));

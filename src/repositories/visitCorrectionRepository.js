@@ -4,6 +4,7 @@ import { excludeRefused } from '@calculations/refusedRecords';
 import { getVisitPin } from '@calculations/sitePin';
 import { getCorrectableTimes, getTravelInterval, raiseToPreviousTimes } from '@calculations/visitTimes';
 import { assertCanUpdateVisit, findTimeEntryCorrection, hasGpsMileage, pickFields } from '@waydesk/domain';
+import { defineCommand } from './defineCommand';
 import { getCurrentMember } from './memberRepository';
 import { enqueueOperations } from './operationQueueing';
 import { buildUpdateOperation, getChangedFields } from './recordOperations';
@@ -11,17 +12,19 @@ import { requireRecord } from './recordQueries';
 import { findCompletionEntry } from './recovery/visitTimes';
 import { readTrackPoints } from './trackRepository';
 
+/** @import { TimeEntry, Visit } from '@services/api/recordTypes' */
+
 /**
  * Everything that a correction of a visit's times changes.
  * @typedef {object} TimeCorrection
  * @property {object} changes of the visit: its times, and the mileage that follows from its track
  * @property {{ lat: number, lng: number }} [pin] the stop of the corrected arrival, if the pin should move there
- * @property {object} [timeEntry] the entry that completing the visit created
+ * @property {TimeEntry} [timeEntry] the entry that completing the visit created
  * @property {{ start: string, minutes: number }} [timeEntryChanges] absent if that entry does not follow
  */
 
 /**
- * @param {object} seenVisit the visit as the user saw it
+ * @param {Visit} seenVisit the visit as the user saw it
  * @param {Record<string, string>} times see `getCorrectableTimes`
  * @returns {Promise<TimeCorrection>}
  */
@@ -43,20 +46,21 @@ export async function planTimeCorrection(workspace, seenVisit, times) {
   };
 }
 
-/** Saves what `planTimeCorrection` plans, and its pin only with `movesPin`. */
-export function correctVisitTimes(workspace, seenVisit, times, { movesPin = true } = {}) {
-  return workspace.runExclusive(async () => {
-    const { pin, timeEntry, timeEntryChanges, ...plan } = await planTimeCorrection(workspace, seenVisit, times);
-    if (Object.keys(plan.changes).length === 0) return;
-    const visit = await requireRecord(workspace, 'visits', seenVisit.id);
-    const changes = { ...plan.changes, ...(movesPin && pin && getChangedFields('visits', visit, pin)) };
-    assertCanUpdateVisit({ member: await getCurrentMember(workspace), visit, changes });
+/**
+ * Saves what `planTimeCorrection` plans, and its pin only with `movesPin`.
+ * @param {Visit} seenVisit
+ */
+export const correctVisitTimes = defineCommand(async (workspace, seenVisit, times, { movesPin = true } = {}) => {
+  const { pin, timeEntry, timeEntryChanges, ...plan } = await planTimeCorrection(workspace, seenVisit, times);
+  if (Object.keys(plan.changes).length === 0) return;
+  const visit = await requireRecord(workspace, 'visits', seenVisit.id);
+  const changes = { ...plan.changes, ...(movesPin && pin && getChangedFields('visits', visit, pin)) };
+  assertCanUpdateVisit({ member: await getCurrentMember(workspace), visit, changes });
 
-    const baseVisit = { ...visit, ...pickFields(seenVisit, Object.keys(times)) };
-    const operation = buildUpdateOperation(workspace, 'visits', baseVisit, changes);
-    await enqueueOperations(workspace, [{ ...operation, ...(timeEntryChanges && { timeEntryId: timeEntry.id }) }]);
-  });
-}
+  const baseVisit = { ...visit, ...pickFields(seenVisit, Object.keys(times)) };
+  const operation = buildUpdateOperation(workspace, 'visits', baseVisit, changes);
+  await enqueueOperations(workspace, [{ ...operation, ...(timeEntryChanges && { timeEntryId: timeEntry.id }) }]);
+});
 
 /** A figure that was typed, or measured by another phone, stays. */
 function getCorrectedMileage(visit, correctedVisit, points) {

@@ -11,6 +11,7 @@ import {
   assertCanUndoTravel,
   isVisitActive,
 } from '@waydesk/domain';
+import { defineCommand } from './defineCommand';
 import { getCurrentMember } from './memberRepository';
 import { enqueueOperations, requeueOperations } from './operationQueueing';
 import { buildCreateOperation, buildUpdateOperation, buildVisitActionOperation, createId } from './recordOperations';
@@ -18,10 +19,15 @@ import { requireRecord } from './recordQueries';
 import { resendFinishedVisits } from './recovery/resendFinishedVisits';
 import { readDrive, readTrackPoints } from './trackRepository';
 
+/** @import { Visit } from '@services/api/recordTypes' */
+
 // The time picker has no seconds, so a chosen time that means "now" can be this old.
 const MAX_CURRENT_ARRIVAL_AGE_MS = 90_000;
 
-/** Resolves to the user's visit that is travelling or on site, or to null. */
+/**
+ * Resolves to the user's visit that is travelling or on site, or to null.
+ * @returns {Promise<Visit|null>}
+ */
 export async function findActiveVisit(workspace) {
   const visits = await workspace.records.listRecords('visits');
   const activeVisits = visits.filter((visit) => visit.technicianId === workspace.userId && isVisitActive(visit));
@@ -30,15 +36,13 @@ export async function findActiveVisit(workspace) {
 }
 
 /** Stores, in one step, the operations that `buildOperations({member, visit, currentTime})` returns. */
-function runVisitCommand(workspace, visitId, buildOperations) {
-  return workspace.runExclusive(async () => {
-    const member = await getCurrentMember(workspace);
-    const visit = await requireRecord(workspace, 'visits', visitId);
-    const currentTime = clampEventTime(visit, workspace.services.clock.now());
-    const operations = await buildOperations({ member, visit, currentTime });
-    await enqueueOperations(workspace, operations.filter(Boolean));
-  });
-}
+const runVisitCommand = defineCommand(async (workspace, visitId, buildOperations) => {
+  const member = await getCurrentMember(workspace);
+  const visit = await requireRecord(workspace, 'visits', visitId);
+  const currentTime = clampEventTime(visit, workspace.services.clock.now());
+  const operations = await buildOperations({ member, visit, currentTime });
+  await enqueueOperations(workspace, operations.filter(Boolean));
+});
 
 async function runFinalVisitCommand(workspace, visitId, buildOperations) {
   await runVisitCommand(workspace, visitId, buildOperations);
@@ -89,16 +93,14 @@ export function startTravel(workspace, visitId) {
  * Makes a travelling visit scheduled again. An unsent start is withdrawn, and the undo is sent all the same, because the
  * start may have reached the server without its response reaching the phone.
  */
-export async function undoTravel(workspace, visitId) {
-  await workspace.runExclusive(async () => {
-    const visit = await requireRecord(workspace, 'visits', visitId);
-    const occurredAt = clampEventTime(visit, workspace.services.clock.now());
-    assertCanUndoTravel({ member: await getCurrentMember(workspace), visit, occurredAt });
-    const undo = buildVisitActionOperation(workspace, 'undo-travel', visit, { occurredAt });
-    await requeueOperations(workspace, listUnsentDriveOperations(workspace, visitId), [undo]);
-  });
+export const undoTravel = defineCommand(async (workspace, visitId) => {
+  const visit = await requireRecord(workspace, 'visits', visitId);
+  const occurredAt = clampEventTime(visit, workspace.services.clock.now());
+  assertCanUndoTravel({ member: await getCurrentMember(workspace), visit, occurredAt });
+  const undo = buildVisitActionOperation(workspace, 'undo-travel', visit, { occurredAt });
+  await requeueOperations(workspace, listUnsentDriveOperations(workspace, visitId), [undo]);
   await resendBlockedVisits(workspace);
-}
+});
 
 /** Lists the start of a travelling visit, and the edits of its time and mileage, that wait to be sent. */
 export function listUnsentDriveOperations(workspace, visitId) {
@@ -157,7 +159,7 @@ export function cancelVisit(workspace, visitId, { reason } = {}) {
   });
 }
 
-/** @param {object} seenVisit the visit as the user saw it */
+/** @param {Visit} seenVisit the visit as the user saw it */
 export function saveManualMileage(workspace, seenVisit, mileageKm) {
   return runVisitCommand(workspace, seenVisit.id, ({ member, visit }) => {
     assertCanEditVisit(member, visit);
@@ -165,7 +167,10 @@ export function saveManualMileage(workspace, seenVisit, mileageKm) {
   });
 }
 
-/** `returnMileageKm` null removes the return trip. */
+/**
+ * `returnMileageKm` null removes the return trip.
+ * @param {Visit} seenVisit
+ */
 export function saveReturnMileage(workspace, seenVisit, returnMileageKm) {
   return runVisitCommand(workspace, seenVisit.id, ({ member, visit }) => {
     assertCanEditVisit(member, visit);

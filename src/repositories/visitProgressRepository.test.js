@@ -156,7 +156,7 @@ describe('arriveAtVisit', () => {
 });
 
 describe('completeVisit', () => {
-  it('Field case 15: logs 26 minutes from 01:49 to 03:15 across the start of Berlin summer time', async () => {
+  it('logs 26 minutes from 01:49 to 03:15 across the start of Berlin summer time', async () => {
     const arrivedAt = new Date('2020-03-29T01:49:00+01:00').toISOString();
     const { phone, visitId } = await openPhoneWithVisit({ status: 'on_site', travelStartedAt: arrivedAt, arrivedAt });
 

@@ -1,14 +1,19 @@
-/** @typedef {import('@waydesk/domain').WorkLogFilter} WorkLogFilter */
-
-import { getLocalDay } from '@waydesk/domain';
-import { indexById } from '@waydesk/domain';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { isSyncStale } from '@calculations/syncAge';
-import { selectFutureWorkItems, selectWorkItems } from '@waydesk/domain';
-import { buildWorkLogCsv, buildWorkLogFileName } from '@waydesk/domain';
-import { isManager, RuleError } from '@waydesk/domain';
+import {
+  buildWorkLogCsv,
+  buildWorkLogFileName,
+  getLocalDay,
+  indexById,
+  isManager,
+  RuleError,
+  selectFutureWorkItems,
+  selectWorkItems,
+} from '@waydesk/domain';
 import { getCurrentMember } from './memberRepository';
 import { assertResourcesAreDownloaded } from './recordQueries';
+
+/** @typedef {import('@waydesk/domain').WorkLogFilter} WorkLogFilter */
 
 export const WORK_LOG_RESOURCES = ['members', 'customers', 'contracts', 'tickets', 'visits', 'time-entries', 'costs'];
 

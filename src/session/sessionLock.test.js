@@ -1,10 +1,10 @@
+import { readCommentDraft, saveDraftText } from '@repositories/comments/commentDraftRepository';
+import { arriveAtVisit } from '@repositories/visitProgressRepository';
 import { createInterruptibleStorage } from '../../dev/testing/interruptibleStorage';
 import { openPhoneWithTicket } from '../../dev/testing/openTestPhone';
 import { driveRoute, openTravellingPhone, waitForTracking } from '../../dev/testing/openTravellingPhone';
 import { DESK, MANAGER, TECHNICIAN } from '../../dev/testing/recordFactories';
 import { listKeys, openPhoneWithUnsentComment } from '../../dev/testing/sessionSteps';
-import { readCommentDraft, saveDraftText } from '@repositories/comments/commentDraftRepository';
-import { arriveAtVisit } from '@repositories/visitProgressRepository';
 import { readUnsentWork } from './unsentWorkRepository';
 
 const SCOPE = { userId: TECHNICIAN.id, deskId: DESK.id };

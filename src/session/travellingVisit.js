@@ -1,5 +1,5 @@
-import { createActiveVisitStorage } from '@services/storage/activeVisitStorage';
 import { findActiveVisit } from '@repositories/visitProgressRepository';
+import { createActiveVisitStorage } from '@services/storage/activeVisitStorage';
 
 /** Resolves to the user's travelling visit, or to null. It finds the visit also after the cache was cleared. */
 export async function findTravellingVisit(workspace) {

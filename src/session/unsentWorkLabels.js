@@ -1,9 +1,9 @@
 import { getTravelInterval } from '@calculations/visitTimes';
-import { createUnsentWorkStorage } from '@services/storage/unsentWorkStorage';
-import { isUserWork } from '@sync/operation';
 import { getChangeSubject } from '@repositories/changeSubjectRepository';
 import { getDraftStorage } from '@repositories/comments/commentDraftRepository';
 import { readGpsMileageKm } from '@repositories/trackRepository';
+import { createUnsentWorkStorage } from '@services/storage/unsentWorkStorage';
+import { isUserWork } from '@sync/operation';
 import { findTravellingVisit } from './travellingVisit';
 
 /**

@@ -1,9 +1,9 @@
+import { readCommentDraft, saveDraftText } from '@repositories/comments/commentDraftRepository';
 import { openPhoneWithTicket } from '../../dev/testing/openTestPhone';
 import { driveRoute, openTravellingPhone } from '../../dev/testing/openTravellingPhone';
 import { DESK, MANAGER, TECHNICIAN } from '../../dev/testing/recordFactories';
 import { IMAGE_BASE64 } from '../../dev/testing/testImages';
 import { listDeskKeys, queueUnsentComment, TECHNICIAN_SCOPE } from '../../dev/testing/unsentWorkScenarios';
-import { readCommentDraft, saveDraftText } from '@repositories/comments/commentDraftRepository';
 import { deleteUnsentWork, listDesksWithUnsentWork, readImageDataUris, readUnsentWork } from './unsentWorkRepository';
 
 /** The technician has signed out with one unsent comment and one draft. */

@@ -20,7 +20,7 @@ export function createWorkspaceHolder(services) {
   async function closeWorkspace() {
     const closingWorkspace = workspace;
     workspace = null;
-    await trackingReconciler?.detach();
+    await trackingReconciler?.stopReconciling();
     try {
       await stopTracking(services);
     } catch (error) {
@@ -41,7 +41,7 @@ export function createWorkspaceHolder(services) {
 
   /** Stops sync and reconciling, as the end of the process would. GPS keeps recording. */
   async function suspendWorkspace() {
-    await Promise.all([workspace?.sync.stopSync(), trackingReconciler?.detach()]);
+    await Promise.all([workspace?.sync.stopSync(), trackingReconciler?.stopReconciling()]);
   }
 
   return {

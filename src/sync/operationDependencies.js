@@ -1,5 +1,4 @@
-import { listReferences } from '@waydesk/domain';
-import { isTicketSignable } from '@waydesk/domain';
+import { isTicketSignable, listReferences } from '@waydesk/domain';
 import { isStepTimeCorrection, isVisitAction, isVisitStep } from './operation';
 
 const VISIT_UNAVAILABLE_CODES = ['not_visit_technician', 'visit_changed', 'record_not_found'];

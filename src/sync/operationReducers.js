@@ -1,13 +1,14 @@
-import { getInitialValues, RESOURCE_DEFINITIONS } from '@waydesk/domain';
-import { calculateCostTotal } from '@waydesk/domain';
 import {
   buildCompletionTimeEntry,
+  calculateCostTotal,
   canReplaceMileage,
   canTransitionVisit,
   findTimeEntryCorrection,
   getArrivalChanges,
+  getInitialValues,
   getNextTicketStatuses,
   isTicketSignable,
+  RESOURCE_DEFINITIONS,
   TIME_FIELD_BY_STATUS,
   UNSTARTED_VISIT_FIELDS,
 } from '@waydesk/domain';
@@ -61,7 +62,9 @@ function buildCreatedRecord({ resource, payload, references, userId, deskId }) {
   const { parentFields = [] } = RESOURCE_DEFINITIONS[resource];
   // `reopen` tells the server how to handle a signature, and is not stored.
   const { reopen, ...fields } = payload;
-  const parentIds = Object.fromEntries(parentFields.map((field) => [field, references[field] ?? fields[field] ?? null]));
+  const parentIds = Object.fromEntries(
+    parentFields.map((field) => [field, references[field] ?? fields[field] ?? null]),
+  );
   return addComputedFields(resource, { deskId, ...getInitialValues(resource, userId), ...fields, ...parentIds });
 }
 

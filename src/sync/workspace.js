@@ -58,7 +58,7 @@ export async function openWorkspace({ services, apiClient, user, desk }) {
     media,
     /** Where the files of unsent work belong. */
     outboxDirectory,
-    /** Runs a command that checks records and then enqueues, so that a second tap sees the first one's result. */
+    /** The lock of the commands. Only `defineCommand` takes it. */
     runExclusive: pLimit(1),
     getCurrentTime,
     getEditTime,

@@ -1,41 +1,39 @@
 import { isVisitLeftOpen } from '@calculations/visitTimes';
-import { hasStopTime } from '@waydesk/domain';
-import { createActiveVisitStorage } from '@services/storage/activeVisitStorage';
-import { isVisitAction } from '@sync/operation';
-import { calculateWorkMinutes, hasChangedFields, TIME_FIELD_BY_STATUS } from '@waydesk/domain';
+import { defineCommand } from '@repositories/defineCommand';
 import { enqueueOperations } from '@repositories/operationQueueing';
 import { buildUpdateOperation } from '@repositories/recordOperations';
 import { findRecord } from '@repositories/recordQueries';
 import { buildRecordedSteps } from '@repositories/recovery/visitTimes';
 import { findActiveVisit } from '@repositories/visitProgressRepository';
+import { createActiveVisitStorage } from '@services/storage/activeVisitStorage';
+import { isVisitAction } from '@sync/operation';
+import { calculateWorkMinutes, hasChangedFields, hasStopTime, TIME_FIELD_BY_STATUS } from '@waydesk/domain';
 
 /**
  * Compares the visit that this phone last showed in progress with its current record, and queues what the phone
  * measured and the server lacks. Then it stores the visit that is in progress now.
  */
-export function reconcileActiveVisit(workspace) {
+export const reconcileActiveVisit = defineCommand(async (workspace) => {
   const { records, services } = workspace;
   const storage = createActiveVisitStorage(services.keyValueStorage, workspace, services.logger);
 
-  return workspace.runExclusive(async () => {
-    const copy = await storage.readCopy();
-    const cacheVersion = records.getCacheVersion();
-    const visit = copy && (await records.getRecord('visits', copy.visit.id));
-    const activeVisit = await findActiveVisit(workspace);
-    const parentRecords = activeVisit && (await readParentRecords(workspace, activeVisit));
-    // A download can have cleared the cache during these reads.
-    if (!records.isComplete('visits') || records.getCacheVersion() !== cacheVersion) return;
+  const copy = await storage.readCopy();
+  const cacheVersion = records.getCacheVersion();
+  const visit = copy && (await records.getRecord('visits', copy.visit.id));
+  const activeVisit = await findActiveVisit(workspace);
+  const parentRecords = activeVisit && (await readParentRecords(workspace, activeVisit));
+  // A download can have cleared the cache during these reads.
+  if (!records.isComplete('visits') || records.getCacheVersion() !== cacheVersion) return;
 
-    const operations = copy ? buildMissingOperations(workspace, copy, visit) : [];
-    if (operations.length > 0) {
-      // This changes the visit, so another run follows and stores the copy.
-      await enqueueOperations(workspace, operations);
-      return;
-    }
-    const nextCopy = buildNextCopy(workspace, copy, activeVisit, parentRecords);
-    if (nextCopy !== copy) await (nextCopy ? storage.writeCopy(nextCopy) : storage.deleteCopy());
-  });
-}
+  const operations = copy ? buildMissingOperations(workspace, copy, visit) : [];
+  if (operations.length > 0) {
+    // This changes the visit, so another run follows and stores the copy.
+    await enqueueOperations(workspace, operations);
+    return;
+  }
+  const nextCopy = buildNextCopy(workspace, copy, activeVisit, parentRecords);
+  if (nextCopy !== copy) await (nextCopy ? storage.writeCopy(nextCopy) : storage.deleteCopy());
+});
 
 /** A restored backup can lack the visit's customer and ticket too, and recovery creates them again from these. */
 async function readParentRecords(workspace, { customerId, ticketId }) {

@@ -1,8 +1,8 @@
+import { arriveAtVisit } from '@repositories/visitProgressRepository';
 import { openTestPhone } from '../../dev/testing/openTestPhone';
 import { driveRoute, openTravellingPhone, waitForTracking } from '../../dev/testing/openTravellingPhone';
 import { buildVisit, MANAGER, TECHNICIAN } from '../../dev/testing/recordFactories';
 import { listOfferedActions } from '../../dev/testing/recoverySteps';
-import { arriveAtVisit } from '@repositories/visitProgressRepository';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,9 +1,9 @@
 import { findLocationProblem } from '@calculations/trackingState';
-import { createCoalescedTask } from '@sync/coalescedTask';
-import { findActiveVisit } from '@repositories/visitProgressRepository';
-import { reconcileActiveVisit } from './activeVisitReconciliation';
 import { getTrackId } from '@repositories/trackRepository';
-import { settleTracks } from './trackSettlement';
+import { findActiveVisit } from '@repositories/visitProgressRepository';
+import { createCoalescedTask } from '@sync/coalescedTask';
+import { reconcileActiveVisit } from './activeVisitReconciliation';
+import { finalizeTracks } from './trackFinalization';
 
 // Location can be switched on from the notification shade, which raises no app event.
 const RECHECK_DELAY_MS = 15_000;
@@ -70,7 +70,7 @@ export function startTrackingReconciler(workspace) {
     if (!workspace.records.isComplete('visits')) return;
     // A start that is queued again keeps its track from being deleted, so this comes first.
     await reconcileActiveVisit(workspace);
-    await settleTracks(workspace);
+    await finalizeTracks(workspace);
   }
 
   async function isTrackedVisitCached() {
@@ -89,7 +89,7 @@ export function startTrackingReconciler(workspace) {
   task.requestRun();
 
   /** Stops reconciling and leaves GPS as it is. */
-  async function detach() {
+  async function stopReconciling() {
     isDetached = true;
     unsubscribeFromRecords();
     unsubscribeFromLifecycle();
@@ -97,5 +97,5 @@ export function startTrackingReconciler(workspace) {
     await task.waitUntilIdle();
   }
 
-  return { detach, waitUntilIdle: task.waitUntilIdle };
+  return { stopReconciling, waitUntilIdle: task.waitUntilIdle };
 }

@@ -1,7 +1,7 @@
+import { arriveAtVisit } from '@repositories/visitProgressRepository';
 import { openTestPhone } from '../../dev/testing/openTestPhone';
 import { driveRoute, openTravellingPhone, waitForTracking } from '../../dev/testing/openTravellingPhone';
 import { buildVisit, MANAGER, TECHNICIAN } from '../../dev/testing/recordFactories';
-import { arriveAtVisit } from '@repositories/visitProgressRepository';
 
 async function syncAndReconcile(phone) {
   await phone.syncNow();
@@ -54,7 +54,7 @@ describe('GPS runs', () => {
     expect(locationService.isTracking()).toBe(true);
   });
 
-  it('Field case 13: again after a termination, with the earlier points kept', async () => {
+  it('again after a termination, with the earlier points kept', async () => {
     const { phone, visitId, locationService, getServerVisit } = await openTravellingPhone();
     await driveRoute(phone, { toFraction: 0.5 });
     await locationService.stopTracking();

@@ -1,6 +1,5 @@
 import { isCachedByParent } from '@services/storage/partitioning';
-import { getParentId } from '@waydesk/domain';
-import { isPerUserResource, RESOURCES, RuleError } from '@waydesk/domain';
+import { getParentId, isPerUserResource, RESOURCES, RuleError } from '@waydesk/domain';
 
 /** One desk's rows. A row is `{ record, fieldEdits, isDeleted }`; a deleted row stays as a tombstone. */
 export function createDeskTables({ deskId, clock }) {
@@ -61,7 +60,9 @@ export function createDeskTables({ deskId, clock }) {
     return {
       items: pageRows.filter((row) => !row.isDeleted).map((row) => row.record),
       deletedIds: deletedRecords.map(({ id }) => id),
-      deletedParentIds: isCachedByParent(resource) ? [...new Set(deletedRecords.map((record) => getParentId(resource, record)))] : [],
+      deletedParentIds: isCachedByParent(resource)
+        ? [...new Set(deletedRecords.map((record) => getParentId(resource, record)))]
+        : [],
       nextUpdatedSince: pageRows.at(-1)?.record.changedAt ?? (updatedSince || null),
       hasMore: rows.length > limit,
     };

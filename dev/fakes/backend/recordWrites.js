@@ -1,4 +1,3 @@
-import { RESOURCE_DEFINITIONS } from '@waydesk/domain';
 import { listRecordReducers } from '@sync/operationReducers';
 import {
   clampUpdatedAt,
@@ -7,6 +6,7 @@ import {
   mergeDeletion,
   mergeFields,
   mergeSignOff,
+  RESOURCE_DEFINITIONS,
   RuleError,
 } from '@waydesk/domain';
 import { settleConflicts, storeConflicts } from './conflictWrites';

@@ -1,6 +1,5 @@
-import { listChildResources } from '@waydesk/domain';
 import { ENTRY_RESOURCES } from '@repositories/entryRepository';
-import { findTimeEntryCorrection, listDeleterLosses } from '@waydesk/domain';
+import { findTimeEntryCorrection, listChildResources, listDeleterLosses } from '@waydesk/domain';
 import { storeConflicts } from './conflictWrites';
 
 // The changes to other records that only the server makes. `saveRelatedRecord` also reports a record in the response.

@@ -4,7 +4,10 @@ import * as rules from '@waydesk/domain';
 /** Throws unless every record and image that `fields` names exists. */
 export function assertReferencesExist({ tables, images, resource }, fields) {
   const missingField =
-    rules.listReferences(resource, fields).find((reference) => !isUsable(tables.findRecord(reference.resource, reference.id)))?.field ?? ['photoKeys', 'imageKey'].find((field) => [fields[field] ?? []].flat().some((key) => !images.has(key)));
+    rules
+      .listReferences(resource, fields)
+      .find((reference) => !isUsable(tables.findRecord(reference.resource, reference.id)))?.field ??
+    ['photoKeys', 'imageKey'].find((field) => [fields[field] ?? []].flat().some((key) => !images.has(key)));
   if (missingField) {
     const message = `${missingField} ${fields[missingField]} does not exist`;
     throw new rules.RuleError('reference_not_found', message, { field: missingField });

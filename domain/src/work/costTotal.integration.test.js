@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import fc from 'fast-check';
-import { LIMITS } from '../limits.js';
 import { queryDatabase } from '../../../dev/server/database.mjs';
 import { startTestServer } from '../../../dev/server/testServer.mjs';
+import { LIMITS } from '../limits.js';
 import { calculateCostTotal, sumCostTotals } from './costTotal.js';
 
 const SEED = 20270112;

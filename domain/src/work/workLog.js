@@ -6,9 +6,9 @@ import { endOfWeek } from 'date-fns/endOfWeek';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
-import { sumCostTotals } from './costTotal.js';
 import { addDaysToDay, getDayRange, getLocalDay, isInRange } from '../dayRange.js';
 import { indexById } from '../indexById.js';
+import { sumCostTotals } from './costTotal.js';
 import {
   buildCostItem,
   buildTimeItem,
@@ -98,7 +98,9 @@ export function calculateWorkTotals(items, { convertFromKm, currency }) {
 /** @returns {{ day: string, minutes: number, billableMinutes: number }[]} every day of the period, in order */
 export function calculateDailyMinutes(items, { firstDay, lastDay, timeZone }) {
   const itemsByDay = groupItemsByDay(items, timeZone);
-  const days = eachDayOfInterval({ start: parseISO(firstDay), end: parseISO(lastDay) }).map((date) => getLocalDay(date));
+  const days = eachDayOfInterval({ start: parseISO(firstDay), end: parseISO(lastDay) }).map((date) =>
+    getLocalDay(date),
+  );
   return days.map((day) => ({ day, ...calculateMinuteTotals(itemsByDay.get(day) ?? []) }));
 }
 

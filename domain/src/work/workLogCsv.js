@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import Papa from 'papaparse';
+import { getLocalDay } from '../dayRange.js';
 import { findContractInForce } from './contractTerm.js';
 import { getCurrencyDecimalCount } from './currencyDecimals.js';
-import { getLocalDay } from '../dayRange.js';
 import { formatWorkItemText } from './workItemText.js';
 
 /**

@@ -1,6 +1,6 @@
-import { getEffectiveStart } from '../visitTimes.js';
 import { compareStrings } from '../compareStrings.js';
 import { getAddressKey } from '../searchText.js';
+import { getEffectiveStart } from '../visitTimes.js';
 
 /**
  * Lists the addresses at which a ticket's work was done, each once and in the order of the visits.

@@ -1,5 +1,4 @@
-import { getInitialValues } from '@waydesk/domain';
-import { clampUpdatedAt, getLaterInstant, RuleError } from '@waydesk/domain';
+import { clampUpdatedAt, getInitialValues, getLaterInstant, RuleError } from '@waydesk/domain';
 
 // The functions here take the `write` of `runDeskWrite` and a table from `defineRecordTable`.
 

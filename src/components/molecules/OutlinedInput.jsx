@@ -90,9 +90,6 @@ function createStyles({ colors, spacing, typography }) {
       color: colors.onSurface,
       fontFamily: typography.input.fontFamily,
       fontSize: typography.input.fontSize,
-      // FieldFrame draws the focus outline.
-      outlineWidth: 0,
-      outlineStyle: 'solid',
     },
     multiline: {
       maxHeight: 260,

@@ -73,8 +73,6 @@ function createStyles({ fontFamilies, radii, sizes, spacing, typography }) {
       paddingRight: spacing.sm,
       fontFamily: fontFamilies.regular,
       fontSize: typography.body.fontSize,
-      outlineWidth: 0,
-      outlineStyle: 'solid',
     },
   };
 }

@@ -6,7 +6,7 @@ export function SubmitButton({ form, ...buttonProps }) {
   return (
     <>
       {form.submitError && <ErrorNotice error={form.submitError} />}
-      <Button isLoading={form.isSubmitting} onPress={form.submit} {...buttonProps} />
+      <Button isLoading={form.isSubmitting} onPress={form.submitInput} {...buttonProps} />
     </>
   );
 }

@@ -2,14 +2,14 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
 import { useAction } from '@hooks/actions/useAction';
-import { useReopenTicket } from '@hooks/records/useTickets';
+import { useTicketCommands } from '@hooks/records/useTickets';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
 
 /** For a form whose ticket was closed while it was open. Renders nothing for any other status, or without `ticketId`. */
 export function ClosedTicketNotice({ ticketId }) {
   const { t } = useTranslation('tickets');
   const { data: ticket } = useRecord('tickets', ticketId);
-  const reopenTicket = useReopenTicket();
+  const { reopenTicket } = useTicketCommands();
   const reopening = useAction(() => reopenTicket(ticket));
 
   if (ticket?.status !== 'closed') {
@@ -21,7 +21,7 @@ export function ClosedTicketNotice({ ticketId }) {
       icon={faLock}
       message={t('errors.ticket_closed')}
       actionLabel={t('detail.reopen')}
-      onAction={reopening.run}
+      onAction={reopening.runAction}
     />
   );
 }

@@ -12,7 +12,7 @@ import { SwitchRow } from '@components/molecules/SwitchRow';
 import { useServices } from '@context/ServicesContext';
 import { createEventTimeSchema } from '@formatters/input/visitTimeSchemas';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useCompleteVisit } from '@hooks/records/useVisitProgress';
+import { useVisitProgressCommands } from '@hooks/records/useVisitProgress';
 import { calculateWorkMinutes } from '@waydesk/domain';
 import { EventTimeField, useEventTime } from './EventTimeField';
 import { FormSheet } from './forms/FormSheet';
@@ -23,7 +23,7 @@ export function CompleteVisitSheet({ visit, onCompleted, onDismiss }) {
   const { t } = useTranslation('visitDetail');
   const { clock } = useServices();
   const formatters = useFormatters();
-  const completeVisit = useCompleteVisit();
+  const { completeVisit } = useVisitProgressCommands();
   const [estimatedTime] = useState(() => (isVisitLeftOpen(visit, clock.now()) ? estimateFinishTime(visit) : null));
   const schema = object({ occurredAt: createEventTimeSchema({ visit, clock, formatters }), billable: boolean() });
 

@@ -1,6 +1,6 @@
 import { SkeletonList } from '@components/molecules/SkeletonList';
-import { useIsDownloaded } from '@hooks/sync/useSyncStatus';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
+import { useIsDownloaded } from '@hooks/sync/useSyncStatus';
 import { PendingDownload } from './PendingDownload';
 import { QueryState } from './QueryState';
 import { Screen } from './Screen';

@@ -9,11 +9,11 @@ import { Text } from '@components/atoms/Text';
 import { PositionChip } from '@components/molecules/PositionChip';
 import { describeDetail, highlightMatches, MatchingDetails } from '@components/molecules/SearchMatches';
 import { PriorityMark, SyncMark, TicketStatusChip } from '@components/molecules/StatusChips';
-import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useMembersById } from '@hooks/records/useMembers';
-import { useNow } from '@hooks/device/useNow';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
+import { useNow } from '@hooks/device/useNow';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useMembersById } from '@hooks/records/useMembers';
 import { TICKET_STATUS_TONES } from '@themes/statusTones';
 
 // The list recycles its cards for other tickets, which often have the same status, priority or assignee.

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { getListedTimes } from '@calculations/visitOrder';
 import { ListRow } from '@components/molecules/ListRow';
 import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
-import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useFormatMemberName } from '@hooks/records/useMembers';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useFormatMemberName } from '@hooks/records/useMembers';
 import { ClosedTicketMark } from './ClosedTicketMark';
 
 /** A visit in a RowGroup of a ticket or customer. It opens the visit. */

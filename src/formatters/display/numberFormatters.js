@@ -1,5 +1,4 @@
-import { roundCostTotal } from '@waydesk/domain';
-import { getCurrencyDecimalCount } from '@waydesk/domain';
+import { getCurrencyDecimalCount, roundCostTotal } from '@waydesk/domain';
 import { parseDecimal } from '../input/decimalInput';
 
 const KM_PER_DISTANCE_UNIT = { km: 1, mi: 1.609344 };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { createDurationSchema, parseDuration } from './durationInput';
 import { createNumberFormatters } from '../display/numberFormatters';
+import { createDurationSchema, parseDuration } from './durationInput';
 
 describe('parseDuration', () => {
   it.each([

@@ -1,6 +1,5 @@
-import { RESOURCES } from '@waydesk/domain';
 import fc from 'fast-check';
-import { getFieldRules, hasNulCharacter, listFieldErrors } from '@waydesk/domain';
+import { getFieldRules, hasNulCharacter, listFieldErrors, RESOURCES } from '@waydesk/domain';
 import { matchRequest } from '../../../dev/fakes/backend/apiDescription';
 import { DESK } from '../../../dev/testing/recordFactories';
 import { createDecimalSchema, createEmailSchema, createTextSchema } from './inputSchemas';

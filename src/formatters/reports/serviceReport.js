@@ -1,9 +1,8 @@
 import { lightFormat } from 'date-fns';
-import { getLocalDay } from '@waydesk/domain';
-import { listShownAddresses } from '@waydesk/domain';
+import { getLocalDay, listShownAddresses } from '@waydesk/domain';
+import { createWorkSummaryFormatters } from '../display/workSummaryFormatters';
 import { markup } from './markup';
 import { buildPrintDocument } from './printDocument';
-import { createWorkSummaryFormatters } from '../display/workSummaryFormatters';
 
 /**
  * Builds the printable report from the signature record alone, so later edits to the ticket cannot change it.

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useServices } from '@context/ServicesContext';
-import { showToast } from './toast';
 import { useFormatters } from '../formatting/useFormatters';
+import { showToast } from './toast';
 
 /** Wraps an async command: calls are ignored while it runs, and a rejection is logged and shown as a toast. */
 export function useAction(command) {
@@ -10,7 +10,7 @@ export function useAction(command) {
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  async function run(...commandArguments) {
+  async function runAction(...commandArguments) {
     if (isRunningRef.current) {
       return;
     }
@@ -27,5 +27,5 @@ export function useAction(command) {
     }
   }
 
-  return { run, isRunning };
+  return { runAction, isRunning };
 }

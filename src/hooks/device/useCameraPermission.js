@@ -1,14 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '@context/ServicesContext';
-import { useWorkspaceQuery } from '../records/useWorkspaceQuery';
 
 /** Reads the permission again when the user returns from the system settings. */
 export function useCameraPermission() {
   const { appLifecycle, imagePicker } = useServices();
-  const { data: permission, refetch } = useWorkspaceQuery({
+  const { data: permission, refetch } = useQuery({
     queryKey: ['camera-permission'],
-    resources: [],
-    read: () => imagePicker.getCameraPermission(),
+    queryFn: () => imagePicker.getCameraPermission(),
   });
 
   useEffect(() => appLifecycle.subscribe((isActive) => isActive && refetch()), [appLifecycle, refetch]);

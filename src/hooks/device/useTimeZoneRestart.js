@@ -17,7 +17,7 @@ export function useTimeZoneRestart() {
   const navigation = useNavigation();
   const offer = useAction(offerRestart);
   const checkTimeZone = useEffectEvent(() => {
-    if (navigation.isFocused() && appLifecycle.isActive() && appLifecycle.hasTimeZoneChanged()) offer.run();
+    if (navigation.isFocused() && appLifecycle.isActive() && appLifecycle.hasTimeZoneChanged()) offer.runAction();
   });
 
   async function offerRestart() {

@@ -10,7 +10,7 @@ import { useFormatters } from '../formatting/useFormatters';
 const REPEAT_SUBMIT_WINDOW_MS = 1500;
 
 /**
- * Formik with `submit()`, `submitError`, `hasUnsavedInput()` and `allowDiscard()`.
+ * Formik with `submitInput()`, `submitError`, `hasUnsavedInput()` and `allowDiscard()`.
  * `onSubmit(values, formikHelpers)` receives the values as cast by `validationSchema`. If it
  * rejects, the input stays and `submitError` is set. It returns false when it did not save.
  */
@@ -46,7 +46,7 @@ export function useForm({ initialValues, validationSchema, onSubmit }) {
     return lastSaveRef.current?.values === formik.values;
   }
 
-  async function submit() {
+  async function submitInput() {
     const isRepeat = areValuesSaved() && clock.now() - lastSaveRef.current.savedAtMs < REPEAT_SUBMIT_WINDOW_MS;
     if (isSubmittingRef.current || isRepeat) {
       return;
@@ -77,5 +77,5 @@ export function useForm({ initialValues, validationSchema, onSubmit }) {
     lastSaveRef.current = { values: formik.values, savedAtMs: clock.now() };
   }
 
-  return { ...formik, submit, submitError, hasUnsavedInput, allowDiscard };
+  return { ...formik, submitInput, submitError, hasUnsavedInput, allowDiscard };
 }

@@ -2,7 +2,7 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@context/ConfirmContext';
 import { useFormatters } from '../formatting/useFormatters';
-import { useReopenTicket } from './useTickets';
+import { useTicketCommands } from './useTickets';
 import { useRecord } from './useWorkspaceQuery';
 
 const REOPEN_TICKET = 'reopenTicket';
@@ -13,7 +13,7 @@ export function useClosedTicketCheck(visit) {
   const confirm = useConfirm();
   const { formatTicketLabel } = useFormatters();
   const { data: ticket } = useRecord('tickets', visit.ticketId);
-  const reopenTicket = useReopenTicket();
+  const { reopenTicket } = useTicketCommands();
 
   return async function confirmStartOnClosedTicket() {
     if (ticket?.status !== 'closed') return true;

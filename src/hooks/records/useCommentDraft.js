@@ -10,7 +10,7 @@ import {
   saveDraftText,
 } from '@repositories/comments/commentDraftRepository';
 import { getDraftPhotoUri, pickDraftPhotos, removeDraftPhoto } from '@repositories/comments/draftPhotoRepository';
-import { useWorkspaceQuery } from './useWorkspaceQuery';
+import { useWorkspaceQuery, useWorkspaceSnapshot } from './useWorkspaceQuery';
 
 const DRAFT_QUERY_KEY = 'comment-drafts';
 
@@ -36,9 +36,8 @@ export function useOrphanedDrafts() {
 }
 
 export function useDraftPhotoUri(photo) {
-  return useWorkspaceQuery({
+  return useWorkspaceSnapshot({
     queryKey: ['draft-photo', photo.key],
-    resources: [],
     read: (workspace) => getDraftPhotoUri(workspace, photo),
   });
 }
@@ -70,9 +69,8 @@ export function useDraftCommands() {
 
 // The composer has a query of its own, so it always starts from storage and never from a preview's cached copy.
 function useDraftQuery({ ticketId = null, visitId = null }, readerName) {
-  return useWorkspaceQuery({
+  return useWorkspaceSnapshot({
     queryKey: [DRAFT_QUERY_KEY, visitId ?? ticketId, readerName],
-    resources: [],
     read: (workspace) => readCommentDraft(workspace, { ticketId, visitId }),
   });
 }

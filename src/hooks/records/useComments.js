@@ -1,7 +1,5 @@
-import { useWorkspace } from '@context/WorkspaceContext';
-import { addComment, getUploadProgress } from '@repositories/comments/commentRepository';
+import { addComment } from '@repositories/comments/commentRepository';
 import { useEntries } from './useEntries';
-import { useSyncStatus } from '../sync/useSyncStatus';
 import { useWorkspaceCommand } from './useWorkspaceQuery';
 
 /** @param {import('@repositories/entryRepository').EntryParent} parent */
@@ -9,12 +7,8 @@ export function useComments(parent) {
   return useEntries('comments', parent);
 }
 
-export function useAddComment() {
-  return useWorkspaceCommand(addComment);
-}
-
-/** Renders again on every progress event, so it belongs in a small component. */
-export function useUploadProgress(recordId) {
-  const { fileProgress } = useSyncStatus();
-  return getUploadProgress(useWorkspace(), recordId, fileProgress);
+export function useCommentCommands() {
+  return {
+    addComment: useWorkspaceCommand(addComment),
+  };
 }

@@ -9,14 +9,10 @@ export function useContacts(customerId) {
   });
 }
 
-export function useCreateContact() {
-  return useWorkspaceCommand(createContact);
-}
-
-export function useUpdateContact() {
-  return useWorkspaceCommand(updateContact);
-}
-
-export function useDeleteContact() {
-  return useWorkspaceCommand(deleteContact);
+export function useContactCommands() {
+  return {
+    createContact: useWorkspaceCommand(createContact),
+    updateContact: useWorkspaceCommand(updateContact),
+    deleteContact: useWorkspaceCommand(deleteContact),
+  };
 }

@@ -9,14 +9,10 @@ export function useContracts(customerId) {
   });
 }
 
-export function useCreateContract() {
-  return useWorkspaceCommand(createContract);
-}
-
-export function useUpdateContract() {
-  return useWorkspaceCommand(updateContract);
-}
-
-export function useDeleteContract() {
-  return useWorkspaceCommand(deleteContract);
+export function useContractCommands() {
+  return {
+    createContract: useWorkspaceCommand(createContract),
+    updateContract: useWorkspaceCommand(updateContract),
+    deleteContract: useWorkspaceCommand(deleteContract),
+  };
 }

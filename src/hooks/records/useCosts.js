@@ -1,14 +1,10 @@
 import { createCost, deleteCost, updateCost } from '@repositories/costRepository';
 import { useWorkspaceCommand } from './useWorkspaceQuery';
 
-export function useCreateCost() {
-  return useWorkspaceCommand(createCost);
-}
-
-export function useUpdateCost() {
-  return useWorkspaceCommand(updateCost);
-}
-
-export function useDeleteCost() {
-  return useWorkspaceCommand(deleteCost);
+export function useCostCommands() {
+  return {
+    createCost: useWorkspaceCommand(createCost),
+    updateCost: useWorkspaceCommand(updateCost),
+    deleteCost: useWorkspaceCommand(deleteCost),
+  };
 }

@@ -33,27 +33,11 @@ export function useCustomerRows() {
   });
 }
 
-/** Read once: a form keeps its input even if the customer is changed or deleted meanwhile. */
-export function useCustomerToEdit(customerId) {
-  return useWorkspaceQuery({
-    queryKey: ['customers', 'toEdit', customerId],
-    resources: [],
-    read: (workspace) => workspace.records.getRecord('customers', customerId),
-  });
-}
-
-export function useCreateCustomer() {
-  return useWorkspaceCommand(createCustomer);
-}
-
-export function useUpdateCustomer() {
-  return useWorkspaceCommand(updateCustomer);
-}
-
-export function useAssertCustomerIsDeletable() {
-  return useWorkspaceCommand(assertCustomerIsDeletable);
-}
-
-export function useDeleteCustomer() {
-  return useWorkspaceCommand(deleteCustomer);
+export function useCustomerCommands() {
+  return {
+    createCustomer: useWorkspaceCommand(createCustomer),
+    updateCustomer: useWorkspaceCommand(updateCustomer),
+    assertCustomerIsDeletable: useWorkspaceCommand(assertCustomerIsDeletable),
+    deleteCustomer: useWorkspaceCommand(deleteCustomer),
+  };
 }

@@ -12,7 +12,7 @@ export function useDraftRecovery() {
   const workspace = useWorkspace();
   const navigation = useNavigation();
   const recovery = useAction(reopenInterruptedDraft);
-  const startRecovery = useEffectEvent(recovery.run);
+  const startRecovery = useEffectEvent(recovery.runAction);
 
   async function reopenInterruptedDraft() {
     const parent = await findInterruptedDraftParent(workspace);

@@ -1,6 +1,6 @@
 import { getCustomerInsights, INSIGHT_RESOURCES } from '@repositories/insightRepository';
-import { useIsDownloaded } from '../sync/useSyncStatus';
 import { useToday } from '../device/useToday';
+import { useIsDownloaded } from '../sync/useSyncStatus';
 import { useWorkspaceQuery } from './useWorkspaceQuery';
 
 export function useCustomerInsights(customerId) {

@@ -1,13 +1,12 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { listTimeOverlaps, listUnloggedTime } from '@repositories/loggedTimeRepository';
-import { useWorkspaceQuery } from './useWorkspaceQuery';
+import { useWorkspaceQuery, useWorkspaceSnapshot } from './useWorkspaceQuery';
 
 /** @param {Parameters<typeof listTimeOverlaps>[1]} query */
 export function useTimeOverlaps(query) {
-  return useWorkspaceQuery({
+  return useWorkspaceSnapshot({
     queryKey: ['time-entries', 'overlaps', query],
     // Reading again after the form's own save would report the new entry as an overlap while the sheet closes.
-    resources: [],
     read: (workspace) => listTimeOverlaps(workspace, query),
     placeholderData: keepPreviousData,
   });

@@ -29,6 +29,8 @@ export function useCurrentMember() {
   return useMemo(() => member ?? buildAccountMember(workspace), [member, workspace]);
 }
 
-export function useUpdateDisplayName() {
-  return useWorkspaceCommand(updateDisplayName);
+export function useMemberCommands() {
+  return {
+    updateDisplayName: useWorkspaceCommand(updateDisplayName),
+  };
 }

@@ -32,7 +32,7 @@ export function useOutdatedSignature(ticketId) {
   });
 }
 
-/** Follows every change, so it is for the technician's review. The customer signs the result of `useStartSignOff`. */
+/** Follows every change, so it is for the technician's review. The customer signs the result of `startSignOff`. */
 export function useSignOffDraft(ticketId) {
   return useWorkspaceQuery({
     queryKey: ['signOffDraft', ticketId],
@@ -45,14 +45,6 @@ export function useIsWorkDownloaded() {
   return useIsDownloaded(WORK_SUMMARY_RESOURCES);
 }
 
-export function useStartSignOff() {
-  return useWorkspaceCommand(startSignOff);
-}
-
-export function useSignOffTicket() {
-  return useWorkspaceCommand(signOffTicket);
-}
-
 /** Returns an async function that makes a signature's PDF report and opens the share sheet. */
 export function useShareServiceReport() {
   const { t } = useTranslation('signOff');
@@ -63,5 +55,12 @@ export function useShareServiceReport() {
   return async function shareServiceReport(signature) {
     const imageBase64 = await readImage(signature.imageKey, 'signature');
     await documentSharing.sharePdf(buildServiceReport({ signature, imageBase64, t, formatters }));
+  };
+}
+
+export function useSignatureCommands() {
+  return {
+    startSignOff: useWorkspaceCommand(startSignOff),
+    signOffTicket: useWorkspaceCommand(signOffTicket),
   };
 }

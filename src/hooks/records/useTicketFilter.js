@@ -9,6 +9,8 @@ export function useTicketFilter() {
   });
 }
 
-export function useUpdateTicketFilter() {
-  return useWorkspaceCommand(updateTicketFilter);
+export function useTicketFilterCommands() {
+  return {
+    updateTicketFilter: useWorkspaceCommand(updateTicketFilter),
+  };
 }

@@ -26,14 +26,10 @@ export function useCustomerTickets(customerId) {
   });
 }
 
-export function useCreateTicket() {
-  return useWorkspaceCommand(createTicket);
-}
-
-export function useUpdateTicket() {
-  return useWorkspaceCommand(updateTicket);
-}
-
-export function useReopenTicket() {
-  return useWorkspaceCommand(reopenTicket);
+export function useTicketCommands() {
+  return {
+    createTicket: useWorkspaceCommand(createTicket),
+    updateTicket: useWorkspaceCommand(updateTicket),
+    reopenTicket: useWorkspaceCommand(reopenTicket),
+  };
 }

@@ -1,14 +1,10 @@
 import { createTimeEntry, deleteTimeEntry, updateTimeEntry } from '@repositories/timeEntryRepository';
 import { useWorkspaceCommand } from './useWorkspaceQuery';
 
-export function useCreateTimeEntry() {
-  return useWorkspaceCommand(createTimeEntry);
-}
-
-export function useUpdateTimeEntry() {
-  return useWorkspaceCommand(updateTimeEntry);
-}
-
-export function useDeleteTimeEntry() {
-  return useWorkspaceCommand(deleteTimeEntry);
+export function useTimeEntryCommands() {
+  return {
+    createTimeEntry: useWorkspaceCommand(createTimeEntry),
+    updateTimeEntry: useWorkspaceCommand(updateTimeEntry),
+    deleteTimeEntry: useWorkspaceCommand(deleteTimeEntry),
+  };
 }

@@ -1,4 +1,5 @@
 import { useServices } from '@context/ServicesContext';
+import { correctVisitTimes } from '@repositories/visitCorrectionRepository';
 import {
   arriveAtVisit,
   cancelVisit,
@@ -25,30 +26,15 @@ function useCommandWithHaptics(command) {
   };
 }
 
-export function useStartTravel() {
-  return useCommandWithHaptics(startTravel);
-}
-
-export function useUndoTravel() {
-  return useWorkspaceCommand(undoTravel);
-}
-
-export function useArriveAtVisit() {
-  return useCommandWithHaptics(arriveAtVisit);
-}
-
-export function useCompleteVisit() {
-  return useCommandWithHaptics(completeVisit);
-}
-
-export function useCancelVisit() {
-  return useWorkspaceCommand(cancelVisit);
-}
-
-export function useSaveManualMileage() {
-  return useWorkspaceCommand(saveManualMileage);
-}
-
-export function useSaveReturnMileage() {
-  return useWorkspaceCommand(saveReturnMileage);
+export function useVisitProgressCommands() {
+  return {
+    startTravel: useCommandWithHaptics(startTravel),
+    undoTravel: useWorkspaceCommand(undoTravel),
+    arriveAtVisit: useCommandWithHaptics(arriveAtVisit),
+    completeVisit: useCommandWithHaptics(completeVisit),
+    cancelVisit: useWorkspaceCommand(cancelVisit),
+    saveManualMileage: useWorkspaceCommand(saveManualMileage),
+    saveReturnMileage: useWorkspaceCommand(saveReturnMileage),
+    correctVisitTimes: useWorkspaceCommand(correctVisitTimes),
+  };
 }

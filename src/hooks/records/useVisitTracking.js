@@ -5,7 +5,7 @@ import { readDrive, watchTrack } from '@repositories/trackRepository';
 import { isVisitActive } from '@waydesk/domain';
 import { useLocationPermission } from '../device/useLocationPermission';
 import { useNow } from '../device/useNow';
-import { useWorkspaceQuery } from './useWorkspaceQuery';
+import { useWorkspaceSnapshot } from './useWorkspaceQuery';
 
 const TIMER_INTERVAL_MS = 10_000;
 const EMPTY_TRACK = { mileageKm: 0, lastFix: null, hasGap: false, path: [] };
@@ -33,9 +33,8 @@ export function useTrack(visit, arrivedAt = visit.arrivedAt) {
 
 /** Returns the visit's drive as it was when the component mounted, or null until it is read. */
 export function useDrive(visit) {
-  const { data = EMPTY_DRIVE, isPending } = useWorkspaceQuery({
+  const { data = EMPTY_DRIVE, isPending } = useWorkspaceSnapshot({
     queryKey: ['drive', visit.id, visit.travelStartedAt],
-    resources: [],
     read: (workspace) => readDrive(workspace, visit),
   });
   return isPending ? null : data;

@@ -9,7 +9,7 @@ import {
   listTicketVisits,
   updateVisit,
 } from '@repositories/visitRepository';
-import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
+import { useWorkspaceCommand, useWorkspaceQuery, useWorkspaceSnapshot } from './useWorkspaceQuery';
 
 /** Unfinished visits, earliest first, then finished ones, latest first. */
 export function useTicketVisits(ticketId) {
@@ -46,27 +46,18 @@ export function useVisitSchedule() {
   });
 }
 
-/** Read once: a form keeps its initial values, and its input, whatever sync changes afterwards. */
 export function useVisitFormRecords(routeParams) {
-  return useWorkspaceQuery({
+  return useWorkspaceSnapshot({
     queryKey: ['visits', 'formRecords', routeParams],
-    resources: [],
     read: (workspace) => getVisitFormRecords(workspace, routeParams),
   });
 }
 
-export function useCreateVisit() {
-  return useWorkspaceCommand(createVisit);
-}
-
-export function useUpdateVisit() {
-  return useWorkspaceCommand(updateVisit);
-}
-
-export function useLinkVisitTicket() {
-  return useWorkspaceCommand(linkVisitTicket);
-}
-
-export function useDeleteVisit() {
-  return useWorkspaceCommand(deleteVisit);
+export function useVisitCommands() {
+  return {
+    createVisit: useWorkspaceCommand(createVisit),
+    updateVisit: useWorkspaceCommand(updateVisit),
+    linkVisitTicket: useWorkspaceCommand(linkVisitTicket),
+    deleteVisit: useWorkspaceCommand(deleteVisit),
+  };
 }

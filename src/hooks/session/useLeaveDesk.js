@@ -6,7 +6,7 @@ import { useServices } from '@context/ServicesContext';
 import { useSession } from '@context/SessionContext';
 import { showToast } from '../actions/toast';
 import { useAction } from '../actions/useAction';
-import { useWorkInProgress } from './useWorkInProgress';
+import { useOpenDeskActivity } from './useOpenDeskActivity';
 
 /** Returns the actions `signOut` and `disconnect`. Each first asks, naming the unsent changes and the active visit. */
 export function useLeaveDesk() {
@@ -14,7 +14,7 @@ export function useLeaveDesk() {
   const confirm = useConfirm();
   const { connectivityService } = useServices();
   const { desk, signOut, disconnectDesk } = useSession();
-  const { unsentCount, activeVisit, customerName } = useWorkInProgress();
+  const { unsentCount, activeVisit, customerName } = useOpenDeskActivity();
   const unlinking = useAction(disconnectDesk);
 
   function confirmLeaving(action, icon) {
@@ -39,7 +39,7 @@ export function useLeaveDesk() {
   async function confirmAndDisconnect() {
     // The link is stored on the server, so only signing out works offline.
     if (!connectivityService.isOnline()) showToast({ type: 'info', message: t('disconnect.offline') });
-    else if (await confirmLeaving('disconnect', faLinkSlash)) await unlinking.run();
+    else if (await confirmLeaving('disconnect', faLinkSlash)) await unlinking.runAction();
   }
 
   return {

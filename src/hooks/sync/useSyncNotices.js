@@ -5,9 +5,9 @@ import { useWorkspace } from '@context/WorkspaceContext';
 import { getChangeSubject } from '@repositories/changeSubjectRepository';
 import { isUserWork } from '@sync/operation';
 import { showToast } from '../actions/toast';
+import { useRecordNavigation } from '../actions/useRecordNavigation';
 import { useChangeFormatters } from '../formatting/useChangeFormatters';
 import { useFormatters } from '../formatting/useFormatters';
-import { useRecordNavigation } from '../actions/useRecordNavigation';
 
 /** Shows assignments, refusals and full storage as toasts. They wait while a customer holds the phone to sign. */
 export function useSyncNotices() {

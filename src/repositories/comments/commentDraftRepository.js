@@ -1,5 +1,6 @@
 import { isDraftEmpty } from '@calculations/commentDraft';
 import { createCommentDraftStorage } from '@services/storage/commentDraftStorage';
+import { defineCommand } from '../defineCommand';
 import { filterExistingFiles } from '../mediaRepository';
 import { createId } from '../recordOperations';
 import { addComment } from './commentRepository';
@@ -15,58 +16,50 @@ export function getDraftStorage(workspace) {
  * @param {import('../entryRepository').EntryParent} parent
  * @returns {Promise<CommentDraft>} the stored draft, or an empty one
  */
-export function readCommentDraft(workspace, parent) {
-  return workspace.runExclusive(async () => {
-    const draft = await getDraftStorage(workspace).readDraft(parent);
-    // The app can be terminated between queueing a comment and deleting its draft.
-    if (!draft || (await isDraftPosted(workspace, draft))) return createEmptyDraft(createId(), parent);
-    return { ...draft, photos: await filterExistingFiles(workspace, draft.photos) };
-  });
-}
+export const readCommentDraft = defineCommand(async (workspace, parent) => {
+  const draft = await getDraftStorage(workspace).readDraft(parent);
+  // The app can be terminated between queueing a comment and deleting its draft.
+  if (!draft || (await isDraftPosted(workspace, draft))) return createEmptyDraft(createId(), parent);
+  return { ...draft, photos: await filterExistingFiles(workspace, draft.photos) };
+});
 
 /**
  * Applies `getChanges` to the stored state of `draft`, so that text and photos can be saved independently.
  * @param {(storedDraft: CommentDraft) => Partial<CommentDraft>} getChanges
  * @returns {Promise<CommentDraft>}
  */
-export function changeCommentDraft(workspace, draft, getChanges) {
-  return workspace.runExclusive(async () => {
-    const draftStorage = getDraftStorage(workspace);
-    const storedDraft = await readStoredState(workspace, draft);
-    const changedDraft = { ...storedDraft, ...getChanges(storedDraft) };
-    await draftStorage.writeDraft(changedDraft);
-    return changedDraft;
-  });
-}
+export const changeCommentDraft = defineCommand(async (workspace, draft, getChanges) => {
+  const draftStorage = getDraftStorage(workspace);
+  const storedDraft = await readStoredState(workspace, draft);
+  const changedDraft = { ...storedDraft, ...getChanges(storedDraft) };
+  await draftStorage.writeDraft(changedDraft);
+  return changedDraft;
+});
 
 export function saveDraftText(workspace, draft, { body, internal }) {
   return changeCommentDraft(workspace, draft, () => ({ body, internal }));
 }
 
 /** Queues the comment with the draft's stored photos, at most once. The draft stays if this rejects. */
-export function postCommentDraft(workspace, draft, { body, internal }) {
-  return workspace.runExclusive(async () => {
-    if (await isDraftPosted(workspace, draft)) return;
-    const { photos } = await readStoredState(workspace, draft);
-    await addComment(workspace, draft.parent, { id: draft.id, body, internal, photos });
-    try {
-      await getDraftStorage(workspace).deleteDraft(draft.parent);
-    } catch (error) {
-      // The comment is stored by now, so a failed clean-up is not a failed post.
-      workspace.services.logger.warn('deleting a posted comment draft failed', error);
-    }
-  });
-}
-
-export function discardCommentDraft(workspace, draft) {
-  return workspace.runExclusive(async () => {
-    // The photos of a posted draft belong to its queued comment.
-    if (await isDraftPosted(workspace, draft)) return;
-    const { photos } = await readStoredState(workspace, draft);
+export const postCommentDraft = defineCommand(async (workspace, draft, { body, internal }) => {
+  if (await isDraftPosted(workspace, draft)) return;
+  const { photos } = await readStoredState(workspace, draft);
+  await addComment(workspace, draft.parent, { id: draft.id, body, internal, photos });
+  try {
     await getDraftStorage(workspace).deleteDraft(draft.parent);
-    await Promise.all(photos.map(({ path }) => workspace.services.fileStorage.deleteFile(path)));
-  });
-}
+  } catch (error) {
+    // The comment is stored by now, so a failed clean-up is not a failed post.
+    workspace.services.logger.warn('deleting a posted comment draft failed', error);
+  }
+});
+
+export const discardCommentDraft = defineCommand(async (workspace, draft) => {
+  // The photos of a posted draft belong to its queued comment.
+  if (await isDraftPosted(workspace, draft)) return;
+  const { photos } = await readStoredState(workspace, draft);
+  await getDraftStorage(workspace).deleteDraft(draft.parent);
+  await Promise.all(photos.map(({ path }) => workspace.services.fileStorage.deleteFile(path)));
+});
 
 /** @returns {Promise<CommentDraft[]>} the drafts whose ticket or visit has been deleted, which no other screen shows */
 export async function listOrphanedDrafts(workspace) {

@@ -1,4 +1,5 @@
 import { LIMITS, RuleError } from '@waydesk/domain';
+import { defineCommand } from '../defineCommand';
 import { resolveEntryParent } from '../entryRepository';
 import { createRecord } from '../recordCommands';
 import { createId } from '../recordOperations';
@@ -8,12 +9,14 @@ import { createId } from '../recordOperations';
  * @param {{ id?: string, body: string, internal?: boolean, photos?: import('@sync/operation').QueuedFile[] }} comment
  * @returns {Promise<string>} the comment's id
  */
-export async function addComment(workspace, parent, { id = createId(), body, internal = true, photos = [] }) {
-  const parentFields = await resolveEntryParent(workspace, parent);
-  if (photos.length > 0) assertPhotosFitQueue(workspace, photos);
-  const fields = { id, ...parentFields, body, internal, photoKeys: photos.map(({ key }) => key) };
-  return createRecord(workspace, 'comments', fields, { files: photos });
-}
+export const addComment = defineCommand(
+  async (workspace, parent, { id = createId(), body, internal = true, photos = [] }) => {
+    const parentFields = await resolveEntryParent(workspace, parent);
+    if (photos.length > 0) assertPhotosFitQueue(workspace, photos);
+    const fields = { id, ...parentFields, body, internal, photoKeys: photos.map(({ key }) => key) };
+    return createRecord(workspace, 'comments', fields, { files: photos });
+  },
+);
 
 /** Rejects `photos` that, together with those of the unsent comments, exceed the queue's limit. */
 export function assertPhotosFitQueue(workspace, photos) {
@@ -22,19 +25,6 @@ export function assertPhotosFitQueue(workspace, photos) {
   if (totalBytes > maxBytes) {
     throw new RuleError('photo_queue_full', `queued photos would take ${totalBytes} bytes; the limit is ${maxBytes}`);
   }
-}
-
-/**
- * @param {import('@sync/syncStatus').SyncStatus['fileProgress']} fileProgress
- * @returns {{ photoNumber: number, photoCount: number, fraction: number }|null} null unless an image of the record is
- *   being uploaded; `fraction` covers all its images
- */
-export function getUploadProgress(workspace, recordId, fileProgress) {
-  const operation = fileProgress && workspace.queue.findOperation(fileProgress.operationId);
-  if (operation?.recordId !== recordId) return null;
-  const photoCount = operation.files.length;
-  const uploadedCount = Math.min(operation.uploadedKeys.length, photoCount - 1);
-  return { photoNumber: uploadedCount + 1, photoCount, fraction: (uploadedCount + fileProgress.fraction) / photoCount };
 }
 
 export function getQueuedPhotoBytes(workspace) {

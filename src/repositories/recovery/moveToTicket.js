@@ -1,15 +1,16 @@
-import { indexById } from '@waydesk/domain';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { compareByLatestUpdate } from '@calculations/ticketIndex';
-import { assertCanChangeEntry } from '@waydesk/domain';
+import { assertCanChangeEntry, indexById } from '@waydesk/domain';
 import { getChangeSubject } from '../changeSubjectRepository';
 import { changePayload } from '../recordOperations';
 import { requireRecord } from '../recordQueries';
 import { allowReopening } from './reopenAndSend';
 
+/** @import { Customer, Ticket } from '@services/api/recordTypes' */
+
 /**
  * Lists the tickets that can take a refused creation, those of its customer first. A signature stays with its customer.
- * @returns {Promise<{ ticket: object, customer?: object }[]>}
+ * @returns {Promise<{ ticket: Ticket, customer?: Customer }[]>}
  */
 export async function listMoveTargets(workspace, operation) {
   const { customer } = await getChangeSubject(workspace, operation);

@@ -1,7 +1,6 @@
-import { listReferences } from '@waydesk/domain';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { isVisitAction } from '@sync/operation';
-import { assertCanWrite, RuleError } from '@waydesk/domain';
+import { assertCanWrite, listReferences, RuleError } from '@waydesk/domain';
 import { hasVisitEntries } from '../entryRepository';
 import { filterExistingFiles } from '../mediaRepository';
 import { getCurrentMember } from '../memberRepository';
@@ -96,7 +95,9 @@ function listCheckedReferences(operation) {
   // The customerId of Start travel is only compared with the visit's.
   if (isVisitAction(operation)) return [];
   // An operation of release 1.0 has no copy to create its customer from. The server restores one that was deleted.
-  return listReferences(operation.resource, operation.payload).filter(({ field }) => field !== 'customerId' || operation.parentRecords);
+  return listReferences(operation.resource, operation.payload).filter(
+    ({ field }) => field !== 'customerId' || operation.parentRecords,
+  );
 }
 
 async function readRelatedRecords(workspace, { kind, resource, record, changes }) {

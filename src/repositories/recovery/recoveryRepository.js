@@ -1,5 +1,6 @@
 import { clampEventTime } from '@calculations/visitTimes';
 import { isPerUserResource, RESOURCES, RuleError } from '@waydesk/domain';
+import { defineCommand } from '../defineCommand';
 import { listWithDependents, requeueOperations } from '../operationQueueing';
 import { changePayload } from '../recordOperations';
 import { requireRecord } from '../recordQueries';
@@ -38,29 +39,25 @@ export async function planRecovery(workspace, operation) {
  * @param {{ values?: object, ticketId?: string }} [input] `values` for 'correct', `ticketId` for 'moveToTicket'
  * @returns {Promise<string|undefined>} the new visit's id after "Save as a new visit"
  */
-export function recoverOperation(workspace, operationId, action, input = {}) {
-  return workspace.runExclusive(async () => {
-    const operation = workspace.queue.findOperation(operationId);
-    if (!operation?.isFailed) return undefined;
-    const { obstacle, actions } = await planRecovery(workspace, operation);
-    if (!actions.includes(action)) {
-      throw new RuleError('recovery_outdated', `operation ${operationId} offers [${actions}], not ${action}`);
-    }
+export const recoverOperation = defineCommand(async (workspace, operationId, action, input = {}) => {
+  const operation = workspace.queue.findOperation(operationId);
+  if (!operation?.isFailed) return undefined;
+  const { obstacle, actions } = await planRecovery(workspace, operation);
+  if (!actions.includes(action)) {
+    throw new RuleError('recovery_outdated', `operation ${operationId} offers [${actions}], not ${action}`);
+  }
 
-    if (action === 'reopenAndSend') return reopenAndSend(workspace, operation);
-    if (action === 'saveAsNewVisit') return saveAsNewVisit(workspace, operation);
-    if (action === 'restoreAndSend' || action === 'reopenAndRestore') return restoreAndSend(workspace, operation);
-    const chain = listWithDependents(workspace, [operation]);
-    return requeueOperations(workspace, chain, await rewriteChain(workspace, chain, { action, obstacle, ...input }));
-  });
-}
+  if (action === 'reopenAndSend') return reopenAndSend(workspace, operation);
+  if (action === 'saveAsNewVisit') return saveAsNewVisit(workspace, operation);
+  if (action === 'restoreAndSend' || action === 'reopenAndRestore') return restoreAndSend(workspace, operation);
+  const chain = listWithDependents(workspace, [operation]);
+  return requeueOperations(workspace, chain, await rewriteChain(workspace, chain, { action, obstacle, ...input }));
+});
 
-export function discardOperation(workspace, operationId) {
-  return workspace.runExclusive(async () => {
-    const operation = workspace.queue.findOperation(operationId);
-    if (operation) await discardChain(workspace, operation);
-  });
-}
+export const discardOperation = defineCommand(async (workspace, operationId) => {
+  const operation = workspace.queue.findOperation(operationId);
+  if (operation) await discardChain(workspace, operation);
+});
 
 /** The other work that was refused for lack of the same records is sent too. */
 async function restoreAndSend(workspace, operation) {

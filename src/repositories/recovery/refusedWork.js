@@ -1,7 +1,6 @@
-import { calculateCostTotal } from '@waydesk/domain';
 import { getOperationVisitId } from '@sync/operation';
 import { listHeldOperations } from '@sync/operationDependencies';
-import { calculateWorkMinutes } from '@waydesk/domain';
+import { calculateCostTotal, calculateWorkMinutes } from '@waydesk/domain';
 import { getChangeSubject } from '../changeSubjectRepository';
 
 /**

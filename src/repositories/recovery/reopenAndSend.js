@@ -4,6 +4,8 @@ import { listWithDependents, requeueOperations } from '../operationQueueing';
 import { buildUpdateOperation, changePayload } from '../recordOperations';
 import { requireRecord } from '../recordQueries';
 
+/** @import { Ticket } from '@services/api/recordTypes' */
+
 /** Reopens the ticket, then sends `failedOperation` and everything else that the closed ticket refused. */
 export async function reopenAndSend(workspace, failedOperation) {
   const ticketId = getOperationTicketId(failedOperation);
@@ -23,6 +25,7 @@ export async function reopenAndSend(workspace, failedOperation) {
   await requeueOperations(workspace, operations, [...reopenOperations, ...resentOperations]);
 }
 
+/** @param {Ticket} ticket */
 export function buildReopenOperation(workspace, ticket) {
   return buildUpdateOperation(workspace, 'tickets', ticket, { status: 'open' });
 }

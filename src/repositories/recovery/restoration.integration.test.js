@@ -1,10 +1,10 @@
+import { listDesksWithUnsentWork } from '@session/unsentWorkRepository';
 import { queryDatabase } from '../../../dev/server/database.mjs';
 import { waitForTracking } from '../../../dev/testing/openTravellingPhone';
 import { addPhotoComment } from '../../../dev/testing/operationFactories';
 import { recoverFirstFailure } from '../../../dev/testing/recoverySteps';
 import { setUpServerFixture } from '../../../dev/testing/serverFixture';
 import { addMinutes, addTime, createVisitOnSite, getPastInstant, signTicket } from '../../../dev/testing/workSteps';
-import { listDesksWithUnsentWork } from '@session/unsentWorkRepository';
 import { createTicket } from '../ticketRepository';
 import { getTrackId } from '../trackRepository';
 import { arriveAtVisit, completeVisit, findActiveVisit } from '../visitProgressRepository';

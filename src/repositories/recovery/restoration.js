@@ -1,5 +1,4 @@
-import { RESOURCE_DEFINITIONS } from '@waydesk/domain';
-import { listFieldErrors, pickFields } from '@waydesk/domain';
+import { listFieldErrors, pickFields, RESOURCE_DEFINITIONS } from '@waydesk/domain';
 import { getRecordCopies } from '../operationQueueing';
 import { buildCreateOperation, buildUpdateOperation } from '../recordOperations';
 import { findCurrentRecord, findRecord } from '../recordQueries';

@@ -1,6 +1,5 @@
-import { getLastEventTime } from '@waydesk/domain';
 import { getOperationVisitId, isVisitStep } from '@sync/operation';
-import { omitFields } from '@waydesk/domain';
+import { getLastEventTime, omitFields } from '@waydesk/domain';
 import { getRecordCopies, listWithDependents, requeueOperations } from '../operationQueueing';
 import { buildCreateOperation, buildUpdateOperation, changePayload, getChangedFields } from '../recordOperations';
 import { copyTrack, getTrackId } from '../trackRepository';

@@ -20,6 +20,8 @@ import {
 } from '../recordOperations';
 import { requireRecord } from '../recordQueries';
 
+/** @import { Visit } from '@services/api/recordTypes' */
+
 const MINUTE_MS = 60_000;
 const ENTRY_FIELDS = ['start', 'minutes', 'billable', 'note'];
 
@@ -43,7 +45,10 @@ export async function findOwnTimes(workspace, chain) {
   return instants.every((time, index) => index === 0 || instants[index - 1] <= time) ? times : null;
 }
 
-/** @returns {Promise<object|undefined>} the time entry that completing `visit` created, even if it was edited since */
+/**
+ * @param {Visit} visit
+ * @returns {Promise<object|undefined>} the time entry that completing `visit` created, even if it was edited since
+ */
 export async function findCompletionEntry(workspace, visit) {
   if (!visit.completedAt) return undefined;
   const entries = excludeRefused(await workspace.records.listChildRecords('time-entries', [visit.id]));
@@ -115,7 +120,11 @@ function buildEarlierSteps(workspace, visit, { kind, baseRecord }, { travelStart
   });
 }
 
-/** Builds the start of `visit`, and its arrival if `recordedVisit` has one, with the times and mileage of the latter. */
+/**
+ * Builds the start of `visit`, and its arrival if `recordedVisit` has one, with the times and mileage of the latter.
+ * @param {Visit} visit
+ * @param {Visit} recordedVisit
+ */
 export function buildRecordedSteps(workspace, visit, recordedVisit) {
   const { travelStartedAt, arrivedAt, mileageKm, mileageSource, lat, lng } = recordedVisit;
   const start = buildVisitActionOperation(workspace, 'start-travel', visit, {

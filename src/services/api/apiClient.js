@@ -80,7 +80,7 @@ export function createApiClient({ services, userId, onAccessLost }) {
   }
 
   /** Resolves to the response body. Takes the config of `sendRequest`. */
-  async function request(config) {
+  async function sendAuthorizedRequest(config) {
     try {
       return await sendWithRefresh({ ...config, signal: controller.signal });
     } catch (error) {
@@ -99,7 +99,7 @@ export function createApiClient({ services, userId, onAccessLost }) {
     return Number.isFinite(clockOffsetMs) ? clockOffsetMs : null;
   }
 
-  return { userId, request, saveTokens, getSessionToken, abortRequests, getClockOffsetMs };
+  return { userId, sendAuthorizedRequest, saveTokens, getSessionToken, abortRequests, getClockOffsetMs };
 }
 
 export function isAccessLost(error) {

@@ -18,7 +18,10 @@ describe('tokens', () => {
     const { apiClient, backend, network } = await openClient();
     backend.expireSessionTokens();
 
-    await Promise.all([apiClient.request(ACCOUNT_REQUEST), apiClient.request(ACCOUNT_REQUEST)]);
+    await Promise.all([
+      apiClient.sendAuthorizedRequest(ACCOUNT_REQUEST),
+      apiClient.sendAuthorizedRequest(ACCOUNT_REQUEST),
+    ]);
 
     expect(network.listRequests('/auth/refresh')).toHaveLength(1);
   });
@@ -27,9 +30,9 @@ describe('tokens', () => {
     const { apiClient, backend, network } = await openClient();
     backend.expireSessionTokens();
     const { arrival, release } = network.holdNextRequest('GET /me');
-    const slowRequest = apiClient.request(ACCOUNT_REQUEST);
+    const slowRequest = apiClient.sendAuthorizedRequest(ACCOUNT_REQUEST);
     await arrival;
-    await apiClient.request(ACCOUNT_REQUEST);
+    await apiClient.sendAuthorizedRequest(ACCOUNT_REQUEST);
 
     release();
     await slowRequest;
@@ -42,7 +45,7 @@ describe('tokens', () => {
     const previousTokens = await services.tokenStorage.readTokens();
     backend.expireSessionTokens();
 
-    await apiClient.request(ACCOUNT_REQUEST);
+    await apiClient.sendAuthorizedRequest(ACCOUNT_REQUEST);
 
     expect((await services.tokenStorage.readTokens()).refreshToken).not.toBe(previousTokens.refreshToken);
   });
@@ -51,9 +54,9 @@ describe('tokens', () => {
     const { apiClient, backend, network, onAccessLost } = await openClient();
     backend.expireSessionTokens();
     network.loseResponses('/auth/refresh');
-    await expect(apiClient.request(ACCOUNT_REQUEST)).rejects.toMatchObject({ code: 'network_error' });
+    await expect(apiClient.sendAuthorizedRequest(ACCOUNT_REQUEST)).rejects.toMatchObject({ code: 'network_error' });
 
-    await apiClient.request(ACCOUNT_REQUEST);
+    await apiClient.sendAuthorizedRequest(ACCOUNT_REQUEST);
 
     expect(onAccessLost).not.toHaveBeenCalled();
   });
@@ -62,7 +65,7 @@ describe('tokens', () => {
     const { apiClient, backend, onAccessLost } = await openClient();
     backend.expireSessions();
 
-    await expect(apiClient.request(ACCOUNT_REQUEST)).rejects.toMatchObject({ status: 401 });
+    await expect(apiClient.sendAuthorizedRequest(ACCOUNT_REQUEST)).rejects.toMatchObject({ status: 401 });
 
     expect(onAccessLost).toHaveBeenCalledTimes(1);
   });
@@ -71,7 +74,7 @@ describe('tokens', () => {
     const { apiClient, services, onAccessLost } = await openClient();
     jest.spyOn(services.tokenStorage, 'readTokens').mockRejectedValue(new Error('keychain is locked'));
 
-    await expect(apiClient.request(ACCOUNT_REQUEST)).rejects.toThrow('keychain is locked');
+    await expect(apiClient.sendAuthorizedRequest(ACCOUNT_REQUEST)).rejects.toThrow('keychain is locked');
 
     expect(onAccessLost).not.toHaveBeenCalled();
   });
@@ -79,7 +82,7 @@ describe('tokens', () => {
   it("never sends another user's tokens", async () => {
     const { apiClient } = await openClient({ userId: MANAGER.id });
 
-    await expect(apiClient.request(ACCOUNT_REQUEST)).rejects.toMatchObject({ status: 401 });
+    await expect(apiClient.sendAuthorizedRequest(ACCOUNT_REQUEST)).rejects.toMatchObject({ status: 401 });
   });
 });
 
@@ -92,16 +95,16 @@ describe('clock offset', () => {
   it("is the server's time minus the phone's", async () => {
     const { apiClient } = await openClientWithFastClock();
 
-    await apiClient.request(ACCOUNT_REQUEST);
+    await apiClient.sendAuthorizedRequest(ACCOUNT_REQUEST);
 
     expect(apiClient.getClockOffsetMs()).toBe(-10_800_000);
   });
 
   it('ignores a response that arrived while the app was suspended', async () => {
     const { apiClient, network, services } = await openClientWithFastClock();
-    await apiClient.request(ACCOUNT_REQUEST);
+    await apiClient.sendAuthorizedRequest(ACCOUNT_REQUEST);
     const { arrival, release } = network.holdNextRequest('GET /me');
-    const request = apiClient.request(ACCOUNT_REQUEST);
+    const request = apiClient.sendAuthorizedRequest(ACCOUNT_REQUEST);
     await arrival;
 
     await services.clock.advance(3_600_000);

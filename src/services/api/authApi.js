@@ -1,6 +1,6 @@
 import { sendRequest } from './sendRequest';
 
-/** @typedef {import('./schema').components['schemas']} Schemas */
+/** @import { Schemas } from './recordTypes' */
 
 /** @returns {Promise<{ codeLength: number }>} */
 export async function startSignIn(apiTransport, email) {
@@ -22,10 +22,10 @@ export async function refreshSession(apiTransport, refreshToken, signal) {
 }
 
 export function revokeSession(apiClient) {
-  return apiClient.request({ method: 'POST', url: '/auth/sign-out' });
+  return apiClient.sendAuthorizedRequest({ method: 'POST', url: '/auth/sign-out' });
 }
 
 /** @returns {Promise<{ user: Schemas['User'], desk: Schemas['Desk'] | null }>} */
 export function fetchAccount(apiClient) {
-  return apiClient.request({ url: '/me' });
+  return apiClient.sendAuthorizedRequest({ url: '/me' });
 }

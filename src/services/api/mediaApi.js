@@ -11,7 +11,7 @@ export function uploadMedia(apiClient, { deskId, key, filePart, byteSize, onProg
   form.append('deskId', deskId);
   form.append('id', key);
   form.append('file', filePart);
-  return apiClient.request({
+  return apiClient.sendAuthorizedRequest({
     method: 'POST',
     url: '/media',
     data: form,
@@ -27,6 +27,11 @@ export function uploadMedia(apiClient, { deskId, key, filePart, byteSize, onProg
 /** @returns {Promise<Uint8Array>} */
 export async function downloadMedia(apiClient, key, { isThumbnail }) {
   const params = isThumbnail ? { size: 'thumbnail' } : {};
-  const body = await apiClient.request({ url: `/media/${key}`, params, responseType: 'arraybuffer', isTransfer: true });
+  const body = await apiClient.sendAuthorizedRequest({
+    url: `/media/${key}`,
+    params,
+    responseType: 'arraybuffer',
+    isTransfer: true,
+  });
   return new Uint8Array(body);
 }

@@ -6,7 +6,7 @@ import { LIMITS } from '@waydesk/domain';
  */
 export function fetchChanges(apiClient, deskId, resource, updatedSince) {
   const params = { limit: LIMITS.listPageRecords.max, ...(updatedSince && { updatedSince }) };
-  return apiClient.request({ url: `/desks/${deskId}/${resource}`, params, isTransfer: true });
+  return apiClient.sendAuthorizedRequest({ url: `/desks/${deskId}/${resource}`, params, isTransfer: true });
 }
 
 /**
@@ -16,7 +16,7 @@ export function fetchChanges(apiClient, deskId, resource, updatedSince) {
  */
 export function sendWrite(apiClient, deskId, { id, kind, resource, recordId, payload }) {
   const route = getWriteRoute(kind, `/desks/${deskId}/${resource}`, recordId);
-  return apiClient.request({
+  return apiClient.sendAuthorizedRequest({
     ...route,
     [kind === 'delete' ? 'params' : 'data']: payload,
     headers: { 'Idempotency-Key': id },

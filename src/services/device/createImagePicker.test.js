@@ -50,13 +50,13 @@ function selectInGallery(...assets) {
 
 afterEach(() => jest.resetAllMocks());
 
-it('Field case 9: re-encodes a portrait HEIC as a JPEG that is 2,048 px high', async () => {
+it('re-encodes a portrait HEIC as a JPEG that is 2,048 px high', async () => {
   selectInGallery({ uri: 'portrait.heic' });
 
   expect(await imagePicker.choosePhotos(5)).toEqual({ status: 'picked', uris: ['encoded-1536x2048.jpeg'] });
 });
 
-it('Field case 9: resizes a JPEG with EXIF orientation 6 by its upright size', async () => {
+it('resizes a JPEG with EXIF orientation 6 by its upright size', async () => {
   selectInGallery({ uri: 'orientation-6.jpg', width: 4000, height: 3000 });
 
   expect((await imagePicker.choosePhotos(5)).uris).toEqual(['encoded-1536x2048.jpeg']);

@@ -1,5 +1,4 @@
-import { RESOURCE_DEFINITIONS } from '@waydesk/domain';
-import { getParentId } from '@waydesk/domain';
+import { getParentId, RESOURCE_DEFINITIONS } from '@waydesk/domain';
 
 export function isCachedByParent(resource) {
   return RESOURCE_DEFINITIONS[resource].cache.isByParent ?? false;

@@ -1,11 +1,10 @@
 import pLimit from 'p-limit';
-import { RESOURCES } from '@waydesk/domain';
+import { getParentId, RESOURCES } from '@waydesk/domain';
 import { createEmitter } from '../emitter';
 import { EMPTY_CACHE_STATE, getCursorResetChanges, openCacheState } from './cacheState';
 import { createDownloadPauses } from './downloadPauses';
 import { createJsonStorage } from './jsonStorage';
 import { getPartitionId, getPartitionIndex, listPartitionIndexes } from './partitioning';
-import { getParentId } from '@waydesk/domain';
 import { createPartitionStore } from './partitionStore';
 
 export const CACHE_KEY_PREFIX = 'cache:';

@@ -8,8 +8,8 @@ import { Chip } from '@components/atoms/Chip';
 import { Text } from '@components/atoms/Text';
 import { SyncMark } from '@components/molecules/StatusChips';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useFormatMemberName } from '@hooks/records/useMembers';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useFormatMemberName } from '@hooks/records/useMembers';
 import { CommentPhotos } from './CommentPhotos';
 
 export function CommentCard({ comment }) {

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@components/atoms/Card';
 import { ListRow } from '@components/molecules/ListRow';
-import { useUnpostedDraft } from '@hooks/records/useCommentDraft';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useUnpostedDraft } from '@hooks/records/useCommentDraft';
 
 /**
  * Leads back to the user's unposted comment. Renders nothing without one.

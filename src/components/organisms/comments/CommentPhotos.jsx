@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { ProgressBar } from '@components/atoms/ProgressBar';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
-import { useUploadProgress } from '@hooks/records/useComments';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useUploadProgress } from '@hooks/sync/useUploadProgress';
 import { PhotoThumbnail } from './PhotoTile';
 
 export function CommentPhotos({ comment }) {

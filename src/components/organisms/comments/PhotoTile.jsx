@@ -2,8 +2,8 @@ import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
-import { useImageUri } from '@hooks/records/useImageUri';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useImageUri } from '@hooks/records/useImageUri';
 
 export const PHOTO_TILE_SIZE = 76;
 

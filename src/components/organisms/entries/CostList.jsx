@@ -1,12 +1,12 @@
 import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sumCostTotals } from '@waydesk/domain';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { useSession } from '@context/SessionContext';
-import { useEntries } from '@hooks/records/useEntries';
 import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useEntries } from '@hooks/records/useEntries';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
+import { sumCostTotals } from '@waydesk/domain';
 import { CostSheet } from './CostSheet';
 import { EntryRow } from './EntryRow';
 import { EntrySection } from './EntrySection';

@@ -2,7 +2,6 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { object } from 'yup';
-import { calculateCostTotal } from '@waydesk/domain';
 import { Text } from '@components/atoms/Text';
 import { DecimalField } from '@components/molecules/DecimalField';
 import { TextField } from '@components/molecules/TextField';
@@ -13,11 +12,11 @@ import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useSession } from '@context/SessionContext';
 import { createDecimalSchema, createTextSchema } from '@formatters/input/inputSchemas';
 import { showToast } from '@hooks/actions/toast';
-import { useCreateCost, useDeleteCost, useUpdateCost } from '@hooks/records/useCosts';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useRecordEdit } from '@hooks/forms/useRecordEdit';
 import { useStyles } from '@hooks/layout/useStyles';
-import { LIMITS } from '@waydesk/domain';
+import { useCostCommands } from '@hooks/records/useCosts';
+import { calculateCostTotal, LIMITS } from '@waydesk/domain';
 
 const EDITED_FIELDS = ['description', 'quantity', 'unitPrice'];
 
@@ -36,9 +35,7 @@ export function CostSheet({ ticketId, visitId, cost, onDismiss }) {
   const { formatCostTotal, formatDecimalInput } = useFormatters();
   const { currency } = useSession().desk;
   const styles = useStyles(createStyles);
-  const createCost = useCreateCost();
-  const updateCost = useUpdateCost();
-  const deleteCost = useDeleteCost();
+  const { createCost, updateCost, deleteCost } = useCostCommands();
   const edit = useRecordEdit('costs', cost, EDITED_FIELDS);
   const quantityRef = useRef(null);
   const unitPriceRef = useRef(null);

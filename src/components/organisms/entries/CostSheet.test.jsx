@@ -29,7 +29,7 @@ describe('CostSheet', () => {
     expect(screen.getByText('$37.50')).toBeOnTheScreen();
   });
 
-  it('Field case 17: saves 1,5 × 12,50 as 18.75', async () => {
+  it('saves 1,5 × 12,50 as 18.75', async () => {
     const app = await enterCost('1,5', '12,50');
 
     await saveCost(app);
@@ -37,7 +37,7 @@ describe('CostSheet', () => {
     expect(app.backend.listRecords('costs')).toMatchObject([{ total: '18.75' }]);
   });
 
-  it('Field case 18: shows and saves 0.5 × 2.01 as 1.01', async () => {
+  it('shows and saves 0.5 × 2.01 as 1.01', async () => {
     const app = await enterCost('0.5', '2.01');
     expect(screen.getByText('$1.01')).toBeOnTheScreen();
 
@@ -46,7 +46,7 @@ describe('CostSheet', () => {
     expect(app.backend.listRecords('costs')).toMatchObject([{ total: '1.01' }]);
   });
 
-  it('Field case 2: saves one cost when Save is tapped twice', async () => {
+  it('saves one cost when Save is tapped twice', async () => {
     const app = await enterCost('1', '5');
     const saveButton = screen.getByRole('button', { name: 'Save cost' });
 

@@ -119,7 +119,7 @@ describe('TimeEntrySheet', () => {
     expect(screen.getByText('Enter between 1 minute and 24 hours')).toBeOnTheScreen();
   });
 
-  it('Field case 2: saves one entry when Save is tapped twice', async () => {
+  it('saves one entry when Save is tapped twice', async () => {
     const app = await openAddTime();
     await app.user.press(screen.getByRole('radio', { name: '30 min' }));
     const saveButton = screen.getByRole('button', { name: 'Save time' });

@@ -1,6 +1,4 @@
 import { useMemo } from 'react';
-import { groupItemsByDay } from '@waydesk/domain';
-import { calculateWorkTotals } from '@waydesk/domain';
 import { JoinedRow } from '@components/molecules/JoinedRow';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { List } from '@components/organisms/List';
@@ -8,6 +6,7 @@ import { useSession } from '@context/SessionContext';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
 import { useSyncNow } from '@hooks/sync/useSyncStatus';
+import { calculateWorkTotals, groupItemsByDay } from '@waydesk/domain';
 
 /**
  * Work items under a heading per day. Each item is a list row of its own, because a team's day can have hundreds.

@@ -9,10 +9,10 @@ import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { SyncChip } from '@components/molecules/StatusChips';
 import { useSession } from '@context/SessionContext';
-import { formatWorkItemText } from '@waydesk/domain';
-import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
+import { formatWorkItemText } from '@waydesk/domain';
 
 const TILES_BY_KIND = {
   time: { icon: faClock, tone: 'primary' },

@@ -12,5 +12,5 @@ export function DeleteButton({ label, confirmTitle, confirmMessage, onDelete }) 
     if (await confirmDeletion({ title: confirmTitle, message: confirmMessage })) await onDelete();
   }
 
-  return <Button variant="destructive" size="small" icon={faTrash} label={label} onPress={deletion.run} />;
+  return <Button variant="destructive" size="small" icon={faTrash} label={label} onPress={deletion.runAction} />;
 }

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ConfirmProvider, PendingConfirmDialog } from '@context/ConfirmContext';
+import { ConfirmProvider, usePendingConfirmation } from '@context/ConfirmContext';
 import { ToastProvider } from '@context/ToastContext';
+import { ConfirmDialog } from './ConfirmDialog';
 import { SetOverlayCountContext } from './OverlayPortal';
 import { ToastSlot } from './ToastSlot';
 
@@ -33,6 +34,12 @@ export function OverlayHost({ children }) {
       </ToastProvider>
     </SetOverlayCountContext.Provider>
   );
+}
+
+/** Goes inside the portal host, so that the dialog is drawn above an open sheet. */
+function PendingConfirmDialog() {
+  const dialogProps = usePendingConfirmation();
+  return dialogProps && <ConfirmDialog {...dialogProps} />;
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

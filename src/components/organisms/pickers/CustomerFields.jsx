@@ -1,10 +1,10 @@
 import { useFormikContext } from 'formik';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getNameKey } from '@waydesk/domain';
 import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
 import { useCustomers } from '@hooks/records/useCustomers';
+import { getNameKey } from '@waydesk/domain';
 
 /** The name, address and phone of a `customerSchema` form. `customerId` is set when it edits a customer. */
 export function CustomerFields({ customerId }) {

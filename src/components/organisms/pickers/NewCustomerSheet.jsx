@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { customerSchema } from '@formatters/input/customerSchemas';
-import { useCreateCustomer } from '@hooks/records/useCustomers';
+import { useCustomerCommands } from '@hooks/records/useCustomers';
 import { CustomerFields } from './CustomerFields';
 
 /** Adds a customer without leaving the form that needs one. `onCreate` receives its `id` and fields. */
 export function NewCustomerSheet({ initialName, onCreate, onDismiss }) {
   const { t } = useTranslation('customers');
-  const createCustomer = useCreateCustomer();
+  const { createCustomer } = useCustomerCommands();
 
   async function saveCustomer(values) {
     onCreate({ id: await createCustomer(values), ...values });

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { listTicketSearchDetails } from '@calculations/ticketIndex';
 import { PickerSheet } from '@components/organisms/overlays/PickerSheet';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useIsDownloaded } from '@hooks/sync/useSyncStatus';
 import { useCustomerTickets } from '@hooks/records/useTickets';
+import { useIsDownloaded } from '@hooks/sync/useSyncStatus';
 
 /** Returns the PickerSheet props that choose one of a customer's tickets. */
 export function useTicketPicker(customerId) {

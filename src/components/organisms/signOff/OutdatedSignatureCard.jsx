@@ -6,8 +6,8 @@ import { Divider } from '@components/atoms/Divider';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { AttentionCard } from '@components/organisms/sync/AttentionCard';
 import { createWorkChangeFormatters } from '@formatters/display/workChangeFormatters';
-import { useStyles } from '@hooks/layout/useStyles';
 import { useWorkSummaryFormatters } from '@hooks/formatting/useWorkSummaryFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
 import { WorkChangeRow } from './WorkChangeRow';
 
 const COLLAPSED_CHANGE_COUNT = 3;

@@ -40,7 +40,7 @@ export function ChangeContent({ label, text, canCopy = true }) {
           />
         )}
       </View>
-      {canCopy && <IconButton icon={faCopy} label={t('copyText')} variant="text" onPress={copy.run} />}
+      {canCopy && <IconButton icon={faCopy} label={t('copyText')} variant="text" onPress={copy.runAction} />}
     </View>
   );
 }

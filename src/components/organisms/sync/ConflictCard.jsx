@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { useAction } from '@hooks/actions/useAction';
-import { useChangeFormatters } from '@hooks/formatting/useChangeFormatters';
-import { useConflictCommands } from '@hooks/sync/useConflicts';
 import { useCopyText } from '@hooks/device/useCopyText';
+import { useChangeFormatters } from '@hooks/formatting/useChangeFormatters';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
 import { useTicketClosing } from '@hooks/records/useTicketClosing';
+import { useConflictCommands } from '@hooks/sync/useConflicts';
 import { pickFields } from '@waydesk/domain';
 import { AttentionCard } from './AttentionCard';
 import { ChangeContent } from './ChangeContent';
@@ -75,11 +75,11 @@ export function ConflictCard({ openConflict }) {
             size="small"
             label={t(`conflict.${conflict.kind}.${action}`)}
             isLoading={apply.isRunning}
-            onPress={apply.run}
+            onPress={apply.runAction}
           />
         )}
-        {!isDeletion && <Button size="small" variant="tonal" label={t('conflict.copy')} onPress={copy.run} />}
-        <Button size="small" variant="tonal" label={t('conflict.dismiss')} onPress={dismiss.run} />
+        {!isDeletion && <Button size="small" variant="tonal" label={t('conflict.copy')} onPress={copy.runAction} />}
+        <Button size="small" variant="tonal" label={t('conflict.dismiss')} onPress={dismiss.runAction} />
       </ButtonRow>
     </AttentionCard>
   );

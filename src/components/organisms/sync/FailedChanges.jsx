@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useFailedChanges } from '@hooks/sync/useUnsentChanges';
+import { useFailedChanges } from '@hooks/sync/useOperationQueue';
 import { FailedChangeCard } from './FailedChangeCard';
 
 /**

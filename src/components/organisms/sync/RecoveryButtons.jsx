@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { useAction } from '@hooks/actions/useAction';
-import { useRecoveryCommands } from '@hooks/sync/useRecovery';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useRecoveryCommands } from '@hooks/sync/useRecovery';
 import { CorrectionSheet } from './CorrectionSheet';
 import { MoveToTicketSheet } from './MoveToTicketSheet';
 import { useDiscardChange } from './useDiscardChange';
@@ -41,10 +41,10 @@ export function RecoveryButtons({ change, failure, formatTitle, onVisitCreated }
             variant={index === 0 ? 'primary' : 'tonal'}
             label={getLabel(action)}
             isLoading={index === 0 && recover.isRunning}
-            onPress={() => (ACTIONS_WITH_SHEET.includes(action) ? setSheetAction(action) : recover.run(action))}
+            onPress={() => (ACTIONS_WITH_SHEET.includes(action) ? setSheetAction(action) : recover.runAction(action))}
           />
         ))}
-        <Button size="small" variant="tonal" label={t('actions.discard')} onPress={discard.run} />
+        <Button size="small" variant="tonal" label={t('actions.discard')} onPress={discard.runAction} />
       </ButtonRow>
       {sheetAction === 'correct' && (
         <CorrectionSheet
@@ -57,7 +57,7 @@ export function RecoveryButtons({ change, failure, formatTitle, onVisitCreated }
       {sheetAction === 'moveToTicket' && (
         <MoveToTicketSheet
           operation={operation}
-          onSelect={(ticketId) => recover.run('moveToTicket', { ticketId })}
+          onSelect={(ticketId) => recover.runAction('moveToTicket', { ticketId })}
           onDismiss={closeSheet}
         />
       )}

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { sumCostTotals } from '@waydesk/domain';
-import { sumDistances, sumMinutes } from '@waydesk/domain';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { Notice } from '@components/molecules/Notice';
 import { useSession } from '@context/SessionContext';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useRefusedWork } from '@hooks/sync/useRecovery';
+import { sumCostTotals, sumDistances, sumMinutes } from '@waydesk/domain';
 
 /**
  * Says which refused work the totals on this screen leave out, or nothing. A screen that shows the cards of

@@ -10,7 +10,7 @@ import { showToast } from '@hooks/actions/toast';
 import { useAction } from '@hooks/actions/useAction';
 import { useConfirmDeletion } from '@hooks/actions/useConfirmDeletion';
 import { useStyles } from '@hooks/layout/useStyles';
-import { useUnsentWork } from '@hooks/session/useUnsentWork';
+import { useClosedDeskWork } from '@hooks/session/useClosedDeskWork';
 
 const PREVIEW_COUNT = 3;
 
@@ -19,7 +19,7 @@ export function UnsentWorkCard({ desk, message }) {
   const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
   const confirmDeletion = useConfirmDeletion();
-  const { items, isError, refetch, shareItems, deleteItems } = useUnsentWork(desk);
+  const { items, isError, refetch, shareItems, deleteItems } = useClosedDeskWork(desk);
   const share = useAction(shareItems);
   const deletion = useAction(confirmAndDelete);
 
@@ -70,14 +70,14 @@ export function UnsentWorkCard({ desk, message }) {
           icon={faShareNodes}
           label={t('unsentWork.share')}
           isLoading={share.isRunning}
-          onPress={share.run}
+          onPress={share.runAction}
         />
         <Button
           size="small"
           variant="destructive"
           label={t('actions.delete')}
           isDisabled={share.isRunning}
-          onPress={deletion.run}
+          onPress={deletion.runAction}
         />
       </ButtonRow>
     </Card>

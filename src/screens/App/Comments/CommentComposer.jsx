@@ -22,14 +22,14 @@ export function CommentComposer({ storedDraft, isPublicByDefault, isPhotoLost })
   const { t } = useTranslation('comments');
   const composer = useCommentComposer({ storedDraft, isPublicByDefault });
   const { form, draft } = composer;
-  const picking = usePhotoPicking(draft, { isPhotoLost });
+  const photoPicker = usePhotoPicking(draft, { isPhotoLost });
   const visibility = draft.internal ? 'internal' : 'public';
   const footer = (
     <SubmitButton
       form={form}
       label={t(`composer.post.${visibility}`)}
       icon={faPaperPlane}
-      isDisabled={picking.isPicking}
+      isDisabled={photoPicker.isPicking}
     />
   );
 
@@ -52,7 +52,7 @@ export function CommentComposer({ storedDraft, isPublicByDefault, isPhotoLost })
             {t(`composer.audience.${visibility}`)}
           </Text>
           <TextField name="body" label={t('composer.body')} lineCount={6} characterLimit={LIMITS.commentBody.max} />
-          <DraftPhotos draft={draft} picking={picking} />
+          <DraftPhotos draft={draft} photoPicker={photoPicker} />
         </ScrollBody>
       </Screen>
       {composer.isLeaveRequested && (

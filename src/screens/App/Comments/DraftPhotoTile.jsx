@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Touchable } from '@components/atoms/Touchable';
 import { PhotoTile } from '@components/organisms/comments/PhotoTile';
-import { useDraftPhotoUri } from '@hooks/records/useCommentDraft';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useDraftPhotoUri } from '@hooks/records/useCommentDraft';
 
 export function DraftPhotoTile({ photo, number, onRemove }) {
   const { t } = useTranslation('comments');

@@ -14,13 +14,13 @@ import { PickErrorNotice } from './PickErrorNotice';
 
 const MAX_PHOTO_COUNT = LIMITS.commentPhotoCount.max;
 
-/** @param {{ picking: ReturnType<import('./usePhotoPicking').usePhotoPicking> }} props */
-export function DraftPhotos({ draft: { photos }, picking }) {
+/** @param {{ photoPicker: ReturnType<import('./usePhotoPicking').usePhotoPicking> }} props */
+export function DraftPhotos({ draft: { photos }, photoPicker }) {
   const { t } = useTranslation('comments');
   const styles = useStyles(createStyles);
   const { externalLinks } = useServices();
   const openingSettings = useAction(() => externalLinks.openSettings());
-  const { pickError, isPicking, isCameraDenied } = picking;
+  const { pickError, isPicking, isCameraDenied } = photoPicker;
 
   return (
     <>
@@ -30,14 +30,14 @@ export function DraftPhotos({ draft: { photos }, picking }) {
           isPicking ? t('photos.adding') : t('photos.countOfMax', { number: photos.length, max: MAX_PHOTO_COUNT })
         }
       />
-      {pickError && <PickErrorNotice error={pickError} onRestart={picking.restartApp} />}
+      {pickError && <PickErrorNotice error={pickError} onRestart={photoPicker.restartApp} />}
       <View style={styles.tiles}>
         {photos.map((photo, index) => (
           <DraftPhotoTile
             key={photo.key}
             photo={photo}
             number={index + 1}
-            onRemove={() => picking.removePhoto(photo)}
+            onRemove={() => photoPicker.removePhoto(photo)}
           />
         ))}
         {!isCameraDenied && (
@@ -45,14 +45,14 @@ export function DraftPhotos({ draft: { photos }, picking }) {
             icon={faCamera}
             label={t('photos.camera')}
             isDisabled={isPicking}
-            onPress={() => picking.pickPhotos('camera')}
+            onPress={() => photoPicker.pickPhotos('camera')}
           />
         )}
         <PhotoSourceTile
           icon={faImages}
           label={t('photos.gallery')}
           isDisabled={isPicking}
-          onPress={() => picking.pickPhotos('gallery')}
+          onPress={() => photoPicker.pickPhotos('gallery')}
         />
       </View>
       {isCameraDenied && (
@@ -61,7 +61,7 @@ export function DraftPhotos({ draft: { photos }, picking }) {
           icon={faCamera}
           message={t('photos.cameraDenied')}
           actionLabel={t('photos.allowCamera')}
-          onAction={openingSettings.run}
+          onAction={openingSettings.runAction}
         />
       )}
     </>

@@ -5,8 +5,8 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Notice } from '@components/molecules/Notice';
 import { useTheme } from '@context/ThemeContext';
-import { useImageUri } from '@hooks/records/useImageUri';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useImageUri } from '@hooks/records/useImageUri';
 import { ZoomableView } from './ZoomableView';
 
 /** Shows the cached thumbnail until the photo is downloaded, and also when it cannot be. */

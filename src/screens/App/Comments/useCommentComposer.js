@@ -9,8 +9,8 @@ import { useServices } from '@context/ServicesContext';
 import { createTextSchema } from '@formatters/input/inputSchemas';
 import { showToast } from '@hooks/actions/toast';
 import { useAction } from '@hooks/actions/useAction';
-import { useDraftCommands } from '@hooks/records/useCommentDraft';
 import { useForm } from '@hooks/forms/useForm';
+import { useDraftCommands } from '@hooks/records/useCommentDraft';
 import { LIMITS } from '@waydesk/domain';
 
 const AUTOSAVE_DELAY_MS = 300;
@@ -56,7 +56,7 @@ export function useCommentComposer({ storedDraft, isPublicByDefault }) {
     navigation.dispatch(blockedAction);
   }
 
-  const keeping = useAction(() => runCommandAndLeave(() => saveText(draft, form.values)));
+  const keepAction = useAction(() => runCommandAndLeave(() => saveText(draft, form.values)));
   const discarding = useAction(() => runCommandAndLeave(() => discardDraft(draft)));
 
   usePreventRemove(!isDraftEmpty(draft), ({ data }) => {
@@ -73,8 +73,8 @@ export function useCommentComposer({ storedDraft, isPublicByDefault }) {
     draft,
     isLeaveRequested: blockedAction !== null,
     cancelLeave: () => setBlockedAction(null),
-    keepAndLeave: keeping.run,
-    discardAndLeave: discarding.run,
+    keepAndLeave: keepAction.runAction,
+    discardAndLeave: discarding.runAction,
   };
 }
 

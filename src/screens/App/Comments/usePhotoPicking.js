@@ -10,7 +10,7 @@ export function usePhotoPicking(draft, { isPhotoLost }) {
   const { saveText, pickPhotos, removePhoto } = useDraftCommands();
   const camera = useCameraPermission();
   const [pickError, setPickError] = useState(isPhotoLost ? { code: 'photo_lost' } : null);
-  const picking = useAction(pickFromSource);
+  const pickAction = useAction(pickFromSource);
   const removal = useAction(removeFromDraft);
   const restart = useAction(saveAndRestart);
 
@@ -36,10 +36,10 @@ export function usePhotoPicking(draft, { isPhotoLost }) {
   }
 
   return {
-    pickPhotos: picking.run,
-    removePhoto: removal.run,
-    restartApp: restart.run,
-    isPicking: picking.isRunning,
+    pickPhotos: pickAction.runAction,
+    removePhoto: removal.runAction,
+    restartApp: restart.runAction,
+    isPicking: pickAction.isRunning,
     isCameraDenied: camera.isDenied,
     pickError,
   };

@@ -10,8 +10,8 @@ import { Text } from '@components/atoms/Text';
 import { PositionChip } from '@components/molecules/PositionChip';
 import { describeDetail, highlightMatches, MatchingDetails } from '@components/molecules/SearchMatches';
 import { SyncMark } from '@components/molecules/StatusChips';
-import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
 
 // Enough to keep a match at the end of an address in view on a narrow phone.

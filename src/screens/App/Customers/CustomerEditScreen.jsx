@@ -7,9 +7,10 @@ import { CustomerFields } from '@components/organisms/pickers/CustomerFields';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { customerSchema } from '@formatters/input/customerSchemas';
-import { useCreateCustomer, useCustomerToEdit, useUpdateCustomer } from '@hooks/records/useCustomers';
 import { useForm } from '@hooks/forms/useForm';
 import { useRecordEdit } from '@hooks/forms/useRecordEdit';
+import { useCustomerCommands } from '@hooks/records/useCustomers';
+import { useRecordSnapshot } from '@hooks/records/useWorkspaceQuery';
 
 const EDITED_FIELDS = ['name', 'address', 'phone', 'notes'];
 
@@ -21,7 +22,7 @@ export function CustomerEditScreen({ route }) {
 
 function ExistingCustomerForm({ customerId }) {
   const { t } = useTranslation('customers');
-  const customerQuery = useCustomerToEdit(customerId);
+  const customerQuery = useRecordSnapshot('customers', customerId);
 
   if (customerQuery.data) {
     return <CustomerForm customer={customerQuery.data} />;
@@ -36,8 +37,7 @@ function ExistingCustomerForm({ customerId }) {
 function CustomerForm({ customer }) {
   const { t } = useTranslation('customers');
   const navigation = useNavigation();
-  const createCustomer = useCreateCustomer();
-  const updateCustomer = useUpdateCustomer();
+  const { createCustomer, updateCustomer } = useCustomerCommands();
   const edit = useRecordEdit('customers', customer, EDITED_FIELDS);
   const { name = '', address = '', phone, notes = '' } = customer ?? {};
   const form = useForm({

@@ -10,9 +10,9 @@ import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { TicketCard } from '@components/organisms/TicketCard';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useIsDownloaded, useSyncNow } from '@hooks/sync/useSyncStatus';
 import { useCustomerTickets } from '@hooks/records/useTickets';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
+import { useIsDownloaded, useSyncNow } from '@hooks/sync/useSyncStatus';
 import { isTicketOpen } from '@waydesk/domain';
 
 /** Route parameters: `customerId`, and `view`, which is "open" or "all". */

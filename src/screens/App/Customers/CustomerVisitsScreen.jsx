@@ -8,9 +8,9 @@ import { List } from '@components/organisms/List';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { VisitRow } from '@components/organisms/VisitRow';
-import { useIsDownloaded, useSyncNow } from '@hooks/sync/useSyncStatus';
 import { useCustomerVisits } from '@hooks/records/useVisits';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
+import { useIsDownloaded, useSyncNow } from '@hooks/sync/useSyncStatus';
 
 export function CustomerVisitsScreen({ navigation, route }) {
   const { customerId } = route.params;

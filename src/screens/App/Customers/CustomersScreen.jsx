@@ -1,3 +1,4 @@
+import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { moveToFront } from '@calculations/moveToFront';
@@ -5,14 +6,14 @@ import { searchRows } from '@calculations/search';
 import { FloatingButton } from '@components/atoms/FloatingButton';
 import { Text } from '@components/atoms/Text';
 import { SearchField } from '@components/molecules/SearchField';
+import { NoRecords } from '@components/organisms/NoRecords';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
-import { useAddedRecord } from '@hooks/records/useAddedRecord';
-import { useCustomerRows } from '@hooks/records/useCustomers';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useSearch } from '@hooks/forms/useSearch';
+import { useAddedRecord } from '@hooks/records/useAddedRecord';
+import { useCustomerRows } from '@hooks/records/useCustomers';
 import { CustomerList } from './CustomerList';
-import { NoCustomers } from './NoCustomers';
 
 export function CustomersScreen() {
   const { t } = useTranslation('customers');
@@ -59,7 +60,9 @@ export function CustomersScreen() {
           <FloatingButton label={t('list.add')} onPress={openForm} />
         </>
       ) : (
-        <QueryState query={rowsQuery}>{() => <NoCustomers onAdd={openForm} />}</QueryState>
+        <QueryState query={rowsQuery}>
+          {() => <NoRecords resource="customers" icon={faBuilding} onAdd={openForm} />}
+        </QueryState>
       )}
     </Screen>
   );

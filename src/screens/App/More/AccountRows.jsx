@@ -21,14 +21,14 @@ export function AccountRows() {
         trailing={isDisconnecting && <ActivityIndicator aria-hidden color={colors.error} />}
         hasChevron={false}
         aria-busy={isDisconnecting}
-        onPress={disconnect.run}
+        onPress={disconnect.runAction}
       />
       <ListRow
         icon={faArrowRightFromBracket}
         title={t('signOut.title')}
         titleColor="error"
         hasChevron={false}
-        onPress={signOut.run}
+        onPress={signOut.runAction}
       />
     </RowGroup>
   );

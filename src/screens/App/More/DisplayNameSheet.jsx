@@ -3,7 +3,7 @@ import { object } from 'yup';
 import { TextField } from '@components/molecules/TextField';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { createTextSchema } from '@formatters/input/inputSchemas';
-import { useUpdateDisplayName } from '@hooks/records/useMembers';
+import { useMemberCommands } from '@hooks/records/useMembers';
 import { LIMITS } from '@waydesk/domain';
 
 const displayNameSchema = object({
@@ -12,7 +12,7 @@ const displayNameSchema = object({
 
 export function DisplayNameSheet({ member, onDismiss }) {
   const { t } = useTranslation('more');
-  const updateDisplayName = useUpdateDisplayName();
+  const { updateDisplayName } = useMemberCommands();
 
   return (
     <FormSheet
@@ -32,7 +32,7 @@ export function DisplayNameSheet({ member, onDismiss }) {
           autoCapitalize="words"
           autoComplete="name"
           enterKeyHint="done"
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitInput}
         />
       )}
     </FormSheet>

@@ -54,7 +54,7 @@ export function LocationCard() {
               variant="tonal"
               size="small"
               label={t('location.allow')}
-              onPress={requestPermission.run}
+              onPress={requestPermission.runAction}
               style={styles.allowButton}
             />
           )}
@@ -64,7 +64,7 @@ export function LocationCard() {
         leading={<IconTile icon={faGear} />}
         title={t('actions.openSettings')}
         titleColor="primary"
-        onPress={openSettings.run}
+        onPress={openSettings.runAction}
       />
     </RowGroup>
   );

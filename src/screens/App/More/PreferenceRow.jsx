@@ -22,7 +22,7 @@ export function PreferenceRow({ name, icon, values }) {
           title={title}
           options={values.map((value) => ({ value, label: formatValue(value) }))}
           value={preferences[name]}
-          onSelect={update.run}
+          onSelect={update.runAction}
           onDismiss={() => setIsOpen(false)}
         />
       )}

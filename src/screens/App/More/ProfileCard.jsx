@@ -9,8 +9,8 @@ import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
 import { SyncChip } from '@components/molecules/StatusChips';
 import { formatEmail } from '@formatters/display/emailText';
-import { useCurrentMember } from '@hooks/records/useMembers';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useCurrentMember } from '@hooks/records/useMembers';
 import { useIsDownloaded } from '@hooks/sync/useSyncStatus';
 import { DisplayNameSheet } from './DisplayNameSheet';
 

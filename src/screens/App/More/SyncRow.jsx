@@ -4,9 +4,9 @@ import { Chip } from '@components/atoms/Chip';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { useOrphanedDrafts } from '@hooks/records/useCommentDraft';
+import { useDesksWithUnsentWork } from '@hooks/session/useClosedDeskWork';
 import { useOpenConflicts } from '@hooks/sync/useConflicts';
 import { useSyncStatus } from '@hooks/sync/useSyncStatus';
-import { useDesksWithUnsentWork } from '@hooks/session/useUnsentWork';
 
 export function SyncRow({ onPress }) {
   const { t } = useTranslation('more');

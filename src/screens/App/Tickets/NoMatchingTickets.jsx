@@ -4,13 +4,13 @@ import { clearFilterCriteria, countFilterCriteria } from '@calculations/ticketFi
 import { EmptyState } from '@components/molecules/EmptyState';
 import { useAction } from '@hooks/actions/useAction';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useUpdateTicketFilter } from '@hooks/records/useTicketFilter';
+import { useTicketFilterCommands } from '@hooks/records/useTicketFilter';
 
 /** "Clear" keeps a search that has matches without the filters, since those are what the user is looking for. */
 export function NoMatchingTickets({ filter, hasSearchText, countMatches, onClearSearch }) {
   const { t } = useTranslation('tickets');
   const { formatNumber } = useFormatters();
-  const updateTicketFilter = useUpdateTicketFilter();
+  const { updateTicketFilter } = useTicketFilterCommands();
   const clearedFilter = clearFilterCriteria(filter);
   const hiddenCount = countMatches(clearedFilter);
   const clearing = useAction(clearCriteria);
@@ -33,7 +33,7 @@ export function NoMatchingTickets({ filter, hasSearchText, countMatches, onClear
       message={formatMessage()}
       actionLabel={t('actions.clear')}
       actionVariant="tonal"
-      onAction={clearing.run}
+      onAction={clearing.runAction}
     />
   );
 }

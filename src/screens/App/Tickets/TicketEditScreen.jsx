@@ -1,22 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
-import { useRecord } from '@hooks/records/useWorkspaceQuery';
+import { useRecordSnapshot } from '@hooks/records/useWorkspaceQuery';
 import { TicketForm } from './TicketForm';
 
 /** Edits `ticketId`, or creates a ticket: for `customerId`, for the customer of `visitId`, or for one to choose. */
 export function TicketEditScreen({ route }) {
   const { ticketId, customerId, visitId } = route.params ?? {};
   const { t } = useTranslation('tickets');
-  const sourceQuery = useRecord(ticketId ? 'tickets' : 'visits', ticketId ?? visitId);
-  const [source, setSource] = useState(null);
+  const sourceQuery = useRecordSnapshot(ticketId ? 'tickets' : 'visits', ticketId ?? visitId);
+  const source = sourceQuery.data;
   const title = t(ticketId ? 'form.editTitle' : 'form.newTitle');
-
-  // The last loaded copy stays, so that the form keeps its input if the record leaves the cache.
-  if (sourceQuery.data && sourceQuery.data !== source) {
-    setSource(sourceQuery.data);
-  }
 
   if (!ticketId && !visitId) {
     return <TicketForm title={title} customerId={customerId} />;

@@ -8,7 +8,7 @@ import { FilterChip } from '@components/molecules/FilterChip';
 import { OptionsSheet } from '@components/organisms/overlays/OptionsSheet';
 import { useAction } from '@hooks/actions/useAction';
 import { useStyles } from '@hooks/layout/useStyles';
-import { useUpdateTicketFilter } from '@hooks/records/useTicketFilter';
+import { useTicketFilterCommands } from '@hooks/records/useTicketFilter';
 import { TicketFilterSheet } from './TicketFilterSheet';
 import { buildSortOptions } from './ticketOptions';
 import { useCriterionChips } from './useCriterionChips';
@@ -17,7 +17,7 @@ export function TicketFilterBar({ filter, countMatches }) {
   const { t } = useTranslation('tickets');
   const styles = useStyles(createStyles);
   const [openSheet, setOpenSheet] = useState(null);
-  const { run: changeFilter } = useAction(useUpdateTicketFilter());
+  const { runAction: changeFilter } = useAction(useTicketFilterCommands().updateTicketFilter);
   const criterionChips = useCriterionChips(filter);
   const criterionCount = countFilterCriteria(filter);
   const isMineOnly = filter.assignee === 'me';

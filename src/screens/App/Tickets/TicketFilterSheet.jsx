@@ -8,7 +8,7 @@ import { BottomSheet } from '@components/organisms/overlays/BottomSheet';
 import { CustomerPickerSheet } from '@components/organisms/pickers/CustomerPickerSheet';
 import { useAction } from '@hooks/actions/useAction';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useUpdateTicketFilter } from '@hooks/records/useTicketFilter';
+import { useTicketFilterCommands } from '@hooks/records/useTicketFilter';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { TICKET_STATUSES } from '@waydesk/domain';
 import { ChipGroup } from './ChipGroup';
@@ -19,7 +19,7 @@ import { UpdatedRangeFields } from './UpdatedRangeFields';
 export function TicketFilterSheet({ savedFilter, countMatches, onDismiss }) {
   const { t } = useTranslation('tickets');
   const { formatNumber } = useFormatters();
-  const updateTicketFilter = useUpdateTicketFilter();
+  const { updateTicketFilter } = useTicketFilterCommands();
   const [filter, setFilter] = useState(savedFilter);
   const [isPickingCustomer, setIsPickingCustomer] = useState(false);
   const { data: customer } = useRecord('customers', filter.customerId);
@@ -38,7 +38,10 @@ export function TicketFilterSheet({ savedFilter, countMatches, onDismiss }) {
   const footer = (
     <ButtonRow>
       <Button variant="tonal" label={t('filters.reset')} onPress={() => setFilter(clearFilterCriteria(filter))} />
-      <Button label={t('filters.show', { count: matchCount, total: formatNumber(matchCount) })} onPress={saving.run} />
+      <Button
+        label={t('filters.show', { count: matchCount, total: formatNumber(matchCount) })}
+        onPress={saving.runAction}
+      />
     </ButtonRow>
   );
 

@@ -1,19 +1,20 @@
+import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countFilterCriteria, DEFAULT_TICKET_FILTER, filterTickets } from '@calculations/ticketFilter';
 import { FloatingButton } from '@components/atoms/FloatingButton';
 import { Text } from '@components/atoms/Text';
 import { SearchField } from '@components/molecules/SearchField';
+import { NoRecords } from '@components/organisms/NoRecords';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
-import { useAddedRecord } from '@hooks/records/useAddedRecord';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useCurrentMember } from '@hooks/records/useMembers';
 import { useSearch } from '@hooks/forms/useSearch';
+import { useAddedRecord } from '@hooks/records/useAddedRecord';
+import { useCurrentMember } from '@hooks/records/useMembers';
 import { useTicketFilter } from '@hooks/records/useTicketFilter';
 import { useTicketIndex } from '@hooks/records/useTickets';
 import { NoMatchingTickets } from './NoMatchingTickets';
-import { NoTickets } from './NoTickets';
 import { TicketFilterBar } from './TicketFilterBar';
 import { TicketList } from './TicketList';
 
@@ -58,7 +59,9 @@ export function TicketsScreen() {
       headerContent={<SearchField ref={searchFieldRef} placeholder={t('list.search')} onSearch={setSearchText} />}
     >
       {!hasTickets && (
-        <QueryState query={{ ...indexQuery, data: index }}>{() => <NoTickets onAdd={openForm} />}</QueryState>
+        <QueryState query={{ ...indexQuery, data: index }}>
+          {() => <NoRecords resource="tickets" icon={faTicket} onAdd={openForm} />}
+        </QueryState>
       )}
       {hasTickets && (
         <>

@@ -5,8 +5,8 @@ import { calculateTimerMinutes, calculateTravelMinutes, isVisitLeftOpen } from '
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
-import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
 import { useActiveVisit } from '@hooks/records/useVisitProgress';
 import { useVisitTracking } from '@hooks/records/useVisitTracking';

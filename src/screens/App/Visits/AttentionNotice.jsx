@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
+import { useDesksWithUnsentWork } from '@hooks/session/useClosedDeskWork';
 import { useOpenConflicts } from '@hooks/sync/useConflicts';
+import { useFailedChanges } from '@hooks/sync/useOperationQueue';
 import { useIsStorageFull } from '@hooks/sync/useSyncStatus';
-import { useFailedChanges } from '@hooks/sync/useUnsentChanges';
-import { useDesksWithUnsentWork } from '@hooks/session/useUnsentWork';
 
 /** Leads from the first screen to the work that waits for a decision, which may belong to no record in any list. */
 export function AttentionNotice({ style }) {

@@ -23,7 +23,13 @@ export function ResendButton({ delaySeconds, isCodeVoid, onResend }) {
 
   if (isCodeVoid || remainingSeconds <= 0) {
     return (
-      <Button variant="tonal" size="small" label={t('code.resend')} isLoading={resend.isRunning} onPress={resend.run} />
+      <Button
+        variant="tonal"
+        size="small"
+        label={t('code.resend')}
+        isLoading={resend.isRunning}
+        onPress={resend.runAction}
+      />
     );
   }
   return (

@@ -39,13 +39,13 @@ export function useCodeEntry({ email, codeLength: requestedCodeLength }) {
     setCode(nextCode);
     // A stranger's request can mail a long code after this screen has asked for a short one.
     if (nextCode.length > codeLength) setCodeLength(nextCode.length);
-    if (nextCode.length >= codeLength) verification.run(nextCode);
+    if (nextCode.length >= codeLength) verification.runAction(nextCode);
   }
 
   function submitCode() {
     const isComplete = code.length === codeLength;
     setIsMalformed(!isComplete);
-    if (isComplete) verification.run(code);
+    if (isComplete) verification.runAction(code);
   }
 
   async function resendCode() {

@@ -14,7 +14,7 @@ export function ConnectDeskFrame({ signOut, footer, ...bodyProps }) {
       icon={faLink}
       title={t('connectDesk.barTitle')}
       hasOfflineStrip={false}
-      actions={<Button variant="appBar" size="small" label={t('connectDesk.signOut')} onPress={signOut.run} />}
+      actions={<Button variant="appBar" size="small" label={t('connectDesk.signOut')} onPress={signOut.runAction} />}
       footer={footer}
     >
       <StepBody {...bodyProps} />

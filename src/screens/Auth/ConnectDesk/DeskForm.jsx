@@ -12,7 +12,7 @@ import { useSession } from '@context/SessionContext';
 import { createMessage, createTextSchema } from '@formatters/input/inputSchemas';
 import { useAction } from '@hooks/actions/useAction';
 import { useForm } from '@hooks/forms/useForm';
-import { useDesksWithUnsentWork } from '@hooks/session/useUnsentWork';
+import { useDesksWithUnsentWork } from '@hooks/session/useClosedDeskWork';
 import { LIMITS } from '@waydesk/domain';
 import { ConnectDeskFrame } from './ConnectDeskFrame';
 import { SignedInCard } from './SignedInCard';
@@ -60,7 +60,7 @@ export function DeskForm() {
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="go"
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitInput}
         />
         {isDeskUnknown && <Notice message={t('connectDesk.notFoundHelp')} />}
         <SignedInCard />

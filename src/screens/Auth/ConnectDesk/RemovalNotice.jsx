@@ -21,7 +21,7 @@ export function RemovalNotice({ desk }) {
       title={t('removed.title', { desk: desk.name })}
       message={t('removed.message')}
       signOut={signOut}
-      footer={<Button variant="tonal" label={t('removed.dismiss')} onPress={dismiss.run} />}
+      footer={<Button variant="tonal" label={t('removed.dismiss')} onPress={dismiss.runAction} />}
     >
       <UnsentWorkCard desk={desk} message={t('unsentWork.removedDesk')} />
       <SignedInCard />

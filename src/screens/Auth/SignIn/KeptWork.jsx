@@ -5,15 +5,15 @@ import { View } from 'react-native';
 import { Notice } from '@components/molecules/Notice';
 import { useSession } from '@context/SessionContext';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useOpenDeskActivity } from '@hooks/session/useOpenDeskActivity';
 import { useTravellingVisit } from '@hooks/session/useTravellingVisit';
-import { useWorkInProgress } from '@hooks/session/useWorkInProgress';
 
 /** Tells the user of a locked phone that nothing is lost. It needs the open workspace. */
 export function KeptWork() {
   const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
   const { lockReason } = useSession();
-  const { unsentCount, activeVisit, customerName } = useWorkInProgress();
+  const { unsentCount, activeVisit, customerName } = useOpenDeskActivity();
   const { data: travellingVisit } = useTravellingVisit();
 
   return (

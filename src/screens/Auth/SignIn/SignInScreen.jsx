@@ -60,11 +60,11 @@ export function SignInScreen({ navigation }) {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="go"
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitInput}
         />
         {form.submitError && <SignInFailure error={form.submitError} />}
         {!isOnline && !form.submitError && <Notice type="neutral" message={t('signIn.offline')} />}
-        <Button label={t('signIn.submit')} isLoading={form.isSubmitting} onPress={form.submit} />
+        <Button label={t('signIn.submit')} isLoading={form.isSubmitting} onPress={form.submitInput} />
         <UnusualEmailButton onSubmit={requestCode} />
         {workspace && <KeptWork />}
         <View style={styles.note}>

@@ -21,7 +21,7 @@ export function UnusualEmailButton({ onSubmit }) {
       size="small"
       label={t('email.unusual')}
       isLoading={submission.isRunning}
-      onPress={submission.run}
+      onPress={submission.runAction}
     />
   );
 }

@@ -6,17 +6,15 @@ import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { contactSchema } from '@formatters/input/customerSchemas';
 import { showToast } from '@hooks/actions/toast';
-import { useCreateContact, useDeleteContact, useUpdateContact } from '@hooks/records/useContacts';
 import { useRecordEdit } from '@hooks/forms/useRecordEdit';
+import { useContactCommands } from '@hooks/records/useContacts';
 
 const EDITED_FIELDS = ['name', 'role', 'phone', 'email'];
 
 /** Edits `contact`, or adds one without it. */
 export function ContactSheet({ customerId, contact, onDismiss }) {
   const { t } = useTranslation('customers');
-  const createContact = useCreateContact();
-  const updateContact = useUpdateContact();
-  const deleteContact = useDeleteContact();
+  const { createContact, updateContact, deleteContact } = useContactCommands();
   const edit = useRecordEdit('contacts', contact, EDITED_FIELDS);
   const roleRef = useRef(null);
   const emailRef = useRef(null);

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { findOverlappingContracts } from '@waydesk/domain';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { Notice } from '@components/molecules/Notice';
 import { useContracts } from '@hooks/records/useContracts';
+import { findOverlappingContracts } from '@waydesk/domain';
 import { useContractText } from '../useContractText';
 
 /** Names the customer's other contracts that share a day with the term being entered, or nothing. */

@@ -1,15 +1,14 @@
 import { faFileContract } from '@fortawesome/free-solid-svg-icons/faFileContract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findContractInForce, getContractStatus } from '@waydesk/domain';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SectionRows } from '@components/organisms/SectionRows';
+import { useToday } from '@hooks/device/useToday';
 import { useContracts } from '@hooks/records/useContracts';
 import { useAreInsightsComplete, useCustomerInsights } from '@hooks/records/useInsights';
 import { useCurrentMember } from '@hooks/records/useMembers';
-import { useToday } from '@hooks/device/useToday';
-import { isManager } from '@waydesk/domain';
+import { findContractInForce, getContractStatus, isManager } from '@waydesk/domain';
 import { ContractRow } from './ContractRow';
 import { ContractSheet } from './ContractSheet';
 

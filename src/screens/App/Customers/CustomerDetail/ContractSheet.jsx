@@ -8,10 +8,10 @@ import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useSession } from '@context/SessionContext';
 import { contractSchema } from '@formatters/input/customerSchemas';
 import { showToast } from '@hooks/actions/toast';
-import { useCreateContract, useDeleteContract, useUpdateContract } from '@hooks/records/useContracts';
+import { useToday } from '@hooks/device/useToday';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useRecordEdit } from '@hooks/forms/useRecordEdit';
-import { useToday } from '@hooks/device/useToday';
+import { useContractCommands } from '@hooks/records/useContracts';
 import { CONTRACT_TYPES } from '@waydesk/domain';
 import { ContractOverlapNotice } from './ContractOverlapNotice';
 
@@ -23,9 +23,7 @@ export function ContractSheet({ customerId, contract, onDismiss }) {
   const { formatDecimalInput } = useFormatters();
   const { currency } = useSession().desk;
   const today = useToday();
-  const createContract = useCreateContract();
-  const updateContract = useUpdateContract();
-  const deleteContract = useDeleteContract();
+  const { createContract, updateContract, deleteContract } = useContractCommands();
   const edit = useRecordEdit('contracts', contract, EDITED_FIELDS);
 
   const initialValues = {

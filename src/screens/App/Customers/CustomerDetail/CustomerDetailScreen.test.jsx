@@ -22,7 +22,7 @@ function renderCustomer(records, options) {
 }
 
 describe('insights', () => {
-  it('Field case 22: shows "52 of 50 h" and 2 h over for 52 billable and 3 other hours', async () => {
+  it('shows "52 of 50 h" and 2 h over for 52 billable and 3 other hours', async () => {
     await renderCustomer({
       tickets: [TICKET],
       contracts: [buildContract({ includedHours: 50 })],

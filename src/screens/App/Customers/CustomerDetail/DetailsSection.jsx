@@ -37,7 +37,7 @@ export function DetailsSection({ customer: { address, phone, notes } }) {
                 variant="tonal"
                 icon={faDiamondTurnRight}
                 label={t('detail.openInMaps')}
-                onPress={openInMaps.run}
+                onPress={openInMaps.runAction}
               />
             }
           />

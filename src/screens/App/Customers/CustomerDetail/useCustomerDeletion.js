@@ -6,8 +6,8 @@ import { useServices } from '@context/ServicesContext';
 import { showToast } from '@hooks/actions/toast';
 import { useAction } from '@hooks/actions/useAction';
 import { useConfirmDeletion } from '@hooks/actions/useConfirmDeletion';
-import { useAssertCustomerIsDeletable, useDeleteCustomer } from '@hooks/records/useCustomers';
 import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useCustomerCommands } from '@hooks/records/useCustomers';
 
 /** Returns the function that explains why `customer` cannot be deleted, or asks and then deletes it. */
 export function useCustomerDeletion(customer) {
@@ -17,8 +17,7 @@ export function useCustomerDeletion(customer) {
   const { logger } = useServices();
   const confirm = useConfirm();
   const confirmDeletion = useConfirmDeletion();
-  const assertIsDeletable = useAssertCustomerIsDeletable();
-  const deleteCustomer = useDeleteCustomer();
+  const { assertCustomerIsDeletable: assertIsDeletable, deleteCustomer } = useCustomerCommands();
 
   async function deleteIfAllowed() {
     try {
@@ -39,5 +38,5 @@ export function useCustomerDeletion(customer) {
     showToast({ message: t('delete.done') });
   }
 
-  return useAction(deleteIfAllowed).run;
+  return useAction(deleteIfAllowed).runAction;
 }

@@ -13,8 +13,8 @@ import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice'
 import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
 import { useSession } from '@context/SessionContext';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useAreInsightsComplete, useCustomerInsights } from '@hooks/records/useInsights';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useAreInsightsComplete, useCustomerInsights } from '@hooks/records/useInsights';
 import { ContractHoursCard } from './ContractHoursCard';
 import { InsightCard } from './InsightCard';
 import { MiniBarChart } from './MiniBarChart';

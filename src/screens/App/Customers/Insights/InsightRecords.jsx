@@ -9,9 +9,9 @@ import { WorkItemList } from '@components/organisms/entries/WorkItemList';
 import { WorkItemRow } from '@components/organisms/entries/WorkItemRow';
 import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
 import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
+import { useStyles } from '@hooks/layout/useStyles';
 import { useAreInsightsComplete } from '@hooks/records/useInsights';
 import { useMembersById } from '@hooks/records/useMembers';
-import { useStyles } from '@hooks/layout/useStyles';
 
 /** An insight's figure, the `rule` that selects its records, and those records. `children` go below the figure. */
 export function InsightRecords({ period, figure, rule, items, emptyState, children }) {

@@ -18,7 +18,7 @@ export function CreditRow({ name, url }) {
       subtitle={t(`about.${name}.detail`)}
       trailing={<Icon icon={faArrowUpRightFromSquare} size={13} />}
       hasChevron={false}
-      onPress={openLicence.run}
+      onPress={openLicence.runAction}
     />
   );
 }

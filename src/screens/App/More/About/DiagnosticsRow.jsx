@@ -19,7 +19,7 @@ export function DiagnosticsRow() {
       subtitle={t('about.diagnostics.detail')}
       trailing={share.isRunning && <ActivityIndicator color={colors.primary} aria-label={t('states.loading')} />}
       hasChevron={!share.isRunning}
-      onPress={() => share.run()}
+      onPress={() => share.runAction()}
     />
   );
 }

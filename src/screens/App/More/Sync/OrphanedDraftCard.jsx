@@ -4,9 +4,9 @@ import { Card } from '@components/atoms/Card';
 import { Text } from '@components/atoms/Text';
 import { CommentDraftCard } from '@components/organisms/comments/CommentDraftCard';
 import { useAction } from '@hooks/actions/useAction';
-import { useDraftCommands } from '@hooks/records/useCommentDraft';
 import { useConfirmDeletion } from '@hooks/actions/useConfirmDeletion';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useDraftCommands } from '@hooks/records/useCommentDraft';
 
 /** A comment draft whose ticket or visit no longer exists. The user can open it to read and copy it, or delete it. */
 export function OrphanedDraftCard({ draft }) {
@@ -30,7 +30,7 @@ export function OrphanedDraftCard({ draft }) {
         {t(draft.parent.visitId ? 'orphanedDraft.visitMissing' : 'orphanedDraft.ticketMissing')}
       </Text>
       <CommentDraftCard parent={draft.parent} />
-      <Button size="small" variant="destructive" label={t('orphanedDraft.delete')} onPress={deletion.run} />
+      <Button size="small" variant="destructive" label={t('orphanedDraft.delete')} onPress={deletion.runAction} />
     </Card>
   );
 }

@@ -10,8 +10,8 @@ import { showToast } from '@hooks/actions/toast';
 import { useAction } from '@hooks/actions/useAction';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useDownloadAgain, useQueuedPhotoBytes } from '@hooks/sync/useOperationQueue';
 import { useSyncStatus } from '@hooks/sync/useSyncStatus';
-import { useDownloadAgain, useQueuedPhotoBytes } from '@hooks/sync/useUnsentChanges';
 import { LIMITS } from '@waydesk/domain';
 
 export function SyncFooter() {
@@ -49,7 +49,7 @@ export function SyncFooter() {
           leading={<IconTile icon={faCloudArrowDown} />}
           title={t('download.title')}
           subtitle={t('download.subtitle')}
-          onPress={() => download.run()}
+          onPress={() => download.runAction()}
         />
       </RowGroup>
     </View>

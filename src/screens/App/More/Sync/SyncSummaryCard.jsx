@@ -51,7 +51,7 @@ export function SyncSummaryCard() {
               size="small"
               label={t('syncNow')}
               isLoading={syncNow.isRunning}
-              onPress={syncNow.run}
+              onPress={syncNow.runAction}
             />
           }
         >

@@ -12,7 +12,7 @@ import { IconTile } from '@components/atoms/IconTile';
 import { JoinedRow } from '@components/molecules/JoinedRow';
 import { ListRow } from '@components/molecules/ListRow';
 import { useChangeFormatters } from '@hooks/formatting/useChangeFormatters';
-import { useChangeSubject } from '@hooks/sync/useUnsentChanges';
+import { useChangeSubject } from '@hooks/sync/useOperationQueue';
 import { WaitingChangeStatus } from './WaitingChangeStatus';
 
 const RESOURCE_ICONS = {

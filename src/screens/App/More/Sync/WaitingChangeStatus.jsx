@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '@components/atoms/ProgressBar';
 import { Text } from '@components/atoms/Text';
-import { useUploadProgress } from '@hooks/records/useComments';
 import { useNow } from '@hooks/device/useNow';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useRetryTime } from '@hooks/sync/useOperationQueue';
 import { useSyncStatus } from '@hooks/sync/useSyncStatus';
-import { useRetryTime } from '@hooks/sync/useUnsentChanges';
+import { useUploadProgress } from '@hooks/sync/useUploadProgress';
 
 /** Says why a change is still waiting, or how far its upload has come. */
 export function WaitingChangeStatus({ operation, isHeld }) {

@@ -18,7 +18,12 @@ export function DeskCard() {
         label={t('auth:connectDesk.identifier')}
         title={desk.identifier}
         actions={
-          <IconButton variant="text" icon={faCopy} label={t('team.copyIdentifier')} onPress={copyIdentifier.run} />
+          <IconButton
+            variant="text"
+            icon={faCopy}
+            label={t('team.copyIdentifier')}
+            onPress={copyIdentifier.runAction}
+          />
         }
       />
     </RowGroup>

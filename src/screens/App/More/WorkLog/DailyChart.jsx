@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { convertMinutesToHours } from '@waydesk/domain';
 import { Text } from '@components/atoms/Text';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
+import { convertMinutesToHours } from '@waydesk/domain';
 
 const PLOT_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 3;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { getLocalDay } from '@waydesk/domain';
 import { Notice } from '@components/molecules/Notice';
 import { useFormatters } from '@hooks/formatting/useFormatters';
+import { getLocalDay } from '@waydesk/domain';
 
 /** Leads to the earliest of `futureItems`, which are latest first. The period picker stops at the current period. */
 export function FutureWorkNotice({ futureItems, onShowDay }) {

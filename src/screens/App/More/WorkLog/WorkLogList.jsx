@@ -3,7 +3,6 @@ import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrow
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createWorkLogPredicate } from '@waydesk/domain';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { Notice } from '@components/molecules/Notice';
 import { WorkItemList } from '@components/organisms/entries/WorkItemList';
@@ -13,6 +12,7 @@ import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
 import { useListRef } from '@hooks/layout/useListRef';
 import { useStyles } from '@hooks/layout/useStyles';
 import { useIsWorkLogComplete } from '@hooks/records/useWorkLog';
+import { createWorkLogPredicate } from '@waydesk/domain';
 import { FutureWorkNotice } from './FutureWorkNotice';
 import { WorkLogSummary } from './WorkLogSummary';
 

@@ -6,8 +6,8 @@ import { Button } from '@components/atoms/Button';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { useAction } from '@hooks/actions/useAction';
-import { useCurrentMember } from '@hooks/records/useMembers';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useCurrentMember } from '@hooks/records/useMembers';
 import { useExportWorkLog, useIsWorkLogComplete, useWorkLog } from '@hooks/records/useWorkLog';
 import { isManager } from '@waydesk/domain';
 import { CustomerFilter } from './CustomerFilter';
@@ -40,7 +40,7 @@ export function WorkLogScreen() {
           label={t('export')}
           isLoading={exportAction.isRunning}
           isDisabled={isEmpty}
-          onPress={() => exportAction.run(filter)}
+          onPress={() => exportAction.runAction(filter)}
         />
       }
     >

@@ -4,13 +4,13 @@ import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { calculateDailyMinutes, calculateWorkTotals } from '@waydesk/domain';
 import { Card } from '@components/atoms/Card';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { Text } from '@components/atoms/Text';
 import { useSession } from '@context/SessionContext';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
+import { calculateDailyMinutes, calculateWorkTotals } from '@waydesk/domain';
 import { DailyChart } from './DailyChart';
 
 /** Times are in hours and minutes, because rounded decimal hours do not always add up. */

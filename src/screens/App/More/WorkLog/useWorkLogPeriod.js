@@ -1,7 +1,7 @@
 import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
-import { addPeriodsToDay, getPeriod } from '@waydesk/domain';
 import { useToday } from '@hooks/device/useToday';
+import { addPeriodsToDay, getPeriod } from '@waydesk/domain';
 
 // expo-localization numbers the days from Sunday = 1, and date-fns from Sunday = 0.
 const MONDAY = 2;

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { useAction } from '@hooks/actions/useAction';
-import { useReopenTicket } from '@hooks/records/useTickets';
+import { useTicketCommands } from '@hooks/records/useTickets';
 
 /** Says why a resolved or closed ticket cannot be signed, and offers to reopen it. */
 export function FinishedTicketState({ ticket }) {
   const { t } = useTranslation('signOff');
-  const reopenTicket = useReopenTicket();
+  const { reopenTicket } = useTicketCommands();
   const reopening = useAction(() => reopenTicket(ticket));
 
   return (
@@ -20,7 +20,7 @@ export function FinishedTicketState({ ticket }) {
         message={t('errors.ticket_not_signable')}
         actionLabel={t('notSignable.reopen')}
         actionIcon={faLockOpen}
-        onAction={reopening.run}
+        onAction={reopening.runAction}
       />
     </ScrollBody>
   );

@@ -3,14 +3,14 @@ import { object } from 'yup';
 import { TextField } from '@components/molecules/TextField';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { createTextSchema } from '@formatters/input/inputSchemas';
-import { useAddComment } from '@hooks/records/useComments';
+import { useCommentCommands } from '@hooks/records/useComments';
 import { LIMITS } from '@waydesk/domain';
 
 const noteSchema = object({ body: createTextSchema(LIMITS.commentBody) });
 
 export function PublicNoteSheet({ ticketId, onDismiss }) {
   const { t } = useTranslation('signOff');
-  const addComment = useAddComment();
+  const { addComment } = useCommentCommands();
 
   return (
     <FormSheet

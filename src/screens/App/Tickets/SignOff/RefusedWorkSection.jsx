@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
-import { useFailedChanges } from '@hooks/sync/useUnsentChanges';
 import { useTicketVisits } from '@hooks/records/useVisits';
+import { useFailedChanges } from '@hooks/sync/useOperationQueue';
 
 /** The refused work of a ticket and its visits, which the summary leaves out, or nothing. */
 export function RefusedWorkSection({ ticketId }) {

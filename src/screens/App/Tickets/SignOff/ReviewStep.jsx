@@ -5,7 +5,12 @@ import { SkeletonList } from '@components/molecules/SkeletonList';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { useAction } from '@hooks/actions/useAction';
-import { useIsWorkDownloaded, useOutdatedSignature, useSignOffDraft, useStartSignOff } from '@hooks/records/useSignatures';
+import {
+  useIsWorkDownloaded,
+  useOutdatedSignature,
+  useSignatureCommands,
+  useSignOffDraft,
+} from '@hooks/records/useSignatures';
 import { isTicketOpen, isTicketSignable } from '@waydesk/domain';
 import { DownloadPendingState } from './DownloadPendingState';
 import { FinishedTicketState } from './FinishedTicketState';
@@ -17,7 +22,7 @@ export function ReviewStep({ ticketId, onHandOver }) {
   const isWorkDownloaded = useIsWorkDownloaded();
   const draftQuery = useSignOffDraft(ticketId);
   const { data: outdatedSignature, isPending: isComparing } = useOutdatedSignature(ticketId);
-  const startSignOff = useStartSignOff();
+  const { startSignOff } = useSignatureCommands();
   const handOver = useAction(async () => onHandOver(await startSignOff(ticketId)));
   const ticket = draftQuery.data?.ticket;
   const canHandOver = Boolean(ticket) && (isTicketOpen(ticket) || Boolean(outdatedSignature));
@@ -32,7 +37,7 @@ export function ReviewStep({ ticketId, onHandOver }) {
       icon={faSignature}
       label={t(isTicketSignable(ticket) || outdatedSignature ? 'review.handOver' : 'review.startAndHandOver')}
       isLoading={handOver.isRunning}
-      onPress={handOver.run}
+      onPress={handOver.runAction}
     />
   );
 

@@ -7,7 +7,7 @@ import { pressButtonAndSync } from '../../../../../dev/testing/screenSteps';
 const ticketId = SIGNABLE_TICKET.id;
 
 describe('ReviewStep', () => {
-  it('Field case 26: includes time that was added offline just before', async () => {
+  it('includes time that was added offline just before', async () => {
     const app = await renderSignOff({ route: 'TicketDetail', isOnline: false });
     const timeEntry = { start: '2027-01-12T08:00:00.000Z', minutes: 25, billable: true, note: '' };
     await app.runAndSync(() => createTimeEntry(app.workspace, { ticketId }, timeEntry));

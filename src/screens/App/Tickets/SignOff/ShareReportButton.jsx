@@ -14,7 +14,7 @@ export function ShareReportButton({ signature, ...buttonProps }) {
       icon={faFilePdf}
       label={t('report.share')}
       isLoading={sharing.isRunning}
-      onPress={sharing.run}
+      onPress={sharing.runAction}
       {...buttonProps}
     />
   );

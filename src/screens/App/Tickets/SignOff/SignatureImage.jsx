@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Text } from '@components/atoms/Text';
 import { useTheme } from '@context/ThemeContext';
-import { useImageUri } from '@hooks/records/useImageUri';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useImageUri } from '@hooks/records/useImageUri';
 
 export function SignatureImage({ signature }) {
   const { t } = useTranslation('signOff');

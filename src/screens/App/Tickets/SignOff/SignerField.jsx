@@ -4,9 +4,9 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { createSearchEntry, createSearchQuery, matchesSearch } from '@calculations/search';
 import { FilterChip } from '@components/molecules/FilterChip';
 import { TextField } from '@components/molecules/TextField';
-import { useContacts } from '@hooks/records/useContacts';
 import { useFormField } from '@hooks/forms/useFormField';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useContacts } from '@hooks/records/useContacts';
 
 /** The form's `signerName`, with the customer's matching contacts as suggestions. */
 export function SignerField({ customerId }) {

@@ -31,7 +31,7 @@ export function SigningFooter({ form, onClear }) {
           icon={hasIcons ? faCheck : undefined}
           label={t('accept')}
           isLoading={form.isSubmitting}
-          onPress={form.submit}
+          onPress={form.submitInput}
           style={styles.accept}
         />
       </View>

@@ -181,7 +181,7 @@ describe('Accept', () => {
 });
 
 describe('privacy', () => {
-  it('Field case 23: an internal comment and its photo are absent from the summary and the report', async () => {
+  it('an internal comment and its photo are absent from the summary and the report', async () => {
     const photoKeys = ['f0000000-0000-4000-8000-000000000001'];
     const comments = [
       buildComment({ ticketId, body: 'They never pay on time.', internal: true, photoKeys }),

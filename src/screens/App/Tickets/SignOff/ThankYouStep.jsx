@@ -8,8 +8,8 @@ import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
-import { useSignatures } from '@hooks/records/useSignatures';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useSignatures } from '@hooks/records/useSignatures';
 import { ShareReportButton } from './ShareReportButton';
 
 export function ThankYouStep({ draft, signatureId }) {

@@ -2,12 +2,12 @@ import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { listShownAddresses } from '@waydesk/domain';
 import { Divider } from '@components/atoms/Divider';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
-import { useStyles } from '@hooks/layout/useStyles';
 import { useWorkSummaryFormatters } from '@hooks/formatting/useWorkSummaryFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
+import { listShownAddresses } from '@waydesk/domain';
 import { SummaryLine } from './SummaryLine';
 
 /** Every field of a work summary except the total cost, which WorkSummaryCard keeps in view. */

@@ -3,7 +3,7 @@ import { number, object } from 'yup';
 import { useServices } from '@context/ServicesContext';
 import { createMessage, createTextSchema } from '@formatters/input/inputSchemas';
 import { useForm } from '@hooks/forms/useForm';
-import { useSignOffTicket } from '@hooks/records/useSignatures';
+import { useSignatureCommands } from '@hooks/records/useSignatures';
 import { LIMITS } from '@waydesk/domain';
 
 const signatureSchema = object({
@@ -14,7 +14,7 @@ const signatureSchema = object({
 /** `padRef` belongs on the SignaturePad. `onSigned(signatureId)` runs once the image and the signature are stored. */
 export function useSignatureForm({ draft, onSigned }) {
   const { haptics } = useServices();
-  const signOffTicket = useSignOffTicket();
+  const { signOffTicket } = useSignatureCommands();
   const padRef = useRef(null);
   const form = useForm({
     initialValues: { signerName: '', pointCount: 0 },

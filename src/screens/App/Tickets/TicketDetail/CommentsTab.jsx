@@ -10,10 +10,10 @@ import { List } from '@components/organisms/List';
 import { PendingDownload } from '@components/organisms/PendingDownload';
 import { QueryState } from '@components/organisms/QueryState';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
-import { useCurrentMember } from '@hooks/records/useMembers';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useCurrentMember } from '@hooks/records/useMembers';
+import { useFailedChanges } from '@hooks/sync/useOperationQueue';
 import { useIsDownloaded, useSyncNow } from '@hooks/sync/useSyncStatus';
-import { useFailedChanges } from '@hooks/sync/useUnsentChanges';
 
 export function CommentsTab({ ticket, commentsQuery }) {
   return (

@@ -25,7 +25,7 @@ export function TaskRow({ task, isReadOnly, onRename }) {
       label={t('tasks.actions', { text: task.text })}
       items={[
         { label: t('tasks.rename'), icon: faPen, onPress: onRename },
-        { label: t('tasks.delete'), icon: faTrash, isDestructive: true, onPress: deletion.run },
+        { label: t('tasks.delete'), icon: faTrash, isDestructive: true, onPress: deletion.runAction },
       ]}
     />
   );
@@ -37,7 +37,7 @@ export function TaskRow({ task, isReadOnly, onRename }) {
       titleColor={task.done ? 'onSurfaceSubtle' : undefined}
       isChecked={task.done}
       disabled={isReadOnly}
-      onChange={toggling.run}
+      onChange={toggling.runAction}
       status={<SyncMark syncState={task.syncState} />}
       actions={isReadOnly ? undefined : menu}
     />

@@ -46,7 +46,7 @@ export function TaskSheet({ ticketId, task, onDismiss }) {
             autoFocus
             enterKeyHint="done"
             submitBehavior="submit"
-            onSubmitEditing={form.submit}
+            onSubmitEditing={form.submitInput}
           />
         </>
       )}

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { useAction } from '@hooks/actions/useAction';
-import { useReopenTicket } from '@hooks/records/useTickets';
+import { useTicketCommands } from '@hooks/records/useTickets';
 import { SignOffButton } from '../SignOff/SignOffButton';
 
 export function TicketFooter({ ticket, onComment }) {
   const { t } = useTranslation('tickets');
-  const reopenTicket = useReopenTicket();
+  const { reopenTicket } = useTicketCommands();
   const reopening = useAction(() => reopenTicket(ticket));
 
   if (ticket.status === 'closed') {
-    return <Button icon={faLockOpen} label={t('detail.reopen')} onPress={reopening.run} />;
+    return <Button icon={faLockOpen} label={t('detail.reopen')} onPress={reopening.runAction} />;
   }
   return (
     <ButtonRow>

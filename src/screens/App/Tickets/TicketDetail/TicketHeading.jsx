@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/atoms/Text';
-import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useNow } from '@hooks/device/useNow';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 
 // The heading is fixed, so it must leave room for the tabs at large text sizes.
 const MAX_FONT_SCALE = 1.2;

@@ -11,13 +11,13 @@ import { MemberPickerSheet } from '@components/organisms/pickers/MemberPickerShe
 import { useAction } from '@hooks/actions/useAction';
 import { useMembersById } from '@hooks/records/useMembers';
 import { useTicketClosing } from '@hooks/records/useTicketClosing';
-import { useUpdateTicket } from '@hooks/records/useTickets';
+import { useTicketCommands } from '@hooks/records/useTickets';
 import { buildPriorityOptions } from '../ticketOptions';
 import { StatusSheet } from './StatusSheet';
 
 export function TriageCard({ ticket, isReadOnly }) {
   const { t } = useTranslation('tickets');
-  const updateTicket = useUpdateTicket();
+  const { updateTicket } = useTicketCommands();
   const closeTicket = useTicketClosing();
   const [editedField, setEditedField] = useState(null);
   const updating = useAction(saveChanges);
@@ -36,7 +36,7 @@ export function TriageCard({ ticket, isReadOnly }) {
   function getSheetProps(field) {
     return {
       value: ticket[field],
-      onSelect: (value) => updating.run({ [field]: value }),
+      onSelect: (value) => updating.runAction({ [field]: value }),
       onDismiss: () => setEditedField(null),
     };
   }

@@ -6,8 +6,8 @@ import { FigureCard } from '@components/molecules/FigureCard';
 import { Notice } from '@components/molecules/Notice';
 import { EventTimeField, useEventTime } from '@components/organisms/EventTimeField';
 import { TimeOverlapNotice } from '@components/organisms/TimeOverlapNotice';
-import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useNow } from '@hooks/device/useNow';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useTrack } from '@hooks/records/useVisitTracking';
 import { StopOptions } from './StopOptions';
 

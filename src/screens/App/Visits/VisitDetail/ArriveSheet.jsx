@@ -9,7 +9,7 @@ import { useServices } from '@context/ServicesContext';
 import { createDistanceSchema } from '@formatters/input/visitSchemas';
 import { createEventTimeSchema } from '@formatters/input/visitTimeSchemas';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useArriveAtVisit } from '@hooks/records/useVisitProgress';
+import { useVisitProgressCommands } from '@hooks/records/useVisitProgress';
 import { useDrive } from '@hooks/records/useVisitTracking';
 import { ArriveFields } from './ArriveFields';
 
@@ -27,7 +27,7 @@ function ArriveForm({ visit, drive, openedAtMs, onDismiss }) {
   const { t } = useTranslation('visitDetail');
   const { clock } = useServices();
   const formatters = useFormatters();
-  const arriveAtVisit = useArriveAtVisit();
+  const { arriveAtVisit } = useVisitProgressCommands();
   const isEstimated = isVisitLeftOpen(visit, openedAtMs);
   const schema = object({
     occurredAt: createEventTimeSchema({ visit, clock, formatters }),

@@ -5,14 +5,14 @@ import { Text } from '@components/atoms/Text';
 import { TextField } from '@components/molecules/TextField';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { createTextSchema } from '@formatters/input/inputSchemas';
-import { useCancelVisit } from '@hooks/records/useVisitProgress';
+import { useVisitProgressCommands } from '@hooks/records/useVisitProgress';
 import { isVisitActive } from '@waydesk/domain';
 
 const MAX_REASON_LENGTH = 1000;
 
 export function CancelVisitSheet({ visit: currentVisit, onCancelled, onDismiss }) {
   const { t } = useTranslation('visitDetail');
-  const cancelVisit = useCancelVisit();
+  const { cancelVisit } = useVisitProgressCommands();
   const [visit] = useState(currentVisit);
   const isRequired = isVisitActive(visit);
   const reasonSchema = createTextSchema({

@@ -9,7 +9,7 @@ import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { useServices } from '@context/ServicesContext';
 import { createTimeCorrectionSchema } from '@formatters/input/visitTimeSchemas';
 import { useRecordEdit } from '@hooks/forms/useRecordEdit';
-import { useCorrectVisitTimes } from '@hooks/records/useVisitCorrection';
+import { useVisitProgressCommands } from '@hooks/records/useVisitProgress';
 import { useDrive } from '@hooks/records/useVisitTracking';
 import { CorrectionEffects } from './CorrectionEffects';
 import { StopOptions } from './StopOptions';
@@ -18,7 +18,7 @@ import { StopOptions } from './StopOptions';
 export function CorrectTimesSheet({ visit: currentVisit, onDismiss }) {
   const { t } = useTranslation('visitDetail');
   const { clock } = useServices();
-  const correctVisitTimes = useCorrectVisitTimes();
+  const { correctVisitTimes } = useVisitProgressCommands();
   const edit = useRecordEdit('visits', currentVisit, Object.keys(getCorrectableTimes(currentVisit)));
   const visit = edit.openedRecord;
   const recordedTimes = getCorrectableTimes(visit);

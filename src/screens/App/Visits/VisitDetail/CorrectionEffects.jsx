@@ -5,8 +5,8 @@ import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SwitchRow } from '@components/molecules/SwitchRow';
 import { TimeOverlapNotice } from '@components/organisms/TimeOverlapNotice';
-import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useNow } from '@hooks/device/useNow';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useTimeCorrectionPlan } from '@hooks/records/useVisitCorrection';
 import { calculateWorkMinutes, hasChangedFields } from '@waydesk/domain';
 

@@ -53,7 +53,7 @@ export function DistanceSheet({
             hint={hint}
             suffix={formatters.distanceUnit}
             autoFocus
-            onSubmitEditing={form.submit}
+            onSubmitEditing={form.submitInput}
           />
         </>
       )}

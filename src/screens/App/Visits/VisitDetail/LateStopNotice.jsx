@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { hasStopTime } from '@waydesk/domain';
 import { Notice } from '@components/molecules/Notice';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { calculateWorkMinutes } from '@waydesk/domain';
+import { calculateWorkMinutes, hasStopTime } from '@waydesk/domain';
 
 /** Explains the figures of a visit whose drive or work went on after it was cancelled. */
 export function LateStopNotice({ visit }) {

@@ -14,7 +14,7 @@ export function MileageNotice({ problem, onEditMileage }) {
 
   if (PERMISSION_PROBLEMS.includes(problem)) {
     const actionLabel = t(canPrompt ? 'mileage.allowLocation' : 'actions.openSettings');
-    return <Notice type="warning" {...texts} actionLabel={actionLabel} onAction={resolvePermission.run} />;
+    return <Notice type="warning" {...texts} actionLabel={actionLabel} onAction={resolvePermission.runAction} />;
   }
   const actionLabel = t(problem === 'incomplete' ? 'mileage.check' : 'mileage.enter');
   return <Notice type="warning" {...texts} actionLabel={actionLabel} onAction={onEditMileage} />;

@@ -5,13 +5,13 @@ import { Button } from '@components/atoms/Button';
 import { ListRow } from '@components/molecules/ListRow';
 import { useAction } from '@hooks/actions/useAction';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useSaveReturnMileage } from '@hooks/records/useVisitProgress';
+import { useVisitProgressCommands } from '@hooks/records/useVisitProgress';
 import { DistanceSheet } from './DistanceSheet';
 
 export function ReturnTripRow({ visit, canEdit }) {
   const { t } = useTranslation('visitDetail');
   const { formatDistance } = useFormatters();
-  const saveReturnMileage = useSaveReturnMileage();
+  const { saveReturnMileage } = useVisitProgressCommands();
   const [isEditing, setIsEditing] = useState(false);
   const hasReturnTrip = visit.returnMileageKm !== null;
   const outboundKm = visit.mileageSource ? visit.mileageKm : null;
@@ -45,7 +45,7 @@ export function ReturnTripRow({ visit, canEdit }) {
           distanceKm={visit.returnMileageKm ?? outboundKm}
           footer={
             hasReturnTrip && (
-              <Button variant="text" size="small" label={t('returnTrip.remove')} onPress={removeReturnTrip.run} />
+              <Button variant="text" size="small" label={t('returnTrip.remove')} onPress={removeReturnTrip.runAction} />
             )
           }
           onSave={saveReturnMileage}

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { useConfirm } from '@context/ConfirmContext';
 import { useAction } from '@hooks/actions/useAction';
-import { useCurrentMember } from '@hooks/records/useMembers';
 import { useStyles } from '@hooks/layout/useStyles';
-import { useUndoTravel } from '@hooks/records/useVisitProgress';
+import { useCurrentMember } from '@hooks/records/useMembers';
+import { useVisitProgressCommands } from '@hooks/records/useVisitProgress';
 import { CorrectTimesSheet } from './CorrectTimesSheet';
 
 /** Corrects the steps of a visit that has started. Only its technician undoes the start. */
@@ -17,7 +17,7 @@ export function TimelineActions({ visit }) {
   const styles = useStyles(createStyles);
   const confirm = useConfirm();
   const { userId } = useCurrentMember();
-  const undoTravel = useUndoTravel();
+  const { undoTravel } = useVisitProgressCommands();
   const [isCorrecting, setIsCorrecting] = useState(false);
 
   const confirmAndUndo = useAction(async () => {
@@ -47,7 +47,7 @@ export function TimelineActions({ visit }) {
           size="small"
           icon={faRotateLeft}
           label={t('undoTravel.action')}
-          onPress={confirmAndUndo.run}
+          onPress={confirmAndUndo.runAction}
         />
       )}
       {isCorrecting && <CorrectTimesSheet visit={visit} onDismiss={() => setIsCorrecting(false)} />}

@@ -14,10 +14,10 @@ import { OutdatedSignatureNotice } from '@components/organisms/signOff/OutdatedS
 import { Conflicts } from '@components/organisms/sync/Conflicts';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
 import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
-import { useCurrentMember } from '@hooks/records/useMembers';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
-import { useSyncNow } from '@hooks/sync/useSyncStatus';
+import { useCurrentMember } from '@hooks/records/useMembers';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
+import { useSyncNow } from '@hooks/sync/useSyncStatus';
 import { canEditVisit, canTransitionVisit } from '@waydesk/domain';
 import { ArriveSheet } from './ArriveSheet';
 import { CancelVisitSheet } from './CancelVisitSheet';

@@ -12,7 +12,7 @@ async function replaceText({ app }, label, text) {
 }
 
 describe('Complete', () => {
-  it('Field case 14: shows 45 minutes on the timer after a restart', async () => {
+  it('shows 45 minutes on the timer after a restart', async () => {
     const { app, visit } = await renderVisitDetail({
       visitFields: { ...ON_SITE, arrivedAt: '2027-01-12T09:00:00.000Z' },
     });

@@ -106,7 +106,7 @@ describe('while travelling', () => {
 });
 
 describe('Arrive', () => {
-  it('Field case 12: asks for manual mileage when every fix has 65 m accuracy', async () => {
+  it('asks for manual mileage when every fix has 65 m accuracy', async () => {
     const { app, startFirstTravel, driveRoute, pressButton, getServerVisit } = await renderVisitDetail();
     await startFirstTravel();
     await driveRoute({ accuracyM: 65 });
@@ -173,7 +173,7 @@ describe('Arrive', () => {
     expect(getServerVisit().arrivedAt).toBe('2027-01-12T09:01:00.000Z');
   });
 
-  it('Field case 16: shows 35 minutes of travel and no work time', async () => {
+  it('shows 35 minutes of travel and no work time', async () => {
     const visitFields = { status: 'travelling', travelStartedAt: '2027-01-12T08:25:00.000Z' };
     const { pressButton } = await renderVisitDetail({ visitFields });
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RecordLoader } from '@components/organisms/RecordLoader';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
-import { useFailedChanges } from '@hooks/sync/useUnsentChanges';
+import { useFailedChanges } from '@hooks/sync/useOperationQueue';
 import { VisitDetail } from './VisitDetail';
 
 export function VisitDetailScreen({ route }) {

@@ -30,12 +30,12 @@ export function VisitMainAction({ visit, onArrive, onComplete }) {
     case 'scheduled':
       return (
         <>
-          <Button icon={faCar} label={t('steps.startTravel')} onPress={startTravel.run} />
+          <Button icon={faCar} label={t('steps.startTravel')} onPress={startTravel.runAction} />
           <Button
             variant="text"
             size="small"
             label={t('steps.alreadyOnSite')}
-            onPress={arriveWithoutTravel.run}
+            onPress={arriveWithoutTravel.runAction}
             style={styles.alternative}
           />
         </>

@@ -6,9 +6,9 @@ import { ListRow } from '@components/molecules/ListRow';
 import { TicketStatusChip } from '@components/molecules/StatusChips';
 import { TicketPickerSheet } from '@components/organisms/pickers/TicketPickerSheet';
 import { useAction } from '@hooks/actions/useAction';
-import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
-import { useLinkVisitTicket } from '@hooks/records/useVisits';
+import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useVisitCommands } from '@hooks/records/useVisits';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
 
 /** Opens the visit's ticket. Without one, it links an existing ticket or creates one, in any status. */
@@ -18,7 +18,7 @@ export function VisitTicketRow({ visit }) {
   const { openTicket } = useRecordNavigation();
   const { formatTicketLabel } = useFormatters();
   const { data: ticket } = useRecord('tickets', visit.ticketId);
-  const linkTicket = useAction(useLinkVisitTicket());
+  const linkTicket = useAction(useVisitCommands().linkVisitTicket);
   const [isPicking, setIsPicking] = useState(false);
 
   if (visit.ticketId) {
@@ -40,7 +40,7 @@ export function VisitTicketRow({ visit }) {
           customerId={visit.customerId}
           actionLabel={t('ticket.create')}
           onAction={() => navigation.navigate('TicketEdit', { visitId: visit.id })}
-          onSelect={(ticketId) => linkTicket.run(visit.id, ticketId)}
+          onSelect={(ticketId) => linkTicket.runAction(visit.id, ticketId)}
           onDismiss={() => setIsPicking(false)}
         />
       )}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { calculateTimerMinutes, calculateTravelMinutes } from '@calculations/visitTimes';
-import { sumMinutes } from '@waydesk/domain';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
-import { useEntries } from '@hooks/records/useEntries';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useEntries } from '@hooks/records/useEntries';
+import { sumMinutes } from '@waydesk/domain';
 
 const NO_VALUE = '–';
 

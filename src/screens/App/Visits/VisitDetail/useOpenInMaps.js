@@ -7,5 +7,5 @@ export function useOpenInMaps(visit) {
   const { externalLinks } = useServices();
   const { address, lat, lng } = visit;
   const openInMaps = useAction(() => externalLinks.openInMaps({ address, lat, lng }));
-  return address || getVisitPin(visit) ? openInMaps.run : null;
+  return address || getVisitPin(visit) ? openInMaps.runAction : null;
 }

@@ -7,10 +7,10 @@ import { useConfirm } from '@context/ConfirmContext';
 import { usePreferences } from '@context/PreferencesContext';
 import { useServices } from '@context/ServicesContext';
 import { useWorkspace } from '@context/WorkspaceContext';
-import { useClosedTicketCheck } from '@hooks/records/useClosedTicketCheck';
-import { useLocationPermission } from '@hooks/device/useLocationPermission';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
-import { useActiveVisit, useStartTravel } from '@hooks/records/useVisitProgress';
+import { useLocationPermission } from '@hooks/device/useLocationPermission';
+import { useClosedTicketCheck } from '@hooks/records/useClosedTicketCheck';
+import { useActiveVisit, useVisitProgressCommands } from '@hooks/records/useVisitProgress';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
 
 /** The questions that come before and after the start of a visit, in order. */
@@ -30,7 +30,7 @@ export function useStartVisitFlow(visit) {
   const { requestForeground, requestBackground } = useLocationPermission();
   const { data: activeVisit } = useActiveVisit();
   const { data: activeCustomer } = useRecord('customers', activeVisit?.customerId);
-  const startTravel = useStartTravel();
+  const { startTravel } = useVisitProgressCommands();
 
   /** Resolves to false, after explaining, while another visit is active. */
   async function checkNoActiveVisit() {

@@ -83,7 +83,7 @@ function PinInputs({ lastPin, address, onRemove }) {
           type="warning"
           message={t(`pin.${problem}`)}
           actionLabel={t('actions.openSettings')}
-          onAction={problem === 'unavailable' ? undefined : openSettings.run}
+          onAction={problem === 'unavailable' ? undefined : openSettings.runAction}
         />
       )}
       <View style={[styles.map, { height: windowHeight * MAP_HEIGHT_FRACTION }]}>

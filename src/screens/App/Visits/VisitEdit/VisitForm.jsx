@@ -7,10 +7,10 @@ import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormScreen } from '@components/organisms/forms/FormScreen';
 import { useServices } from '@context/ServicesContext';
 import { showToast } from '@hooks/actions/toast';
-import { useForm } from '@hooks/forms/useForm';
 import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useForm } from '@hooks/forms/useForm';
 import { useRecordEdit } from '@hooks/forms/useRecordEdit';
-import { useCreateVisit, useDeleteVisit, useHasVisitEntries, useUpdateVisit } from '@hooks/records/useVisits';
+import { useHasVisitEntries, useVisitCommands } from '@hooks/records/useVisits';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { isVisitUnused, listLockedVisitFields } from '@waydesk/domain';
 import { useFinishedTicket } from './useFinishedTicket';
@@ -35,9 +35,7 @@ export function VisitForm({ title, records }) {
   const { clock } = useServices();
   const { formatDayAndTime } = useFormatters();
   const navigation = useNavigation();
-  const createVisit = useCreateVisit();
-  const updateVisit = useUpdateVisit();
-  const deleteVisit = useDeleteVisit();
+  const { createVisit, updateVisit, deleteVisit } = useVisitCommands();
 
   const originalVisit = records.visit;
   const visit = useRecord('visits', originalVisit?.id).data ?? originalVisit;

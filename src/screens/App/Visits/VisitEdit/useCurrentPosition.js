@@ -12,7 +12,7 @@ export function useCurrentPosition(onPosition) {
   const { locationService } = useServices();
   const { requestForeground } = useLocationPermission();
   const [problem, setProblem] = useState(null);
-  const { run: requestPosition, isRunning: isLocating } = useAction(readPosition);
+  const { runAction: requestPosition, isRunning: isLocating } = useAction(readPosition);
 
   async function readPosition() {
     setProblem(null);

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useCreateTicket, useReopenTicket } from '@hooks/records/useTickets';
+import { useTicketCommands } from '@hooks/records/useTickets';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { isTicketOpen, LIMITS } from '@waydesk/domain';
 
@@ -12,8 +12,7 @@ import { isTicketOpen, LIMITS } from '@waydesk/domain';
 export function useFinishedTicket(form, visit) {
   const { t } = useTranslation('visits');
   const { formatTicketLabel } = useFormatters();
-  const createTicket = useCreateTicket();
-  const reopenTicket = useReopenTicket();
+  const { createTicket, reopenTicket } = useTicketCommands();
   const { ticketId, ticketChoice, technicianId } = form.values;
   const { data: ticket } = useRecord('tickets', ticketId);
   const isNewLink = !visit || (visit.status === 'scheduled' && visit.ticketId !== ticketId);

@@ -17,11 +17,10 @@ import {
 } from 'date-fns';
 import { object } from 'yup';
 import { isSamePin } from '@calculations/sitePin';
-import { getAddressKey } from '@waydesk/domain';
 import { findOverlappingVisits } from '@calculations/visitOverlap';
 import { createRequiredSchema, createTextSchema } from '@formatters/input/inputSchemas';
 import { plannedEndSchema } from '@formatters/input/plannedEndSchema';
-import { isManager, LIMITS } from '@waydesk/domain';
+import { getAddressKey, isManager, LIMITS } from '@waydesk/domain';
 
 const DEFAULT_DURATION_MINUTES = 60;
 const START_STEP_MINUTES = 30;

@@ -1,13 +1,13 @@
 import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { sumDistances } from '@waydesk/domain';
 import { Text } from '@components/atoms/Text';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
+import { sumDistances } from '@waydesk/domain';
 
 export function VisitGroupHeader({ group }) {
   const { t } = useTranslation('visits');

@@ -26,7 +26,7 @@ export function useDesksWithUnsentWork() {
 }
 
 /** The signed-in user's unsent work for `desk`, which is not open. `items` is empty while loading. */
-export function useUnsentWork(desk) {
+export function useClosedDeskWork(desk) {
   const { t } = useTranslation('auth');
   const { t: translateSync } = useTranslation('sync');
   const formatters = useFormatters();

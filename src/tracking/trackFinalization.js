@@ -1,20 +1,20 @@
 import { analyzeDrive } from '@calculations/driveStops';
 import { measureMileage } from '@calculations/mileage';
 import { getTravelInterval } from '@calculations/visitTimes';
-import { hasStopTime } from '@waydesk/domain';
-import { hasGpsMileage } from '@waydesk/domain';
+import { defineCommand } from '@repositories/defineCommand';
 import { enqueueOperations } from '@repositories/operationQueueing';
 import { buildUpdateOperation } from '@repositories/recordOperations';
 import { getTrackId, readTrackPoints } from '@repositories/trackRepository';
+import { hasGpsMileage, hasStopTime } from '@waydesk/domain';
 
 /** Queues the GPS total of each stored track whose drive has ended, and deletes the tracks of finished visits. */
-export async function settleTracks(workspace) {
+export async function finalizeTracks(workspace) {
   for (const visitId of await workspace.services.trackStorage.listVisitIds(workspace)) {
-    await workspace.runExclusive(() => settleTrack(workspace, visitId));
+    await finalizeTrack(workspace, visitId);
   }
 }
 
-async function settleTrack(workspace, visitId) {
+const finalizeTrack = defineCommand(async (workspace, visitId) => {
   if (!workspace.records.isComplete('visits')) return;
   const visit = await workspace.records.getRecord('visits', visitId);
   if (visit?.status === 'travelling' || hasUnappliedTravel(workspace, visitId, visit)) return;
@@ -22,7 +22,7 @@ async function settleTrack(workspace, visitId) {
 
   if (visit?.travelStartedAt) await queueMeasuredDrive(workspace, visit);
   if (visit?.status !== 'on_site') await workspace.services.trackStorage.deleteTrack(getTrackId(workspace, visitId));
-}
+});
 
 /** Travel queued for a visit that was cancelled or deleted meanwhile can be saved as a new visit, with its track. */
 function hasUnappliedTravel(workspace, visitId, visit) {

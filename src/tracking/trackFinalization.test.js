@@ -1,6 +1,6 @@
+import { arriveAtVisit, cancelVisit, completeVisit, saveManualMileage } from '@repositories/visitProgressRepository';
 import { driveLegs, driveRoute, openTravellingPhone, waitForTracking } from '../../dev/testing/openTravellingPhone';
 import { MANAGER, TECHNICIAN } from '../../dev/testing/recordFactories';
-import { arriveAtVisit, cancelVisit, completeVisit, saveManualMileage } from '@repositories/visitProgressRepository';
 
 async function openDrivenPhone(options) {
   const context = await openTravellingPhone(options);

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useSyncStatus } from '../sync/useSyncStatus';
 import { useActiveVisit } from '../records/useVisitProgress';
 import { useRecord } from '../records/useWorkspaceQuery';
+import { useSyncStatus } from '../sync/useSyncStatus';
 
 /** What a user who loses or leaves the open desk has to be told about. `activeVisit` is null without one. */
-export function useWorkInProgress() {
+export function useOpenDeskActivity() {
   const { t } = useTranslation('sync');
   const { waitingCount, failedCount } = useSyncStatus();
   const { data: activeVisit = null } = useActiveVisit();

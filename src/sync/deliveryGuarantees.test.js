@@ -10,7 +10,7 @@ const MEGABYTE = 1024 * 1024;
 // plugins/withAsyncStorageSize.js raises Android's default of 6 MB to this.
 const ANDROID_DATABASE_BYTES = 200 * MEGABYTE;
 
-it('Field case 1: a comment with 2 photos whose response is lost is stored once', async () => {
+it('a comment with 2 photos whose response is lost is stored once', async () => {
   const { phone, ticket } = await openPhoneWithTicket();
   phone.network.loseResponses('POST /comments');
   await addPhotoComment(phone.workspace, ticket, 2);
@@ -23,7 +23,7 @@ it('Field case 1: a comment with 2 photos whose response is lost is stored once'
   expect(phone.workspace.queue.listOperations()).toEqual([]);
 });
 
-it('Field case 2: posting a comment twice stores one record', async () => {
+it('posting a comment twice stores one record', async () => {
   const { phone, ticket } = await openPhoneWithTicket();
   const draft = await readCommentDraft(phone.workspace, { ticketId: ticket.id });
   const post = () => postCommentDraft(phone.workspace, draft, { body: 'Note', internal: true });
@@ -38,7 +38,7 @@ it.each([
   [500, 'internal_error', { isFailed: false }],
   [401, 'unauthenticated', { isFailed: false }],
   [422, 'reference_not_found', { isFailed: true, lastError: { code: 'reference_not_found' } }],
-])('Field case 3: a write that gets %i remains with its files after a restart', async (status, code, expectedState) => {
+])('a write that gets %i remains with its files after a restart', async (status, code, expectedState) => {
   const { phone, ticket } = await openPhoneWithTicket();
   phone.network.failRequests('POST /comments', { status, code });
   const [photo] = await addPhotoComment(phone.workspace, ticket);
@@ -53,7 +53,7 @@ it.each([
   expect(await services.fileStorage.getFileUri(photo.path)).not.toBeNull();
 });
 
-it('Field case 4: 3 queued writes arrive in order within 30 s of the network returning', async () => {
+it('3 queued writes arrive in order within 30 s of the network returning', async () => {
   const phone = await openTestPhone({ isOnline: false });
   const customerId = await createCustomer(phone.workspace, { name: 'Kiln Bakery' });
   const ticketId = await createTicket(phone.workspace, { customerId, title: 'Oven sensor' });
@@ -69,7 +69,7 @@ it('Field case 4: 3 queued writes arrive in order within 30 s of the network ret
   expect(phone.workspace.queue.listOperations()).toEqual([]);
 });
 
-it('Field case 5: an offline status change and a later priority change both survive', async () => {
+it('an offline status change and a later priority change both survive', async () => {
   const { phone, ticket } = await openPhoneWithTicket({ isOnline: false });
   const otherPhone = await openTestPhone({ backend: phone.backend, member: MANAGER });
   await updateTicket(phone.workspace, ticket, { status: 'on_hold' });
@@ -85,7 +85,7 @@ it('Field case 5: an offline status change and a later priority change both surv
   }
 });
 
-it("Field case 6: 10,000 tickets and the queue load after a restart, within Android's storage limits", async () => {
+it("10,000 tickets and the queue load after a restart, within Android's storage limits", async () => {
   const description = 'La impresora no responde. '.repeat(100);
   const tickets = Array.from({ length: 10_000 }, (_, index) => buildTicket({ number: index + 1, description }));
   const phone = await openTestPhone({ records: { tickets }, isOnline: false });
