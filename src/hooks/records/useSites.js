@@ -1,0 +1,27 @@
+import { createSite, deleteSite, getVisitSite, listSites, updateSite } from '@repositories/siteRepository';
+import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
+
+export function useSites(customerId) {
+  return useWorkspaceQuery({
+    queryKey: ['sites', 'ofCustomer', customerId],
+    resources: ['sites'],
+    read: (workspace) => listSites(workspace, customerId),
+  });
+}
+
+/** `data` is the result of `getVisitSite`: the visit's `site`, `siteName` and `accessNotes`. */
+export function useVisitSite({ customerId, siteId }) {
+  return useWorkspaceQuery({
+    queryKey: ['sites', 'ofVisit', customerId, siteId],
+    resources: ['sites', 'customers'],
+    read: (workspace) => getVisitSite(workspace, { customerId, siteId }),
+  });
+}
+
+export function useSiteCommands() {
+  return {
+    createSite: useWorkspaceCommand(createSite),
+    updateSite: useWorkspaceCommand(updateSite),
+    deleteSite: useWorkspaceCommand(deleteSite),
+  };
+}
