@@ -1,0 +1,37 @@
+import { createComputedType, JSON_DOCUMENT, PLAIN, TEXT } from '../sync/fieldTypes.js';
+import { defineRecordTable } from '../sync/recordTable.js';
+
+export const DESK_SETTINGS = defineRecordTable({
+  resource: 'desk-settings',
+  fields: {
+    name: createComputedType('(SELECT name FROM desks WHERE desks.id = desk_id)'),
+    currency: createComputedType('(SELECT currency FROM desks WHERE desks.id = desk_id)'),
+    logoKey: PLAIN,
+    phone: TEXT,
+    email: TEXT,
+    address: TEXT,
+    countryCode: PLAIN,
+    timeZone: PLAIN,
+    language: PLAIN,
+    distanceUnit: PLAIN,
+    installUrl: TEXT,
+    hourlyRates: JSON_DOCUMENT,
+    mileageRates: JSON_DOCUMENT,
+  },
+});
+
+/** Adds the default settings of a desk that `insertDesk` has created in the same transaction. */
+export async function insertDeskSettings(client, desk) {
+  // changed_at is unique within a desk, and the owner's membership takes createdAt.
+  await client.query(
+    `INSERT INTO desk_settings (id, desk_id, updated_at, changed_at)
+     VALUES ($1, $1, $2, $2::timestamptz - interval '1 millisecond')`,
+    [desk.id, desk.createdAt],
+  );
+}
+
+/** @param {import('pg').Pool | import('pg').PoolClient} client */
+export async function getDeskSettings(client, deskId) {
+  const { rows } = await client.query(DESK_SETTINGS.selectRow([deskId, deskId]));
+  return rows[0].record;
+}
