@@ -3,6 +3,8 @@ export * from './constants.js';
 export * from './customers.js';
 export * from './dayRange.js';
 export * from './deskIdentifier.js';
+export * from './deskRates.js';
+export * from './deskSettings.js';
 export * from './emailAddress.js';
 export * from './entries.js';
 export * from './fieldRules.js';
