@@ -8,6 +8,20 @@ const START_TOLERANCE_MS = 15 * 60_000;
 // A phone whose clock is set to the wrong day and the wrong time zone is less than this ahead.
 const MAX_CLOCK_ERROR_MS = 48 * 60 * 60_000;
 
+/** A time entry that release 1.0 cached or queued has no `breakMinutes`. */
+export function getBreakMinutes(timeEntry) {
+  return timeEntry.breakMinutes ?? 0;
+}
+
+/**
+ * A time entry spans its `minutes` of work plus its break, whose position within that span is not recorded.
+ * @returns {{ startMs: number, endMs: number }}
+ */
+export function getEntryInterval(timeEntry) {
+  const startMs = Date.parse(timeEntry.start);
+  return { startMs, endMs: startMs + (timeEntry.minutes + getBreakMinutes(timeEntry)) * 60_000 };
+}
+
 export function canEditTimeEntry(member, timeEntry) {
   return isManagerOrUser(member, timeEntry.userId);
 }

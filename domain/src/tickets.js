@@ -17,6 +17,23 @@ export function isTicketSignable(ticket) {
   return ticket.status === 'in_progress' || ticket.status === 'on_hold';
 }
 
+/** Whether an arrival moves the ticket to in_progress. */
+export function isTicketUnstarted(ticket) {
+  return ticket.status === 'new' || ticket.status === 'open';
+}
+
+/**
+ * An arrival starts its visit's ticket, unless that status was saved after the arrival. The new status has no author
+ * and no edit time of its own, so it causes no conflict and supersedes no user's edit.
+ * @param {import('./mergeFields.js').Row} ticketRow
+ * @param {string} updatedAt the arrival's, from `clampUpdatedAt`
+ * @returns {{ changes: object, fieldEdits: object }|null} null if the ticket keeps its status
+ */
+export function mergeArrival({ record: ticket, fieldEdits }, updatedAt) {
+  if (!isTicketUnstarted(ticket) || fieldEdits.status?.updatedAt > updatedAt) return null;
+  return { changes: { status: 'in_progress' }, fieldEdits: { status: { ...fieldEdits.status, authorIds: [] } } };
+}
+
 /** A change to the value that the ticket already has is never refused. */
 export function assertCanUpdateTicket({ ticket, changes }) {
   if (hasChangedFields(ticket, changes) && changes.status !== 'open') {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { assertStartNotInFuture, isStartInFuture } from '../src/index.js';
+import { assertStartNotInFuture, getEntryInterval, isStartInFuture } from '../src/index.js';
 
 const serverTimeMs = Date.parse('2027-01-12T09:00:00Z');
 
@@ -34,5 +34,21 @@ describe('assertStartNotInFuture', () => {
     const changes = { start: '2027-12-12T10:00:00+01:00', minutes: 5 };
 
     assert.doesNotThrow(() => assertStartNotInFuture({ timeEntry, changes, serverTimeMs }));
+  });
+});
+
+describe('getEntryInterval', () => {
+  const start = '2027-01-12T09:00:00.000Z';
+
+  it('spans the minutes and the break', () => {
+    const { endMs } = getEntryInterval({ start, minutes: 90, breakMinutes: 30 });
+
+    assert.equal(new Date(endMs).toISOString(), '2027-01-12T11:00:00.000Z');
+  });
+
+  it('spans the minutes of an entry without breakMinutes', () => {
+    const { endMs } = getEntryInterval({ start, minutes: 90 });
+
+    assert.equal(new Date(endMs).toISOString(), '2027-01-12T10:30:00.000Z');
   });
 });
