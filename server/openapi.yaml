@@ -222,6 +222,24 @@ paths:
               schema: { type: string }
         default: { $ref: '#/components/responses/Problem' }
 
+  /desks/{deskId}/desk-settings:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [desk-settings]
+      operationId: listDeskSettings
+      summary: List the desk's one settings record, which only the dashboard changes
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeskSettingsPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
   /desks/{deskId}/members:
     parameters:
       - { $ref: '#/components/parameters/DeskId' }
@@ -331,7 +349,7 @@ paths:
     delete:
       tags: [customers]
       operationId: deleteCustomer
-      summary: Delete a customer that has no tickets or visits, with its contacts and contracts
+      summary: Delete a customer that has no tickets or visits, with its contacts, contracts and sites
       description: Only a manager can delete one that has a contract.
       parameters:
         - { $ref: '#/components/parameters/DeletionTime' }
@@ -509,6 +527,234 @@ paths:
                 allOf:
                   - { $ref: '#/components/schemas/Contract' }
                   - { $ref: '#/components/schemas/WriteResult' }
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/sites:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [sites]
+      operationId: listSites
+      summary: List changed sites
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SitePage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [sites]
+      operationId: createSite
+      summary: Create a site
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SiteCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Site' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/sites/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    patch:
+      tags: [sites]
+      operationId: updateSite
+      summary: Update a site
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SitePatch' }
+      responses:
+        '200':
+          description: The merged record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Site' }
+                  - { $ref: '#/components/schemas/PatchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      tags: [sites]
+      operationId: deleteSite
+      summary: Delete a site
+      parameters:
+        - { $ref: '#/components/parameters/DeletionTime' }
+        - { $ref: '#/components/parameters/BaseChangedAt' }
+      responses:
+        '200':
+          description: The deletion lost to an edit, and the record stays.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Site' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/checklists:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [checklists]
+      operationId: listChecklists
+      summary: List changed checklists
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ChecklistPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [checklists]
+      operationId: createChecklist
+      summary: Create a checklist, as a manager
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChecklistCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Checklist' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/checklists/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    patch:
+      tags: [checklists]
+      operationId: updateChecklist
+      summary: Update a checklist, as a manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChecklistPatch' }
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Checklist' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      tags: [checklists]
+      operationId: deleteChecklist
+      summary: Delete a checklist, as a manager
+      parameters:
+        - { $ref: '#/components/parameters/CatalogVersion' }
+      responses:
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/price-items:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [price-items]
+      operationId: listPriceItems
+      summary: List changed price items
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PriceItemPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [price-items]
+      operationId: createPriceItem
+      summary: Create a price item, as a manager
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PriceItemCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/PriceItem' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/price-items/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    patch:
+      tags: [price-items]
+      operationId: updatePriceItem
+      summary: Update a price item, as a manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PriceItemPatch' }
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/PriceItem' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      tags: [price-items]
+      operationId: deletePriceItem
+      summary: Delete a price item, as a manager
+      parameters:
+        - { $ref: '#/components/parameters/CatalogVersion' }
+      responses:
         '204': { $ref: '#/components/responses/Deleted' }
         default: { $ref: '#/components/responses/Problem' }
 
@@ -1270,9 +1516,15 @@ components:
       name: baseChangedAt
       in: query
       allowReserved: true
-      description: The `changedAt` of the record that the user saw; for a customer, the latest among it, its contacts
-        and its contracts. The deletion loses to an unseen edit with a later `updatedAt`, and to a colleague's unseen
-        contact or contract. Without it the user is taken to have seen everything.
+      description: The `changedAt` of the record that the user saw; for a customer, the latest among it and its
+        contacts, contracts and sites. The deletion loses to an unseen edit with a later `updatedAt`, and to a
+        colleague's unseen change of one of those. Without it the user is taken to have seen everything.
+      schema: { $ref: '#/components/schemas/Instant' }
+    CatalogVersion:
+      name: baseChangedAt
+      in: query
+      allowReserved: true
+      description: The `changedAt` of the record that the user saw. If it has changed, the answer is `record_changed`.
       schema: { $ref: '#/components/schemas/Instant' }
     Limit:
       name: limit
@@ -1373,6 +1625,19 @@ components:
       maxLength: 254
       nullable: true
 
+    SiteName: { type: string, minLength: 1, pattern: \S, maxLength: 200 }
+
+    SiteAddress: { type: string, minLength: 1, pattern: \S, maxLength: 500 }
+
+    ChecklistName: { type: string, minLength: 1, pattern: \S, maxLength: 200 }
+
+    ChecklistTasks:
+      type: array
+      description: In order.
+      minItems: 1
+      maxItems: 100
+      items: { $ref: '#/components/schemas/TaskText' }
+
     TicketTitle: { type: string, minLength: 3, pattern: \S, maxLength: 200 }
 
     TicketDescription: { type: string, maxLength: 10000 }
@@ -1388,6 +1653,12 @@ components:
     SignerName: { type: string, minLength: 1, pattern: \S, maxLength: 200 }
 
     TimeEntryMinutes: { type: integer, minimum: 1, maximum: 1440 }
+
+    BreakMinutes:
+      type: integer
+      minimum: 0
+      maximum: 1440
+      description: Is not part of `minutes`. A time entry spans `minutes` plus `breakMinutes` from its start. Absent means 0.
 
     MileageKm:
       type: number
@@ -1484,6 +1755,59 @@ components:
         createdAt: { $ref: '#/components/schemas/Instant' }
         role: { $ref: '#/components/schemas/MemberRole' }
 
+    DeskSettings:
+      type: object
+      description: '`id` equals `deskId`. A null `countryCode`, `timeZone` or `distanceUnit` leaves the choice to the phone.'
+      required:
+        - id
+        - deskId
+        - name
+        - currency
+        - logoKey
+        - phone
+        - email
+        - address
+        - countryCode
+        - timeZone
+        - language
+        - distanceUnit
+        - installUrl
+        - hourlyRates
+        - mileageRates
+        - updatedAt
+        - changedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        currency: { $ref: '#/components/schemas/Currency' }
+        logoKey: { $ref: '#/components/schemas/NullableId' }
+        phone: { type: string, nullable: true }
+        email: { type: string, nullable: true }
+        address: { type: string, nullable: true }
+        countryCode: { type: string, description: ISO 3166-1 alpha-2 code., nullable: true }
+        timeZone: { type: string, description: IANA name., nullable: true }
+        language: { type: string, description: The language of mails., enum: [en, es] }
+        distanceUnit: { type: string, enum: [km, mi, null], nullable: true }
+        installUrl: { type: string, nullable: true }
+        hourlyRates:
+          type: array
+          items: { $ref: '#/components/schemas/RatePeriod' }
+        mileageRates:
+          type: array
+          items: { $ref: '#/components/schemas/RatePeriod' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    RatePeriod:
+      type: object
+      description: A rate that is in force from `from` until the next period. The first period's `from` is null.
+      required: [from, amount]
+      properties:
+        from: { $ref: '#/components/schemas/NullableInstant' }
+        amount: { type: string, description: A decimal. Null means no rate., nullable: true }
+        unit: { type: string, description: The distance that a mileage rate is for., enum: [km, mi] }
+
     Account:
       type: object
       description: '`desk` is the linked desk, or null.'
@@ -1509,9 +1833,13 @@ components:
           description: The latest `changedAt` per resource.
           required:
             - members
+            - desk-settings
             - customers
             - contacts
             - contracts
+            - sites
+            - checklists
+            - price-items
             - tickets
             - tasks
             - comments
@@ -1523,9 +1851,13 @@ components:
             - conflicts
           properties:
             members: { $ref: '#/components/schemas/NullableInstant' }
+            desk-settings: { $ref: '#/components/schemas/NullableInstant' }
             customers: { $ref: '#/components/schemas/NullableInstant' }
             contacts: { $ref: '#/components/schemas/NullableInstant' }
             contracts: { $ref: '#/components/schemas/NullableInstant' }
+            sites: { $ref: '#/components/schemas/NullableInstant' }
+            checklists: { $ref: '#/components/schemas/NullableInstant' }
+            price-items: { $ref: '#/components/schemas/NullableInstant' }
             tickets: { $ref: '#/components/schemas/NullableInstant' }
             tasks: { $ref: '#/components/schemas/NullableInstant' }
             comments: { $ref: '#/components/schemas/NullableInstant' }
@@ -1702,6 +2034,113 @@ components:
         includedHours: { $ref: '#/components/schemas/IncludedHours' }
         hourlyRate: { $ref: '#/components/schemas/HourlyRate' }
 
+    Site:
+      type: object
+      required: [id, deskId, customerId, name, address, lat, lng, accessNotes, updatedAt, changedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        customerId: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/SiteName' }
+        address: { $ref: '#/components/schemas/SiteAddress' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        accessNotes: { $ref: '#/components/schemas/Notes' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    SiteCreate:
+      type: object
+      additionalProperties: false
+      required: [id, updatedAt, customerId, name, address]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        customerId: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/SiteName' }
+        address: { $ref: '#/components/schemas/SiteAddress' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        accessNotes: { $ref: '#/components/schemas/Notes' }
+
+    SitePatch:
+      type: object
+      description: Address and pin merge together.
+      additionalProperties: false
+      required: [updatedAt]
+      properties:
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        baseValues: { $ref: '#/components/schemas/BaseValues' }
+        name: { $ref: '#/components/schemas/SiteName' }
+        address: { $ref: '#/components/schemas/SiteAddress' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        accessNotes: { $ref: '#/components/schemas/Notes' }
+
+    Checklist:
+      type: object
+      required: [id, deskId, name, tasks, updatedAt, changedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/ChecklistName' }
+        tasks: { $ref: '#/components/schemas/ChecklistTasks' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    ChecklistCreate:
+      type: object
+      additionalProperties: false
+      required: [id, updatedAt, name, tasks]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        name: { $ref: '#/components/schemas/ChecklistName' }
+        tasks: { $ref: '#/components/schemas/ChecklistTasks' }
+
+    ChecklistPatch:
+      type: object
+      description: If `baseChangedAt` is not the record's `changedAt`, the edit is refused with `record_changed`.
+      additionalProperties: false
+      required: [updatedAt]
+      properties:
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        baseChangedAt: { $ref: '#/components/schemas/Instant' }
+        name: { $ref: '#/components/schemas/ChecklistName' }
+        tasks: { $ref: '#/components/schemas/ChecklistTasks' }
+
+    PriceItem:
+      type: object
+      required: [id, deskId, description, unitPrice, updatedAt, changedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        description: { $ref: '#/components/schemas/CostDescription' }
+        unitPrice: { $ref: '#/components/schemas/UnitPrice' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    PriceItemCreate:
+      type: object
+      additionalProperties: false
+      required: [id, updatedAt, description, unitPrice]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        description: { $ref: '#/components/schemas/CostDescription' }
+        unitPrice: { $ref: '#/components/schemas/UnitPrice' }
+
+    PriceItemPatch:
+      type: object
+      description: If `baseChangedAt` is not the record's `changedAt`, the edit is refused with `record_changed`.
+      additionalProperties: false
+      required: [updatedAt]
+      properties:
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        baseChangedAt: { $ref: '#/components/schemas/Instant' }
+        description: { $ref: '#/components/schemas/CostDescription' }
+        unitPrice: { $ref: '#/components/schemas/UnitPrice' }
+
     Ticket:
       type: object
       description: Comments, task changes, time entries and costs also raise `updatedAt`.
@@ -1853,6 +2292,7 @@ components:
 
     Visit:
       type: object
+      description: '`siteId` is the site whose address the visit copied, and which may have been deleted since.'
       required:
         - id
         - deskId
@@ -1881,6 +2321,7 @@ components:
         customerId: { $ref: '#/components/schemas/Id' }
         ticketId: { $ref: '#/components/schemas/NullableId' }
         technicianId: { $ref: '#/components/schemas/Id' }
+        siteId: { $ref: '#/components/schemas/NullableId' }
         address: { $ref: '#/components/schemas/Address' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
@@ -1905,7 +2346,7 @@ components:
 
     VisitCreate:
       type: object
-      description: '`technicianId` defaults to the caller.'
+      description: "`technicianId` defaults to the caller. A `siteId` that is unknown or another customer's is stored as null."
       additionalProperties: false
       required: [id, updatedAt, customerId, plannedStart, plannedEnd]
       properties:
@@ -1914,6 +2355,7 @@ components:
         customerId: { $ref: '#/components/schemas/Id' }
         ticketId: { $ref: '#/components/schemas/NullableId' }
         technicianId: { $ref: '#/components/schemas/Id' }
+        siteId: { $ref: '#/components/schemas/NullableId' }
         address: { $ref: '#/components/schemas/Address' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
@@ -1923,7 +2365,8 @@ components:
 
     VisitPatch:
       type: object
-      description: Address and pin merge together, as do the planned times. `mileageKm` needs `mileageSource`, and a gps
+      description: Address, pin and `siteId` merge together, as do the planned times. A `siteId` that is unknown or
+        another customer's becomes null. `mileageKm` needs `mileageSource`, and a gps
         figure never replaces a manual one. The time of a step can be corrected once that step has been taken, and the
         time entry that Complete created follows unless its start or duration was edited. `stoppedAt` is when the drive
         or work of a cancelled visit really ended; it has no effect in another status, or before the visit's last step.
@@ -1935,6 +2378,7 @@ components:
         customerId: { $ref: '#/components/schemas/Id' }
         ticketId: { $ref: '#/components/schemas/NullableId' }
         technicianId: { $ref: '#/components/schemas/Id' }
+        siteId: { $ref: '#/components/schemas/NullableId' }
         address: { $ref: '#/components/schemas/Address' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
@@ -1972,7 +2416,7 @@ components:
 
     VisitArrive:
       type: object
-      description: '`mileageKm` is a GPS total, and `mileageSource` defaults to gps. The pin is saved only if the visit has none.'
+      description: '`mileageKm` is a GPS total, and `mileageSource` defaults to gps. The pin is saved only if the visit has none. A new or open ticket moves to in_progress, unless its status was saved after `updatedAt`.'
       additionalProperties: false
       required: [occurredAt]
       properties:
@@ -1987,13 +2431,14 @@ components:
 
     VisitComplete:
       type: object
-      description: '`billable` defaults to true.'
+      description: '`billable` defaults to true. The time entry has the minutes on site less `breakMinutes`, which is capped at them.'
       additionalProperties: false
       required: [occurredAt, timeEntryId]
       properties:
         occurredAt: { $ref: '#/components/schemas/Instant' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
         timeEntryId: { $ref: '#/components/schemas/Id' }
+        breakMinutes: { $ref: '#/components/schemas/BreakMinutes' }
         billable: { type: boolean }
 
     VisitCancel:
@@ -2029,6 +2474,7 @@ components:
           type: integer
           minimum: 0
           description: The entry of a completed visit can be 0 or above 1440.
+        breakMinutes: { $ref: '#/components/schemas/BreakMinutes' }
         billable: { type: boolean }
         note: { $ref: '#/components/schemas/TimeEntryNote' }
         updatedAt: { $ref: '#/components/schemas/Instant' }
@@ -2047,6 +2493,7 @@ components:
         visitId: { $ref: '#/components/schemas/NullableId' }
         start: { $ref: '#/components/schemas/Instant' }
         minutes: { $ref: '#/components/schemas/TimeEntryMinutes' }
+        breakMinutes: { $ref: '#/components/schemas/BreakMinutes' }
         billable: { type: boolean }
         note: { $ref: '#/components/schemas/TimeEntryNote' }
 
@@ -2060,6 +2507,7 @@ components:
         baseValues: { $ref: '#/components/schemas/BaseValues' }
         start: { $ref: '#/components/schemas/Instant' }
         minutes: { $ref: '#/components/schemas/TimeEntryMinutes' }
+        breakMinutes: { $ref: '#/components/schemas/BreakMinutes' }
         billable: { type: boolean }
         note: { $ref: '#/components/schemas/TimeEntryNote' }
 
@@ -2368,6 +2816,9 @@ components:
         contracts:
           type: array
           items: { $ref: '#/components/schemas/Contract' }
+        sites:
+          type: array
+          items: { $ref: '#/components/schemas/Site' }
         tickets:
           type: array
           items: { $ref: '#/components/schemas/Ticket' }
@@ -2435,6 +2886,7 @@ components:
             - route_not_found
             - method_not_allowed
             - duplicate_id
+            - record_changed
             - customer_in_use
             - ticket_closed
             - invalid_ticket_transition
@@ -2490,6 +2942,16 @@ components:
           description: The member whose deletion or status change caused the refusal.
           allOf: [{ $ref: '#/components/schemas/Id' }]
 
+    DeskSettingsPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/DeskSettings' }
+
     MemberPage:
       allOf:
         - { $ref: '#/components/schemas/ListPage' }
@@ -2529,6 +2991,36 @@ components:
             items:
               type: array
               items: { $ref: '#/components/schemas/Contract' }
+
+    SitePage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Site' }
+
+    ChecklistPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Checklist' }
+
+    PriceItemPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/PriceItem' }
 
     TicketPage:
       allOf:

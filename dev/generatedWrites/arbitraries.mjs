@@ -13,7 +13,7 @@ const INVISIBLE_UNITS = ['\u0301', '\u202e', '\u2028', '\u0007', '\ud83d'];
 const DATE = fc.constantFrom('1900-01-01', '1969-12-31', '2024-02-29', '2026-03-08', '2038-01-19', '2999-12-31');
 const TIME = fc.constantFrom('00:00:00', '02:30:00.5', '23:59:59.999999999');
 const OFFSET = fc.constantFrom('Z', 'Z', 'Z', '+01:00', '+23:59', '-23:59');
-export const INSTANT = fc.tuple(DATE, TIME, OFFSET).map(([date, time, offset]) => `${date}T${time}${offset}`);
+const INSTANT = fc.tuple(DATE, TIME, OFFSET).map(([date, time, offset]) => `${date}T${time}${offset}`);
 
 const BAD_INSTANT = fc.constantFrom(
   '2027-01-01T24:59:00+01:00',
@@ -33,6 +33,14 @@ const BAD_VALUE = fc.constantFrom(null, true, -1, 0.5, 1e308, '', '\0', '-0', 'n
 export function buildBodyArbitrary(schema, context) {
   const body = buildArbitrary(schema, context);
   return fc.oneof({ weight: 2, arbitrary: body }, body.chain(replaceOneValue));
+}
+
+/** Any subset of an operation's query `parameters`. */
+export function buildQueryArbitrary(parameters = []) {
+  const fields = parameters
+    .map(({ $ref }) => API.components.parameters[$ref.split('/').at(-1)])
+    .map(({ name, schema }) => [name, buildArbitrary(schema)]);
+  return fc.record(Object.fromEntries(fields), { requiredKeys: [] });
 }
 
 function replaceOneValue(value) {

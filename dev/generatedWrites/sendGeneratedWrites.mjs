@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { RESOURCES } from '@waydesk/domain';
-import { API, buildBodyArbitrary, buildFileArbitrary, INSTANT } from './arbitraries.mjs';
+import { API, buildBodyArbitrary, buildFileArbitrary, buildQueryArbitrary } from './arbitraries.mjs';
 
 // These take no input, and would end the session or the link that the other requests use.
 const EXCLUDED_OPERATION_IDS = ['signOut', 'unlinkDesk'];
@@ -61,6 +61,7 @@ async function createTargets({ api }, colleague) {
     ticketId,
     customerId,
     visitId: visit.id,
+    siteId: (await api.createSite({ customerId })).id,
     imageKey: await api.uploadImage(await createImage('png'), 'image/png'),
   };
 }
@@ -77,10 +78,7 @@ async function sendWrite(context, operation) {
   const recordId = operation.path.includes('{id}') ? await prepareRecord(context, operation) : null;
   const url = operation.path.replace('{deskId}', desk.id).replace('{id}', recordId);
   if (operation.method === 'delete') {
-    const hasQuery = Boolean(operation.parameters);
-    const input = hasQuery
-      ? drawValue(fc.record({ updatedAt: INSTANT, baseChangedAt: INSTANT }, { requiredKeys: [] }))
-      : {};
+    const input = drawValue(buildQueryArbitrary(operation.parameters));
     return {
       input,
       status: await getStatus(member.api.sendAuthorizedRequest('DELETE', `${url}?${new URLSearchParams(input)}`)),
@@ -101,6 +99,7 @@ function listKnownValues({ desk, member, targets }, { operationId }) {
     customerId: [targets.customerId],
     ticketId: [targets.ticketId],
     visitId: [targets.visitId, null],
+    siteId: [targets.siteId, randomUUID(), null],
     assigneeId: [member.id, null],
     technicianId: [member.id],
     imageKey: [targets.imageKey],
@@ -121,6 +120,9 @@ async function prepareRecord({ member, colleague, targets }, { operationId, meth
     tickets: async () => ({ id: ticketId }),
     contacts: () => api.createContact({ customerId }),
     contracts: () => api.createContract({ customerId }),
+    sites: () => api.createSite({ customerId }),
+    checklists: () => api.createChecklist(),
+    'price-items': () => api.createPriceItem(),
     tasks: () => api.createTask({ ticketId }),
     'time-entries': () => api.createTimeEntry({ ticketId }),
     costs: () => api.createCost({ ticketId }),

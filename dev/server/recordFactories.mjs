@@ -31,6 +31,19 @@ export function addRecordFactories(api, userId) {
     return api.createRecord('contracts', { ...defaults, ...fields });
   }
 
+  function createSite(fields) {
+    return api.createRecord('sites', { name: 'Warehouse', address: 'Rambla 25 de Agosto 500', ...fields });
+  }
+
+  function createChecklist(fields) {
+    const defaults = { name: 'Printer service', tasks: ['Clean the rollers', 'Print a test page'] };
+    return api.createRecord('checklists', { ...defaults, ...fields });
+  }
+
+  function createPriceItem(fields) {
+    return api.createRecord('price-items', { description: 'Toner', unitPrice: '10.00', ...fields });
+  }
+
   async function createTicket({ status = 'new', ...fields } = {}) {
     const ticket = await api.createRecord('tickets', {
       customerId: fields.customerId ?? (await createCustomer()).id,
@@ -89,6 +102,9 @@ export function addRecordFactories(api, userId) {
     createCustomer,
     createContact,
     createContract,
+    createSite,
+    createChecklist,
+    createPriceItem,
     createTicket,
     createTask,
     createComment,

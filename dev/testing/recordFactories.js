@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { calculateCostTotal } from '@waydesk/domain';
+import { buildDefaultDeskSettings, calculateCostTotal } from '@waydesk/domain';
 
 // One day before the manual clock starts.
 const CREATED_AT = '2027-01-11T09:00:00.000Z';
@@ -38,12 +38,16 @@ export const DESK = {
   createdAt: CREATED_AT,
 };
 
+export function buildDeskSettings(fields) {
+  return buildRecord({ ...buildDefaultDeskSettings(DESK), ...fields });
+}
+
 export function buildCustomer(fields) {
   const defaults = { name: 'Harbor Dental', address: 'Alzaibar 1320, Ciudad Vieja', phone: null, notes: '' };
   return buildRecord({ ...defaults, createdAt: CREATED_AT, ...fields });
 }
 
-/** The customer of every contact, contract, ticket and visit that names no other. */
+/** The customer of every contact, contract, site, ticket and visit that names no other. */
 export const CUSTOMER = buildCustomer({ id: 'c0000000-0000-4000-8000-000000000001' });
 
 export function buildContact(fields) {
@@ -53,6 +57,19 @@ export function buildContact(fields) {
 export function buildContract(fields) {
   const defaults = { type: 'time', startDate: '2027-01-01', endDate: null, includedHours: null, hourlyRate: '80.00' };
   return buildRecord({ customerId: CUSTOMER.id, ...defaults, ...fields });
+}
+
+export function buildSite(fields) {
+  const defaults = { name: 'Warehouse', address: 'Rambla 25 de Agosto 500', lat: null, lng: null, accessNotes: '' };
+  return buildRecord({ customerId: CUSTOMER.id, ...defaults, ...fields });
+}
+
+export function buildChecklist(fields) {
+  return buildRecord({ name: 'Printer service', tasks: ['Clean the rollers', 'Print a test page'], ...fields });
+}
+
+export function buildPriceItem(fields) {
+  return buildRecord({ description: 'Toner', unitPrice: '10.00', ...fields });
 }
 
 export function buildTicket(fields) {
@@ -82,6 +99,7 @@ export function buildVisit({ status = 'scheduled', plannedStart = '2027-01-12T10
     customerId: CUSTOMER.id,
     ticketId: null,
     technicianId: TECHNICIAN.id,
+    siteId: null,
     address: CUSTOMER.address,
     lat: null,
     lng: null,

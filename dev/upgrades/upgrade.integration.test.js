@@ -130,6 +130,7 @@ describe('a phone of release 1.0, offline', () => {
     expect(phone.session.getState()).toMatchObject({ status: 'ready', user: { email: 'maya@example.com' } });
     expect(phone.workspace.sync.getStatus()).toMatchObject({
       hasEssentialData: true,
+      isFirstSyncComplete: true,
       waitingCount: 34,
       failedCount: 1,
       unreadableCount: 0,
@@ -141,7 +142,12 @@ describe('a phone of release 1.0, offline', () => {
   });
 
   it('has only the resources that are new since 1.0 left to download', () => {
-    expect(RESOURCES.filter((resource) => !phone.workspace.records.isComplete(resource))).toEqual(['conflicts']);
+    expect(RESOURCES.filter((resource) => !phone.workspace.records.isComplete(resource))).toEqual([
+      'sites',
+      'checklists',
+      'price-items',
+      'conflicts',
+    ]);
   });
 
   it('keeps every file', async () => {

@@ -6,6 +6,8 @@ import { canEditVisit } from './visits.js';
 export function canChangeRecord(member, resource, record) {
   switch (resource) {
     case 'contracts':
+    case 'checklists':
+    case 'price-items':
       return isManager(member);
     case 'time-entries':
       return canEditTimeEntry(member, record);

@@ -3,6 +3,13 @@ import { RESOURCE_DEFINITIONS } from './resources.js';
 /** The route names. */
 export const RESOURCES = Object.keys(RESOURCE_DEFINITIONS);
 
+/** A first sync is complete once these are downloaded. */
+export const REQUIRED_RESOURCES = RESOURCES.filter((resource) => !RESOURCE_DEFINITIONS[resource].isOptional);
+
+export function isCatalogResource(resource) {
+  return RESOURCE_DEFINITIONS[resource].isCatalog ?? false;
+}
+
 export function isPerUserResource(resource) {
   return RESOURCE_DEFINITIONS[resource].isPerUser ?? false;
 }
@@ -13,8 +20,16 @@ export function listChildResources(parentField) {
 }
 
 /** @returns {{ field: string, resource: string, id: string }[]} the references that are set in `values` */
-export function listReferences(resource, values = {}) {
-  return Object.entries(RESOURCE_DEFINITIONS[resource].references ?? {})
+export function listReferences(resource, values) {
+  return listSetReferences(RESOURCE_DEFINITIONS[resource].references, values);
+}
+
+export function listWeakReferences(resource, values) {
+  return listSetReferences(RESOURCE_DEFINITIONS[resource].weakReferences, values);
+}
+
+function listSetReferences(references = {}, values = {}) {
+  return Object.entries(references)
     .filter(([field]) => values[field])
     .map(([field, referencedResource]) => ({ field, resource: referencedResource, id: values[field] }));
 }

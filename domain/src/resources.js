@@ -4,6 +4,8 @@ import { LIMITS } from './limits.js';
  * @typedef {object} ResourceDefinition
  * @property {Record<string, string>} [references] each field that holds the id of another record, with its resource.
  *   A refusal names the first one that is missing.
+ * @property {Record<string, string>} [weakReferences] like `references`, but a missing record never refuses or holds a
+ *   write
  * @property {string[]} [parentFields] the first of these references that is set names the record's parent, which never
  *   changes. A customer's children are deleted and restored with it.
  * @property {string[]} [creationFields] what a client sends to create a record, apart from `id` and `updatedAt`
@@ -14,6 +16,8 @@ import { LIMITS } from './limits.js';
  * @property {boolean} [isMergeable] it can be edited, and concurrent edits merge
  * @property {boolean} [isDeletable]
  * @property {boolean} [isTicketActivity] writing it advances its ticket's `updatedAt`
+ * @property {boolean} [isCatalog] only managers change it, online, and phones only read it
+ * @property {boolean} [isOptional] the app works without having downloaded it, as it must after an offline upgrade
  * @property {boolean} [isPerUser] a member lists only their own records
  * @property {boolean} [isSingleton] a user has one record, with their user id, which each creation replaces
  * @property {{ partitionCount: number, isByParent?: boolean }} cache how a phone spreads the records over storage keys.
@@ -27,6 +31,8 @@ const ENTRY = {
   isTicketActivity: true,
 };
 
+const CATALOG = { isCatalog: true, isDeletable: true, isOptional: true };
+
 /**
  * The synchronised resources, by their route names.
  * @type {Record<string, ResourceDefinition>}
@@ -35,6 +41,11 @@ export const RESOURCE_DEFINITIONS = {
   members: {
     fieldRules: { displayName: defineText('displayName') },
     isMergeable: true,
+    cache: { partitionCount: 1 },
+  },
+  // A desk has one record, with the desk's id. Only the dashboard changes it.
+  'desk-settings': {
+    isOptional: true,
     cache: { partitionCount: 1 },
   },
   customers: {
@@ -74,6 +85,28 @@ export const RESOURCE_DEFINITIONS = {
     isDeletable: true,
     cache: { partitionCount: 4 },
   },
+  sites: {
+    references: { customerId: 'customers' },
+    parentFields: ['customerId'],
+    creationFields: ['customerId', 'name', 'address', 'lat', 'lng', 'accessNotes'],
+    defaults: { lat: null, lng: null, accessNotes: '' },
+    fieldRules: { name: defineText('siteName'), address: defineText('siteAddress'), accessNotes: defineText('notes') },
+    mergeGroups: [['address', 'lat', 'lng']],
+    isMergeable: true,
+    isDeletable: true,
+    isOptional: true,
+    cache: { partitionCount: 16 },
+  },
+  checklists: {
+    ...CATALOG,
+    fieldRules: { name: defineText('checklistName') },
+    cache: { partitionCount: 4 },
+  },
+  'price-items': {
+    ...CATALOG,
+    fieldRules: { description: defineText('costDescription'), unitPrice: defineDecimal('unitPrice') },
+    cache: { partitionCount: 32 },
+  },
   tickets: {
     references: { customerId: 'customers', assigneeId: 'members' },
     creationFields: ['customerId', 'title', 'description', 'priority', 'assigneeId', 'createdAt'],
@@ -104,10 +137,12 @@ export const RESOURCE_DEFINITIONS = {
   },
   visits: {
     references: { ticketId: 'tickets', customerId: 'customers', technicianId: 'members' },
+    weakReferences: { siteId: 'sites' },
     creationFields: [
       'customerId',
       'ticketId',
       'technicianId',
+      'siteId',
       'address',
       'lat',
       'lng',
@@ -116,6 +151,7 @@ export const RESOURCE_DEFINITIONS = {
       'notes',
     ],
     defaults: {
+      siteId: null,
       address: '',
       notes: '',
       status: 'scheduled',
@@ -135,7 +171,7 @@ export const RESOURCE_DEFINITIONS = {
       returnMileageKm: defineNumber('mileageKm'),
     },
     mergeGroups: [
-      ['address', 'lat', 'lng'],
+      ['address', 'lat', 'lng', 'siteId'],
       ['plannedStart', 'plannedEnd'],
       ['mileageKm', 'mileageSource'],
     ],
@@ -145,10 +181,14 @@ export const RESOURCE_DEFINITIONS = {
   },
   'time-entries': {
     ...ENTRY,
-    creationFields: ['ticketId', 'visitId', 'start', 'minutes', 'billable', 'note'],
-    defaults: { billable: true, note: '' },
+    creationFields: ['ticketId', 'visitId', 'start', 'minutes', 'breakMinutes', 'billable', 'note'],
+    defaults: { breakMinutes: 0, billable: true, note: '' },
     authorField: 'userId',
-    fieldRules: { minutes: defineNumber('timeEntryMinutes'), note: defineText('timeEntryNote') },
+    fieldRules: {
+      minutes: defineNumber('timeEntryMinutes'),
+      breakMinutes: defineNumber('breakMinutes'),
+      note: defineText('timeEntryNote'),
+    },
     isMergeable: true,
     isDeletable: true,
     cache: { partitionCount: 256, isByParent: true },
@@ -183,6 +223,7 @@ export const RESOURCE_DEFINITIONS = {
   },
   conflicts: {
     isDeletable: true,
+    isOptional: true,
     isPerUser: true,
     cache: { partitionCount: 1 },
   },

@@ -11,6 +11,7 @@ const PROBLEM_STATUSES = {
   route_not_found: 404,
   method_not_allowed: 405,
   duplicate_id: 409,
+  record_changed: 409,
   customer_in_use: 409,
   ticket_closed: 409,
   invalid_ticket_transition: 409,

@@ -1,6 +1,8 @@
+import { assertCanChangeCatalog } from './catalogs.js';
 import { assertCanDeleteContract, assertCanDeleteCustomer, assertCanSaveContract } from './customers.js';
 import { assertCanChangeEntry, assertCanChangeTimeEntry, assertStartNotInFuture } from './entries.js';
 import { assertCanChangeOwnRecord } from './members.js';
+import { assertCompletePin } from './sites.js';
 import { assertCanChangeTask, assertCanSignOffTicket, assertCanUpdateTicket } from './tickets.js';
 import { assertCanCreateVisit, assertCanDeleteVisit, assertCanUpdateVisit } from './visits.js';
 import {
@@ -42,6 +44,11 @@ export function assertCanWrite({ member, kind, resource, record, changes }, rela
     case 'contracts':
       if (kind === 'delete') return assertCanDeleteContract({ member });
       return assertCanSaveContract({ member, contract: { ...record, ...changes } });
+    case 'sites':
+      return assertCompletePin({ ...record, ...changes });
+    case 'checklists':
+    case 'price-items':
+      return assertCanChangeCatalog({ member, record, baseChangedAt: changes?.baseChangedAt });
     case 'tickets':
       return kind === 'update' ? assertCanUpdateTicket({ ticket: record, changes }) : undefined;
     case 'tasks':

@@ -14,6 +14,8 @@ const RECORD_OPERATIONS = DESK_OPERATIONS.filter(({ path }) => path.includes('{i
 const REFERENCES = DESK_OPERATIONS.flatMap((operation) =>
   listReferenceFields(operation).map((field) => ({ ...operation, field })),
 );
+const WEAK_REFERENCES = REFERENCES.filter(({ field }) => field === 'siteId');
+const STRONG_REFERENCES = REFERENCES.filter((reference) => !WEAK_REFERENCES.includes(reference));
 
 const server = setUpTestServer();
 let ownDesk;
@@ -66,15 +68,29 @@ describe('a manager of another desk', () => {
     expect(await fetchCursors(otherDesk.manager)).toEqual(otherDesk.cursors);
   });
 
-  it.each(REFERENCES)("cannot refer to the other desk's record in $field of $method $path", async (operation) => {
+  it.each(STRONG_REFERENCES)(
+    "cannot refer to the other desk's record in $field of $method $path",
+    async (operation) => {
+      const { field } = operation;
+
+      const response = await sendOperation(ownDesk.manager, operation, ownDesk, {
+        [field]: otherDesk.references[field],
+      });
+
+      const expectedProblem =
+        operation.operationId === 'startTravel' ? { code: 'visit_changed' } : { status: 422, field };
+      expect(response.body).toMatchObject(expectedProblem);
+      expect(await fetchCursors(ownDesk.manager)).toEqual(ownDesk.cursors);
+    },
+  );
+
+  it.each(WEAK_REFERENCES)("stores null for the other desk's record in $field of $method $path", async (operation) => {
     const { field } = operation;
+    const desk = await createPopulatedDesk(server);
 
-    const response = await sendOperation(ownDesk.manager, operation, ownDesk, { [field]: otherDesk.references[field] });
+    const response = await sendOperation(desk.manager, operation, desk, { [field]: otherDesk.references[field] });
 
-    const expectedProblem =
-      operation.operationId === 'startTravel' ? { code: 'visit_changed' } : { status: 422, field };
-    expect(response.body).toMatchObject(expectedProblem);
-    expect(await fetchCursors(ownDesk.manager)).toEqual(ownDesk.cursors);
+    expect(response.body[field]).toBeNull();
   });
 
   it.each(RESOURCES)("lists none of the other desk's %s", async (resource) => {

@@ -12,7 +12,10 @@ import { findRecord } from './recordQueries';
 // Every field that names a record: those of the resources, and the members that refusals and conflicts name.
 const REFERENCED_RESOURCES = Object.assign(
   { changedBy: 'members', replacedBy: 'members' },
-  ...Object.values(RESOURCE_DEFINITIONS).map(({ references }) => references),
+  ...Object.values(RESOURCE_DEFINITIONS).map(({ references, weakReferences }) => ({
+    ...references,
+    ...weakReferences,
+  })),
 );
 
 /** @returns {Promise<ChangeSubject>} the operation's own copy stands in for a record that no longer exists */

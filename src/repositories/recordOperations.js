@@ -1,5 +1,11 @@
 import { v4 as createUuid } from 'uuid';
-import { getFieldGroup, hasChangedField, listReferences, RESOURCE_DEFINITIONS } from '@waydesk/domain';
+import {
+  getFieldGroup,
+  hasChangedField,
+  listReferences,
+  listWeakReferences,
+  RESOURCE_DEFINITIONS,
+} from '@waydesk/domain';
 
 /** @import { Visit } from '@services/api/recordTypes' */
 
@@ -9,7 +15,10 @@ export function createId() {
 
 function buildOperation(workspace, { record, files = [], ...operation }) {
   // A member is named by a record, but the record does not belong to them.
-  const references = listReferences(operation.resource, record).filter(({ resource }) => resource !== 'members');
+  const references = [
+    ...listReferences(operation.resource, record).filter(({ resource }) => resource !== 'members'),
+    ...listWeakReferences(operation.resource, record),
+  ];
   return {
     id: createId(),
     ...operation,

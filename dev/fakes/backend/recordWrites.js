@@ -2,13 +2,18 @@ import { listRecordReducers } from '@sync/operationReducers';
 import {
   clampUpdatedAt,
   findLatestSignature,
+  getAcceptedSiteId,
+  getLaterInstant,
+  isCatalogResource,
   isEditAfterDeletion,
+  mergeArrival,
   mergeDeletion,
   mergeFields,
   mergeSignOff,
   RESOURCE_DEFINITIONS,
   RuleError,
 } from '@waydesk/domain';
+import { applyCatalogWrite } from './catalogWrites';
 import { settleConflicts, storeConflicts } from './conflictWrites';
 import { correctCompletionEntry, listCustomerChildren, moveEntriesToTicket, restoreRecord } from './relatedWrites';
 import { assertCanWrite, assertReferencesExist } from './writeChecks';
@@ -35,6 +40,8 @@ export function applyWrite(backend, { body: sentBody, ...request }) {
     write.relatedRecords[resource].push(write.tables.saveRecord(resource, fields, fieldEdits));
   };
 
+  if (isCatalogResource(write.resource)) return applyCatalogWrite(write);
+
   const create = RESOURCE_DEFINITIONS[write.resource].isSingleton ? saveSingleton : createRecord;
   const record = ({ create, update: updateRecord, delete: deleteRecord }[write.kind] ?? runVisitAction)(write);
   return record && { ...record, relatedRecords: write.relatedRecords };
@@ -56,7 +63,7 @@ function createRecord(write) {
   assertCanWrite(tables, { ...write, record });
   const fields = addServerFields(
     write,
-    resource === 'signatures' ? signOffTicket(write) : runReducers(write, record, body),
+    resource === 'signatures' ? signOffTicket(write) : checkSiteLink(write, runReducers(write, record, body)),
   );
   return tables.saveRecord(resource, fields, { creation: { updatedAt: write.updatedAt, authorIds: [member.userId] } });
 }
@@ -91,7 +98,8 @@ function updateRecord(write) {
   assertCanWrite(tables, { ...write, record, changes });
 
   restoreRecord(write, resource, recordId);
-  const saved = tables.saveRecord(resource, runReducers(write, record, changes), merge.fieldEdits);
+  const fields = checkSiteLink(write, runReducers(write, record, changes));
+  const saved = tables.saveRecord(resource, fields, merge.fieldEdits);
   if (resource === 'visits') {
     moveEntriesToTicket(tables, saved, write.saveRelatedRecord);
     correctCompletionEntry(write, record, changes);
@@ -108,7 +116,18 @@ function runVisitAction(write) {
     throw new RuleError('duplicate_id', `time-entries already has id ${body.timeEntryId}`);
   }
   assertCanWrite(tables, { ...write, record, changes: body });
-  return tables.saveRecord('visits', runReducers(write, record, body), { status: { authorIds: [member.userId] } });
+  if (kind === 'arrive' && record.ticketId) startTicket(write, record.ticketId);
+  // The reducer of an arrival would start the ticket without regard to the edit time of its status.
+  const fields = runReducers(write, kind === 'arrive' ? { ...record, ticketId: null } : record, body);
+  return tables.saveRecord('visits', fields, { status: { authorIds: [member.userId] } });
+}
+
+function startTicket({ tables, updatedAt, saveRelatedRecord }, ticketId) {
+  const row = tables.findRow('tickets', ticketId);
+  const edit = mergeArrival(row, updatedAt);
+  if (!edit) return;
+  const ticket = { ...row.record, ...edit.changes, updatedAt: getLaterInstant(row.record.updatedAt, updatedAt) };
+  saveRelatedRecord('tickets', ticket, edit.fieldEdits);
 }
 
 /** @returns {object|undefined} the record if the deletion loses */
@@ -135,6 +154,11 @@ function deleteRecord(write) {
 function checkReferences(write, fields) {
   restoreRecord(write, 'customers', fields.customerId);
   assertReferencesExist(write, fields);
+}
+
+function checkSiteLink({ tables }, fields) {
+  if (!fields.siteId) return fields;
+  return { ...fields, siteId: getAcceptedSiteId(fields, tables.findRow('sites', fields.siteId)?.record) };
 }
 
 /** Saves the related records that the write changes, and returns the new fields of its own record. */

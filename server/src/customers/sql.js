@@ -1,6 +1,7 @@
 import { CONTACTS } from '../contacts/sql.js';
 import { CONTRACTS } from '../contracts/sql.js';
 import { prepareStatement } from '../database/statement.js';
+import { SITES } from '../sites/sql.js';
 import { INSTANT, TEXT } from '../sync/fieldTypes.js';
 import { defineRecordTable } from '../sync/recordTable.js';
 
@@ -27,12 +28,12 @@ export async function countCustomerReferences(write, customerId) {
 }
 
 /**
- * Lists a customer's contacts and contracts that have this `deletedAt`; null selects the live ones.
+ * Lists a customer's contacts, contracts and sites that have this `deletedAt`; null selects the live ones.
  * @returns {Promise<{ table: object, row: import('../sync/records.js').Row }[]>}
  */
 export async function listCustomerChildren(write, customerId, deletedAt) {
   const children = [];
-  for (const table of [CONTACTS, CONTRACTS]) {
+  for (const table of [CONTACTS, CONTRACTS, SITES]) {
     const { rows } = await write.client.query(
       `SELECT ${table.rowSql} FROM ${table.name}
        WHERE customer_id = $1 AND desk_id = $2 AND deleted_at IS NOT DISTINCT FROM $3`,

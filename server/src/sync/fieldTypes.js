@@ -14,6 +14,8 @@ export const PLAIN = {};
 
 export const TEXT = { measure: (column) => `coalesce(octet_length(${column}), 0)` };
 
+export const TEXT_ARRAY = { measure: (column) => `octet_length(${column}::text)` };
+
 export const INSTANT = { select: formatInstant, serialize: (value) => new Date(value).toISOString() };
 
 export const DECIMAL = { select: (column) => `${column}::text` };

@@ -26,7 +26,7 @@ export async function getReferencedRecord(write, table, field, id) {
 }
 
 export function createNotFoundError({ resource }, id, deletedRow) {
-  const details = { resource, ...describeAuthor(deletedRow?.fieldEdits.deletion) };
+  const details = { resource, ...describeAuthor(deletedRow?.fieldEdits?.deletion) };
   return new RuleError('record_not_found', `id ${id} does not exist in ${resource}`, details);
 }
 
@@ -48,7 +48,9 @@ export function describeAuthor(fieldEdit) {
 /** Fields that `values` omits get the resource's initial values, or else null. `createdAt` defaults to `updatedAt`. */
 export async function insertRecord(write, table, values) {
   const updatedAt = clampUpdatedAt(values.updatedAt, write.nowMs);
-  const fieldEdits = table.isDeletable ? { creation: { updatedAt, authorIds: [write.member.userId] } } : {};
+  // An admin command writes as no member.
+  const authorIds = write.member ? [write.member.userId] : [];
+  const fieldEdits = table.isDeletable ? { creation: { updatedAt, authorIds } } : {};
   const createdAt = clampUpdatedAt(values.createdAt ?? updatedAt, write.nowMs);
   const initialValues = getInitialValues(table.resource, write.member?.userId);
   const parameters = buildParameters(write, table, { ...initialValues, ...values, createdAt, updatedAt }, fieldEdits);

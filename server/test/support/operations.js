@@ -28,9 +28,11 @@ export async function createPopulatedDesk(server) {
   await createRecord(manager, 'saved-filters');
 
   const recordIds = { members: manager.userId, customers: customerId, tickets: ticketId, visits: visit.id };
-  for (const resource of ['contacts', 'contracts']) {
+  for (const resource of ['contacts', 'contracts', 'sites']) {
     recordIds[resource] = (await createRecord(manager, resource, { customerId })).id;
   }
+  for (const resource of ['checklists', 'price-items'])
+    recordIds[resource] = (await createRecord(manager, resource)).id;
   for (const resource of ['tasks', 'comments', 'time-entries', 'costs']) {
     recordIds[resource] = (await createRecord(manager, resource, { ticketId })).id;
   }
@@ -41,6 +43,7 @@ export async function createPopulatedDesk(server) {
     customerId,
     ticketId,
     visitId: visit.id,
+    siteId: recordIds.sites,
     assigneeId: userId,
     technicianId: userId,
     imageKey,

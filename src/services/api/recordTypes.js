@@ -8,10 +8,14 @@
  */
 
 /**
+ * @typedef {Schemas['DeskSettings']} DeskSettings
  * @typedef {Schemas['Member'] & LocalState} Member
  * @typedef {Schemas['Customer'] & LocalState} Customer
  * @typedef {Schemas['Contact'] & LocalState} Contact
  * @typedef {Schemas['Contract'] & LocalState} Contract
+ * @typedef {Schemas['Site'] & LocalState} Site
+ * @typedef {Schemas['Checklist']} Checklist
+ * @typedef {Schemas['PriceItem']} PriceItem
  * @typedef {Schemas['Ticket'] & LocalState} Ticket
  * @typedef {Schemas['Task'] & LocalState} Task
  * @typedef {Schemas['Comment'] & LocalState} Comment

@@ -8,6 +8,8 @@ const IMAGES = 'images';
 // What new work needs least comes first. The resources that are left out take almost no space.
 const EVICTION_ORDER = [
   IMAGES,
+  'price-items',
+  'checklists',
   'signatures',
   'comments',
   'costs',
@@ -15,6 +17,7 @@ const EVICTION_ORDER = [
   'tasks',
   'contracts',
   'contacts',
+  'sites',
   'tickets',
   'customers',
   'visits',
