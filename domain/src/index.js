@@ -22,6 +22,7 @@ export * from './resources.js';
 export * from './ruleError.js';
 export * from './searchText.js';
 export * from './signInCodes.js';
+export * from './sitePin.js';
 export * from './sites.js';
 export * from './tickets.js';
 export * from './typedText.js';
