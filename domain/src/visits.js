@@ -1,7 +1,8 @@
 import { VISIT_TIME_FIELDS } from './constants.js';
 import { hasChangedField } from './fieldValues.js';
 import { isManagerOrUser } from './members.js';
-import { createValidationError, RuleError } from './ruleError.js';
+import { RuleError } from './ruleError.js';
+import { assertCompletePin } from './sites.js';
 import { assertAfter, assertNotBefore } from './timeOrder.js';
 
 export function canEditVisit(member, visit) {
@@ -61,11 +62,6 @@ export function assertCanEditVisit(member, visit) {
     const message = `visit ${visit.id} belongs to technician ${visit.technicianId}, and role is ${member.role}`;
     throw new RuleError('not_visit_technician', message);
   }
-}
-
-function assertCompletePin({ lat = null, lng = null }) {
-  if (lat === null && lng !== null) throw createValidationError('lat', 'is required when lng is set');
-  if (lng === null && lat !== null) throw createValidationError('lng', 'is required when lat is set');
 }
 
 function assertCanScheduleFor(member, technicianId) {

@@ -7,6 +7,7 @@ import {
 } from '@waydesk/domain';
 import { announceAssignment, assertCanAssignMember } from '../members/rules.js';
 import { MEMBERS } from '../members/sql.js';
+import { resolveSiteId } from '../sites/rules.js';
 import { deleteRecord } from '../sync/deletions.js';
 import { mergePatch, savePatch } from '../sync/patches.js';
 import { getReferencedRecord, insertRecord } from '../sync/records.js';
@@ -21,7 +22,7 @@ export async function createVisit(write, body) {
   assertCanCreateVisit({ member: write.member, visit, ticket: await getReferencedTicket(write, visit) });
 
   await assignTechnician(write, visit.id, visit.technicianId);
-  return insertRecord(write, VISITS, visit);
+  return insertRecord(write, VISITS, { ...visit, siteId: await resolveSiteId(write, visit) });
 }
 
 export async function updateVisit(write, id, body) {
@@ -40,7 +41,8 @@ export async function updateVisit(write, id, body) {
   if (hasChangedField(visit, changes, 'technicianId')) await assignTechnician(write, id, changes.technicianId);
   if (hasChangedField(visit, changes, 'ticketId')) await moveVisitEntriesToTicket(write, id, changes.ticketId);
   if (changes.arrivedAt || changes.completedAt) await correctCompletionEntry(write, visit, changes);
-  return savePatch(write, patch);
+  const siteId = await resolveSiteId(write, { ...visit, ...changes });
+  return savePatch(write, { ...patch, changes: { ...changes, siteId } });
 }
 
 export function deleteVisit(write, id, query) {

@@ -8,6 +8,7 @@ export const VISITS = defineRecordTable({
     customerId: PLAIN,
     ticketId: PLAIN,
     technicianId: PLAIN,
+    siteId: PLAIN,
     address: TEXT,
     lat: PLAIN,
     lng: PLAIN,

@@ -1,5 +1,5 @@
 import { clampEventTime } from '@calculations/visitTimes';
-import { isPerUserResource, RESOURCES, RuleError } from '@waydesk/domain';
+import { isPerUserResource, REQUIRED_RESOURCES, RuleError } from '@waydesk/domain';
 import { defineCommand } from '../defineCommand';
 import { listWithDependents, requeueOperations } from '../operationQueueing';
 import { changePayload } from '../recordOperations';
@@ -14,7 +14,7 @@ import { planRestoration } from './restoration';
 import { saveAsNewVisit } from './saveAsNewVisit';
 import { buildOwnTimeOperations } from './visitTimes';
 
-const DESK_RESOURCES = RESOURCES.filter((resource) => !isPerUserResource(resource));
+const DESK_RESOURCES = REQUIRED_RESOURCES.filter((resource) => !isPerUserResource(resource));
 
 /**
  * @typedef {object} RecoveryPlan
@@ -25,7 +25,8 @@ const DESK_RESOURCES = RESOURCES.filter((resource) => !isPerUserResource(resourc
 
 /** @returns {Promise<RecoveryPlan>} what can be done about a refused operation now */
 export async function planRecovery(workspace, operation) {
-  if (operation.lastError.awaitsDownload || !DESK_RESOURCES.every(workspace.records.isComplete)) {
+  const isDownloaded = [...DESK_RESOURCES, operation.resource].every(workspace.records.isComplete);
+  if (operation.lastError.awaitsDownload || !isDownloaded) {
     return { obstacle: operation.lastError, actions: [], awaitsDownload: true };
   }
   const obstacle = await findObstacle(workspace, operation);

@@ -20,7 +20,7 @@ export async function saveAsNewVisit(workspace, failedOperation) {
     .filter((operation) => operation.isFailed && getOperationVisitId(operation) === oldVisit.id);
   const operations = listWithDependents(workspace, refusals);
 
-  const { customerId, address, lat, lng, plannedStart, plannedEnd, notes } = oldVisit;
+  const { customerId, siteId, address, lat, lng, plannedStart, plannedEnd, notes } = oldVisit;
   const parentOperations = await buildParentOperations(workspace, oldVisit, copies);
   const canLinkTicket =
     parentOperations !== null || (await findAcceptedRecord(workspace, 'tickets', oldVisit.ticketId));
@@ -28,6 +28,7 @@ export async function saveAsNewVisit(workspace, failedOperation) {
     customerId,
     ticketId: canLinkTicket ? oldVisit.ticketId : null,
     technicianId: workspace.userId,
+    siteId,
     address,
     lat,
     lng,
