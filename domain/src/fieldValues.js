@@ -42,6 +42,8 @@ export function omitFields(values, fields) {
 
 /** "12.5" equals "12.50", and an instant equals itself in another UTC offset. */
 function isSameValue(field, first = null, second = null) {
+  // A time entry that release 1.0 cached has no breakMinutes.
+  if (field === 'breakMinutes') return (first ?? 0) === (second ?? 0);
   if (first === null || second === null) return first === second;
   if (DECIMAL_FIELDS.includes(field)) return Number(first) === Number(second);
   if (INSTANT_FIELDS.includes(field)) return Date.parse(first) === Date.parse(second);

@@ -1,8 +1,10 @@
-import { hasChangedFields } from './fieldValues.js';
+import { getBreakMinutes } from './entries.js';
 import { canReplaceMileage } from './mergeFields.js';
 import { RuleError } from './ruleError.js';
 import { assertNotBefore } from './timeOrder.js';
 import { assertCanEditVisit } from './visits.js';
+
+/** @typedef {{ start: string, minutes: number, breakMinutes: number }} WorkTime */
 
 const NEXT_VISIT_STATUSES = {
   scheduled: ['travelling', 'cancelled'],
@@ -86,35 +88,47 @@ export function getArrivalChanges(visit, arrival) {
 }
 
 /** @returns {object} the time entry that Complete creates, without `updatedAt` and `changedAt` */
-export function buildCompletionTimeEntry(visit, { occurredAt, timeEntryId, billable = true }) {
+export function buildCompletionTimeEntry(visit, { occurredAt, timeEntryId, breakMinutes, billable = true }) {
   return {
     id: timeEntryId,
     ticketId: visit.ticketId ?? null,
     visitId: visit.id,
     userId: visit.technicianId,
-    ...getWorkTime({ arrivedAt: visit.arrivedAt, completedAt: occurredAt }),
+    ...getWorkTime({ arrivedAt: visit.arrivedAt, completedAt: occurredAt }, breakMinutes),
     billable,
     note: '',
   };
 }
 
 /**
- * Finds the time entry that still has the start and duration which Complete gave it, and moves it to the corrected
- * times in `changes`. An entry whose start or duration was edited by hand does not follow.
+ * Finds the time entry that, with its break, still spans the time on site, and moves it to the corrected times in
+ * `changes`. It keeps its break. An entry whose start or end was edited by hand does not follow.
  * @param {object[]} timeEntries those of `visit`
- * @returns {{ timeEntry: object, changes: { start: string, minutes: number } }|null} null if no entry changes
+ * @returns {{ timeEntry: object, changes: WorkTime }|null} null if no entry changes
  */
 export function findTimeEntryCorrection(visit, changes, timeEntries) {
   if (!visit.completedAt) return null;
-  const timeEntry = timeEntries.find(
-    (entry) => entry.userId === visit.technicianId && !hasChangedFields(entry, getWorkTime(visit)),
-  );
-  const workTime = getWorkTime({ ...visit, ...changes });
-  return timeEntry && hasChangedFields(timeEntry, workTime) ? { timeEntry, changes: workTime } : null;
+  const timeEntry = timeEntries.find((entry) => entry.userId === visit.technicianId && spansTimeOnSite(entry, visit));
+  if (!timeEntry) return null;
+  const correctedVisit = { ...visit, ...changes };
+  if (spansTimeOnSite(timeEntry, correctedVisit)) return null;
+  return { timeEntry, changes: getWorkTime(correctedVisit, timeEntry.breakMinutes) };
 }
 
-function getWorkTime({ arrivedAt, completedAt }) {
-  return { start: arrivedAt, minutes: calculateWorkMinutes(arrivedAt, completedAt) };
+/**
+ * Splits the time on site into work and break. `breakMinutes` is capped instead of refused, because a colleague can
+ * correct the arrival while a completion is unsent.
+ * @returns {WorkTime}
+ */
+export function getWorkTime({ arrivedAt, completedAt }, breakMinutes = 0) {
+  const minutesOnSite = calculateWorkMinutes(arrivedAt, completedAt);
+  const cappedBreakMinutes = Math.min(breakMinutes, minutesOnSite);
+  return { start: arrivedAt, minutes: minutesOnSite - cappedBreakMinutes, breakMinutes: cappedBreakMinutes };
+}
+
+function spansTimeOnSite(timeEntry, { arrivedAt, completedAt }) {
+  const isSameLength = timeEntry.minutes + getBreakMinutes(timeEntry) === calculateWorkMinutes(arrivedAt, completedAt);
+  return isSameLength && Date.parse(timeEntry.start) === Date.parse(arrivedAt);
 }
 
 function assertIsVisitTechnician(member, visit) {

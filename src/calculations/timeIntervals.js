@@ -1,4 +1,4 @@
-import { compareStrings } from '@waydesk/domain';
+import { compareStrings, getEntryInterval } from '@waydesk/domain';
 
 /** @import { TimeEntry } from '@services/api/recordTypes' */
 
@@ -9,12 +9,6 @@ const MINUTE_MS = 60_000;
 /** @returns {Interval} */
 export function createInterval(start, end) {
   return { startMs: Date.parse(start), endMs: Date.parse(end) };
-}
-
-/** @returns {Interval} */
-export function getEntryInterval({ start, minutes }) {
-  const startMs = Date.parse(start);
-  return { startMs, endMs: startMs + minutes * MINUTE_MS };
 }
 
 export function calculateIntervalMinutes({ startMs, endMs }) {
@@ -30,9 +24,12 @@ export function calculateOverlapMs(timeEntry, interval) {
   return Math.min(endMs, interval.endMs) - Math.max(startMs, interval.startMs);
 }
 
-/** @param {TimeEntry} timeEntry */
+/**
+ * It is at most the entry's minutes of work, because its break is not counted.
+ * @param {TimeEntry} timeEntry
+ */
 export function calculateOverlapMinutes(timeEntry, interval) {
-  return Math.round(calculateOverlapMs(timeEntry, interval) / MINUTE_MS);
+  return Math.min(timeEntry.minutes, Math.round(calculateOverlapMs(timeEntry, interval) / MINUTE_MS));
 }
 
 /**

@@ -3,21 +3,22 @@ import { excludeRefused } from '@calculations/refusedRecords';
 import { listWorkChanges } from '@calculations/workChanges';
 import { StorageError } from '@services/storage/storageError';
 import { getOperationVisitId } from '@sync/operation';
-import { findHeldOperationIds } from '@sync/operationDependencies';
+import { findHeldOperationIds, getStatusChangeTicketId } from '@sync/operationDependencies';
 import {
   assertCanSignOffTicket,
   buildWorkSummary,
   compareStrings,
   isTicketOpen,
   isTicketSignable,
+  isTicketUnstarted,
   LIMITS,
   RuleError,
 } from '@waydesk/domain';
 import { defineCommand } from './defineCommand';
 import { ENTRY_RESOURCES, listEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
-import { createRecord } from './recordCommands';
-import { createId } from './recordOperations';
+import { enqueueOperations } from './operationQueueing';
+import { buildCreateOperation, buildUpdateOperation, createId } from './recordOperations';
 import { assertResourcesAreDownloaded, findRecord, requireRecord } from './recordQueries';
 import { listTasks } from './taskRepository';
 import { updateTicket } from './ticketRepository';
@@ -152,13 +153,28 @@ export const signOffTicket = defineCommand(async (workspace, draft, { signerName
   const signedAt = workspace.getEditTime(ticket);
   const fields = { ticketId: ticket.id, signerName, imageKey: image.key, signedAt, workSummary };
   const baseRecord = { ...ticket, ...(await workspace.records.getRecord('tickets', ticket.id)), status: ticket.status };
-  return createRecord(
+  const statusOperations = buildInProgressOperations(workspace, baseRecord);
+  const creation = buildCreateOperation(
     workspace,
     'signatures',
     { ...fields, ...(reopen && { reopen }) },
     { files: [image], baseRecord },
   );
+  await enqueueOperations(workspace, [...statusOperations, creation]);
+  return creation.recordId;
 });
+
+/** If only an unsent arrival has started the ticket, the status is sent too, so that the signature does not rely on it. */
+function buildInProgressOperations(workspace, ticket) {
+  const statusChanges = workspace.queue
+    .listOperations()
+    .filter((operation) => getStatusChangeTicketId(operation) === ticket.id);
+  const lastChangeIndex = statusChanges.findLastIndex(({ kind }) => kind !== 'arrive');
+  const earlierTicket = statusChanges[lastChangeIndex + 1]?.parentRecords?.tickets;
+  if (ticket.status !== 'in_progress' || !earlierTicket || !isTicketUnstarted(earlierTicket)) return [];
+  const baseTicket = { ...ticket, status: earlierTicket.status };
+  return [buildUpdateOperation(workspace, 'tickets', baseTicket, { status: 'in_progress' })];
+}
 
 function isSignedOff(ticket) {
   return !isTicketOpen(ticket) && Boolean(ticket.signatureId);

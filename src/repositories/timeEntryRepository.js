@@ -1,4 +1,4 @@
-import { assertCanChangeTimeEntry } from '@waydesk/domain';
+import { assertCanChangeTimeEntry, getBreakMinutes } from '@waydesk/domain';
 import { defineCommand } from './defineCommand';
 import { resolveEntryParent } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
@@ -22,7 +22,7 @@ export const createTimeEntry = defineCommand(async (workspace, parent, values) =
  */
 export const updateTimeEntry = defineCommand(async (workspace, timeEntry, values) => {
   await assertIsChangeable(workspace, timeEntry);
-  await updateRecord(workspace, 'time-entries', timeEntry, values);
+  await updateRecord(workspace, 'time-entries', { ...timeEntry, breakMinutes: getBreakMinutes(timeEntry) }, values);
 });
 
 /** @param {TimeEntry} timeEntry */

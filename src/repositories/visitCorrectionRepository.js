@@ -20,7 +20,7 @@ import { readTrackPoints } from './trackRepository';
  * @property {object} changes of the visit: its times, and the mileage that follows from its track
  * @property {{ lat: number, lng: number }} [pin] the stop of the corrected arrival, if the pin should move there
  * @property {TimeEntry} [timeEntry] the entry that completing the visit created
- * @property {{ start: string, minutes: number }} [timeEntryChanges] absent if that entry does not follow
+ * @property {import('@waydesk/domain').WorkTime} [timeEntryChanges] absent if that entry does not follow
  */
 
 /**

@@ -9,13 +9,20 @@ import {
   assertCanEditVisit,
   assertCanStartTravel,
   assertCanUndoTravel,
+  getLaterInstant,
   isVisitActive,
 } from '@waydesk/domain';
 import { defineCommand } from './defineCommand';
 import { getCurrentMember } from './memberRepository';
 import { enqueueOperations, requeueOperations } from './operationQueueing';
-import { buildCreateOperation, buildUpdateOperation, buildVisitActionOperation, createId } from './recordOperations';
-import { requireRecord } from './recordQueries';
+import {
+  buildCreateOperation,
+  buildUpdateOperation,
+  buildVisitActionOperation,
+  changePayload,
+  createId,
+} from './recordOperations';
+import { findRecord, requireRecord } from './recordQueries';
 import { resendFinishedVisits } from './recovery/resendFinishedVisits';
 import { readDrive, readTrackPoints } from './trackRepository';
 
@@ -127,18 +134,21 @@ export async function arriveAtVisit(workspace, visitId, { occurredAt, manualMile
     const travelStartedAt = visit.travelStartedAt ?? arrivedAt;
     const mileage = measureMileage(await readTrackPoints(workspace, visitId), { travelStartedAt, arrivedAt });
     const body = { occurredAt: arrivedAt, ...mileage, ...pin };
+    // The arrival starts the ticket unless its status is newer, so it is dated after the ticket that the user saw.
+    const ticket = await findRecord(workspace, 'tickets', visit.ticketId);
+    const updatedAt = getLaterInstant(workspace.getEditTime(visit), workspace.getEditTime(ticket));
     return [
       isScheduled && (await buildStartOperation(workspace, { member, visit, occurredAt: arrivedAt })),
-      buildVisitActionOperation(workspace, 'arrive', visit, body),
+      changePayload(buildVisitActionOperation(workspace, 'arrive', visit, body), { updatedAt }),
       manualMileageKm !== null && buildManualMileageOperation(workspace, visit, manualMileageKm),
     ];
   });
 }
 
-/** @param {{occurredAt?: string, billable?: boolean}} [completion] */
-export function completeVisit(workspace, visitId, { occurredAt, billable = true } = {}) {
+/** @param {{occurredAt?: string, breakMinutes?: number, billable?: boolean}} [completion] */
+export function completeVisit(workspace, visitId, { occurredAt, breakMinutes = 0, billable = true } = {}) {
   return runFinalVisitCommand(workspace, visitId, ({ member, visit, currentTime }) => {
-    const body = { occurredAt: occurredAt ?? currentTime, timeEntryId: createId(), billable };
+    const body = { occurredAt: occurredAt ?? currentTime, timeEntryId: createId(), breakMinutes, billable };
     assertCanCompleteVisit({ member, visit, occurredAt: body.occurredAt });
     return [buildVisitActionOperation(workspace, 'complete', visit, body)];
   });

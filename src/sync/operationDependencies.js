@@ -79,7 +79,9 @@ function isSameTicketStatusChange(operation, other) {
   return ticketId !== null && ticketId === getStatusChangeTicketId(operation);
 }
 
-function getStatusChangeTicketId({ resource, recordId, payload }) {
+/** @returns {string|null} the ticket whose status the operation can change */
+export function getStatusChangeTicketId({ kind, resource, recordId, payload, references }) {
+  if (kind === 'arrive') return references.ticketId ?? null;
   if (resource === 'signatures') return payload.ticketId;
   return resource === 'tickets' && payload?.status ? recordId : null;
 }

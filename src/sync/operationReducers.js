@@ -8,6 +8,7 @@ import {
   getInitialValues,
   getNextTicketStatuses,
   isTicketSignable,
+  isTicketUnstarted,
   RESOURCE_DEFINITIONS,
   TIME_FIELD_BY_STATUS,
   UNSTARTED_VISIT_FIELDS,
@@ -32,6 +33,9 @@ export function listRecordReducers(operation) {
   if (operation.timeEntryId) {
     const reduce = (timeEntry) => timeEntry && followVisitCorrection(timeEntry, operation);
     reducers.push({ resource: 'time-entries', recordId: operation.timeEntryId, reduce });
+  }
+  if (kind === 'arrive' && references.ticketId) {
+    reducers.push(createTicketReducer(references.ticketId, (ticket) => startTicket(ticket, payload)));
   }
   if (resource === 'signatures') {
     reducers.push(createTicketReducer(payload.ticketId, (ticket) => signOffTicket(ticket, payload)));
@@ -94,6 +98,10 @@ function moveVisit(visit, operation) {
 
 function followVisitCorrection(timeEntry, { baseRecord, payload }) {
   return { ...timeEntry, ...findTimeEntryCorrection(baseRecord, payload, [timeEntry])?.changes };
+}
+
+function startTicket(ticket, { updatedAt }) {
+  return isTicketUnstarted(ticket) ? mergeChanges(ticket, { status: 'in_progress', updatedAt }) : ticket;
 }
 
 function signOffTicket(ticket, { id, reopen, updatedAt }) {

@@ -9,6 +9,7 @@ export const TIME_ENTRIES = defineRecordTable({
     userId: PLAIN,
     start: INSTANT,
     minutes: PLAIN,
+    breakMinutes: PLAIN,
     billable: PLAIN,
     note: TEXT,
   },

@@ -5,10 +5,13 @@ import {
   assertCanStartTravel,
   assertCanUndoTravel,
   buildCompletionTimeEntry,
+  clampUpdatedAt,
   getArrivalChanges,
+  mergeArrival,
   UNSTARTED_VISIT_FIELDS,
 } from '@waydesk/domain';
 import { createDuplicateError, findRow, getRow, updateRecord } from '../sync/records.js';
+import { TICKETS } from '../tickets/sql.js';
 import { TIME_ENTRIES } from '../time-entries/sql.js';
 import { insertEntry } from './entries.js';
 import { findActiveVisit, VISITS } from './sql.js';
@@ -33,6 +36,7 @@ export async function arriveAtVisit(write, id, body) {
   const { record: visit } = await getRow(write, VISITS, id);
   assertCanArrive({ member: write.member, visit, occurredAt });
 
+  if (visit.ticketId) await startTicket(write, visit.ticketId, updatedAt);
   return saveTransition(write, visit, getArrivalChanges(visit, body), updatedAt);
 }
 
@@ -51,6 +55,12 @@ export async function cancelVisit(write, id, { occurredAt, updatedAt = occurredA
   assertCanCancelVisit({ member: write.member, visit, occurredAt });
 
   return saveTransition(write, visit, { status: 'cancelled', cancelledAt: occurredAt }, updatedAt);
+}
+
+async function startTicket(write, ticketId, updatedAt) {
+  const ticketRow = await getRow(write, TICKETS, ticketId);
+  const edit = mergeArrival(ticketRow, clampUpdatedAt(updatedAt, write.nowMs));
+  if (edit) await updateRecord(write, TICKETS, ticketRow.record, { ...edit, updatedAt });
 }
 
 /**

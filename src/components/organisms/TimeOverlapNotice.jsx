@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { getEntryInterval } from '@calculations/timeIntervals';
 import { Notice } from '@components/molecules/Notice';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useTimeOverlaps } from '@hooks/records/useLoggedTime';
+import { getEntryInterval } from '@waydesk/domain';
 
 const MAX_LISTED_COUNT = 3;
 

@@ -52,7 +52,7 @@ async function compareTimes(workspace, visit, chain) {
   return {
     own: {
       ...ownTimes,
-      minutes: ownTimes.completedAt && getOwnEntryValues(chain, ownTimes).minutes,
+      minutes: ownTimes.completedAt && getOwnEntryValues(chain, ownTimes, entry).minutes,
     },
     recorded: { travelStartedAt, arrivedAt, completedAt, minutes: completedAt && (entry?.minutes ?? 0) },
   };

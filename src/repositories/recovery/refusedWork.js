@@ -1,6 +1,6 @@
 import { getOperationVisitId } from '@sync/operation';
 import { listHeldOperations } from '@sync/operationDependencies';
-import { calculateCostTotal, calculateWorkMinutes } from '@waydesk/domain';
+import { buildCompletionTimeEntry, calculateCostTotal } from '@waydesk/domain';
 import { getChangeSubject } from '../changeSubjectRepository';
 
 /**
@@ -43,7 +43,7 @@ function getFigures({ kind, resource, payload, baseRecord, userId }) {
     };
   }
   if (kind === 'complete') {
-    const minutes = calculateWorkMinutes(record.arrivedAt, payload.occurredAt);
+    const { minutes } = buildCompletionTimeEntry(record, payload);
     return { occurredAt: record.arrivedAt, userId: record.technicianId, minutes };
   }
   const distanceKm = payload?.mileageKm ?? payload?.returnMileageKm;

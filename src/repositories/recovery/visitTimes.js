@@ -2,9 +2,9 @@ import { excludeRefused } from '@calculations/refusedRecords';
 import { calculateOverlapMs, createInterval } from '@calculations/timeIntervals';
 import { getTargetVisitStatus, isVisitStep } from '@sync/operation';
 import {
-  calculateWorkMinutes,
   canReplaceMileage,
   findTimeEntryCorrection,
+  getWorkTime,
   hasGpsMileage,
   LIMITS,
   pickFields,
@@ -16,6 +16,7 @@ import {
   buildDeleteOperation,
   buildUpdateOperation,
   buildVisitActionOperation,
+  changePayload,
   getChangedFields,
 } from '../recordOperations';
 import { requireRecord } from '../recordQueries';
@@ -23,7 +24,7 @@ import { requireRecord } from '../recordQueries';
 /** @import { Visit } from '@services/api/recordTypes' */
 
 const MINUTE_MS = 60_000;
-const ENTRY_FIELDS = ['start', 'minutes', 'billable', 'note'];
+const ENTRY_FIELDS = ['start', 'minutes', 'breakMinutes', 'billable', 'note'];
 
 /**
  * The step times that the visit gets if the user's refused steps replace what it has recorded.
@@ -85,7 +86,7 @@ export async function buildOwnTimeOperations(workspace, chain) {
     ...findTimeEntryCorrection(visit, corrections, [storedEntry])?.changes,
   };
   const hasNewWorkTime = steps.some(({ kind }) => kind === 'complete') || (entry && corrections.arrivedAt);
-  const entryValues = getOwnEntryValues(chain, times);
+  const entryValues = getOwnEntryValues(chain, times, storedEntry);
   return [
     ...correctionOperations,
     ...(hasNewWorkTime ? buildEntryOperations(workspace, visit, entry, entryValues) : []),
@@ -95,15 +96,18 @@ export async function buildOwnTimeOperations(workspace, chain) {
 
 /**
  * The time entry that the user's Complete would have created, with their edits of it.
- * @returns {{ start: string, minutes: number, billable?: boolean, note?: string }} 0 minutes if they deleted it
+ * @param {object} [storedEntry] its break stays if `chain` has no Complete
+ * @returns {{ start: string, minutes: number, breakMinutes: number, billable?: boolean, note?: string }}
+ *   0 minutes if they deleted it
  */
-export function getOwnEntryValues(chain, { arrivedAt, completedAt }) {
+export function getOwnEntryValues(chain, times, storedEntry) {
   const completion = chain.find(({ kind }) => kind === 'complete');
   const edits = chain.filter((operation) => isEntryEdit(operation, chain));
-  if (edits.some(({ kind }) => kind === 'delete')) return { start: arrivedAt, minutes: 0 };
+  if (edits.some(({ kind }) => kind === 'delete')) return { start: times.arrivedAt, minutes: 0, breakMinutes: 0 };
   return Object.assign(
-    { start: arrivedAt, minutes: calculateWorkMinutes(arrivedAt, completedAt) },
-    ...[completion, ...edits].map((operation) => pickFields(operation?.payload ?? {}, ENTRY_FIELDS)),
+    getWorkTime(times, (completion?.payload ?? storedEntry)?.breakMinutes),
+    pickFields(completion?.payload ?? {}, ['billable']),
+    ...edits.map(({ payload }) => pickFields(payload, ENTRY_FIELDS)),
   );
 }
 
@@ -126,7 +130,7 @@ function buildEarlierSteps(workspace, visit, { kind, baseRecord }, { travelStart
  * @param {Visit} recordedVisit
  */
 export function buildRecordedSteps(workspace, visit, recordedVisit) {
-  const { travelStartedAt, arrivedAt, mileageKm, mileageSource, lat, lng } = recordedVisit;
+  const { travelStartedAt, arrivedAt, mileageKm, mileageSource, lat, lng, updatedAt } = recordedVisit;
   const start = buildVisitActionOperation(workspace, 'start-travel', visit, {
     occurredAt: travelStartedAt,
     customerId: visit.customerId,
@@ -136,7 +140,10 @@ export function buildRecordedSteps(workspace, visit, recordedVisit) {
   const lacksTypedMileage = mileageSource === 'manual' && visit.mileageSource !== 'manual';
   return [
     start,
-    ...(arrivedAt ? [buildVisitActionOperation(workspace, 'arrive', visit, arrival)] : []),
+    // With the present as its edit time, the arrival would replace a ticket status that was saved since.
+    ...(arrivedAt
+      ? [changePayload(buildVisitActionOperation(workspace, 'arrive', visit, arrival), { updatedAt })]
+      : []),
     ...(lacksTypedMileage ? [buildUpdateOperation(workspace, 'visits', visit, mileage)] : []),
   ];
 }
@@ -158,16 +165,23 @@ function getMileageCorrection(visit, steps) {
 
 /**
  * An edited or added time entry holds 1 to 1,440 minutes. So longer work takes several, and none takes no entry,
- * unless it has a note to keep.
+ * unless it has a note to keep. The last one has the break.
  */
 function buildEntryOperations(workspace, visit, entry, ownValues) {
   const { min, max } = LIMITS.timeEntryMinutes;
   const totalMinutes = ownValues.note ? Math.max(ownValues.minutes, min) : ownValues.minutes;
   if (totalMinutes === 0) return entry ? [buildDeleteOperation(workspace, 'time-entries', entry)] : [];
 
-  return Array.from({ length: Math.ceil(totalMinutes / max) }, (_, index) => {
+  const entryCount = Math.ceil(totalMinutes / max);
+  return Array.from({ length: entryCount }, (_, index) => {
     const start = new Date(Date.parse(ownValues.start) + index * max * MINUTE_MS).toISOString();
-    const values = { ...ownValues, start, minutes: Math.min(max, totalMinutes - index * max) };
+    const minutes = Math.min(max, totalMinutes - index * max);
+    const values = {
+      ...ownValues,
+      start,
+      minutes,
+      breakMinutes: index === entryCount - 1 ? ownValues.breakMinutes : 0,
+    };
     if (entry && index === 0) return buildUpdateOperation(workspace, 'time-entries', entry, values);
     const fields = { ticketId: visit.ticketId, visitId: visit.id, billable: entry?.billable, note: '', ...values };
     return buildCreateOperation(workspace, 'time-entries', fields, { baseRecord: visit });

@@ -2,7 +2,6 @@ import { startOfMinute, subMinutes } from 'date-fns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { getEntryInterval } from '@calculations/timeIntervals';
 import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SwitchRow } from '@components/molecules/SwitchRow';
@@ -24,7 +23,7 @@ import { useTimeEntryStartSchema } from '@hooks/forms/useTimeEntryStartSchema';
 import { useTimeEntryCommands } from '@hooks/records/useTimeEntries';
 import { useActiveVisit } from '@hooks/records/useVisitProgress';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
-import { getVisitEndTime, LIMITS } from '@waydesk/domain';
+import { getEntryInterval, getVisitEndTime, LIMITS } from '@waydesk/domain';
 import { DurationField } from './DurationField';
 
 const EDITED_FIELDS = ['minutes', 'start', 'note', 'billable'];

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { getEntryInterval } from '@calculations/timeIntervals';
 import { getTravelInterval } from '@calculations/visitTimes';
 import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
@@ -8,7 +7,7 @@ import { TimeOverlapNotice } from '@components/organisms/TimeOverlapNotice';
 import { useNow } from '@hooks/device/useNow';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useTimeCorrectionPlan } from '@hooks/records/useVisitCorrection';
-import { calculateWorkMinutes, hasChangedFields } from '@waydesk/domain';
+import { getEntryInterval, getWorkTime, hasChangedFields } from '@waydesk/domain';
 
 /** Says what corrected `times` do to the visit's time entry, mileage and pin, before they are saved. */
 export function CorrectionEffects({ visit, times, movesPin, onMovesPinChange }) {
@@ -22,10 +21,13 @@ export function CorrectionEffects({ visit, times, movesPin, onMovesPinChange }) 
   function describeTimeEntry() {
     if (!timeEntry || !times.completedAt || !(changes.arrivedAt || changes.completedAt)) return null;
     const previous = formatDuration(timeEntry.minutes);
-    const minutes = calculateWorkMinutes(times.arrivedAt, times.completedAt);
+    const { minutes, breakMinutes } = getWorkTime(times, timeEntry.breakMinutes);
     if (minutes === timeEntry.minutes) return null;
     if (!timeEntryChanges) return t('correction.entryStays', { previous });
-    return t('correction.entryFollows', { previous, next: formatDuration(timeEntryChanges.minutes) });
+    const change = t('correction.entryFollows', { previous, next: formatDuration(timeEntryChanges.minutes) });
+    return breakMinutes > 0
+      ? `${change} ${t('entries:break.kept', { duration: formatDuration(breakMinutes) })}`
+      : change;
   }
 
   function describeMileage() {
