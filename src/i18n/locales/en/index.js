@@ -1,3 +1,4 @@
+import { WORK_TEXTS } from '@waydesk/domain';
 import auth from './auth.json';
 import comments from './comments.json';
 import common from './common.json';
@@ -25,5 +26,6 @@ export const en = {
   tickets,
   visitDetail,
   visits,
+  work: WORK_TEXTS.en,
   workLog,
 };
