@@ -1,4 +1,4 @@
-import { isAmbiguousDecimal, parseDecimal } from './decimalInput';
+import { isAmbiguousDecimal, parseDecimal } from './decimalInput.js';
 
 describe('parseDecimal', () => {
   it.each([
