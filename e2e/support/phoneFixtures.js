@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { provideDashboard } from './dashboard.js';
 import { collectPageErrors } from './pageErrors.js';
 import { createPhone } from './phone.js';
 import { createTranslator } from './translator.js';
@@ -23,6 +24,8 @@ export const phoneFixtures = {
   phone: async ({ server, page, t }, use) => {
     await use(createPhone({ page, server, t }));
   },
+
+  dashboard: provideDashboard,
 
   /** Another installation with storage of its own, for a second member. */
   secondPhone: async ({ server, browser, t }, use) => {

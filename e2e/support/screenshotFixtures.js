@@ -5,6 +5,7 @@ import { TEST_LOGINS } from '../../dev/demo/testLogins.mjs';
 import { fetchLinkedDesk } from '../../dev/server/apiClient.mjs';
 import { ROOT_DIRECTORY } from '../../dev/server/directories.cjs';
 import { startTestServer } from '../../dev/server/testServer.mjs';
+import { expectAccessibleDocument } from './accessibility.js';
 import { phoneFixtures } from './phoneFixtures.js';
 
 export { expect } from '@playwright/test';
@@ -12,21 +13,27 @@ export { expect } from '@playwright/test';
 const MAX_SCREENSHOT_ATTEMPTS = 8;
 
 /** Returns the first screenshot that equals the one before it, or the last one if the screen keeps animating. */
-async function takeStableScreenshot(page) {
+async function takeStableScreenshot(page, options) {
   await page.waitForFunction(
     () =>
       document.fonts.status === 'loaded' &&
       [...document.images].every((image) => image.complete || !image.checkVisibility()),
   );
-  let previousScreenshot = await page.screenshot();
+  let previousScreenshot = await page.screenshot(options);
   for (let attempt = 1; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
-    const screenshot = await page.screenshot();
+    const screenshot = await page.screenshot(options);
     if (screenshot.equals(previousScreenshot)) {
       break;
     }
     previousScreenshot = screenshot;
   }
   return previousScreenshot;
+}
+
+async function saveScreenshot({ project }, name, screenshot) {
+  const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots', project.name);
+  await mkdir(outputDirectory, { recursive: true });
+  await writeFile(path.join(outputDirectory, `${name}.png`), screenshot);
 }
 
 export const test = baseTest.extend({
@@ -56,10 +63,14 @@ export const test = baseTest.extend({
 
   /** `capture(name)` writes screenshots/<variant>/<name>.png. */
   capture: async ({ phone }, use, testInfo) => {
-    const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots', testInfo.project.name);
-    await mkdir(outputDirectory, { recursive: true });
+    await use(async (name) => saveScreenshot(testInfo, name, await takeStableScreenshot(phone.page)));
+  },
+
+  /** As `capture`, for the dashboard's whole page, which must also pass axe and fit its window. */
+  captureDashboard: async ({ dashboard }, use, testInfo) => {
     await use(async (name) => {
-      await writeFile(path.join(outputDirectory, `${name}.png`), await takeStableScreenshot(phone.page));
+      await saveScreenshot(testInfo, name, await takeStableScreenshot(dashboard.page, { fullPage: true }));
+      await expectAccessibleDocument(dashboard.page);
     });
   },
 });

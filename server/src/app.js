@@ -10,11 +10,12 @@ import { createContactRoutes } from './contacts/routes.js';
 import { createContractRoutes } from './contracts/routes.js';
 import { createCostRoutes } from './costs/routes.js';
 import { createCustomerRoutes } from './customers/routes.js';
+import { createDashboard } from './dashboard/dashboard.js';
 import { requireDeskMember } from './desks/middleware.js';
 import { createDeskRoutes } from './desks/routes.js';
 import { createEventRoutes } from './events/routes.js';
 import { setCommonHeaders, setSecurityHeaders } from './http/headers.js';
-import { handleErrors, rejectUnknownRoute } from './http/problems.js';
+import { handleErrors, rejectUnknownRoute, sendProblemDocument } from './http/problems.js';
 import { logRequests } from './http/requestLog.js';
 import { dropStalledBodies } from './http/stalledBodies.js';
 import { validateRequests } from './http/validation.js';
@@ -36,18 +37,30 @@ import { createVisitRoutes } from './visits/routes.js';
  * @param {{ now: () => number }} options.clock
  * @param {import('pino').Logger} options.logger
  * @param {typeof import('./capacity/limits.js').SERVER_LIMITS} options.limits
+ * @param {string} [options.publicUrl] the origin at which people reach the server
  * @param {string[]} [options.corsOrigins] browser origins; '*' allows any
  * @param {number|string} [options.trustProxy] Express's 'trust proxy' setting
  * @param {AbortSignal} [options.shutdownSignal] ends the event streams
  */
-export function createApp({ pool, mailer, clock, logger, limits, corsOrigins = [], trustProxy = 0, shutdownSignal }) {
+export function createApp({
+  pool,
+  mailer,
+  clock,
+  logger,
+  limits,
+  publicUrl,
+  corsOrigins = [],
+  trustProxy = 0,
+  shutdownSignal,
+}) {
   const queues = {
     writes: createDeskQueue('writes', limits.writes),
     reads: createDeskQueue('reads', limits.reads),
     images: createDeskQueue('images', limits.images),
     largeImages: createDeskQueue('large images', limits.largeImages),
   };
-  const context = { pool, mailer, clock, logger, limits, queues, shutdownSignal };
+  const context = { pool, mailer, clock, logger, limits, queues, publicUrl, shutdownSignal };
+  const limitUploads = limitUploadMemory(limits.uploads);
   const app = express();
   app.set('trust proxy', trustProxy);
   app.set('etag', false);
@@ -55,6 +68,12 @@ export function createApp({ pool, mailer, clock, logger, limits, corsOrigins = [
 
   app.use(logRequests(logger), dropStalledBodies(limits.transfers, logger));
   app.use(setCommonHeaders(clock), setSecurityHeaders());
+  // Level 1 costs a fraction of the default level's CPU time, for slightly larger pages.
+  app.use(compression({ level: 1 }));
+
+  // Ahead of CORS, so that no other origin can read a page.
+  app.use('/dashboard', createDashboard(context, limitUploads));
+
   app.use(
     cors({
       origin: corsOrigins.includes('*') ? '*' : corsOrigins,
@@ -62,8 +81,6 @@ export function createApp({ pool, mailer, clock, logger, limits, corsOrigins = [
       maxAge: 7200,
     }),
   );
-  // Level 1 costs a fraction of the default level's CPU time, for slightly larger pages.
-  app.use(compression({ level: 1 }));
 
   // Ahead of validation, which would refuse the HEAD requests that uptime monitors send.
   app.use(createMaintenanceRoutes(context));
@@ -71,7 +88,7 @@ export function createApp({ pool, mailer, clock, logger, limits, corsOrigins = [
   // Access is checked first, so that no body is read for a caller who has none.
   app.use(['/me', '/desks', '/media'], requireSession(context));
   app.use('/desks/:deskId', requireDeskMember);
-  app.post('/media', limitUploadMemory(limits.uploads));
+  app.post('/media', limitUploads);
   app.use(validateRequests());
 
   app.use('/desks/:deskId/members', createMemberRoutes(context));
@@ -92,6 +109,6 @@ export function createApp({ pool, mailer, clock, logger, limits, corsOrigins = [
   app.use('/media', createMediaRoutes(context));
   app.use(createDeskRoutes(context));
 
-  app.use(rejectUnknownRoute, handleErrors(logger));
+  app.use(rejectUnknownRoute, handleErrors(logger, sendProblemDocument));
   return app;
 }

@@ -9,6 +9,14 @@ const trustedProxies = makeValidator((value) => {
   return /^\d*$/.test(value) ? Number(value) : value;
 });
 
+const httpOrigin = makeValidator((value) => {
+  const { protocol, origin, href } = new URL(value);
+  if (!/^https?:$/.test(protocol) || href !== `${origin}/`) {
+    throw new Error('PUBLIC_URL must be an http or https address without a path, such as https://desk.example.com');
+  }
+  return origin;
+});
+
 const DATABASE_VARIABLES = {
   DATABASE_URL: str({ desc: 'PostgreSQL address', example: 'postgres://waydesk:password@localhost/waydesk' }),
 };
@@ -16,6 +24,7 @@ const DATABASE_VARIABLES = {
 const MAIL_VARIABLES = {
   SMTP_URL: url({ desc: 'Mail server address', example: 'smtps://user:password@mail.example.com' }),
   MAIL_FROM: str({ desc: 'Sender of sign-in codes and invitations', example: 'Waydesk <desk@example.com>' }),
+  PUBLIC_URL: httpOrigin({ default: undefined, desc: 'Address of the server, for links in invitations' }),
 };
 
 // Each function below ends the process with a list of the missing and invalid variables.

@@ -30,6 +30,7 @@ export async function startServer({ config, logger, clock, limits = SERVER_LIMIT
     clock,
     logger,
     limits,
+    publicUrl: config.PUBLIC_URL,
     corsOrigins: config.CORS_ORIGINS,
     trustProxy: config.TRUST_PROXY,
     shutdownSignal: shutdown.signal,

@@ -1,11 +1,11 @@
 import { Router } from 'express';
 import { resolveAccountEmail } from './email.js';
 import { getBearerToken } from './middleware.js';
-import { endSession, refreshSession } from './sessions.js';
+import { createSession, endSession, refreshSession } from './sessions.js';
 import { createSignIn } from './signIn.js';
 
 export function createAuthRoutes(context) {
-  const signIn = createSignIn(context);
+  const signIn = createSignIn(context, createSession);
   const router = Router();
 
   router.post('/start', async (request, response) => {

@@ -3,6 +3,7 @@ import { RuleError } from '@waydesk/domain';
 import { runTransaction } from '../database/transaction.js';
 import { notifySessionEnded } from '../events/sql.js';
 import { deleteAllSignInCodes } from './codeSql.js';
+import { deleteAllDashboardSessions, deleteUserDashboardSessions } from './dashboardSessionSql.js';
 import {
   deleteAllSessions,
   deleteOtherTokenPairs,
@@ -63,7 +64,7 @@ export async function endSession({ pool }, sessionToken) {
 export async function revokeUserSessions({ pool }, userId) {
   const sessionIds = await deleteUserSessions(pool, userId);
   await closeEventStreams(pool, sessionIds);
-  return sessionIds.length;
+  return sessionIds.length + (await deleteUserDashboardSessions(pool, userId));
 }
 
 /**
@@ -74,7 +75,7 @@ export async function revokeAllSessions({ pool }) {
   await deleteAllSignInCodes(pool);
   const sessionIds = await deleteAllSessions(pool);
   await closeEventStreams(pool, sessionIds);
-  return sessionIds.length;
+  return sessionIds.length + (await deleteAllDashboardSessions(pool));
 }
 
 async function closeEventStreams(pool, sessionIds) {
@@ -95,7 +96,7 @@ async function issueTokens(client, { sessionId, parentId, nowMs }) {
   return { sessionToken, refreshToken };
 }
 
-function generateToken() {
+export function generateToken() {
   return randomBytes(32).toString('base64url');
 }
 

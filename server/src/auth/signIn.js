@@ -9,8 +9,9 @@ import { issueLongCode, issueShortCode, redeemLongCode, redeemShortCode } from '
 /**
  * Anyone who knows an address can use up its rate limits. Its mail then carries a long code, to which no limit applies,
  * so its owner still gets in.
+ * @param {(client: object, userId: string, nowMs: number) => Promise<object>} openSession returns the session's tokens
  */
-export function createSignIn(context) {
+export function createSignIn(context, openSession) {
   const { pool, mailer, logger } = context;
   const limits = createSignInLimits(pool);
 
@@ -43,14 +44,15 @@ export function createSignIn(context) {
 
   /**
    * @param {Caller} caller
-   * @returns {Promise<{ sessionToken: string, refreshToken: string, user: object }>}
+   * @returns {Promise<{ user: object }>} with the result of `openSession`
    */
   async function verifyCode(caller, enteredCode) {
     const code = enteredCode.replace(/\s/g, '');
-    if (code.length === LONG_SIGN_IN_CODE.length) return redeemLongCode(context, caller.email, code);
+    const attempt = { email: caller.email, code, openSession };
+    if (code.length === LONG_SIGN_IN_CODE.length) return redeemLongCode(context, attempt);
 
     await limits.countAttempt(caller);
-    const result = await redeemShortCode(context, caller.email, code);
+    const result = await redeemShortCode(context, attempt);
     await limits.refundSuccessfulSignIn(caller);
     return result;
   }

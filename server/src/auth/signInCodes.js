@@ -10,7 +10,7 @@ import {
   insertLongCode,
   saveShortCode,
 } from './codeSql.js';
-import { createSession, hashToken } from './sessions.js';
+import { hashToken } from './sessions.js';
 
 // A code is stored for any address, so that neither its request nor a later guess reveals whether it has an account.
 
@@ -43,7 +43,7 @@ export async function issueLongCode({ pool, clock }, email) {
   return isInserted ? code : null;
 }
 
-export async function redeemShortCode({ pool, clock }, email, code) {
+export async function redeemShortCode({ pool, clock }, { email, code, openSession }) {
   const { maxAttemptCount } = SHORT_SIGN_IN_CODE;
   const storedCode = await countShortCodeAttempt(pool, { email, now: new Date(clock.now()) });
   if (!storedCode) throw createInvalidCodeError('expired');
@@ -56,23 +56,23 @@ export async function redeemShortCode({ pool, clock }, email, code) {
   return runTransaction(pool, async (client) => {
     const isFirstUse = await deleteShortCode(client, { email, codeHash });
     if (!isFirstUse) throw createInvalidCodeError('expired');
-    return signInUser(client, email, clock.now());
+    return signInUser(client, { email, openSession }, clock.now());
   });
 }
 
-export function redeemLongCode({ pool, clock }, email, code) {
+export function redeemLongCode({ pool, clock }, { email, code, openSession }) {
   return runTransaction(pool, async (client) => {
     const storedCode = await deleteLongCode(client, { email, codeHash: hashToken(code), now: new Date(clock.now()) });
     if (!storedCode) throw createInvalidCodeError('incorrect');
     if (storedCode.isExpired) throw createInvalidCodeError('expired');
-    return signInUser(client, email, clock.now());
+    return signInUser(client, { email, openSession }, clock.now());
   });
 }
 
-async function signInUser(client, email, nowMs) {
+async function signInUser(client, { email, openSession }, nowMs) {
   const user = await findUserByEmail(client, email);
   if (!user) throw createInvalidCodeError('incorrect');
-  return { ...(await createSession(client, user.id, nowMs)), user };
+  return { ...(await openSession(client, user.id, nowMs)), user };
 }
 
 function generateDigits(length) {

@@ -7,23 +7,32 @@ export function rejectUnknownRoute(request) {
   throw new RuleError('route_not_found', `no route matches ${request.method} ${request.path}`);
 }
 
-/** Answers every error with an RFC 9457 problem document. */
-export function handleErrors(logger) {
+/**
+ * Logs an error, sets the status and headers for it, and lets `sendProblem` write the body.
+ * @param {(response: object, problem: { status: number, code: string, message: string, details: object }) => void} sendProblem
+ */
+export function handleErrors(logger, sendProblem) {
   return (error, request, response, next) => {
     if (response.headersSent) return next(error);
 
     const { code, message, details } = convertToRuleError(error);
     const status = getProblemStatus(code);
-    if (status >= 500) logger.error({ err: error, method: request.method, path: request.path }, 'request failed');
-    if (status === 401) response.set('WWW-Authenticate', 'Bearer');
+    const path = request.baseUrl + request.path;
+    if (status >= 500) logger.error({ err: error, method: request.method, path }, 'request failed');
     if (status === 429 || status === 503) {
       response.set('Retry-After', String(details.retryAfterSeconds ?? RETRY_AFTER_SECONDS));
     }
 
     response.locals.problemCode = code;
-    response.status(status).type('application/problem+json');
-    response.json({ type: 'about:blank', title: STATUS_CODES[status], status, detail: message, code, ...details });
+    sendProblem(response.status(status), { status, code, message, details });
   };
+}
+
+/** Sends an RFC 9457 problem document. */
+export function sendProblemDocument(response, { status, code, message, details }) {
+  if (status === 401) response.set('WWW-Authenticate', 'Bearer');
+  response.type('application/problem+json');
+  response.json({ type: 'about:blank', title: STATUS_CODES[status], status, detail: message, code, ...details });
 }
 
 function convertToRuleError(error) {

@@ -50,7 +50,7 @@ function convertSchemaError(error) {
   return createValidationError(field?.replaceAll('/', '.') ?? 'body', message);
 }
 
-function rejectNulCharacters(request, response, next) {
+export function rejectNulCharacters(request, response, next) {
   assertNoNulCharacter(request.body, []);
   next();
 }

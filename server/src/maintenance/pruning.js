@@ -1,4 +1,5 @@
 import { deleteExpiredSignInCodes } from '../auth/codeSql.js';
+import { deleteExpiredDashboardSessions } from '../auth/dashboardSessionSql.js';
 import { deleteExpiredRateLimits } from '../auth/rateLimits.js';
 import { deleteExpiredSessions } from '../auth/sessionSql.js';
 import { deleteExpiredIdempotencyKeys } from '../sync/idempotency.js';
@@ -9,6 +10,7 @@ export async function pruneExpiredRows({ pool, clock }) {
   const nowMs = clock.now();
   await deleteExpiredSignInCodes(pool, nowMs);
   await deleteExpiredSessions(pool, nowMs);
+  await deleteExpiredDashboardSessions(pool, nowMs);
   await deleteExpiredIdempotencyKeys(pool, nowMs);
   await deleteExpiredRateLimits(pool);
 }

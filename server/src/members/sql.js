@@ -17,3 +17,9 @@ export const MEMBERS = defineRecordTable({
 export async function updateUserDisplayName(client, userId, displayName) {
   await client.query('UPDATE users SET display_name = $2 WHERE id = $1', [userId, displayName]);
 }
+
+/** @returns {Promise<object | undefined>} removed members too */
+export async function findMember(client, { deskId, userId }) {
+  const { rows } = await client.query(MEMBERS.selectRow([userId, deskId]));
+  return rows[0]?.record;
+}

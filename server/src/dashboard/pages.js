@@ -1,0 +1,4 @@
+import { createOverviewRoutes } from './overview/routes.js';
+
+/** The pages in the order of the navigation. `path` is below /dashboard, and `name` has a text in `common.navigation`. */
+export const PAGES = [{ name: 'overview', path: '/', icon: 'house', createRoutes: createOverviewRoutes }];
