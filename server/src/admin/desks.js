@@ -1,4 +1,5 @@
 import { runTransaction } from '../database/transaction.js';
+import { insertDeskSettings } from '../desk-settings/sql.js';
 import { runDeskWrite } from '../sync/deskWrite.js';
 import {
   findDeskByIdentifier,
@@ -23,6 +24,7 @@ export function createDesk({ pool, clock }, { name, identifier, currency, ownerE
     for (let suffix = 2; !desk; suffix += 1) {
       desk = await insertDesk(client, { ...values, identifier: `${slug}-${suffix}` });
     }
+    await insertDeskSettings(client, desk);
     return { desk, owner: await insertOwnerMember(client, desk, ownerName) };
   });
 }

@@ -1,5 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { createInstance } from 'i18next';
+import { WORK_TEXTS } from '@waydesk/domain';
 import { readCookie, setCookie } from './cookies.js';
 
 const LANGUAGES = ['en', 'es'];
@@ -16,7 +17,9 @@ export const TEXTS_BY_DIRECTORY = Object.fromEntries(
 
 const i18n = createInstance();
 await i18n.init({
-  resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: collectTexts(language) }])),
+  resources: Object.fromEntries(
+    LANGUAGES.map((language) => [language, { translation: collectTexts(language), work: WORK_TEXTS[language] }]),
+  ),
   fallbackLng: 'en',
   // The templates escape what they print.
   interpolation: { escapeValue: false },
