@@ -4,7 +4,7 @@ const PREFERENCES_KEY = 'preferences';
  * @typedef {object} Preferences
  * @property {'system' | 'light' | 'dark'} [appearance]
  * @property {'system' | 'en' | 'es'} [language]
- * @property {'km' | 'mi'} [distanceUnit]
+ * @property {'automatic' | 'km' | 'mi'} [distanceUnit]
  * @property {string[]} [batteryWarningUserIds] The users who have accepted the battery warning on this phone.
  * @property {boolean} [hasSeenAlwaysExplanation] The offer of the "always" location permission.
  */
