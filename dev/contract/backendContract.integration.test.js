@@ -1,7 +1,9 @@
 import { describeAccountContract } from './accountContract';
+import { describeCatalogContract } from './catalogContract';
 import { startInMemoryTarget, startServerTarget } from './contractTargets';
 import { describeProtocolContract } from './protocolContract';
 import { describeRuleContract } from './ruleContract';
+import { describeSiteContract } from './siteContract';
 
 describe.each([
   ['the server', startServerTarget],
@@ -17,4 +19,6 @@ describe.each([
   describeAccountContract(target);
   describeProtocolContract(target);
   describeRuleContract(target);
+  describeSiteContract(target);
+  describeCatalogContract(target);
 });

@@ -2,10 +2,10 @@ import { postCommentDraft, readCommentDraft } from '@repositories/comments/comme
 import { readImageBase64 } from '@repositories/mediaRepository';
 import { arriveAtVisit, findActiveVisit } from '@repositories/visitProgressRepository';
 import { readPreferences } from '@services/storage/preferenceStorage';
-import { RESOURCES } from '@waydesk/domain';
+import { REQUIRED_RESOURCES, RESOURCES } from '@waydesk/domain';
 import { createServerDevice } from '../testing/createServerDevice';
 import { startTestPhone } from '../testing/openTestPhone';
-import { findFirstFailure, recoverFirstFailure } from '../testing/recoverySteps';
+import { findFirstFailure, listOfferedActions, recoverFirstFailure } from '../testing/recoverySteps';
 import { loadPhoneFixture, readPhoneFixture, startUpgradedServer } from './releaseFixture';
 
 const PHONE_FIXTURE = readPhoneFixture('1.0');
@@ -113,7 +113,7 @@ describe('a database of release 1.0', () => {
   it('serves every record with the values that it had', async () => {
     const office = await connectOffice();
 
-    for (const resource of RESOURCES) {
+    for (const resource of REQUIRED_RESOURCES) {
       expect(await office.listRecords(resource)).toEqual(matchEach(listCachedRecords(resource)));
     }
   });
@@ -143,11 +143,16 @@ describe('a phone of release 1.0, offline', () => {
 
   it('has only the resources that are new since 1.0 left to download', () => {
     expect(RESOURCES.filter((resource) => !phone.workspace.records.isComplete(resource))).toEqual([
+      'desk-settings',
       'sites',
       'checklists',
       'price-items',
       'conflicts',
     ]);
+  });
+
+  it('offers a recovery for its refused change before its next download', async () => {
+    expect(await listOfferedActions(phone)).not.toEqual([]);
   });
 
   it('keeps every file', async () => {
