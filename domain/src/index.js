@@ -27,6 +27,7 @@ export * from './signInCodes.js';
 export * from './sitePin.js';
 export * from './sites.js';
 export * from './tickets.js';
+export * from './typedDecimal.js';
 export * from './typedText.js';
 export * from './visits.js';
 export * from './visitTimes.js';
