@@ -5,6 +5,7 @@ import { getPastInstant, queueUncheckedValues } from '../testing/workSteps';
 const RECORD_NAMES = {
   customers: 'customer',
   contacts: 'contact',
+  sites: 'site',
   contracts: 'contract',
   tasks: 'task',
   costs: 'cost',

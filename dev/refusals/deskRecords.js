@@ -20,6 +20,7 @@ export async function createDeskRecords(fixture) {
     ticket,
     otherTicket,
     contact: await api.createContact({ customerId: customer.id }),
+    site: await api.createSite({ customerId: customer.id }),
     contract: await api.createContract({ customerId: customer.id, startDate: '2027-01-01' }),
     task: await api.createTask({ ticketId }),
     cost: await api.createCost({ ticketId }),

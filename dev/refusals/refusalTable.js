@@ -9,8 +9,15 @@ const CLEANABLE_WRITES = WRITE_KINDS.filter((name) => WRITES[name].invalid && na
 const TICKET_WORK = ['tasks/create', 'comments/create', 'time-entries/create', 'costs/create'];
 const TICKET_EDITS = ['tasks/update', 'time-entries/update', 'costs/update'];
 const VISIT_ENTRIES = ['comments', 'time-entries', 'costs'].map((resource) => `${resource}/create (on a visit)`);
-const DELETABLE_EDITS = ['customers/update', 'contacts/update', 'contracts/update', 'visits/update', ...TICKET_EDITS];
-const CUSTOMER_CREATIONS = ['contacts/create', 'contracts/create', 'tickets/create', 'visits/create'];
+const DELETABLE_EDITS = [
+  'customers/update',
+  'contacts/update',
+  'sites/update',
+  'contracts/update',
+  'visits/update',
+  ...TICKET_EDITS,
+];
+const CUSTOMER_CREATIONS = ['contacts/create', 'sites/create', 'contracts/create', 'tickets/create', 'visits/create'];
 const STEPS = ['visits/start-travel', 'visits/arrive', 'visits/complete'];
 
 /** Writes, what happens meanwhile, the refusal code, and the actions on the card. No action means a plain statement. */

@@ -1,6 +1,6 @@
 import { requeueOperations } from '@repositories/operationQueueing';
 import { readFailureDetails } from '@repositories/recovery/failureDetails';
-import { getProblemStatus, isPerUserResource, PROBLEM_CODES, RESOURCES } from '@waydesk/domain';
+import { getProblemStatus, isCatalogResource, isPerUserResource, PROBLEM_CODES, RESOURCES } from '@waydesk/domain';
 import { API_DESCRIPTION } from '../fakes/backend/apiDescription';
 import { readFailureCard } from '../testing/failureTexts';
 import { findFirstFailure, listOfferedActions, recoverFirstFailure } from '../testing/recoverySteps';
@@ -20,9 +20,13 @@ const NON_REFUSAL_CODES = [
   'rate_limited',
   'desk_busy',
 ];
+// Only the dashboard's writes get these.
+const CATALOG_CODES = ['record_changed'];
 // Only a proxy or a server of another version gives these to the app's requests.
 const FOREIGN_CODES = ['route_not_found', 'method_not_allowed', 'unsupported_media_type', 'unknown'];
-const REFUSAL_CODES = PROBLEM_CODES.filter((code) => getProblemStatus(code) < 500 && !NON_REFUSAL_CODES.includes(code));
+const REFUSAL_CODES = PROBLEM_CODES.filter(
+  (code) => getProblemStatus(code) < 500 && ![...NON_REFUSAL_CODES, ...CATALOG_CODES].includes(code),
+);
 const UNRESOLVED_TEXT = /undefined|\{\{|\b[a-z]+[._][a-z]+|Something went wrong|Something this is linked to/;
 
 const fixture = setUpServerFixture(createDeskRecords);
@@ -82,7 +86,7 @@ describe('the table', () => {
     const kindsByMethod = { post: 'create', patch: 'update', delete: 'delete' };
     const apiKinds = Object.entries(paths).flatMap(([route, operations]) => {
       const [, , , resource, , action] = route.split('/');
-      if (!RESOURCES.includes(resource) || isPerUserResource(resource)) return [];
+      if (!RESOURCES.includes(resource) || isPerUserResource(resource) || isCatalogResource(resource)) return [];
       const methods = Object.keys(operations).filter((method) => method in kindsByMethod);
       return methods.map((method) => `${resource}/${action ?? kindsByMethod[method]}`);
     });

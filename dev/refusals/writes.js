@@ -4,6 +4,7 @@ import * as contracts from '@repositories/contractRepository';
 import * as costs from '@repositories/costRepository';
 import * as customers from '@repositories/customerRepository';
 import { updateDisplayName } from '@repositories/memberRepository';
+import * as sites from '@repositories/siteRepository';
 import * as tasks from '@repositories/taskRepository';
 import * as tickets from '@repositories/ticketRepository';
 import * as timeEntries from '@repositories/timeEntryRepository';
@@ -64,6 +65,16 @@ export const WRITES = {
     run: (workspace, { contact }) => contacts.deleteContact(workspace, contact),
     deleted: 'contact',
   },
+  'sites/create': {
+    run: (workspace, { customer }) =>
+      sites.createSite(workspace, customer.id, { name: 'Annex', address: 'Rimac 1542', accessNotes: TEXT }),
+    ...defineText('accessNotes'),
+  },
+  'sites/update': {
+    run: (workspace, { site }) => sites.updateSite(workspace, site, { accessNotes: TEXT }),
+    ...defineText('accessNotes'),
+  },
+  'sites/delete': { run: (workspace, { site }) => sites.deleteSite(workspace, site), deleted: 'site' },
   'contracts/create': {
     run: (workspace, { customer }) =>
       contracts.createContract(workspace, customer.id, {

@@ -1,6 +1,6 @@
 import { createSearchEntry } from './search';
 
-/** @import { Contact, Customer } from '@services/api/recordTypes' */
+/** @import { Contact, Customer, Site } from '@services/api/recordTypes' */
 
 /**
  * @typedef {object} CustomerSearchRow
@@ -11,24 +11,31 @@ import { createSearchEntry } from './search';
  */
 
 /**
- * A customer is found by name, address, phone and notes, and by each contact's name, role, phone and email.
+ * A customer is found by name, address, phone and notes, by each contact's name, role, phone and email, and by each
+ * site's name and address.
  * @param {Customer[]} customers
  * @param {Contact[]} contacts
+ * @param {Site[]} sites
  * @returns {CustomerSearchRow[]} in the order of `customers`
  */
-export function buildCustomerSearchRows(customers, contacts) {
-  const contactsByCustomerId = new Map(customers.map(({ id }) => [id, []]));
-  contacts.forEach((contact) => contactsByCustomerId.get(contact.customerId)?.push(contact));
+export function buildCustomerSearchRows(customers, contacts, sites) {
+  const childDetailsByCustomerId = new Map(customers.map(({ id }) => [id, []]));
+  contacts.forEach((contact) => childDetailsByCustomerId.get(contact.customerId)?.push(...listContactDetails(contact)));
+  sites.forEach((site) => childDetailsByCustomerId.get(site.customerId)?.push(buildSiteDetail(site)));
 
   return customers.map((customer) => {
     const details = [
       { type: 'phone', text: customer.phone },
-      ...contactsByCustomerId.get(customer.id).flatMap(listContactDetails),
+      ...childDetailsByCustomerId.get(customer.id),
       { type: 'text', text: customer.notes },
     ].filter(({ text }) => text);
     const searchEntry = createSearchEntry([customer.name, customer.address, ...details.map(({ text }) => text)]);
     return { id: customer.id, customer, details, searchEntry };
   });
+}
+
+function buildSiteDetail({ name, address }) {
+  return { type: 'site', text: [name, address].filter(Boolean).join(' · ') };
 }
 
 function listContactDetails({ name, role, phone, email }) {

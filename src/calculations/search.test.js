@@ -1,4 +1,4 @@
-import { buildContact, buildCustomer } from '../../dev/testing/recordFactories';
+import { buildContact, buildCustomer, buildSite } from '../../dev/testing/recordFactories';
 import { buildCustomerSearchRows } from './customerSearch';
 import { createSearchEntry, createSearchQuery, matchesSearch, searchRows } from './search';
 
@@ -66,15 +66,18 @@ describe('a search of customers', () => {
     phone: '099 123 456',
     email: 'ar@example.com',
   });
+  const site = buildSite({ customerId: bakery.id, name: 'Annex', address: 'Rimac 1542', accessNotes: 'Key 4471' });
 
   function findNames(searchText) {
-    const rows = buildCustomerSearchRows([bakery, dentist], [contact, buildContact({ customerId: 'deleted' })]);
+    const rows = buildCustomerSearchRows([bakery, dentist], [contact, buildContact({ customerId: 'deleted' })], [site]);
     return searchRows(rows, createSearchQuery(searchText)).map(({ customer }) => customer.name);
   }
 
   it.each([
     ['29161234', 'Kiln Bakery'],
     ['gate', 'Kiln Bakery'],
+    ['annex', 'Kiln Bakery'],
+    ['rimac 1542', 'Kiln Bakery'],
     ['ruiz ana', 'Harbor Dental'],
     ['099-123-456', 'Harbor Dental'],
     ['ar@example.com', 'Harbor Dental'],

@@ -2,7 +2,7 @@ import { foldWords, getFoldedLength } from '@waydesk/domain';
 
 /**
  * A searchable text that a row shows only when the search matches it. `label` says whose it is.
- * @typedef {{ type: 'phone'|'contact'|'email'|'text', text: string, label?: string }} SearchDetail
+ * @typedef {{ type: 'phone'|'contact'|'email'|'site'|'text', text: string, label?: string }} SearchDetail
  */
 
 // About a third of a line on a narrow phone.

@@ -1,14 +1,33 @@
-import { getAddressKey } from '@waydesk/domain';
+import { getAddressKey, isSameAddress } from '@waydesk/domain';
 
 /** @import { Visit } from '@services/api/recordTypes' */
 
-/** Returns the visit's `{lat, lng}`, or null when it has no pin. */
+/**
+ * A pin as a form holds it.
+ * @typedef {object} FormPin
+ * @property {number} lat
+ * @property {number} lng
+ * @property {boolean} [isReused] it came from a site or another visit, so it is dropped when the address changes
+ * @property {string} address the address that it was set for
+ */
+
+/** Returns the `{lat, lng}` of a visit or site, or null when it has no pin. */
 export function getVisitPin({ lat, lng }) {
   return Number.isFinite(lat) && Number.isFinite(lng) ? { lat, lng } : null;
 }
 
 export function isSamePin(first, second) {
   return first?.lat === second?.lat && first?.lng === second?.lng;
+}
+
+/** @param {{ pin: FormPin|null, address: string }} formValues */
+export function isPinForAnotherAddress({ pin, address }) {
+  return Boolean(pin?.address) && !isSameAddress(pin.address, address);
+}
+
+/** Replaces the `pin` of a form's values with `lat` and `lng`. */
+export function flattenPin({ pin, ...values }) {
+  return { ...values, lat: pin?.lat ?? null, lng: pin?.lng ?? null };
 }
 
 /**

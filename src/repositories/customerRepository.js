@@ -1,6 +1,6 @@
 import { buildCustomerSearchRows } from '@calculations/customerSearch';
 import { excludeRefused } from '@calculations/refusedRecords';
-import { assertCanDeleteCustomer, getLaterInstant, isTicketOpen } from '@waydesk/domain';
+import { assertCanDeleteCustomer, getLaterInstant, isTicketOpen, listChildResources } from '@waydesk/domain';
 import { defineCommand } from './defineCommand';
 import { getCurrentMember } from './memberRepository';
 import { createRecord, deleteRecord, updateRecord } from './recordCommands';
@@ -27,12 +27,14 @@ export async function listCustomers(workspace) {
 
 /** @returns {Promise<import('@calculations/customerSearch').CustomerSearchRow[]>} by name */
 export async function listCustomerSearchRows(workspace) {
-  const [customers, contacts] = await Promise.all([
+  const [customers, contacts, sites] = await Promise.all([
     listCustomers(workspace),
     workspace.records.listRecords('contacts'),
+    workspace.records.listRecords('sites'),
   ]);
-  if (searchRowsByList.get(customers)?.contacts !== contacts) {
-    searchRowsByList.set(customers, { contacts, rows: buildCustomerSearchRows(customers, contacts) });
+  const cached = searchRowsByList.get(customers);
+  if (cached?.contacts !== contacts || cached.sites !== sites) {
+    searchRowsByList.set(customers, { contacts, sites, rows: buildCustomerSearchRows(customers, contacts, sites) });
   }
   return searchRowsByList.get(customers).rows;
 }
@@ -88,7 +90,7 @@ export async function assertCustomerIsDeletable(workspace, customer) {
   });
 }
 
-/** The server deletes the customer's contacts and contracts with it. */
+/** The server deletes the customer's contacts, sites and contracts with it. */
 export const deleteCustomer = defineCommand(async (workspace, customerId) => {
   const customer = await requireRecord(workspace, 'customers', customerId);
   await assertCustomerIsDeletable(workspace, customer);
@@ -100,10 +102,9 @@ export const deleteCustomer = defineCommand(async (workspace, customerId) => {
  * @returns {Promise<{ baseChangedAt?: string }>} the latest change that the phone has of the customer and its children
  */
 export async function getCustomerDeletionBase(workspace, customer) {
-  const [contacts, contracts] = await Promise.all([
-    listCustomerRecords(workspace, 'contacts', customer.id),
-    listCustomerRecords(workspace, 'contracts', customer.id),
-  ]);
-  const changeTimes = [customer, ...contacts, ...contracts].map(({ changedAt }) => changedAt).filter(Boolean);
+  const children = await Promise.all(
+    listChildResources('customerId').map((resource) => listCustomerRecords(workspace, resource, customer.id)),
+  );
+  const changeTimes = [customer, ...children.flat()].map(({ changedAt }) => changedAt).filter(Boolean);
   return changeTimes.length > 0 ? { baseChangedAt: changeTimes.reduce(getLaterInstant) } : {};
 }

@@ -15,14 +15,15 @@ export async function createRecord(workspace, resource, fields, options) {
 /**
  * `record` is what the user saw, so a field that they left alone is never sent, and the server can tell whether they
  * replace something else. An edit of a record whose creation was refused corrects that creation.
+ * `leadingOperations` are stored before the edit, in the same atomic step.
  */
-export async function updateRecord(workspace, resource, record, values) {
+export async function updateRecord(workspace, resource, record, values, leadingOperations = []) {
   const changes = getChangedFields(resource, record, values);
   if (Object.keys(changes).length === 0) return;
   const operation = buildUpdateOperation(workspace, resource, record, changes);
   const creation = findRefusedCreation(workspace, record.id);
-  if (creation) await resendCorrectedCreation(workspace, creation, operation);
-  else await enqueueOperations(workspace, [operation]);
+  if (creation) await resendCorrectedCreation(workspace, creation, operation, leadingOperations);
+  else await enqueueOperations(workspace, [...leadingOperations, operation]);
 }
 
 /** Deleting a record whose creation was refused discards that creation. */

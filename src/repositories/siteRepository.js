@@ -1,3 +1,4 @@
+import { getNextVisitLocation } from '@calculations/visitLocation';
 import { defineCommand } from './defineCommand';
 import { createRecord, deleteRecord, updateRecord } from './recordCommands';
 import { findRecord, listCustomerRecords, requireRecord } from './recordQueries';
@@ -36,6 +37,14 @@ export async function getVisitSite(workspace, visit) {
     findRecord(workspace, 'customers', visit.customerId),
   ]);
   return { site, siteName: site?.name ?? null, accessNotes: site?.accessNotes || customer?.notes || '' };
+}
+
+/**
+ * Resolves to the `siteId`, `address`, `lat` and `lng` of a visit that follows or replaces `visit`.
+ * @param {Visit} visit
+ */
+export async function readNextVisitLocation(workspace, visit) {
+  return getNextVisitLocation(visit, await findVisitSite(workspace, visit));
 }
 
 /**

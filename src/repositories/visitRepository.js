@@ -1,14 +1,18 @@
+import { findLastSiteVisit } from '@calculations/visitLocation';
 import { sortUnfinishedFirst } from '@calculations/visitOrder';
 import { assertCanCreateVisit, assertCanDeleteVisit, assertCanUpdateVisit, indexById } from '@waydesk/domain';
 import { defineCommand } from './defineCommand';
 import { hasVisitEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
-import { createRecord, deleteRecord, updateRecord } from './recordCommands';
-import { getChangedFields } from './recordOperations';
+import { enqueueOperations } from './operationQueueing';
+import { deleteRecord, updateRecord } from './recordCommands';
+import { buildCreateOperation, getChangedFields } from './recordOperations';
 import { findRecord, listCustomerRecords, requireRecord } from './recordQueries';
+import { findVisitSite } from './siteRepository';
 
 /** @import { Values, Visit } from '@services/api/recordTypes' */
 /** @typedef {Values<'VisitCreate'>} VisitPlan */
+/** @typedef {{ newSite?: { name: string, accessNotes: string }|null }} SiteOptions saves the address as a new site */
 
 function listVisits(workspace) {
   return workspace.records.listRecords('visits');
@@ -31,7 +35,10 @@ export async function getVisitSchedule(workspace) {
   return { visits, customersById: indexById(customers) };
 }
 
-/** Reads the records that Visit Edit starts from. Resolves to null when the visit to edit or copy is gone. */
+/**
+ * Reads the records that Visit Edit starts from. `site` is that of the visit to edit or copy, or else the ticket's last.
+ * Resolves to null when the visit to edit or copy is gone.
+ */
 export async function getVisitFormRecords(workspace, { visitId, copyFromVisitId, ticketId, customerId }) {
   const [visit, copiedVisit, ticket, visits, members, member] = await Promise.all([
     findRecord(workspace, 'visits', visitId),
@@ -43,17 +50,31 @@ export async function getVisitFormRecords(workspace, { visitId, copyFromVisitId,
   ]);
   if ((visitId && !visit) || (copyFromVisitId && !copiedVisit)) return null;
   const customer = await findRecord(workspace, 'customers', ticket?.customerId ?? customerId);
-  return { visit, copiedVisit, ticket, customer, visits, members, member };
+  const siteVisit = visit ?? copiedVisit ?? findLastSiteVisit(visits, ticket?.id);
+  const site = siteVisit ? await findVisitSite(workspace, siteVisit) : null;
+  return { visit, copiedVisit, ticket, customer, site, visits, members, member };
+}
+
+/** @returns {{ linkedPlan: VisitPlan, siteOperations: object[] }} `siteOperations` is stored in one step with the visit */
+function planNewSite(workspace, plan, newSite) {
+  if (!newSite) return { linkedPlan: plan, siteOperations: [] };
+  const { customerId, address, lat, lng } = plan;
+  const creation = buildCreateOperation(workspace, 'sites', { customerId, address, lat, lng, ...newSite });
+  return { linkedPlan: { ...plan, siteId: creation.recordId }, siteOperations: [creation] };
 }
 
 /**
  * @param {VisitPlan} plan
+ * @param {SiteOptions} [options]
  * @returns {Promise<string>} the new visit's id
  */
-export const createVisit = defineCommand(async (workspace, plan) => {
+export const createVisit = defineCommand(async (workspace, plan, { newSite } = {}) => {
   const member = await getCurrentMember(workspace);
   assertCanCreateVisit({ member, visit: plan, ticket: await findRecord(workspace, 'tickets', plan.ticketId) });
-  return createRecord(workspace, 'visits', plan);
+  const { linkedPlan, siteOperations } = planNewSite(workspace, plan, newSite);
+  const creation = buildCreateOperation(workspace, 'visits', linkedPlan);
+  await enqueueOperations(workspace, [...siteOperations, creation]);
+  return creation.recordId;
 });
 
 /**
@@ -61,10 +82,16 @@ export const createVisit = defineCommand(async (workspace, plan) => {
  * The rules are checked against the current record, which may have started or gained entries since.
  * @param {Visit} originalVisit
  * @param {Partial<VisitPlan>} values
+ * @param {SiteOptions} [options]
  */
-export const updateVisit = defineCommand(async (workspace, originalVisit, values) => {
+export const updateVisit = defineCommand(async (workspace, originalVisit, values, { newSite } = {}) => {
   const visit = await requireRecord(workspace, 'visits', originalVisit.id);
-  const changes = getChangedFields('visits', originalVisit, values);
+  const { linkedPlan, siteOperations } = planNewSite(
+    workspace,
+    { customerId: originalVisit.customerId, ...values },
+    newSite,
+  );
+  const changes = getChangedFields('visits', originalVisit, linkedPlan);
   assertCanUpdateVisit({
     member: await getCurrentMember(workspace),
     visit,
@@ -73,7 +100,7 @@ export const updateVisit = defineCommand(async (workspace, originalVisit, values
     hasEntries: await hasVisitEntries(workspace, visit.id),
     technician: await findRecord(workspace, 'members', visit.technicianId),
   });
-  await updateRecord(workspace, 'visits', originalVisit, changes);
+  await updateRecord(workspace, 'visits', originalVisit, changes, siteOperations);
 });
 
 /** Links a ticket to a visit that has none, in any status. The visit's entries follow. */

@@ -33,6 +33,48 @@ describe('listTicketVisits', () => {
   });
 });
 
+describe('an address that is saved as a site', () => {
+  const options = { newSite: { name: 'Annex', accessNotes: '' } };
+
+  async function listSavedRecords(phone) {
+    await phone.waitUntilIdle();
+    return [...phone.backend.listRecords('sites'), ...phone.backend.listRecords('visits')];
+  }
+
+  it('stores no site when the visit is invalid', async () => {
+    const phone = await openTestPhone({ records: { customers: [CUSTOMER] } });
+
+    await expect(createVisit(phone.workspace, buildPlan({ notes: '\0' }), options)).rejects.toMatchObject({
+      code: 'validation_failed',
+    });
+
+    expect(await listSavedRecords(phone)).toEqual([]);
+  });
+
+  it('stores no visit when the site is invalid', async () => {
+    const phone = await openTestPhone({ records: { customers: [CUSTOMER] } });
+
+    await expect(createVisit(phone.workspace, buildPlan({ address: '' }), options)).rejects.toMatchObject({
+      code: 'validation_failed',
+    });
+
+    expect(await listSavedRecords(phone)).toEqual([]);
+  });
+
+  it("is sent with the correction of a visit's refused creation", async () => {
+    const phone = await openTestPhone({ records: { customers: [CUSTOMER] } });
+    phone.network.failRequests('POST /visits', { status: 422, code: 'validation_failed', count: 1 });
+    const visitId = await createVisit(phone.workspace, buildPlan());
+    await phone.waitUntilIdle();
+    const refusedVisit = await phone.workspace.records.getRecord('visits', visitId);
+
+    await updateVisit(phone.workspace, refusedVisit, { address: 'Rimac 1542', lat: null, lng: null }, options);
+
+    const [site, visit] = await listSavedRecords(phone);
+    expect(visit).toMatchObject({ siteId: site.id, address: 'Rimac 1542' });
+  });
+});
+
 describe('createVisit', () => {
   it('lets a manager schedule for a technician', async () => {
     const phone = await openTestPhone({ member: MANAGER, records: { customers: [CUSTOMER] } });

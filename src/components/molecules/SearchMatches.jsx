@@ -1,4 +1,5 @@
 import { faAlignLeft } from '@fortawesome/free-solid-svg-icons/faAlignLeft';
+import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
 import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
@@ -7,7 +8,7 @@ import { buildExcerpt, splitByMatches } from '@calculations/searchMatches';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { useTheme } from '@context/ThemeContext';
 
-const DETAIL_ICONS = { phone: faPhone, contact: faUser, email: faEnvelope, text: faAlignLeft };
+const DETAIL_ICONS = { phone: faPhone, contact: faUser, email: faEnvelope, site: faBuilding, text: faAlignLeft };
 
 /** Returns the children of a Text that shows `text` with the words of `query` marked. Both can be absent. */
 export function highlightMatches(text, query) {

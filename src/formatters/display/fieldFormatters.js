@@ -15,12 +15,16 @@ export function createFieldFormatters({ t, formatters, currency }) {
     return fields.map(formatFieldLabel).join(', ');
   }
 
+  function formatLocation({ address, lat, lng, siteId }, referencedRecords) {
+    const text = [referencedRecords.get(siteId)?.name, address].filter(Boolean).join(' · ');
+    return lat ? t('value.withPin', { address: text, pin: `${lat}, ${lng}` }) : text || t('value.empty');
+  }
+
   /** `field` is the first of its group, and `values` has the whole group. */
   function formatValue(field, values, referencedRecords) {
     const value = values[field];
     const record = referencedRecords.get(value);
-    if (field === 'address' && values.lat)
-      return t('value.withPin', { address: value, pin: `${values.lat}, ${values.lng}` });
+    if (field === 'address') return formatLocation(values, referencedRecords);
     if (value === null || value === '') return t(field === 'assigneeId' ? 'words.unassigned' : 'value.empty');
     switch (field) {
       case 'status':
@@ -69,7 +73,7 @@ export function createFieldFormatters({ t, formatters, currency }) {
   }
 
   /**
-   * @param {Map<string, object>} referencedRecords the members, customers and tickets that `values` names, by id
+   * @param {Map<string, object>} referencedRecords the members, customers, sites and tickets that `values` names, by id
    * @returns {{ field: string, label: string, text: string }[]} one entry for each group of fields
    */
   function formatFieldValues(resource, values, referencedRecords) {

@@ -64,6 +64,8 @@ export function createRefusalFormatters({ t, formatters, changeFormatters, field
     const { kind, resource, payload = {} } = operation;
     const choiceFields = kind === 'update' ? EDITED_CHOICE_FIELDS : [];
     const values = pickFields(payload, resource === 'contracts' ? CONTRACT_FIELDS : choiceFields);
+    // `formatChangeContent` leaves access notes out, because it also fills a document that can be shared.
+    if (payload.accessNotes) values.accessNotes = payload.accessNotes;
     const lines = formatFieldLines(resource, values, referencedRecords);
     return [changeFormatters.formatChangeContent(operation), ...lines].filter(Boolean).join('\n');
   }

@@ -56,6 +56,14 @@ export function buildUnsentWorkItems(
     ];
   }
 
+  // The items go into a document that can be shared, so it only says that there are access notes.
+  function listSiteLines({ lat, lng, accessNotes }) {
+    return [
+      lat && t('sync:siteReport.pin', { pin: `${lat}, ${lng}` }),
+      accessNotes && t('sync:siteReport.accessNotes'),
+    ];
+  }
+
   function buildOperationItem(operation) {
     const { id, resource, payload = {}, queuedAt, files } = operation;
     const lines = [
@@ -63,6 +71,7 @@ export function buildUnsentWorkItems(
       resource === 'comments' && `(${formatVisibility(payload)})`,
       payload.billable === false && `(${t('unsentWork.report.notBillable')})`,
       payload.priority && t('unsentWork.report.priority', { priority: t(`priority.${payload.priority}`) }),
+      ...(resource === 'sites' ? listSiteLines(payload) : []),
       ...(resource === 'contracts' ? listContractLines(payload) : []),
       ...(payload.workSummary ? listSignedLines(payload.workSummary) : []),
     ];

@@ -32,6 +32,12 @@ export const contactSchema = object({
   email: convertEmptyToNull(createEmailSchema(LIMITS.email)),
 });
 
+export const siteSchema = object({
+  name: createTextSchema({ ...LIMITS.siteName, requiredKey: 'customers:form.nameRequired' }),
+  address: createTextSchema({ ...LIMITS.siteAddress, requiredKey: 'customers:site.addressRequired' }),
+  accessNotes: createTextSchema(LIMITS.notes),
+});
+
 export const contractSchema = object({
   type: string().oneOf(CONTRACT_TYPES),
   startDate: createRequiredSchema(),

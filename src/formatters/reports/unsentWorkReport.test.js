@@ -46,6 +46,15 @@ it('holds the signer, the signed totals and the image of a sign-off', () => {
   expect(html).toMatch(/Dana Whitfield.*Time: 45 min · Costs: \$37\.50.*src="data:image\/png;base64,AAAA"/s);
 });
 
+it("holds a site's name, address and pin, and leaves its access notes out", () => {
+  const site = { name: 'Annex', address: 'Rimac 1542', lat: -34.9, lng: -56.1, accessNotes: 'Gate code 4471' };
+
+  const html = buildHtml({ operations: [buildCreation('sites', site)] });
+
+  expect(html).toMatch(/New site for Harbor Dental.*Annex\nRimac 1542\nPin: -34.9, -56.1\nAccess notes: left out/s);
+  expect(html).not.toContain('4471');
+});
+
 it('says that an image is missing', () => {
   const html = buildHtml({ operations: [buildCreation('comments', { body: 'Done' }, [{ key: 'photo' }])] });
 

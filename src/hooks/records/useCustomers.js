@@ -19,7 +19,7 @@ export function useCustomers() {
 export function useCustomerSearchRows() {
   return useWorkspaceQuery({
     queryKey: ['customers', 'searchRows'],
-    resources: ['customers', 'contacts'],
+    resources: ['customers', 'contacts', 'sites'],
     read: listCustomerSearchRows,
   });
 }
@@ -28,7 +28,7 @@ export function useCustomerSearchRows() {
 export function useCustomerRows() {
   return useScreenQuery({
     queryKey: ['customers', 'rows'],
-    resources: ['customers', 'contacts', 'tickets'],
+    resources: ['customers', 'contacts', 'sites', 'tickets'],
     read: listCustomerRows,
   });
 }

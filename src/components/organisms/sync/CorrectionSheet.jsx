@@ -18,7 +18,7 @@ import { useChangeFormatters } from '@hooks/formatting/useChangeFormatters';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useTimeEntryStartSchema } from '@hooks/forms/useTimeEntryStartSchema';
 
-const LONG_TEXT_FIELDS = ['description', 'notes', 'note', 'body', 'text'];
+const LONG_TEXT_FIELDS = ['description', 'notes', 'accessNotes', 'note', 'body', 'text'];
 
 /** Lets the user enter other values in the fields that the server refused. */
 export function CorrectionSheet({ operation, failure: currentFailure, onSubmit, onDismiss }) {

@@ -10,7 +10,7 @@ import { CustomerCard } from './CustomerCard';
 /** `rows` are those that match `query`. Scrolls back to the first row when `queryId` changes. */
 export function CustomerList({ rows, query, queryId, onClearSearch }) {
   const { t } = useTranslation('customers');
-  const isDownloaded = useIsDownloaded(['customers', 'contacts', 'tickets']);
+  const isDownloaded = useIsDownloaded(['customers', 'contacts', 'sites', 'tickets']);
   const syncNow = useSyncNow();
   const listRef = useListRef(queryId);
 

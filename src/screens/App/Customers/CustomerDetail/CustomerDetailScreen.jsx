@@ -14,7 +14,9 @@ import { ContactSection } from './ContactSection';
 import { ContractSection } from './ContractSection';
 import { CustomerActions } from './CustomerActions';
 import { CustomerHeading } from './CustomerHeading';
+import { CustomerNotes } from './CustomerNotes';
 import { DetailsSection } from './DetailsSection';
+import { SiteSection } from './SiteSection';
 import { TicketSection } from './TicketSection';
 import { UpcomingVisitSection } from './UpcomingVisitSection';
 import { useCustomerDeletion } from './useCustomerDeletion';
@@ -52,8 +54,10 @@ function CustomerDetail({ customer }) {
         <FailedChanges scope={{ customerId }} />
         <Conflicts scope={{ customerId }} />
         <CustomerActions customer={customer} />
+        <CustomerNotes notes={customer.notes} />
         <InsightCards customerId={customerId} />
         <ContactSection customerId={customerId} />
+        <SiteSection customerId={customerId} />
         <ContractSection customerId={customerId} />
         <DetailsSection customer={customer} />
         <TicketSection customerId={customerId} />

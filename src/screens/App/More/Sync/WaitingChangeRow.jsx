@@ -3,6 +3,7 @@ import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
 import { faFileContract } from '@fortawesome/free-solid-svg-icons/faFileContract';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
@@ -19,6 +20,7 @@ const RESOURCE_ICONS = {
   members: faUser,
   customers: faBuilding,
   contacts: faUser,
+  sites: faLocationDot,
   contracts: faFileContract,
   tickets: faTicket,
   tasks: faListCheck,

@@ -1,5 +1,4 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
@@ -10,27 +9,23 @@ import { TicketField } from '@components/organisms/pickers/TicketField';
 import { useCurrentMember } from '@hooks/records/useMembers';
 import { isManager } from '@waydesk/domain';
 import { FinishedTicketField } from './FinishedTicketField';
+import { LocationFields } from './LocationFields';
 import { OverlapNotice } from './OverlapNotice';
-import { PinField } from './PinField';
-import { changeAddress, changeCustomer, moveStart } from './visitFormValues';
+import { useVisitLocation } from './useVisitLocation';
+import { moveStart } from './visitFormValues';
 
 const LOCKED_FIELD_PROPS = { isDisabled: true, icon: faLock };
 
 /** `visit` is the stored visit, or null for a new one. */
-export function VisitFields({ form, visit, lockedFields, findLastPin, finishedTicket, followUpTitle }) {
+export function VisitFields({ form, visit, visits, lockedFields, findLastPin, finishedTicket, followUpTitle }) {
   const { t } = useTranslation('visits');
   const member = useCurrentMember();
-  const [isAddressTyped, setIsAddressTyped] = useState(false);
+  const location = useVisitLocation(form, { visits, findLastPin });
   const { values, setValues } = form;
 
   // The visit can start while the form is open. A field that was changed by then stays enabled, to be changed back.
   function getLockProps(name) {
     return lockedFields.includes(name) && visit[name] === values[name] ? LOCKED_FIELD_PROPS : {};
-  }
-
-  function handleAddressChange(address) {
-    setIsAddressTyped(true);
-    setValues(changeAddress(values, address, findLastPin));
   }
 
   return (
@@ -40,26 +35,22 @@ export function VisitFields({ form, visit, lockedFields, findLastPin, finishedTi
       )}
       <CustomerField
         name="customerId"
-        onValueChange={(_id, customer) => setValues(changeCustomer(values, customer, { findLastPin, isAddressTyped }))}
+        onValueChange={(_id, customer) => location.selectCustomer(customer)}
         {...getLockProps('customerId')}
       />
-      <TicketField name="ticketId" customerId={values.customerId} {...getLockProps('ticketId')} />
+      <TicketField
+        name="ticketId"
+        customerId={values.customerId}
+        onValueChange={visit ? undefined : location.selectTicket}
+        {...getLockProps('ticketId')}
+      />
       {finishedTicket && (
         <FinishedTicketField name="ticketChoice" ticket={finishedTicket} followUpTitle={followUpTitle} />
       )}
       {isManager(member) && (
         <MemberField name="technicianId" label={t('edit.technician')} {...getLockProps('technicianId')} />
       )}
-      <TextField
-        name="address"
-        label={t('edit.address')}
-        placeholder={t('edit.addressPlaceholder')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onValueChange={handleAddressChange}
-      />
-      <PinField name="pin" address={values.address} lastPin={findLastPin(values.address)} />
+      <LocationFields form={form} location={location} canFollowSite={visit?.status === 'scheduled'} />
       <DateTimeField
         name="plannedStart"
         label={t('edit.start')}

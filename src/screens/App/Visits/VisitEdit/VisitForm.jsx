@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createPinFinder } from '@calculations/sitePin';
+import { createPinFinder, flattenPin } from '@calculations/sitePin';
 import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
 import { FormScreen } from '@components/organisms/forms/FormScreen';
@@ -15,12 +15,13 @@ import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { isVisitUnused, listLockedVisitFields } from '@waydesk/domain';
 import { useFinishedTicket } from './useFinishedTicket';
 import { VisitFields } from './VisitFields';
-import { buildInitialValues, buildVisitPlan, visitSchema } from './visitFormValues';
+import { buildInitialValues, visitSchema } from './visitFormValues';
 
 const EDITED_FIELDS = [
   'customerId',
   'ticketId',
   'technicianId',
+  'siteId',
   'address',
   'lat',
   'lng',
@@ -53,8 +54,8 @@ export function VisitForm({ title, records }) {
   const form = useForm({ initialValues, validationSchema: visitSchema, onSubmit: visit ? saveChanges : saveNewVisit });
   const { saveWithTicket, ...finishedTicketProps } = useFinishedTicket(form, visit);
 
-  async function saveNewVisit({ ticketChoice, ...values }) {
-    const visitId = await saveWithTicket(buildVisitPlan(values), createVisit);
+  async function saveNewVisit({ ticketChoice, newSite, ...values }) {
+    const visitId = await saveWithTicket(flattenPin(values), (plan) => createVisit(plan, { newSite }));
     const isOwnVisit = values.technicianId === records.member.userId;
     const name = records.members.find((member) => member.userId === values.technicianId)?.displayName;
     const time = formatDayAndTime(values.plannedStart);
@@ -64,12 +65,14 @@ export function VisitForm({ title, records }) {
     else navigation.goBack();
   }
 
-  function updateLinkedVisit(seenVisit, plan) {
-    return saveWithTicket(plan, (linkedPlan) => updateVisit(seenVisit, linkedPlan));
-  }
+  async function saveChanges({ ticketChoice, newSite, ...values }) {
+    function updateLinkedVisit(seenVisit, plan) {
+      // `plan` has no address if the user kept the one that a colleague saved meanwhile.
+      const options = { newSite: 'address' in plan ? newSite : null };
+      return saveWithTicket(plan, (linkedPlan) => updateVisit(seenVisit, linkedPlan, options));
+    }
 
-  async function saveChanges({ ticketChoice, ...values }) {
-    if (!(await edit.saveEdit(buildVisitPlan(values), updateLinkedVisit))) return false;
+    if (!(await edit.saveEdit(flattenPin(values), updateLinkedVisit))) return false;
     showToast({ message: t('edit.saved') });
     navigation.goBack();
     return true;
@@ -90,6 +93,7 @@ export function VisitForm({ title, records }) {
         form={form}
         visit={visit}
         lockedFields={lockedFields}
+        visits={records.visits}
         findLastPin={findLastPin}
         {...finishedTicketProps}
       />

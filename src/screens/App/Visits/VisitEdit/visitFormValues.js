@@ -1,11 +1,5 @@
-/**
- * The form's values are a VisitPlan with `pin` in place of `lat` and `lng`.
- * @typedef {object} FormPin
- * @property {number} lat
- * @property {number} lng
- * @property {boolean} isReused it came from another visit, so it is dropped when the address changes
- * @property {string} address the address that it was set for
- */
+// The form's values are a VisitPlan with `pin`, a FormPin, in place of `lat` and `lng`. `newSite` is null, or the name
+// and access notes with which the address is to be saved as a site.
 
 import {
   addDays,
@@ -16,18 +10,23 @@ import {
   roundToNearestMinutes,
 } from 'date-fns';
 import { object } from 'yup';
-import { isSamePin } from '@calculations/sitePin';
+import { getVisitPin, isSamePin } from '@calculations/sitePin';
+import { getNextVisitLocation } from '@calculations/visitLocation';
 import { findOverlappingVisits } from '@calculations/visitOverlap';
+import { siteSchema } from '@formatters/input/customerSchemas';
 import { createRequiredSchema, createTextSchema } from '@formatters/input/inputSchemas';
 import { plannedEndSchema } from '@formatters/input/plannedEndSchema';
-import { getAddressKey, isManager, LIMITS } from '@waydesk/domain';
+import { isManager, isSameAddress, LIMITS } from '@waydesk/domain';
 
 const DEFAULT_DURATION_MINUTES = 60;
 const START_STEP_MINUTES = 30;
 
 export const visitSchema = object({
   customerId: createRequiredSchema('visits:edit.customerRequired'),
-  address: createTextSchema(LIMITS.address),
+  address: createTextSchema(LIMITS.address).when('newSite', ([newSite], schema) =>
+    newSite ? siteSchema.fields.address : schema,
+  ),
+  newSite: siteSchema.pick(['name', 'accessNotes']).nullable(),
   notes: createTextSchema(LIMITS.notes),
   plannedEnd: plannedEndSchema,
 });
@@ -37,11 +36,11 @@ export const visitSchema = object({
  * @param {{ findLastPin: Function, nowMs: number }} context
  */
 export function buildInitialValues(records, { findLastPin, nowMs }) {
-  const { visit, copiedVisit, ticket, customer } = records;
-  if (visit) return readVisitValues(visit, findLastPin);
+  const { visit, copiedVisit, ticket, customer, site } = records;
+  if (visit) return readVisitValues(visit, site, findLastPin);
 
   if (copiedVisit) {
-    const values = readVisitValues(copiedVisit, findLastPin);
+    const values = readVisitValues({ ...copiedVisit, ...getNextVisitLocation(copiedVisit, site) }, site, findLastPin);
     const dayCount = Math.max(differenceInCalendarDays(nowMs, copiedVisit.plannedStart), 0) + 1;
     return {
       ...moveStart(values, addDays(copiedVisit.plannedStart, dayCount).toISOString()),
@@ -54,17 +53,28 @@ export function buildInitialValues(records, { findLastPin, nowMs }) {
     customerId: customer?.id ?? ticket?.customerId ?? null,
     ticketId: ticket?.id ?? null,
     technicianId,
-    pin: null,
     ...suggestPlannedTimes(records.visits, technicianId, nowMs),
     notes: '',
   };
-  return changeAddress(values, customer?.address ?? '', findLastPin);
+  return changeSite(values, { site, customer }, findLastPin);
 }
 
-function readVisitValues(visit, findLastPin) {
-  const { customerId, ticketId, technicianId, address, lat, lng, plannedStart, plannedEnd, notes } = visit;
-  const pin = lat === null ? null : { lat, lng, address, isReused: isSamePin(visit, findLastPin(address)) };
-  return { customerId, ticketId, technicianId, address, pin, plannedStart, plannedEnd, notes };
+function readVisitValues(visit, site, findLastPin) {
+  const {
+    customerId,
+    ticketId,
+    technicianId,
+    siteId = null,
+    address,
+    lat,
+    lng,
+    plannedStart,
+    plannedEnd,
+    notes,
+  } = visit;
+  const isReused = isSamePin(visit, site) || isSamePin(visit, findLastPin(address));
+  const pin = lat === null ? null : { lat, lng, address, isReused };
+  return { customerId, ticketId, technicianId, siteId, newSite: null, address, pin, plannedStart, plannedEnd, notes };
 }
 
 /** The technician's next free hour today, or else the next hour even though it overlaps. */
@@ -86,20 +96,35 @@ function chooseTechnicianId({ member, members }, suggestedUserId) {
   return isManager(member) && isAvailable ? suggestedUserId : member.userId;
 }
 
-/** A pin that someone placed stays. Otherwise the pin is that of the last visit at the new address, if any. */
-export function changeAddress(values, address, findLastPin) {
-  if (values.pin && !values.pin.isReused) return { ...values, address };
-  const lastPin = findLastPin(address);
-  return { ...values, address, pin: lastPin && { ...lastPin, address, isReused: true } };
+/** A pin that someone placed stays. Otherwise it is the site's, or that of the last visit at the new address, if any. */
+function moveToAddress(values, { address, site }, findLastPin) {
+  const movedValues = { ...values, address, siteId: site?.id ?? null, newSite: site ? null : values.newSite };
+  if (values.pin && !values.pin.isReused) return movedValues;
+  const knownPin = (site && getVisitPin(site)) ?? findLastPin(address);
+  return { ...movedValues, pin: knownPin && { ...knownPin, address, isReused: true } };
 }
 
-/** Clears the ticket, and takes the customer's site unless `isAddressTyped`. */
+/** The visit belongs to the site that has the typed address, so that it never shows another one's access notes. */
+export function changeAddress(values, address, { findLastPin, customer, sites = [] }) {
+  const matchingSites = sites.filter((site) => isSameAddress(site.address, address));
+  const isMainAddress = isSameAddress(customer?.address ?? '', address);
+  const site = matchingSites.find(({ id }) => id === values.siteId) ?? (isMainAddress ? null : matchingSites[0]);
+  return moveToAddress(values, { address, site }, findLastPin);
+}
+
+/** Takes the address and pin of `site`, or without it the customer's own address. */
+export function changeSite(values, { site, customer }, findLastPin) {
+  const address = (site ?? customer)?.address ?? '';
+  return moveToAddress({ ...values, pin: null, newSite: null }, { address, site }, findLastPin);
+}
+
+/** Clears the ticket and site, and takes the customer's address unless `isAddressTyped`. */
 export function changeCustomer(values, customer, { findLastPin, isAddressTyped }) {
-  const nextValues = { ...values, customerId: customer.id, ticketId: null };
+  const nextValues = { ...values, customerId: customer.id, ticketId: null, siteId: null };
   if (isAddressTyped && values.address.trim() !== '') return nextValues;
-  // A pin placed before any customer was chosen is meant for this site; one for the previous customer is not.
+  // A pin placed before any customer was chosen is meant for this address; one for the previous customer is not.
   const pin = values.customerId ? null : values.pin;
-  return changeAddress({ ...nextValues, pin }, customer.address, findLastPin);
+  return moveToAddress({ ...nextValues, pin, newSite: null }, { address: customer.address }, findLastPin);
 }
 
 /** Keeps the duration, or restores the default one if the end was not after the start. */
@@ -107,13 +132,4 @@ export function moveStart(values, plannedStart) {
   const durationMs = Date.parse(values.plannedEnd) - Date.parse(values.plannedStart);
   if (durationMs <= 0) return { ...values, ...buildDefaultTimes(new Date(plannedStart)) };
   return { ...values, plannedStart, plannedEnd: addMilliseconds(plannedStart, durationMs).toISOString() };
-}
-
-export function isPinForAnotherAddress({ pin, address }) {
-  return Boolean(pin?.address) && getAddressKey(pin.address) !== getAddressKey(address);
-}
-
-/** @returns {import('@repositories/visitRepository').VisitPlan} */
-export function buildVisitPlan({ pin, ...values }) {
-  return { ...values, lat: pin?.lat ?? null, lng: pin?.lng ?? null };
 }

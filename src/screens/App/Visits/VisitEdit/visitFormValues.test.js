@@ -77,19 +77,19 @@ describe('buildInitialValues', () => {
 
 describe('changeAddress', () => {
   it('drops a reused pin', () => {
-    expect(changeAddress(buildValues({ customer: CUSTOMER }), 'Colonia 1815', findLastPin).pin).toBeNull();
+    expect(changeAddress(buildValues({ customer: CUSTOMER }), 'Colonia 1815', { findLastPin }).pin).toBeNull();
   });
 
   it("drops a stored visit's pin that equals the last visit's", () => {
-    expect(changeAddress(buildValues({ visit: buildVisit(LAST_PIN) }), 'Colonia 1815', findLastPin).pin).toBeNull();
+    expect(changeAddress(buildValues({ visit: buildVisit(LAST_PIN) }), 'Colonia 1815', { findLastPin }).pin).toBeNull();
   });
 
   it('keeps a pin that the user placed', () => {
-    expect(changeAddress({ pin: PLACED_PIN }, 'Colonia 1815', findLastPin).pin).toBe(PLACED_PIN);
+    expect(changeAddress({ pin: PLACED_PIN }, 'Colonia 1815', { findLastPin }).pin).toBe(PLACED_PIN);
   });
 
   it('reuses the pin of a known address', () => {
-    expect(changeAddress(buildValues(), 'alzaibar 1320 ciudad vieja', findLastPin).pin).toMatchObject(LAST_PIN);
+    expect(changeAddress(buildValues(), 'alzaibar 1320 ciudad vieja', { findLastPin }).pin).toMatchObject(LAST_PIN);
   });
 });
 

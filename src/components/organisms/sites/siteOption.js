@@ -1,0 +1,4 @@
+/** @returns {import('@components/molecules/OptionRow').Option} */
+export function buildSiteOption({ id, name, address }) {
+  return { value: id, label: name, description: address };
+}
