@@ -1,4 +1,4 @@
-import { calculateWorkMinutes, VISIT_TIME_FIELDS } from '@waydesk/domain';
+import { buildCompletionTimeEntry, VISIT_TIME_FIELDS } from '@waydesk/domain';
 
 const TEXT_FIELDS = ['displayName', 'name', 'title', 'text', 'description', 'body', 'signerName', 'role', 'address'];
 const CORRECTED_TIME_FIELDS = [...VISIT_TIME_FIELDS, 'stoppedAt'];
@@ -48,14 +48,14 @@ export function createChangeFormatters({ t, formatters, currency }) {
     const isNamedByBaseRecord = kind !== 'create' && ['tasks', 'costs', 'time-entries'].includes(resource);
     const values = { ...(isNamedByBaseRecord && baseRecord), ...payload };
     const time = values.occurredAt ?? values.signedAt ?? values.start;
-    const minutes =
-      kind === 'complete' ? calculateWorkMinutes(baseRecord.arrivedAt, payload.occurredAt) : values.minutes;
+    const { minutes, breakMinutes } = kind === 'complete' ? buildCompletionTimeEntry(baseRecord, payload) : values;
     const distanceKm = values.mileageKm ?? values.returnMileageKm;
 
     const figures = [
       time && formatters.formatDateTime(time),
       values.plannedStart && formatters.formatDayAndTimeRange(values.plannedStart, values.plannedEnd),
       minutes && formatters.formatDuration(minutes),
+      breakMinutes && t('entries:break.taken', { duration: formatters.formatDuration(breakMinutes) }),
       distanceKm && formatters.formatDistance(distanceKm),
       resource === 'comments' && files.length > 0 && t('photoCount', { count: files.length }),
       values.unitPrice && formatters.formatCostCalculation(values, currency),

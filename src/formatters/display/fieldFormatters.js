@@ -55,6 +55,7 @@ export function createFieldFormatters({ t, formatters, currency }) {
       case 'stoppedAt':
         return formatters.formatDateTime(value);
       case 'minutes':
+      case 'breakMinutes':
         return formatters.formatDuration(value);
       case 'includedHours':
         return formatters.formatHours(value);
