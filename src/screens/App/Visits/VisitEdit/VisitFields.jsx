@@ -6,11 +6,11 @@ import { DateTimeField } from '@components/organisms/forms/DateTimeField';
 import { CustomerField } from '@components/organisms/pickers/CustomerField';
 import { MemberField } from '@components/organisms/pickers/MemberField';
 import { TicketField } from '@components/organisms/pickers/TicketField';
+import { VisitOverlapNotice } from '@components/organisms/VisitOverlapNotice';
 import { useCurrentMember } from '@hooks/records/useMembers';
 import { isManager } from '@waydesk/domain';
 import { FinishedTicketField } from './FinishedTicketField';
 import { LocationFields } from './LocationFields';
-import { OverlapNotice } from './OverlapNotice';
 import { useVisitLocation } from './useVisitLocation';
 import { moveStart } from './visitFormValues';
 
@@ -58,7 +58,7 @@ export function VisitFields({ form, visit, visits, lockedFields, findLastPin, fi
       />
       <DateTimeField name="plannedEnd" label={t('edit.end')} />
       {visit?.status !== 'cancelled' && (
-        <OverlapNotice
+        <VisitOverlapNotice
           visitId={visit?.id}
           technicianId={values.technicianId}
           plannedStart={values.plannedStart}

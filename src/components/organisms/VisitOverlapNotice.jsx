@@ -7,7 +7,7 @@ import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useCurrentMember, useFormatMemberName } from '@hooks/records/useMembers';
 import { useVisitSchedule } from '@hooks/records/useVisits';
 
-export function OverlapNotice({ visitId, technicianId, plannedStart, plannedEnd }) {
+export function VisitOverlapNotice({ visitId, technicianId, plannedStart, plannedEnd }) {
   const { t } = useTranslation('visits');
   const { formatDayAndTime, formatTime } = useFormatters();
   const { userId } = useCurrentMember();
