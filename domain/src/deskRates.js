@@ -23,3 +23,15 @@ export function getDeskRatesAt(deskSettings, instant) {
 function findRatePeriod(periods, instant) {
   return periods.filter(({ from }) => from === null || Date.parse(from) <= Date.parse(instant)).pop();
 }
+
+/**
+ * Adds `rate` to a history, in force from `now`. With `isCorrection` it replaces the current rate since that began.
+ * @param {RatePeriod[]} periods
+ * @param {{ amount: ?string, unit?: 'km'|'mi' }} rate
+ * @returns {RatePeriod[]}
+ */
+export function addRatePeriod(periods, rate, { now, isCorrection }) {
+  const keptPeriods = isCorrection ? periods.slice(0, -1) : periods;
+  if (keptPeriods.length === 0) return rate.amount === null ? [] : [{ from: null, ...rate }];
+  return [...keptPeriods, { from: isCorrection ? periods[periods.length - 1].from : now, ...rate }];
+}

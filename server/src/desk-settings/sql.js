@@ -35,3 +35,23 @@ export async function getDeskSettings(client, deskId) {
   const { rows } = await client.query(DESK_SETTINGS.selectRow([deskId, deskId]));
   return rows[0].record;
 }
+
+export async function updateDeskColumns(client, { deskId, name, currency }) {
+  await client.query('UPDATE desks SET name = $2, currency = $3 WHERE id = $1', [deskId, name, currency]);
+}
+
+/** True if a change of currency would change what a stored amount means. A desk's rate counts once it prices work. */
+export async function hasDeskAmounts(client, deskId) {
+  const { rows } = await client.query(
+    `SELECT EXISTS (SELECT FROM costs WHERE desk_id = $1 AND deleted_at IS NULL)
+       OR EXISTS (SELECT FROM price_items WHERE desk_id = $1 AND deleted_at IS NULL)
+       OR EXISTS (SELECT FROM contracts WHERE desk_id = $1 AND deleted_at IS NULL AND hourly_rate IS NOT NULL)
+       OR (hourly_rates <> '[]' AND EXISTS (SELECT FROM time_entries WHERE desk_id = $1 AND deleted_at IS NULL))
+       OR (mileage_rates <> '[]' AND EXISTS (
+         SELECT FROM visits WHERE desk_id = $1 AND deleted_at IS NULL AND (mileage_km > 0 OR return_mileage_km > 0)
+       )) AS "hasAmounts"
+     FROM desk_settings WHERE desk_id = $1`,
+    [deskId],
+  );
+  return rows[0].hasAmounts;
+}
