@@ -24,16 +24,16 @@ export function App({ services }) {
       <SafeAreaProvider>
         <ServicesProvider services={services}>
           <PreferencesProvider>
-            <LocaleProvider>
-              <ThemeProvider>
-                <StatusBar style="light" />
-                <SessionProvider>
+            <SessionProvider>
+              <LocaleProvider>
+                <ThemeProvider>
+                  <StatusBar style="light" />
                   <ErrorBoundary onError={hideSplashScreen}>
                     <SecondTapGuard>{(areFontsLoaded || fontError) && <RootNavigator />}</SecondTapGuard>
                   </ErrorBoundary>
-                </SessionProvider>
-              </ThemeProvider>
-            </LocaleProvider>
+                </ThemeProvider>
+              </LocaleProvider>
+            </SessionProvider>
           </PreferencesProvider>
         </ServicesProvider>
       </SafeAreaProvider>

@@ -1,19 +1,27 @@
 import { useCalendars, useLocales } from 'expo-localization';
 import { createContext, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { resolveDistanceUnit } from '@calculations/distanceUnit';
 import { createFormatters } from '@formatters/display/createFormatters';
 import { createI18n } from '@i18n/createI18n';
 import { resolveLocale } from '@i18n/resolveLocale';
 import { usePreferences } from './PreferencesContext';
 import { useServices } from './ServicesContext';
+import { useSession } from './SessionContext';
 
 export const FormattersContext = createContext(null);
 
 /** Provides translations and formatters for the user's language and the phone's region. */
 export function LocaleProvider({ children }) {
   const { clock } = useServices();
-  const { language: languagePreference, distanceUnit } = usePreferences();
-  const { language, locale } = resolveLocale(languagePreference, useLocales());
+  const preferences = usePreferences();
+  const deviceLocales = useLocales();
+  const { language, locale } = resolveLocale(preferences.language, deviceLocales);
+  const distanceUnit = resolveDistanceUnit({
+    preference: preferences.distanceUnit,
+    deskUnit: useSession()?.desk?.distanceUnit,
+    regionCode: deviceLocales[0].regionCode,
+  });
   const [{ uses24hourClock, timeZone }] = useCalendars();
 
   const i18n = useMemo(() => createI18n(language), [language]);

@@ -2,7 +2,7 @@ import { createContext, useContext, useEffect, useMemo, useRef, useState } from 
 import { readPreferences, writePreferences } from '@services/storage/preferenceStorage';
 import { useServices } from './ServicesContext';
 
-const DEFAULT_PREFERENCES = { appearance: 'system', language: 'system', distanceUnit: 'km' };
+const DEFAULT_PREFERENCES = { appearance: 'system', language: 'system', distanceUnit: 'automatic' };
 
 const PreferencesContext = createContext(null);
 

@@ -53,7 +53,9 @@ function refreshQueriesOnChange(queryClient, workspace, refreshPause) {
     if (refreshPause?.isActive()) return;
     const resources = changedResources;
     changedResources = new Set();
-    const predicate = (query) => query.meta?.resources.some((resource) => resources.has(resource)) ?? false;
+    // Any read may use `workspace.desk`, which follows the desk's settings.
+    const isOutdated = (resource) => resources.has(resource) || resources.has('desk-settings');
+    const predicate = (query) => query.meta?.resources.some(isOutdated) ?? false;
     // Invalidation does not restart a query's first read, which may have begun before the change.
     queryClient.cancelQueries({ predicate });
     queryClient.invalidateQueries({ predicate });

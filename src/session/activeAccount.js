@@ -13,12 +13,35 @@ export async function openAccount(context, account, status = getAccountStatus(ac
   const apiClient = context.apiClients.openClient(user.id);
   const workspace = desk && (await context.workspaces.openWorkspace({ apiClient, user, desk }));
   if (!lockReason) workspace?.sync.startSync();
-  context.setState({ status, user, desk, workspace, removedDesk, lockReason, loadError: null });
+  context.setState({
+    status,
+    user,
+    desk: workspace?.desk ?? null,
+    workspace,
+    removedDesk,
+    lockReason,
+    loadError: null,
+  });
 }
 
 export async function saveAccount(context, account, status) {
   await context.accountStorage.writeAccount(account);
   await openAccount(context, account, status);
+}
+
+/**
+ * Shows the open workspace's desk, and stores it with the account, which outlives the cache. It never rejects.
+ * @param {SessionContext} context
+ */
+export async function updateDesk({ services, accountStorage, getState, setState }) {
+  const { workspace } = getState();
+  if (!workspace) return;
+  setState({ desk: workspace.desk });
+  try {
+    await accountStorage.writeAccount(getState());
+  } catch (error) {
+    services.logger.warn('storing the desk failed', error);
+  }
 }
 
 /**

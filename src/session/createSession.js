@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { isMembershipLost } from '@services/api/apiClient';
 import { createAccountStorage } from '@services/storage/accountStorage';
+import { updateDesk } from './activeAccount';
 import { createApiClientHolder } from './apiClientHolder';
 import { connectDesk, disconnectDesk, dismissRemovedDesk, enterDesk, handleRemoval } from './deskLink';
 import { restoreSession } from './restoreSession';
@@ -32,15 +33,17 @@ export function createSession(services) {
     setState,
     accountStorage: createAccountStorage(services.keyValueStorage, services.logger),
     apiClients: createApiClientHolder(services, handleAccessLost),
-    workspaces: createWorkspaceHolder(services),
+    workspaces: createWorkspaceHolder(services, () => runExclusive(updateDesk, context)),
     verifiedSignIn: null,
   };
 
   async function handleAccessLost(error) {
-    const { status, desk } = getState();
+    const { status, workspace } = getState();
     if (status === 'signedOut') return;
     try {
-      await runExclusive(() => (isMembershipLost(error) ? handleRemoval(context, desk) : lockSession(context, error)));
+      await runExclusive(() =>
+        isMembershipLost(error) ? handleRemoval(context, workspace) : lockSession(context, error),
+      );
     } catch (cause) {
       services.logger.error('handling of lost access failed', cause);
     }

@@ -23,10 +23,10 @@ export async function disconnectDesk(context) {
 }
 
 /** If storage fails here, the next request is refused the same way and repeats the attempt. */
-export async function handleRemoval(context, removedDesk) {
-  const { user, desk, lockReason } = context.getState();
-  if (!desk || desk !== removedDesk || lockReason) return;
-  await leaveDesk(context, { user, desk: null, removedDesk });
+export async function handleRemoval(context, refusedWorkspace) {
+  const { user, desk, workspace, lockReason } = context.getState();
+  if (!workspace || workspace !== refusedWorkspace || lockReason) return;
+  await leaveDesk(context, { user, desk: null, removedDesk: desk });
 }
 
 export function dismissRemovedDesk(context) {

@@ -4,7 +4,7 @@ import { createEmitter } from '@services/emitter';
  * @typedef {object} SessionState
  * @property {'loading'|'signedOut'|'needsDesk'|'ready'} status
  * @property {object|null} user
- * @property {object|null} desk set with status 'needsDesk' while the link awaits `enterDesk`
+ * @property {object|null} desk follows its synced settings; set with status 'needsDesk' while the link awaits `enterDesk`
  * @property {import('@sync/workspace').Workspace|null} workspace stays open while the phone is locked
  * @property {import('@services/storage/accountStorage').LockReason|null} lockReason set when the status is 'signedOut'
  *   because the server refused the refresh token

@@ -2,7 +2,7 @@ import { openWorkspace } from '@sync/workspace';
 import { startTrackingReconciler, stopTracking } from '@tracking/trackingReconciler';
 
 /** Owns the one open workspace, with the sync and the tracking that run on it. */
-export function createWorkspaceHolder(services) {
+export function createWorkspaceHolder(services, onDeskChange) {
   let workspace = null;
   let trackingReconciler = null;
 
@@ -11,6 +11,7 @@ export function createWorkspaceHolder(services) {
     if (workspace && (workspace.userId !== user.id || workspace.deskId !== desk.id)) await closeWorkspace();
     if (!workspace) {
       workspace = await openWorkspace({ services, apiClient, user, desk });
+      workspace.subscribeToDesk(onDeskChange);
       trackingReconciler = startTrackingReconciler(workspace);
     }
     return workspace;

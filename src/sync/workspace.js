@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { MEDIA_DIRECTORY } from '@services/storage/mediaDirectory';
 import { removeAllRecordCaches } from '@services/storage/recordCache';
+import { createCurrentDesk } from './currentDesk';
 import { createMediaCache } from './mediaCache';
 import { openOperationQueue } from './operationQueue';
 import { deleteOrphanedFiles } from './outboxCleanup';
@@ -19,11 +20,15 @@ export async function openWorkspace({ services, apiClient, user, desk }) {
   ]);
   const media = createMediaCache({ apiClient, fileStorage, queue, ...scope });
   const outboxDirectory = getOutboxDirectory(scope);
-  // A clean-up that fails must not keep the desk closed. The next opening repeats it.
-  await waitForCleanups(logger, [
-    media.deleteFullSizePhotos(),
-    cache.removeOtherCaches(),
-    deleteOrphanedFiles({ services, scope, queue, outboxDirectory }),
+  const currentDesk = createCurrentDesk(cache, desk);
+  // A step that fails must not keep the desk closed. The next opening repeats it.
+  await Promise.all([
+    currentDesk.loadSettings().catch((error) => logger.warn('reading the desk settings failed', error)),
+    waitForCleanups(logger, [
+      media.deleteFullSizePhotos(),
+      cache.removeOtherCaches(),
+      deleteOrphanedFiles({ services, scope, queue, outboxDirectory }),
+    ]),
   ]);
 
   /** The phone's time, as ISO UTC. */
@@ -50,7 +55,11 @@ export async function openWorkspace({ services, apiClient, user, desk }) {
   return {
     ...scope,
     user,
-    desk,
+    /** Follows the desk's synced settings. */
+    get desk() {
+      return currentDesk.getDesk();
+    },
+    subscribeToDesk: currentDesk.subscribe,
     services,
     records,
     queue,

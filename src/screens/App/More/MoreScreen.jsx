@@ -50,7 +50,7 @@ export function MoreScreen({ navigation }) {
         <RowGroup>
           <PreferenceRow name="appearance" icon={faCircleHalfStroke} values={['system', 'light', 'dark']} />
           <PreferenceRow name="language" icon={faLanguage} values={['system', 'en', 'es']} />
-          <PreferenceRow name="distanceUnit" icon={faRuler} values={['km', 'mi']} />
+          <PreferenceRow name="distanceUnit" icon={faRuler} values={['automatic', 'km', 'mi']} />
         </RowGroup>
         <RowGroup>
           <ListRow
