@@ -7,7 +7,10 @@ import { getRetryDelayMs } from './retryPolicy';
 /** With these the app is usable; the rest of a first sync arrives meanwhile. */
 export const ESSENTIAL_RESOURCES = ['members', 'saved-filters', 'customers', 'visits', 'tickets'];
 
-const DOWNLOAD_ORDER = [...new Set([...ESSENTIAL_RESOURCES, ...RESOURCES])];
+const SETTINGS_RESOURCE = 'desk-settings';
+const DOWNLOAD_ORDER = [...new Set([...ESSENTIAL_RESOURCES, ...RESOURCES])].filter(
+  (resource) => resource !== SETTINGS_RESOURCE,
+);
 
 /** Brings the cache up to date. With nothing changed, a run is one request. */
 export function createDownloadLoop({
@@ -33,17 +36,32 @@ export function createDownloadLoop({
     onProgress();
   }
 
-  async function updateResource(resource, latestChangedAt) {
+  async function updateResource(resource, latestChangedAt, onRecords = () => {}) {
     if (cache.isPaused(resource)) return;
     const cursor = cache.getCursor(resource);
     if ((latestChangedAt ?? '') > (cursor ?? '')) {
-      const onPage = (recordCount) => setProgress({ resource, recordCount: progress.recordCount + recordCount });
-      setProgress({ ...progress, resource });
+      onRecords(0);
       const canContinue = () => canSend() && !cache.isPaused(resource);
-      await downloadResource({ apiClient, cache, deskId, resource, canContinue, onPage });
+      await downloadResource({ apiClient, cache, deskId, resource, canContinue, onPage: onRecords });
     } else if (!cache.isComplete(resource)) {
       await cache.saveDownload(resource, { previousCursor: cursor, cursor, hasMore: false });
     }
+  }
+
+  async function updateResourcesInOrder(cursors) {
+    for (const resource of DOWNLOAD_ORDER) {
+      await updateResource(resource, cursors[resource], (recordCount) =>
+        setProgress({ resource, recordCount: progress.recordCount + recordCount }),
+      );
+    }
+  }
+
+  /** The first screen needs the settings, and beside the other downloads they add no round trip to a first sync. */
+  async function updateAllResources(cursors) {
+    const updates = [updateResourcesInOrder(cursors), updateResource(SETTINGS_RESOURCE, cursors[SETTINGS_RESOURCE])];
+    // A run must not end while either can still write to the cache.
+    await Promise.allSettled(updates);
+    await Promise.all(updates);
   }
 
   function saveSyncTime(lastSyncedAt) {
@@ -68,9 +86,7 @@ export function createDownloadLoop({
       await saveSyncTime(null);
     }
     if (shouldResume) await cache.resumeDownloads();
-    for (const resource of DOWNLOAD_ORDER) {
-      await updateResource(resource, cursors[resource]);
-    }
+    await updateAllResources(cursors);
     if (canSend()) {
       await saveSyncTime(new Date(clock.now()).toISOString());
       failureCount = 0;

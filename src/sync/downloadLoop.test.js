@@ -34,8 +34,14 @@ describe('the first sync', () => {
     const { network } = await startFirstSync(buildDeskRecords());
 
     expect(network.listRequests(LIST_REQUEST).join()).toBe(
-      'GET /members,GET /customers,GET /visits,GET /tickets,GET /contacts,GET /comments',
+      'GET /members,GET /desk-settings,GET /customers,GET /visits,GET /tickets,GET /contacts,GET /comments',
     );
+  });
+
+  it("completes even if the desk's settings do not arrive", async () => {
+    const phone = await startFirstSync(buildDeskRecords(), (network) => network.failRequests('GET /desk-settings'));
+
+    expect(phone.workspace.sync.getStatus()).toMatchObject({ isFirstSyncComplete: true });
   });
 
   it('makes the app usable before the rest has arrived', async () => {

@@ -52,8 +52,10 @@ export async function openWorkspace({ services, apiClient, user, desk }) {
     await media.deleteAllImages();
   }
 
+  // No spread in this literal: Babel compiles it to Object.assign, which would read the getter only once.
   return {
-    ...scope,
+    userId: user.id,
+    deskId: desk.id,
     user,
     /** Follows the desk's synced settings. */
     get desk() {
