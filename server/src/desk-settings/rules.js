@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { addRatePeriod } from '@waydesk/domain';
+import { assertMediaExists } from '../media/rules.js';
 import { runDeskWrite } from '../sync/deskWrite.js';
 import { updateRecord } from '../sync/records.js';
 import { DESK_SETTINGS, getDeskSettings, hasDeskAmounts, updateDeskColumns } from './sql.js';
@@ -13,12 +14,16 @@ import { DESK_SETTINGS, getDeskSettings, hasDeskAmounts, updateDeskColumns } fro
 
 /** Nothing was saved. `problems` has a code for each field at fault. */
 export class SettingsError extends Error {
-  /** @param {Record<string, string>} problems */
-  constructor(problems) {
+  /**
+   * @param {Record<string, string>} problems
+   * @param {object} [settings] the record that the values were checked against
+   */
+  constructor(problems, settings) {
     const descriptions = Object.entries(problems).map(([field, problem]) => `${field} (${problem})`);
     super(`refused settings: ${descriptions.join(', ')}`);
     this.name = 'SettingsError';
     this.problems = problems;
+    this.settings = settings;
   }
 }
 
@@ -47,7 +52,9 @@ export function updateDeskSettings(context, request, values, { baseValues = {}, 
     const staleFields = Object.keys(pickChangedValues(baseValues, storedValues)).filter((field) => field in changes);
     const problems = Object.fromEntries(staleFields.map((field) => [field, 'changedMeanwhile']));
     if ('currency' in changes && (await hasDeskAmounts(write.client, write.deskId))) problems.currency = 'amountsExist';
-    if (Object.keys(problems).length > 0) throw new SettingsError(problems);
+    if (Object.keys(problems).length > 0) throw new SettingsError(problems, settings);
+
+    if (changes.logoKey) await assertMediaExists(write, 'logoKey', [changes.logoKey]);
 
     const histories = buildRateHistories(settings, changes, { now: write.now, isCorrection: isRateCorrection });
     await updateDeskColumns(write.client, { ...settings, ...changes });

@@ -1,48 +1,64 @@
-import { LONG_SIGN_IN_CODE, SHORT_SIGN_IN_CODE } from '@waydesk/domain';
+import { readFileSync } from 'node:fs';
+import { createInstance } from 'i18next';
+import { DESK_LANGUAGES, LONG_SIGN_IN_CODE, SHORT_SIGN_IN_CODE } from '@waydesk/domain';
 import { renderMail } from './layout.js';
 
-const CODE_FOOTER = "If you didn't ask for a code, you can ignore this email. No one can sign in without it.";
+const TEXTS = JSON.parse(readFileSync(new URL('texts.json', import.meta.url), 'utf8'));
 
-export function buildShortCodeMail({ user, code }) {
-  return renderMail({
-    user,
-    subject: `${code} is your Waydesk sign-in code`,
-    intro: 'Enter this code in the Waydesk app to sign in:',
+const i18n = createInstance();
+await i18n.init({
+  resources: Object.fromEntries(DESK_LANGUAGES.map((language) => [language, { translation: TEXTS[language] }])),
+  lng: 'en',
+  // The layout escapes what it prints as HTML.
+  interpolation: { escapeValue: false },
+});
+
+export function buildShortCodeMail({ user, code, language }) {
+  return buildMail(user, language, (t) => ({
+    subject: t('code.subject', { code }),
+    leadingParagraphs: [{ text: t('code.shortIntro') }],
     value: code,
-    paragraphs: [describeCodeUse(SHORT_SIGN_IN_CODE)],
-    footer: CODE_FOOTER,
-  });
+    paragraphs: [{ text: t('code.lifetime', SHORT_SIGN_IN_CODE) }],
+    footer: t('code.footer'),
+  }));
 }
 
-export function buildLongCodeMail({ user, code }) {
+export function buildLongCodeMail({ user, code, language }) {
   const groupedCode = code.match(new RegExp(`.{${LONG_SIGN_IN_CODE.groupLength}}`, 'g')).join(' ');
-  return renderMail({
-    user,
-    subject: `${groupedCode} is your Waydesk sign-in code`,
-    intro: 'Copy this code into the Waydesk app to sign in:',
+  return buildMail(user, language, (t) => ({
+    subject: t('code.subject', { code: groupedCode }),
+    leadingParagraphs: [{ text: t('code.longIntro') }],
     value: groupedCode,
-    paragraphs: [
-      describeCodeUse(LONG_SIGN_IN_CODE),
-      "It's longer than usual because there have been many sign-in attempts for your address or from your network. It keeps working whatever anyone else tries.",
-    ],
-    footer: CODE_FOOTER,
+    paragraphs: [{ text: t('code.lifetime', LONG_SIGN_IN_CODE) }, { text: t('code.longReason') }],
+    footer: t('code.footer'),
+  }));
+}
+
+/** @param {{ member: object, desk: object, settings?: object, dashboardUrl?: string }} invitation */
+export function buildInvitationMail({ member, desk, settings: { language, installUrl } = {}, dashboardUrl }) {
+  return buildMail(member, language, (t) => {
+    const dashboardText = t(dashboardUrl ? 'invitation.dashboard' : 'invitation.dashboardWithoutUrl');
+    const steps = [
+      ...(installUrl ? [{ text: t('invitation.install'), url: installUrl }] : []),
+      { text: t('invitation.signIn', { email: member.email }) },
+      { text: t('invitation.connect') },
+    ];
+    return {
+      subject: t('invitation.subject', { desk: desk.name }),
+      leadingParagraphs: [
+        { text: t(`invitation.${member.role}`, { desk: desk.name }) },
+        ...(member.role === 'manager' ? [{ text: dashboardText, url: dashboardUrl }] : []),
+        { text: t('invitation.identifier') },
+      ],
+      value: desk.identifier,
+      paragraphs: steps.map((step, index) => ({ ...step, text: `${index + 1}. ${step.text}` })),
+      footer: t(installUrl ? 'invitation.footer' : 'invitation.footerWithoutInstallUrl'),
+    };
   });
 }
 
-export function buildInvitationMail({ member, desk }) {
-  return renderMail({
-    user: member,
-    subject: `You've been added to ${desk.name} on Waydesk`,
-    intro: `You're now a ${member.role} at ${desk.name} on Waydesk, the app for your team's site visits, tickets and customers. Your desk identifier is:`,
-    value: desk.identifier,
-    paragraphs: [
-      `1. Open the Waydesk app and sign in as ${member.email}. We'll email you a code, so there's no password to remember.`,
-      '2. On the Connect desk screen, enter the identifier above.',
-    ],
-    footer: "Don't have the app yet, or weren't expecting this? Ask your desk's manager.",
-  });
-}
-
-function describeCodeUse({ lifetimeMinutes }) {
-  return `It works once and expires in ${lifetimeMinutes} minutes. Don't share it with anyone.`;
+/** An undefined `language` is English. */
+function buildMail(user, language = 'en', buildContent) {
+  const t = i18n.getFixedT(language);
+  return renderMail({ user, language, greeting: t('greeting', { name: user.displayName }), ...buildContent(t) });
 }
