@@ -1,10 +1,10 @@
 import { useCalendars, useLocales } from 'expo-localization';
 import { createContext, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { resolveDistanceUnit } from '@calculations/distanceUnit';
 import { createFormatters } from '@formatters/display/createFormatters';
 import { createI18n } from '@i18n/createI18n';
 import { resolveLocale } from '@i18n/resolveLocale';
+import { resolveDistanceUnit } from '@waydesk/domain';
 import { usePreferences } from './PreferencesContext';
 import { useServices } from './ServicesContext';
 import { useSession } from './SessionContext';

@@ -56,13 +56,13 @@ export async function hasDeskAmounts(client, deskId) {
   return rows[0].hasAmounts;
 }
 
-/** The language of the user's linked desk, or else of the current desk that they joined or changed in last. */
-export async function findUserLanguage(client, userId) {
+/** The language of the account's linked desk, or else of the current desk whose membership changed last. */
+export async function findAccountLanguage(client, email) {
   const { rows } = await client.query(
     `SELECT language FROM members JOIN desk_settings USING (desk_id) JOIN users ON users.id = user_id
-     WHERE user_id = $1 AND removed_at IS NULL
+     WHERE users.email = $1 AND removed_at IS NULL
      ORDER BY desk_id IS NOT DISTINCT FROM linked_desk_id DESC, members.changed_at DESC LIMIT 1`,
-    [userId],
+    [email],
   );
   return rows[0]?.language;
 }

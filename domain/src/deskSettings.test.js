@@ -1,4 +1,4 @@
-import { resolveDistanceUnit } from './distanceUnit';
+import { resolveDistanceUnit } from './deskSettings.js';
 
 it("prefers the user's own unit to the desk's", () => {
   expect(resolveDistanceUnit({ preference: 'km', deskUnit: 'mi', regionCode: 'US' })).toBe('km');
