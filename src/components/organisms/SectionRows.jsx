@@ -5,12 +5,17 @@ import { SkeletonCard } from '@components/molecules/SkeletonCard';
 import { useIsDownloaded } from '@hooks/sync/useSyncStatus';
 import { PendingDownload } from './PendingDownload';
 
-/** The records of `query` as a card of rows, or that card's loading, error or empty state. */
-export function SectionRows({ query, resource, emptyIcon, emptyMessage, renderRow }) {
+/** The records of `query` as a card of rows, or that card's loading, error or empty state. `footer` is a last row. */
+export function SectionRows({ query, resource, emptyIcon, emptyMessage, renderRow, footer }) {
   const isDownloaded = useIsDownloaded([resource]);
 
   if (query.data?.length > 0) {
-    return <RowGroup>{query.data.map(renderRow)}</RowGroup>;
+    return (
+      <RowGroup>
+        {query.data.map(renderRow)}
+        {footer}
+      </RowGroup>
+    );
   }
   if (query.isError) {
     return <ErrorNotice error={query.error} onRetry={query.refetch} />;
@@ -28,6 +33,7 @@ export function SectionRows({ query, resource, emptyIcon, emptyMessage, renderRo
   return (
     <RowGroup>
       <ListRow icon={emptyIcon} title={emptyMessage} titleColor="onSurfaceSubtle" />
+      {footer}
     </RowGroup>
   );
 }

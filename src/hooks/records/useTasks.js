@@ -1,4 +1,4 @@
-import { addTask, deleteTask, listTasks, renameTask, setTaskDone } from '@repositories/taskRepository';
+import { addMissingTasks, addTask, deleteTask, listTasks, renameTask, setTaskDone } from '@repositories/taskRepository';
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 export function useTasks(ticketId) {
@@ -12,6 +12,7 @@ export function useTasks(ticketId) {
 export function useTaskCommands() {
   return {
     addTask: useWorkspaceCommand(addTask),
+    addMissingTasks: useWorkspaceCommand(addMissingTasks),
     renameTask: useWorkspaceCommand(renameTask),
     setTaskDone: useWorkspaceCommand(setTaskDone),
     deleteTask: useWorkspaceCommand(deleteTask),

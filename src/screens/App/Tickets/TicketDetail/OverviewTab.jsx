@@ -9,11 +9,11 @@ import { ScrollBody } from '@components/organisms/ScrollBody';
 import { OutdatedSignatureNotice } from '@components/organisms/signOff/OutdatedSignatureNotice';
 import { Conflicts } from '@components/organisms/sync/Conflicts';
 import { FailedChanges } from '@components/organisms/sync/FailedChanges';
+import { TaskSection } from '@components/organisms/tasks/TaskSection';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
 import { useSyncNow } from '@hooks/sync/useSyncStatus';
 import { SignatureSection } from '../SignOff/SignatureSection';
 import { DescriptionCard } from './DescriptionCard';
-import { TaskSection } from './TaskSection';
 import { TriageCard } from './TriageCard';
 import { VisitSection } from './VisitSection';
 

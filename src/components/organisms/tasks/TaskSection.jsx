@@ -1,17 +1,23 @@
+import { faClipboardList } from '@fortawesome/free-solid-svg-icons/faClipboardList';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { excludeRefused } from '@calculations/refusedRecords';
+import { ListRow } from '@components/molecules/ListRow';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SectionRows } from '@components/organisms/SectionRows';
+import { useChecklists } from '@hooks/records/useChecklists';
 import { useTasks } from '@hooks/records/useTasks';
+import { ChecklistSheet } from './ChecklistSheet';
 import { TaskRow } from './TaskRow';
 import { TaskSheet } from './TaskSheet';
 
 export function TaskSection({ ticketId, isReadOnly }) {
   const { t } = useTranslation('tickets');
   const tasksQuery = useTasks(ticketId);
+  const { data: checklists = [] } = useChecklists();
   const [sheet, setSheet] = useState(null);
+  const [isChoosingChecklist, setIsChoosingChecklist] = useState(false);
   const tasks = tasksQuery.data ?? [];
   const countedTasks = excludeRefused(tasks);
   const progress = { done: countedTasks.filter((task) => task.done).length, total: countedTasks.length };
@@ -31,7 +37,22 @@ export function TaskSection({ ticketId, isReadOnly }) {
         renderRow={(task) => (
           <TaskRow key={task.id} task={task} isReadOnly={isReadOnly} onRename={() => setSheet({ task })} />
         )}
+        footer={
+          !isReadOnly &&
+          checklists.length > 0 && (
+            <ListRow
+              icon={faClipboardList}
+              title={t('checklists.add')}
+              titleColor="primary"
+              hasChevron={false}
+              onPress={() => setIsChoosingChecklist(true)}
+            />
+          )
+        }
       />
+      {isChoosingChecklist && (
+        <ChecklistSheet ticketId={ticketId} checklists={checklists} onDismiss={() => setIsChoosingChecklist(false)} />
+      )}
       {sheet && <TaskSheet ticketId={ticketId} task={sheet.task} onDismiss={() => setSheet(null)} />}
     </>
   );
