@@ -28,8 +28,7 @@ export async function listEntriesOf(workspace, resource, { tickets = [], visits 
  * @param {EntryParent} parent
  */
 export async function listEntries(workspace, resource, { ticketId, visitId }) {
-  const allVisits = await workspace.records.listRecords('visits');
-  const visits = allVisits.filter((visit) => (visitId ? visit.id === visitId : visit.ticketId === ticketId));
+  const visits = await listParentVisits(workspace, { ticketId, visitId });
   const entries = await listEntriesOf(workspace, resource, { tickets: visitId ? [] : [{ id: ticketId }], visits });
   return entries.sort((first, second) => compareStrings(getEntryTime(first), getEntryTime(second)));
 }
@@ -54,6 +53,12 @@ export async function resolveEntryParent(workspace, { ticketId, visitId }) {
   const ticket = await requireRecord(workspace, 'tickets', ticketId);
   assertCanChangeEntry({ entry: { ticketId }, ticket });
   return { ticketId, visitId: null };
+}
+
+async function listParentVisits(workspace, { ticketId, visitId }) {
+  if (visitId) return [await workspace.records.getRecord('visits', visitId)].filter(Boolean);
+  const visits = await workspace.records.listRecords('visits');
+  return visits.filter((visit) => visit.ticketId === ticketId);
 }
 
 function getEntryTime(entry) {

@@ -9,7 +9,12 @@ import {
   readCommentDraft,
   saveDraftText,
 } from '@repositories/comments/commentDraftRepository';
-import { getDraftPhotoUri, pickDraftPhotos, removeDraftPhoto } from '@repositories/comments/draftPhotoRepository';
+import {
+  getDraftPhotoUri,
+  pickDraftPhotos,
+  removeDraftPhoto,
+  takeCaptionedPhoto,
+} from '@repositories/comments/draftPhotoRepository';
 import { useWorkspaceQuery, useWorkspaceSnapshot } from './useWorkspaceQuery';
 
 const DRAFT_QUERY_KEY = 'comment-drafts';
@@ -51,7 +56,7 @@ export function useDraftCommands() {
     function bindCommand(command) {
       return async (...commandArguments) => {
         try {
-          await command(workspace, ...commandArguments);
+          return await command(workspace, ...commandArguments);
         } finally {
           await queryClient.invalidateQueries({ queryKey: [workspace.userId, workspace.deskId, DRAFT_QUERY_KEY] });
         }
@@ -60,6 +65,7 @@ export function useDraftCommands() {
     return {
       saveText: bindCommand(saveDraftText),
       pickPhotos: bindCommand(pickDraftPhotos),
+      takeCaptionedPhoto: bindCommand(takeCaptionedPhoto),
       removePhoto: bindCommand(removeDraftPhoto),
       postDraft: bindCommand(postCommentDraft),
       discardDraft: bindCommand(discardCommentDraft),

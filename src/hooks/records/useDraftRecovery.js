@@ -21,7 +21,7 @@ export function useDraftRecovery() {
     try {
       recoveredCount = await recoverPickedPhotos(workspace, parent);
     } finally {
-      navigation.navigate('CommentComposer', { ...parent, isPhotoLost: recoveredCount === 0 });
+      navigation.navigate('CommentComposer', { ...parent, pickErrorCode: recoveredCount === 0 ? 'photo_lost' : null });
     }
   }
 

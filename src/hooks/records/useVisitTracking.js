@@ -7,7 +7,7 @@ import { useLocationPermission } from '../device/useLocationPermission';
 import { useNow } from '../device/useNow';
 import { useWorkspaceSnapshot } from './useWorkspaceQuery';
 
-const TIMER_INTERVAL_MS = 10_000;
+export const TIMER_INTERVAL_MS = 10_000;
 const EMPTY_TRACK = { mileageKm: 0, lastFix: null, hasGap: false, path: [] };
 const EMPTY_DRIVE = { stops: [], endMs: null };
 

@@ -1,6 +1,7 @@
+import { isDraftEmpty } from '@calculations/commentDraft';
 import { LIMITS, RuleError } from '@waydesk/domain';
 import { createId } from '../recordOperations';
-import { changeCommentDraft, getDraftStorage, readCommentDraft } from './commentDraftRepository';
+import { changeCommentDraft, getDraftStorage, readCommentDraft, saveDraftText } from './commentDraftRepository';
 import { assertPhotosFitQueue } from './commentRepository';
 
 const MAX_PHOTO_COUNT = LIMITS.commentPhotoCount.max;
@@ -12,6 +13,7 @@ const MAX_PHOTO_COUNT = LIMITS.commentPhotoCount.max;
  * @param {import('./commentDraftRepository').CommentDraft} draft its text is saved first, because Android may terminate
  *   the app while the picker is open
  * @param {'camera'|'gallery'} source
+ * @returns {Promise<'picked'|'cancelled'|'denied'>}
  */
 export async function pickDraftPhotos(workspace, draft, source) {
   const { imagePicker } = workspace.services;
@@ -33,8 +35,28 @@ export async function pickDraftPhotos(workspace, draft, source) {
       );
     }
     await addDraftPhotos(workspace, draft, uris);
+    return status;
   } finally {
     await draftStorage.deletePickerParent();
+  }
+}
+
+/**
+ * Opens the camera for the draft of `parent`, and resolves and rejects like `pickDraftPhotos`. A draft without text gets
+ * `caption`, but only together with a photo. An earlier draft keeps its text, photos and visibility.
+ * @param {import('../entryRepository').EntryParent} parent
+ */
+export async function takeCaptionedPhoto(workspace, parent, caption) {
+  const draft = await readCommentDraft(workspace, parent);
+  if (draft.body.trim() !== '') return pickDraftPhotos(workspace, draft, 'camera');
+  // The caption is stored before the camera opens, so that a photo recovered after a termination has it.
+  const captionedDraft = { ...draft, body: caption, internal: draft.internal || isDraftEmpty(draft) };
+  let status = null;
+  try {
+    status = await pickDraftPhotos(workspace, captionedDraft, 'camera');
+    return status;
+  } finally {
+    if (status !== 'picked') await saveDraftText(workspace, draft, draft);
   }
 }
 

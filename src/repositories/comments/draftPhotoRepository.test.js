@@ -1,12 +1,13 @@
 import { listOutboxFileNames, openDraftPhone } from '../../../dev/testing/openDraftPhone';
 import { writeOutboxImage } from '../../../dev/testing/testImages';
-import { postCommentDraft, readCommentDraft } from './commentDraftRepository';
+import { postCommentDraft, readCommentDraft, saveDraftText } from './commentDraftRepository';
 import { addComment } from './commentRepository';
 import {
   findInterruptedDraftParent,
   pickDraftPhotos,
   recoverPickedPhotos,
   removeDraftPhoto,
+  takeCaptionedPhoto,
 } from './draftPhotoRepository';
 
 const MEGABYTE = 1024 * 1024;
@@ -137,5 +138,61 @@ describe('termination while the camera is open', () => {
     await pickDraftPhotos(workspace, draft, 'camera');
 
     expect(await findInterruptedDraftParent(workspace)).toBeNull();
+  });
+});
+
+describe('takeCaptionedPhoto', () => {
+  const CAPTION = 'Photo: Printer offline';
+
+  it('makes an internal draft of the photo and the caption', async () => {
+    const { workspace, parent, draft } = await openDraftPhone();
+    await saveDraftText(workspace, draft, { body: '', internal: false });
+
+    await takeCaptionedPhoto(workspace, parent, CAPTION);
+
+    expect(await readCommentDraft(workspace, parent)).toMatchObject({ body: CAPTION, internal: true, photos: [{}] });
+  });
+
+  it('keeps the text, photos and visibility of an earlier draft', async () => {
+    const { workspace, parent, draft } = await openDraftPhone();
+    await pickDraftPhotos(workspace, { ...draft, body: 'The fan is', internal: false }, 'camera');
+
+    await takeCaptionedPhoto(workspace, parent, CAPTION);
+
+    expect(await readCommentDraft(workspace, parent)).toMatchObject({
+      body: 'The fan is',
+      internal: false,
+      photos: [{}, {}],
+    });
+  });
+
+  it('stores the caption before the camera opens', async () => {
+    const { workspace, parent } = await openDraftPhone();
+    let draftWhileOpen;
+    jest.spyOn(workspace.services.imagePicker, 'takePhoto').mockImplementation(async () => {
+      draftWhileOpen = await readCommentDraft(workspace, parent);
+      return { status: 'cancelled', uris: [] };
+    });
+
+    await takeCaptionedPhoto(workspace, parent, CAPTION);
+
+    expect(draftWhileOpen.body).toBe(CAPTION);
+  });
+
+  it('leaves no caption when the camera is cancelled', async () => {
+    const { workspace, parent } = await openDraftPhone();
+    jest.spyOn(workspace.services.imagePicker, 'takePhoto').mockResolvedValue({ status: 'cancelled', uris: [] });
+
+    await takeCaptionedPhoto(workspace, parent, CAPTION);
+
+    expect(await readCommentDraft(workspace, parent)).toMatchObject({ body: '', photos: [] });
+  });
+
+  it('leaves no caption when the photo does not fit the queue', async () => {
+    const { workspace, parent } = await openPhoneWithQueuedPhotos(50);
+
+    await expect(takeCaptionedPhoto(workspace, parent, CAPTION)).rejects.toMatchObject({ code: 'photo_queue_full' });
+
+    expect(await readCommentDraft(workspace, parent)).toMatchObject({ body: '', photos: [] });
   });
 });

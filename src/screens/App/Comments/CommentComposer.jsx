@@ -18,11 +18,11 @@ import { DraftPhotos } from './DraftPhotos';
 import { useCommentComposer } from './useCommentComposer';
 import { usePhotoPicking } from './usePhotoPicking';
 
-export function CommentComposer({ storedDraft, isPublicByDefault, isPhotoLost }) {
+export function CommentComposer({ storedDraft, isPublicByDefault, pickErrorCode }) {
   const { t } = useTranslation('comments');
   const composer = useCommentComposer({ storedDraft, isPublicByDefault });
   const { form, draft } = composer;
-  const photoPicker = usePhotoPicking(draft, { isPhotoLost });
+  const photoPicker = usePhotoPicking(draft, { pickErrorCode });
   const visibility = draft.internal ? 'internal' : 'public';
   const footer = (
     <SubmitButton

@@ -5,7 +5,7 @@ import { useCommentDraft } from '@hooks/records/useCommentDraft';
 import { CommentComposer } from './CommentComposer';
 
 export function CommentComposerScreen({ route }) {
-  const { ticketId, visitId, isPublic = false, isPhotoLost = false } = route.params;
+  const { ticketId, visitId, isPublic = false, pickErrorCode = null } = route.params;
   const { t } = useTranslation('comments');
   const draftQuery = useCommentDraft({ ticketId, visitId });
 
@@ -21,7 +21,7 @@ export function CommentComposerScreen({ route }) {
       key={visitId ?? ticketId}
       storedDraft={draftQuery.data}
       isPublicByDefault={isPublic}
-      isPhotoLost={isPhotoLost}
+      pickErrorCode={pickErrorCode}
     />
   );
 }

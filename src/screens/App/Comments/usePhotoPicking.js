@@ -4,12 +4,15 @@ import { useAction } from '@hooks/actions/useAction';
 import { useCameraPermission } from '@hooks/device/useCameraPermission';
 import { useDraftCommands } from '@hooks/records/useCommentDraft';
 
-/** Adds and removes the photos of `draft`. `pickError` is why the last photo was not added. */
-export function usePhotoPicking(draft, { isPhotoLost }) {
+/**
+ * Adds and removes the photos of `draft`. `pickError` is why the last photo was not added. It starts as
+ * `pickErrorCode`, for a photo that failed before the composer opened.
+ */
+export function usePhotoPicking(draft, { pickErrorCode }) {
   const { appLifecycle, logger } = useServices();
   const { saveText, pickPhotos, removePhoto } = useDraftCommands();
   const camera = useCameraPermission();
-  const [pickError, setPickError] = useState(isPhotoLost ? { code: 'photo_lost' } : null);
+  const [pickError, setPickError] = useState(pickErrorCode ? { code: pickErrorCode } : null);
   const pickAction = useAction(pickFromSource);
   const removal = useAction(removeFromDraft);
   const restart = useAction(saveAndRestart);

@@ -4,32 +4,31 @@ import { faCalendarPlus } from '@fortawesome/free-solid-svg-icons/faCalendarPlus
 import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@components/atoms/IconButton';
 import { CompleteVisitSheet } from '@components/organisms/CompleteVisitSheet';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
-import { OutdatedSignatureNotice } from '@components/organisms/signOff/OutdatedSignatureNotice';
-import { Conflicts } from '@components/organisms/sync/Conflicts';
-import { FailedChanges } from '@components/organisms/sync/FailedChanges';
-import { RefusedWorkNotice } from '@components/organisms/sync/RefusedWorkNotice';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
 import { useCurrentMember } from '@hooks/records/useMembers';
+import { useVisitSite } from '@hooks/records/useSites';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { useSyncNow } from '@hooks/sync/useSyncStatus';
 import { canEditVisit, canTransitionVisit } from '@waydesk/domain';
 import { ArriveSheet } from './ArriveSheet';
+import { CallButton } from './CallButton';
 import { CancelVisitSheet } from './CancelVisitSheet';
-import { LateStopNotice } from './LateStopNotice';
-import { UnloggedTimeNotice } from './UnloggedTimeNotice';
 import { useFollowUps } from './useFollowUps';
 import { useOpenInMaps } from './useOpenInMaps';
-import { VisitEntries } from './VisitEntries';
+import { useVisitContacts } from './useVisitContacts';
 import { VisitInfoRows } from './VisitInfoRows';
+import { VisitJob } from './VisitJob';
+import { VisitLayout } from './VisitLayout';
 import { hasMainAction, VisitMainAction } from './VisitMainAction';
-import { VisitOverview } from './VisitOverview';
+import { VisitNotices } from './VisitNotices';
 import { VisitTimeline } from './VisitTimeline';
+import { VisitTimer } from './VisitTimer';
 
 export function VisitDetail({ visit }) {
   const { t } = useTranslation('visitDetail');
@@ -38,12 +37,27 @@ export function VisitDetail({ visit }) {
   const member = useCurrentMember();
   const syncNow = useSyncNow();
   const { data: customer } = useRecord('customers', visit.customerId);
+  const siteName = useVisitSite(visit).data?.siteName;
+  const contacts = useVisitContacts(visit);
   const { canSignOff, offerSignOff, offerReschedule, openReschedule } = useFollowUps(visit);
   const openInMaps = useOpenInMaps(visit);
   const [openSheet, setOpenSheet] = useState(null);
+  const bodyRef = useRef(null);
   const canEdit = canEditVisit(member, visit);
+  const isOnSite = visit.status === 'on_site';
 
+  // Arriving and leaving reorder the screen.
+  useEffect(() => {
+    bodyRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isOnSite]);
+
+  const editAction = {
+    icon: faPen,
+    label: t('edit'),
+    onPress: () => navigation.navigate('VisitEdit', { visitId: visit.id }),
+  };
   const menuItems = [
+    canEdit && isOnSite && editAction,
     openInMaps && { icon: faDiamondTurnRight, label: t('openInMaps'), onPress: openInMaps },
     {
       icon: faBuilding,
@@ -67,16 +81,13 @@ export function VisitDetail({ visit }) {
   return (
     <Screen
       title={customer?.name ?? t('words.visit')}
+      subtitle={isOnSite ? [siteName, visit.address].filter(Boolean).join(' · ') : siteName}
       actions={
-        canEdit && (
-          <IconButton
-            variant="appBar"
-            icon={faPen}
-            label={t('edit')}
-            onPress={() => navigation.navigate('VisitEdit', { visitId: visit.id })}
-          />
-        )
+        isOnSite
+          ? contacts.length > 0 && <CallButton contacts={contacts} isInAppBar />
+          : canEdit && <IconButton variant="appBar" {...editAction} />
       }
+      headerContent={isOnSite && <VisitTimer visit={visit} />}
       menuItems={menuItems}
       footer={
         hasMainAction({ visit, member, canSignOff }) && (
@@ -88,17 +99,19 @@ export function VisitDetail({ visit }) {
         )
       }
     >
-      <ScrollBody onRefresh={syncNow}>
-        <VisitOverview visit={visit} canEdit={canEdit} />
-        <RefusedWorkNotice isInTotals={({ visitId }) => visitId === visit.id} hasAction={false} />
-        <FailedChanges scope={{ visitId: visit.id }} />
-        <Conflicts scope={{ visitId: visit.id }} />
-        <LateStopNotice visit={visit} />
-        <UnloggedTimeNotice visit={visit} />
-        <VisitTimeline visit={visit} canEdit={canEdit} />
-        <VisitInfoRows visit={visit} customer={customer} canEdit={canEdit} />
-        <OutdatedSignatureNotice ticketId={visit.ticketId} />
-        <VisitEntries visitId={visit.id} />
+      <ScrollBody ref={bodyRef} onRefresh={syncNow}>
+        <VisitLayout
+          visit={visit}
+          canEdit={canEdit}
+          notices={<VisitNotices visit={visit} />}
+          job={<VisitJob visit={visit} canEdit={canEdit} />}
+          details={
+            <>
+              <VisitTimeline visit={visit} canEdit={canEdit} />
+              <VisitInfoRows visit={visit} canEdit={canEdit} />
+            </>
+          }
+        />
       </ScrollBody>
       {openSheet === 'arrive' && <ArriveSheet visit={visit} onDismiss={closeSheet} />}
       {openSheet === 'complete' && (

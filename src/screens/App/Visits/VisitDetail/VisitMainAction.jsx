@@ -6,6 +6,8 @@ import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@components/atoms/Button';
+import { ButtonRow } from '@components/molecules/ButtonRow';
+import { useWorkspace } from '@context/WorkspaceContext';
 import { useAction } from '@hooks/actions/useAction';
 import { canEditVisit } from '@waydesk/domain';
 import { useFollowUps } from './useFollowUps';
@@ -19,8 +21,9 @@ export function hasMainAction({ visit, member, canSignOff }) {
 
 export function VisitMainAction({ visit, onArrive, onComplete }) {
   const { t } = useTranslation('visitDetail');
-  const { confirmStart, runStartTravel } = useStartVisitFlow(visit);
-  const { openSignOff, openReschedule } = useFollowUps(visit);
+  const { confirmStart, runStartTravel, interruptionSheet } = useStartVisitFlow(visit);
+  const { userId } = useWorkspace();
+  const { canSignOff, openSignOff, openReschedule } = useFollowUps(visit);
   const startTravel = useAction(runStartTravel);
   const arriveWithoutTravel = useAction(async () => {
     if (await confirmStart()) onArrive();
@@ -38,12 +41,21 @@ export function VisitMainAction({ visit, onArrive, onComplete }) {
             onPress={arriveWithoutTravel.runAction}
             style={styles.alternative}
           />
+          {interruptionSheet}
         </>
       );
     case 'travelling':
       return <Button icon={faLocationDot} label={t('steps.arrive')} onPress={onArrive} />;
     case 'on_site':
-      return <Button icon={faCheck} label={t('steps.complete')} onPress={onComplete} />;
+      if (!canSignOff || visit.technicianId !== userId) {
+        return <Button icon={faCheck} label={t('steps.complete')} onPress={onComplete} />;
+      }
+      return (
+        <ButtonRow>
+          <Button variant="tonal" label={t('steps.complete')} onPress={onComplete} />
+          <Button icon={faSignature} label={t('signOff:ticketAction.signOff')} onPress={openSignOff} />
+        </ButtonRow>
+      );
     case 'completed':
       return <Button icon={faSignature} label={t('steps.signOff')} onPress={openSignOff} />;
     default:

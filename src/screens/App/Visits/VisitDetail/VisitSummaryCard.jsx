@@ -1,5 +1,4 @@
 import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
-import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,16 +11,22 @@ import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { ClosedTicketMark } from '@components/organisms/ClosedTicketMark';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useVisitSite } from '@hooks/records/useSites';
+import { AccessNotesRow } from './AccessNotesRow';
+import { SiteActions } from './SiteActions';
 import { useOpenInMaps } from './useOpenInMaps';
 
 export const ACTIVE_STATUS_ICONS = { travelling: faCar, on_site: faLocationDot };
 
+/** When and where the visit is, and until the arrival how to get in. `children` are its totals. */
 export function VisitSummaryCard({ visit, children }) {
   const { t } = useTranslation('visitDetail');
   const styles = useStyles(createStyles);
   const { formatDayAndTimeRange } = useFormatters();
   const openInMaps = useOpenInMaps(visit);
+  const accessNotes = useVisitSite(visit).data?.accessNotes;
   const address = visit.address || t('map.pin');
+  const isBeforeArrival = visit.status === 'scheduled' || visit.status === 'travelling';
 
   return (
     <Card style={styles.card}>
@@ -35,7 +40,7 @@ export function VisitSummaryCard({ visit, children }) {
         <View style={styles.details}>
           {openInMaps && (
             <Touchable aria-label={`${t('openInMaps')}: ${address}`} onPress={openInMaps} style={styles.addressButton}>
-              <Icon icon={faDiamondTurnRight} size={14} color="primary" />
+              <Icon icon={faLocationDot} size={14} color="primary" />
               <Text variant="label" weight="medium" color="primary" style={styles.address}>
                 {address}
               </Text>
@@ -45,7 +50,9 @@ export function VisitSummaryCard({ visit, children }) {
         </View>
       </View>
       <ClosedTicketMark visit={visit} />
-      <Divider />
+      {isBeforeArrival && <SiteActions visit={visit} />}
+      {isBeforeArrival && Boolean(accessNotes) && <AccessNotesRow accessNotes={accessNotes} isPadded={false} />}
+      {children && <Divider />}
       {children}
     </Card>
   );

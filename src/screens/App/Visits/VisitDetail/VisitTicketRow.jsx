@@ -3,31 +3,29 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@components/molecules/ListRow';
-import { TicketStatusChip } from '@components/molecules/StatusChips';
 import { TicketPickerSheet } from '@components/organisms/pickers/TicketPickerSheet';
 import { useAction } from '@hooks/actions/useAction';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
-import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useVisitCommands } from '@hooks/records/useVisits';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
+import { TicketSummary } from './TicketSummary';
 
-/** Opens the visit's ticket. Without one, it links an existing ticket or creates one, in any status. */
+/** Shows the visit's ticket. Without one, it links an existing ticket or creates one, in any status. */
 export function VisitTicketRow({ visit }) {
   const { t } = useTranslation('visitDetail');
   const navigation = useNavigation();
   const { openTicket } = useRecordNavigation();
-  const { formatTicketLabel } = useFormatters();
   const { data: ticket } = useRecord('tickets', visit.ticketId);
   const linkTicket = useAction(useVisitCommands().linkVisitTicket);
   const [isPicking, setIsPicking] = useState(false);
 
+  if (ticket) return <TicketSummary ticket={ticket} />;
   if (visit.ticketId) {
     return (
       <ListRow
         icon={faTicket}
         label={t('words.ticket')}
-        title={ticket ? formatTicketLabel(ticket) : t('states.loading')}
-        status={ticket && <TicketStatusChip status={ticket.status} />}
+        title={t('states.loading')}
         onPress={() => openTicket(visit.ticketId)}
       />
     );

@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getVisitPin } from '@calculations/sitePin';
+import { isVisitFinished } from '@calculations/visitOrder';
 import { isVisitLeftOpen } from '@calculations/visitTimes';
 import { Notice } from '@components/molecules/Notice';
+import { SectionHeader } from '@components/molecules/SectionHeader';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useVisitProgressCommands } from '@hooks/records/useVisitProgress';
 import { useVisitTracking } from '@hooks/records/useVisitTracking';
@@ -13,31 +15,46 @@ import { VisitMapPreview } from './VisitMapPreview';
 import { VisitSummaryCard } from './VisitSummaryCard';
 import { VisitTotals } from './VisitTotals';
 
-/** Everything that changes with each GPS fix, kept apart so that the rest of the screen does not render again. */
-export function VisitOverview({ visit, canEdit }) {
+/**
+ * Orders the screen by the visit's state: the job leads on site, and the trip otherwise. It renders what changes with
+ * each GPS fix. `notices`, `job` and `details` come as elements, so that a fix does not render them again.
+ */
+export function VisitLayout({ visit, canEdit, notices, job, details }) {
   const { t } = useTranslation('visitDetail');
   const { formatDayAndTime } = useFormatters();
   const { nowMs, path, mileageKm, mileageProblem } = useVisitTracking(visit);
   const { saveManualMileage } = useVisitProgressCommands();
   const [isEditingMileage, setIsEditingMileage] = useState(false);
   const pin = getVisitPin(visit);
+  const isOnSite = visit.status === 'on_site';
+  const isFinished = isVisitFinished(visit);
   const canEditMileage = canEdit && Boolean(visit.travelStartedAt);
 
   function editMileage() {
     setIsEditingMileage(true);
   }
 
+  const trip = (
+    <>
+      {(pin || path.length > 0) && <VisitMapPreview visit={visit} pin={pin} path={path} isLeading={!isOnSite} />}
+      <VisitSummaryCard visit={visit}>
+        {visit.status !== 'scheduled' && (
+          <VisitTotals
+            visit={visit}
+            mileageKm={mileageKm}
+            nowMs={nowMs}
+            onEditMileage={canEditMileage ? editMileage : undefined}
+          />
+        )}
+      </VisitSummaryCard>
+    </>
+  );
+  // The key keeps an open sheet and its input when a colleague finishes the visit, which moves the details.
+  const keyedDetails = <Fragment key="details">{details}</Fragment>;
+
   return (
     <>
-      {(pin || path.length > 0) && <VisitMapPreview visit={visit} pin={pin} path={path} />}
-      <VisitSummaryCard visit={visit}>
-        <VisitTotals
-          visit={visit}
-          mileageKm={mileageKm}
-          nowMs={nowMs}
-          onEditMileage={canEditMileage ? editMileage : undefined}
-        />
-      </VisitSummaryCard>
+      {!isOnSite && trip}
       {isVisitLeftOpen(visit, nowMs) && (
         <Notice
           type="warning"
@@ -48,6 +65,12 @@ export function VisitOverview({ visit, canEdit }) {
       {mileageProblem && (
         <MileageNotice problem={mileageProblem} onEditMileage={canEditMileage ? editMileage : undefined} />
       )}
+      {notices}
+      {isFinished && keyedDetails}
+      {job}
+      {isOnSite && <SectionHeader title={t('trip')} />}
+      {isOnSite && trip}
+      {!isFinished && keyedDetails}
       {isEditingMileage && (
         <DistanceSheet
           visit={visit}

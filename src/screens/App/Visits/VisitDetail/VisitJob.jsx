@@ -1,0 +1,19 @@
+import { TaskSection } from '@components/organisms/tasks/TaskSection';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
+import { EntryActions } from './EntryActions';
+import { JobCard } from './JobCard';
+import { VisitEntries } from './VisitEntries';
+
+/** What is to be done, and the work recorded so far. */
+export function VisitJob({ visit, canEdit }) {
+  const { data: ticket } = useRecord('tickets', visit.ticketId);
+
+  return (
+    <>
+      <JobCard visit={visit} canEdit={canEdit} />
+      <EntryActions visit={visit} />
+      {ticket && <TaskSection ticketId={ticket.id} isReadOnly={ticket.status === 'closed'} />}
+      <VisitEntries visitId={visit.id} />
+    </>
+  );
+}
