@@ -22,6 +22,11 @@ export const SERVER_LIMITS = {
   // sharp shares libuv's four threads with gzip and scrypt. A large image takes seconds and about 300 MB.
   images: { deskConcurrency: 1, totalConcurrency: 2, maxWaitingCount: 40, waitTimeoutMs: 10_000 },
   largeImages: { deskConcurrency: 1, totalConcurrency: 1, maxWaitingCount: 20, waitTimeoutMs: 10_000 },
+  // Reading a file takes a thread and up to 400 MB, and saving it takes one connection.
+  imports: { deskConcurrency: 1, totalConcurrency: 2, maxWaitingCount: 5, waitTimeoutMs: 30_000 },
+  // An export runs in a thread of its own, and takes a core while it does.
+  exports: { deskConcurrency: 1, totalConcurrency: 2, maxWaitingCount: 10, waitTimeoutMs: 20_000 },
+  exportSize: { maxRecordCount: 300_000, memoryMb: 1024, timeoutMs: 60_000 },
   uploads: { deskBytes: 40 * MEGABYTE, totalBytes: 160 * MEGABYTE, minReservedBytes: MEGABYTE },
   transfers: { checkIntervalMs: 30_000, minBytesPerInterval: 15_000, idleTimeoutMs: 60_000 },
   shutdown: { drainTimeoutMs: 15_000, timeoutMs: 18_000 },
