@@ -25,6 +25,7 @@ import { createMaintenanceRoutes } from './maintenance/routes.js';
 import { createMediaRoutes } from './media/routes.js';
 import { limitUploadMemory } from './media/uploadLimit.js';
 import { createMemberRoutes } from './members/routes.js';
+import { recordPhoneSync } from './phones/middleware.js';
 import { PRICE_ITEMS } from './price-items/sql.js';
 import { createSavedFilterRoutes } from './saved-filters/routes.js';
 import { createSignatureRoutes } from './signatures/routes.js';
@@ -116,6 +117,7 @@ export function createApp({
   app.use('/desks/:deskId/events', createEventRoutes(context));
   app.use('/auth', createAuthRoutes(context));
   app.use('/media', createMediaRoutes(context));
+  app.get('/desks/:deskId/change-cursors', recordPhoneSync(context));
   app.use(createDeskRoutes(context));
 
   app.use(rejectUnknownRoute, handleErrors(logger, sendProblemDocument));

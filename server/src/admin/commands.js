@@ -3,28 +3,35 @@ import { resolveAccountEmail } from '../auth/email.js';
 import { revokeAllSessions, revokeUserSessions } from '../auth/sessions.js';
 import { readMailConfig } from '../config.js';
 import { createMailer } from '../mail/mailer.js';
-import { buildInvitationMail } from '../mail/messages.js';
+import { sendInvitations } from '../members/invitations.js';
+import { listDeskMembers } from '../members/sql.js';
 import { createDesk, getDeskByIdentifier, invalidateCaches } from './desks.js';
 import { addMember, removeMember } from './members.js';
-import { listDeskMembers, listDesks } from './sql.js';
+import { listDesks } from './sql.js';
 
 // Each command returns `record`, which --json prints, and `text`, which is printed otherwise.
 
 export async function runCreateDesk(context, options) {
-  const mailer = createMailer(readMailConfig());
+  const mailContext = createMailContext(context);
   const { desk, owner } = await createDesk(context, options);
-  await sendInvitation(mailer, desk, owner);
+  await sendInvitation(mailContext, desk, owner);
   return {
     record: desk,
-    text: `Created "${desk.name}" with ${owner.email} as its manager.\nDesk identifier: ${desk.identifier}`,
+    text: [
+      `Created "${desk.name}" with ${owner.email} as its manager.`,
+      `Desk identifier: ${desk.identifier}`,
+      mailContext.publicUrl
+        ? `Dashboard: ${mailContext.publicUrl}/dashboard`
+        : 'Dashboard: /dashboard on this server. Set PUBLIC_URL, so that invitations can link to it.',
+    ].join('\n'),
   };
 }
 
 export async function runAddMember(context, options) {
-  const mailer = createMailer(readMailConfig());
+  const mailContext = createMailContext(context);
   const desk = await getDeskByIdentifier(context.pool, options.desk);
   const { member, isNew } = await addMember(context, desk.id, options);
-  if (isNew) await sendInvitation(mailer, desk, member);
+  if (isNew) await sendInvitation(mailContext, desk, member);
   return { record: member, text: `${member.displayName} (${member.email}) is now a ${member.role} at "${desk.name}".` };
 }
 
@@ -78,11 +85,15 @@ export async function runInvalidateCaches(context) {
   };
 }
 
-// The member exists by now, so a failed mail is a warning: repeating create-desk would make a second desk.
-async function sendInvitation(mailer, desk, member) {
-  try {
-    await mailer.sendMail(buildInvitationMail({ member, desk }));
-  } catch (error) {
+/** Called before the write, so that a missing mail variable changes nothing. */
+function createMailContext(context) {
+  const config = readMailConfig();
+  return { ...context, mailer: createMailer(config), publicUrl: config.PUBLIC_URL };
+}
+
+// A failed mail is a warning: repeating create-desk would make a second desk.
+async function sendInvitation(mailContext, desk, member) {
+  for (const { error } of await sendInvitations(mailContext, desk, [member])) {
     process.stderr.write(
       `warning: the invitation to ${member.email} was not sent (${error.message}). ` +
         `Check SMTP_URL, and give them the desk identifier "${desk.identifier}" yourself.\n`,

@@ -1,14 +1,8 @@
 import { runTransaction } from '../database/transaction.js';
 import { insertDeskSettings } from '../desk-settings/sql.js';
+import { upsertUser } from '../members/sql.js';
 import { runDeskWrite } from '../sync/deskWrite.js';
-import {
-  findDeskByIdentifier,
-  insertDesk,
-  insertOwnerMember,
-  listDesks,
-  replaceCacheVersion,
-  upsertUser,
-} from './sql.js';
+import { findDeskByIdentifier, insertDesk, insertOwnerMember, listDesks, replaceCacheVersion } from './sql.js';
 
 const MAX_SLUG_LENGTH = 40;
 

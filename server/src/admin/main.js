@@ -50,7 +50,7 @@ program
 
 program
   .command('sign-out')
-  .description("end a person's sessions on every phone, such as when one is lost")
+  .description("end a person's sessions on every phone and in the dashboard")
   .requiredOption('--email <email>', "the person's sign-in address")
   .action(createAction(runSignOut));
 

@@ -1,16 +1,5 @@
-import { requireAccountEmail } from '../auth/email.js';
 import { DESK_FIELDS_SQL } from '../desks/sql.js';
 import { MEMBERS } from '../members/sql.js';
-
-/** `email` is as typed. An existing account keeps its display name. */
-export async function upsertUser(client, { email, displayName }) {
-  const { rows } = await client.query(
-    `INSERT INTO users (email, display_name) VALUES ($1, $2)
-     ON CONFLICT (email) DO UPDATE SET email = excluded.email RETURNING id`,
-    [await requireAccountEmail(client, email), displayName],
-  );
-  return rows[0].id;
-}
 
 /** @returns {Promise<object | undefined>} nothing if `identifier` is taken */
 export async function insertDesk(client, { identifier, name, currency, ownerUserId, createdAt }) {
@@ -40,22 +29,6 @@ export async function findDeskByIdentifier(pool, identifier) {
 export async function listDesks(pool) {
   const { rows } = await pool.query(`SELECT ${DESK_FIELDS_SQL} FROM desks ORDER BY identifier`);
   return rows;
-}
-
-export async function listDeskMembers(client, deskId) {
-  const { rows } = await client.query(
-    `SELECT ${MEMBERS.recordSql} AS record FROM members WHERE desk_id = $1 ORDER BY display_name, user_id`,
-    [deskId],
-  );
-  return rows.map((row) => row.record);
-}
-
-export async function transferDeskOwnership(client, { deskId, fromUserId, toUserId }) {
-  await client.query('UPDATE desks SET owner_user_id = $3 WHERE id = $1 AND owner_user_id = $2', [
-    deskId,
-    fromUserId,
-    toUserId,
-  ]);
 }
 
 export async function replaceCacheVersion(client, deskId) {

@@ -27,6 +27,14 @@ export async function deleteDashboardSession(pool, id) {
   await pool.query('DELETE FROM dashboard_sessions WHERE id = $1', [id]);
 }
 
+export async function deleteMemberDashboardSessions(pool, { deskId, userId }, keptSessionId) {
+  await pool.query('DELETE FROM dashboard_sessions WHERE desk_id = $1 AND user_id = $2 AND id <> $3', [
+    deskId,
+    userId,
+    keptSessionId,
+  ]);
+}
+
 /** @returns {Promise<number>} how many sessions were deleted */
 export async function deleteUserDashboardSessions(pool, userId) {
   const { rowCount } = await pool.query('DELETE FROM dashboard_sessions WHERE user_id = $1', [userId]);

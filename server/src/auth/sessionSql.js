@@ -5,7 +5,7 @@ const EXPIRED_SESSION_RETENTION_MS = 365 * 24 * 60 * 60 * 1000;
 
 // One query authenticates a request and loads its memberships, so a removal takes effect on the next request.
 const selectSession = prepareStatement(`
-  SELECT sessions.id, linked_desk_id AS "linkedDeskId",
+  SELECT sessions.id, linked_desk_id AS "linkedDeskId", synced_desk_id AS "syncedDeskId", synced_at AS "syncedAt",
     json_build_object('id', users.id, 'email', email, 'displayName', display_name) AS user,
     (SELECT coalesce(json_agg(member), '[]') FROM (
       SELECT desk_id AS "deskId", user_id AS "userId", role, removed_at AS "removedAt"

@@ -24,7 +24,10 @@ export async function createSession(client, userId, nowMs) {
   return issueTokens(client, { sessionId, parentId: null, nowMs });
 }
 
-/** @returns {Promise<{ id: string, user: object, linkedDeskId: ?string, members: object[] }>} */
+/**
+ * @returns {Promise<{ id: string, user: object, linkedDeskId: ?string, syncedDeskId: ?string, syncedAt: ?Date,
+ *   members: object[] }>}
+ */
 export async function getSession({ pool, clock }, sessionToken) {
   const session = await findSession(pool, hashToken(sessionToken), new Date(clock.now()));
   if (!session) throw new RuleError('unauthenticated', 'the session token is unknown or expired');

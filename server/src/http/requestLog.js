@@ -1,12 +1,11 @@
-const MAX_APP_HEADER_LENGTH = 32;
+import { readAppHeaders } from './appHeaders.js';
 
 /** Logs one line per request. Credentials, query strings and bodies are left out, because they carry codes and tokens. */
 export function logRequests(logger) {
   return (request, response, next) => {
     const startMs = performance.now();
     const { method, path, ip } = request;
-    const appPlatform = request.get('App-Platform')?.slice(0, MAX_APP_HEADER_LENGTH);
-    const appVersion = request.get('App-Version')?.slice(0, MAX_APP_HEADER_LENGTH);
+    const { appPlatform, appVersion } = readAppHeaders(request);
     response.on('close', () => {
       const durationMs = Math.round(performance.now() - startMs);
       const status = response.headersSent ? response.statusCode : null;

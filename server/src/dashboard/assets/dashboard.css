@@ -129,6 +129,30 @@ button,
 summary {
   cursor: pointer;
 }
+hr {
+  width: 100%;
+  margin: 0;
+  border: 0;
+  border-top: 1px solid var(--outline-variant);
+}
+progress {
+  width: 100%;
+  height: 6px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 3px;
+  background: var(--gray-fill);
+  appearance: none;
+}
+progress::-webkit-progress-bar {
+  background: none;
+}
+progress::-webkit-progress-value {
+  background: var(--primary);
+}
+progress::-moz-progress-bar {
+  background: var(--primary);
+}
 :focus-visible {
   outline: 3px solid var(--focus, var(--primary));
   outline-offset: 2px;
@@ -194,6 +218,9 @@ summary {
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 320px), 1fr));
   gap: 16px;
   align-items: start;
+}
+.section-heading {
+  margin: 8px 0 -6px;
 }
 .narrow {
   max-width: 720px;
@@ -498,8 +525,10 @@ summary {
 }
 
 /* A row has an optional tile, a text that takes the free width, and a trailing control. */
-.rows {
+.rows:not(.card) {
   padding: 0;
+}
+.rows {
   list-style: none;
 }
 .row {

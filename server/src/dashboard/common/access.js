@@ -1,5 +1,5 @@
 import { findDashboardSession, getManagedDesk } from '../../auth/dashboardSessions.js';
-import { findMember } from '../../members/sql.js';
+import { findMember, markMemberJoined } from '../../members/sql.js';
 import { clearCookie, readCookie, setCookie } from './cookies.js';
 import { redirectWithNotice } from './notices.js';
 
@@ -34,6 +34,7 @@ export function requireManager({ pool }) {
     }
     const desk = getManagedDesk(session, session.linkedDeskId);
     const member = await findMember(pool, { deskId: desk.id, userId: session.user.id });
+    await markMemberJoined(pool, member);
     Object.assign(response.locals, { desk, member, sectionPath: `/${request.path.split('/')[1]}` });
     next();
   };

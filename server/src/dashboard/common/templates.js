@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { fas } from '@fortawesome/free-solid-svg-icons';
 import nunjucks from 'nunjucks';
+import { formatTimeAgo } from './timeAgo.js';
 
 const TEMPLATE_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const ICONS_BY_NAME = new Map(Object.values(fas).map(({ iconName, icon }) => [iconName, icon]));
@@ -19,6 +20,7 @@ export function configureTemplates(app) {
   const environment = new nunjucks.Environment(loader, { autoescape: true, trimBlocks: true, lstripBlocks: true });
   environment.addGlobal('getIcon', getIcon);
   environment.addFilter('initials', getInitials);
+  environment.addFilter('timeAgo', formatTimeAgo);
   environment.express(app);
   app.set('view engine', 'njk');
 }
