@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { createTemporaryDatabase, dropDatabase } from './database.mjs';
+import { createTemporaryDatabase, dropDatabase, queryDatabase } from './database.mjs';
 import { readDevelopmentEnvironment } from './environment.mjs';
 import { startLocalServer } from './localServer.mjs';
 import { probePort } from './ports.mjs';
@@ -38,6 +38,11 @@ async function createTestDesk(server, { name = 'Northside IT', currency = 'USD',
     'owner-email': ownerEmail,
     'owner-name': 'Maya Reyes',
   });
+
+  // Otherwise each test's unit would follow its phone's region.
+  await queryDatabase(server.databaseUrl, "UPDATE desk_settings SET distance_unit = 'km' WHERE desk_id = $1", [
+    desk.id,
+  ]);
 
   async function addMember({ displayName, role = 'technician', email = createUniqueEmail(displayName) }) {
     await server.runAdminCommand('add-member', { desk: desk.identifier, email, name: displayName, role });

@@ -1,4 +1,5 @@
 import { LONG_SIGN_IN_CODE, SHORT_SIGN_IN_CODE } from '@waydesk/domain';
+import { findAccountLanguage } from '../desk-settings/sql.js';
 import { buildLongCodeMail, buildShortCodeMail } from '../mail/messages.js';
 import { findUserByEmail } from './codeSql.js';
 import { createSignInLimits } from './rateLimits.js';
@@ -33,11 +34,12 @@ export function createSignIn(context, openSession) {
     const { isLimited } = await limits.countCodeRequest(caller);
     const code = await (isLimited ? issueLongCode : issueShortCode)(context, caller.email);
     const user = await findUserByEmail(pool, caller.email);
+    const language = await findAccountLanguage(pool, caller.email);
     const buildMail = isLimited ? buildLongCodeMail : buildShortCodeMail;
     return {
       codeLength: isLimited ? LONG_SIGN_IN_CODE.length : SHORT_SIGN_IN_CODE.length,
       async sendMail() {
-        if (user && code) await mailCode(user, buildMail({ user, code }));
+        if (user && code) await mailCode(user, buildMail({ user, code, language }));
       },
     };
   }

@@ -610,6 +610,15 @@ tbody th {
   text-align: right;
   white-space: nowrap;
 }
+.main-cell {
+  width: 100%;
+  overflow-wrap: anywhere;
+}
+.main-cell small {
+  display: block;
+  color: var(--on-surface-variant);
+  font-weight: 400;
+}
 .row-actions {
   padding-block: 2px;
   text-align: right;
@@ -656,6 +665,10 @@ tbody th {
   padding-inline: 8px;
   background: none;
   color: var(--primary);
+}
+.button[aria-disabled] {
+  color: var(--outline);
+  cursor: default;
 }
 .inline-form {
   display: inline-block;
@@ -749,6 +762,32 @@ tbody th {
   color: var(--red);
   font-weight: 500;
   overflow-wrap: anywhere;
+}
+.search-form {
+  display: grid;
+  grid-template-columns: minmax(0, 420px) max-content;
+  gap: 10px;
+  align-items: end;
+}
+/* A row has a field whose label is its number, and the buttons that move it. */
+.sortable-rows {
+  display: grid;
+  gap: 8px;
+  padding: 0;
+}
+.sortable-rows li {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 6px;
+  justify-content: flex-end;
+}
+.sortable-rows .field {
+  flex: 1 1 240px;
+  grid-template-columns: 3ch minmax(0, 1fr);
+  align-items: center;
+}
+.sortable-rows .field-error {
+  grid-column: 2;
 }
 .checkbox {
   display: flex;

@@ -3,7 +3,7 @@ import multer from 'multer';
 import { createValidationError, LIMITS, RuleError } from '@waydesk/domain';
 import { rejectNulCharacters } from '../../http/validation.js';
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 const parseMultipart = multer({
   defParamCharset: 'utf8',

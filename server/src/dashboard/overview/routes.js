@@ -46,6 +46,6 @@ function listSetUpSteps({ settings, members, phones, hasCustomers, hasChecklists
     { name: 'customers', icon: 'file-import', path: '/import', isDone: hasCustomers },
     { name: 'phone', icon: 'mobile-screen', path: '/team', isDone: phones.length > 0 },
     { name: 'checklists', icon: 'list-check', path: '/checklists', isDone: hasChecklists },
-    { name: 'priceList', icon: 'tags', path: '/price-list', isDone: hasPriceItems },
+    { name: 'priceList', icon: 'tags', path: '/prices', isDone: hasPriceItems },
   ];
 }
