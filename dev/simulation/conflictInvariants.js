@@ -2,8 +2,8 @@ import { hasGpsMileage } from '@waydesk/domain';
 import { describeOperation } from './deliveryInvariants';
 import { isSameValue, listWrites } from './fieldWrites';
 
-// These accompany another field, or are set by Arrive where a visit has no pin.
-const UNAUTHORED_FIELDS = ['doneAt', 'mileageSource', 'lat', 'lng'];
+// These accompany another field, or are set by Arrive where a visit or site has no pin.
+const UNAUTHORED_FIELDS = ['doneAt', 'mileageSource', 'lat', 'lng', 'siteId'];
 
 /** Every edit and deletion that a user saved is current, was knowingly replaced, or is in their conflicts. */
 export function findConflictViolations({ runLog, serverRecords }) {
@@ -42,7 +42,7 @@ function findLostValues(write, { operations, writes, conflicts, serverRecords })
     const isReplacedKnowingly = (other) =>
       field in other.fields &&
       (other.operation.userId === operation.userId || hasValue(other.baseValues) || other.replacesAnything);
-    // Deleting a customer loses to any change of a contact or contract that the deleter has not seen.
+    // Deleting a customer loses to any change of a contact, site or contract that the deleter has not seen.
     const isDeletedKnowingly = (deletion) =>
       deletion.userId === operation.userId || deletion.recordId !== recordId || hasValue(deletion.baseRecord);
     return (

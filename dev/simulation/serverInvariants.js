@@ -27,7 +27,7 @@ function findWriteViolations(write, { writes, operations, serverRecords }) {
   const record = serverRecords[resource].find(({ id }) => id === recordId);
   if (!record) {
     const deletedIds = operations.filter(({ kind }) => kind === 'delete').map((deletion) => deletion.recordId);
-    const isCustomerChild = resource === 'contacts' || resource === 'contracts';
+    const isCustomerChild = ['contacts', 'sites', 'contracts'].includes(resource);
     const isDeleted =
       deletedIds.includes(recordId) || (isCustomerChild && deletedIds.includes(operation.references.customerId));
     return isDeleted ? [] : [`${describeOperation(operation)} has no record on the server`];

@@ -1,6 +1,7 @@
 import * as contacts from '@repositories/contactRepository';
 import * as contracts from '@repositories/contractRepository';
 import * as customers from '@repositories/customerRepository';
+import * as sites from '@repositories/siteRepository';
 import { chooseRecord, chooseRecordToDelete } from '../recordChoice';
 
 export async function createCustomer({ workspace, text }) {
@@ -27,6 +28,21 @@ export async function editContact(context) {
 
 export async function deleteContact(context) {
   await contacts.deleteContact(context.workspace, await chooseRecordToDelete(context, 'contacts'));
+}
+
+export async function addSite(context) {
+  const customer = await chooseRecord(context, 'customers');
+  await sites.createSite(context.workspace, customer.id, { name: context.text, address: 'Rimac 1542' });
+}
+
+export async function editSite(context) {
+  const { workspace, random, text } = context;
+  const values = random.drawItem([{ accessNotes: text }, { address: text, lat: -34.9, lng: -56.1 }]);
+  await sites.updateSite(workspace, await chooseRecord(context, 'sites'), values);
+}
+
+export async function deleteSite(context) {
+  await sites.deleteSite(context.workspace, await chooseRecordToDelete(context, 'sites'));
 }
 
 export async function addContract(context) {

@@ -35,6 +35,23 @@ export async function editVisit(context) {
   await visits.updateVisit(workspace, await chooseEditableVisit(context), values);
 }
 
+/** Moves a visit to one of its customer's sites, or to a typed address that is saved as one. */
+export async function moveVisitToSite(context) {
+  const { workspace, random, text } = context;
+  const visit = await chooseEditableVisit(context);
+  if (random.drawChance(0.5)) {
+    const newSite = { name: text, accessNotes: '' };
+    await visits.updateVisit(workspace, visit, { address: text, lat: null, lng: null }, { newSite });
+    return;
+  }
+  const { id, address, lat, lng } = await chooseRecord(
+    context,
+    'sites',
+    (site) => site.customerId === visit.customerId,
+  );
+  await visits.updateVisit(workspace, visit, { siteId: id, address, lat, lng });
+}
+
 export async function linkVisitTicket(context) {
   const visit = await chooseEditableVisit(context, ({ ticketId }) => !ticketId);
   const ticket = await chooseRecord(context, 'tickets', ({ customerId }) => customerId === visit.customerId);

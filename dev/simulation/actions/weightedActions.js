@@ -16,6 +16,7 @@ const USER_ACTIONS_BY_WEIGHT = {
     recovery.dismissOwnConflict,
     entries.postComment,
     visits.editVisit,
+    visits.moveVisitToSite,
     visits.linkVisitTicket,
     visits.deleteVisit,
     visits.saveMileage,

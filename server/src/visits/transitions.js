@@ -10,6 +10,7 @@ import {
   mergeArrival,
   UNSTARTED_VISIT_FIELDS,
 } from '@waydesk/domain';
+import { keepArrivalPin } from '../sites/arrivalPin.js';
 import { createDuplicateError, findRow, getRow, updateRecord } from '../sync/records.js';
 import { TICKETS } from '../tickets/sql.js';
 import { TIME_ENTRIES } from '../time-entries/sql.js';
@@ -37,7 +38,9 @@ export async function arriveAtVisit(write, id, body) {
   assertCanArrive({ member: write.member, visit, occurredAt });
 
   if (visit.ticketId) await startTicket(write, visit.ticketId, updatedAt);
-  return saveTransition(write, visit, getArrivalChanges(visit, body), updatedAt);
+  const changes = getArrivalChanges(visit, body);
+  await keepArrivalPin(write, { ...visit, ...changes });
+  return saveTransition(write, visit, changes, updatedAt);
 }
 
 export async function completeVisit(write, id, body) {

@@ -87,11 +87,11 @@ export function removeFields(operation, fields) {
   return changeReferences(changePayload(operation, Object.fromEntries(fields.map((field) => [field, null]))));
 }
 
-/** Sends a refused creation again with the user's `edit` of that record. It rejects an invalid `edit`. */
-export function resendCorrectedCreation(workspace, creation, edit) {
-  assertValidFields(edit.resource, edit.payload);
+/** Sends a refused creation again with the user's `edit` of it, after `leadingOperations`. It rejects invalid values. */
+export function resendCorrectedCreation(workspace, creation, edit, leadingOperations = []) {
+  [...leadingOperations, edit].forEach(({ resource, payload }) => assertValidFields(resource, payload));
   const chain = listWithDependents(workspace, [creation]);
-  return requeueOperations(workspace, chain, cleanChain([...chain, edit]));
+  return requeueOperations(workspace, chain, [...leadingOperations, ...cleanChain([...chain, edit])]);
 }
 
 function findRefusedDateField({ errors = [] }) {
@@ -118,12 +118,15 @@ function foldEditsIntoCreation([first, ...dependents]) {
   return [changeReferences(creation), ...remainingOperations];
 }
 
-/** Keeps `references` equal to the customer and ticket that a changed payload leaves on the record. */
+/** Keeps `references` equal to the customer, ticket and site that a changed payload leaves on the record. */
 function changeReferences(operation) {
   const { kind, payload, baseRecord, references } = operation;
   if (references.visitId) return operation;
-  const { customerId, ticketId } = kind === 'create' ? payload : { ...baseRecord, ...payload };
-  return { ...operation, references: { ...(customerId && { customerId }), ...(ticketId && { ticketId }) } };
+  const { customerId, ticketId, siteId } = kind === 'create' ? payload : { ...baseRecord, ...payload };
+  return {
+    ...operation,
+    references: { ...(customerId && { customerId }), ...(ticketId && { ticketId }), ...(siteId && { siteId }) },
+  };
 }
 
 function cleanValue(value, field) {
