@@ -125,7 +125,7 @@ export function buildComment(fields) {
 }
 
 export function buildTimeEntry(fields) {
-  const defaults = { userId: TECHNICIAN.id, start: CREATED_AT, minutes: 30, billable: true, note: '' };
+  const defaults = { userId: TECHNICIAN.id, start: CREATED_AT, minutes: 30, breakMinutes: 0, billable: true, note: '' };
   return buildRecord({ ticketId: null, visitId: null, ...defaults, ...fields });
 }
 
