@@ -70,7 +70,7 @@ function buildNonNullArbitrary(schema, context) {
     case 'object':
       return buildObjectArbitrary(schema, context);
     case 'array':
-      return fc.uniqueArray(buildArbitrary(schema.items, context), { maxLength: 2 });
+      return fc.uniqueArray(buildArbitrary(schema.items, context), { minLength: schema.minItems, maxLength: 2 });
     case 'boolean':
       return fc.boolean();
     case 'integer':
@@ -92,7 +92,7 @@ function buildObjectArbitrary({ properties: { baseValues, ...properties }, requi
 
   const allFields = Object.keys(properties);
   return fc.subarray(allFields, { maxLength: Math.min(3, allFields.length) }).chain((chosenFields) => {
-    const groupFields = chosenFields.flatMap((field) => getFieldGroup(resource, field));
+    const groupFields = chosenFields.flatMap((field) => (resource ? getFieldGroup(resource, field) : field));
     const fields = allFields.filter((field) => [...required, ...groupFields].includes(field) || field in knownValues);
     const seenValues = baseValues ? fc.option(buildRecordArbitrary(chosenFields)) : fc.constant(null);
     return fc
