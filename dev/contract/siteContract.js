@@ -20,6 +20,18 @@ export function describeSiteContract(target) {
       expect(relatedRecords.sites).toMatchObject([{ id }]);
     });
 
+    it('gives a site without a pin that of an arrival', async () => {
+      const { id: siteId, customerId, address } = await createSite();
+      const { id } = await target.technician.createVisit({ customerId, siteId, address });
+      const occurredAt = '2020-01-01T08:00:00.000Z';
+      await target.technician.runVisitAction(id, 'start-travel', { occurredAt });
+
+      const { relatedRecords } = await target.technician.runVisitAction(id, 'arrive', { occurredAt, lat: 1, lng: 2 });
+      await target.technician.runVisitAction(id, 'cancel', { occurredAt });
+
+      expect(relatedRecords.sites).toMatchObject([{ id: siteId, lat: 1, lng: 2 }]);
+    });
+
     it('accepts a visit at a deleted site', async () => {
       const { id: siteId, customerId } = await createSite();
       await target.manager.deleteRecord('sites', siteId);

@@ -15,7 +15,13 @@ import {
 } from '@waydesk/domain';
 import { applyCatalogWrite } from './catalogWrites';
 import { settleConflicts, storeConflicts } from './conflictWrites';
-import { correctCompletionEntry, listCustomerChildren, moveEntriesToTicket, restoreRecord } from './relatedWrites';
+import {
+  correctCompletionEntry,
+  keepArrivalPin,
+  listCustomerChildren,
+  moveEntriesToTicket,
+  restoreRecord,
+} from './relatedWrites';
 import { assertCanWrite, assertReferencesExist } from './writeChecks';
 
 /**
@@ -119,6 +125,7 @@ function runVisitAction(write) {
   if (kind === 'arrive' && record.ticketId) startTicket(write, record.ticketId);
   // The reducer of an arrival would start the ticket without regard to the edit time of its status.
   const fields = runReducers(write, kind === 'arrive' ? { ...record, ticketId: null } : record, body);
+  if (kind === 'arrive') keepArrivalPin(write, fields);
   return tables.saveRecord('visits', fields, { status: { authorIds: [member.userId] } });
 }
 

@@ -1,5 +1,5 @@
 import { ENTRY_RESOURCES } from '@repositories/entryRepository';
-import { findTimeEntryCorrection, listChildResources, listDeleterLosses } from '@waydesk/domain';
+import { findPinForSite, findTimeEntryCorrection, listChildResources, listDeleterLosses } from '@waydesk/domain';
 import { storeConflicts } from './conflictWrites';
 
 // The changes to other records that only the server makes. `saveRelatedRecord` also reports a record in the response.
@@ -30,6 +30,12 @@ export function moveEntriesToTicket(tables, { id, ticketId }, saveRelatedRecord)
     const entries = tables.listRecords(resource).filter((entry) => entry.visitId === id && entry.ticketId !== ticketId);
     entries.forEach((entry) => saveRelatedRecord(resource, { ...entry, ticketId }));
   }
+}
+
+export function keepArrivalPin({ tables, saveRelatedRecord }, visit) {
+  const site = tables.findRecord('sites', visit.siteId);
+  const pin = site && findPinForSite(site, visit);
+  if (pin) saveRelatedRecord('sites', { ...site, ...pin }, { lat: { authorIds: [] }, lng: { authorIds: [] } });
 }
 
 export function correctCompletionEntry({ tables, saveRelatedRecord }, visit, changes) {
