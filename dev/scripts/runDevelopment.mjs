@@ -27,8 +27,9 @@ function listLogins(desks) {
 }
 
 function printSummary(environment, logins) {
-  console.log(`\nPreview  http://localhost:${environment.DEV_PREVIEW_PORT}`);
-  console.log(`API      http://localhost:${environment.DEV_API_PORT}`);
+  console.log(`\nPreview    http://localhost:${environment.DEV_PREVIEW_PORT}`);
+  console.log(`Dashboard  http://localhost:${environment.DEV_API_PORT}/dashboard (for managers)`);
+  console.log(`API        http://localhost:${environment.DEV_API_PORT}`);
   console.log('\nTest logins (the sign-in code appears here and in the dev tools panel):');
   for (const { email, description, deskIdentifier } of logins) {
     console.log(`  ${email.padEnd(19)} ${description} (desk ${deskIdentifier})`);

@@ -13,7 +13,11 @@ import { runAdminCommand, startServerProcess } from './serverProcess.mjs';
  */
 export async function startLocalServer(baseEnvironment) {
   const mailReceiver = await startMailReceiver();
-  const environment = { ...baseEnvironment, SMTP_URL: mailReceiver.url };
+  const environment = {
+    PUBLIC_URL: `http://127.0.0.1:${baseEnvironment.PORT}`,
+    ...baseEnvironment,
+    SMTP_URL: mailReceiver.url,
+  };
   const serverProcess = await startServerProcess(environment).catch(async (error) => {
     await mailReceiver.stop();
     throw error;

@@ -5,16 +5,24 @@ import { SMTPServer } from 'smtp-server';
 const MAIL_TIMEOUT_MS = 30_000;
 const SIGN_IN_CODE_PATTERN = /^\d[\d ]+(?= is your)/;
 
-/** Starts an SMTP server on a free loopback port that delivers nothing and reads the sign-in codes. */
+/** Starts an SMTP server on a free loopback port that delivers nothing and reads the mails. */
 export async function startMailReceiver() {
-  const codeEvents = new EventEmitter();
+  const mailEvents = new EventEmitter();
 
-  function recordSignInCode(email, mail) {
+  function announceMail(email, mail) {
+    mailEvents.emit(`mail:${email}`, mail);
     const code = mail.subject.match(SIGN_IN_CODE_PATTERN)?.[0].replaceAll(' ', '');
     if (code) {
-      codeEvents.emit(email, code);
-      codeEvents.emit('signInCode', { email, code });
+      mailEvents.emit(`code:${email}`, code);
+      mailEvents.emit('signInCode', { email, code });
     }
+  }
+
+  async function captureEvent(kind, email, action) {
+    const eventName = `${kind}:${email.trim().toLowerCase()}`;
+    const mailEvent = once(mailEvents, eventName, { signal: AbortSignal.timeout(MAIL_TIMEOUT_MS) });
+    const [[value]] = await Promise.all([mailEvent, action()]);
+    return value;
   }
 
   const smtpServer = new SMTPServer({
@@ -23,7 +31,7 @@ export async function startMailReceiver() {
     closeTimeout: 100,
     onData(stream, session, callback) {
       simpleParser(stream)
-        .then((mail) => recordSignInCode(session.envelope.rcptTo[0].address, mail))
+        .then((mail) => announceMail(session.envelope.rcptTo[0].address, mail))
         .then(() => callback(), callback);
     },
   });
@@ -35,15 +43,14 @@ export async function startMailReceiver() {
 
     /** Calls `listener({ email, code })` for each code from now on. */
     onSignInCode(listener) {
-      codeEvents.on('signInCode', listener);
+      mailEvents.on('signInCode', listener);
     },
 
     /** Runs `requestCode` and returns the code that it causes to be mailed to `email`. */
-    async captureSignInCode(email, requestCode) {
-      const mailEvent = once(codeEvents, email.trim().toLowerCase(), { signal: AbortSignal.timeout(MAIL_TIMEOUT_MS) });
-      const [[code]] = await Promise.all([mailEvent, requestCode()]);
-      return code;
-    },
+    captureSignInCode: (email, requestCode) => captureEvent('code', email, requestCode),
+
+    /** Runs `action` and returns the next mail to `email`, as mailparser reads it. */
+    captureMail: (email, action) => captureEvent('mail', email, action),
 
     stop() {
       return new Promise((resolve) => smtpServer.close(resolve));
