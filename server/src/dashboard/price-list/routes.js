@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { createFigureFormatters, getCurrencyDecimalCount, getFieldRules } from '@waydesk/domain';
+import { getDeskLocale } from '../../desk-settings/locale.js';
 import { getDeskSettings } from '../../desk-settings/sql.js';
 import { PRICE_ITEMS } from '../../price-items/sql.js';
 import { addEditorRoutes } from '../catalog/editorRoutes.js';
@@ -20,12 +21,12 @@ export function createPriceListRoutes(context) {
   return router;
 }
 
-/** Sets `response.locals.format`. The desk's country decides the decimal separator, which differs within Spanish. */
+/** Sets `response.locals.format`. */
 function provideFormatters({ pool }) {
   return async (request, response, next) => {
     const { desk, language } = response.locals;
-    const { countryCode } = await getDeskSettings(pool, desk.id);
-    response.locals.format = createFigureFormatters({ locale: countryCode ? `${language}-${countryCode}` : language });
+    const locale = getDeskLocale(language, await getDeskSettings(pool, desk.id));
+    response.locals.format = createFigureFormatters({ locale });
     next();
   };
 }
