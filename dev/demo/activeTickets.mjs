@@ -24,7 +24,16 @@ export const ACTIVE_TICKETS = [
     doneTasks: ['Survey the floor', 'Change overlapping channels'],
     openTasks: ['Replace the corridor access point'],
     visits: [
-      { day: -2, start: '10:30', plannedMinutes: 120, workMinutes: 135, mileageKm: 14.9 },
+      { assignee: 'lucia', day: -2, start: '11:00', plannedMinutes: 90, workMinutes: 75, mileageKm: 13.4 },
+      {
+        day: -2,
+        start: '10:30',
+        plannedMinutes: 120,
+        workMinutes: 135,
+        mileageKm: 14.9,
+        returnMileageKm: 14.9,
+        comment: 'Needs a return visit with a new access point for the corridor.',
+      },
       { day: 1, start: '13:00', plannedMinutes: 90, notes: 'Bring the tall ladder.' },
     ],
     comments: [
@@ -105,6 +114,6 @@ export const ACTIVE_TICKETS = [
       { body: 'We have found the likely cause and will replace the cable on site.', isPublic: true },
     ],
     costs: [{ description: 'Cat 6 patch cable, 3 m', quantity: '3', unitPrice: '12.50' }],
-    visits: [{ day: 0, start: '10:00', plannedMinutes: 90, notes: 'Park at the rear. Bring a spare cable.' }],
+    visits: [{ site: 'Annex', day: 0, start: '10:00', plannedMinutes: 90, notes: 'Bring a spare cable.' }],
   },
 ];

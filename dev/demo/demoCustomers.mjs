@@ -1,4 +1,4 @@
-/** Fictional customers. `street` names an entry of demo-streets.json; contract days count from today. */
+/** Fictional customers. Each `street` names an entry of demo-streets.json; contract days count from today. */
 export const DEMO_CUSTOMERS = [
   {
     name: 'Harbor Dental',
@@ -9,6 +9,10 @@ export const DEMO_CUSTOMERS = [
     contacts: [
       { name: 'Front Desk', role: 'Reception', phone: '555 0142', email: 'reception@harbor.example' },
       { name: 'Jordan Ellis', role: 'Practice manager', phone: '555 0143', email: 'jordan@harbor.example' },
+    ],
+    // On the same street, where demo-route.json ends.
+    sites: [
+      { name: 'Annex', street: 'Alzaibar', houseNumber: 1334, accessNotes: 'Gate code 4471. Roof key at reception.' },
     ],
     contracts: [
       { type: 'time', startDay: -465, endDay: -101, includedHours: null, hourlyRate: '95.00' },
@@ -22,6 +26,14 @@ export const DEMO_CUSTOMERS = [
     phone: '555 0117',
     notes: 'Busiest before 10:00. Use the side door by the ovens.',
     contacts: [{ name: 'Camila Rossi', role: 'Owner', phone: '555 0118', email: 'camila@kiln.example' }],
+    sites: [
+      {
+        name: 'Market stall',
+        street: 'Comercio',
+        houseNumber: 2015,
+        accessNotes: 'Stall 14. The router is under the counter.',
+      },
+    ],
     contracts: [{ type: 'time', startDay: -210, endDay: null, includedHours: null, hourlyRate: '90.00' }],
   },
   {
@@ -54,6 +66,15 @@ export const DEMO_CUSTOMERS = [
     contacts: [
       { name: 'Hugo Lemos', role: 'Warehouse lead', phone: '555 0182', email: 'hugo@bayline.example' },
       { name: 'Priya Nair', role: 'Finance', phone: '555 0183', email: 'priya@bayline.example' },
+    ],
+    sites: [
+      {
+        name: 'Cold store',
+        street: 'Real',
+        houseNumber: 3880,
+        accessNotes: 'Ring at the barrier. Jackets hang by the dock door.',
+      },
+      { name: 'Customs office', street: 'Guatemala', houseNumber: 1210, accessNotes: '' },
     ],
     contracts: [{ type: 'managed', startDay: -75, endDay: 15, includedHours: 8, hourlyRate: '80.00' }],
   },

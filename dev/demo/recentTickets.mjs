@@ -9,7 +9,7 @@ export const RECENT_TICKETS = [
     priority: 'high',
     description: 'The switch restarts several times a day and takes the scanners with it.',
     doneTasks: ['Back up the configuration', 'Fit the new switch', 'Test every scanner'],
-    visits: [{ day: -7, start: '09:00', plannedMinutes: 180, workMinutes: 195, mileageKm: 18.6 }],
+    visits: [{ day: -7, start: '09:00', plannedMinutes: 180, workMinutes: 195, breakMinutes: 30, mileageKm: 18.6 }],
     comments: [
       {
         body: 'New switch fitted and every port labelled. All 12 scanners connect.',

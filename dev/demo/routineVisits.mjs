@@ -1,6 +1,18 @@
 /** Visits without a ticket. Their other fields are those of a DemoVisit. */
 export const ROUTINE_VISITS = [
   {
+    customer: 'Harbor Dental',
+    site: 'Annex',
+    assignee: 'lucia',
+    day: -13,
+    start: '11:30',
+    plannedMinutes: 60,
+    workMinutes: 50,
+    mileageKm: 12.3,
+    notes: 'Monthly maintenance.',
+    comment: 'Cleaned the printer’s rollers. Its network cable is pinched behind the counter.',
+  },
+  {
     customer: 'Unión Pharmacy',
     assignee: 'sam',
     day: -6,

@@ -40,6 +40,39 @@ it('schedules three visits today for the first technician', async () => {
   expect(scheduledVisits.filter((visit) => isToday(visit.plannedStart))).toHaveLength(3);
 });
 
+it("has access notes and an earlier visit at the site of one of today's visits", async () => {
+  const annex = (await sam.api.listRecords('sites')).find(({ name }) => name === 'Annex');
+  const visits = (await sam.api.listRecords('visits')).filter(({ siteId }) => siteId === annex.id);
+
+  expect(annex.accessNotes).toBe('Gate code 4471. Roof key at reception.');
+  expect(visits.map(({ status, plannedStart }) => [status, isToday(plannedStart)])).toEqual([
+    ['completed', false],
+    ['scheduled', true],
+  ]);
+});
+
+it('creates checklists and a price list', async () => {
+  expect(await sam.api.listRecords('checklists')).toHaveLength(4);
+  expect(await sam.api.listRecords('price-items')).toHaveLength(12);
+});
+
+it('has a time entry with a break', async () => {
+  const timeEntries = await sam.api.listRecords('time-entries');
+
+  expect(timeEntries.filter(({ breakMinutes }) => breakMinutes)).toMatchObject([{ minutes: 165, breakMinutes: 30 }]);
+});
+
+it('has a two-person job with a return visit', async () => {
+  const ticket = (await sam.api.listRecords('tickets')).find(({ title }) => title.startsWith('Guest Wi-Fi'));
+  const visits = (await sam.api.listRecords('visits')).filter(({ ticketId }) => ticketId === ticket.id);
+
+  expect(visits.map(({ status, technicianId }) => [status, technicianId === sam.id])).toEqual([
+    ['completed', false],
+    ['completed', true],
+    ['scheduled', true],
+  ]);
+});
+
 it('leaves the first-run login without a linked desk', async () => {
   const { sessionToken } = await server.signIn('alex@example.com');
 

@@ -5,6 +5,7 @@ import { OLDER_TICKETS } from './olderTickets.mjs';
 import { RECENT_TICKETS } from './recentTickets.mjs';
 import { ROUTINE_VISITS } from './routineVisits.mjs';
 import { seedCustomer } from './seedCustomer.mjs';
+import { seedDeskSetup } from './seedDeskSetup.mjs';
 import { seedTicket } from './seedTicket.mjs';
 import { seedVisit } from './seedVisit.mjs';
 import { TEST_LOGINS } from './testLogins.mjs';
@@ -52,16 +53,17 @@ async function seedRecords(server, desk) {
     return;
   }
 
-  const sites = new Map();
+  await seedDeskSetup(members.maya.api);
+  const customers = new Map();
   for (const demoCustomer of DEMO_CUSTOMERS) {
-    sites.set(demoCustomer.name, await seedCustomer(members.maya.api, demoCustomer));
+    customers.set(demoCustomer.name, await seedCustomer(members.maya.api, demoCustomer));
   }
   for (const { customer, assignee, ...demoVisit } of ROUTINE_VISITS) {
-    await seedVisit(members[assignee], sites.get(customer), null, demoVisit);
+    await seedVisit(members[assignee], customers.get(customer), null, demoVisit);
   }
   for (const demoTicket of DEMO_TICKETS) {
     const indexInDay = DEMO_TICKETS.filter(({ day }) => day === demoTicket.day).indexOf(demoTicket);
-    await seedTicket({ members, sites }, demoTicket, indexInDay);
+    await seedTicket({ members, customers }, demoTicket, indexInDay);
   }
 }
 

@@ -73,15 +73,15 @@ async function seedComments({ members, technician, ticket, timeline }, { comment
  * @param {DemoTicket} demoTicket
  * @param {number} indexInDay Orders the tickets that were created on one day.
  */
-export async function seedTicket({ members, sites }, demoTicket, indexInDay) {
+export async function seedTicket({ members, customers }, demoTicket, indexInDay) {
   const { day, customer, title, description, status, priority = 'normal', assignee, signature } = demoTicket;
-  const site = sites.get(customer);
+  const seededCustomer = customers.get(customer);
   const technician = members[assignee] ?? members.maya;
   const timeline = createTimeline(min([getLocalTime(day, '08:15'), subMinutes(new Date(), 120)]));
 
   const createdAt = timeline.advanceBy(indexInDay * 37);
   const ticket = await technician.api.createTicket({
-    customerId: site.customerId,
+    customerId: seededCustomer.customerId,
     title,
     description,
     priority,
@@ -91,7 +91,12 @@ export async function seedTicket({ members, sites }, demoTicket, indexInDay) {
   });
 
   for (const demoVisit of demoTicket.visits ?? []) {
-    const { completedAt } = await seedVisit(technician, site, ticket.id, demoVisit);
+    const { completedAt } = await seedVisit(
+      members[demoVisit.assignee] ?? technician,
+      seededCustomer,
+      ticket.id,
+      demoVisit,
+    );
     if (completedAt) {
       timeline.moveTo(new Date(completedAt));
     }

@@ -9,8 +9,13 @@ const WRAP_UP_MINUTES = 10;
  * @property {number} day Days from today.
  * @property {string} start Local time, 'HH:mm'.
  * @property {number} plannedMinutes
+ * @property {string} [site] The name of one of the customer's sites. Without it the visit is at their own address.
+ * @property {string} [assignee] A key of TEST_LOGINS; by default the ticket's assignee.
  * @property {number} [workMinutes] Makes the visit a completed one, together with `mileageKm`.
  * @property {number} [mileageKm]
+ * @property {number} [breakMinutes] Part of `workMinutes`.
+ * @property {number} [returnMileageKm]
+ * @property {string} [comment] Posted as the work ends.
  * @property {boolean} [isCancelled]
  * @property {string} [notes]
  */
@@ -25,11 +30,12 @@ function getPlannedStart({ day, start, workMinutes }) {
 }
 
 /** Schedules a visit for `technician`, takes it to its final status, and returns it. */
-export async function seedVisit(technician, site, ticketId, demoVisit) {
-  const { plannedMinutes, workMinutes, mileageKm, isCancelled, notes = '' } = demoVisit;
+export async function seedVisit(technician, { customerId, mainLocation, siteLocations }, ticketId, demoVisit) {
+  const { site, plannedMinutes, workMinutes, breakMinutes, mileageKm, isCancelled, notes = '' } = demoVisit;
   const plannedStart = getPlannedStart(demoVisit);
   const visit = await technician.api.createVisit({
-    ...site,
+    customerId,
+    ...(site ? siteLocations.get(site) : mainLocation),
     ticketId,
     notes,
     plannedStart: plannedStart.toISOString(),
@@ -50,5 +56,16 @@ export async function seedVisit(technician, site, ticketId, demoVisit) {
   }
   await runAction('start-travel', -Math.round(mileageKm * TRAVEL_MINUTES_PER_KM));
   await runAction('arrive', 3, { mileageKm });
-  return runAction('complete', 3 + workMinutes);
+  const completedVisit = await runAction('complete', 3 + workMinutes, { breakMinutes });
+  await seedWrapUp(technician, completedVisit, demoVisit);
+  return completedVisit;
+}
+
+async function seedWrapUp({ api }, { id, completedAt }, { comment, returnMileageKm }) {
+  if (comment) {
+    await api.createComment({ visitId: id, body: comment, createdAt: completedAt, updatedAt: completedAt });
+  }
+  if (returnMileageKm) {
+    await api.updateRecord('visits', id, { returnMileageKm, updatedAt: completedAt });
+  }
 }

@@ -39,7 +39,7 @@ test('visits list and a new visit', { tag: '@main' }, async ({ phone, page, desk
   await capture('visit-edit-ticket-picker');
   await page.getByRole('radio', { name: 'Printer offline at reception' }).click();
   await capture('visit-edit-filled');
-  await getButton(page, t('visits:pin.reused')).click();
+  await getButton(page, t('visits:pin.ofSite')).click();
   await expect(getButton(page, t('visitDetail:map.zoomIn'))).toBeVisible();
   await capture('visit-edit-pin');
 });
