@@ -2,7 +2,9 @@ import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { buildDefaultDeskSettings } from '@waydesk/domain';
 import { applyMigrations } from '../src/database/migrations.js';
+import { getDeskSettings } from '../src/desk-settings/sql.js';
 import { createDatabase } from './support/database.js';
 
 const RELEASE_1_0_MIGRATION_COUNT = 2;
@@ -65,4 +67,10 @@ it('dates a deletion of release 1.0 by its tombstone', async () => {
   expect(await readFieldEdits(DELETED_CUSTOMER)).toEqual({
     deletion: { updatedAt: '2027-01-12T11:00:00.000Z', changedAt: '2027-01-12T11:00:01.000Z', authorIds: [] },
   });
+});
+
+it('gives a desk of release 1.0 the default settings', async () => {
+  const defaults = buildDefaultDeskSettings({ id: DESK, name: 'Desk', currency: 'USD' });
+
+  expect(await getDeskSettings(client, DESK)).toMatchObject(defaults);
 });
