@@ -1,6 +1,12 @@
 import { mixed, string } from 'yup';
-import { findDecimalProblem, findTextProblem, parseEmailAddress, removeControlCharacters } from '@waydesk/domain';
-import { isAmbiguousDecimal, isInOtherDistanceUnit, parseDecimal, removeUnit } from './decimalInput';
+import {
+  findTextProblem,
+  parseDecimal,
+  parseEmailAddress,
+  readTypedDecimal,
+  removeControlCharacters,
+  removeUnit,
+} from '@waydesk/domain';
 
 const EMAIL_MESSAGE_KEYS = {
   invalid: 'validation.email',
@@ -41,30 +47,10 @@ export function createRequiredSchema(requiredKey = 'validation.choose') {
   return mixed().required(createMessage(requiredKey));
 }
 
-function findDecimalError(text, decimalSeparator, { isRequired = true, min = 0, max = Infinity, decimals = 0, unit }) {
-  if (text === '') {
-    return isRequired ? createMessage('validation.required') : null;
-  }
-  if (isInOtherDistanceUnit(text, unit)) {
-    return createMessage(`input:distanceUnit.${unit}`);
-  }
-  const numberText = removeUnit(text, unit);
-  const decimal = parseDecimal(numberText);
-  if (decimal === null) {
-    return createMessage('validation.number');
-  }
-  if (isAmbiguousDecimal(numberText, decimalSeparator)) {
-    const values = { whole: numberText.replace(/[.,]/, ''), fraction: numberText.replace(/[.,]/, decimalSeparator) };
-    return createMessage('validation.ambiguousNumber', values);
-  }
-  const problem = findDecimalProblem(decimal, { min, max, decimals });
-  if (problem === 'maxDecimals') {
-    return createMessage(decimals === 0 ? 'validation.wholeNumber' : 'validation.maxDecimals', { count: decimals });
-  }
-  if (problem === 'min' && min > 0 && Number(decimal) <= 0) {
-    return createMessage('validation.positive');
-  }
-  return problem && createMessage(`validation.${problem}`, { min, max });
+function findDecimalError(text, decimalSeparator, limits) {
+  const { problem, values } = readTypedDecimal(text, limits, decimalSeparator);
+  if (problem === 'otherDistanceUnit') return createMessage(`input:distanceUnit.${limits.unit}`);
+  return problem ? createMessage(`validation.${problem}`, values) : null;
 }
 
 /**
