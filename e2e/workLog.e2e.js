@@ -1,6 +1,6 @@
 import { choosePreference } from './steps/account.js';
 import { chooseOption, getButton } from './steps/controls.js';
-import { openCompleteWorkLog } from './steps/workLog.js';
+import { exportCsv, openCompleteWorkLog } from './steps/workLog.js';
 import { expect, test } from './support/fixtures.js';
 
 async function createWork({ manager, technician }) {
@@ -16,13 +16,10 @@ async function createWork({ manager, technician }) {
   await manager.api.createTimeEntry({ ticketId: otherTicket.id, minutes: 30 });
 }
 
-/** Returns the exported rows without the header and the date column. */
+/** Returns the exported rows from the member to the distance, since the date and times depend on the clock. */
 async function exportRows(phone, t) {
-  await getButton(phone.page, t('workLog:export')).click();
-  await expect.poll(() => phone.devTools.getSharedDocuments()).toHaveLength(1);
-  const [{ content }] = await phone.devTools.getSharedDocuments();
-  const [, ...rows] = content.split('\r\n');
-  return rows.map((row) => row.slice('YYYY-MM-DD,'.length));
+  const [, ...rows] = (await exportCsv(phone, t)).split('\r\n');
+  return rows.map((row) => row.split(/[,;]?\d{4}-\d\d-\d\d[,; ]/)[1]);
 }
 
 function getTotal(page, name) {

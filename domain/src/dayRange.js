@@ -17,6 +17,11 @@ export function getLocalDay(instant, timeZone) {
   return lightFormat(toDate(instant, getZoneContext(timeZone)), 'yyyy-MM-dd');
 }
 
+/** Returns the day and time, as YYYY-MM-DD HH:mm, of a Date, milliseconds or an ISO instant. */
+export function getLocalMinute(instant, timeZone) {
+  return lightFormat(toDate(instant, getZoneContext(timeZone)), 'yyyy-MM-dd HH:mm');
+}
+
 export function addDaysToDay(day, dayCount) {
   return getLocalDay(addDays(parseISO(day), dayCount));
 }

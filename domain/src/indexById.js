@@ -1,4 +1,6 @@
 /** @returns {Map<string, object>} */
 export function indexById(records) {
-  return new Map(records.map((record) => [record.id, record]));
+  const recordsById = new Map();
+  for (const record of records) recordsById.set(record.id, record);
+  return recordsById;
 }

@@ -20,3 +20,8 @@ export function getVisitEndTime(visit) {
   if (visit.status !== 'cancelled') return visit.completedAt;
   return hasStopTime(visit) ? visit.stoppedAt : getLaterInstant(visit.cancelledAt, getLastEventTime(visit));
 }
+
+/** Returns when the drive to the site ended, or null while it has not. A visit cancelled on the way ends it then. */
+export function getTravelEndTime(visit) {
+  return visit.arrivedAt ?? getVisitEndTime(visit);
+}

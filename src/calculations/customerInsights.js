@@ -9,9 +9,10 @@ import {
   findContractInForce,
   getDayRange,
   getLocalDay,
-  indexById,
+  indexParents,
   isInRange,
   isTicketOpen,
+  selectContractEntries,
   sumCostTotals,
   sumMinutes,
 } from '@waydesk/domain';
@@ -41,10 +42,10 @@ const DAYS_PER_BAR = 3;
  * @returns {CustomerInsights}
  */
 export function calculateCustomerInsights({ tickets, visits, contracts, timeEntries, costs }, today, currency) {
-  const parents = { ticketsById: indexById(tickets), visitsById: indexById(visits) };
+  const parents = indexParents({ tickets, visits });
   const timeItems = timeEntries.map((timeEntry) => buildTimeItem(timeEntry, parents)).sort(compareByLatestOccurrence);
   const costItems = costs.map((cost) => buildCostItem(cost, parents)).sort(compareByLatestOccurrence);
-  const usages = contracts.map((contract) => calculateContractHours(timeItems, contract));
+  const usages = contracts.map((contract) => calculateContractHours(contract, { timeEntries, timeItems, parents }));
   const contractInForce = findContractInForce(contracts, today);
   return {
     openTickets: countOpenTickets(tickets),
@@ -75,9 +76,9 @@ function calculateRecentHours(timeItems, today) {
   return { firstDay, lastDay: today, hours: convertMinutesToHours(sumMinutes(items)), barMinutes, items };
 }
 
-function calculateContractHours(timeItems, contract) {
-  const billableTicketItems = timeItems.filter(({ billable, ticketId }) => billable && ticketId);
-  const items = selectItemsOfDays(billableTicketItems, contract.startDate, contract.endDate);
+function calculateContractHours(contract, { timeEntries, timeItems, parents }) {
+  const entryIds = new Set(selectContractEntries(timeEntries, contract, { parents }).map(({ id }) => id));
+  const items = timeItems.filter(({ id }) => entryIds.has(id));
   const hours = convertMinutesToHours(sumMinutes(items));
   const excessHours = new Big(hours).minus(contract.includedHours ?? hours).toNumber();
   return { contract, hours, overrunHours: Math.max(excessHours, 0), items };

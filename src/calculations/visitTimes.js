@@ -3,6 +3,7 @@ import {
   calculateWorkMinutes,
   getLastEventTime,
   getLaterInstant,
+  getTravelEndTime,
   getVisitEndTime,
   isVisitActive,
   pickFields,
@@ -49,7 +50,7 @@ export function raiseToPreviousTimes(times) {
  * @returns {import('./mileage').TravelInterval} A visit cancelled on the way stops travelling then.
  */
 export function getTravelInterval(visit) {
-  return { travelStartedAt: visit.travelStartedAt, arrivedAt: visit.arrivedAt ?? getVisitEndTime(visit) };
+  return { travelStartedAt: visit.travelStartedAt, arrivedAt: getTravelEndTime(visit) };
 }
 
 /** @param {Visit} visit */

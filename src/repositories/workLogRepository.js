@@ -1,21 +1,31 @@
 import { excludeRefused } from '@calculations/refusedRecords';
 import { isSyncStale } from '@calculations/syncAge';
 import {
+  buildWorkLog,
   buildWorkLogCsv,
   buildWorkLogFileName,
   getLocalDay,
-  indexById,
+  indexParents,
   isManager,
   RuleError,
   selectFutureWorkItems,
-  selectWorkItems,
 } from '@waydesk/domain';
+import { getDeskSettings } from './deskSettingsRepository';
 import { getCurrentMember } from './memberRepository';
 import { assertResourcesAreDownloaded } from './recordQueries';
 
 /** @typedef {import('@waydesk/domain').WorkLogFilter} WorkLogFilter */
 
-export const WORK_LOG_RESOURCES = ['members', 'customers', 'contracts', 'tickets', 'visits', 'time-entries', 'costs'];
+export const WORK_LOG_RESOURCES = [
+  'desk-settings',
+  'members',
+  'customers',
+  'contracts',
+  'tickets',
+  'visits',
+  'time-entries',
+  'costs',
+];
 
 /**
  * `items` and `futureItems` are latest first, and leave out refused work.
@@ -27,7 +37,8 @@ export async function getWorkLog(workspace, filter) {
     throw new RuleError('manager_required', `role ${member.role} cannot read the work log of userId ${filter.userId}`);
   }
   const listRecords = async (resource) => excludeRefused(await workspace.records.listRecords(resource));
-  const [members, customers, contracts, tickets, visits, timeEntries, costs] = await Promise.all([
+  const [deskSettings, members, customers, contracts, tickets, visits, timeEntries, costs] = await Promise.all([
+    getDeskSettings(workspace),
     listRecords('members'),
     listRecords('customers'),
     listRecords('contracts'),
@@ -36,14 +47,11 @@ export async function getWorkLog(workspace, filter) {
     listRecords('time-entries'),
     listRecords('costs'),
   ]);
-  const records = { tickets, visits, timeEntries, costs };
+  const records = { deskSettings, members, customers, contracts, tickets, visits, timeEntries, costs };
+  const parents = indexParents(records);
   return {
-    filter,
-    items: selectWorkItems(records, filter),
-    futureItems: selectFutureWorkItems(records, filter, getLocalDay(workspace.getCurrentTime())),
-    membersById: indexById(members),
-    customersById: indexById(customers),
-    contracts,
+    ...buildWorkLog(records, filter, parents),
+    futureItems: selectFutureWorkItems(records, filter, getLocalDay(workspace.getCurrentTime()), parents),
   };
 }
 

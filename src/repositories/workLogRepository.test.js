@@ -6,6 +6,7 @@ import {
   buildContract,
   buildCost,
   buildCustomer,
+  buildDeskSettings,
   buildTicket,
   buildTimeEntry,
   buildVisit,
@@ -61,10 +62,12 @@ describe('exportWorkLog', () => {
     const { content } = await exportDocument(await openPhone(ONE_OF_EACH_KIND));
 
     expect(content.split('\r\n')).toEqual([
-      '\uFEFFDate,Member,Customer,Ticket number,Description,Billable,Minutes,Contract rate (USD/h),Amount (USD),Distance (km)',
-      '2027-01-11,Sam Okoro,Harbor Dental,1042,Diagnóstico,Yes,45,1085.50,,',
-      '2027-01-11,Sam Okoro,Harbor Dental,1042,Toner,,,,1237.50,',
-      '2027-01-12,Sam Okoro,Harbor Dental,,Trip to site: Alzaibar 1320,,,,,12.3',
+      '\uFEFFDate,Member,Customer,Ticket number,Description,Billable,Minutes,Contract rate (USD/h),Amount (USD),Distance (km),' +
+        'Start,End,Travel minutes,Quantity,Unit price (USD),Mileage amount (USD),Labour amount (USD),' +
+        'Break minutes,Included minutes,Overlap minutes',
+      '2027-01-11,Sam Okoro,Harbor Dental,1042,Diagnóstico,Yes,45,1085.50,,,2027-01-11 08:00,2027-01-11 08:45,,,,,814.13,,,',
+      '2027-01-11,Sam Okoro,Harbor Dental,1042,Toner,,,,1237.50,,,,,3,412.50,,,,,',
+      '2027-01-12,Sam Okoro,Harbor Dental,,Trip to site: Alzaibar 1320,,,,,12.3,2027-01-12 07:45,2027-01-12 08:15,30,,,,,,,',
     ]);
   });
 
@@ -72,9 +75,9 @@ describe('exportWorkLog', () => {
     const { content } = await exportDocument(await openPhone(ONE_OF_EACH_KIND), { language: 'es' });
 
     expect(content.split('\r\n').slice(1)).toEqual([
-      '2027-01-11;Sam Okoro;Harbor Dental;1042;Diagnóstico;Sí;45;1085,50;;',
-      '2027-01-11;Sam Okoro;Harbor Dental;1042;Toner;;;;1237,50;',
-      '2027-01-12;Sam Okoro;Harbor Dental;;Viaje de ida: Alzaibar 1320;;;;;12,3',
+      '2027-01-11;Sam Okoro;Harbor Dental;1042;Diagnóstico;Sí;45;1085,50;;;2027-01-11 08:00;2027-01-11 08:45;;;;;814,13;;;',
+      '2027-01-11;Sam Okoro;Harbor Dental;1042;Toner;;;;1237,50;;;;;3;412,50;;;;;',
+      '2027-01-12;Sam Okoro;Harbor Dental;;Viaje de ida: Alzaibar 1320;;;;;12,3;2027-01-12 07:45;2027-01-12 08:15;30;;;;;;;',
     ]);
   });
 
@@ -142,6 +145,47 @@ describe('exportWorkLog', () => {
     const phone = await openPhone({ costs: [buildCost({ ticketId, quantity: '2.5', unitPrice: '1999' })] });
 
     expect(await exportRows(phone, { currency: 'CLP' })).toMatchObject([{ 'Amount (CLP)': '4998' }]);
+  });
+
+  it.each([
+    ['USD', '5', '5.00'],
+    ['USD', '0.1250', '0.125'],
+    ['CLP', '1999.00', '1999'],
+  ])('writes the %s unit price %s as %s', async (currency, unitPrice, expectedText) => {
+    const phone = await openPhone({ costs: [buildCost({ ticketId, quantity: '2.500', unitPrice })] });
+
+    expect(await exportRows(phone, { currency })).toMatchObject([
+      { Quantity: '2.5', [`Unit price (${currency})`]: expectedText },
+    ]);
+  });
+
+  it('ends an entry after its work and its break, on the next day if need be', async () => {
+    const timeEntry = buildTimeEntry({ ticketId, start: '2027-01-11T22:00:00.000Z', minutes: 150, breakMinutes: 30 });
+
+    expect(await exportRows(await openPhone({ 'time-entries': [timeEntry] }))).toMatchObject([
+      { Date: '2027-01-11', Start: '2027-01-11 22:00', End: '2027-01-12 01:00', Minutes: '150', 'Break minutes': '30' },
+    ]);
+  });
+
+  it('leaves the labour amount empty without a rate', async () => {
+    const phone = await openPhone({ 'time-entries': [buildTimeEntry({ ticketId })] });
+
+    expect(await exportRows(phone)).toMatchObject([{ Billable: 'Yes', 'Labour amount (USD)': '' }]);
+  });
+
+  it("prices time at the desk's rate without writing it as the contract's", async () => {
+    const phone = await openPhone({
+      'desk-settings': [buildDeskSettings({ hourlyRates: [{ from: null, amount: '70.00' }] })],
+      'time-entries': [buildTimeEntry({ ticketId })],
+    });
+
+    expect(await exportRows(phone)).toMatchObject([{ 'Contract rate (USD/h)': '', 'Labour amount (USD)': '35.00' }]);
+  });
+
+  it('writes the travel time of a drive without mileage', async () => {
+    const phone = await openPhone({ visits: [buildVisit({ status: 'completed' })] });
+
+    expect(await exportRows(phone)).toMatchObject([{ 'Travel minutes': '30', 'Distance (km)': '' }]);
   });
 
   it('marks a distance that GPS measured only in part', async () => {

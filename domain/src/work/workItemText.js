@@ -4,7 +4,7 @@
  */
 export function formatWorkItemText({ kind, text, ticket, visitId }, t) {
   if (kind === 'trip' || kind === 'returnTrip') {
-    return [t(`workLog:item.${kind}`), text].filter(Boolean).join(': ');
+    return [t(`work:item.${kind}`), text].filter(Boolean).join(': ');
   }
-  return text || ticket?.title || t(visitId ? 'workLog:item.visitTime' : 'workLog:item.time');
+  return text || ticket?.title || t(visitId ? 'work:item.visitTime' : 'work:item.time');
 }

@@ -1,24 +1,19 @@
 import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfWeek } from 'date-fns/endOfWeek';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { addDaysToDay, getDayRange, getLocalDay, isInRange } from '../dayRange.js';
-import { indexById } from '../indexById.js';
-import { sumCostTotals } from './costTotal.js';
-import {
-  buildCostItem,
-  buildTimeItem,
-  buildTripItem,
-  compareByLatestOccurrence,
-  groupItemsByDay,
-  listTrips,
-  sumDistances,
-  sumMinutes,
-} from './workItems.js';
+import { getEntryInterval } from '../entries.js';
+import { LIMITS } from '../limits.js';
+import { buildCostItem, buildTimeItem, buildTripItem, indexParents, listTrips } from './workItems.js';
+import { addOverlapMinutes } from './workOverlap.js';
+import { priceWorkItems } from './workPricing.js';
+
+// Only the entry that completes a visit can be longer.
+const MAX_TYPED_SPAN_MS = (LIMITS.timeEntryMinutes.max + LIMITS.breakMinutes.max) * 60_000;
 
 /**
  * @typedef {object} WorkLogFilter
@@ -27,6 +22,22 @@ import {
  * @property {string|null} userId null for the whole team
  * @property {string|null} customerId null for every customer
  * @property {string} [timeZone] of the days; by default the runtime's
+ *
+ * @typedef {object} WorkRecords
+ * @property {object} deskSettings
+ * @property {object[]} members
+ * @property {object[]} customers
+ * @property {object[]} contracts
+ * @property {object[]} tickets
+ * @property {object[]} visits
+ * @property {object[]} timeEntries every member's, including the earlier ones that used a contract's included hours
+ * @property {object[]} costs
+ *
+ * @typedef {object} WorkLog
+ * @property {WorkLogFilter} filter
+ * @property {import('./workPricing.js').PricedWorkItem[]} items latest first
+ * @property {object} [member] the filter's
+ * @property {object} [customer] the filter's
  */
 
 /**
@@ -49,21 +60,62 @@ export function addPeriodsToDay(unit, day, periodCount) {
 }
 
 /**
+ * The phone, its CSV file and the dashboard's export all show this.
+ * @param {WorkRecords} records
+ * @param {WorkLogFilter} filter
+ * @returns {WorkLog}
+ */
+export function buildWorkLog(records, filter, parents = indexParents(records)) {
+  const { firstDay, lastDay, timeZone } = filter;
+  const items = selectWorkItems(records, filter, parents);
+  return {
+    filter,
+    items: priceWorkItems(items, records, { parents, range: getDayRange(firstDay, lastDay, timeZone), timeZone }),
+    member: parents.membersById.get(filter.userId),
+    customer: parents.customersById.get(filter.customerId),
+  };
+}
+
+/**
+ * Overlaps are found among all of a member's work, so that the filter does not affect an item's `overlapMinutes`.
  * @param {WorkLogFilter} filter
  * @returns {import('./workItems.js').WorkItem[]} latest first
  */
-export function selectWorkItems({ tickets, visits, timeEntries, costs }, filter) {
+export function selectWorkItems(records, filter, parents = indexParents(records)) {
+  const { timeEntries, visits, costs } = records;
   const range = getDayRange(filter.firstDay, filter.lastDay, filter.timeZone);
-  const parents = { ticketsById: indexById(tickets), visitsById: indexById(visits) };
+  const isOfMember = (userId) => !filter.userId || userId === filter.userId;
+  const ownEntries = timeEntries.filter(({ userId }) => isOfMember(userId));
+  const ownVisits = visits.filter(({ technicianId }) => isOfMember(technicianId));
+  const ownCosts = costs.filter(({ userId }) => isOfMember(userId));
+
   const items = [
-    ...timeEntries.filter(({ start }) => isInRange(start, range)).map((entry) => buildTimeItem(entry, parents)),
-    ...costs.filter(({ createdAt }) => isInRange(createdAt, range)).map((cost) => buildCostItem(cost, parents)),
-    ...visits
-      .flatMap(listTrips)
-      .filter(({ occurredAt }) => isInRange(occurredAt, range))
-      .map((trip) => buildTripItem(trip, parents)),
+    ...selectEntriesReaching(ownEntries, range).map((entry) => buildTimeItem(entry, parents)),
+    ...selectTripsReaching(ownVisits, range).map((trip) => buildTripItem(trip, parents)),
+    ...ownCosts.filter(({ createdAt }) => isInRange(createdAt, range)).map((cost) => buildCostItem(cost, parents)),
   ];
-  return items.filter(createWorkLogPredicate(filter)).sort(compareByLatestOccurrence);
+  return addOverlapMinutes(items).filter(createWorkLogPredicate(filter)).reverse();
+}
+
+/** Selects the time entries that start in `range` or run into it. */
+function selectEntriesReaching(timeEntries, range) {
+  const rangeStartMs = Date.parse(range.start);
+  const earliestStart = new Date(rangeStartMs - MAX_TYPED_SPAN_MS).toISOString();
+  return timeEntries.filter((entry) => {
+    if (entry.start >= range.start) return isInRange(entry.start, range);
+    // Parsing every start of a desk's history would take longer than the rest of the work log.
+    if (entry.start < earliestStart && entry.minutes <= LIMITS.timeEntryMinutes.max) return false;
+    return getEntryInterval(entry).endMs > rangeStartMs;
+  });
+}
+
+/** Selects the trips that start in `range` or run into it. */
+function selectTripsReaching(visits, range) {
+  return visits
+    .flatMap(listTrips)
+    .filter(
+      ({ occurredAt, endedAt }) => isInRange(occurredAt, range) || (occurredAt < range.start && endedAt > range.start),
+    );
 }
 
 /**
@@ -71,9 +123,9 @@ export function selectWorkItems({ tickets, visits, timeEntries, costs }, filter)
  * @param {WorkLogFilter} filter
  * @returns {import('./workItems.js').WorkItem[]} latest first
  */
-export function selectFutureWorkItems(records, filter, today) {
+export function selectFutureWorkItems(records, filter, today, parents) {
   const firstDay = addDaysToDay(filter.lastDay > today ? filter.lastDay : today, 1);
-  return selectWorkItems(records, { ...filter, firstDay, lastDay: null });
+  return selectWorkItems(records, { ...filter, firstDay, lastDay: null }, parents);
 }
 
 /** @param {WorkLogFilter} filter */
@@ -85,25 +137,7 @@ export function createWorkLogPredicate({ firstDay, lastDay, userId, customerId, 
     (!customerId || item.customerId === customerId);
 }
 
-/** Each total is the sum of the rows shown and exported. `distance` is in the unit that `convertFromKm` returns. */
-export function calculateWorkTotals(items, { convertFromKm, currency }) {
-  const costItems = items.filter(({ kind }) => kind === 'cost');
-  return {
-    ...calculateMinuteTotals(items),
-    distance: sumDistances(items, convertFromKm),
-    costTotal: sumCostTotals(costItems, currency),
-  };
-}
-
-/** @returns {{ day: string, minutes: number, billableMinutes: number }[]} every day of the period, in order */
-export function calculateDailyMinutes(items, { firstDay, lastDay, timeZone }) {
-  const itemsByDay = groupItemsByDay(items, timeZone);
-  const days = eachDayOfInterval({ start: parseISO(firstDay), end: parseISO(lastDay) }).map((date) =>
-    getLocalDay(date),
-  );
-  return days.map((day) => ({ day, ...calculateMinuteTotals(itemsByDay.get(day) ?? []) }));
-}
-
-function calculateMinuteTotals(items) {
-  return { minutes: sumMinutes(items), billableMinutes: sumMinutes(items.filter(({ billable }) => billable)) };
-}
+export * from './contractHours.js';
+export * from './workItemOrder.js';
+export * from './workTotals.js';
+export * from './workTotalsText.js';

@@ -6,7 +6,7 @@ import {
   MANAGER,
   TECHNICIAN,
 } from '../../../dev/testing/recordFactories.js';
-import { addPeriodsToDay, calculateWorkTotals, getPeriod, selectWorkItems } from './workLog.js';
+import { addPeriodsToDay, getPeriod, selectWorkItems } from './workLog.js';
 
 const TICKET = buildTicket();
 const ticketId = TICKET.id;
@@ -54,7 +54,10 @@ describe('selectWorkItems', () => {
     const times = { travelStartedAt: '2027-01-11T22:00:00.000Z', stoppedAt: '2027-01-12T01:00:00.000Z' };
     const visits = [buildVisit({ status: 'cancelled', ...times, returnMileageKm: 4.2 })];
 
-    expect(selectItems({ visits })).toMatchObject([{ occurredAt: '2027-01-12T01:00:00.000Z' }]);
+    expect(selectItems({ visits })).toMatchObject([
+      { kind: 'returnTrip', occurredAt: '2027-01-12T01:00:00.000Z' },
+      { kind: 'trip' },
+    ]);
   });
 
   it.each([
@@ -69,8 +72,26 @@ describe('selectWorkItems', () => {
     expect(selectItems({ timeEntries })).toMatchObject([{ minutes: 45 }, { minutes: 15 }]);
   });
 
-  it('lists no trip for a visit without mileage', () => {
-    expect(selectItems({ visits: [buildVisit({ status: 'completed' })] })).toEqual([]);
+  it('lists the travel time of a drive without mileage', () => {
+    expect(selectItems({ visits: [buildVisit({ status: 'completed' })] })).toMatchObject([
+      { kind: 'trip', distanceKm: 0, travelMinutes: 30 },
+    ]);
+  });
+
+  it('ends the travel time of a visit that was cancelled on the way when the drive stopped', () => {
+    const times = { travelStartedAt: '2027-01-12T07:45:00.000Z', stoppedAt: '2027-01-12T07:57:00.000Z' };
+
+    expect(selectItems({ visits: [buildVisit({ status: 'cancelled', ...times })] })).toMatchObject([
+      { travelMinutes: 12 },
+    ]);
+  });
+
+  it.each([
+    ['is under way', { status: 'travelling' }],
+    ['was cancelled before its start', { status: 'cancelled' }],
+    ['took seconds', { status: 'on_site', arrivedAt: '2027-01-12T07:45:20.000Z' }],
+  ])('lists no trip without mileage that %s', (_, fields) => {
+    expect(selectItems({ visits: [buildVisit(fields)] })).toEqual([]);
   });
 
   it('dates a trip by its start and not by the plan', () => {
@@ -100,22 +121,5 @@ describe('selectWorkItems', () => {
 
   it('keeps time whose visit is no longer on the phone', () => {
     expect(selectItems({ timeEntries: [buildTimeEntry({ visitId: 'deleted-visit' })] })).toHaveLength(1);
-  });
-});
-
-describe('calculateWorkTotals', () => {
-  it('totals time, billable time, distance and costs apart', () => {
-    const items = selectItems({
-      timeEntries: [buildTimeEntry({ ticketId, minutes: 45 }), buildTimeEntry({ ticketId, billable: false })],
-      costs: [buildCost({ ticketId, quantity: '3', unitPrice: '12.50' })],
-      visits: [buildVisit({ status: 'completed', mileageKm: 0.1, returnMileageKm: 0.2 })],
-    });
-
-    expect(calculateWorkTotals(items, { convertFromKm: (distanceKm) => distanceKm, currency: 'USD' })).toEqual({
-      minutes: 75,
-      billableMinutes: 45,
-      distance: 0.3,
-      costTotal: '37.50',
-    });
   });
 });

@@ -1,26 +1,22 @@
 import Big from 'big.js';
-import Papa from 'papaparse';
-import { getLocalDay } from '../dayRange.js';
-import { findContractInForce } from './contractTerm.js';
+import { formatCsv } from '../csvText.js';
+import { getLocalDay, getLocalMinute } from '../dayRange.js';
 import { getCurrencyDecimalCount } from './currencyDecimals.js';
 import { formatWorkItemText } from './workItemText.js';
 
 /**
  * @typedef {object} CsvFormat
- * @property {Function} t
+ * @property {Function} t with `WORK_TEXTS` as the namespace `work`
  * @property {'.'|','} decimalSeparator
  * @property {string} currency
  * @property {'km'|'mi'} distanceUnit
  * @property {(distanceKm: number) => number} convertFromKm
  */
 
-// Without it, Excel reads the file in the system's legacy code page and garbles accents.
-const BYTE_ORDER_MARK = '\uFEFF';
-// Papa's own pattern does not match a cell that has a line break.
-const FORMULA_START = /^\s*[=+\-@]|^[\t\r]/;
 // Two names of this length keep a file name under 255 bytes of UTF-8.
 const MAX_FILE_NAME_PART_LENGTH = 24;
 
+// Spreadsheets refer to columns by position, so a new one goes last.
 const COLUMNS = [
   'date',
   'member',
@@ -32,55 +28,87 @@ const COLUMNS = [
   'rate',
   'amount',
   'distance',
+  'start',
+  'end',
+  'travelMinutes',
+  'quantity',
+  'unitPrice',
+  'mileageAmount',
+  'labourAmount',
+  'breakMinutes',
+  'includedMinutes',
+  'overlapMinutes',
 ];
 
 /**
  * Returns one row per time entry, cost or trip, oldest first.
+ * @param {import('./workLog.js').WorkLog} workLog
  * @param {CsvFormat} format
  */
-export function buildWorkLogCsv(workLog, format) {
+export function buildWorkLogCsv({ items, filter }, format) {
   const { t, decimalSeparator, currency, distanceUnit } = format;
-  const fields = COLUMNS.map((column) => t(`workLog:csv.${column}`, { currency, distanceUnit }));
-  const rows = workLog.items.map((item) => buildRow(item, workLog, format)).reverse();
-  const data = rows.map((row) => COLUMNS.map((column) => row[column]));
-  // Where the decimal separator is a comma, Excel splits columns at semicolons.
-  const delimiter = decimalSeparator === ',' ? ';' : ',';
-  return BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { delimiter, escapeFormulae: FORMULA_START });
+  const fields = COLUMNS.map((column) => t(`work:csv.${column}`, { currency, distanceUnit }));
+  const data = items.map((item) => {
+    const row = { ...formatTexts(item, t), ...formatTimes(item, filter.timeZone), ...formatDecimals(item, format) };
+    return COLUMNS.map((column) => row[column]);
+  });
+  return formatCsv({ fields, data: data.reverse() }, decimalSeparator);
 }
 
-export function buildWorkLogFileName({ filter, membersById, customersById }, { t }) {
-  const memberName = filter.userId ? membersById.get(filter.userId)?.displayName : t('workLog:filters.wholeTeam');
-  const names = [memberName, customersById.get(filter.customerId)?.name]
+/** @param {import('./workLog.js').WorkLog} workLog */
+export function buildWorkLogFileName({ filter, member, customer }, { t }) {
+  const names = [filter.userId ? member?.displayName : t('work:wholeTeam'), customer?.name]
     .filter(Boolean)
     .map((name) => [...name].slice(0, MAX_FILE_NAME_PART_LENGTH).join('').trim());
-  return `${[t('workLog:title'), ...names, filter.firstDay, filter.lastDay].join('_').replace(/\s+/g, '-')}.csv`;
+  return `${[t('work:title'), ...names, filter.firstDay, filter.lastDay].join('_').replace(/\s+/g, '-')}.csv`;
 }
 
-function buildRow(item, { filter, membersById, customersById, contracts }, format) {
-  const { t, decimalSeparator, currency, convertFromKm } = format;
-
-  function formatDecimal(value, decimalCount) {
-    return new Big(value).toFixed(decimalCount, Big.roundHalfUp).replace('.', decimalSeparator);
-  }
-
-  const day = getLocalDay(item.occurredAt, filter.timeZone);
+function formatTexts(item, t) {
   const text = formatWorkItemText(item, t);
-  const contract = item.billable && findCustomerContract(contracts, item.customerId, day);
   return {
-    date: day,
-    member: membersById.get(item.userId)?.displayName,
-    customer: customersById.get(item.customerId)?.name,
-    ticket: item.ticket && (item.ticket.number ?? t('syncState.pending')),
-    description: item.isUnconfirmed ? `${text} (${t('workLog:item.unconfirmed')})` : text,
-    billable: item.kind === 'time' ? t(item.billable ? 'workLog:csv.yes' : 'workLog:csv.no') : null,
-    minutes: item.minutes,
-    rate: contract ? formatDecimal(contract.hourlyRate, 2) : null,
-    amount: item.total && formatDecimal(item.total, getCurrencyDecimalCount(currency)),
-    distance: item.distanceKm && formatDecimal(convertFromKm(item.distanceKm), 1),
+    member: item.member?.displayName,
+    customer: item.customer?.name,
+    ticket: item.ticket && (item.ticket.number ?? t('work:csv.pending')),
+    description: item.isUnconfirmed ? `${text} (${t('work:item.unconfirmed')})` : text,
+    billable: item.kind === 'time' ? t(item.billable ? 'work:csv.yes' : 'work:csv.no') : null,
   };
 }
 
-function findCustomerContract(contracts, customerId, day) {
-  const customerContracts = contracts.filter((contract) => contract.customerId === customerId);
-  return findContractInForce(customerContracts, day);
+function formatTimes(item, timeZone) {
+  const { occurredAt, interval } = item;
+  return {
+    date: getLocalDay(occurredAt, timeZone),
+    start: interval && getLocalMinute(interval.startMs, timeZone),
+    end: interval && getLocalMinute(interval.endMs, timeZone),
+    minutes: item.minutes,
+    travelMinutes: item.travelMinutes,
+    breakMinutes: item.breakMinutes || null,
+    includedMinutes: item.includedMinutes || null,
+    overlapMinutes: item.overlapMinutes || null,
+  };
+}
+
+function formatDecimals(item, { decimalSeparator, currency, convertFromKm }) {
+  const currencyDecimalCount = getCurrencyDecimalCount(currency);
+
+  /** Without `decimalCount`, it writes the decimals that `value` has. */
+  function formatDecimal(value, decimalCount) {
+    if (value === null || value === undefined) return null;
+    return new Big(value).toFixed(decimalCount, Big.roundHalfUp).replace('.', decimalSeparator);
+  }
+
+  function formatUnitPrice(unitPrice) {
+    const hasFurtherDecimals = !new Big(unitPrice).round(currencyDecimalCount).eq(unitPrice);
+    return formatDecimal(unitPrice, hasFurtherDecimals ? undefined : currencyDecimalCount);
+  }
+
+  return {
+    rate: formatDecimal(item.contractRate, 2),
+    amount: formatDecimal(item.total, currencyDecimalCount),
+    distance: item.distanceKm > 0 ? formatDecimal(convertFromKm(item.distanceKm), 1) : null,
+    quantity: formatDecimal(item.quantity),
+    unitPrice: item.unitPrice && formatUnitPrice(item.unitPrice),
+    mileageAmount: formatDecimal(item.mileageAmount, currencyDecimalCount),
+    labourAmount: formatDecimal(item.labourAmount, currencyDecimalCount),
+  };
 }

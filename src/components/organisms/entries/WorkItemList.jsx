@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { JoinedRow } from '@components/molecules/JoinedRow';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { List } from '@components/organisms/List';
@@ -40,12 +41,14 @@ export function WorkItemList({ items, renderWorkItem, ...listProps }) {
 }
 
 function DayHeading({ day, items }) {
+  const { t } = useTranslation('workLog');
   const { convertFromKm, formatConvertedDistance, formatDayLabel, formatDuration, formatMoney } = useFormatters();
   const { currency } = useSession().desk;
   const styles = useStyles(createStyles);
-  const { minutes, distance, costTotal } = calculateWorkTotals(items, { convertFromKm, currency });
+  const { minutes, travelMinutes, distance, costTotal } = calculateWorkTotals(items, { convertFromKm, currency });
   const totals = [
     minutes > 0 && formatDuration(minutes),
+    travelMinutes > 0 && t('figure.travel', { duration: formatDuration(travelMinutes) }),
     distance > 0 && formatConvertedDistance(distance),
     Number(costTotal) > 0 && formatMoney(costTotal, currency),
   ];

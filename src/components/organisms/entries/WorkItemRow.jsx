@@ -3,16 +3,15 @@ import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip } from '@components/atoms/Chip';
 import { IconTile } from '@components/atoms/IconTile';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
-import { SyncChip } from '@components/molecules/StatusChips';
 import { useSession } from '@context/SessionContext';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
 import { formatWorkItemText } from '@waydesk/domain';
+import { WorkItemChips } from './WorkItemChips';
 
 const TILES_BY_KIND = {
   time: { icon: faClock, tone: 'primary' },
@@ -23,23 +22,24 @@ const TILES_BY_KIND = {
 
 /** A time entry, cost or trip. It opens the visit or ticket that it belongs to. */
 export function WorkItemRow({ item, customerName, memberName }) {
-  const { t } = useTranslation('workLog');
-  const { formatCostTotal, formatDistance, formatDuration, formatTime } = useFormatters();
+  const { t } = useTranslation();
+  const { formatCostTotal, formatDistance, formatDuration, formatMoney, formatTime, formatTimeRange } = useFormatters();
   const { currency } = useSession().desk;
   const styles = useStyles(createStyles);
   const { openTicket, openVisit } = useRecordNavigation();
-  const isNotBillable = item.kind === 'time' && !item.billable;
+  const minutes = item.minutes ?? item.travelMinutes;
+  const amount = item.labourAmount ?? item.mileageAmount;
+  const figures = [
+    minutes !== undefined && formatDuration(minutes),
+    item.distanceKm > 0 && formatDistance(item.distanceKm),
+    item.total && formatCostTotal(item.total, currency),
+  ];
   const details = [
-    formatTime(item.occurredAt),
+    item.interval ? formatTimeRange(item.interval.startMs, item.interval.endMs) : formatTime(item.occurredAt),
     item.ticket?.number && `#${item.ticket.number}`,
     customerName,
     memberName,
   ];
-
-  function formatAmount() {
-    if (item.kind === 'time') return formatDuration(item.minutes);
-    return item.kind === 'cost' ? formatCostTotal(item.total, currency) : formatDistance(item.distanceKm);
-  }
 
   function openParent() {
     if (item.visitId) openVisit(item.visitId);
@@ -50,24 +50,25 @@ export function WorkItemRow({ item, customerName, memberName }) {
     <Touchable onPress={openParent} style={styles.row}>
       <IconTile {...TILES_BY_KIND[item.kind]} />
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text weight="medium" numberOfLines={2} style={styles.title}>
+        <View style={styles.line}>
+          <Text weight="medium" numberOfLines={2} style={styles.lineText}>
             {formatWorkItemText(item, t)}
           </Text>
           <Text weight="semibold" isTabular>
-            {formatAmount()}
+            {figures.filter(Boolean).join(' · ')}
           </Text>
         </View>
-        <Text variant="secondary" color="onSurfaceSubtle" numberOfLines={2}>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-        {Boolean(isNotBillable || item.isUnconfirmed || item.syncState) && (
-          <View style={styles.chips}>
-            {isNotBillable && <Chip label={t('totals.notBillable')} />}
-            {item.isUnconfirmed && <Chip label={t('item.unconfirmed')} tone="amber" />}
-            <SyncChip syncState={item.syncState} />
-          </View>
-        )}
+        <View style={styles.line}>
+          <Text variant="secondary" color="onSurfaceSubtle" numberOfLines={2} style={styles.lineText}>
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+          {Boolean(amount) && (
+            <Text variant="secondary" color="onSurfaceVariant" isTabular>
+              {formatMoney(amount, currency)}
+            </Text>
+          )}
+        </View>
+        <WorkItemChips item={item} />
       </View>
     </Touchable>
   );
@@ -77,9 +78,8 @@ function createStyles({ spacing }) {
   return {
     row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md },
     texts: { flex: 1 },
-    titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-    // An amount that leaves the title less than this width moves to its own line.
-    title: { flexGrow: 1, flexBasis: '50%' },
-    chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: spacing.xs },
+    line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+    // A figure that leaves the text less than this width moves to its own line.
+    lineText: { flexGrow: 1, flexBasis: '50%' },
   };
 }

@@ -15,7 +15,7 @@ export function CustomerFilter({ customerId, onChange }) {
     <>
       <FilterChip
         icon={faBuilding}
-        label={customerId ? (customer?.name ?? t('words.customer')) : t('filters.allCustomers')}
+        label={customerId ? (customer?.name ?? t('words.customer')) : t('work:allCustomers')}
         isSelected={Boolean(customerId)}
         onPress={() => setIsOpen(true)}
         onClear={customerId ? () => onChange(null) : undefined}

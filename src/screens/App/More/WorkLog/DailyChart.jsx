@@ -10,17 +10,17 @@ const MIN_BAR_HEIGHT = 3;
 const DAYS_PER_WEEK = 7;
 const AXIS_TEXT_PROPS = { variant: 'caption', color: 'onSurfaceSubtle', align: 'center', maxFontSizeMultiplier: 1.1 };
 
-/** A bar per day, with billable time at its base. `days` come from `calculateDailyMinutes`. */
+/** A bar per day, with billable time at its base and travel on top. `days` come from `calculateDailyMinutes`. */
 export function DailyChart({ days }) {
   const { t } = useTranslation('workLog');
   const { formatDuration, formatHours, formatShortDate, formatWeekday } = useFormatters();
   const styles = useStyles(createStyles);
   const isWeek = days.length === DAYS_PER_WEEK;
   // An even number, so that the middle grid line is a whole hour.
-  const axisHours = 2 * Math.ceil(convertMinutesToHours(Math.max(60, ...days.map(({ minutes }) => minutes))) / 2);
+  const axisHours = 2 * Math.ceil(convertMinutesToHours(Math.max(60, ...days.map(getBarMinutes))) / 2);
   const dayTexts = days
-    .filter(({ minutes }) => minutes > 0)
-    .map(({ day, minutes }) => `${formatShortDate(day)}: ${formatDuration(minutes)}`);
+    .filter(({ totalMinutes }) => totalMinutes > 0)
+    .map(({ day, totalMinutes }) => `${formatShortDate(day)}: ${formatDuration(totalMinutes)}`);
 
   function formatAxisLabel(day, index) {
     if (isWeek) return formatWeekday(day);
@@ -35,19 +35,13 @@ export function DailyChart({ days }) {
           <View style={styles.gridLine} />
           <View style={styles.gridLine} />
         </View>
-        {days.map(({ day, minutes, billableMinutes }, index) => (
-          <View key={day} style={styles.column}>
+        {days.map((totals, index) => (
+          <View key={totals.day} style={styles.column}>
             <View style={styles.barArea}>
-              {minutes > 0 && (
-                <View
-                  style={[styles.bar, { height: Math.max(MIN_BAR_HEIGHT, (minutes / 60 / axisHours) * PLOT_HEIGHT) }]}
-                >
-                  <View style={[styles.billableSegment, { height: `${(billableMinutes / minutes) * 100}%` }]} />
-                </View>
-              )}
+              {getBarMinutes(totals) > 0 && <Bar totals={totals} axisHours={axisHours} />}
             </View>
             <Text {...AXIS_TEXT_PROPS} style={styles.dayLabel}>
-              {formatAxisLabel(day, index)}
+              {formatAxisLabel(totals.day, index)}
             </Text>
           </View>
         ))}
@@ -63,6 +57,32 @@ export function DailyChart({ days }) {
   );
 }
 
+function Bar({ totals, axisHours }) {
+  const styles = useStyles(createStyles);
+  const { minutes, billableMinutes, travelMinutes } = totals;
+  const height = Math.max(MIN_BAR_HEIGHT, (getBarMinutes(totals) / 60 / axisHours) * PLOT_HEIGHT);
+
+  return (
+    <View style={[styles.bar, { height }]}>
+      <View style={[styles.travel, { flexGrow: travelMinutes }]} />
+      <View style={[styles.notBillable, { flexGrow: minutes - billableMinutes }]} />
+      <View style={[styles.billable, { flexGrow: billableMinutes }]} />
+    </View>
+  );
+}
+
+function getBarMinutes({ minutes, travelMinutes }) {
+  return minutes + travelMinutes;
+}
+
+export function createSegmentStyles({ colors }) {
+  return {
+    billable: { backgroundColor: colors.primary },
+    notBillable: { backgroundColor: colors.outline },
+    travel: { backgroundColor: colors.accent },
+  };
+}
+
 function createStyles({ colors, spacing, typography }) {
   const labelHeight = typography.caption.lineHeight;
   return {
@@ -72,14 +92,8 @@ function createStyles({ colors, spacing, typography }) {
     gridLine: { height: 1, backgroundColor: colors.outlineVariant },
     column: { flex: 1, alignItems: 'center', gap: 6 },
     barArea: { width: '64%', height: PLOT_HEIGHT, justifyContent: 'flex-end' },
-    bar: {
-      justifyContent: 'flex-end',
-      overflow: 'hidden',
-      borderTopLeftRadius: 4,
-      borderTopRightRadius: 4,
-      backgroundColor: colors.outline,
-    },
-    billableSegment: { backgroundColor: colors.primary },
+    bar: { overflow: 'hidden', borderTopLeftRadius: 4, borderTopRightRadius: 4 },
+    ...createSegmentStyles({ colors }),
     // Wider than a month's column, over which it is centred.
     dayLabel: { width: 40 },
     hourLabels: { justifyContent: 'space-between', height: PLOT_HEIGHT + labelHeight, marginTop: -labelHeight / 2 },

@@ -24,7 +24,7 @@ export function MemberFilter({ userId, onChange }) {
       description: t('words.formerMember'),
       leading: <Avatar name={member.displayName} size={36} />,
     }));
-  const teamOption = { value: null, label: t('filters.wholeTeam'), leading: <IconTile icon={faUsers} /> };
+  const teamOption = { value: null, label: t('work:wholeTeam'), leading: <IconTile icon={faUsers} /> };
   const options = [teamOption, ...activeMemberOptions, ...formerMemberOptions];
 
   return (

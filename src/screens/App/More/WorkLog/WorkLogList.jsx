@@ -14,10 +14,11 @@ import { useStyles } from '@hooks/layout/useStyles';
 import { useIsWorkLogComplete } from '@hooks/records/useWorkLog';
 import { createWorkLogPredicate } from '@waydesk/domain';
 import { FutureWorkNotice } from './FutureWorkNotice';
+import { MemberTotals } from './MemberTotals';
 import { WorkLogSummary } from './WorkLogSummary';
 
-export function WorkLogList({ workLog, onClearCustomer, onShowDay }) {
-  const { filter, items, futureItems, customersById, membersById } = workLog;
+export function WorkLogList({ workLog, onClearCustomer, onShowDay, onShowMember }) {
+  const { filter, items, futureItems } = workLog;
   const { t } = useTranslation('workLog');
   const styles = useStyles(createStyles);
   const isComplete = useIsWorkLogComplete();
@@ -28,8 +29,8 @@ export function WorkLogList({ workLog, onClearCustomer, onShowDay }) {
     return (
       <WorkItemRow
         item={item}
-        customerName={!filter.customerId && customersById.get(item.customerId)?.name}
-        memberName={!filter.userId && membersById.get(item.userId)?.displayName}
+        customerName={!filter.customerId && item.customer?.name}
+        memberName={!filter.userId && item.member?.displayName}
       />
     );
   }
@@ -41,6 +42,7 @@ export function WorkLogList({ workLog, onClearCustomer, onShowDay }) {
       <RefusedWorkNotice isInTotals={createWorkLogPredicate(filter)} />
       <FutureWorkNotice futureItems={futureItems} onShowDay={onShowDay} />
       {items.length > 0 && <WorkLogSummary workLog={workLog} />}
+      {items.length > 0 && !filter.userId && <MemberTotals items={items} onShowMember={onShowMember} />}
       {unsentCount > 0 && <Notice type="neutral" icon={faCloudArrowUp} message={t('unsent', { count: unsentCount })} />}
     </View>
   );

@@ -32,7 +32,7 @@ export function WorkLogScreen() {
 
   return (
     <Screen
-      title={t('title')}
+      title={t('work:title')}
       headerContent={<PeriodPicker period={period} />}
       footer={
         <Button
@@ -50,7 +50,12 @@ export function WorkLogScreen() {
       </View>
       <QueryState query={workLogQuery}>
         {(workLog) => (
-          <WorkLogList workLog={workLog} onClearCustomer={() => setCustomerId(null)} onShowDay={period.showDay} />
+          <WorkLogList
+            workLog={workLog}
+            onShowMember={setSelectedUserId}
+            onClearCustomer={() => setCustomerId(null)}
+            onShowDay={period.showDay}
+          />
         )}
       </QueryState>
     </Screen>

@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  buildContract,
   buildCost,
+  buildDeskSettings,
   buildMember,
   buildTicket,
   buildTimeEntry,
@@ -72,6 +74,64 @@ it.each([
   await user.press(await screen.findByRole('radio', { name: optionName }));
 
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+it('shows travel time beside work time, also for a drive without mileage', async () => {
+  const timeEntry = buildTimeEntry({ ticketId, start: '2027-01-12T08:15:00.000Z', minutes: 45 });
+  const visits = [buildVisit({ status: 'completed' })];
+  await renderWorkLog({ records: { tickets: [TICKET], visits, 'time-entries': [timeEntry] } });
+
+  expect(await screen.findByLabelText('Travel time: 30 min')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total time: 1 h 15 min')).toBeOnTheScreen();
+  expect(await findButton(/^Trip to site/)).toHaveTextContent(/30 min/);
+});
+
+it('counts overlapping time once and flags it', async () => {
+  await renderWorkLog();
+
+  expect(await screen.findByLabelText('Total time: 1 h 30 min')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Overlap: −30 min')).toBeOnTheScreen();
+  expect(screen.getByText('30 min overlap')).toBeOnTheScreen();
+});
+
+it("opens a person's log from the whole team's totals", async () => {
+  const { user } = await renderWorkLog({ member: MANAGER });
+  await user.press(await findButton('Maya Reyes'));
+  await user.press(await screen.findByRole('radio', { name: /^Whole team/ }));
+
+  await user.press(await findButton(/^45 min logged/));
+
+  expect(await screen.findByLabelText('Total time: 45 min')).toBeOnTheScreen();
+});
+
+it("shows the labour and mileage amounts at the desk's rates", async () => {
+  const deskSettings = buildDeskSettings({
+    distanceUnit: 'km',
+    hourlyRates: [{ from: null, amount: '60.00' }],
+    mileageRates: [{ from: null, amount: '0.50', unit: 'km' }],
+  });
+  const visits = [buildVisit({ status: 'completed', mileageKm: 12.3 })];
+  await renderWorkLog({ records: { ...RECORDS, visits, 'desk-settings': [deskSettings] } });
+
+  expect(await screen.findByLabelText('Labour: $90.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Mileage amount: $6.15')).toBeOnTheScreen();
+});
+
+it('shows no labour amount without a rate', async () => {
+  await renderWorkLog();
+
+  await screen.findByLabelText('Time logged: 2 h');
+
+  expect(screen.queryByLabelText(/^Labour/)).toBeNull();
+});
+
+it('says how much billable time the labour amount lacks', async () => {
+  const contracts = [buildContract({ startDate: '2027-01-11' })];
+  const { user } = await renderWorkLog({ records: { ...RECORDS, contracts } });
+
+  await user.press(await screen.findByRole('radio', { name: 'Month' }));
+
+  expect(await screen.findByText(/^1 h of billable time has no rate/)).toBeOnTheScreen();
 });
 
 it('disables the export of an empty period', async () => {

@@ -1,22 +1,23 @@
-import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
-import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faGasPump } from '@fortawesome/free-solid-svg-icons/faGasPump';
 import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
+import { faScrewdriverWrench } from '@fortawesome/free-solid-svg-icons/faScrewdriverWrench';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@components/atoms/Card';
-import { IconLabel } from '@components/atoms/IconLabel';
-import { Text } from '@components/atoms/Text';
+import { Notice } from '@components/molecules/Notice';
 import { useSession } from '@context/SessionContext';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
-import { calculateDailyMinutes, calculateWorkTotals } from '@waydesk/domain';
-import { DailyChart } from './DailyChart';
+import { calculateDailyMinutes, calculateWorkTotals, listTotalsWarnings } from '@waydesk/domain';
+import { TimeCard } from './TimeCard';
+import { Total } from './Total';
 
-/** Times are in hours and minutes, because rounded decimal hours do not always add up. */
 export function WorkLogSummary({ workLog: { items, filter } }) {
-  const { t } = useTranslation('workLog');
-  const { convertFromKm, formatConvertedDistance, formatDuration, formatMoney } = useFormatters();
+  const { t } = useTranslation('work');
+  const formatters = useFormatters();
+  const { convertFromKm, formatConvertedDistance, formatMoney } = formatters;
   const { currency } = useSession().desk;
   const styles = useStyles(createStyles);
   const totals = useMemo(
@@ -25,77 +26,39 @@ export function WorkLogSummary({ workLog: { items, filter } }) {
   );
   const days = useMemo(() => calculateDailyMinutes(items, filter), [items, filter]);
 
+  function renderAmountCard(icon, label, amount) {
+    return amount !== null && <TotalCard icon={icon} label={label} figure={formatMoney(amount, currency)} />;
+  }
+
   return (
     <>
-      <Card style={styles.timeCard}>
-        <View style={styles.timeTotals}>
-          <Total icon={faClock} label={t('totals.time')} figure={formatDuration(totals.minutes)} variant="title" />
-          <View style={styles.legend}>
-            <LegendItem
-              swatchStyle={styles.billable}
-              label={t('totals.billable')}
-              figure={formatDuration(totals.billableMinutes)}
-            />
-            <LegendItem
-              swatchStyle={styles.notBillable}
-              label={t('totals.notBillable')}
-              figure={formatDuration(totals.minutes - totals.billableMinutes)}
-            />
-          </View>
-        </View>
-        <DailyChart days={days} />
-      </Card>
+      <TimeCard totals={totals} days={days} />
       <View style={styles.cardRow}>
-        <Card style={styles.smallCard}>
-          <Total icon={faCar} label={t('totals.mileage')} figure={formatConvertedDistance(totals.distance)} />
-        </Card>
-        <Card style={styles.smallCard}>
-          <Total icon={faReceipt} label={t('totals.costs')} figure={formatMoney(totals.costTotal, currency)} />
-        </Card>
+        <TotalCard icon={faRoute} label={t('totals.mileage')} figure={formatConvertedDistance(totals.distance)} />
+        {renderAmountCard(faGasPump, t('totals.mileageAmount'), totals.mileageAmount)}
+        {renderAmountCard(faReceipt, t('totals.costs'), totals.costTotal)}
+        {renderAmountCard(faScrewdriverWrench, t('totals.labour'), totals.labourAmount)}
       </View>
+      {listTotalsWarnings(totals, { ...formatters, t }).map((message) => (
+        <Notice key={message} type="warning" message={message} />
+      ))}
     </>
   );
 }
 
-function Total({ icon, label, figure, variant = 'heading' }) {
-  return (
-    <View accessible role="group" aria-label={`${label}: ${figure}`}>
-      <IconLabel icon={icon} label={label} />
-      <Text variant={variant} isTabular maxFontSizeMultiplier={1.5}>
-        {figure}
-      </Text>
-    </View>
-  );
-}
-
-function LegendItem({ swatchStyle, label, figure }) {
+function TotalCard(totalProps) {
   const styles = useStyles(createStyles);
 
   return (
-    <View accessible role="group" aria-label={`${label}: ${figure}`} style={styles.legendItem}>
-      <View style={[styles.swatch, swatchStyle]} />
-      <Text variant="secondary" color="onSurfaceVariant" style={styles.legendLabel}>
-        {label}
-      </Text>
-      <Text variant="secondary" weight="semibold" isTabular>
-        {figure}
-      </Text>
-    </View>
+    <Card style={styles.card}>
+      <Total {...totalProps} />
+    </Card>
   );
 }
 
-function createStyles({ colors, spacing }) {
-  const wrappingRow = { flexDirection: 'row', flexWrap: 'wrap' };
+function createStyles({ spacing }) {
   return {
-    timeCard: { gap: spacing.md },
-    timeTotals: { ...wrappingRow, alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
-    legend: { gap: spacing.xs, maxWidth: '100%' },
-    legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-    legendLabel: { flexShrink: 1, marginRight: 'auto', paddingRight: spacing.xs },
-    swatch: { width: 9, height: 9, borderRadius: 2 },
-    billable: { backgroundColor: colors.primary },
-    notBillable: { backgroundColor: colors.outline },
-    cardRow: { ...wrappingRow, gap: spacing.md },
-    smallCard: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', paddingVertical: spacing.md },
+    cardRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+    card: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', paddingVertical: spacing.md },
   };
 }
