@@ -39,8 +39,8 @@ export function addEditorRoutes(router, context, { catalog, directory, buildForm
     const { baseChangedAt, action } = readFields(request.body, ['baseChangedAt', 'action']);
     const version = request.params.id && { id: request.params.id, baseChangedAt };
     const { form, fields } = readForm(request.body, response.locals);
-    if (!fields)
-      return renderForm(response, Object.values(form.errors).some(Boolean) ? 422 : 200, { ...form, version });
+    const hasErrors = Object.values(form.errors).some(Boolean);
+    if (!fields) return renderForm(response, hasErrors ? 422 : 200, { ...form, version });
 
     const { status, record } = await runPageWrite(context, response, (write) =>
       version ? editEntry(write, catalog, version, fields) : addEntry(write, catalog, fields),
