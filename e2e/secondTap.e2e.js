@@ -96,7 +96,7 @@ test('a second tap on "Save as a new visit" opens nothing else', async ({ phone,
   await desk.manager.api.runVisitAction(visit.id, 'cancel');
   await phone.devTools.advanceClock(45 * 60_000);
   await getButton(page, t('visitDetail:steps.complete')).click();
-  await pressInDialog(page, t('visitDetail:complete.title'), t('visitDetail:complete.submit'));
+  await pressInDialog(page, t('completion:title'), t('completion:submit'));
   await phone.goOnline();
 
   await tapTwice(getButton(page, 'Save as a new visit'));

@@ -33,7 +33,7 @@ test('"Save as a new visit" delivers the time of a visit cancelled meanwhile', a
   await desk.manager.api.runVisitAction(visit.id, 'cancel');
   await phone.devTools.advanceClock(45 * 60_000);
   await page.getByRole('button', { name: t('visitDetail:steps.complete') }).click();
-  await pressInDialog(page, t('visitDetail:complete.title'), t('visitDetail:complete.submit'));
+  await pressInDialog(page, t('completion:title'), t('completion:submit'));
   await phone.goOnline();
 
   await page.getByRole('button', { name: 'Save as a new visit' }).click();

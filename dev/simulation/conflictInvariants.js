@@ -1,6 +1,6 @@
 import { hasGpsMileage } from '@waydesk/domain';
 import { describeOperation } from './deliveryInvariants';
-import { isSameValue, listWrites } from './fieldWrites';
+import { isSameValue, listAllWrites } from './fieldWrites';
 
 // These accompany another field, or are set by Arrive where a visit or site has no pin.
 const UNAUTHORED_FIELDS = ['doneAt', 'mileageSource', 'lat', 'lng', 'siteId'];
@@ -14,7 +14,7 @@ export function findConflictViolations({ runLog, serverRecords }) {
   const context = {
     operations,
     serverRecords,
-    writes: operations.flatMap(listWrites),
+    writes: listAllWrites(operations, serverRecords),
     conflicts: [...(serverRecords.conflicts ?? []), ...dismissedConflicts],
   };
   return [

@@ -21,11 +21,12 @@ const EVENT_TIME_FIELDS = {
  * @property {boolean} [isEdit] a user chose these values, in place of others
  * @property {boolean} [isAction] it applies whatever the time
  * @property {boolean} [isOptional] the server may ignore it
+ * @property {boolean} [isTicketStart] it replaces only a new ticket's status, or an earlier edit to open
  * @property {boolean} [replacesAnything] the user chose to undo the start, whatever its time and mileage
  */
 
 /** @returns {FieldWrite[]} */
-export function listWrites(operation) {
+function listWrites(operation) {
   const { kind, resource, recordId, payload, baseRecord } = operation;
   if (kind === 'delete') return [];
   const { updatedAt, occurredAt, reopen, signedAt, ...fields } = payload;
@@ -56,6 +57,21 @@ export function listWrites(operation) {
     writes.push({ ...write, ...timeEntry });
   }
   return writes;
+}
+
+/**
+ * An arrival can start the ticket that its visit has on the server, which the phone may not have known.
+ * @returns {FieldWrite[]} the writes of `operations`, with those of ticket statuses by arrivals
+ */
+export function listAllWrites(operations, { visits }) {
+  function listTicketStarts(operation) {
+    const ticketId = operation.kind === 'arrive' && visits.find(({ id }) => id === operation.recordId)?.ticketId;
+    if (!ticketId) return [];
+    const write = { operation, resource: 'tickets', recordId: ticketId, fields: { status: 'in_progress' } };
+    const timeMs = Date.parse(operation.payload.updatedAt);
+    return [{ ...write, timeMs, baseValues: { status: 'open' }, isEdit: true, isOptional: true, isTicketStart: true }];
+  }
+  return [...operations.flatMap(listWrites), ...operations.flatMap(listTicketStarts)];
 }
 
 export function isSameValue(field, first, second) {

@@ -1,6 +1,6 @@
 import { hasGpsMileage } from '@waydesk/domain';
 import { describeOperation } from './deliveryInvariants';
-import { isSameValue, listWrites } from './fieldWrites';
+import { isSameValue, listAllWrites } from './fieldWrites';
 
 // An edit is dated 1 ms after the one that it builds on, which the server may clamp.
 const EDIT_ORDER_TOLERANCE_MS = 10;
@@ -13,7 +13,7 @@ const CLOCK_TOLERANCE_MS = 60_000;
  */
 export function findServerViolations({ runLog, serverRecords, startedAtMs }) {
   const operations = runLog.listCommittedOperations();
-  const writes = operations.flatMap(listWrites);
+  const writes = listAllWrites(operations, serverRecords);
   return [
     ...writes.flatMap((write) => findWriteViolations(write, { writes, operations, serverRecords })),
     ...findUnknownRecords(writes, serverRecords),
@@ -63,7 +63,8 @@ function listSuccessors(write, field, writes) {
 
 function canReplace(write, earlierWrite, field) {
   const isOnTop = write.baseValues && isSameValue(field, write.baseValues[field], earlierWrite.fields[field]);
-  return isOnTop || write.isAction || write.timeMs >= earlierWrite.timeMs - EDIT_ORDER_TOLERANCE_MS;
+  const isLater = write.timeMs >= earlierWrite.timeMs - EDIT_ORDER_TOLERANCE_MS;
+  return write.isTicketStart ? isOnTop && isLater : isOnTop || write.isAction || isLater;
 }
 
 function findUnknownRecords(writes, { members, conflicts, ...serverRecords }) {

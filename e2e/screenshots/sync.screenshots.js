@@ -97,7 +97,7 @@ test('a refused visit with dependent changes', async ({ phone, page, server, cap
   await saveSheet(page, 'Save cost');
   await phone.devTools.advanceClock(45 * 60_000);
   await getExactButton(page, t('visitDetail:steps.complete')).click();
-  await pressInDialog(page, t('visitDetail:complete.title'), t('visitDetail:complete.submit'));
+  await pressInDialog(page, t('completion:title'), t('completion:submit'));
 
   await desk.manager.api.runVisitAction(visit.id, 'cancel');
   await phone.goOnline();

@@ -15,7 +15,7 @@ export async function saveTicketForm(page, t) {
 
 export async function completeOpenVisit(page, t) {
   await getExactButton(page, t('visitDetail:steps.complete')).click();
-  await pressInDialog(page, t('visitDetail:complete.title'), t('visitDetail:complete.submit'));
+  await pressInDialog(page, t('completion:title'), t('completion:submit'));
 }
 
 /** Creates a visit on which the technician arrived `minutes` ago, with a ticket in progress. */

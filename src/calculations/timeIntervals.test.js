@@ -1,4 +1,9 @@
-import { createInterval, findOverlappingEntries, listUnloggedIntervals } from './timeIntervals';
+import {
+  calculateOverlapMinutes,
+  createInterval,
+  findOverlappingEntries,
+  listUnloggedIntervals,
+} from './timeIntervals';
 
 function buildInterval(startTime, endTime) {
   return createInterval(`2027-01-12T${startTime}Z`, `2027-01-12T${endTime}Z`);
@@ -34,4 +39,20 @@ it.each([
   expect(listUnloggedIntervals(timeEntries, buildInterval('09:00', '10:30'))).toEqual(
     expectedTimes.map((times) => buildInterval(...times)),
   );
+});
+
+describe('an entry of 60 minutes from 09:00 with a 30-minute break', () => {
+  const timeEntry = { ...buildEntry('09:00', 60), breakMinutes: 30 };
+
+  it('overlaps an interval that starts at 10:15', () => {
+    expect(calculateOverlapMinutes(timeEntry, buildInterval('10:15', '11:00'))).toBe(15);
+  });
+
+  it('counts no more than its 60 minutes a second time', () => {
+    expect(calculateOverlapMinutes(timeEntry, buildInterval('08:00', '12:00'))).toBe(60);
+  });
+
+  it('leaves no unlogged time until 10:30', () => {
+    expect(listUnloggedIntervals([timeEntry], buildInterval('09:00', '10:30'))).toEqual([]);
+  });
 });

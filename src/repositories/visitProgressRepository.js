@@ -24,9 +24,11 @@ import {
 } from './recordOperations';
 import { findRecord, requireRecord } from './recordQueries';
 import { resendFinishedVisits } from './recovery/resendFinishedVisits';
+import { buildReturnVisitOperations } from './returnVisitOperations';
 import { readDrive, readTrackPoints } from './trackRepository';
 
 /** @import { Visit } from '@services/api/recordTypes' */
+/** @import { ReturnVisit } from './returnVisitOperations' */
 
 // The time picker has no seconds, so a chosen time that means "now" can be this old.
 const MAX_CURRENT_ARRIVAL_AGE_MS = 90_000;
@@ -145,18 +147,27 @@ export async function arriveAtVisit(workspace, visitId, { occurredAt, manualMile
   });
 }
 
-/** @param {{occurredAt?: string, breakMinutes?: number, billable?: boolean}} [completion] */
-export function completeVisit(workspace, visitId, { occurredAt, breakMinutes = 0, billable = true } = {}) {
-  return runFinalVisitCommand(workspace, visitId, ({ member, visit, currentTime }) => {
+/**
+ * The completion and its return visit are both stored, or neither.
+ * @param {{occurredAt?: string, breakMinutes?: number, billable?: boolean, returnVisit?: ReturnVisit}} [completion]
+ */
+export function completeVisit(workspace, visitId, { occurredAt, breakMinutes = 0, billable = true, returnVisit } = {}) {
+  return runFinalVisitCommand(workspace, visitId, async ({ member, visit, currentTime }) => {
     const body = { occurredAt: occurredAt ?? currentTime, timeEntryId: createId(), breakMinutes, billable };
     assertCanCompleteVisit({ member, visit, occurredAt: body.occurredAt });
-    return [buildVisitActionOperation(workspace, 'complete', visit, body)];
+    return [
+      buildVisitActionOperation(workspace, 'complete', visit, body),
+      ...(await buildReturnVisitOperations(workspace, { member, visit, returnVisit })),
+    ];
   });
 }
 
-/** `reason` is kept as an internal comment. The tracking reconciler queues the mileage driven so far. */
-export function cancelVisit(workspace, visitId, { reason } = {}) {
-  return runFinalVisitCommand(workspace, visitId, ({ member, visit, currentTime }) => {
+/**
+ * `reason` is kept as an internal comment. The tracking reconciler queues the mileage driven so far.
+ * @param {{reason?: string, returnVisit?: ReturnVisit}} [cancellation]
+ */
+export function cancelVisit(workspace, visitId, { reason, returnVisit } = {}) {
+  return runFinalVisitCommand(workspace, visitId, async ({ member, visit, currentTime }) => {
     assertCanCancelVisit({ member, visit, occurredAt: currentTime });
     const comment = { visitId, ticketId: visit.ticketId, body: reason, internal: true, photoKeys: [] };
     // The cancellation counts as delivered if the office's came first, so the end of the work is sent on its own.
@@ -165,6 +176,7 @@ export function cancelVisit(workspace, visitId, { reason } = {}) {
       reason && buildCreateOperation(workspace, 'comments', comment),
       buildVisitActionOperation(workspace, 'cancel', visit, { occurredAt: currentTime }),
       isOwnWork && buildUpdateOperation(workspace, 'visits', visit, { stoppedAt: currentTime }),
+      ...(await buildReturnVisitOperations(workspace, { member, visit, returnVisit })),
     ];
   });
 }

@@ -19,7 +19,9 @@ export async function addTimeEntry(context) {
 }
 
 export async function editTimeEntry(context) {
-  const values = context.random.drawItem([{ note: context.text }, { minutes: context.random.drawInteger(1, 240) }]);
+  const { random, text } = context;
+  const minutes = random.drawInteger(1, 240);
+  const values = random.drawItem([{ note: text }, { minutes }, { minutes, breakMinutes: random.drawInteger(0, 60) }]);
   await timeEntries.updateTimeEntry(context.workspace, await chooseRecord(context, 'time-entries'), values);
 }
 

@@ -105,7 +105,21 @@ export async function recordPosition(context) {
 
 export async function completeVisit(context) {
   const visit = await chooseEditableVisit(context, ({ status }) => status === 'on_site');
-  await progress.completeVisit(context.workspace, visit.id);
+  await progress.completeVisit(context.workspace, visit.id, {
+    breakMinutes: context.random.drawItem([0, 1, 30]),
+    returnVisit: context.random.drawItem([undefined, buildReturnVisit(context)]),
+  });
+}
+
+/** An emergency: the active visit ends with a return visit, and another one starts. */
+export async function interruptVisit(context) {
+  const { workspace } = context;
+  const activeVisit = await chooseOwnVisit(context, ['travelling', 'on_site']);
+  const nextVisit = await chooseOwnVisit(context, ['scheduled']);
+  const finishVisit = activeVisit.status === 'on_site' ? progress.completeVisit : progress.cancelVisit;
+  // The action's text must not be stored if the start fails, so the return visit has no notes.
+  await finishVisit(workspace, activeVisit.id, { returnVisit: { ...buildReturnVisit(context), notes: '' } });
+  await progress.startTravel(workspace, nextVisit.id);
 }
 
 export async function cancelVisit(context) {
@@ -134,6 +148,10 @@ function chooseOwnVisit(context, statuses) {
 
 function chooseTechnicianId({ member, memberIds, random }) {
   return isManager(member) ? random.drawItem(memberIds) : member.userId;
+}
+
+function buildReturnVisit({ random, text }) {
+  return { plannedStart: buildPlannedTimes(random).plannedStart, notes: text };
 }
 
 function buildPlannedTimes(random) {

@@ -29,6 +29,7 @@ const USER_ACTIONS_BY_WEIGHT = {
     visits.createVisit,
     visits.cancelVisit,
     visits.correctTimes,
+    visits.interruptVisit,
   ],
   10: [
     tickets.editTicket,

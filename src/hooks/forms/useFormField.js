@@ -10,5 +10,11 @@ export function useFormField(name, validate) {
   const [{ value }, { error, touched }, { setValue, setTouched }] = useField({ name, validate });
   const errorText = error?.key ? t(error.key, error.values) : error;
 
-  return { value, setValue, error: touched ? errorText : undefined, markTouched: () => setTouched(true, false) };
+  return {
+    value,
+    setValue,
+    error: touched ? errorText : undefined,
+    markTouched: () => setTouched(true, false),
+    markUntouched: () => setTouched(false, false),
+  };
 }

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { object } from 'yup';
 import { Text } from '@components/atoms/Text';
 import { DecimalField } from '@components/molecules/DecimalField';
-import { TextField } from '@components/molecules/TextField';
 import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
 import { ConcurrentChanges } from '@components/organisms/forms/ConcurrentChanges';
 import { DeleteButton } from '@components/organisms/forms/DeleteButton';
@@ -17,6 +16,7 @@ import { useRecordEdit } from '@hooks/forms/useRecordEdit';
 import { useStyles } from '@hooks/layout/useStyles';
 import { useCostCommands } from '@hooks/records/useCosts';
 import { calculateCostTotal, LIMITS } from '@waydesk/domain';
+import { CostDescriptionField } from './CostDescriptionField';
 
 const EDITED_FIELDS = ['description', 'quantity', 'unitPrice'];
 
@@ -71,13 +71,9 @@ export function CostSheet({ ticketId, visitId, cost, onDismiss }) {
         <>
           <ClosedTicketNotice ticketId={cost?.visitId ? null : ticketId} />
           <ConcurrentChanges edit={edit} />
-          <TextField
-            name="description"
-            label={t('cost.description')}
-            placeholder={t('cost.descriptionPlaceholder')}
-            lineCount={2}
-            enterKeyHint="next"
-            submitBehavior="submit"
+          <CostDescriptionField
+            isNewCost={!cost}
+            currency={currency}
             onSubmitEditing={() => quantityRef.current.focus()}
           />
           <View style={styles.amounts}>

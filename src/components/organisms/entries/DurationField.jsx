@@ -16,7 +16,6 @@ export function DurationField({ name, label, onMinutesChange }) {
   const styles = useStyles(createStyles);
   const field = useFormField(name);
   const { minutes } = parseDuration(field.value);
-  const parsedText = minutes === undefined ? field.value : formatDuration(minutes);
 
   function selectPreset(presetMinutes) {
     field.setValue(formatDuration(presetMinutes));
@@ -25,18 +24,7 @@ export function DurationField({ name, label, onMinutesChange }) {
 
   return (
     <View style={styles.field}>
-      <TextField
-        name={name}
-        label={label}
-        placeholder={t('time.durationPlaceholder')}
-        suffix={parsedText === field.value ? undefined : `= ${parsedText}`}
-        keyboardType="numbers-and-punctuation"
-        enterKeyHint="done"
-        autoCapitalize="none"
-        autoCorrect={false}
-        selectTextOnFocus
-        onValueChange={(text) => onMinutesChange(parseDuration(text).minutes)}
-      />
+      <DurationInput name={name} label={label} onValueChange={(text) => onMinutesChange(parseDuration(text).minutes)} />
       <View role="radiogroup" aria-label={t('time.presets')} style={styles.presets}>
         {PRESET_MINUTES.map((presetMinutes) => (
           <FilterChip
@@ -49,6 +37,29 @@ export function DurationField({ name, label, onMinutesChange }) {
         ))}
       </View>
     </View>
+  );
+}
+
+/** A text field that shows how it reads the typed duration. */
+export function DurationInput({ name, ...fieldProps }) {
+  const { t } = useTranslation('entries');
+  const { formatDuration } = useFormatters();
+  const { value } = useFormField(name);
+  const { minutes } = parseDuration(value);
+  const parsedText = minutes === undefined ? value : formatDuration(minutes);
+
+  return (
+    <TextField
+      name={name}
+      placeholder={t('time.durationPlaceholder')}
+      suffix={parsedText === value ? undefined : `= ${parsedText}`}
+      keyboardType="numbers-and-punctuation"
+      enterKeyHint="done"
+      autoCapitalize="none"
+      autoCorrect={false}
+      selectTextOnFocus
+      {...fieldProps}
+    />
   );
 }
 

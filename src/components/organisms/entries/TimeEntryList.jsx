@@ -32,13 +32,17 @@ export function TimeEntryList({ ticketId, visitId, canAdd = true }) {
 
   function renderTimeEntry(timeEntry) {
     const canEdit = canEditTimeEntry(member, timeEntry) && (Boolean(timeEntry.visitId) || !isTicketClosed);
-    const startText = formatDayAndTime(timeEntry.start);
+    const details = [
+      formatDayAndTime(timeEntry.start),
+      timeEntry.visitId && !visitId && t('words.visit'),
+      timeEntry.breakMinutes > 0 && t('break.taken', { duration: formatDuration(timeEntry.breakMinutes) }),
+    ];
     return (
       <EntryRow
         key={timeEntry.id}
         title={formatMemberName(timeEntry.userId)}
         note={timeEntry.note}
-        detail={timeEntry.visitId && !visitId ? `${startText} · ${t('words.visit')}` : startText}
+        detail={details.filter(Boolean).join(' · ')}
         amountText={formatDuration(timeEntry.minutes)}
         chipLabel={!timeEntry.billable && t('time.notBillable')}
         syncState={timeEntry.syncState}

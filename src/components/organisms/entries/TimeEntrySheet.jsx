@@ -14,6 +14,7 @@ import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { TimeOverlapNotice } from '@components/organisms/TimeOverlapNotice';
 import { useServices } from '@context/ServicesContext';
 import { useWorkspace } from '@context/WorkspaceContext';
+import { createBreakSchema, parseBreak } from '@formatters/input/breakInput';
 import { createDurationSchema, parseDuration } from '@formatters/input/durationInput';
 import { createTextSchema } from '@formatters/input/inputSchemas';
 import { showToast } from '@hooks/actions/toast';
@@ -23,10 +24,12 @@ import { useTimeEntryStartSchema } from '@hooks/forms/useTimeEntryStartSchema';
 import { useTimeEntryCommands } from '@hooks/records/useTimeEntries';
 import { useActiveVisit } from '@hooks/records/useVisitProgress';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
-import { getEntryInterval, getVisitEndTime, LIMITS } from '@waydesk/domain';
+import { getBreakMinutes, getEntryInterval, getVisitEndTime, LIMITS } from '@waydesk/domain';
+import { formatBreakInput } from './BreakField';
+import { DurationAndBreakFields } from './DurationAndBreakFields';
 import { DurationField } from './DurationField';
 
-const EDITED_FIELDS = ['minutes', 'start', 'note', 'billable'];
+const EDITED_FIELDS = ['minutes', 'breakMinutes', 'start', 'note', 'billable'];
 
 /** Adds time to a visit or ticket, starting from the `start` and `minutes` of `suggestion`, or edits `timeEntry`. */
 export function TimeEntrySheet({ ticketId, visitId, timeEntry, suggestion, onDismiss }) {
@@ -47,7 +50,8 @@ function TimeEntryForm({ parent, finishedAt, timeEntry, suggestion, onDismiss })
   const { t } = useTranslation('entries');
   const { clock } = useServices();
   const initialTime = timeEntry ?? suggestion;
-  const { formatDayAndTime, formatDuration } = useFormatters();
+  const formatters = useFormatters();
+  const { formatDayAndTime, formatDuration } = formatters;
   const { createTimeEntry, updateTimeEntry, deleteTimeEntry } = useTimeEntryCommands();
   const edit = useRecordEdit('time-entries', timeEntry, EDITED_FIELDS);
   const { data: activeVisit } = useActiveVisit();
@@ -57,12 +61,14 @@ function TimeEntryForm({ parent, finishedAt, timeEntry, suggestion, onDismiss })
 
   const initialValues = {
     minutes: initialTime ? formatDuration(initialTime.minutes) : '',
+    breakMinutes: formatBreakInput(timeEntry ? getBreakMinutes(timeEntry) : 0, formatters),
     start: initialTime?.start ?? defaultEnd.toISOString(),
     billable: timeEntry?.billable ?? true,
     note: timeEntry?.note ?? '',
   };
   const validationSchema = object({
     minutes: createDurationSchema(timeEntry?.minutes),
+    breakMinutes: createBreakSchema(),
     start: startSchema,
     note: createTextSchema(LIMITS.timeEntryNote),
   });
@@ -100,11 +106,15 @@ function TimeEntryForm({ parent, finishedAt, timeEntry, suggestion, onDismiss })
           <ClosedTicketNotice ticketId={timeEntry?.visitId ? null : parent.ticketId} />
           <ConcurrentChanges edit={edit} />
           {!timeEntry && isTimerRunning(activeVisit, parent) && <Notice message={t('time.timerRunning')} />}
-          <DurationField
-            name="minutes"
-            label={t('time.duration')}
-            onMinutesChange={(minutes) => moveDefaultStart(form, minutes)}
-          />
+          {timeEntry ? (
+            <DurationAndBreakFields timeEntry={timeEntry} />
+          ) : (
+            <DurationField
+              name="minutes"
+              label={t('time.duration')}
+              onMinutesChange={(minutes) => moveDefaultStart(form, minutes)}
+            />
+          )}
           <DateTimeField name="start" label={t('time.start')} onValueChange={() => setIsStartChosen(true)} />
           <EntryOverlapNotice timeEntry={timeEntry} values={form.values} />
           <TextField name="note" label={t('fields.optional', { label: t('time.note') })} lineCount={2} />
@@ -133,7 +143,11 @@ function EntryOverlapNotice({ timeEntry, values }) {
   const { userId } = useWorkspace();
   const { minutes } = parseDuration(values.minutes);
   if (!minutes) return null;
-  const interval = getEntryInterval({ start: values.start, minutes });
+  const interval = getEntryInterval({
+    start: values.start,
+    minutes,
+    breakMinutes: parseBreak(values.breakMinutes).minutes,
+  });
   return <TimeOverlapNotice userId={timeEntry?.userId ?? userId} interval={interval} excludedEntryId={timeEntry?.id} />;
 }
 

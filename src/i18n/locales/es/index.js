@@ -2,6 +2,7 @@ import { WORK_TEXTS } from '@waydesk/domain';
 import auth from './auth.json';
 import comments from './comments.json';
 import common from './common.json';
+import completion from './completion.json';
 import customers from './customers.json';
 import entries from './entries.json';
 import input from './input.json';
@@ -17,6 +18,7 @@ export const es = {
   auth,
   comments,
   common,
+  completion,
   customers,
   entries,
   input,

@@ -25,7 +25,10 @@ export function OnSiteVisitNotice({ ticketId }) {
           onAction={() => setVisitToComplete(activeVisit)}
         />
       )}
-      {visitToComplete && <CompleteVisitSheet visit={visitToComplete} onDismiss={() => setVisitToComplete(null)} />}
+      {/* The signature resolves the ticket, which a return visit would have to keep open. */}
+      {visitToComplete && (
+        <CompleteVisitSheet visit={visitToComplete} returnOption="hidden" onDismiss={() => setVisitToComplete(null)} />
+      )}
     </>
   );
 }

@@ -1,22 +1,19 @@
 import { faBatteryHalf } from '@fortawesome/free-solid-svg-icons/faBatteryHalf';
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
-import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { useTranslation } from 'react-i18next';
 import { findLocationProblem } from '@calculations/trackingState';
 import { useConfirm } from '@context/ConfirmContext';
 import { usePreferences } from '@context/PreferencesContext';
 import { useServices } from '@context/ServicesContext';
 import { useWorkspace } from '@context/WorkspaceContext';
-import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
 import { useLocationPermission } from '@hooks/device/useLocationPermission';
 import { useClosedTicketCheck } from '@hooks/records/useClosedTicketCheck';
-import { useActiveVisit, useVisitProgressCommands } from '@hooks/records/useVisitProgress';
-import { useRecord } from '@hooks/records/useWorkspaceQuery';
+import { useVisitProgressCommands } from '@hooks/records/useVisitProgress';
+import { useVisitInterruption } from './useVisitInterruption';
 
-/** The questions that come before and after the start of a visit, in order. */
+/** The questions that come before and after the start of a visit, in order. The caller renders `interruptionSheet`. */
 export function useStartVisitFlow(visit) {
   const { t } = useTranslation('visitDetail');
-  const { openVisit } = useRecordNavigation();
   const confirm = useConfirm();
   const { userId } = useWorkspace();
   const confirmStartOnClosedTicket = useClosedTicketCheck(visit);
@@ -28,27 +25,14 @@ export function useStartVisitFlow(visit) {
     updatePreferences,
   } = usePreferences();
   const { requestForeground, requestBackground } = useLocationPermission();
-  const { data: activeVisit } = useActiveVisit();
-  const { data: activeCustomer } = useRecord('customers', activeVisit?.customerId);
+  const { confirmInterruption, finishActiveVisit, interruptionSheet } = useVisitInterruption();
   const { startTravel } = useVisitProgressCommands();
 
-  /** Resolves to false, after explaining, while another visit is active. */
-  async function checkNoActiveVisit() {
-    if (!activeVisit) return true;
-    const shouldOpen = await confirm({
-      icon: faRoute,
-      title: t('secondVisit.title'),
-      message: t(`secondVisit.${activeVisit.status}`, { customer: activeCustomer?.name ?? activeVisit.address }),
-      confirmLabel: t('secondVisit.open'),
-      cancelLabel: t('notNow'),
-    });
-    if (shouldOpen) openVisit(activeVisit.id);
-    return false;
-  }
-
-  /** Resolves to whether the visit can begin, with or without a drive. */
-  async function confirmStart() {
-    return (await checkNoActiveVisit()) && confirmStartOnClosedTicket();
+  /** Resolves to whether the visit can begin. An active visit is finished last, so a declined question leaves it alone. */
+  async function confirmStart({ hasDrive = false } = {}) {
+    if (!(await confirmInterruption()) || !(await confirmStartOnClosedTicket())) return false;
+    if (hasDrive && !(await confirmBatteryUse())) return false;
+    return finishActiveVisit();
   }
 
   async function confirmBatteryUse() {
@@ -83,7 +67,7 @@ export function useStartVisitFlow(visit) {
   }
 
   async function runStartTravel() {
-    if (!(await confirmStart()) || !(await confirmBatteryUse())) return;
+    if (!(await confirmStart({ hasDrive: true }))) return;
     const permission = await requestForeground();
     await offerNotificationPermission(permission);
     // Travel starts first: on Android the "always" request leaves the app, and GPS cannot start in the background.
@@ -91,5 +75,5 @@ export function useStartVisitFlow(visit) {
     await offerAlwaysPermission(permission);
   }
 
-  return { confirmStart, runStartTravel };
+  return { confirmStart, runStartTravel, interruptionSheet };
 }
