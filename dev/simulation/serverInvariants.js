@@ -35,11 +35,9 @@ function findWriteViolations(write, { writes, operations, serverRecords }) {
   if (write.isOptional || (hasGpsMileage(fields) && record.mileageSource === 'manual')) return [];
 
   const recordWrites = writes.filter((other) => other.recordId === recordId);
-  // The server drops a new ticket's assignee who has been removed.
-  const isDropped = (field) => operation.kind === 'create' && field === 'assigneeId';
   const lostFields = Object.keys(fields).filter(
     (field) =>
-      !isDropped(field) &&
+      !isSetByServer(write, field, record) &&
       !isSameValue(field, fields[field], write.baseValues?.[field]) &&
       !listSuccessors(write, field, recordWrites).some((other) =>
         isSameValue(field, other.fields[field], record[field]),
@@ -48,6 +46,14 @@ function findWriteViolations(write, { writes, operations, serverRecords }) {
   return lostFields.map(
     (field) => `${describeOperation(operation)} lost ${field} to ${JSON.stringify(record[field])} without a later edit`,
   );
+}
+
+function isSetByServer({ operation, resource, fields }, field, record) {
+  // It drops a new ticket's assignee who has been removed, and a site that it lacks or that is another customer's.
+  if (field === 'assigneeId') return operation.kind === 'create';
+  if (field === 'siteId') return record.siteId === null;
+  // An arrival gives its pin to a site that has none.
+  return resource === 'sites' && (field === 'lat' || field === 'lng') && fields[field] === null;
 }
 
 /** @returns {object[]} `write`, and the writes of `field` that can replace it directly or through one another */
@@ -67,7 +73,7 @@ function canReplace(write, earlierWrite, field) {
   return write.isTicketStart ? isOnTop && isLater : isOnTop || write.isAction || isLater;
 }
 
-function findUnknownRecords(writes, { members, conflicts, ...serverRecords }) {
+function findUnknownRecords(writes, { members, conflicts, 'desk-settings': deskSettings, ...serverRecords }) {
   const writtenIds = new Set(writes.map(({ recordId }) => recordId));
   return Object.entries(serverRecords).flatMap(([resource, records]) =>
     records.filter(({ id }) => !writtenIds.has(id)).map(({ id }) => `${resource} ${id} comes from no operation`),
