@@ -7,14 +7,13 @@ import { Notice } from '@components/molecules/Notice';
 import { EventTimeField, useEventTime } from '@components/organisms/EventTimeField';
 import { TimeOverlapNotice } from '@components/organisms/TimeOverlapNotice';
 import { useNow } from '@hooks/device/useNow';
-import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useTrack } from '@hooks/records/useVisitTracking';
 import { StopOptions } from './StopOptions';
 
 /** The arrival time, the GPS total up to that time, and a mileage field when GPS missed part of the drive. */
-export function ArriveFields({ visit, stops, isEstimated }) {
+export function ArriveFields({ visit, stops, isEstimated, formatters }) {
   const { t } = useTranslation('visitDetail');
-  const { distanceUnit, formatDistance, formatTime } = useFormatters();
+  const { distanceUnit, formatDistance, formatTime } = formatters;
   const { values, errors, setFieldValue } = useFormikContext();
   const nowMs = useNow();
   const arrivalTime = useEventTime(visit);

@@ -26,7 +26,8 @@ export function ArriveSheet({ visit: currentVisit, onDismiss }) {
 function ArriveForm({ visit, drive, openedAtMs, onDismiss }) {
   const { t } = useTranslation('visitDetail');
   const { clock } = useServices();
-  const formatters = useFormatters();
+  // A sync can change the desk's unit, which must not change what a typed figure means.
+  const [formatters] = useState(useFormatters());
   const { arriveAtVisit } = useVisitProgressCommands();
   const isEstimated = isVisitLeftOpen(visit, openedAtMs);
   const schema = object({
@@ -49,7 +50,7 @@ function ArriveForm({ visit, drive, openedAtMs, onDismiss }) {
       onSubmit={saveArrival}
       onDismiss={onDismiss}
     >
-      <ArriveFields visit={visit} stops={listArrivalStops(drive)} isEstimated={isEstimated} />
+      <ArriveFields formatters={formatters} visit={visit} stops={listArrivalStops(drive)} isEstimated={isEstimated} />
     </FormSheet>
   );
 }

@@ -23,7 +23,8 @@ export function DistanceSheet({
   onSave,
   onDismiss,
 }) {
-  const formatters = useFormatters();
+  // A sync can change the desk's unit, which must not change what a typed figure means.
+  const [formatters] = useState(useFormatters());
   const edit = useRecordEdit('visits', visit, [field]);
   const [initialKm] = useState(distanceKm);
   const initialDistance = initialKm === null ? null : formatters.convertFromKm(initialKm);
