@@ -34,7 +34,7 @@ test('visit from start to completion', { tag: '@main' }, async ({ phone, page, d
   await pressButton(page, t('visitDetail:steps.complete'));
   await capture('visit-complete');
 
-  await pressButton(page, t('visitDetail:complete.submit'));
+  await pressButton(page, t('completion:submit'));
   await pressInDialog(page, t('visitDetail:signOffOffer.title'), t('visitDetail:notNow'));
   await capture('visit-completed');
   await page.getByText(t('visitDetail:entries.addComment'), { exact: true }).hover();

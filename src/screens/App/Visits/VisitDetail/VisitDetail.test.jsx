@@ -29,7 +29,7 @@ describe('Complete', () => {
 
     await context.pressButton('Complete');
     await context.pickTime('Finished', '08:45');
-    await context.app.user.press(await screen.findByRole('switch', { name: 'Billable' }));
+    await context.app.user.press(await screen.findByRole('checkbox', { name: 'Billable' }));
     await context.pressButton('Complete visit');
 
     expect(context.app.backend.listRecords('time-entries')).toMatchObject([{ minutes: 30, billable: false }]);
