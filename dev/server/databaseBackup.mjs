@@ -18,7 +18,7 @@ export async function createDatabaseBackup(databaseUrl) {
   // In one statement, foreign keys are checked after all rows are back.
   const insertions = tables.map(
     ({ name, columns }) =>
-      `into_${name} AS (INSERT INTO ${name} (${columns}) SELECT ${columns} FROM ${schema}.${name})`,
+      `into_${name} AS (INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE SELECT ${columns} FROM ${schema}.${name})`,
   );
   const restoreSql = `TRUNCATE ${tables.map(({ name }) => name).join(', ')}; WITH ${insertions.join(', ')} SELECT`;
   return { restore: () => queryDatabase(databaseUrl, restoreSql) };
