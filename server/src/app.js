@@ -64,6 +64,7 @@ export function createApp({
     reads: createDeskQueue('reads', limits.reads),
     images: createDeskQueue('images', limits.images),
     largeImages: createDeskQueue('large images', limits.largeImages),
+    exports: createDeskQueue('exports', limits.exports),
   };
   const context = { pool, mailer, clock, logger, limits, queues, publicUrl, shutdownSignal };
   const limitUploads = limitUploadMemory(limits.uploads);

@@ -2,6 +2,7 @@ import { Command, Option } from 'commander';
 import { MEMBER_ROLES } from '@waydesk/domain';
 import { readDatabaseConfig } from '../config.js';
 import { createPool, isConnectionError } from '../database/pool.js';
+import { runUpdateDesk, UPDATE_DESK_OPTIONS } from '../desk-settings/command.js';
 import { createLogger } from '../logger.js';
 import {
   runAddMember,
@@ -12,6 +13,7 @@ import {
   runRemoveMember,
   runSignOut,
 } from './commands.js';
+import { runImportCustomers } from './importCustomers.js';
 import { parseCurrency, parseDeskName, parseDisplayName, parseIdentifier } from './options.js';
 
 const UNDEFINED_TABLE = '42P01';
@@ -31,6 +33,13 @@ program
   .option('--currency <code>', 'ISO 4217 currency', parseCurrency, 'USD')
   .option('--identifier <identifier>', 'what members type to connect (default: from the name)', parseIdentifier)
   .action(createAction(runCreateDesk));
+
+const updateDesk = program
+  .command('update-desk')
+  .description("change a desk's settings; an empty value clears one")
+  .requiredOption('--desk <identifier>', "the desk's identifier", parseIdentifier)
+  .action(createAction(runUpdateDesk));
+for (const [flags, description] of UPDATE_DESK_OPTIONS) updateDesk.option(flags, description);
 
 program
   .command('add-member')
@@ -61,6 +70,14 @@ program
   .description("list a desk's current and removed members")
   .requiredOption('--desk <identifier>', "the desk's identifier", parseIdentifier)
   .action(createAction(runListMembers));
+
+program
+  .command('import-customers')
+  .description('add the customers, contacts and sites of a CSV or XLSX file that the desk does not have yet')
+  .requiredOption('--desk <identifier>', "the desk's identifier", parseIdentifier)
+  .requiredOption('--file <path>', 'the CSV or XLSX file')
+  .option('--dry-run', "report each row's result, and save nothing")
+  .action(createAction(runImportCustomers));
 
 program
   .command('invalidate-caches')

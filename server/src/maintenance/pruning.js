@@ -2,6 +2,7 @@ import { deleteExpiredSignInCodes } from '../auth/codeSql.js';
 import { deleteExpiredDashboardSessions } from '../auth/dashboardSessionSql.js';
 import { deleteExpiredRateLimits } from '../auth/rateLimits.js';
 import { deleteExpiredSessions } from '../auth/sessionSql.js';
+import { deleteExpiredImports } from '../imports/sql.js';
 import { deleteExpiredIdempotencyKeys } from '../sync/idempotency.js';
 
 const PRUNING_INTERVAL_MS = 60 * 60 * 1000;
@@ -12,6 +13,7 @@ export async function pruneExpiredRows({ pool, clock }) {
   await deleteExpiredSessions(pool, nowMs);
   await deleteExpiredDashboardSessions(pool, nowMs);
   await deleteExpiredIdempotencyKeys(pool, nowMs);
+  await deleteExpiredImports(pool, nowMs);
   await deleteExpiredRateLimits(pool);
 }
 

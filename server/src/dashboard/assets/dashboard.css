@@ -238,6 +238,19 @@ progress::-moz-progress-bar {
 .actions-spread {
   justify-content: space-between;
 }
+.actions-sticky {
+  position: sticky;
+  bottom: 0;
+  margin-inline: -4px;
+  padding: 12px 4px;
+  background: var(--background);
+}
+
+/* Keeps a focused control clear of the sticky row. */
+html:has(.actions-sticky) {
+  scroll-padding-bottom: 140px;
+}
+
 .pagination {
   justify-content: center;
 }
@@ -619,6 +632,15 @@ tbody th {
   color: var(--on-surface-variant);
   font-weight: 400;
 }
+.wrap {
+  min-width: 11em;
+  overflow-wrap: anywhere;
+}
+
+th.wrap .muted {
+  font-weight: 400;
+}
+
 .row-actions {
   padding-block: 2px;
   text-align: right;
@@ -695,6 +717,10 @@ tbody th {
   grid-template-columns: repeat(auto-fill, minmax(min(100%, 170px), 1fr));
   gap: 12px;
 }
+.field-grid-compact .field {
+  overflow-wrap: anywhere;
+}
+
 .field {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
@@ -876,6 +902,10 @@ tbody th {
     padding: 4px 0;
     overflow-wrap: anywhere;
   }
+  .table-stacked td:empty {
+    display: none;
+  }
+
   .table-stacked [data-label] {
     display: flex;
     gap: 12px;

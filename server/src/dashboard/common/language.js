@@ -25,12 +25,16 @@ await i18n.init({
   interpolation: { escapeValue: false },
 });
 
+export function getTranslator(language) {
+  return i18n.getFixedT(language);
+}
+
 /** Sets `response.locals.language` and `t`: the language chosen with ?language=, or else the browser's. */
 export function chooseLanguage(request, response, next) {
   const preferences = [request.query.language, readCookie(request, 'language'), request.acceptsLanguages(LANGUAGES)];
   const language = preferences.find((preference) => LANGUAGES.includes(preference)) ?? 'en';
   if (language === request.query.language) setCookie(response, 'language', language, CHOICE_LIFETIME_MS);
-  Object.assign(response.locals, { language, t: i18n.getFixedT(language) });
+  Object.assign(response.locals, { language, t: getTranslator(language) });
   next();
 }
 
