@@ -5,6 +5,7 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { buildDefaultDeskSettings } from '@waydesk/domain';
 import { applyMigrations } from '../src/database/migrations.js';
 import { getDeskSettings } from '../src/desk-settings/sql.js';
+import { listPhones } from '../src/phones/rules.js';
 import { createDatabase } from './support/database.js';
 
 const RELEASE_1_0_MIGRATION_COUNT = 2;
@@ -16,6 +17,12 @@ const [DESK, MAYA, SAM, CUSTOMER, DELETED_CUSTOMER] = [1, 2, 3, 4, 5].map(
 const RELEASE_1_0_ROWS = `
   INSERT INTO users (id, email, display_name) VALUES ('${MAYA}', 'maya@example.com', 'Maya'), ('${SAM}', 'sam@example.com', 'Sam');
   INSERT INTO desks (id, identifier, name, currency, owner_user_id, created_at) VALUES ('${DESK}', 'desk', 'Desk', 'USD', '${MAYA}', now());
+  INSERT INTO members (desk_id, user_id, display_name, role, updated_at, changed_at) VALUES
+    ('${DESK}', '${MAYA}', 'Maya', 'manager', now(), '2027-01-12T08:00Z'), ('${DESK}', '${SAM}', 'Sam', 'technician', now(), '2027-01-12T08:01Z');
+  UPDATE users SET linked_desk_id = '${DESK}' WHERE id = '${SAM}';
+  INSERT INTO sessions (id, user_id) VALUES ('${SAM}', '${SAM}');
+  INSERT INTO session_tokens (session_id, session_token_hash, session_expires_at, refresh_token_hash, refresh_expires_at)
+    VALUES ('${SAM}', 'a', now(), 'b', now() + interval '1 day');
   INSERT INTO customers (id, desk_id, name, address, notes, created_at, updated_at, changed_at, field_updated_at, deleted_at) VALUES
     ('${CUSTOMER}', '${DESK}', 'Harbor Dental', '', 'Rear door', now(), '2027-01-12T10:00Z', '2027-01-12T10:05Z',
       '{"name":"2026-01-01T08:00:00.000Z","notes":"2027-01-12T09:00:00.000Z","phone":"2027-01-12T10:00:00.000Z"}', NULL),
@@ -73,4 +80,8 @@ it('gives a desk of release 1.0 the default settings', async () => {
   const defaults = buildDefaultDeskSettings({ id: DESK, name: 'Desk', currency: 'USD' });
 
   expect(await getDeskSettings(client, DESK)).toMatchObject(defaults);
+});
+
+it('lists a phone that has not synced since release 1.0, so that it can be signed out', async () => {
+  expect(await listPhones({ pool: client, clock: Date }, DESK)).toMatchObject([{ userId: SAM, isStale: true }]);
 });
