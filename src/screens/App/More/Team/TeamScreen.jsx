@@ -7,8 +7,10 @@ import { List } from '@components/organisms/List';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { useStyles } from '@hooks/layout/useStyles';
-import { useMembers } from '@hooks/records/useMembers';
+import { useCurrentMember, useMembers } from '@hooks/records/useMembers';
 import { useSyncNow } from '@hooks/sync/useSyncStatus';
+import { isManager } from '@waydesk/domain';
+import { DashboardCard } from './DashboardCard';
 import { DeskCard } from './DeskCard';
 import { MemberCard } from './MemberCard';
 
@@ -29,6 +31,7 @@ function TeamList({ members }) {
   const { t } = useTranslation('more');
   const styles = useStyles(createStyles);
   const syncNow = useSyncNow();
+  const canManageTeam = isManager(useCurrentMember());
 
   // The user is a member, so an empty list means that it has not been downloaded yet.
   if (members.length === 0) return <SkeletonList />;
@@ -40,13 +43,16 @@ function TeamList({ members }) {
       header={
         <View style={styles.header}>
           <DeskCard />
+          {canManageTeam && <DashboardCard />}
           <SectionHeader title={t('team.members')} detail={String(members.length)} />
         </View>
       }
       ListFooterComponent={
-        <Text variant="secondary" color="onSurfaceSubtle" style={styles.footer}>
-          {t('team.help')}
-        </Text>
+        !canManageTeam && (
+          <Text variant="secondary" color="onSurfaceSubtle" style={styles.footer}>
+            {t('team.help')}
+          </Text>
+        )
       }
     />
   );
