@@ -40,6 +40,7 @@ test('a new desk is set up in the dashboard, and its technician sees the importe
   await page.getByLabel('CSV or Excel file').setInputFiles(CUSTOMER_FILE);
   await page.getByRole('button', { name: 'Check the file' }).click();
   await page.getByRole('button', { name: 'Import 2 customers' }).click();
+  await expect(page.getByRole('heading', { name: 'Import finished' })).toBeVisible();
 
   await phone.launch();
   await phone.signIn(technicianEmail);

@@ -43,11 +43,16 @@ export function createDashboard(context, limitUploads) {
   app.use(requireManager(context), parseUploads(limitUploads), parseForms(), checkCsrfToken);
   for (const page of PAGES) app.use(page.path, page.createRoutes(context));
 
-  app.use(rejectUnknownRoute, handleErrors(context.logger, renderErrorPage));
+  app.use(skipUndecodablePaths, rejectUnknownRoute, handleErrors(context.logger, renderErrorPage));
   return app;
 }
 
 /** A browser may keep these files, but asks whether they have changed, so an upgrade shows at once. */
 function serveFiles(directory) {
   return express.static(directory, { setHeaders: (response) => response.setHeader('Cache-Control', 'no-cache') });
+}
+
+/** The router throws for a path parameter with a broken percent escape, which is only an unknown page. */
+function skipUndecodablePaths(error, request, response, next) {
+  next(error instanceof URIError ? undefined : error);
 }

@@ -79,8 +79,8 @@ it('accepts the CSRF token of a multipart form', async ({ manager, technician })
 });
 
 describe('an error page', () => {
-  it('is shown for an unknown path', async ({ manager }) => {
-    const page = await (await openDashboard(server, manager)).get('/unknown');
+  it.for(['/unknown', '/team/%E0'])('is shown for the unknown path %s', async (path, { manager }) => {
+    const page = await (await openDashboard(server, manager)).get(path);
 
     expect([page.status, page.pageText]).toEqual([404, expect.stringContaining('Page not found')]);
   });

@@ -108,6 +108,14 @@ describe('the session', () => {
     expect(response.headers['set-cookie'][0]).toMatch(/; Path=\/dashboard; HttpOnly; Secure; SameSite=Lax$/);
   });
 
+  it('has HTTPS-only cookies behind a trusted proxy that reports HTTPS', async () => {
+    const instance = await startLimitedInstance(server, {}, { TRUST_PROXY: 1 });
+
+    const response = await supertest(instance.url).get('/dashboard/sign-in').set('X-Forwarded-Proto', 'https');
+
+    expect(response.headers['set-cookie'][0]).toContain('; Secure');
+  });
+
   it('is no token for the API', async ({ manager }) => {
     const browser = await openDashboard(server, manager);
 

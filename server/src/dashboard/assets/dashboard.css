@@ -746,6 +746,12 @@ th.wrap .muted {
   outline-width: 2px;
   outline-offset: -1px;
 }
+.field select {
+  padding-right: 34px;
+  background: var(--surface) url(chevron.svg) right 12px center / 12px no-repeat;
+  text-overflow: ellipsis;
+  appearance: none;
+}
 .field textarea {
   resize: vertical;
 }
@@ -867,7 +873,7 @@ th.wrap .muted {
   }
   .navigation {
     grid-column: 1 / -1;
-    grid-template-columns: repeat(auto-fit, minmax(72px, 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(max(72px, 22%), 1fr));
   }
   .navigation a {
     flex-direction: column;
@@ -887,6 +893,19 @@ th.wrap .muted {
 }
 
 @media (max-width: 600px) {
+  .actions > *,
+  .actions .inline-form .button {
+    flex-grow: 1;
+  }
+  .actions > .inline-form {
+    display: flex;
+  }
+  .stat:nth-child(odd):last-child {
+    grid-column: 1 / -1;
+  }
+  .stats {
+    grid-template-columns: 1fr 1fr;
+  }
   .table-stacked thead {
     display: none;
   }

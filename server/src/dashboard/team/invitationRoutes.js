@@ -1,4 +1,4 @@
-import { LIMITS, MEMBER_ROLES } from '@waydesk/domain';
+import { LIMITS, MEMBER_ROLES, RuleError } from '@waydesk/domain';
 import { sendInvitations } from '../../members/invitations.js';
 import { enrolMember } from '../../members/membership.js';
 import { runPageWrite } from '../common/deskWork.js';
@@ -9,6 +9,8 @@ import { getRosterMember } from './roster.js';
 
 const TEAM_PATH = '/dashboard/team';
 const MAX_INVITEE_COUNT = 50;
+// Bounds the time for which parsing blocks the event loop.
+const MAX_TEXT_LENGTH = 50_000;
 const MAX_LISTED_PROBLEM_COUNT = 10;
 
 export function addInvitationRoutes(router, context) {
@@ -30,6 +32,9 @@ export function addInvitationRoutes(router, context) {
   router.post('/invite', async (request, response) => {
     const { t } = response.locals;
     const values = readFields(request.body, ['people', 'role']);
+    if (values.people.length > MAX_TEXT_LENGTH) {
+      throw new RuleError('payload_too_large', `people must be at most ${MAX_TEXT_LENGTH} characters`);
+    }
     const { invitees, problems } = parseInviteeList(values.people);
     const errors = {
       people: describeListError(t, { invitees, problems }),
