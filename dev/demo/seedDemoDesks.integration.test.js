@@ -1,4 +1,5 @@
 import { isToday } from 'date-fns';
+import { buildWorkLog } from '@waydesk/domain';
 import { fetchLinkedDesk } from '../server/apiClient.mjs';
 import { startTestServer } from '../server/testServer.mjs';
 import { seedDemoDesks } from './seedDemoDesks.mjs';
@@ -11,6 +12,24 @@ let sam;
 async function fetchChangeCursors() {
   const { desk } = await sam.api.sendAuthorizedRequest('GET', '/me');
   return sam.api.sendAuthorizedRequest('GET', `/desks/${desk.id}/change-cursors`);
+}
+
+async function listWorkItems() {
+  const resources = [
+    'members',
+    'customers',
+    'contracts',
+    'tickets',
+    'visits',
+    'costs',
+    'time-entries',
+    'desk-settings',
+  ];
+  const [members, customers, contracts, tickets, visits, costs, timeEntries, [deskSettings]] = await Promise.all(
+    resources.map((resource) => sam.api.listRecords(resource)),
+  );
+  const records = { members, customers, contracts, tickets, visits, costs, timeEntries, deskSettings };
+  return buildWorkLog(records, { firstDay: '2020-01-01', lastDay: '2099-12-31', userId: null, customerId: null }).items;
 }
 
 beforeAll(async () => {
@@ -49,6 +68,24 @@ it("has access notes and an earlier visit at the site of one of today's visits",
     ['completed', false],
     ['scheduled', true],
   ]);
+});
+
+it('has settings with a logo and rates', async () => {
+  expect(await sam.api.listRecords('desk-settings')).toMatchObject([
+    { logoKey: expect.any(String), hourlyRates: [{ amount: '75' }], mileageRates: [{ amount: '0.45', unit: 'km' }] },
+  ]);
+});
+
+it('has a contract whose included hours run out during an entry', async () => {
+  const items = await listWorkItems();
+
+  expect(
+    items.filter(({ minutes, includedMinutes }) => includedMinutes > 0 && includedMinutes < minutes),
+  ).toMatchObject([{ minutes: 70, includedMinutes: 15, labourAmount: '73.33' }]);
+});
+
+it('logs no time twice for one person', async () => {
+  expect((await listWorkItems()).filter(({ overlapMinutes }) => overlapMinutes > 0)).toEqual([]);
 });
 
 it('creates checklists and a price list', async () => {

@@ -53,7 +53,7 @@ async function seedRecords(server, desk) {
     return;
   }
 
-  await seedDeskSetup(members.maya.api);
+  await seedDeskSetup(server, desk, members.maya.api);
   const customers = new Map();
   for (const demoCustomer of DEMO_CUSTOMERS) {
     customers.set(demoCustomer.name, await seedCustomer(members.maya.api, demoCustomer));
@@ -78,6 +78,8 @@ export async function seedDemoDesks(server) {
     provisionDesk(server, existingDesks, TEST_LOGINS.maya),
     provisionDesk(server, existingDesks, TEST_LOGINS.alex),
   ]);
+  // Without a unit, a browser in the United States would show miles.
+  await server.runAdminCommand('update-desk', { desk: emptyDesk.identifier, 'distance-unit': 'km' });
   await provisionMembers(server, demoDesk, [TEST_LOGINS.sam, TEST_LOGINS.lucia]);
   await seedRecords(server, demoDesk);
   return { demoDesk, emptyDesk };
