@@ -3,6 +3,7 @@ import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondT
 import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { IconButton } from '@components/atoms/IconButton';
 import { IconLabel } from '@components/atoms/IconLabel';
@@ -16,6 +17,7 @@ import { buildSiteOption } from '@components/organisms/sites/siteOption';
 import { useServices } from '@context/ServicesContext';
 import { useAction } from '@hooks/actions/useAction';
 import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useStyles } from '@hooks/layout/useStyles';
 import { useSites } from '@hooks/records/useSites';
 import { SiteSheet } from './SiteSheet';
 
@@ -63,6 +65,7 @@ export function SiteSection({ customerId }) {
 
 function SiteRow({ site: { name, address, lat, lng, accessNotes, syncState }, onEdit }) {
   const { t } = useTranslation('customers');
+  const styles = useStyles(createStyles);
   const { externalLinks } = useServices();
   const openInMaps = useAction(() => externalLinks.openInMaps({ address, lat, lng }));
 
@@ -83,8 +86,16 @@ function SiteRow({ site: { name, address, lat, lng, accessNotes, syncState }, on
         />
       }
     >
-      {Boolean(accessNotes) && <IconLabel icon={faKey} label={accessNotes} numberOfLines={3} />}
+      {Boolean(accessNotes) && (
+        <View style={styles.accessNotes}>
+          <IconLabel icon={faKey} label={accessNotes} numberOfLines={3} />
+        </View>
+      )}
       <SyncMark syncState={syncState} />
     </ListRow>
   );
+}
+
+function createStyles({ spacing }) {
+  return { accessNotes: { marginTop: spacing.xs } };
 }
