@@ -19,6 +19,8 @@ const DELETABLE_EDITS = [
 ];
 const CUSTOMER_CREATIONS = ['contacts/create', 'sites/create', 'contracts/create', 'tickets/create', 'visits/create'];
 const STEPS = ['visits/start-travel', 'visits/arrive', 'visits/complete'];
+const RETURN_COMPLETION = 'visits/complete (with a break and a return visit)';
+const RETURN_CANCELLATION = 'visits/cancel (with a return visit)';
 
 /** Writes, what happens meanwhile, the refusal code, and the actions on the card. No action means a plain statement. */
 const ROWS = [
@@ -123,6 +125,10 @@ const ROWS = [
   [['visits/arrive'], 'backup of a later start', 'invalid_time_order', ['sendOwnTimes']],
   [['visits/complete'], 'backup of a later arrival', 'invalid_time_order', ['sendOwnTimes']],
   [['visits/complete'], 'visit completed by the office', 'invalid_visit_transition', ['sendOwnTimes']],
+  [[RETURN_COMPLETION], 'visit cancelled', 'invalid_visit_transition', ['saveAsNewVisit']],
+  [[RETURN_COMPLETION], 'visit completed by the office', 'invalid_visit_transition', ['sendOwnTimes']],
+  [[RETURN_COMPLETION], 'backup without the steps', 'invalid_visit_transition', ['sendOwnTimes']],
+  [[RETURN_CANCELLATION], 'visit cancelled', 'invalid_visit_transition', DELIVERED],
   [["visits/complete (colleague's)"], 'visit completed by the colleague', 'invalid_visit_transition', []],
   [["visits/complete (colleague's)"], 'demotion', 'not_visit_technician', []],
 ];

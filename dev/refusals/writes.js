@@ -18,6 +18,7 @@ import { getPastInstant, signTicket } from '../testing/workSteps';
 export const TEXT = 'Entered offline';
 const HOURS = 77;
 const STEP_TIMES = { start: getPastInstant(45), arrival: getPastInstant(40), finish: getPastInstant(10) };
+const RETURN_VISIT = { plannedStart: '2027-01-13T09:00:00.000Z', notes: TEXT };
 const VISIT_PLAN = {
   ticketId: null,
   address: '',
@@ -215,6 +216,16 @@ export const WRITES = {
     delivered: { completedAt: STEP_TIMES.finish },
     prepare: ['start-travel', 'arrive'],
   },
+  'visits/complete (with a break and a return visit)': {
+    run: (workspace, { visit }) =>
+      progress.completeVisit(workspace, visit.id, {
+        occurredAt: STEP_TIMES.finish,
+        breakMinutes: 15,
+        returnVisit: RETURN_VISIT,
+      }),
+    delivered: { notes: TEXT, status: 'scheduled' },
+    prepare: ['start-travel', 'arrive'],
+  },
   "visits/complete (colleague's)": {
     run: (workspace, { colleagueVisit }) =>
       progress.completeVisit(workspace, colleagueVisit.id, { occurredAt: STEP_TIMES.finish }),
@@ -223,6 +234,11 @@ export const WRITES = {
   'visits/cancel': {
     run: (workspace, { visit }) => progress.cancelVisit(workspace, visit.id),
     delivered: { status: 'cancelled' },
+  },
+  'visits/cancel (with a return visit)': {
+    run: (workspace, { visit }) => progress.cancelVisit(workspace, visit.id, { returnVisit: RETURN_VISIT }),
+    delivered: { notes: TEXT, status: 'scheduled' },
+    prepare: ['start-travel'],
   },
 };
 
