@@ -16,10 +16,6 @@ export function getVisitPin({ lat, lng }) {
   return Number.isFinite(lat) && Number.isFinite(lng) ? { lat, lng } : null;
 }
 
-export function isSamePin(first, second) {
-  return first?.lat === second?.lat && first?.lng === second?.lng;
-}
-
 /** @param {{ pin: FormPin|null, address: string }} formValues */
 export function isPinForAnotherAddress({ pin, address }) {
   return Boolean(pin?.address) && !isSameAddress(pin.address, address);

@@ -2,11 +2,12 @@ import { faMapPin } from '@fortawesome/free-solid-svg-icons/faMapPin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { isPinForAnotherAddress, isSamePin } from '@calculations/sitePin';
+import { isPinForAnotherAddress } from '@calculations/sitePin';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useFormField } from '@hooks/forms/useFormField';
+import { isSamePin } from '@waydesk/domain';
 import { PinSheet } from './PinSheet';
 
 function describePin(pin, address, sitePin) {

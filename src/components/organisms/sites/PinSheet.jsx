@@ -4,7 +4,6 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { object, string } from 'yup';
-import { isSamePin } from '@calculations/sitePin';
 import { Button } from '@components/atoms/Button';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { Notice } from '@components/molecules/Notice';
@@ -17,6 +16,7 @@ import { useAction } from '@hooks/actions/useAction';
 import { useFormField } from '@hooks/forms/useFormField';
 import { useStyles } from '@hooks/layout/useStyles';
 import { SiteMap } from '@map/SiteMap';
+import { isSamePin } from '@waydesk/domain';
 import { useCurrentPosition } from './useCurrentPosition';
 
 const MAP_HEIGHT_FRACTION = 0.4;

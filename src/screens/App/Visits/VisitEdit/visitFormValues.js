@@ -10,13 +10,13 @@ import {
   roundToNearestMinutes,
 } from 'date-fns';
 import { object } from 'yup';
-import { getVisitPin, isSamePin } from '@calculations/sitePin';
+import { getVisitPin } from '@calculations/sitePin';
 import { getNextVisitLocation } from '@calculations/visitLocation';
 import { findOverlappingVisits } from '@calculations/visitOverlap';
 import { siteSchema } from '@formatters/input/customerSchemas';
 import { createRequiredSchema, createTextSchema } from '@formatters/input/inputSchemas';
 import { plannedEndSchema } from '@formatters/input/plannedEndSchema';
-import { isManager, isSameAddress, LIMITS } from '@waydesk/domain';
+import { isManager, isSameAddress, isSamePin, LIMITS } from '@waydesk/domain';
 
 const DEFAULT_DURATION_MINUTES = 60;
 const START_STEP_MINUTES = 30;
