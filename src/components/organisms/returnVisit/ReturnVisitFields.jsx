@@ -12,15 +12,18 @@ import { isTicketOpen } from '@waydesk/domain';
 /** The checkbox that shows ReturnVisitFields. Both take their values from `useReturnVisitForm`. */
 export function ReturnVisitRow({ visit }) {
   const { t } = useTranslation('completion');
+  const { formatDayAndTime } = useFormatters();
   const { values, setFieldValue } = useFormikContext();
   const { data: ticket } = useRecord('tickets', visit.ticketId);
   const effect = t(`returnVisit.effect.${getTicketState(ticket)}`);
+  // On a small phone the date field is below the fold, so the row names the time too.
+  const subtitle = values.needsReturnVisit ? `${effect}: ${formatDayAndTime(values.returnStart)}` : effect;
 
   return (
     <CheckboxRow
       label={t('returnVisit.needed')}
-      subtitle={effect}
-      accessibilityHint={effect}
+      subtitle={subtitle}
+      accessibilityHint={subtitle}
       isChecked={values.needsReturnVisit}
       onChange={(isChecked) => setFieldValue('needsReturnVisit', isChecked)}
     />
