@@ -7,6 +7,7 @@ import {
 } from '@waydesk/domain';
 import { announceAssignment, assertCanAssignMember } from '../members/rules.js';
 import { MEMBERS } from '../members/sql.js';
+import { correctArrivalPin } from '../sites/arrivalPin.js';
 import { resolveSiteId } from '../sites/rules.js';
 import { deleteRecord } from '../sync/deletions.js';
 import { mergePatch, savePatch } from '../sync/patches.js';
@@ -42,6 +43,7 @@ export async function updateVisit(write, id, body) {
   if (hasChangedField(visit, changes, 'ticketId')) await moveVisitEntriesToTicket(write, id, changes.ticketId);
   if (changes.arrivedAt || changes.completedAt) await correctCompletionEntry(write, visit, changes);
   const siteId = await resolveSiteId(write, { ...visit, ...changes });
+  await correctArrivalPin(write, visit, { ...visit, ...changes, siteId });
   return savePatch(write, { ...patch, changes: { ...changes, siteId } });
 }
 
