@@ -16,6 +16,7 @@ import {
 import { applyCatalogWrite } from './catalogWrites';
 import { settleConflicts, storeConflicts } from './conflictWrites';
 import {
+  correctArrivalPin,
   correctCompletionEntry,
   keepArrivalPin,
   listCustomerChildren,
@@ -109,6 +110,7 @@ function updateRecord(write) {
   if (resource === 'visits') {
     moveEntriesToTicket(tables, saved, write.saveRelatedRecord);
     correctCompletionEntry(write, record, changes);
+    correctArrivalPin(write, record, saved);
   }
   settleConflicts(write, recordId, patch);
   storeConflicts(write, resource, saved, merge.losses);

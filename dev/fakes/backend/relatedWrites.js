@@ -1,5 +1,11 @@
 import { ENTRY_RESOURCES } from '@repositories/entryRepository';
-import { findPinForSite, findTimeEntryCorrection, listChildResources, listDeleterLosses } from '@waydesk/domain';
+import {
+  findCorrectedSitePin,
+  findPinForSite,
+  findTimeEntryCorrection,
+  listChildResources,
+  listDeleterLosses,
+} from '@waydesk/domain';
 import { storeConflicts } from './conflictWrites';
 
 // The changes to other records that only the server makes. `saveRelatedRecord` also reports a record in the response.
@@ -32,10 +38,18 @@ export function moveEntriesToTicket(tables, { id, ticketId }, saveRelatedRecord)
   }
 }
 
-export function keepArrivalPin({ tables, saveRelatedRecord }, visit) {
-  const site = tables.findRecord('sites', visit.siteId);
-  const pin = site && findPinForSite(site, visit);
-  if (pin) saveRelatedRecord('sites', { ...site, ...pin }, { lat: { authorIds: [] }, lng: { authorIds: [] } });
+export function keepArrivalPin(write, visit) {
+  saveSitePin(write, visit.siteId, (row) => findPinForSite(row.record, visit));
+}
+
+export function correctArrivalPin(write, visit, editedVisit) {
+  saveSitePin(write, editedVisit.siteId, (row) => findCorrectedSitePin(row, visit, editedVisit));
+}
+
+function saveSitePin({ tables, saveRelatedRecord }, siteId, findPin) {
+  const row = tables.findRow('sites', siteId);
+  const pin = row && !row.isDeleted && findPin(row);
+  if (pin) saveRelatedRecord('sites', { ...row.record, ...pin }, { lat: { authorIds: [] }, lng: { authorIds: [] } });
 }
 
 export function correctCompletionEntry({ tables, saveRelatedRecord }, visit, changes) {
