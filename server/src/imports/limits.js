@@ -9,6 +9,5 @@ export const IMPORT_LIMITS = {
   tableLength: 25 * MEGABYTE,
   // Above the limit of every field, so a cell that is cut to this length is still reported as too long.
   cellLength: 10_000,
-  readerMemoryMb: 384,
-  readerTimeoutMs: 20_000,
+  reader: { memoryMb: 384, timeoutMs: 20_000 },
 };

@@ -47,6 +47,8 @@ const ADDRESS_QUALIFIERS = {
   billing: 'billing, billing address, mailing, postal, po, home, facturacion, fiscal, particular, personal',
 };
 
+const HOUSE_NUMBER_HEADER = /^(?:house )?(?:no?|nro|num|number|numero)(?: exterior)?$/;
+
 const FIELDS_BY_KEY = new Map([
   ...indexAddressHeaders(),
   ...indexHeaders({
@@ -77,10 +79,11 @@ const FIELDS_BY_KEY = new Map([
     longitude: 'longitude, lng, lon, longitud',
     billingPostalCode: 'billing code',
     postalCode: 'shipping code',
+    // Unlike `company`, this does not make a bare "Nombre" the contact's name.
+    legalName: 'legal name, razon social, nombre fiscal',
     // `recognizeCustomerColumns` resolves these from the other columns.
     bareName: 'name, nombre, nombre razon social, nombre o razon social',
-    legalName: 'legal name, razon social, nombre fiscal',
-    department: 'departamento',
+    regionOrOther: 'departamento, estado',
   }),
 ]);
 
@@ -88,6 +91,8 @@ const FIELDS_BY_KEY = new Map([
 export function recognizeCustomerColumns(headers) {
   const fields = headers.map((header) => FIELDS_BY_KEY.get(getHeaderKey(header)) ?? null);
   const hasField = (...names) => names.some((name) => fields.includes(name));
+  const isBesideAddress = (index) =>
+    ADDRESS_FIELDS.main.includes(fields[index - 1]) || ['city', 'postalCode', 'country'].includes(fields[index + 1]);
 
   function resolveBareName() {
     if (hasField('lastName') && !hasField('firstName')) return 'firstName';
@@ -98,8 +103,9 @@ export function recognizeCustomerColumns(headers) {
   return fields.map((field, index) => {
     if (field === 'bareName') return resolveBareName();
     if (field === 'legalName') return 'company';
-    // A region in much of Latin America, but in Outlook's file a part of the company.
-    if (field === 'department') return hasField('company') && hasField('lastName') ? null : 'region';
+    // Away from the address, these headers mean a company's department and a customer's status.
+    if (field === 'regionOrOther') return isBesideAddress(index) ? 'region' : null;
+    if (fields[index - 1] === 'street' && HOUSE_NUMBER_HEADER.test(normalizeHeader(headers[index]))) return 'street';
     // In Xero's file, the contact is the customer.
     return /^\*contactname$/i.test(headers[index]) ? 'name' : field;
   });

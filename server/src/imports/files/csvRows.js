@@ -1,7 +1,8 @@
 import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { ImportError } from '../importError.js';
+import { IMPORT_LIMITS } from '../limits.js';
 
 export const DELIMITERS = [',', ';', '\t', '|'];
 
@@ -9,7 +10,8 @@ const ENCODINGS = ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
 
 /** @returns {string} with line feeds as its only line ends */
 export function decodeText(bytes) {
-  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+  // By default only the first 200 KB are examined, which misreads a list whose first accent comes later.
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: IMPORT_LIMITS.fileBytes });
   if (!encoding) throw new ImportError('unreadable');
   return iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
 }
@@ -19,6 +21,13 @@ export function decodeText(bytes) {
  * @returns {import('./table.js').Row[]} at most `maxRowCount`
  */
 export function listCsvRows(text, delimiter, maxRowCount) {
+  const rows = parseRows(text, delimiter, maxRowCount);
+  // Papa reads a quote as text if a space precedes it, as in: Alder, "1 Elm St, Trenton"
+  const hasSpacedQuotes = rows.some(({ cells }) => cells.some((cell) => cell.startsWith(' "')));
+  return hasSpacedQuotes ? parseRows(text.replaceAll(`${delimiter} "`, `${delimiter}"`), delimiter, maxRowCount) : rows;
+}
+
+function parseRows(text, delimiter, maxRowCount) {
   const rows = [];
   let number = 0;
 

@@ -5,7 +5,8 @@ export const HEADER_SEARCH_ROW_COUNT = 30;
 const DATA_CELL = /@|\d{3}|\d[.,]\d/;
 const TOTAL_CELL = /^(?:grand |sub)?total(?:s|es| general)?(?::.*| \d+(?: \p{L}+)?)?$/iu;
 const TIMESTAMP_CELL = /\d{4}.{0,30}\b\d\d?:\d\d/;
-const EXPORT_NOTE_CELL = /^(?:exported|generated|printed|exportado|generado|impreso)\b.*\d/i;
+// A report's last line, or the fence that ends a table copied from a chat.
+const CLOSING_CELL = /^(?:exported|generated|printed|exportado|generado|impreso)\b.*\d|^```$/i;
 
 /**
  * Finds the row with the most known headers, in any of the ways to read a file: its sheets, or its possible delimiters.
@@ -49,7 +50,7 @@ function hasDataCell(row) {
 function isFooter(row) {
   const [firstCell = '', ...otherCells] = listFilledCells(row);
   if (TOTAL_CELL.test(firstCell)) return otherCells.every((cell) => !/\p{L}/u.test(cell));
-  return otherCells.length === 0 && (TIMESTAMP_CELL.test(firstCell) || EXPORT_NOTE_CELL.test(firstCell));
+  return otherCells.length === 0 && (TIMESTAMP_CELL.test(firstCell) || CLOSING_CELL.test(firstCell));
 }
 
 function listFilledCells({ cells }) {

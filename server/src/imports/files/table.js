@@ -17,11 +17,13 @@ import { isWorkbook, listWorkbookSheets } from './workbookSheets.js';
  * @property {string} [sheetName] if the workbook has other sheets with content
  */
 
+// Some products export an HTML or XML document under the extension .xls.
+const MARKUP_START = /^\s*<(?:\?xml|!doctype|html|table)/i;
 // Leaves room for titles, footers and a header that is repeated on every printed page.
 const MAX_PARSED_ROW_COUNT = IMPORT_LIMITS.rowCount * 2;
 
 /**
- * Reads a CSV or XLSX file. This can take seconds of CPU time, so the server calls `readTableInWorker`.
+ * Reads a CSV or XLSX file. This can take seconds of CPU time, so `readUpload` runs it in a thread.
  * @param {Buffer} bytes
  * @param {import('../kinds.js').ImportKind} kind
  * @returns {Promise<Table>}
@@ -50,6 +52,7 @@ async function readBestSheet(bytes, kind) {
 /** Papa's own choice of a delimiter is misled by title rows, and by commas in the cells of a file with semicolons. */
 function readCsv(bytes, kind) {
   const text = decodeText(bytes);
+  if (MARKUP_START.test(text)) throw new ImportError('unreadable');
   const candidates = DELIMITERS.map((delimiter) => ({
     delimiter,
     rows: listCsvRows(text, delimiter, HEADER_SEARCH_ROW_COUNT),
