@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildComment, buildTask, buildTicket, MANAGER } from '../../../../../dev/testing/recordFactories';
+import {
+  buildChecklist,
+  buildComment,
+  buildTask,
+  buildTicket,
+  MANAGER,
+} from '../../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../../dev/testing/renderApp';
 
 async function renderTicket({ comments = [], ...ticketFields } = {}) {
@@ -7,6 +13,7 @@ async function renderTicket({ comments = [], ...ticketFields } = {}) {
   const ticketId = ticket.id;
   const records = {
     tickets: [ticket],
+    checklists: [buildChecklist({ name: 'Printer service', tasks: ['Clean the rollers', 'Print a test page'] })],
     tasks: [buildTask({ ticketId, text: 'Check cabling', done: false })],
     comments: comments.map((fields) => buildComment({ ticketId, ...fields })),
   };
@@ -48,11 +55,24 @@ describe('triage', () => {
   });
 });
 
+it("adds a checklist's tasks after its own in two presses", async () => {
+  const { user } = await renderTicket();
+
+  await user.press(await screen.findByRole('button', { name: 'Add a checklist' }));
+  await user.press(await screen.findByRole('radio', { name: /Printer service/ }));
+
+  await screen.findByRole('checkbox', { name: 'Print a test page' });
+  const labels = screen.getAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);
+  expect(labels).toEqual(['Check cabling', 'Clean the rollers', 'Print a test page']);
+});
+
 describe('a closed ticket', () => {
   it('has no control that changes it', async () => {
     await renderTicket({ status: 'closed' });
 
-    expect(screen.queryByRole('button', { name: /^(Status|Priority|Assignee|Add task|Comment|Actions)/ })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /^(Status|Priority|Assignee|Add task|Add a checklist|Comment|Actions)/ }),
+    ).toBeNull();
     expect(screen.getByRole('checkbox', { name: 'Check cabling' })).toBeDisabled();
   });
 

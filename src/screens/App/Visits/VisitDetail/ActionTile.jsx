@@ -40,15 +40,14 @@ function createStyles({ colors, radii, spacing }) {
   return {
     tile: {
       flexGrow: 1,
-      minWidth: '20%',
+      flexBasis: '20%',
       alignItems: 'center',
       gap: 2,
-      padding: spacing.xs,
       paddingVertical: spacing.sm,
       borderRadius: radii.card,
       backgroundColor: colors.primaryContainer,
     },
-    wideTile: { minWidth: '45%' },
+    wideTile: { flexBasis: '45%' },
     icon: { height: 20, justifyContent: 'center' },
   };
 }

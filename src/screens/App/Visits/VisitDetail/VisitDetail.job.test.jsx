@@ -155,6 +155,14 @@ describe('on site', () => {
     expect(await findButton('Add cost')).toBeEnabled();
   });
 
+  it('reopens a closed ticket, so that its tasks can be ticked', async () => {
+    const { pressButton } = await renderJob({ ticketFields: { status: 'closed' } });
+
+    await pressButton('Reopen');
+
+    expect(await screen.findByRole('checkbox', { name: 'Replace the fan', disabled: false })).toBeOnTheScreen();
+  });
+
   it('offers to link a ticket in place of the tasks', async () => {
     await renderJob({ visitFields: { ticketId: null } });
 

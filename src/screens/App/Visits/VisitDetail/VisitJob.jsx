@@ -1,3 +1,4 @@
+import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
 import { TaskSection } from '@components/organisms/tasks/TaskSection';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { EntryActions } from './EntryActions';
@@ -12,6 +13,7 @@ export function VisitJob({ visit, canEdit }) {
     <>
       <JobCard visit={visit} canEdit={canEdit} />
       <EntryActions visit={visit} />
+      {visit.status === 'on_site' && <ClosedTicketNotice ticketId={visit.ticketId} />}
       {ticket && <TaskSection ticketId={ticket.id} isReadOnly={ticket.status === 'closed'} />}
       <VisitEntries visitId={visit.id} />
     </>
