@@ -136,8 +136,3 @@ export function createWorkLogPredicate({ firstDay, lastDay, userId, customerId, 
     (!userId || item.userId === userId) &&
     (!customerId || item.customerId === customerId);
 }
-
-export * from './contractHours.js';
-export * from './workItemOrder.js';
-export * from './workTotals.js';
-export * from './workTotalsText.js';

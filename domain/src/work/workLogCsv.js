@@ -60,7 +60,7 @@ export function buildWorkLogFileName({ filter, member, customer }, { t }) {
   const names = [filter.userId ? member?.displayName : t('work:wholeTeam'), customer?.name]
     .filter(Boolean)
     .map((name) => [...name].slice(0, MAX_FILE_NAME_PART_LENGTH).join('').trim());
-  return `${[t('work:title'), ...names, filter.firstDay, filter.lastDay].join('_').replace(/\s+/g, '-')}.csv`;
+  return `${[t('work:title'), ...names, filter.firstDay, filter.lastDay].join('_').replace(/[\s/\\]+/g, '-')}.csv`;
 }
 
 function formatTexts(item, t) {

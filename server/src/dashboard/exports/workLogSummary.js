@@ -1,6 +1,7 @@
 import { listTotalsWarnings } from '@waydesk/domain';
 
-const NO_AMOUNT = '—';
+const TIME_COLUMNS = ['time', 'travel', 'overlap', 'total'];
+const AMOUNT_COLUMNS = ['mileage', 'mileageAmount', 'costs', 'labour'];
 
 /**
  * Turns the totals of a `WorkLogExport` into the texts that the page shows.
@@ -8,9 +9,9 @@ const NO_AMOUNT = '—';
  */
 export function formatWorkLogSummary({ itemCount, totals, memberTotals }, formatters, t) {
   const { currency, formatConvertedDistance, formatDuration, formatMoney, formatNumber } = formatters;
-  const formatAmount = (amount) => (amount === null ? NO_AMOUNT : formatMoney(amount, currency));
+  const formatAmount = (amount) => amount && formatMoney(amount, currency);
 
-  /** Each key names a text of `work:totals`. */
+  /** Each key names a text of `work:totals`. A figure that does not apply is null. */
   function formatTotals(figures) {
     return {
       time: formatDuration(figures.minutes),
@@ -25,11 +26,19 @@ export function formatWorkLogSummary({ itemCount, totals, memberTotals }, format
     };
   }
 
+  function buildTable(label, columns) {
+    const headings = columns.map((column) => ({ text: t(`work:totals.${column}`), isNumber: true }));
+    return { label, columns, headings: [t('exports.member'), ...headings] };
+  }
+
+  const rows = memberTotals.map((figures) => ({ name: figures.member.displayName, totals: formatTotals(figures) }));
+  const teamRow = { name: t('work:wholeTeam'), totals: formatTotals(totals) };
   return {
     itemCount,
     rowCountText: t('exports.rowCount', { count: itemCount, countText: formatNumber(itemCount) }),
-    totals: formatTotals(totals),
-    members: memberTotals.map((figures) => ({ name: figures.member.displayName, totals: formatTotals(figures) })),
+    totals: teamRow.totals,
+    tables: [buildTable(t('exports.timeTable'), TIME_COLUMNS), buildTable(t('exports.amountTable'), AMOUNT_COLUMNS)],
+    rows: rows.length > 1 ? [...rows, teamRow] : rows,
     warnings: listTotalsWarnings(totals, { ...formatters, t }),
   };
 }

@@ -46,16 +46,19 @@ function DayHeading({ day, items }) {
   const { currency } = useSession().desk;
   const styles = useStyles(createStyles);
   const { minutes, travelMinutes, distance, costTotal } = calculateWorkTotals(items, { convertFromKm, currency });
-  const totals = [
+  const times = [
     minutes > 0 && formatDuration(minutes),
     travelMinutes > 0 && t('figure.travel', { duration: formatDuration(travelMinutes) }),
+  ].filter(Boolean);
+  const amounts = [
     distance > 0 && formatConvertedDistance(distance),
     Number(costTotal) > 0 && formatMoney(costTotal, currency),
-  ];
+  ].filter(Boolean);
+  // More than two figures do not fit beside the day on a small phone.
+  const lines = times.length + amounts.length > 2 ? [times, amounts] : [[...times, ...amounts]];
+  const detail = lines.map((figures) => figures.join(' · ')).join('\n');
 
-  return (
-    <SectionHeader title={formatDayLabel(day)} detail={totals.filter(Boolean).join(' · ')} style={styles.heading} />
-  );
+  return <SectionHeader title={formatDayLabel(day)} detail={detail} style={styles.heading} />;
 }
 
 function buildRows(items) {

@@ -59,7 +59,7 @@ export function WorkItemRow({ item, customerName, memberName }) {
           </Text>
         </View>
         <View style={styles.line}>
-          <Text variant="secondary" color="onSurfaceSubtle" numberOfLines={2} style={styles.lineText}>
+          <Text variant="secondary" color="onSurfaceSubtle" numberOfLines={3} style={styles.lineText}>
             {details.filter(Boolean).join(' · ')}
           </Text>
           {Boolean(amount) && (

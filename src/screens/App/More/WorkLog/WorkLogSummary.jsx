@@ -59,6 +59,6 @@ function TotalCard(totalProps) {
 function createStyles({ spacing }) {
   return {
     cardRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-    card: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', paddingVertical: spacing.md },
+    card: { flexGrow: 1, minWidth: '47.5%', maxWidth: '100%', paddingVertical: spacing.md },
   };
 }
