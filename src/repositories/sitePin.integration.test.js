@@ -1,6 +1,7 @@
 import { setUpServerFixture } from '../../dev/testing/serverFixture';
 import { listOpenConflicts } from './conflictRepository';
 import { arriveAtVisit } from './visitProgressRepository';
+import { updateVisit } from './visitRepository';
 
 const POSITION = { lat: -34.5, lng: -56.25 };
 
@@ -15,7 +16,7 @@ async function arriveOffline(siteFields) {
   const phone = await fixture.openPhone({ isOnline: false });
   jest.spyOn(phone.services.locationService, 'getCurrentPosition').mockResolvedValue(POSITION);
   await arriveAtVisit(phone.workspace, visit.id);
-  return { phone, site };
+  return { phone, site, visit };
 }
 
 async function syncAndReadSite({ phone, site }) {
@@ -29,6 +30,22 @@ it('gives a site without a pin the position of an arrival', async () => {
 
 it('keeps the pin that a site has', async () => {
   expect(await syncAndReadSite(await arriveOffline({ lat: 1, lng: 2 }))).toMatchObject({ lat: 1, lng: 2 });
+});
+
+describe("moving the visit's pin after the arrival", () => {
+  async function movePin(arrival) {
+    const { workspace } = arrival.phone;
+    await updateVisit(workspace, await workspace.records.getRecord('visits', arrival.visit.id), { lat: 3, lng: 4 });
+    return syncAndReadSite(arrival);
+  }
+
+  it('corrects the pin that the site has from that arrival', async () => {
+    expect(await movePin(await arriveOffline())).toMatchObject({ lat: 3, lng: 4 });
+  });
+
+  it('leaves a pin that someone placed on the site', async () => {
+    expect(await movePin(await arriveOffline(POSITION))).toMatchObject(POSITION);
+  });
 });
 
 it('does not pin a site that has moved meanwhile', async () => {
