@@ -89,7 +89,7 @@ test('dashboard overview and team @main', async ({ server, desk, dashboard, capt
 test('the Team screen of a manager @main', async ({ phone, page, desk, t, capture }) => {
   await phone.launchSignedIn(desk.manager);
   await phone.openTab('more');
-  await page.getByRole('button', { name: new RegExp(`^${t('more:team.title')}`) }).click();
+  await page.getByRole('button', { name: desk.name }).click();
   await page.getByRole('link', { name: t('more:team.dashboard.title') }).waitFor();
   await capture('more-team-manager');
 });

@@ -51,6 +51,20 @@ it('takes an empty database to a technician with a linked desk', async () => {
   expect(desk).toMatchObject({ name: "Renée's IT & Co.", currency: 'EUR', role: 'technician' });
 });
 
+it("links the owner's invitation to the dashboard at PUBLIC_URL", async () => {
+  const email = generateEmail();
+
+  await runAdmin(buildCreateDeskArgs({ email }), { PUBLIC_URL: 'https://desk.example.com/' });
+
+  expect((await server.inbox.takeMail(email)).text).toContain('https://desk.example.com/dashboard');
+});
+
+it('refuses a PUBLIC_URL with a path', async () => {
+  const result = await runAdmin(buildCreateDeskArgs(), { PUBLIC_URL: 'https://example.com/waydesk' });
+
+  expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('without a path') });
+});
+
 it('numbers the identifier of a second desk with the same name', async () => {
   await runAdmin(buildCreateDeskArgs({ name: 'Twin Desk' }));
 

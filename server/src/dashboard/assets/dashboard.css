@@ -22,6 +22,7 @@
   --surface-header: #f8f9fb;
   --on-surface: #101828;
   --on-surface-variant: #4a5568;
+  --on-surface-subtle: #646e80;
   --outline: #8b95a5;
   --outline-variant: #e2e6ec;
   --violet: #5b34b8;
@@ -54,6 +55,7 @@
     --surface-header: #1b2534;
     --on-surface: #f2f5f9;
     --on-surface-variant: #b4becd;
+    --on-surface-subtle: #94a0b2;
     --outline: #66748a;
     --outline-variant: #263244;
     --violet: #c4b0fa;
@@ -425,6 +427,9 @@ html:has(.actions-sticky) {
   grid-template-columns: repeat(auto-fit, minmax(130px, 1fr));
   gap: 12px;
 }
+.stats.stats-wide {
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 200px), 1fr));
+}
 .stat strong {
   display: block;
   font-size: 1.625rem;
@@ -756,7 +761,7 @@ th.wrap .muted {
   resize: vertical;
 }
 .field ::placeholder {
-  color: var(--outline);
+  color: var(--on-surface-subtle);
 }
 .field :disabled,
 .field [readonly] {
