@@ -2,14 +2,11 @@ import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { IconTile } from '@components/atoms/IconTile';
-import { Text } from '@components/atoms/Text';
-import { Touchable } from '@components/atoms/Touchable';
+import { FigureRow } from '@components/molecules/FigureRow';
 import { useSession } from '@context/SessionContext';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useStyles } from '@hooks/layout/useStyles';
 import { formatWorkItemText } from '@waydesk/domain';
 import { WorkItemChips } from './WorkItemChips';
 
@@ -25,7 +22,6 @@ export function WorkItemRow({ item, customerName, memberName }) {
   const { t } = useTranslation();
   const { formatCostTotal, formatDistance, formatDuration, formatMoney, formatTime, formatTimeRange } = useFormatters();
   const { currency } = useSession().desk;
-  const styles = useStyles(createStyles);
   const { openTicket, openVisit } = useRecordNavigation();
   const minutes = item.minutes ?? item.travelMinutes;
   const amount = item.labourAmount ?? item.mileageAmount;
@@ -47,39 +43,16 @@ export function WorkItemRow({ item, customerName, memberName }) {
   }
 
   return (
-    <Touchable onPress={openParent} style={styles.row}>
-      <IconTile {...TILES_BY_KIND[item.kind]} />
-      <View style={styles.texts}>
-        <View style={styles.line}>
-          <Text weight="medium" numberOfLines={2} style={styles.lineText}>
-            {formatWorkItemText(item, t)}
-          </Text>
-          <Text weight="semibold" isTabular>
-            {figures.filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-        <View style={styles.line}>
-          <Text variant="secondary" color="onSurfaceSubtle" numberOfLines={3} style={styles.lineText}>
-            {details.filter(Boolean).join(' · ')}
-          </Text>
-          {Boolean(amount) && (
-            <Text variant="secondary" color="onSurfaceVariant" isTabular>
-              {formatMoney(amount, currency)}
-            </Text>
-          )}
-        </View>
-        <WorkItemChips item={item} />
-      </View>
-    </Touchable>
+    <FigureRow
+      leading={<IconTile {...TILES_BY_KIND[item.kind]} />}
+      title={formatWorkItemText(item, t)}
+      figure={figures.filter(Boolean).join(' · ')}
+      detail={details.filter(Boolean).join(' · ')}
+      detailLineCount={3}
+      detailFigure={amount && formatMoney(amount, currency)}
+      onPress={openParent}
+    >
+      <WorkItemChips item={item} />
+    </FigureRow>
   );
-}
-
-function createStyles({ spacing }) {
-  return {
-    row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md },
-    texts: { flex: 1 },
-    line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-    // A figure that leaves the text less than this width moves to its own line.
-    lineText: { flexGrow: 1, flexBasis: '50%' },
-  };
 }

@@ -1,15 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Avatar } from '@components/atoms/Avatar';
-import { Chip } from '@components/atoms/Chip';
-import { Text } from '@components/atoms/Text';
-import { Touchable } from '@components/atoms/Touchable';
+import { FigureRow } from '@components/molecules/FigureRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
+import { WorkItemChips } from '@components/organisms/entries/WorkItemChips';
 import { useSession } from '@context/SessionContext';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useStyles } from '@hooks/layout/useStyles';
 import { calculateMemberTotals } from '@waydesk/domain';
 
 /** A row per person who has work among `items`. It opens that person's own log. */
@@ -38,7 +35,6 @@ function MemberRow({ totals, onPress }) {
   const { t } = useTranslation('workLog');
   const { formatConvertedDistance, formatDuration, formatMoney } = useFormatters();
   const { currency } = useSession().desk;
-  const styles = useStyles(createStyles);
   const { member, minutes, travelMinutes, overlapMinutes, distance, mileageAmount, labourAmount, costTotal } = totals;
   const formatMinutes = (textKey, minuteCount) => t(textKey, { duration: formatDuration(minuteCount) });
   const formatAmount = (textKey, amount) => t(textKey, { amount: formatMoney(amount, currency) });
@@ -52,36 +48,14 @@ function MemberRow({ totals, onPress }) {
   ].map((figures) => figures.filter(Boolean).join(' · '));
 
   return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <Avatar name={member?.displayName} size={36} />
-      <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text weight="medium" numberOfLines={2} style={styles.name}>
-            {member?.displayName}
-          </Text>
-          <Text weight="semibold" isTabular>
-            {formatDuration(totals.totalMinutes)}
-          </Text>
-        </View>
-        <Text variant="secondary" color="onSurfaceSubtle">
-          {lines.filter(Boolean).join('\n')}
-        </Text>
-        {overlapMinutes > 0 && (
-          <View style={styles.chip}>
-            <Chip label={formatMinutes('figure.overlap', overlapMinutes)} tone="amber" />
-          </View>
-        )}
-      </View>
-    </Touchable>
+    <FigureRow
+      leading={<Avatar name={member?.displayName} size={36} />}
+      title={member?.displayName}
+      figure={formatDuration(totals.totalMinutes)}
+      detail={lines.filter(Boolean).join('\n')}
+      onPress={onPress}
+    >
+      <WorkItemChips item={{ overlapMinutes }} />
+    </FigureRow>
   );
-}
-
-function createStyles({ spacing }) {
-  return {
-    row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md },
-    texts: { flex: 1 },
-    titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-    name: { flexGrow: 1, flexBasis: '50%' },
-    chip: { flexDirection: 'row', paddingTop: spacing.xs },
-  };
 }
