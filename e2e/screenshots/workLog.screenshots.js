@@ -45,7 +45,7 @@ test('work log when empty, unsent and with very long text', async ({ phone, page
 
   await chooseOption(page, /^Maya Reyes$/, 'Whole team');
   await phone.goOffline();
-  await getButton(page, 'Sam Okoro').click();
+  await getButton(page, /#1 · Sam Okoro/).click();
   await page.getByRole('tab', { name: 'Time & costs' }).click();
   await getButton(page, 'Add cost').click();
   await fillCost(page, { description: LONG_TEXT, quantity: '1200', unitPrice: '1049.95' });
