@@ -34,8 +34,8 @@ export function buildLongCodeMail({ user, code, language }) {
   }));
 }
 
-/** @param {{ member: object, desk: object, settings?: object, dashboardUrl?: string }} invitation */
-export function buildInvitationMail({ member, desk, settings: { language, installUrl } = {}, dashboardUrl }) {
+/** @param {{ member: object, desk: object, settings: object, dashboardUrl?: string }} invitation */
+export function buildInvitationMail({ member, desk, settings: { language, installUrl }, dashboardUrl }) {
   return buildMail(member, language, (t) => {
     const dashboardText = t(dashboardUrl ? 'invitation.dashboard' : 'invitation.dashboardWithoutUrl');
     const steps = [
@@ -57,7 +57,7 @@ export function buildInvitationMail({ member, desk, settings: { language, instal
   });
 }
 
-/** An undefined `language` is English. */
+/** `language` is undefined for an account without a desk. */
 function buildMail(user, language = 'en', buildContent) {
   const t = i18n.getFixedT(language);
   return renderMail({ user, language, greeting: t('greeting', { name: user.displayName }), ...buildContent(t) });
