@@ -1,12 +1,4 @@
-import {
-  DISTANCE_UNITS,
-  findDecimalProblem,
-  isAmbiguousDecimal,
-  LIMITS,
-  normalizeTypedText,
-  parseDecimal,
-  removeUnit,
-} from '@waydesk/domain';
+import { DISTANCE_UNITS, LIMITS, normalizeTypedText, readTypedDecimal, removeUnit } from '@waydesk/domain';
 
 // "S/" is the Peruvian sol.
 const RATE_SEPARATOR = /(?<!^S)\/|\b(?:per|por)\b/i;
@@ -38,10 +30,6 @@ function findDistanceUnit(unitName) {
 }
 
 function parseAmount(text, limit, decimalSeparator) {
-  const numberText = removeUnit(text, 'money');
-  const value = parseDecimal(numberText);
-  if (value === null) return { problem: 'number' };
-  if (isAmbiguousDecimal(numberText, decimalSeparator)) return { problem: 'ambiguousNumber' };
-  const problem = findDecimalProblem(value, limit);
-  return problem ? { problem } : { value };
+  const { decimal, problem } = readTypedDecimal(text, limit, decimalSeparator);
+  return problem ? { problem } : { value: decimal };
 }
