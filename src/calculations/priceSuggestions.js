@@ -8,7 +8,7 @@ const MAX_SUGGESTION_COUNT = 4;
 
 /**
  * @param {PriceItem[]} priceItems
- * @returns {PriceRow[]} by description. Intl.Collator is too slow on Hermes for thousands of items.
+ * @returns {PriceRow[]} by description, ignoring case
  */
 export function buildPriceRows(priceItems) {
   return priceItems
