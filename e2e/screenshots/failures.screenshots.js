@@ -17,6 +17,9 @@ async function launchWithColdCache({ phone, page, desk, t }) {
   await phone.goOffline();
   await phone.restart();
   await expect(getButton(page, TICKET_TITLE)).toBeVisible();
+  // Storage reads run one at a time, so the customer list has to load before one of them hangs.
+  await phone.openTab('customers');
+  await expect(getButton(page, /^Alder Legal/)).toBeVisible();
 }
 
 /** @param {'reject' | 'hang'} mode what every later read of time entries, costs, tasks or comments does */

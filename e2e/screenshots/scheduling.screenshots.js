@@ -60,7 +60,10 @@ test('visits list states', async ({ phone, page, desk, capture }) => {
   await expect(page.getByRole('heading', { name: 'Overdue' })).toBeInViewport();
   await capture('visits-list-overdue');
 
-  await openVisitEdit(page, LONG_NAME);
+  await getButton(page, LONG_NAME).first().click();
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Edit visit').click();
+  await expect(getButton(page, 'Save visit')).toBeVisible();
   await capture('visit-edit-locked');
 });
 
