@@ -5,19 +5,16 @@ import { Button } from '@components/atoms/Button';
 import { Text } from '@components/atoms/Text';
 import { useStyles } from '@hooks/layout/useStyles';
 
-const COLLAPSED_LINE_COUNT = 6;
-const MAX_UNCOLLAPSED_LENGTH = 400;
-
 /** Selectable text that starts collapsed when it is long. Props that are not listed go to Text. */
-export function ExpandableText({ text, ...textProps }) {
+export function ExpandableText({ text, collapsedLineCount = 6, maxUncollapsedLength = 400, ...textProps }) {
   const { t } = useTranslation('tickets');
   const styles = useStyles(createStyles);
   const [isExpanded, setIsExpanded] = useState(false);
-  const isCollapsible = text.length > MAX_UNCOLLAPSED_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT * 2;
+  const isCollapsible = text.length > maxUncollapsedLength || text.split('\n').length > collapsedLineCount * 2;
 
   return (
     <View style={styles.container}>
-      <Text selectable numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined} {...textProps}>
+      <Text selectable numberOfLines={isCollapsible && !isExpanded ? collapsedLineCount : undefined} {...textProps}>
         {text}
       </Text>
       {isCollapsible && (

@@ -1,10 +1,9 @@
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@components/atoms/Button';
 import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
+import { ExpandableText } from '@components/molecules/ExpandableText';
 import { useCopyText } from '@hooks/device/useCopyText';
 import { useStyles } from '@hooks/layout/useStyles';
 
@@ -16,8 +15,6 @@ export function ChangeContent({ label, text, canCopy = true }) {
   const { t } = useTranslation('sync');
   const styles = useStyles(createStyles);
   const copy = useCopyText(text);
-  const [isExpanded, setIsExpanded] = useState(false);
-  const isLong = text.length > MAX_UNCOLLAPSED_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT;
 
   return (
     <View style={[styles.container, !canCopy && styles.withoutButton]}>
@@ -27,18 +24,12 @@ export function ChangeContent({ label, text, canCopy = true }) {
             {label}
           </Text>
         )}
-        <Text variant="secondary" numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}>
-          {text}
-        </Text>
-        {isLong && (
-          <Button
-            variant="text"
-            size="small"
-            label={t(isExpanded ? 'showLess' : 'showAll')}
-            onPress={() => setIsExpanded(!isExpanded)}
-            style={styles.toggle}
-          />
-        )}
+        <ExpandableText
+          text={text}
+          variant="secondary"
+          collapsedLineCount={COLLAPSED_LINE_COUNT}
+          maxUncollapsedLength={MAX_UNCOLLAPSED_LENGTH}
+        />
       </View>
       {canCopy && <IconButton icon={faCopy} label={t('copyText')} variant="text" onPress={copy.runAction} />}
     </View>
@@ -56,6 +47,5 @@ function createStyles({ colors, radii, spacing }) {
     },
     withoutButton: { paddingRight: spacing.md },
     texts: { flex: 1, gap: 2, marginVertical: spacing.sm },
-    toggle: { alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -spacing.sm },
   };
 }
