@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { Fragment, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getVisitPin } from '@calculations/sitePin';
 import { isVisitFinished } from '@calculations/visitOrder';
@@ -25,6 +25,8 @@ export function VisitLayout({ visit, canEdit, notices, job, details }) {
   const { nowMs, path, mileageKm, mileageProblem } = useVisitTracking(visit);
   const { saveManualMileage } = useVisitProgressCommands();
   const [isEditingMileage, setIsEditingMileage] = useState(false);
+  // What follows the job is usually out of view, so it mounts after the first frame.
+  const isPastFirstFrame = useDeferredValue(true, false);
   const pin = getVisitPin(visit);
   const isOnSite = visit.status === 'on_site';
   const isFinished = isVisitFinished(visit);
@@ -68,9 +70,9 @@ export function VisitLayout({ visit, canEdit, notices, job, details }) {
       {notices}
       {isFinished && keyedDetails}
       {job}
-      {isOnSite && <SectionHeader title={t('trip')} />}
-      {isOnSite && trip}
-      {!isFinished && keyedDetails}
+      {isPastFirstFrame && isOnSite && <SectionHeader title={t('trip')} />}
+      {isPastFirstFrame && isOnSite && trip}
+      {isPastFirstFrame && !isFinished && keyedDetails}
       {isEditingMileage && (
         <DistanceSheet
           visit={visit}
