@@ -1,7 +1,14 @@
 import { isManager } from '@waydesk/domain';
 import { deleteDeskLink } from '../desks/sql.js';
 import { findRow, insertRecord, updateRecord } from '../sync/records.js';
-import { listDeskMembers, MEMBERS, renameSingleDeskUser, transferDeskOwnership, upsertUser } from './sql.js';
+import {
+  listDeskMembers,
+  listInvitedUserIds,
+  MEMBERS,
+  renameSingleDeskUser,
+  transferDeskOwnership,
+  upsertUser,
+} from './sql.js';
 
 // What the dashboard and the admin command do to a desk's members. Each function takes the `write` of `runDeskWrite`.
 
@@ -51,15 +58,18 @@ export async function restoreMember(write, member, role = member.role) {
   return member.removedAt ? saveMember(write, member, { role, removedAt: null }) : member;
 }
 
-/** @returns {object | undefined} a current manager among `members`, other than `member` */
-export function findOtherManager(members, member) {
-  return members.find((other) => isManager(other) && !other.removedAt && other.id !== member.id);
+/** @returns {object | undefined} a current manager among `members`, other than `member` and `invitedUserIds` */
+export function findOtherManager(members, member, invitedUserIds) {
+  const excludedIds = [member.id, ...invitedUserIds];
+  return members.find((other) => isManager(other) && !other.removedAt && !excludedIds.includes(other.id));
 }
 
 /** A desk always has a manager, and its owner is always one of its managers. */
 async function transferManagement(write, member) {
   if (!isManager(member)) return;
-  const successor = findOtherManager(await listDeskMembers(write.client, write.deskId), member);
+  // An invitation can have a mistyped address, which only the operator could then correct.
+  const invitedUserIds = write.member ? await listInvitedUserIds(write.client, write.deskId) : [];
+  const successor = findOtherManager(await listDeskMembers(write.client, write.deskId), member, invitedUserIds);
   if (!successor) throw new LastManagerError(member);
   await transferDeskOwnership(write.client, { deskId: write.deskId, fromUserId: member.id, toUserId: successor.id });
 }

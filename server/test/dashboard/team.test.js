@@ -200,6 +200,14 @@ describe('the last manager', () => {
     expect(await fetchRecord(manager, 'members', manager.userId)).toMatchObject({ role: 'manager', removedAt: null });
   });
 
+  it('is kept while the other manager has never signed in', async ({ browser, desk, manager }) => {
+    await addMember(server, desk.id, { email: generateEmail(), name: 'Mistyped Address', role: 'manager' });
+
+    await browser.post(`/team/${manager.userId}/role`, { role: 'technician' });
+
+    expect(await fetchRecord(manager, 'members', manager.userId)).toMatchObject({ role: 'manager' });
+  });
+
   it('is kept when two managers demote each other at once', async ({ browser, manager, technician }) => {
     await promoteMember(technician);
     const secondBrowser = await openDashboard(server, technician);

@@ -33,6 +33,7 @@ export function createClient({ url, sessionToken, deskId }) {
 
 export async function listRecords(client, resource) {
   const response = await client.get(resource);
+  if (!response.ok) throw new Error(`GET ${resource} returned ${response.status}: ${response.text}`);
   return response.body.items;
 }
 

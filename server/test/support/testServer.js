@@ -5,6 +5,7 @@ import { addMember } from '../../src/admin/members.js';
 import { createSession } from '../../src/auth/sessions.js';
 import { SERVER_LIMITS } from '../../src/capacity/limits.js';
 import { createPool } from '../../src/database/pool.js';
+import { runTransaction } from '../../src/database/transaction.js';
 import { createLogger } from '../../src/logger.js';
 import { startServer } from '../../src/server.js';
 import { createClient } from './client.js';
@@ -86,7 +87,8 @@ export async function createTeam(server) {
 }
 
 export async function signInMember(server, { userId, deskId, email }) {
-  const tokens = await createSession(server.pool, userId, server.clock.now());
+  // Outside a transaction, the pruning at the server's start could delete the session before it has its tokens.
+  const tokens = await runTransaction(server.pool, (client) => createSession(client, userId, server.clock.now()));
   return { ...createClient({ url: server.url, deskId, ...tokens }), ...tokens, userId, email };
 }
 

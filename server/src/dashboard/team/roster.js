@@ -22,7 +22,7 @@ export async function listRoster(context, deskId) {
       ...heldWorkCounts.find(({ userId }) => userId === member.userId),
       phones: phones.filter(({ userId }) => userId === member.userId),
       isInvited: invitedUserIds.includes(member.userId),
-      isLastManager: isManager(member) && !findOtherManager(members, member),
+      isLastManager: isManager(member) && !findOtherManager(members, member, invitedUserIds),
     }))
     .sort((first, second) => first.displayName.localeCompare(second.displayName));
 }
