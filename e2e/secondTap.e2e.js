@@ -1,8 +1,7 @@
-import { getButton, getExactButton, getSheet, pressInDialog } from './steps/controls.js';
+import { getButton, getExactButton, getSheet } from './steps/controls.js';
 import { getSignaturePad, handToCustomer, openSignOff, readInk } from './steps/signOff.js';
-import { openSync } from './steps/sync.js';
+import { completeVisitCancelledMeanwhile, openSync } from './steps/sync.js';
 import { openComposer, openTicket, postComment } from './steps/tickets.js';
-import { openVisit } from './steps/visitDetail.js';
 import { openCompleteWorkLog } from './steps/workLog.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -87,17 +86,7 @@ test('a second tap on "Reopen and send" leaves the next card alone', async ({ ph
 });
 
 test('a second tap on "Save as a new visit" opens nothing else', async ({ phone, page, desk, t }) => {
-  const visit = await desk.technician.api.createVisit();
-  await desk.technician.api.runVisitAction(visit.id, 'start-travel');
-  await desk.technician.api.runVisitAction(visit.id, 'arrive');
-  await phone.launchSignedIn(desk.technician);
-  await openVisit(page, 'Harbor Dental');
-  await phone.goOffline();
-  await desk.manager.api.runVisitAction(visit.id, 'cancel');
-  await phone.devTools.advanceClock(45 * 60_000);
-  await getButton(page, t('visitDetail:steps.complete')).click();
-  await pressInDialog(page, t('completion:title'), t('completion:submit'));
-  await phone.goOnline();
+  await completeVisitCancelledMeanwhile({ phone, desk, t });
 
   await tapTwice(getButton(page, 'Save as a new visit'));
 

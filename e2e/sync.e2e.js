@@ -1,7 +1,5 @@
-import { pressInDialog } from './steps/controls.js';
-import { openSync } from './steps/sync.js';
+import { completeVisitCancelledMeanwhile, openSync } from './steps/sync.js';
 import { openTicket, postComment } from './steps/tickets.js';
-import { openVisit } from './steps/visitDetail.js';
 import { expect, test } from './support/fixtures.js';
 
 test('"Reopen and send" delivers a comment that a closed ticket refused', async ({ phone, page, desk, t }) => {
@@ -24,17 +22,7 @@ test('"Reopen and send" delivers a comment that a closed ticket refused', async 
 });
 
 test('"Save as a new visit" delivers the time of a visit cancelled meanwhile', async ({ phone, page, desk, t }) => {
-  const visit = await desk.technician.api.createVisit();
-  await desk.technician.api.runVisitAction(visit.id, 'start-travel');
-  await desk.technician.api.runVisitAction(visit.id, 'arrive');
-  await phone.launchSignedIn(desk.technician);
-  await openVisit(page, 'Harbor Dental');
-  await phone.goOffline();
-  await desk.manager.api.runVisitAction(visit.id, 'cancel');
-  await phone.devTools.advanceClock(45 * 60_000);
-  await page.getByRole('button', { name: t('visitDetail:steps.complete') }).click();
-  await pressInDialog(page, t('completion:title'), t('completion:submit'));
-  await phone.goOnline();
+  await completeVisitCancelledMeanwhile({ phone, desk, t });
 
   await page.getByRole('button', { name: 'Save as a new visit' }).click();
 

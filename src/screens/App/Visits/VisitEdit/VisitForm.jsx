@@ -12,23 +12,12 @@ import { useForm } from '@hooks/forms/useForm';
 import { useRecordEdit } from '@hooks/forms/useRecordEdit';
 import { useHasVisitEntries, useVisitCommands } from '@hooks/records/useVisits';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
-import { isVisitUnused, listLockedVisitFields } from '@waydesk/domain';
+import { isVisitUnused, listLockedVisitFields, RESOURCE_DEFINITIONS } from '@waydesk/domain';
 import { useFinishedTicket } from './useFinishedTicket';
 import { VisitFields } from './VisitFields';
 import { buildInitialValues, visitSchema } from './visitFormValues';
 
-const EDITED_FIELDS = [
-  'customerId',
-  'ticketId',
-  'technicianId',
-  'siteId',
-  'address',
-  'lat',
-  'lng',
-  'plannedStart',
-  'plannedEnd',
-  'notes',
-];
+const EDITED_FIELDS = RESOURCE_DEFINITIONS.visits.creationFields;
 
 /** @param {{ title: string, records: object }} props `records` is the result of `useVisitFormRecords` */
 export function VisitForm({ title, records }) {
