@@ -1,6 +1,6 @@
 import { setImmediate as waitForPendingPromises } from 'node:timers/promises';
 
-/** A clock that moves only through `advance`, which runs the due timers in order, each at its own time. */
+/** A clock that moves only when told to. `advance` runs the due timers in order, each at its own time. */
 export function createManualClock(startTime = '2027-01-12T09:00:00.000Z') {
   const timers = new Set();
   let nowMs = new Date(startTime).getTime();
@@ -20,7 +20,7 @@ export function createManualClock(startTime = '2027-01-12T09:00:00.000Z') {
     await waitForPendingPromises();
     for (let timer = findNextTimer(endMs); timer; timer = findNextTimer(endMs)) {
       timers.delete(timer);
-      nowMs = timer.dueAt;
+      nowMs = Math.max(nowMs, timer.dueAt);
       timer.callback();
       // An async callback may set its next timer only after an await.
       await waitForPendingPromises();
@@ -28,11 +28,18 @@ export function createManualClock(startTime = '2027-01-12T09:00:00.000Z') {
     nowMs = endMs;
   }
 
+  /** As on a suspended phone, no timer runs meanwhile, and the overdue ones run once at the end. */
+  function skipTime(durationMs) {
+    nowMs += durationMs;
+    return advance(0);
+  }
+
   return {
     now: () => nowMs,
     setTimeout,
     clearTimeout: (timer) => timers.delete(timer),
     advance,
+    skipTime,
     getTimerCount: () => timers.size,
   };
 }

@@ -77,5 +77,6 @@ async function startApp({ backend, network, services }) {
     syncNow: () => runAndSync(() => getWorkspace().sync.syncNow()),
     setOnline: (isOnline) => runAndSync(() => services.connectivityService.setOnline(isOnline)),
     advanceClock: (durationMs) => runAndSync(() => services.clock.advance(durationMs)),
+    skipTime: (durationMs) => runAndSync(() => services.clock.skipTime(durationMs)),
   };
 }

@@ -60,7 +60,7 @@ describe('the time of a step', () => {
   it('is now for work from 23:40 to 01:21', async () => {
     const visitFields = { status: 'on_site', arrivedAt: '2027-01-12T23:40:00.000Z' };
     const { app, pressButton } = await renderVisitDetail({ visitFields });
-    await app.advanceClock(16 * HOUR_MS + 21 * MINUTE_MS);
+    await app.skipTime(16 * HOUR_MS + 21 * MINUTE_MS);
 
     await pressButton('Complete');
     await pressButton('Complete visit');
@@ -74,7 +74,7 @@ describe('Arrive on the morning after a visit and the drive home', () => {
     const context = await renderVisitDetail();
     await context.startFirstTravel();
     await context.app.runAndSync(() => driveLegs(context.app, SITE_AND_HOME_LEGS));
-    await context.app.advanceClock(20 * HOUR_MS);
+    await context.app.skipTime(20 * HOUR_MS);
     await context.pressButton('Arrive');
     return context;
   }
