@@ -58,7 +58,7 @@ test('sign-in problems', async ({ phone, page, capture, t }) => {
   await phone.goOnline();
   await getExactButton(page, t('auth:signIn.submit')).click();
   await getExactButton(page, t('auth:code.submit')).click();
-  await expect(page.getByText(t('auth:code.malformed'))).toBeVisible();
+  await expect(page.getByText(t('auth:code.malformed', { codeLength: 6 }))).toBeVisible();
   await capture('sign-in-code-long-email');
 
   await failNextAccountRead(page);
