@@ -27,7 +27,8 @@ export function findDeliveryViolations({ runLog, queuedOperations }) {
     const createdId = getCreatedId(operation);
     const isLive = (candidate) => runLog.getCommitCount(candidate) > 0 || queuedById.has(candidate.id);
     const liveCopies = operations.filter((candidate) => getCreatedId(candidate) === createdId && isLive(candidate));
-    return createdId && liveCopies.length > 1 && 'exists twice';
+    const describeCopy = ({ id }) => (queuedById.has(id) ? `queued: ${queuedById.get(id).lastError?.code}` : 'applied');
+    return createdId && liveCopies.length > 1 && `[${liveCopies.map(describeCopy).join(', ')}] exists twice`;
   }
 
   return operations.flatMap((operation) => {
