@@ -5,15 +5,14 @@ import { openComposer, openTicket, postComment } from './steps/tickets.js';
 import { openCompleteWorkLog } from './steps/workLog.js';
 import { expect, test } from './support/fixtures.js';
 
-const TAP_INTERVAL_MS = 300;
+// Each tap lasts this long, and so does the gap, so the taps are 300 ms apart.
+const TAP_DELAY_MS = 150;
 
 /** Taps the position of `control` twice, whatever is there at the second tap. */
 async function tapTwice(control) {
   await control.click({ trial: true });
   const { x, y, width, height } = await control.boundingBox();
-  const { mouse } = control.page();
-  await mouse.click(x + width / 2, y + height / 2);
-  await mouse.click(x + width / 2, y + height / 2, { delay: TAP_INTERVAL_MS });
+  await control.page().mouse.dblclick(x + width / 2, y + height / 2, { delay: TAP_DELAY_MS });
 }
 
 async function openTicketInProgress(phone, desk) {
