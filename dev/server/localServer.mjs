@@ -3,6 +3,7 @@ import { createApiClient, signInByMail } from './apiClient.mjs';
 import { queryDatabase } from './database.mjs';
 import { createDatabaseBackup } from './databaseBackup.mjs';
 import { startMailReceiver } from './mailReceiver.mjs';
+import { runPendingJobs } from './pendingJobs.mjs';
 import { addRecordFactories } from './recordFactories.mjs';
 import { runAdminCommand, startServerProcess } from './serverProcess.mjs';
 
@@ -79,6 +80,7 @@ export async function startLocalServer(baseEnvironment) {
     processId: serverProcess.processId,
     exitEvent: serverProcess.exitEvent,
     runAdminCommand: (command, options) => runAdminCommand(environment, command, options),
+    runPendingJobs: () => runPendingJobs(databaseUrl),
     resetRateLimits,
     signIn,
     connectMember,

@@ -5,6 +5,7 @@ import { createApp } from './app.js';
 import { SERVER_LIMITS } from './capacity/limits.js';
 import { createPool } from './database/pool.js';
 import { drainOnAbort } from './http/drain.js';
+import { runJobs } from './jobs/runner.js';
 import { createMailer } from './mail/mailer.js';
 import { schedulePruning } from './maintenance/pruning.js';
 
@@ -17,24 +18,15 @@ const HTTP_TIMEOUTS = {
 };
 
 /**
- * @returns {Promise<{ port: number, stop: () => Promise<void> }>} `stop` resolves once requests and mails are done, or
- *   after `limits.shutdown.timeoutMs`
+ * @returns {Promise<{ port: number, stop: () => Promise<void> }>} `stop` resolves once requests, jobs and mails are done,
+ *   or after `limits.shutdown.timeoutMs`
  */
 export async function startServer({ config, logger, clock, limits = SERVER_LIMITS }) {
   const shutdown = new AbortController();
   const pool = createPool(config.DATABASE_URL, logger, limits.database);
   const mailer = createMailer(config);
-  const app = createApp({
-    pool,
-    mailer,
-    clock,
-    logger,
-    limits,
-    publicUrl: config.PUBLIC_URL,
-    corsOrigins: config.CORS_ORIGINS,
-    trustProxy: config.TRUST_PROXY,
-    shutdownSignal: shutdown.signal,
-  });
+  const services = { mailer, clock, logger, limits, publicUrl: config.PUBLIC_URL, shutdownSignal: shutdown.signal };
+  const app = createApp({ ...services, pool, corsOrigins: config.CORS_ORIGINS, trustProxy: config.TRUST_PROXY });
 
   const httpServer = createServer(HTTP_TIMEOUTS, app);
   // Frees a response that its client has stopped reading.
@@ -42,9 +34,11 @@ export async function startServer({ config, logger, clock, limits = SERVER_LIMIT
   httpServer.listen(config.PORT, config.HOST);
   await once(httpServer, 'listening');
   schedulePruning({ pool, clock, logger, shutdownSignal: shutdown.signal });
+  const jobsEnded = runJobs({ ...services, databaseUrl: config.DATABASE_URL });
 
   async function closeAfterDrain() {
     await drainOnAbort(httpServer, shutdown.signal, limits.shutdown.drainTimeoutMs);
+    await jobsEnded;
     await mailer.close();
     await pool.end();
     logger.info('stopped');

@@ -29,6 +29,16 @@ export const SERVER_LIMITS = {
   exportSize: { maxRecordCount: 300_000, memoryMb: 1024, timeoutMs: 60_000 },
   uploads: { deskBytes: 40 * MEGABYTE, totalBytes: 160 * MEGABYTE, minReservedBytes: MEGABYTE },
   transfers: { checkIntervalMs: 30_000, minBytesPerInterval: 15_000, idleTimeoutMs: 60_000 },
+  jobs: {
+    // With 0 the instance leaves the jobs to the others.
+    concurrency: 2,
+    // In addition to database.connectionCount. One of them listens for new jobs.
+    connectionCount: 4,
+    pollIntervalMs: 2_000,
+    restartDelayMs: 5_000,
+    taskTimeoutMs: 4 * 60_000,
+    abandonedAfterMs: 5 * 60_000,
+  },
   shutdown: { drainTimeoutMs: 15_000, timeoutMs: 18_000 },
 };
 

@@ -48,14 +48,22 @@ export function buildEnvironment(server) {
   };
 }
 
-/** Starts another instance in this process, on the same database. `limitOverrides` has the shape of SERVER_LIMITS. */
+export function createTestLogger(server) {
+  return createLogger('trace', { write: (line) => server.logLines.push(line) });
+}
+
+/**
+ * Starts another instance in this process, on the same database. `limitOverrides` has the shape of SERVER_LIMITS.
+ * Unless it sets `jobs.concurrency` the instance runs no jobs, so that a test decides when they run; see jobs.js.
+ */
 export async function startInstance(server, config = {}, limitOverrides = {}) {
+  const defaultLimits = { ...SERVER_LIMITS, jobs: { ...SERVER_LIMITS.jobs, concurrency: 0 } };
   const limits = Object.fromEntries(
-    Object.entries(SERVER_LIMITS).map(([group, values]) => [group, { ...values, ...limitOverrides[group] }]),
+    Object.entries(defaultLimits).map(([group, values]) => [group, { ...values, ...limitOverrides[group] }]),
   );
   const { port, stop } = await startServer({
     config: { ...buildEnvironment(server), ...config },
-    logger: createLogger('trace', { write: (line) => server.logLines.push(line) }),
+    logger: createTestLogger(server),
     clock: server.clock,
     limits,
   });
