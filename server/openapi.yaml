@@ -2580,7 +2580,9 @@ components:
 
     WorkSummary:
       type: object
-      description: Exactly what the customer was shown.
+      description: Exactly what the customer was shown. One without `version` is from release 1.0.
+        The logo and photos must be this desk's media, and no photo may be an internal comment's. Otherwise the answer
+        is `reference_not_found` for the field `workSummary`, with the keys at fault in `mediaKeys`.
       additionalProperties: false
       required:
         - deskName
@@ -2597,13 +2599,27 @@ components:
         - costs
         - costTotal
       properties:
+        version: { type: integer, enum: [2] }
         deskName: { type: string, maxLength: 200 }
+        letterhead:
+          type: object
+          additionalProperties: false
+          required: [phone, email, address, logoKey]
+          properties:
+            phone: { $ref: '#/components/schemas/Phone' }
+            email: { type: string, maxLength: 254, nullable: true }
+            address: { type: string, maxLength: 500, nullable: true }
+            logoKey: { $ref: '#/components/schemas/NullableId' }
         customerName: { type: string, maxLength: 200 }
         customerAddress: { $ref: '#/components/schemas/Address' }
         siteAddresses:
           type: array
           description: Where the work was done. If it is empty or absent, `customerAddress` was shown in its place.
           items: { $ref: '#/components/schemas/Address' }
+        siteNames:
+          type: array
+          description: For each of `siteAddresses`, the name of its site.
+          items: { type: string, maxLength: 200, nullable: true }
         ticketNumber: { type: integer, nullable: true, minimum: 1, maximum: 2147483647 }
         ticketTitle: { type: string, maxLength: 200 }
         technicianName: { type: string, maxLength: 100 }
@@ -2626,6 +2642,10 @@ components:
               authorName: { type: string, maxLength: 100 }
               body: { $ref: '#/components/schemas/CommentBody' }
               createdAt: { $ref: '#/components/schemas/CopiedInstant' }
+              photoKeys:
+                type: array
+                items: { $ref: '#/components/schemas/Id' }
+                maxItems: 5
         timeEntries:
           type: array
           items:
@@ -2932,6 +2952,9 @@ components:
         fromStatus: { type: string }
         toStatus: { type: string }
         ticketStatus: { $ref: '#/components/schemas/TicketStatus' }
+        mediaKeys:
+          type: array
+          items: { $ref: '#/components/schemas/Id' }
         activeVisitId: { $ref: '#/components/schemas/Id' }
         ticketId: { $ref: '#/components/schemas/Id' }
         visitId: { $ref: '#/components/schemas/Id' }

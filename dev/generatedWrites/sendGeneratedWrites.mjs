@@ -103,6 +103,7 @@ function listKnownValues({ desk, member, targets }, { operationId }) {
     assigneeId: [member.id, null],
     technicianId: [member.id],
     imageKey: [targets.imageKey],
+    logoKey: [null, targets.imageKey],
     photoKeys: [[], [targets.imageKey]],
     ...(operationId === 'linkDesk' && { deskIdentifier: [desk.identifier] }),
     ...(operationId === 'updateTicket' && { status: ['in_progress', 'on_hold'] }),

@@ -12,6 +12,13 @@ export function assertReferencesExist({ tables, images, resource }, fields) {
     const message = `${missingField} ${fields[missingField]} does not exist`;
     throw new rules.RuleError('reference_not_found', message, { field: missingField });
   }
+  const mediaKeys = fields.workSummary
+    ? rules.listSummaryMediaKeys(fields.workSummary).filter((key) => !images.has(key))
+    : [];
+  if (mediaKeys.length > 0) {
+    const details = { field: 'workSummary', mediaKeys };
+    throw new rules.RuleError('reference_not_found', `media ${mediaKeys} does not exist`, details);
+  }
 }
 
 function isUsable(record) {
