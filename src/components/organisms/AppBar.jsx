@@ -12,8 +12,11 @@ import { OverflowMenu } from './overlays/OverflowMenu';
 
 const MAX_TITLE_FONT_SCALE = 1.4;
 
-/** `variant` is "tab" (large title), "back", "close" or "plain" (no navigation button, optional `icon`). */
-export function AppBar({ variant = 'back', title, subtitle, icon, actions, menuItems, children }) {
+/**
+ * `variant` is "tab" (large title), "back", "close" or "plain" (no navigation button, optional `icon`).
+ * `subtitleControl` is an element in the subtitle's position.
+ */
+export function AppBar({ variant = 'back', title, subtitle, subtitleControl, icon, actions, menuItems, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
@@ -55,6 +58,7 @@ export function AppBar({ variant = 'back', title, subtitle, icon, actions, menuI
               {subtitle}
             </Text>
           )}
+          {subtitleControl}
         </View>
         {actions}
         {menuItems && <OverflowMenu variant="appBar" title={title} items={menuItems} />}
