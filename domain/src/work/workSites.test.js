@@ -1,14 +1,16 @@
 import { buildCost, buildVisit, CUSTOMER, MANAGER, TECHNICIAN } from '../../../dev/testing/recordFactories.js';
-import { listSiteAddresses } from './workSites.js';
+import { listWorkSites } from './workSites.js';
 
 const SITE = 'Rambla 25 de Agosto 400';
 const USER_IDS = { 'the user': TECHNICIAN.userId, 'a colleague': MANAGER.userId };
 
 function listAddresses(visits, entries = []) {
-  return listSiteAddresses(visits, { customer: CUSTOMER, technician: TECHNICIAN, entries });
+  return listWorkSites(visits, { customer: CUSTOMER, technician: TECHNICIAN, entries, sites: [] }).map(
+    ({ address }) => address,
+  );
 }
 
-describe('listSiteAddresses', () => {
+describe('listWorkSites', () => {
   it.each([
     ['completed', 'a colleague', [SITE]],
     ['on_site', 'a colleague', [SITE]],
