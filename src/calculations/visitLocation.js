@@ -1,4 +1,4 @@
-import { findPinForSite } from '@waydesk/domain';
+import { findPinForSite, getAddressKey } from '@waydesk/domain';
 
 /** @import { Site, Visit } from '@services/api/recordTypes' */
 
@@ -24,4 +24,11 @@ export function findLastSiteVisit(visits, ticketId) {
     .filter((visit) => visit.ticketId === ticketId)
     .reduce((last, visit) => (last?.plannedStart > visit.plannedStart ? last : visit), null);
   return lastVisit?.siteId ? lastVisit : null;
+}
+
+/** For two visits of `customer`. A visit from before its site was saved has only the address. */
+export function isSameSite(first, second, customer) {
+  if (first.siteId && second.siteId) return first.siteId === second.siteId;
+  const [firstKey, secondKey] = [first, second].map(({ address }) => getAddressKey(address || customer?.address || ''));
+  return firstKey === secondKey;
 }

@@ -1,5 +1,6 @@
 import { excludeRefused } from '@calculations/refusedRecords';
-import { compareStrings, getAddressKey } from '@waydesk/domain';
+import { isSameSite } from '@calculations/visitLocation';
+import { compareStrings } from '@waydesk/domain';
 import { findRecord, listCustomerRecords } from './recordQueries';
 import { listTasks } from './taskRepository';
 
@@ -21,13 +22,6 @@ export async function findLastVisitAtSite(workspace, visit) {
     .sort((first, second) => compareStrings(second.completedAt, first.completedAt))
     .find((otherVisit) => isSameSite(visit, otherVisit, customer));
   return lastVisit ? { visit: lastVisit, summary: await readWorkSummary(workspace, lastVisit) } : null;
-}
-
-// A visit from before its site was saved has only the address.
-function isSameSite(first, second, customer) {
-  if (first.siteId && second.siteId) return first.siteId === second.siteId;
-  const [firstKey, secondKey] = [first, second].map(({ address }) => getAddressKey(address || customer?.address || ''));
-  return firstKey === secondKey;
 }
 
 // A comment with photos ranks low, because its text is often only the default caption.

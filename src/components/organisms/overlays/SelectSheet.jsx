@@ -1,7 +1,7 @@
 import { OptionsSheet } from './OptionsSheet';
 import { PickerSheet } from './PickerSheet';
 
-const MAX_OPTION_COUNT_WITHOUT_SEARCH = 7;
+export const MAX_OPTION_COUNT_WITHOUT_SEARCH = 7;
 
 /** A single choice: PickerSheet when the list is long or `hasSearch` is set, and otherwise OptionsSheet. */
 export function SelectSheet({ hasSearch = false, ...sheetProps }) {

@@ -1,0 +1,83 @@
+import { faAnglesUp } from '@fortawesome/free-solid-svg-icons/faAnglesUp';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { View } from 'react-native';
+import { Icon } from '@components/atoms/Icon';
+import { Text } from '@components/atoms/Text';
+import { useTheme } from '@context/ThemeContext';
+import { useStyles } from '@hooks/layout/useStyles';
+import { PRIORITY_TONES, VISIT_STATUS_TONES } from '@themes/statusTones';
+import { formatPercentage } from './axisStyles';
+
+// Fractions of the axis: about 16 and 26 points.
+const MIN_ICON_WIDTH = 0.05;
+const MIN_LABEL_WIDTH = 0.08;
+const MIN_ICON_AND_LABEL_WIDTH = 0.14;
+// The alpha channel of the tone's text color.
+const BORDER_ALPHA = '4D';
+
+/** @param {{ block: import('@calculations/timelineBlocks').Block, laneHeight: number }} props */
+export function TimelineBlock({ block, laneHeight, label, isUrgent }) {
+  const { tones } = useTheme();
+  const styles = useStyles(createStyles);
+  const { visit, left, width, laneIndex, isCutAtStart, isCutAtEnd } = block;
+  const { tone, icon } = getAppearance(visit, isUrgent);
+
+  return (
+    <View
+      style={[
+        styles.block,
+        isCutAtStart && styles.cutAtStart,
+        isCutAtEnd && styles.cutAtEnd,
+        width < MIN_ICON_WIDTH && styles.narrow,
+        {
+          left: formatPercentage(left),
+          width: formatPercentage(width),
+          top: laneIndex * laneHeight + 1,
+          height: laneHeight - 2,
+          borderColor: tones[tone].text + BORDER_ALPHA,
+          backgroundColor: tones[tone].fill,
+        },
+      ]}
+    >
+      {icon && width >= MIN_ICON_WIDTH && <Icon icon={icon} size={10} color={tone} />}
+      {width >= (icon ? MIN_ICON_AND_LABEL_WIDTH : MIN_LABEL_WIDTH) && (
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={tone}
+          numberOfLines={1}
+          ellipsizeMode="clip"
+          allowFontScaling={false}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function getAppearance({ status }, isUrgent) {
+  if (status === 'scheduled' && isUrgent) return { tone: PRIORITY_TONES.urgent, icon: faAnglesUp };
+  return { tone: VISIT_STATUS_TONES[status], icon: status === 'completed' ? faCheck : null };
+}
+
+function createStyles({ radii }) {
+  return {
+    block: {
+      position: 'absolute',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 3,
+      overflow: 'hidden',
+      paddingLeft: 3,
+      borderWidth: 1,
+      borderRadius: radii.small,
+    },
+    cutAtStart: { borderLeftWidth: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
+    cutAtEnd: { borderRightWidth: 0, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+    // A widened block reaches into the next one, which would cover it.
+    narrow: { zIndex: 1, paddingLeft: 0 },
+    label: { flexShrink: 1, fontSize: 11 },
+  };
+}
