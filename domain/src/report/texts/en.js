@@ -17,6 +17,8 @@ export const en = {
     signOff: 'Customer sign-off',
     confirmation: 'The signer confirmed the work, time, and parts and other costs listed in this report.',
     missingPhoto: 'Photo not available',
+    page: 'Page',
+    pageOf: 'of',
   },
   address: 'Address',
   formerMember: 'Former member',
@@ -31,7 +33,6 @@ export const en = {
   formatSignedAt: (time) => `Signed ${time}`,
   formatSignatureLabel: (name) => `Signature of ${name}`,
   formatTimeZone: (timeZone) => `Times are in the ${timeZone} time zone.`,
-  formatPageNumber: (page, pageCount) => `Page ${page} of ${pageCount}`,
   formatMissingPhotos: (count, deskName) =>
     count === 1
       ? `1 photo was not available when this copy was made. Ask ${deskName} for a complete copy.`

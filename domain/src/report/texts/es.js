@@ -17,6 +17,8 @@ export const es = {
     signOff: 'Conformidad del cliente',
     confirmation: 'La persona firmante confirmó el trabajo, el tiempo y los repuestos y otros costos de este informe.',
     missingPhoto: 'Foto no disponible',
+    page: 'Página',
+    pageOf: 'de',
   },
   address: 'Dirección',
   formerMember: 'Exmiembro',
@@ -31,7 +33,6 @@ export const es = {
   formatSignedAt: (time) => `Firmado el ${time}`,
   formatSignatureLabel: (name) => `Firma de ${name}`,
   formatTimeZone: (timeZone) => `Las horas son de la zona horaria ${timeZone}.`,
-  formatPageNumber: (page, pageCount) => `Página ${page} de ${pageCount}`,
   formatMissingPhotos: (count, deskName) =>
     count === 1
       ? `1 foto no estaba disponible al crear esta copia. Pide una copia completa a ${deskName}.`
