@@ -3,6 +3,7 @@ import { RESOURCE_DEFINITIONS } from './resources.js';
 const DECIMAL_FIELDS = ['quantity', 'unitPrice', 'hourlyRate'];
 const INSTANT_FIELDS = [
   'start',
+  'firstStart',
   'plannedStart',
   'plannedEnd',
   'travelStartedAt',

@@ -6,6 +6,7 @@ import { canEditVisit } from './visits.js';
 export function canChangeRecord(member, resource, record) {
   switch (resource) {
     case 'contracts':
+    case 'maintenance-plans':
     case 'checklists':
     case 'price-items':
       return isManager(member);

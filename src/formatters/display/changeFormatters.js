@@ -30,7 +30,7 @@ export function createChangeFormatters({ t, formatters, currency }) {
     const customer = subject.customer?.name ?? t('subject.unknownCustomer');
     const ticket = formatTicket(operation, subject.ticket);
     const parent = references.visitId ? t('subject.visit', { customer }) : ticket;
-    const values = { customer, ticket, parent, name: payload?.name ?? baseRecord?.name };
+    const values = { customer, ticket, parent, name: payload?.name ?? baseRecord?.name ?? baseRecord?.title };
 
     if (resource === 'tickets' && kind === 'update') return formatTicketUpdate(operation, values);
     if (resource === 'visits' && kind === 'update' && ('mileageKm' in payload || 'returnMileageKm' in payload)) {
@@ -76,7 +76,7 @@ export function createChangeFormatters({ t, formatters, currency }) {
     const customer = subject.customer?.name ?? t('subject.unknownCustomer');
     const ticket = subject.ticket ? formatters.formatTicketLabel(subject.ticket) : t('subject.unknownTicket');
     const parent = references.visitId ? t('subject.visit', { customer }) : ticket;
-    const name = baseRecord.name ?? baseRecord.text ?? baseRecord.description;
+    const name = baseRecord.name ?? baseRecord.title ?? baseRecord.text ?? baseRecord.description;
     return t(`record.${resource}`, { customer, ticket, parent, name });
   }
 

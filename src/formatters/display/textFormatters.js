@@ -36,7 +36,7 @@ export function createTextFormatters({ t }) {
     if (error?.code === 'customer_in_use') {
       return formatCustomerInUse(details);
     }
-    if (error?.code === 'manager_required' && details.contractCount) {
+    if (error?.code === 'manager_required' && (details.contractCount || details.planCount)) {
       return t('errors.customerHasContracts');
     }
     if (error?.code === 'rate_limited' && details.retryAfterSeconds) {
