@@ -1,0 +1,60 @@
+import { buildHeading, buildText } from './pdfParts.js';
+import { COLORS } from './pdfStyles.js';
+
+const COLUMN_GAP = 10;
+
+const TABLE_LAYOUT = {
+  hLineWidth: (index) => (index < 2 ? 0 : 0.5),
+  hLineColor: () => COLORS.outlineVariant,
+  vLineWidth: () => 0,
+  paddingLeft: (index) => (index === 0 ? 0 : COLUMN_GAP),
+  paddingRight: () => 0,
+  paddingTop: (index) => (index === 0 ? 0 : 3.5),
+  paddingBottom: (index) => (index === 0 ? 0 : 3.5),
+};
+
+export function buildTimeTable({ labels, time }, width) {
+  return buildTable(width, {
+    title: labels.time,
+    total: time.total,
+    columnLabels: [labels.person, labels.start, labels.duration],
+    figureWidths: [150, 90],
+    rows: time.rows.map(({ person, start, duration }) => [person, start, duration]),
+  });
+}
+
+export function buildCostTable({ labels, costs }, width) {
+  return buildTable(width, {
+    title: labels.costs,
+    total: costs.total,
+    notice: costs.notice,
+    columnLabels: [labels.description, labels.quantity, labels.unitPrice, labels.amount],
+    figureWidths: [62, 90, 90],
+    rows: costs.rows.map(({ description, quantity, unitPrice, amount }) => [description, quantity, unitPrice, amount]),
+  });
+}
+
+/** The heading and the column labels repeat on each page. */
+function buildTable(width, { title, total, notice, columnLabels, figureWidths, rows }) {
+  const heading = buildHeading(title, width, { total, notice });
+  if (rows.length === 0) return { ...heading, unbreakable: true, marginTop: 16 };
+
+  const firstWidth = figureWidths.reduce((remainder, figureWidth) => remainder - figureWidth - COLUMN_GAP, width);
+  const buildRow = (texts, styles = []) =>
+    texts.map((text, index) => buildText(text, { style: index === 0 ? styles : [...styles, 'figure'] }));
+  return {
+    table: {
+      widths: [firstWidth, ...figureWidths],
+      headerRows: 2,
+      keepWithHeaderRows: 1,
+      dontBreakRows: true,
+      body: [
+        [{ ...heading, colSpan: columnLabels.length }, ...figureWidths.map(() => ({}))],
+        buildRow(columnLabels, ['detail']),
+        ...rows.map((row) => buildRow(row)),
+      ],
+    },
+    layout: TABLE_LAYOUT,
+    marginTop: 16,
+  };
+}

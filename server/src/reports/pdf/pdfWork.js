@@ -1,0 +1,58 @@
+import { buildSection, buildText } from './pdfParts.js';
+import { COLORS } from './pdfStyles.js';
+
+const CHECK_WIDTH = 17;
+const PHOTO_GAP = 8;
+// A longer paragraph would leave a large gap if it moved to the next page whole.
+const MAX_UNBROKEN_LENGTH = 1000;
+
+const CHECK_SVG = `<svg viewBox="0 0 12 12"><circle cx="6" cy="6" r="6" fill="${COLORS.done}"/>
+  <path d="M3.3 6.2l1.9 1.9 3.5-3.9" fill="none" stroke="white" stroke-width="1.4"/></svg>`;
+
+export function buildTaskSection({ labels, tasks }, width) {
+  const blocks = tasks.map((text) => ({
+    columns: [
+      { stack: [{ svg: CHECK_SVG, width: 10 }], width: CHECK_WIDTH, marginTop: 2 },
+      buildText(text, { width: width - CHECK_WIDTH }),
+    ],
+    unbreakable: true,
+    marginTop: 5,
+  }));
+  return buildSection(labels.workDone, width, blocks);
+}
+
+export function buildNoteSection({ labels, notes, photoNotices }, width) {
+  const photoEdge = (width - 2 * PHOTO_GAP) / 3;
+  const buildPhotoRow = (photos) => ({
+    columns: photos.map((photo) => buildPhoto(photo, photoEdge, labels)),
+    columnGap: PHOTO_GAP,
+    unbreakable: true,
+    marginTop: PHOTO_GAP,
+  });
+  return buildSection(labels.notes, width, [
+    ...notes.flatMap((note) => [...buildNoteText(note), ...note.photoRows.map(buildPhotoRow)]),
+    ...photoNotices.map((notice) => buildText(notice, { style: 'detail', marginTop: 8 })),
+  ]);
+}
+
+function buildNoteText({ byline, body }) {
+  const [firstParagraph, ...otherParagraphs] = body.split(/\r?\n/).map((paragraph) => paragraph || ' ');
+  const opening = {
+    stack: [buildText(byline, { style: 'detail' }), buildText(firstParagraph)],
+    unbreakable: firstParagraph.length <= MAX_UNBROKEN_LENGTH,
+    marginTop: 9,
+  };
+  return [opening, ...otherParagraphs.map((paragraph) => buildText(paragraph))];
+}
+
+function buildPhoto(image, edge, labels) {
+  if (image) return { stack: [{ image, fit: [edge, edge] }], width: 'auto' };
+  const height = edge * 0.75;
+  return {
+    stack: [
+      { canvas: [{ type: 'rect', x: 0, y: 0, w: edge, h: height, color: COLORS.panel }] },
+      { text: labels.missingPhoto, style: 'detail', alignment: 'center', relativePosition: { y: -height / 2 - 6 } },
+    ],
+    width: edge,
+  };
+}
