@@ -73,6 +73,17 @@ export function buildVisitActionOperation(workspace, kind, visit, body) {
   return buildOperation(workspace, { kind, resource: 'visits', record: visit, baseRecord: visit, payload });
 }
 
+export function buildMarkSeenOperation(workspace, notification) {
+  const seenAt = workspace.getEditTime(notification);
+  return buildOperation(workspace, {
+    kind: 'mark-seen',
+    resource: 'notifications',
+    record: notification,
+    baseRecord: notification,
+    payload: { seenAt, updatedAt: seenAt },
+  });
+}
+
 /** @returns {object} the entries of `values` that differ from `record`, with the fields that are merged with them */
 export function getChangedFields(resource, record, values) {
   const changedFields = Object.keys(values).filter((field) => hasChangedField(record, values, field));
