@@ -1,4 +1,7 @@
+import pLimit from 'p-limit';
 import { isFileIntact } from '@sync/operationDelivery';
+
+const MAX_CONCURRENT_DOWNLOADS = 3;
 
 /**
  * Resolves to a displayable URI, downloading the image if the phone does not have it.
@@ -10,6 +13,24 @@ export async function getImageUri(workspace, key, variant) {
 
 export async function readImageBase64(workspace, key, variant) {
   return workspace.services.fileStorage.readBase64(await workspace.media.getImagePath(key, variant));
+}
+
+/** @returns {Promise<string[]>} those of `keys` that are not on the phone and could not be downloaded */
+export async function cacheThumbnails(workspace, keys) {
+  const limit = pLimit(MAX_CONCURRENT_DOWNLOADS);
+  const missingKeys = [];
+
+  async function cacheThumbnail(key) {
+    try {
+      await workspace.media.getImagePath(key, 'thumbnail');
+    } catch (error) {
+      workspace.services.logger.warn('download of a thumbnail failed', error);
+      missingKeys.push(key);
+    }
+  }
+
+  await Promise.all(keys.map((key) => limit(cacheThumbnail, key)));
+  return missingKeys;
 }
 
 /** @param {import('@sync/operation').QueuedFile[]} files */

@@ -23,7 +23,7 @@ const FILE_CODES = ['unsupported_image', 'image_too_large', 'payload_too_large',
 export async function findObstacle(workspace, operation) {
   const { kind, lastError } = operation;
   const fileKeys = await listUnusableFileKeys(workspace, operation);
-  if (fileKeys.length > 0) return { code: 'file_unusable', details: { fileKeys } };
+  if (fileKeys.length > 0) return createFileObstacle(operation, fileKeys);
   // The server checks the order of times after its merge, which the phone cannot repeat.
   const isTimeOrderOfEdit = lastError.code === 'invalid_time_order' && (kind === 'create' || kind === 'update');
   if (CONTENT_CODES.includes(lastError.code) || isTimeOrderOfEdit) return lastError;
@@ -78,7 +78,15 @@ function getAuthor({ details: { changedBy } }) {
 async function listUnusableFileKeys(workspace, { files, lastError }) {
   const existingFiles = await filterExistingFiles(workspace, files);
   const refusedKey = FILE_CODES.includes(lastError.code) ? lastError.details.fileKey : undefined;
-  return files.filter((file) => !existingFiles.includes(file) || file.key === refusedKey).map(({ key }) => key);
+  const unusableFiles = files.filter((file) => !existingFiles.includes(file) || file.key === refusedKey);
+  // A restored server can lack the logo and photos of a signed summary. Only queued files can be uploaded again.
+  const lostKeys = (lastError.details.mediaKeys ?? []).filter((key) => !files.some((file) => file.key === key));
+  return [...unusableFiles.map(({ key }) => key), ...lostKeys];
+}
+
+function createFileObstacle({ resource, payload }, fileKeys) {
+  const isSummaryMedia = resource === 'signatures' && !fileKeys.includes(payload.imageKey);
+  return { code: isSummaryMedia ? 'summary_media_unusable' : 'file_unusable', details: { fileKeys } };
 }
 
 /** @returns {Promise<string|null>} a field in which the operation names a missing record or a former member */

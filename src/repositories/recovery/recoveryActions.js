@@ -33,6 +33,7 @@ async function listCandidates(workspace, chain, obstacle) {
   const { code } = obstacle;
 
   if (code === 'file_unusable') return [resource === 'comments' && 'sendWithoutPhotos'];
+  if (code === 'summary_media_unusable') return ['sendWithoutPhotos'];
   if (TICKET_STATUS_CODES.includes(code)) return ['reopenAndSend', isMovable(operation) && 'moveToTicket'];
   if (isVisitStep(operation)) return listStepCandidates(workspace, chain, obstacle);
   if (kind === 'cancel') return [code === 'invalid_time_order' && 'cancelAnyway'];

@@ -1,5 +1,5 @@
 import { clampEventTime } from '@calculations/visitTimes';
-import { isPerUserResource, REQUIRED_RESOURCES, RuleError } from '@waydesk/domain';
+import { isPerUserResource, removeSummaryMedia, REQUIRED_RESOURCES, RuleError } from '@waydesk/domain';
 import { defineCommand } from '../defineCommand';
 import { listWithDependents, requeueOperations } from '../operationQueueing';
 import { changePayload } from '../recordOperations';
@@ -100,7 +100,11 @@ async function rewriteChain(workspace, chain, { action, obstacle, values, ticket
 
 function removePhotos(operation, fileKeys) {
   const files = operation.files.filter(({ key }) => !fileKeys.includes(key));
-  return changePayload({ ...operation, files }, { photoKeys: files.map(({ key }) => key) });
+  const { workSummary } = operation.payload;
+  const changes = workSummary
+    ? { workSummary: removeSummaryMedia(workSummary, fileKeys) }
+    : { photoKeys: files.map(({ key }) => key) };
+  return changePayload({ ...operation, files }, changes);
 }
 
 /** The technician has worked until now, so that is when the cancellation takes effect. */
