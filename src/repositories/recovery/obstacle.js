@@ -116,6 +116,7 @@ async function readRelatedRecords(workspace, { kind, resource, record, changes }
       ticketCount: await countRecords('tickets'),
       visitCount: await countRecords('visits'),
       contractCount: await countRecords('contracts'),
+      planCount: await countRecords('maintenance-plans'),
     };
   }
   if (resource !== 'visits') return { ticket };
