@@ -9,16 +9,19 @@ export function canEditVisit(member, visit) {
   return isManagerOrUser(member, visit.technicianId);
 }
 
-/** Whether customer, ticket and technician can still change, and the visit can be deleted. */
+/** Whether customer and ticket can still change, and the visit can be deleted. */
 export function isVisitUnused(visit, hasEntries) {
   return visit.status === 'scheduled' && !hasEntries;
 }
 
-/** A step's time can be corrected once the step has been taken. A removed technician's visit can be handed on. */
-export function listLockedVisitFields({ visit, hasEntries, technician }) {
+/**
+ * A step's time can be corrected once the step has been taken. Entries do not lock the technician, because each has its
+ * own author.
+ */
+export function listLockedVisitFields({ visit, hasEntries }) {
   const futureTimeFields = VISIT_TIME_FIELDS.filter((field) => !visit[field]);
   if (isVisitUnused(visit, hasEntries)) return futureTimeFields;
-  const canReassign = visit.status === 'scheduled' && Boolean(technician?.removedAt);
+  const canReassign = visit.status === 'scheduled';
   return ['customerId', !canReassign && 'technicianId', visit.ticketId && 'ticketId', ...futureTimeFields].filter(
     Boolean,
   );
@@ -32,14 +35,14 @@ export function assertCanCreateVisit({ member, visit, ticket }) {
 
 /**
  * `ticket` is the ticket that the visit has after `changes`, if any.
- * `hasEntries` tells whether the visit has a comment, time entry or cost. `technician` is its current technician.
+ * `hasEntries` tells whether the visit has a comment, time entry or cost.
  */
-export function assertCanUpdateVisit({ member, visit, changes, ticket, hasEntries, technician }) {
+export function assertCanUpdateVisit({ member, visit, changes, ticket, hasEntries }) {
   assertCanEditVisit(member, visit);
   if (hasChangedField(visit, changes, 'technicianId')) {
     assertCanScheduleFor(member, changes.technicianId);
   }
-  const lockedField = listLockedVisitFields({ visit, hasEntries, technician }).find((field) =>
+  const lockedField = listLockedVisitFields({ visit, hasEntries }).find((field) =>
     hasChangedField(visit, changes, field),
   );
   if (lockedField) {

@@ -47,7 +47,7 @@ describe('assertCanUpdateVisit', () => {
     assert.throws(() => assertCanUpdateVisit(records), { code: 'manager_required' });
   });
 
-  for (const field of ['customerId', 'technicianId', 'ticketId']) {
+  for (const field of ['customerId', 'ticketId']) {
     it(`locks ${field} once the visit has entries`, () => {
       const records = {
         member: MANAGER,
@@ -57,6 +57,14 @@ describe('assertCanUpdateVisit', () => {
       };
 
       assert.throws(() => assertCanUpdateVisit(records), { code: 'visit_locked', details: { field } });
+    });
+  }
+
+  for (const status of ['travelling', 'on_site', 'completed', 'cancelled']) {
+    it(`locks technicianId in status ${status}`, () => {
+      const records = { member: MANAGER, visit: buildVisit({ status }), changes: { technicianId: COLLEAGUE.userId } };
+
+      assert.throws(() => assertCanUpdateVisit(records), { code: 'visit_locked', details: { field: 'technicianId' } });
     });
   }
 

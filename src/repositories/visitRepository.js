@@ -98,7 +98,6 @@ export const updateVisit = defineCommand(async (workspace, originalVisit, values
     changes,
     ticket: await findRecord(workspace, 'tickets', { ...visit, ...changes }.ticketId),
     hasEntries: await hasVisitEntries(workspace, visit.id),
-    technician: await findRecord(workspace, 'members', visit.technicianId),
   });
   await updateRecord(workspace, 'visits', originalVisit, changes, siteOperations);
 });
