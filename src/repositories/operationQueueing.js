@@ -1,5 +1,5 @@
 import { getOperationVisitId } from '@sync/operation';
-import { listDependents } from '@sync/operationDependencies';
+import { groupDependents } from '@sync/operationDependencies';
 import { deleteOutboxFiles } from '@sync/outboxCleanup';
 import { assertValidFields } from '@waydesk/domain';
 import { createId } from './recordOperations';
@@ -26,7 +26,8 @@ export async function requeueOperations(workspace, oldOperations, newOperations)
 /** @returns {object[]} `roots` and everything that depends on them, each once and in queue order */
 export function listWithDependents(workspace, roots) {
   const operations = workspace.queue.listOperations();
-  const ids = new Set(roots.flatMap((root) => [root, ...listDependents(operations, root)]).map(({ id }) => id));
+  const dependents = [...groupDependents(operations, roots).values()].flat();
+  const ids = new Set([...roots, ...dependents].map(({ id }) => id));
   return operations.filter(({ id }) => ids.has(id));
 }
 

@@ -1,4 +1,4 @@
-import { isPerUserResource, VISIT_TIME_FIELDS } from '@waydesk/domain';
+import { isPerUserResource, listReferences, VISIT_TIME_FIELDS } from '@waydesk/domain';
 
 /**
  * One unsent write.
@@ -72,4 +72,14 @@ export function getOperationTicketId({ resource, recordId, references }) {
 /** @returns {string|undefined} the visit that the operation changes or belongs to */
 export function getOperationVisitId({ resource, recordId, references }) {
   return resource === 'visits' ? recordId : references.visitId;
+}
+
+/** @returns {string[]} the ids of the operation's record, and of the time entry that it creates or corrects with it */
+export function listWrittenIds({ recordId, payload, timeEntryId = payload?.timeEntryId }) {
+  return timeEntryId ? [recordId, timeEntryId] : [recordId];
+}
+
+/** @returns {string[]} the ids of the operation's record and of the records that it belongs to or names */
+export function listInvolvedIds({ resource, recordId, payload, references }) {
+  return [recordId, ...Object.values(references), ...listReferences(resource, payload).map(({ id }) => id)];
 }

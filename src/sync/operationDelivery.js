@@ -4,6 +4,13 @@ import { RESOURCES, RuleError } from '@waydesk/domain';
 import { buildRequestPayload, isAlreadyApplied } from './operationRequest';
 import { deleteOutboxFiles } from './outboxCleanup';
 
+const DELETED = Symbol('deleted');
+
+/**
+ * An operation that the server has. `response` is null if it had it before.
+ * @typedef {{ operation: import('./operation').Operation, response: object|typeof DELETED|null }} Delivery
+ */
+
 /** Sends operations and their files. Every step can be repeated after an interruption. */
 export function createOperationDelivery({ services, apiClient, cache, queue, media }) {
   const { fileStorage, logger } = services;
@@ -27,16 +34,10 @@ export function createOperationDelivery({ services, apiClient, cache, queue, med
     }));
   }
 
-  async function cacheResponse({ resource, baseRecord }, response) {
-    if (!response) {
-      await cache.saveDeletion(resource, baseRecord);
-      return;
-    }
-    const { relatedRecords, supersededFields, ...record } = response;
-    await cache.saveResponse(resource, [record]);
-    // A newer server can name resources that this release does not have.
-    for (const relatedResource of RESOURCES.filter((name) => name in relatedRecords)) {
-      await cache.saveResponse(relatedResource, relatedRecords[relatedResource]);
+  async function cacheResponses(deliveries) {
+    for (const [resource, { records, deletions }] of groupResponses(deliveries)) {
+      if (records.length > 0) await cache.saveResponse(resource, records);
+      if (deletions.size > 0) await cache.saveDeletions(resource, [...deletions.values()]);
     }
   }
 
@@ -50,20 +51,59 @@ export function createOperationDelivery({ services, apiClient, cache, queue, med
     }
   }
 
+  /** @returns {Promise<Delivery['response']>} */
   async function sendOperation(operation) {
     try {
       const write = { ...operation, payload: buildRequestPayload(operation) };
-      await cacheResponse(operation, await sendWrite(apiClient, operation.deskId, write));
+      return (await sendWrite(apiClient, operation.deskId, write)) || DELETED;
     } catch (error) {
       // The download that follows brings the record.
-      if (!isAlreadyApplied(operation, error)) throw error;
+      if (isAlreadyApplied(operation, error)) return null;
+      throw error;
     }
-    await cacheSentFiles(operation);
-    await queue.removeOperations([operation.id]);
-    await deleteOutboxFiles(services, operation.files);
   }
 
-  return { uploadFile, sendOperation };
+  /** @param {Delivery[]} deliveries in the order of their responses */
+  async function storeDeliveries(deliveries) {
+    const operations = deliveries.map(({ operation }) => operation);
+    await cacheResponses(deliveries);
+    for (const operation of operations) await cacheSentFiles(operation);
+    await queue.removeDeliveredOperations(operations.map(({ id }) => id));
+    await deleteOutboxFiles(
+      services,
+      operations.flatMap(({ files }) => files),
+    );
+  }
+
+  return { uploadFile, sendOperation, storeDeliveries };
+}
+
+/** @returns {Map<string, { records: object[], deletions: Map<string, object> }>} by resource */
+function groupResponses(deliveries) {
+  const groups = new Map();
+
+  function getGroup(resource) {
+    if (!groups.has(resource)) groups.set(resource, { records: [], deletions: new Map() });
+    return groups.get(resource);
+  }
+
+  function addRecord(resource, record) {
+    getGroup(resource).records.push(record);
+    // A later write can restore what an earlier one deleted.
+    getGroup(resource).deletions.delete(record.id);
+  }
+
+  for (const { operation, response } of deliveries) {
+    if (response === DELETED) {
+      getGroup(operation.resource).deletions.set(operation.recordId, operation.baseRecord);
+    } else if (response) {
+      const { relatedRecords, supersededFields, ...record } = response;
+      addRecord(operation.resource, record);
+      // A newer server can name resources that this release does not have.
+      for (const resource of RESOURCES) relatedRecords[resource]?.forEach((related) => addRecord(resource, related));
+    }
+  }
+  return groups;
 }
 
 function getImageVariant({ resource }) {

@@ -1,5 +1,5 @@
 import { isTicketSignable, listReferences } from '@waydesk/domain';
-import { isStepTimeCorrection, isVisitAction, isVisitStep } from './operation';
+import { isStepTimeCorrection, isVisitAction, isVisitStep, listInvolvedIds, listWrittenIds } from './operation';
 
 const VISIT_UNAVAILABLE_CODES = ['not_visit_technician', 'visit_changed', 'record_not_found'];
 
@@ -21,24 +21,60 @@ export function mustFollow(operation, earlier) {
   return endsRecord && involvesRecordOf(earlier, operation);
 }
 
+/** A growing set of operations, indexed so that finding what another one depends on does not scan them all. */
+export function createDependencyIndex(operations = []) {
+  const operationsByRecordId = new Map();
+
+  function addOperation(operation) {
+    for (const id of listWrittenIds(operation)) {
+      if (!operationsByRecordId.has(id)) operationsByRecordId.set(id, []);
+      operationsByRecordId.get(id).push(operation);
+    }
+  }
+
+  /** @returns {object[]} the indexed operations that `operation` depends on directly */
+  function listDependencies(operation) {
+    if (operationsByRecordId.size === 0) return [];
+    const candidates = listInvolvedIds(operation).flatMap((id) => operationsByRecordId.get(id) ?? []);
+    return [...new Set(candidates)].filter((earlier) => dependsOn(operation, earlier));
+  }
+
+  /** Adds `operation` if it is failed or depends on an indexed one, and returns whether it did. */
+  function addIfHeld(operation) {
+    const isHeld = operation.isFailed || listDependencies(operation).length > 0;
+    if (isHeld) addOperation(operation);
+    return isHeld;
+  }
+
+  operations.forEach(addOperation);
+  return { addOperation, addIfHeld, listDependencies };
+}
+
+/** @returns {Map<string, object[]>} for the id of each of `roots`, the later operations that depend on it, directly or not */
+export function groupDependents(operations, roots) {
+  const dependentsByRootId = new Map(roots.map(({ id }) => [id, []]));
+  const rootIdsById = new Map();
+  const index = createDependencyIndex();
+  for (const operation of operations) {
+    const rootIds = new Set(index.listDependencies(operation).flatMap(({ id }) => rootIdsById.get(id)));
+    rootIds.forEach((rootId) => dependentsByRootId.get(rootId).push(operation));
+    if (dependentsByRootId.has(operation.id)) rootIds.add(operation.id);
+    if (rootIds.size === 0) continue;
+    rootIdsById.set(operation.id, [...rootIds]);
+    index.addOperation(operation);
+  }
+  return dependentsByRootId;
+}
+
 /** @returns {object[]} the later operations that depend on `operation`, directly or not */
 export function listDependents(operations, operation) {
-  const chain = [operation];
-  for (const later of operations.filter(({ sequence }) => sequence > operation.sequence)) {
-    if (chain.some((earlier) => dependsOn(later, earlier))) chain.push(later);
-  }
-  return chain.slice(1);
+  const laterOperations = operations.filter(({ sequence }) => sequence > operation.sequence);
+  return groupDependents([operation, ...laterOperations], [operation]).get(operation.id);
 }
 
 /** @returns {object[]} the operations that are failed or depend on a failed one */
 export function listHeldOperations(operations) {
-  const heldOperations = [];
-  for (const operation of operations) {
-    if (operation.isFailed || heldOperations.some((earlier) => dependsOn(operation, earlier))) {
-      heldOperations.push(operation);
-    }
-  }
-  return heldOperations;
+  return operations.filter(createDependencyIndex().addIfHeld);
 }
 
 /** @returns {Set<string>} */

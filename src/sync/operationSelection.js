@@ -1,23 +1,20 @@
 import { listUnsentFiles } from './operation';
-import { dependsOn, findHeldOperationIds, mustFollow } from './operationDependencies';
+import { createDependencyIndex, dependsOn, findHeldOperationIds, mustFollow } from './operationDependencies';
 
-/** @returns {object|undefined} the oldest operation whose request can be sent now */
-export function selectNextRequest(operations, getBackoff) {
-  const held = [];
+/** @returns {object[]} the operations whose requests can be sent now, in this order, as long as each succeeds */
+export function listSendableOperations(operations, getBackoff) {
+  const heldOperations = createDependencyIndex();
   const delayed = [];
+  const sendable = [];
   for (const operation of operations) {
     const backoff = getBackoff(operation.id);
-    if (backoff?.blocksQueue) return undefined;
+    if (backoff?.blocksQueue) break;
+    if (heldOperations.addIfHeld(operation)) continue;
 
-    if (operation.isFailed || held.some((earlier) => dependsOn(operation, earlier))) {
-      held.push(operation);
-    } else if (backoff || listUnsentFiles(operation).length > 0 || waitsForAny(operation, delayed)) {
-      delayed.push(operation);
-    } else {
-      return operation;
-    }
+    const isDelayed = backoff || listUnsentFiles(operation).length > 0 || waitsForAny(operation, delayed);
+    (isDelayed ? delayed : sendable).push(operation);
   }
-  return undefined;
+  return sendable;
 }
 
 /** @returns {object|undefined} the oldest operation with a file that can be uploaded now */

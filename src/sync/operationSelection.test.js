@@ -1,6 +1,6 @@
 import { buildOperation } from '../../dev/testing/operationFactories';
 import { listDependents } from './operationDependencies';
-import { selectNextFileUpload, selectNextRequest } from './operationSelection';
+import { listSendableOperations, selectNextFileUpload } from './operationSelection';
 
 const FILES = [{ key: 'photo' }];
 
@@ -29,7 +29,7 @@ const moveVisit = (kind, recordId, fields) => buildOperation({ kind, resource: '
 /** @returns {number} the index of the selected operation, or -1 */
 function selectIndex(operations, firstBackoff) {
   const getBackoff = (id) => (id === operations[0].id ? firstBackoff : undefined);
-  return operations.indexOf(selectNextRequest(operations, getBackoff));
+  return operations.indexOf(listSendableOperations(operations, getBackoff)[0]);
 }
 
 it('selects the oldest operation', () => {

@@ -1,7 +1,7 @@
 import { createEmitter } from '@services/emitter';
 import { getParentId } from '@waydesk/domain';
-import { findHeldOperationIds } from './operationDependencies';
 import { listRecordReducers } from './operationReducers';
+import { applyEntry, createPendingRecords } from './pendingRecords';
 
 /**
  * Reads what screens show: cached server records with the queued operations applied on top.
@@ -13,8 +13,7 @@ import { listRecordReducers } from './operationReducers';
 export function createRecordStore({ cache, queue }) {
   const changes = createEmitter();
   const fullLists = new Map();
-  let reducerIndex = null;
-  let heldIds = findHeldOperationIds(queue.listOperations());
+  const pendingRecords = createPendingRecords(queue);
 
   function handleChange(resources) {
     resources.forEach((resource) => fullLists.delete(resource));
@@ -24,39 +23,29 @@ export function createRecordStore({ cache, queue }) {
   cache.subscribeToChanges(handleChange);
   queue.subscribe((operations) => {
     if (operations.length === 0) return;
-    reducerIndex = null;
-    const previousHeldIds = heldIds;
-    heldIds = findHeldOperationIds(queue.listOperations());
-    const switchedOperations = queue.listOperations().filter(({ id }) => heldIds.has(id) !== previousHeldIds.has(id));
-    handleChange([
-      ...new Set([...operations, ...switchedOperations].flatMap(listRecordReducers).map(({ resource }) => resource)),
-    ]);
+    pendingRecords.applyQueueChange(operations);
+    handleChange([...new Set(operations.flatMap(listRecordReducers).map(({ resource }) => resource))]);
   });
 
-  function getReducersById(resource) {
-    reducerIndex ??= indexReducers(queue.listOperations(), heldIds);
-    return reducerIndex.get(resource) ?? new Map();
-  }
-
   function applyOperations(resource, cachedRecords) {
-    const reducersById = getReducersById(resource);
-    if (reducersById.size === 0) return cachedRecords;
+    const entries = pendingRecords.getEntries(resource);
+    if (entries.size === 0) return cachedRecords;
     const touchedRecords = new Map();
     const records = [];
     for (const record of cachedRecords) {
-      if (reducersById.has(record.id)) touchedRecords.set(record.id, record);
+      if (entries.has(record.id)) touchedRecords.set(record.id, record);
       else records.push(record);
     }
-    for (const [id, reducers] of reducersById) {
-      const record = applyReducers(touchedRecords.get(id), reducers);
+    for (const [id, entry] of entries) {
+      const record = applyEntry(entry, touchedRecords.get(id));
       if (record) records.push(record);
     }
     return records;
   }
 
   function applyRecordOperations(resource, id, cachedRecord) {
-    const reducers = getReducersById(resource).get(id);
-    return reducers ? applyReducers(cachedRecord, reducers) : cachedRecord;
+    const entry = pendingRecords.getEntries(resource).get(id);
+    return entry ? applyEntry(entry, cachedRecord) : cachedRecord;
   }
 
   /** Resolves to null when absent. Child resources are read with `listChildRecords`. */
@@ -104,30 +93,4 @@ export function createRecordStore({ cache, queue }) {
     /** The listener receives the names of the resources that changed. */
     subscribe: changes.subscribe,
   };
-}
-
-function indexReducers(operations, heldIds) {
-  const index = new Map();
-  for (const operation of operations) {
-    const isHeld = heldIds.has(operation.id);
-    const [ownReducer, ...relatedReducers] = listRecordReducers(operation);
-    const reducers = isHeld
-      ? [{ ...ownReducer, isHeld, isHeldCreation: operation.kind === 'create' }]
-      : [ownReducer, ...relatedReducers];
-    for (const { resource, recordId, ...reducer } of reducers) {
-      if (!index.has(resource)) index.set(resource, new Map());
-      const reducersById = index.get(resource);
-      if (!reducersById.has(recordId)) reducersById.set(recordId, []);
-      reducersById.get(recordId).push(reducer);
-    }
-  }
-  return index;
-}
-
-function applyReducers(cachedRecord, reducers) {
-  const isRefused = !cachedRecord && reducers.some(({ isHeldCreation }) => isHeldCreation);
-  const appliedReducers = isRefused ? reducers : reducers.filter(({ isHeld }) => !isHeld);
-  const record = appliedReducers.reduce((current, { reduce }) => reduce(current), cachedRecord);
-  const syncState = reducers.some(({ isHeld }) => isHeld) ? 'failed' : 'pending';
-  return record && { ...record, syncState, ...(isRefused && { isRefused }) };
 }

@@ -16,3 +16,19 @@ export function isRefusal({ status, code }) {
 export function isOutage({ status }) {
   return status !== 500;
 }
+
+/**
+ * @param {import('./operation').QueuedFile} [file] the file whose upload failed, as opposed to the request
+ * @returns {object} the delivery state of `operation` after `error`
+ */
+export function getFailureState(operation, error, file) {
+  const isFailed = isRefusal(error);
+  const lastError = {
+    code: error.code ?? 'unknown',
+    status: error.status ?? null,
+    details: { ...error.details, ...(file && { fileKey: file.key }) },
+    ...(isFailed && { awaitsDownload: true }),
+  };
+  // A restored server may have lost the uploaded files, so a retry after a refusal uploads them again.
+  return { attempts: operation.attempts + 1, lastError, isFailed, ...(isFailed && { uploadedKeys: [] }) };
+}

@@ -97,9 +97,10 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
   }
 
   async function handleDownloadSuccess() {
-    for (const { id, lastError: refusal } of refusalsBeforeDownload) {
-      await queue.updateDeliveryState(id, () => ({ lastError: { ...refusal, awaitsDownload: false } }));
-    }
+    await queue.updateDeliveryStates(
+      refusalsBeforeDownload.map(({ id }) => id),
+      (operation) => ({ lastError: { ...operation.lastError, awaitsDownload: false } }),
+    );
     setLastError(null);
     uploads.retryNow();
     push.saveEndpoint().catch((error) => logger.warn('saving the push endpoint failed', error));

@@ -2,12 +2,12 @@ import { isAccessLost } from '@services/api/apiClient';
 import { createBackoffSchedule } from './backoffSchedule';
 import { createCoalescedTask } from './coalescedTask';
 import { listUnsentFiles } from './operation';
-import { selectNextFileUpload, selectNextRequest } from './operationSelection';
-import { isOutage, isRefusal } from './retryPolicy';
+import { listSendableOperations, selectNextFileUpload } from './operationSelection';
+import { runRequests } from './requestRun';
+import { getFailureState, isOutage, isRefusal } from './retryPolicy';
 
 /**
- * Delivers the queue. Requests go one at a time, in order. Files go one at a time beside them, so a slow photo does
- * not delay other work.
+ * Delivers the queue. Files go one at a time beside the requests, so a slow photo does not delay other work.
  * @param {() => boolean} options.canSend false while offline, paused or closed
  * @param {() => void} options.onServerChanged called after the server has accepted or refused operations
  */
@@ -27,45 +27,36 @@ export function createUploadLoop({
   const fileTask = createCoalescedTask(uploadFiles, onError);
   let fileProgress = null;
 
-  /** @param {import('./operation').QueuedFile} [file] the file whose upload failed, as opposed to the request */
-  async function recordFailure(operation, error, file) {
-    logger.warn(file ? 'file upload failed' : 'operation delivery failed', error);
-    if (isAccessLost(error) || !queue.findOperation(operation.id)) return;
-    const isFailed = isRefusal(error);
-    const attempts = operation.attempts + 1;
-    if (!isFailed) {
-      backoffs.startBackoff(operation.id, { attemptCount: attempts, blocksQueue: !file && isOutage(error) });
+  /** @param {{ operation: object, error: Error, file?: import('./operation').QueuedFile }[]} failures */
+  async function recordFailures(failures) {
+    const statesById = new Map();
+    for (const { operation, error, file } of failures) {
+      logger.warn(file ? 'file upload failed' : 'operation delivery failed', error);
+      if (isAccessLost(error) || !queue.findOperation(operation.id)) continue;
+      const state = getFailureState(operation, error, file);
+      statesById.set(operation.id, state);
+      if (state.isFailed) continue;
+      backoffs.startBackoff(operation.id, { attemptCount: state.attempts, blocksQueue: !file && isOutage(error) });
     }
-    const lastError = {
-      code: error.code ?? 'unknown',
-      status: error.status ?? null,
-      details: { ...error.details, ...(file && { fileKey: file.key }) },
-      ...(isFailed && { awaitsDownload: true }),
-    };
-    // A restored server may have lost the uploaded files, so a retry after a refusal uploads them again.
-    const deliveryState = { attempts, lastError, isFailed, ...(isFailed && { uploadedKeys: [] }) };
     try {
-      await queue.updateDeliveryState(operation.id, () => deliveryState);
+      await queue.updateDeliveryStates([...statesById.keys()], ({ id }) => statesById.get(id));
     } catch (writeError) {
-      // The operation is only sent once more after a restart.
+      // The operations are only sent once more after a restart.
       logger.warn('delivery state write failed', writeError);
     }
-    if (isFailed) onNotice({ type: 'operation_failed', operation });
+    for (const { operation } of failures) {
+      if (statesById.get(operation.id)?.isFailed) onNotice({ type: 'operation_failed', operation });
+    }
   }
 
   async function sendRequests() {
     let hasServerAnswered = false;
     while (canSend()) {
-      const operation = selectNextRequest(queue.listOperations(), backoffs.getBackoff);
-      if (!operation) break;
-      try {
-        await delivery.sendOperation(operation);
-        hasServerAnswered = true;
-      } catch (error) {
-        hasServerAnswered ||= isRefusal(error);
-        await recordFailure(operation, error);
-        if (isAccessLost(error)) break;
-      }
+      const operations = listSendableOperations(queue.listOperations(), backoffs.getBackoff);
+      if (operations.length === 0) break;
+      const result = await runRequests(operations, { queue, delivery, canSend, recordFailures });
+      hasServerAnswered ||= result.hasServerAnswered;
+      if (result.errors.some(isAccessLost)) break;
     }
     if (hasServerAnswered) onServerChanged();
   }
@@ -85,7 +76,7 @@ export function createUploadLoop({
         reportProgress(0);
         await delivery.uploadFile(operation, file, reportProgress);
       } catch (error) {
-        await recordFailure(operation, error, file);
+        await recordFailures([{ operation, error, file }]);
         if (isRefusal(error)) onServerChanged();
         if (isAccessLost(error)) break;
       } finally {

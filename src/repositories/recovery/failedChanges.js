@@ -1,5 +1,5 @@
 import { getOperationTicketId, getOperationVisitId, isUserWork } from '@sync/operation';
-import { findHeldOperationIds, listDependents } from '@sync/operationDependencies';
+import { findHeldOperationIds, groupDependents } from '@sync/operationDependencies';
 
 /**
  * Names the one record whose changes to list. A ticket's `visitIds` add the visits that were linked to it later.
@@ -27,10 +27,11 @@ const VALUE_ORDER = [
  * @returns {FailedChange[]}
  */
 export function listFailedChanges(operations, scope) {
-  return operations
-    .filter((operation) => operation.isFailed && isUserWork(operation))
+  const failedOperations = operations.filter((operation) => operation.isFailed && isUserWork(operation));
+  const dependentsById = groupDependents(operations, failedOperations);
+  return failedOperations
     .map((operation) => {
-      const dependents = listDependents(operations, operation).filter(isUserWork);
+      const dependents = dependentsById.get(operation.id).filter(isUserWork);
       return { operation, dependents, leadOperation: findLeadOperation([operation, ...dependents]) };
     })
     .filter((change) => !scope || isChangeInScope(change, scope));

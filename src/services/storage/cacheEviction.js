@@ -88,7 +88,7 @@ export function createCacheEviction({ keyValueStorage, fileStorage, diskSpace, l
     return {
       ...cache,
       saveResponse: (resource, items) => runWrite(() => cache.saveResponse(resource, items)),
-      saveDeletion: (resource, record) => runWrite(() => cache.saveDeletion(resource, record)),
+      saveDeletions: (resource, records) => runWrite(() => cache.saveDeletions(resource, records)),
       saveSyncTime: (syncTime) => runWrite(() => cache.saveSyncTime(syncTime)),
       clearRecords: (cacheVersion) => runWrite(() => cache.clearRecords(cacheVersion)),
       saveDownload: (resource, download) => saveDownload(cache, resource, download),

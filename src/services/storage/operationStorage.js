@@ -82,8 +82,15 @@ export function createOperationStorage(keyValueStorage, { userId, deskId }, logg
     }
   }
 
-  function writeDeliveryState(id, deliveryState) {
-    return jsonStorage.writeValue(statePrefix + id, deliveryState);
+  /** An interruption leaves the last of `ids` stored. */
+  async function removeInOrder(ids) {
+    await applyJournal();
+    await removeOperations(ids);
+  }
+
+  /** @param {[string, object][]} entries operation ids with their delivery states */
+  function writeDeliveryStates(entries) {
+    return jsonStorage.writeValues(entries.map(([id, deliveryState]) => [statePrefix + id, deliveryState]));
   }
 
   /** Deletes unreadable operations too. The journal goes last, because it hides operations that were removed. */
@@ -94,5 +101,5 @@ export function createOperationStorage(keyValueStorage, { userId, deskId }, logg
     journal = null;
   }
 
-  return { loadOperations, commitChange, writeDeliveryState, deleteAllOperations };
+  return { loadOperations, commitChange, removeInOrder, writeDeliveryStates, deleteAllOperations };
 }

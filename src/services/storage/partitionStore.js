@@ -54,20 +54,29 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
 
   async function updateBatch(resource, indexes, updatePartition) {
     const keys = getKeys(resource, indexes);
-    const partitions = (await loadPartitions(resource, keys)).map((partition) => new Map(partition));
-    partitions.forEach((partition, keyIndex) => updatePartition(partition, indexes[keyIndex]));
-    await jsonStorage.writeValues(keys.map((key, keyIndex) => [key, [...partitions[keyIndex].values()]]));
-    keys.forEach((key, keyIndex) => {
-      // Child records stay out of memory until a screen asks for them.
-      if (loadedPartitions.has(key) || !isCachedByParent(resource)) loadedPartitions.set(key, partitions[keyIndex]);
+    const changedEntries = (await loadPartitions(resource, keys)).flatMap((partition, keyIndex) => {
+      const copy = new Map(partition);
+      updatePartition(copy, indexes[keyIndex]);
+      return hasSameRecords(partition, copy) ? [] : [[keys[keyIndex], copy]];
     });
+    await jsonStorage.writeValues(changedEntries.map(([key, partition]) => [key, [...partition.values()]]));
+    for (const [key, partition] of changedEntries) {
+      // Child records stay out of memory until a screen asks for them.
+      if (loadedPartitions.has(key) || !isCachedByParent(resource)) loadedPartitions.set(key, partition);
+    }
+    return changedEntries.length > 0;
   }
 
-  /** @param {(partition: Map<string, object>, index: number) => void} updatePartition mutates a copy */
+  /**
+   * @param {(partition: Map<string, object>, index: number) => void} updatePartition mutates a copy
+   * @returns {Promise<boolean>} whether any partition has changed; the others are not written
+   */
   async function updatePartitions(resource, indexes, updatePartition) {
+    const results = [];
     for (const batch of splitIntoBatches(indexes, BATCH_PARTITION_COUNT)) {
-      await runExclusive(() => updateBatch(resource, batch, updatePartition));
+      results.push(await runExclusive(() => updateBatch(resource, batch, updatePartition)));
     }
+    return results.includes(true);
   }
 
   async function hasStoredPartitions(resource) {
@@ -106,4 +115,8 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
 
 function isReadable(result) {
   return result.status === 'fulfilled' && (result.value === null || Array.isArray(result.value));
+}
+
+function hasSameRecords(partition, other) {
+  return partition.size === other.size && [...partition.values()].every((record) => other.get(record.id) === record);
 }

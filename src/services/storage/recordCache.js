@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { getParentId, RESOURCES } from '@waydesk/domain';
+import { getParentId, groupBy, RESOURCES } from '@waydesk/domain';
 import { createEmitter } from '../emitter';
 import { EMPTY_CACHE_STATE, getCursorResetChanges, openCacheState } from './cacheState';
 import { createDownloadPauses } from './downloadPauses';
@@ -62,24 +62,22 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
     return getState().completeResources.includes(resource);
   }
 
-  /** @param {ResourceChanges} resourceChanges */
+  /**
+   * @param {ResourceChanges} resourceChanges
+   * @returns {Promise<boolean>} whether any record has changed
+   */
   function writeChanges(resource, { items = [], deletedIds = [], deletedPartitionIds = [] }) {
-    const itemsByIndex = new Map(deletedPartitionIds.map((id) => [getPartitionIndex(resource, id), []]));
-    for (const item of items) {
-      const index = getPartitionIndex(resource, getPartitionId(resource, item));
-      if (!itemsByIndex.has(index)) itemsByIndex.set(index, []);
-      itemsByIndex.get(index).push(item);
-    }
-    return partitions.updatePartitions(resource, [...itemsByIndex.keys()], (partition, index) => {
+    const itemsByIndex = groupByPartition(resource, items);
+    const indexes = new Set([...deletedPartitionIds.map((id) => getPartitionIndex(resource, id)), ...itemsByIndex.keys()]);
+    return partitions.updatePartitions(resource, [...indexes], (partition, index) => {
       deletedIds.forEach((id) => partition.delete(id));
-      for (const item of itemsByIndex.get(index)) {
-        const cachedChangedAt = partition.get(item.id)?.changedAt ?? '';
-        if (item.changedAt >= cachedChangedAt) partition.set(item.id, item);
+      for (const item of itemsByIndex.get(index) ?? []) {
+        if (item.changedAt > (partition.get(item.id)?.changedAt ?? '')) partition.set(item.id, item);
       }
     });
   }
 
-  /** Stores the records that the server answered to a write. */
+  /** Stores the records that the server answered to writes. */
   async function saveResponse(resource, items) {
     // A download has already covered anything at or below the cursor, and may have deleted it since.
     const newItems = items.filter((item) => item.changedAt > (getCursor(resource) ?? ''));
@@ -87,15 +85,17 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
     changes.emit([resource]);
   }
 
-  /** Removes a record that the server has deleted on request. `record` is the copy that the user deleted. */
-  async function saveDeletion(resource, record) {
-    const index = getPartitionIndex(resource, getPartitionId(resource, record));
-    await partitions.updatePartitions(resource, [index], (partition) => {
-      // The answer may be a repeat, and a copy that was downloaded since may be a restored one, which no later
-      // download would bring again. If it is not, the next download deletes it.
-      const changedAt = partition.get(record.id)?.changedAt;
-      const wasDownloadedSince = changedAt > (record.changedAt ?? '') && changedAt <= (getCursor(resource) ?? '');
-      if (!wasDownloadedSince) partition.delete(record.id);
+  /** Removes records that the server has deleted on request. `records` are the copies that the user deleted. */
+  async function saveDeletions(resource, records) {
+    const recordsByIndex = groupByPartition(resource, records);
+    await partitions.updatePartitions(resource, [...recordsByIndex.keys()], (partition, index) => {
+      for (const record of recordsByIndex.get(index)) {
+        // The answer may be a repeat, and a copy that was downloaded since may be a restored one, which no later
+        // download would bring again. If it is not, the next download deletes it.
+        const changedAt = partition.get(record.id)?.changedAt;
+        const wasDownloadedSince = changedAt > (record.changedAt ?? '') && changedAt <= (getCursor(resource) ?? '');
+        if (!wasDownloadedSince) partition.delete(record.id);
+      }
     });
     changes.emit([resource]);
   }
@@ -103,7 +103,8 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
   /** Stores the changes that were downloaded from `previousCursor` up to `cursor`. */
   async function saveDownload(resource, { previousCursor, cursor, hasMore, ...resourceChanges }) {
     if (pauses.isPaused(resource)) return;
-    await writeChanges(resource, resourceChanges);
+    const wasComplete = isComplete(resource);
+    const hasChanges = await writeChanges(resource, resourceChanges);
     // iOS multiSet is not atomic, so the cursor is written after the records.
     await updateState(({ cursors, completeResources }) => {
       const wasCursorReset = getCursor(resource) !== previousCursor;
@@ -113,7 +114,8 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
         completeResources: hasMore ? completeResources : [...new Set([...completeResources, resource])],
       };
     });
-    changes.emit([resource]);
+    // After the phone's own write, a download brings only what the response has already stored.
+    if (hasChanges || !wasComplete) changes.emit([resource]);
   }
 
   async function resetCursor(resource) {
@@ -142,7 +144,7 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
     getCursor,
     isComplete,
     saveResponse: (resource, items) => runExclusive(saveResponse, resource, items),
-    saveDeletion: (resource, record) => runExclusive(saveDeletion, resource, record),
+    saveDeletions: (resource, records) => runExclusive(saveDeletions, resource, records),
     saveDownload: (resource, download) => runExclusive(saveDownload, resource, download),
     clearRecords: (cacheVersion) => runExclusive(clearRecords, cacheVersion),
     saveSyncTime,
@@ -160,6 +162,10 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
 
 export function removeAllRecordCaches(keyValueStorage, logger) {
   return createJsonStorage(keyValueStorage, logger).removeByPrefix(CACHE_KEY_PREFIX);
+}
+
+function groupByPartition(resource, records) {
+  return groupBy(records, (record) => getPartitionIndex(resource, getPartitionId(resource, record)));
 }
 
 function listPartitionRecords(partitions) {

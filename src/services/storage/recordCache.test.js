@@ -98,7 +98,7 @@ describe('responses', () => {
     const customer = buildCustomer({ changedAt: FIRST });
     await saveDownload(cache, 'customers', { items: [customer] });
 
-    await cache.saveDeletion('customers', customer);
+    await cache.saveDeletions('customers', [customer]);
 
     expect(await cache.listRecords('customers')).toEqual([]);
   });
@@ -108,7 +108,7 @@ describe('responses', () => {
     const customer = buildCustomer({ changedAt: FIRST });
     await saveDownload(cache, 'customers', { items: [{ ...customer, changedAt: THIRD }], cursor: THIRD });
 
-    await cache.saveDeletion('customers', customer);
+    await cache.saveDeletions('customers', [customer]);
 
     expect(await cache.listRecords('customers')).toHaveLength(1);
   });
