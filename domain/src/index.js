@@ -13,6 +13,7 @@ export * from './entries.js';
 export * from './fieldRules.js';
 export * from './fieldValues.js';
 export * from './indexById.js';
+export * from './instantFormatters.js';
 export * from './limits.js';
 export * from './members.js';
 export * from './mergeDeletion.js';
