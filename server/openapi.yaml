@@ -349,8 +349,8 @@ paths:
     delete:
       tags: [customers]
       operationId: deleteCustomer
-      summary: Delete a customer that has no tickets or visits, with its contacts, contracts and sites
-      description: Only a manager can delete one that has a contract.
+      summary: Delete a customer that has no tickets or visits, with its contacts, contracts, sites and plans
+      description: Only a manager can delete one that has a contract or a maintenance plan.
       parameters:
         - { $ref: '#/components/parameters/DeletionTime' }
         - { $ref: '#/components/parameters/BaseChangedAt' }
@@ -608,6 +608,89 @@ paths:
               schema:
                 allOf:
                   - { $ref: '#/components/schemas/Site' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        '204': { $ref: '#/components/responses/Deleted' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/maintenance-plans:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [maintenance-plans]
+      operationId: listMaintenancePlans
+      summary: List changed maintenance plans
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MaintenancePlanPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [maintenance-plans]
+      operationId: createMaintenancePlan
+      summary: Create a maintenance plan
+      description: Every write of a plan also creates, updates or withdraws its occurrences of the next 30 days.
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MaintenancePlanCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/MaintenancePlan' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/maintenance-plans/{id}:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    patch:
+      tags: [maintenance-plans]
+      operationId: updateMaintenancePlan
+      summary: Update a maintenance plan
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MaintenancePlanPatch' }
+      responses:
+        '200':
+          description: The merged record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/MaintenancePlan' }
+                  - { $ref: '#/components/schemas/PatchResult' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      tags: [maintenance-plans]
+      operationId: deleteMaintenancePlan
+      summary: Delete a maintenance plan
+      parameters:
+        - { $ref: '#/components/parameters/DeletionTime' }
+        - { $ref: '#/components/parameters/BaseChangedAt' }
+      responses:
+        '200':
+          description: The deletion lost to an edit, and the record stays.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/MaintenancePlan' }
                   - { $ref: '#/components/schemas/WriteResult' }
         '204': { $ref: '#/components/responses/Deleted' }
         default: { $ref: '#/components/responses/Problem' }
@@ -1517,7 +1600,7 @@ components:
       in: query
       allowReserved: true
       description: The `changedAt` of the record that the user saw; for a customer, the latest among it and its
-        contacts, contracts and sites. The deletion loses to an unseen edit with a later `updatedAt`, and to a
+        contacts, contracts, sites and plans. The deletion loses to an unseen edit with a later `updatedAt`, and to a
         colleague's unseen change of one of those. Without it the user is taken to have seen everything.
       schema: { $ref: '#/components/schemas/Instant' }
     CatalogVersion:
@@ -1707,6 +1790,14 @@ components:
       type: string
       enum: [time, managed]
 
+    PlanDurationMinutes: { type: integer, minimum: 1, maximum: 1440 }
+
+    IntervalCount: { type: integer, minimum: 1, maximum: 60 }
+
+    IntervalUnit:
+      type: string
+      enum: [week, month]
+
     TicketStatus:
       type: string
       enum: [new, open, in_progress, on_hold, resolved, closed]
@@ -1838,6 +1929,7 @@ components:
             - contacts
             - contracts
             - sites
+            - maintenance-plans
             - checklists
             - price-items
             - tickets
@@ -1856,6 +1948,7 @@ components:
             contacts: { $ref: '#/components/schemas/NullableInstant' }
             contracts: { $ref: '#/components/schemas/NullableInstant' }
             sites: { $ref: '#/components/schemas/NullableInstant' }
+            maintenance-plans: { $ref: '#/components/schemas/NullableInstant' }
             checklists: { $ref: '#/components/schemas/NullableInstant' }
             price-items: { $ref: '#/components/schemas/NullableInstant' }
             tickets: { $ref: '#/components/schemas/NullableInstant' }
@@ -2077,6 +2170,82 @@ components:
         lng: { $ref: '#/components/schemas/Longitude' }
         accessNotes: { $ref: '#/components/schemas/Notes' }
 
+    MaintenancePlan:
+      type: object
+      description: '`endDate` is the last day, in the time zone of the desk, on which an occurrence can start.'
+      required:
+        - id
+        - deskId
+        - customerId
+        - title
+        - siteId
+        - technicianId
+        - checklistId
+        - firstStart
+        - durationMinutes
+        - intervalCount
+        - intervalUnit
+        - endDate
+        - paused
+        - updatedAt
+        - changedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        customerId: { $ref: '#/components/schemas/Id' }
+        title: { $ref: '#/components/schemas/TicketTitle' }
+        siteId: { $ref: '#/components/schemas/NullableId' }
+        technicianId: { $ref: '#/components/schemas/Id' }
+        checklistId: { $ref: '#/components/schemas/NullableId' }
+        firstStart: { $ref: '#/components/schemas/Instant' }
+        durationMinutes: { $ref: '#/components/schemas/PlanDurationMinutes' }
+        intervalCount: { $ref: '#/components/schemas/IntervalCount' }
+        intervalUnit: { $ref: '#/components/schemas/IntervalUnit' }
+        endDate: { $ref: '#/components/schemas/NullableDate' }
+        paused: { type: boolean }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    MaintenancePlanCreate:
+      type: object
+      description: An unknown `siteId` or `checklistId` is stored as null.
+      additionalProperties: false
+      required:
+        [id, updatedAt, customerId, title, technicianId, firstStart, durationMinutes, intervalCount, intervalUnit]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        customerId: { $ref: '#/components/schemas/Id' }
+        title: { $ref: '#/components/schemas/TicketTitle' }
+        siteId: { $ref: '#/components/schemas/NullableId' }
+        technicianId: { $ref: '#/components/schemas/Id' }
+        checklistId: { $ref: '#/components/schemas/NullableId' }
+        firstStart: { $ref: '#/components/schemas/Instant' }
+        durationMinutes: { $ref: '#/components/schemas/PlanDurationMinutes' }
+        intervalCount: { $ref: '#/components/schemas/IntervalCount' }
+        intervalUnit: { $ref: '#/components/schemas/IntervalUnit' }
+        endDate: { $ref: '#/components/schemas/NullableDate' }
+        paused: { type: boolean }
+
+    MaintenancePlanPatch:
+      type: object
+      description: '`intervalCount` and `intervalUnit` merge together.'
+      additionalProperties: false
+      required: [updatedAt]
+      properties:
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        baseValues: { $ref: '#/components/schemas/BaseValues' }
+        title: { $ref: '#/components/schemas/TicketTitle' }
+        siteId: { $ref: '#/components/schemas/NullableId' }
+        technicianId: { $ref: '#/components/schemas/Id' }
+        checklistId: { $ref: '#/components/schemas/NullableId' }
+        firstStart: { $ref: '#/components/schemas/Instant' }
+        durationMinutes: { $ref: '#/components/schemas/PlanDurationMinutes' }
+        intervalCount: { $ref: '#/components/schemas/IntervalCount' }
+        intervalUnit: { $ref: '#/components/schemas/IntervalUnit' }
+        endDate: { $ref: '#/components/schemas/NullableDate' }
+        paused: { type: boolean }
+
     Checklist:
       type: object
       required: [id, deskId, name, tasks, updatedAt, changedAt]
@@ -2292,7 +2461,9 @@ components:
 
     Visit:
       type: object
-      description: '`siteId` is the site whose address the visit copied, and which may have been deleted since.'
+      description: >-
+        `siteId` is the site whose address the visit copied, and `planId` the maintenance plan that created it. Either
+        may have been deleted since.
       required:
         - id
         - deskId
@@ -2322,6 +2493,7 @@ components:
         ticketId: { $ref: '#/components/schemas/NullableId' }
         technicianId: { $ref: '#/components/schemas/Id' }
         siteId: { $ref: '#/components/schemas/NullableId' }
+        planId: { $ref: '#/components/schemas/NullableId' }
         address: { $ref: '#/components/schemas/Address' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
@@ -2839,6 +3011,15 @@ components:
         sites:
           type: array
           items: { $ref: '#/components/schemas/Site' }
+        maintenance-plans:
+          type: array
+          items: { $ref: '#/components/schemas/MaintenancePlan' }
+        visits:
+          type: array
+          items: { $ref: '#/components/schemas/Visit' }
+        tasks:
+          type: array
+          items: { $ref: '#/components/schemas/Task' }
         tickets:
           type: array
           items: { $ref: '#/components/schemas/Ticket' }
@@ -2949,6 +3130,7 @@ components:
         ticketCount: { type: integer }
         visitCount: { type: integer }
         contractCount: { type: integer }
+        planCount: { type: integer }
         fromStatus: { type: string }
         toStatus: { type: string }
         ticketStatus: { $ref: '#/components/schemas/TicketStatus' }
@@ -3024,6 +3206,16 @@ components:
             items:
               type: array
               items: { $ref: '#/components/schemas/Site' }
+
+    MaintenancePlanPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/MaintenancePlan' }
 
     ChecklistPage:
       allOf:

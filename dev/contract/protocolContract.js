@@ -11,6 +11,11 @@ export function describeProtocolContract(target) {
       ['contacts', factories.buildContact, (api, { customerId }) => api.createContact({ customerId })],
       ['contracts', factories.buildContract, (api, { customerId }) => api.createContract({ customerId })],
       ['sites', factories.buildSite, (api, { customerId }) => api.createSite({ customerId })],
+      [
+        'maintenance-plans',
+        factories.buildMaintenancePlan,
+        (api, { customerId }) => api.createMaintenancePlan({ customerId }),
+      ],
       ['checklists', factories.buildChecklist, (api) => api.createChecklist()],
       ['price-items', factories.buildPriceItem, (api) => api.createPriceItem()],
       ['tickets', factories.buildTicket, (api) => api.createTicket()],

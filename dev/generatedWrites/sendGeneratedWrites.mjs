@@ -62,6 +62,7 @@ async function createTargets({ api }, colleague) {
     customerId,
     visitId: visit.id,
     siteId: (await api.createSite({ customerId })).id,
+    checklistId: (await api.createChecklist()).id,
     imageKey: await api.uploadImage(await createImage('png'), 'image/png'),
   };
 }
@@ -100,6 +101,7 @@ function listKnownValues({ desk, member, targets }, { operationId }) {
     ticketId: [targets.ticketId],
     visitId: [targets.visitId, null],
     siteId: [targets.siteId, randomUUID(), null],
+    checklistId: [targets.checklistId, randomUUID(), null],
     assigneeId: [member.id, null],
     technicianId: [member.id],
     imageKey: [targets.imageKey],
@@ -122,6 +124,7 @@ async function prepareRecord({ member, colleague, targets }, { operationId, meth
     contacts: () => api.createContact({ customerId }),
     contracts: () => api.createContract({ customerId }),
     sites: () => api.createSite({ customerId }),
+    'maintenance-plans': () => api.createMaintenancePlan({ customerId }),
     checklists: () => api.createChecklist(),
     'price-items': () => api.createPriceItem(),
     tasks: () => api.createTask({ ticketId }),

@@ -35,6 +35,19 @@ export function addRecordFactories(api, userId) {
     return api.createRecord('sites', { name: 'Warehouse', address: 'Rambla 25 de Agosto 500', ...fields });
   }
 
+  /** By default it starts too far ahead to have an occurrence. */
+  function createMaintenancePlan(fields) {
+    return api.createRecord('maintenance-plans', {
+      title: 'Quarterly network check',
+      technicianId: userId,
+      firstStart: '2099-03-01T09:00:00.000Z',
+      durationMinutes: 60,
+      intervalCount: 3,
+      intervalUnit: 'month',
+      ...fields,
+    });
+  }
+
   function createChecklist(fields) {
     const defaults = { name: 'Printer service', tasks: ['Clean the rollers', 'Print a test page'] };
     return api.createRecord('checklists', { ...defaults, ...fields });
@@ -103,6 +116,7 @@ export function addRecordFactories(api, userId) {
     createContact,
     createContract,
     createSite,
+    createMaintenancePlan,
     createChecklist,
     createPriceItem,
     createTicket,

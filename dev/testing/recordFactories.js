@@ -64,6 +64,23 @@ export function buildSite(fields) {
   return buildRecord({ customerId: CUSTOMER.id, ...defaults, ...fields });
 }
 
+export function buildMaintenancePlan(fields) {
+  return buildRecord({
+    customerId: CUSTOMER.id,
+    title: 'Quarterly network check',
+    siteId: null,
+    technicianId: TECHNICIAN.id,
+    checklistId: null,
+    firstStart: '2027-03-01T09:00:00.000Z',
+    durationMinutes: 60,
+    intervalCount: 3,
+    intervalUnit: 'month',
+    endDate: null,
+    paused: false,
+    ...fields,
+  });
+}
+
 export function buildChecklist(fields) {
   return buildRecord({ name: 'Printer service', tasks: ['Clean the rollers', 'Print a test page'], ...fields });
 }
@@ -100,6 +117,7 @@ export function buildVisit({ status = 'scheduled', plannedStart = '2027-01-12T10
     ticketId: null,
     technicianId: TECHNICIAN.id,
     siteId: null,
+    planId: null,
     address: CUSTOMER.address,
     lat: null,
     lng: null,

@@ -20,6 +20,7 @@ export * from './mergeDeletion.js';
 export * from './mergeFields.js';
 export * from './mergeSignOff.js';
 export * from './permissions.js';
+export * from './plans/index.js';
 export * from './report/paperSize.js';
 export * from './report/report.js';
 export * from './report/reportPhotos.js';

@@ -30,6 +30,8 @@ export const LIMITS = {
 
   timeEntryMinutes: { min: 1, max: 1440 },
   breakMinutes: { min: 0, max: 1440 },
+  planDurationMinutes: { min: 1, max: 1440 },
+  planIntervalCount: { min: 1, max: 60 },
   mileageKm: { min: 0, max: 2000, decimals: 1, unit: 'km' },
   includedHours: { min: 0, max: 100000, decimals: 2, unit: 'hours' },
   hourlyRate: { min: 0, max: 999999999.99, decimals: 2, unit: 'money' },

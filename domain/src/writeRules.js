@@ -2,6 +2,7 @@ import { assertCanChangeCatalog } from './catalogs.js';
 import { assertCanDeleteContract, assertCanDeleteCustomer, assertCanSaveContract } from './customers.js';
 import { assertCanChangeEntry, assertCanChangeTimeEntry, assertStartNotInFuture } from './entries.js';
 import { assertCanChangeOwnRecord } from './members.js';
+import { assertCanChangePlan } from './plans/planRules.js';
 import { assertCompletePin } from './sites.js';
 import { assertCanChangeTask, assertCanSignOffTicket, assertCanUpdateTicket } from './tickets.js';
 import { assertCanCreateVisit, assertCanDeleteVisit, assertCanUpdateVisit } from './visits.js';
@@ -29,8 +30,9 @@ const VISIT_ASSERTIONS = {
  * @param {object} write
  * @param {object} write.record the current record, or the new one for a creation
  * @param {object} [write.changes] the changed fields, or the body of a visit action
- * @param {object} related what the assertion reads: `ticket`; for a customer `ticketCount`, `visitCount` and
- *   `contractCount`; for a visit `technician`, `hasEntries` and `activeVisit`; for a time entry `serverTimeMs`
+ * @param {object} related what the assertion reads: `ticket`; for a customer `ticketCount`, `visitCount`,
+ *   `contractCount` and `planCount`; for a visit `technician`, `hasEntries` and `activeVisit`; for a time entry
+ *   `serverTimeMs`
  */
 export function assertCanWrite({ member, kind, resource, record, changes }, related) {
   const { ticket } = related;
@@ -46,6 +48,8 @@ export function assertCanWrite({ member, kind, resource, record, changes }, rela
       return assertCanSaveContract({ member, contract: { ...record, ...changes } });
     case 'sites':
       return assertCompletePin({ ...record, ...changes });
+    case 'maintenance-plans':
+      return assertCanChangePlan({ member });
     case 'checklists':
     case 'price-items':
       return assertCanChangeCatalog({ member, record, baseChangedAt: changes?.baseChangedAt });

@@ -22,6 +22,7 @@ import { logRequests } from './http/requestLog.js';
 import { dropStalledBodies } from './http/stalledBodies.js';
 import { validateRequests } from './http/validation.js';
 import { createMaintenanceRoutes } from './maintenance/routes.js';
+import { createMaintenancePlanRoutes } from './maintenance-plans/routes.js';
 import { createMediaRoutes } from './media/routes.js';
 import { limitUploadMemory } from './media/uploadLimit.js';
 import { createMemberRoutes } from './members/routes.js';
@@ -104,6 +105,7 @@ export function createApp({
   app.use('/desks/:deskId/contacts', createContactRoutes(context));
   app.use('/desks/:deskId/contracts', createContractRoutes(context));
   app.use('/desks/:deskId/sites', createSiteRoutes(context));
+  app.use('/desks/:deskId/maintenance-plans', createMaintenancePlanRoutes(context));
   app.use('/desks/:deskId/checklists', createCatalogRoutes(context, CHECKLISTS));
   app.use('/desks/:deskId/price-items', createCatalogRoutes(context, PRICE_ITEMS));
   app.use('/desks/:deskId/tickets', createTicketRoutes(context));

@@ -14,7 +14,7 @@ const RECORD_OPERATIONS = DESK_OPERATIONS.filter(({ path }) => path.includes('{i
 const REFERENCES = DESK_OPERATIONS.flatMap((operation) =>
   listReferenceFields(operation).map((field) => ({ ...operation, field })),
 );
-const WEAK_REFERENCES = REFERENCES.filter(({ field }) => field === 'siteId');
+const WEAK_REFERENCES = REFERENCES.filter(({ field }) => field === 'siteId' || field === 'checklistId');
 const STRONG_REFERENCES = REFERENCES.filter((reference) => !WEAK_REFERENCES.includes(reference));
 
 const server = setUpTestServer();

@@ -42,6 +42,9 @@ const OUTCOMES = {
   createSite: EVERYONE,
   updateSite: EVERYONE,
   deleteSite: EVERYONE,
+  createMaintenancePlan: MANAGER_ONLY,
+  updateMaintenancePlan: MANAGER_ONLY,
+  deleteMaintenancePlan: MANAGER_ONLY,
   createChecklist: MANAGER_ONLY,
   updateChecklist: MANAGER_ONLY,
   deleteChecklist: MANAGER_ONLY,
@@ -92,6 +95,9 @@ async function createOwnedRecords(visitStatus) {
     contacts: (await createRecord(technician, 'contacts', { customerId })).id,
     contracts: (await createRecord(manager, 'contracts', { customerId })).id,
     sites: (await createRecord(technician, 'sites', { customerId })).id,
+    'maintenance-plans': (
+      await createRecord(manager, 'maintenance-plans', { customerId, technicianId: technician.userId })
+    ).id,
     checklists: (await createRecord(manager, 'checklists')).id,
     'price-items': (await createRecord(manager, 'price-items')).id,
     tickets: ticket.id,
@@ -101,7 +107,12 @@ async function createOwnedRecords(visitStatus) {
   for (const resource of ['tasks', 'time-entries', 'costs']) {
     recordIds[resource] = (await createRecord(technician, resource, { ticketId: ticket.id })).id;
   }
-  const references = { customerId, ticketId: ticket.id, imageKey: await uploadImage(technician) };
+  const references = {
+    customerId,
+    ticketId: ticket.id,
+    technicianId: technician.userId,
+    imageKey: await uploadImage(technician),
+  };
   return { ...team, recordIds, references };
 }
 
@@ -168,31 +179,34 @@ describe.each(WRITES)('$method $path', (operation) => {
   });
 });
 
-describe.each(['contracts', 'visits', 'time-entries'])('after a manager has deleted one of the %s', (resource) => {
-  async function deleteAsManager() {
-    const desk = await createOwnedRecords();
-    const id = desk.recordIds[resource];
-    const sendDeletion = (client, time) => client.delete(`${resource}/${id}?updatedAt=${getInstant(time)}`);
-    const sendRestore = (client) =>
-      patchRecord(client, resource, id, { baseValues: {}, updatedAt: getInstant('10:00') });
-    await sendDeletion(desk.manager, '09:00');
-    return { ...desk, sendDeletion, sendRestore };
-  }
+describe.each(['contracts', 'maintenance-plans', 'visits', 'time-entries'])(
+  'after a manager has deleted one of the %s',
+  (resource) => {
+    async function deleteAsManager() {
+      const desk = await createOwnedRecords();
+      const id = desk.recordIds[resource];
+      const sendDeletion = (client, time) => client.delete(`${resource}/${id}?updatedAt=${getInstant(time)}`);
+      const sendRestore = (client) =>
+        patchRecord(client, resource, id, { baseValues: {}, updatedAt: getInstant('10:00') });
+      await sendDeletion(desk.manager, '09:00');
+      return { ...desk, sendDeletion, sendRestore };
+    }
 
-  it('the colleague cannot restore the record', async () => {
-    const { manager, colleague, sendRestore } = await deleteAsManager();
+    it('the colleague cannot restore the record', async () => {
+      const { manager, colleague, sendRestore } = await deleteAsManager();
 
-    expect((await sendRestore(colleague)).status).toBe(403);
-    expect(await listRecords(manager, resource)).toEqual([]);
-  });
+      expect((await sendRestore(colleague)).status).toBe(403);
+      expect(await listRecords(manager, resource)).toEqual([]);
+    });
 
-  it("the colleague's later deletion does not keep the manager from restoring it", async () => {
-    const { manager, colleague, sendDeletion, sendRestore } = await deleteAsManager();
+    it("the colleague's later deletion does not keep the manager from restoring it", async () => {
+      const { manager, colleague, sendDeletion, sendRestore } = await deleteAsManager();
 
-    expect((await sendDeletion(colleague, '11:00')).status).toBe(204);
-    expect((await sendRestore(manager)).status).toBe(200);
-  });
-});
+      expect((await sendDeletion(colleague, '11:00')).status).toBe(204);
+      expect((await sendRestore(manager)).status).toBe(200);
+    });
+  },
+);
 
 describe("a customer's contracts", () => {
   it('do not keep a technician from deleting the customer once they are deleted', async () => {

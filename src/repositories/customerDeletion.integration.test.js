@@ -20,7 +20,7 @@ describe("a technician's offline deletion of a customer that is given a contract
     const { phone } = await provokeRefusal();
 
     expect((await readFailureCard(phone)).message).toBe(
-      'This customer has a contract, so only a manager can delete it. There is nothing that can be sent.',
+      'This customer has a contract or a maintenance plan, so only a manager can delete it. There is nothing that can be sent.',
     );
   });
 

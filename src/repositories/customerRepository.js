@@ -75,11 +75,12 @@ export const updateCustomer = defineCommand(async (workspace, customer, values) 
  */
 export async function assertCustomerIsDeletable(workspace, customer) {
   assertResourcesAreDownloaded(workspace, ['tickets', 'visits', 'contracts']);
-  const [member, tickets, visits, contracts] = await Promise.all([
+  const [member, tickets, visits, contracts, plans] = await Promise.all([
     getCurrentMember(workspace),
     listCustomerRecords(workspace, 'tickets', customer.id),
     listCustomerRecords(workspace, 'visits', customer.id),
     listCustomerRecords(workspace, 'contracts', customer.id),
+    listCustomerRecords(workspace, 'maintenance-plans', customer.id),
   ]);
   assertCanDeleteCustomer({
     member,
@@ -87,10 +88,11 @@ export async function assertCustomerIsDeletable(workspace, customer) {
     ticketCount: tickets.length,
     visitCount: visits.length,
     contractCount: excludeRefused(contracts).length,
+    planCount: excludeRefused(plans).length,
   });
 }
 
-/** The server deletes the customer's contacts, sites and contracts with it. */
+/** The server deletes the customer's contacts, sites, contracts and plans with it. */
 export const deleteCustomer = defineCommand(async (workspace, customerId) => {
   const customer = await requireRecord(workspace, 'customers', customerId);
   await assertCustomerIsDeletable(workspace, customer);

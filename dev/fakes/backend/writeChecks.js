@@ -41,6 +41,7 @@ export function assertCanWrite(tables, write) {
       ticketCount: countRecords('tickets'),
       visitCount: countRecords('visits'),
       contractCount: countRecords('contracts'),
+      planCount: countRecords('maintenance-plans'),
       serverTimeMs: write.clock.now(),
       hasEntries: ENTRY_RESOURCES.flatMap(tables.listRecords).some((entry) => entry.visitId === record.id),
       activeVisit: tables

@@ -9,6 +9,7 @@ export const VISITS = defineRecordTable({
     ticketId: PLAIN,
     technicianId: PLAIN,
     siteId: PLAIN,
+    planId: PLAIN,
     address: TEXT,
     lat: PLAIN,
     lng: PLAIN,

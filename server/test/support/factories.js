@@ -27,6 +27,14 @@ const DEFAULT_FIELDS = {
   contacts: { name: 'Front Desk' },
   contracts: { type: 'managed', startDate: '2027-01-01', hourlyRate: '95.00' },
   sites: { name: 'Warehouse', address: '4 Dock Lane' },
+  // It starts too far ahead to have an occurrence.
+  'maintenance-plans': {
+    title: 'Network check',
+    firstStart: '2099-03-01T09:00:00.000Z',
+    durationMinutes: 60,
+    intervalCount: 1,
+    intervalUnit: 'week',
+  },
   checklists: { name: 'Printer service', tasks: ['Clean the rollers', 'Print a test page'] },
   'price-items': { description: 'Toner', unitPrice: '12.50' },
   tickets: { title: 'Printer offline' },

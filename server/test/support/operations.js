@@ -31,6 +31,8 @@ export async function createPopulatedDesk(server) {
   for (const resource of ['contacts', 'contracts', 'sites']) {
     recordIds[resource] = (await createRecord(manager, resource, { customerId })).id;
   }
+  const plan = await createRecord(manager, 'maintenance-plans', { customerId, technicianId: manager.userId });
+  recordIds['maintenance-plans'] = plan.id;
   for (const resource of ['checklists', 'price-items'])
     recordIds[resource] = (await createRecord(manager, resource)).id;
   for (const resource of ['tasks', 'comments', 'time-entries', 'costs']) {
@@ -44,6 +46,7 @@ export async function createPopulatedDesk(server) {
     ticketId,
     visitId: visit.id,
     siteId: recordIds.sites,
+    checklistId: recordIds.checklists,
     assigneeId: userId,
     technicianId: userId,
     imageKey,

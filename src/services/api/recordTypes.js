@@ -14,6 +14,7 @@
  * @typedef {Schemas['Contact'] & LocalState} Contact
  * @typedef {Schemas['Contract'] & LocalState} Contract
  * @typedef {Schemas['Site'] & LocalState} Site
+ * @typedef {Schemas['MaintenancePlan'] & LocalState} MaintenancePlan
  * @typedef {Schemas['Checklist']} Checklist
  * @typedef {Schemas['PriceItem']} PriceItem
  * @typedef {Schemas['Ticket'] & LocalState} Ticket

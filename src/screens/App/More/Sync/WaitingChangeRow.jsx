@@ -5,6 +5,7 @@ import { faFileContract } from '@fortawesome/free-solid-svg-icons/faFileContract
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faReceipt } from '@fortawesome/free-solid-svg-icons/faReceipt';
+import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
@@ -22,6 +23,7 @@ const RESOURCE_ICONS = {
   contacts: faUser,
   sites: faLocationDot,
   contracts: faFileContract,
+  'maintenance-plans': faRepeat,
   tickets: faTicket,
   tasks: faListCheck,
   comments: faComment,
