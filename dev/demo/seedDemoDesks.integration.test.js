@@ -40,8 +40,14 @@ beforeAll(async () => {
 
 afterAll(() => server.stop());
 
-it('creates 12 customers', async () => {
-  expect(await sam.api.listRecords('customers')).toHaveLength(12);
+it('creates 20 customers', async () => {
+  expect(await sam.api.listRecords('customers')).toHaveLength(20);
+});
+
+it('creates 12 technicians', async () => {
+  const members = await sam.api.listRecords('members');
+
+  expect(members.filter(({ role }) => role === 'technician')).toHaveLength(12);
 });
 
 it('creates tickets in every status', async () => {

@@ -1,11 +1,13 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import { ACTIVE_TICKETS } from './activeTickets.mjs';
 import { DEMO_CUSTOMERS } from './demoCustomers.mjs';
+import { DEMO_TEAM } from './demoTeam.mjs';
 import { OLDER_TICKETS } from './olderTickets.mjs';
 import { RECENT_TICKETS } from './recentTickets.mjs';
 import { ROUTINE_VISITS } from './routineVisits.mjs';
 import { seedCustomer } from './seedCustomer.mjs';
 import { seedDeskSetup } from './seedDeskSetup.mjs';
+import { isTeamSeeded, seedTeam } from './seedTeam.mjs';
 import { seedTicket } from './seedTicket.mjs';
 import { seedVisit } from './seedVisit.mjs';
 import { TEST_LOGINS } from './testLogins.mjs';
@@ -16,9 +18,9 @@ const DEMO_TICKETS = [...OLDER_TICKETS, ...RECENT_TICKETS, ...ACTIVE_TICKETS, ..
 );
 
 /** Every run yields the same ids and idempotency keys, so the server skips what an interrupted run has stored. */
-function createIdSequence(deskId) {
+function createIdSequence(deskId, prefix = '') {
   let index = 0;
-  return () => createNameBasedUuid(String(index++), deskId);
+  return () => createNameBasedUuid(`${prefix}${index++}`, deskId);
 }
 
 async function provisionDesk(server, existingDesks, owner) {
@@ -34,19 +36,26 @@ async function provisionDesk(server, existingDesks, owner) {
 
 async function provisionMembers(server, desk, logins) {
   const members = await server.runAdminCommand('list-members', { desk: desk.identifier });
-  for (const { email, displayName, role } of logins) {
-    if (!members.some((member) => member.email === email)) {
-      await server.runAdminCommand('add-member', { desk: desk.identifier, email, name: displayName, role });
-    }
+  const missingLogins = logins.filter(({ email }) => !members.some((member) => member.email === email));
+  await Promise.all(
+    missingLogins.map(({ email, displayName, role = 'technician' }) =>
+      server.runAdminCommand('add-member', { desk: desk.identifier, email, name: displayName, role }),
+    ),
+  );
+}
+
+/** @returns {Promise<Record<string, object>>} a signed-in member for each key of `logins` */
+async function connectMembers(server, desk, logins, createId) {
+  const members = {};
+  for (const [key, { email }] of Object.entries(logins)) {
+    members[key] = await server.connectMember(desk, email, { createId });
   }
+  return members;
 }
 
 async function seedRecords(server, desk) {
-  const createId = createIdSequence(desk.id);
-  const members = {};
-  for (const key of ['maya', 'sam', 'lucia']) {
-    members[key] = await server.connectMember(desk, TEST_LOGINS[key].email, { createId });
-  }
+  const { maya, sam, lucia } = TEST_LOGINS;
+  const members = await connectMembers(server, desk, { maya, sam, lucia }, createIdSequence(desk.id));
 
   // Tickets are created last and cannot be deleted, so their count tells whether an earlier run finished.
   if ((await members.maya.api.listRecords('tickets')).length >= DEMO_TICKETS.length) {
@@ -67,6 +76,13 @@ async function seedRecords(server, desk) {
   }
 }
 
+async function seedTeamRecords(server, desk) {
+  const createId = createIdSequence(desk.id, 'team-');
+  const maya = await server.connectMember(desk, TEST_LOGINS.maya.email, { createId });
+  if (await isTeamSeeded(maya)) return;
+  await seedTeam({ maya, ...(await connectMembers(server, desk, DEMO_TEAM, createId)) });
+}
+
 /**
  * Creates whatever is missing of the demo desk and the empty desk, through the admin command and the API.
  *
@@ -80,7 +96,8 @@ export async function seedDemoDesks(server) {
   ]);
   // Without a unit, a browser in the United States would show miles.
   await server.runAdminCommand('update-desk', { desk: emptyDesk.identifier, 'distance-unit': 'km' });
-  await provisionMembers(server, demoDesk, [TEST_LOGINS.sam, TEST_LOGINS.lucia]);
+  await provisionMembers(server, demoDesk, [TEST_LOGINS.sam, TEST_LOGINS.lucia, ...Object.values(DEMO_TEAM)]);
   await seedRecords(server, demoDesk);
+  await seedTeamRecords(server, demoDesk);
   return { demoDesk, emptyDesk };
 }

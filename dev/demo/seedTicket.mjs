@@ -68,7 +68,7 @@ async function seedComments({ members, technician, ticket, timeline }, { comment
 }
 
 /**
- * Creates a ticket and replays its history.
+ * Creates a ticket, replays its history, and returns it as it was created.
  *
  * @param {DemoTicket} demoTicket
  * @param {number} indexInDay Orders the tickets that were created on one day.
@@ -118,4 +118,5 @@ export async function seedTicket({ members, customers }, demoTicket, indexInDay)
   if (status !== 'new') {
     await setStatus(status);
   }
+  return ticket;
 }
