@@ -31,6 +31,8 @@ export function createDateFormatters({ t, locale, uses24hourClock, clock }) {
   }
 
   const formatTime = createFormatter(getClockOptions(uses24hourClock));
+  const { hourCycle } = getClockOptions(uses24hourClock);
+  const formatHour = uses24hourClock ? formatTime : createFormatter({ hour: 'numeric', hourCycle });
   const formatDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
   const formatMonth = createFormatter({ month: 'long', year: 'numeric' });
   const formatWeekday = createFormatter({ weekday: 'short' });
@@ -64,6 +66,11 @@ export function createDateFormatters({ t, locale, uses24hourClock, clock }) {
     return formatWithTime(value, formatDayLabel);
   }
 
+  /** Names the day only if `value` is not on `day`. */
+  function formatTimeOnDay(value, day) {
+    return isSameDay(parseDate(value), parseDate(day)) ? formatTime(value) : formatDayAndTime(value);
+  }
+
   function formatDateTime(value) {
     return formatWithTime(value, formatDate);
   }
@@ -73,8 +80,7 @@ export function createDateFormatters({ t, locale, uses24hourClock, clock }) {
   }
 
   function formatDayAndTimeRange(start, end) {
-    const endText = isSameDay(parseDate(start), parseDate(end)) ? formatTime(end) : formatDayAndTime(end);
-    return `${formatDayAndTime(start)} – ${endText}`;
+    return `${formatDayAndTime(start)} – ${formatTimeOnDay(end, start)}`;
   }
 
   function formatDateRange(start, end) {
@@ -104,9 +110,12 @@ export function createDateFormatters({ t, locale, uses24hourClock, clock }) {
 
   return {
     formatTime,
+    formatHour,
+    formatTimeOnDay,
     formatDate,
     formatLongDate,
     formatShortDate,
+    formatDayAndMonth,
     formatMonth,
     formatWeekday,
     formatDayLabel,
