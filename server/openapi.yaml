@@ -1533,6 +1533,49 @@ paths:
               schema: { type: string, format: binary }
         default: { $ref: '#/components/responses/Problem' }
 
+  /desks/{deskId}/notifications:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [notifications]
+      operationId: listNotifications
+      summary: List the changed notifications of all members
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /desks/{deskId}/notifications/{id}/mark-seen:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+      - { $ref: '#/components/parameters/RecordId' }
+      - { $ref: '#/components/parameters/IdempotencyKey' }
+    post:
+      tags: [notifications]
+      operationId: markNotificationSeen
+      summary: Mark one of the caller's notifications as seen
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationSeen' }
+      responses:
+        '200':
+          description: The notification. One that was already seen keeps its `seenAt`.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/Notification' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
   /desks/{deskId}/conflicts:
     parameters:
       - { $ref: '#/components/parameters/DeskId' }
@@ -1940,6 +1983,7 @@ components:
             - costs
             - signatures
             - saved-filters
+            - notifications
             - conflicts
           properties:
             members: { $ref: '#/components/schemas/NullableInstant' }
@@ -1959,6 +2003,7 @@ components:
             costs: { $ref: '#/components/schemas/NullableInstant' }
             signatures: { $ref: '#/components/schemas/NullableInstant' }
             saved-filters: { $ref: '#/components/schemas/NullableInstant' }
+            notifications: { $ref: '#/components/schemas/NullableInstant' }
             conflicts: { $ref: '#/components/schemas/NullableInstant' }
 
     DeskEvent:
@@ -1967,9 +2012,7 @@ components:
       properties:
         type:
           type: string
-          enum: [changed, ticket_assigned, visit_assigned]
-        ticketId: { $ref: '#/components/schemas/Id' }
-        visitId: { $ref: '#/components/schemas/Id' }
+          enum: [changed]
 
     Member:
       type: object
@@ -2956,6 +2999,60 @@ components:
           type: string
           enum: [updated_desc, priority_desc]
 
+    Notification:
+      type: object
+      description: >-
+        What someone else changed in the work of `recipientId`. `actorId` is null for the server's own writes.
+        A deleted visit is `visit_cancelled`. The planned times of `visit_cancelled` and `visit_reassigned` are those
+        before the write. `previousStart` and `previousEnd` belong to `visit_moved`, and `newTechnicianId` to
+        `visit_reassigned`.
+      required:
+        - id
+        - deskId
+        - recipientId
+        - actorId
+        - kind
+        - visitId
+        - ticketId
+        - customerName
+        - plannedStart
+        - plannedEnd
+        - previousStart
+        - previousEnd
+        - newTechnicianId
+        - createdAt
+        - seenAt
+        - updatedAt
+        - changedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        recipientId: { $ref: '#/components/schemas/Id' }
+        actorId: { $ref: '#/components/schemas/NullableId' }
+        kind:
+          type: string
+          enum: [visit_assigned, visit_moved, visit_reassigned, visit_cancelled, ticket_assigned]
+        visitId: { $ref: '#/components/schemas/NullableId' }
+        ticketId: { $ref: '#/components/schemas/NullableId' }
+        customerName: { type: string }
+        plannedStart: { $ref: '#/components/schemas/NullableInstant' }
+        plannedEnd: { $ref: '#/components/schemas/NullableInstant' }
+        previousStart: { $ref: '#/components/schemas/NullableInstant' }
+        previousEnd: { $ref: '#/components/schemas/NullableInstant' }
+        newTechnicianId: { $ref: '#/components/schemas/NullableId' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        seenAt: { $ref: '#/components/schemas/NullableInstant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    NotificationSeen:
+      type: object
+      additionalProperties: false
+      required: [seenAt, updatedAt]
+      properties:
+        seenAt: { $ref: '#/components/schemas/Instant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+
     Conflict:
       type: object
       description: An edit or deletion of `userId` that lost to a write which was not made on top of it.
@@ -2996,7 +3093,7 @@ components:
 
     RelatedRecords:
       type: object
-      description: Every other record that the write changed, by resource, except conflicts.
+      description: Every other record that the write changed, by resource, except conflicts and notifications.
       additionalProperties: false
       properties:
         customers:
@@ -3316,6 +3413,16 @@ components:
             items:
               type: array
               items: { $ref: '#/components/schemas/SavedFilter' }
+
+    NotificationPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/Notification' }
 
     ConflictPage:
       allOf:

@@ -119,6 +119,7 @@ async function prepareRecord({ member, colleague, targets }, { operationId, meth
   const findOrCreate = {
     members: async () => member,
     conflicts: () => createConflict(member, colleague),
+    notifications: () => createNotification(member, colleague, customerId),
     customers: async () => (method === 'delete' ? api.createCustomer() : { id: customerId }),
     tickets: async () => ({ id: ticketId }),
     contacts: () => api.createContact({ customerId }),
@@ -143,6 +144,11 @@ async function createConflict({ api }, colleague) {
   await colleague.api.updateRecord('customers', id, { notes: 'Rear door' });
   await api.updateRecord('customers', id, { notes: 'Front door', updatedAt: PAST_INSTANT });
   return (await api.listRecords('conflicts')).at(-1);
+}
+
+async function createNotification({ api, id: assigneeId }, colleague, customerId) {
+  await colleague.api.createTicket({ customerId, assigneeId });
+  return (await api.listRecords('notifications')).at(-1);
 }
 
 /** A member can have only one active visit. */

@@ -1,6 +1,7 @@
 import { requeueOperations } from '@repositories/operationQueueing';
 import { readFailureDetails } from '@repositories/recovery/failureDetails';
-import { getProblemStatus, isCatalogResource, isPerUserResource, PROBLEM_CODES, RESOURCES } from '@waydesk/domain';
+import { isUserWork } from '@sync/operation';
+import { getProblemStatus, isCatalogResource, PROBLEM_CODES, RESOURCES } from '@waydesk/domain';
 import { API_DESCRIPTION } from '../fakes/backend/apiDescription';
 import { readFailureCard } from '../testing/failureTexts';
 import { findFirstFailure, listOfferedActions, recoverFirstFailure } from '../testing/recoverySteps';
@@ -86,7 +87,7 @@ describe('the table', () => {
     const kindsByMethod = { post: 'create', patch: 'update', delete: 'delete' };
     const apiKinds = Object.entries(paths).flatMap(([route, operations]) => {
       const [, , , resource, , action] = route.split('/');
-      if (!RESOURCES.includes(resource) || isPerUserResource(resource) || isCatalogResource(resource)) return [];
+      if (!RESOURCES.includes(resource) || !isUserWork({ resource }) || isCatalogResource(resource)) return [];
       const methods = Object.keys(operations).filter((method) => method in kindsByMethod);
       return methods.map((method) => `${resource}/${action ?? kindsByMethod[method]}`);
     });

@@ -177,6 +177,26 @@ export function buildSignature(fields) {
   return buildRecord({ ...defaults, workSummary: buildWorkSummary(), ...fields });
 }
 
+/** Tells the technician of `visit`, or without one the assignee of `ticket`, that the manager has assigned it. */
+export function buildNotification({ visit, ticket, ...fields }) {
+  return buildRecord({
+    recipientId: visit?.technicianId ?? ticket.assigneeId,
+    actorId: MANAGER.id,
+    kind: visit ? 'visit_assigned' : 'ticket_assigned',
+    visitId: visit?.id ?? null,
+    ticketId: visit ? visit.ticketId : ticket.id,
+    customerName: CUSTOMER.name,
+    plannedStart: visit?.plannedStart ?? null,
+    plannedEnd: visit?.plannedEnd ?? null,
+    previousStart: null,
+    previousEnd: null,
+    newTechnicianId: null,
+    createdAt: CREATED_AT,
+    seenAt: null,
+    ...fields,
+  });
+}
+
 export function buildSavedFilter({ userId = TECHNICIAN.id, ...fields } = {}) {
   const defaults = { statuses: [], priorities: [], assignee: 'any', customerId: null, from: null, to: null };
   return buildRecord({ id: userId, userId, ...defaults, sort: 'updated_desc', ...fields });

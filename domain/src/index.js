@@ -19,6 +19,7 @@ export * from './members.js';
 export * from './mergeDeletion.js';
 export * from './mergeFields.js';
 export * from './mergeSignOff.js';
+export * from './notifications.js';
 export * from './permissions.js';
 export * from './plans/index.js';
 export * from './report/paperSize.js';

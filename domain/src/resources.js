@@ -251,6 +251,12 @@ export const RESOURCE_DEFINITIONS = {
     isSingleton: true,
     cache: { partitionCount: 1 },
   },
+  // The server creates and deletes them. The only write is the recipient's `mark-seen`.
+  notifications: {
+    isDeletable: true,
+    isOptional: true,
+    cache: { partitionCount: 16 },
+  },
   conflicts: {
     isDeletable: true,
     isOptional: true,

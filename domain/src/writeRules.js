@@ -41,6 +41,8 @@ export function assertCanWrite({ member, kind, resource, record, changes }, rela
     case 'saved-filters':
     case 'conflicts':
       return assertCanChangeOwnRecord({ member, userId: record.userId });
+    case 'notifications':
+      return assertCanChangeOwnRecord({ member, userId: record.recipientId });
     case 'customers':
       return kind === 'delete' ? assertCanDeleteCustomer({ member, customer: record, ...related }) : undefined;
     case 'contracts':

@@ -26,6 +26,7 @@ import { createMaintenancePlanRoutes } from './maintenance-plans/routes.js';
 import { createMediaRoutes } from './media/routes.js';
 import { limitUploadMemory } from './media/uploadLimit.js';
 import { createMemberRoutes } from './members/routes.js';
+import { createNotificationRoutes } from './notifications/routes.js';
 import { recordPhoneSync } from './phones/middleware.js';
 import { PRICE_ITEMS } from './price-items/sql.js';
 import { createSavedFilterRoutes } from './saved-filters/routes.js';
@@ -116,6 +117,7 @@ export function createApp({
   app.use('/desks/:deskId/costs', createCostRoutes(context));
   app.use('/desks/:deskId/signatures', createSignatureRoutes(context));
   app.use('/desks/:deskId/saved-filters', createSavedFilterRoutes(context));
+  app.use('/desks/:deskId/notifications', createNotificationRoutes(context));
   app.use('/desks/:deskId/conflicts', createConflictRoutes(context));
   app.use('/desks/:deskId/events', createEventRoutes(context));
   app.use('/auth', createAuthRoutes(context));

@@ -10,7 +10,7 @@ import {
   uploadImage,
 } from './support/factories.js';
 import { OPERATIONS } from './support/openapi.js';
-import { createConflict, fetchCursors, sendOperation } from './support/operations.js';
+import { createConflict, createNotification, fetchCursors, sendOperation } from './support/operations.js';
 import { createTeam, setUpTestServer } from './support/testServer.js';
 
 // The cases are derived from openapi.yaml, and a new write route fails here until it has a row in OUTCOMES.
@@ -74,6 +74,7 @@ const OUTCOMES = {
   createSignature: EVERYONE,
   createSavedFilter: OWNER_ONLY,
   uploadMedia: EVERYONE,
+  markNotificationSeen: OWNER_ONLY,
   dismissConflict: ['record_not_found', ALLOWED, 'record_not_found'],
 };
 
@@ -102,6 +103,7 @@ async function createOwnedRecords(visitStatus) {
     'price-items': (await createRecord(manager, 'price-items')).id,
     tickets: ticket.id,
     visits: (await createVisit(technician, { ticket, status: visitStatus })).id,
+    notifications: await createNotification(technician, manager),
     conflicts: await createConflict(technician, manager),
   };
   for (const resource of ['tasks', 'time-entries', 'costs']) {

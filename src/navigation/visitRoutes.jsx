@@ -1,3 +1,4 @@
+import { DayChangesScreen } from '@screens/App/Visits/DayChanges/DayChangesScreen';
 import { VisitDetailScreen } from '@screens/App/Visits/VisitDetail/VisitDetailScreen';
 import { VisitMapScreen } from '@screens/App/Visits/VisitDetail/VisitMapScreen';
 import { VisitEditScreen } from '@screens/App/Visits/VisitEdit/VisitEditScreen';
@@ -9,5 +10,6 @@ export const visitRoutes = (
     <Stack.Screen name="VisitDetail" component={VisitDetailScreen} getId={({ params }) => params.visitId} />
     {/* On iOS 26 the back gesture covers the whole screen and would take every drag from the map. */}
     <Stack.Screen name="VisitMap" component={VisitMapScreen} options={{ fullScreenGestureEnabled: false }} />
+    <Stack.Screen name="DayChanges" component={DayChangesScreen} />
   </Stack.Group>
 );

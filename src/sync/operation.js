@@ -5,7 +5,7 @@ import { isPerUserResource, listReferences, VISIT_TIME_FIELDS } from '@waydesk/d
  * @typedef {object} Operation
  * @property {string} id sent as the Idempotency-Key
  * @property {number} sequence its position in the queue
- * @property {'create'|'update'|'delete'|'start-travel'|'undo-travel'|'arrive'|'complete'|'cancel'} kind
+ * @property {'create'|'update'|'delete'|'start-travel'|'undo-travel'|'arrive'|'complete'|'cancel'|'mark-seen'} kind
  * @property {string} resource route name
  * @property {string} recordId
  * @property {object} [payload] the request body; for delete, the query
@@ -55,9 +55,9 @@ export function isStepTimeCorrection({ kind, resource, payload }) {
   return resource === 'visits' && kind === 'update' && VISIT_TIME_FIELDS.some((field) => field in payload);
 }
 
-/** A saved filter and a dismissed conflict are not counted or listed as unsent work. */
-export function isUserWork(operation) {
-  return !isPerUserResource(operation.resource);
+/** A saved filter, a dismissed conflict and a seen notification are not counted or listed as unsent work. */
+export function isUserWork({ resource }) {
+  return !isPerUserResource(resource) && resource !== 'notifications';
 }
 
 export function listUnsentFiles(operation) {

@@ -1,13 +1,15 @@
+import { isAccessLost } from '@services/api/apiClient';
 import { uploadMedia } from '@services/api/mediaApi';
 import { sendWrite } from '@services/api/recordApi';
 import { RESOURCES, RuleError } from '@waydesk/domain';
 import { buildRequestPayload, isAlreadyApplied } from './operationRequest';
 import { deleteOutboxFiles } from './outboxCleanup';
+import { isRefusal } from './retryPolicy';
 
 const DELETED = Symbol('deleted');
 
 /**
- * An operation that the server has. `response` is null if it had it before.
+ * An operation that needs no further request. `response` is null if there is nothing to cache.
  * @typedef {{ operation: import('./operation').Operation, response: object|typeof DELETED|null }} Delivery
  */
 
@@ -59,7 +61,11 @@ export function createOperationDelivery({ services, apiClient, cache, queue, med
     } catch (error) {
       // The download that follows brings the record.
       if (isAlreadyApplied(operation, error)) return null;
-      throw error;
+      if (operation.kind !== 'mark-seen' || !isRefusal(error) || isAccessLost(error)) throw error;
+      // The user could do nothing with a failed `mark-seen`. Unless it is gone, the notification is unseen again.
+      logger.warn('marking a notification as seen was refused', error);
+      // Tombstones of notifications expire, so no download may bring this one.
+      return error.code === 'record_not_found' ? DELETED : null;
     }
   }
 

@@ -2,10 +2,8 @@ import { v4 as createUuid } from 'uuid';
 import { getEventStreamPath } from '@services/api/deskApi';
 import { sendWrite } from '@services/api/recordApi';
 
-const MESSAGE_TYPES = ['changed', 'ticket_assigned', 'visit_assigned'];
-
 /** Opens and closes the event stream, and stores its endpoint on the member. Sync works without it. */
-export function createPushSubscription({ pushGateway, apiClient, cache, deskId, logger, getEditTime, onMessage }) {
+export function createPushSubscription({ pushGateway, apiClient, cache, deskId, logger, getEditTime, onChanged }) {
   let unsubscribe = null;
   let registration = null;
 
@@ -17,7 +15,7 @@ export function createPushSubscription({ pushGateway, apiClient, cache, deskId, 
 
   function handleMessage(message) {
     // A newer server can send types that this release does not have.
-    if (MESSAGE_TYPES.includes(message?.type)) onMessage(message);
+    if (message?.type === 'changed') onChanged();
   }
 
   async function registerStream() {

@@ -7,10 +7,7 @@ import { createUploadLoop } from './uploadLoop';
 
 const POLL_INTERVAL_MS = 60_000;
 
-/**
- * @typedef {{ type: 'ticket_assigned', ticketId: string } | { type: 'visit_assigned', visitId: string }
- *   | { type: 'operation_failed', operation: object } | { type: 'storage_full' }} SyncNotice
- */
+/** @typedef {{ type: 'operation_failed', operation: object } | { type: 'storage_full' }} SyncNotice */
 
 /** Decides when the upload and download loops run. It starts stopped. */
 export function createSyncEngine({ services, apiClient, deskId, cache, queue, media, getEditTime }) {
@@ -47,7 +44,7 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
     deskId,
     logger,
     getEditTime,
-    onMessage: handleMessage,
+    onChanged: handleServerChange,
   });
 
   queue.subscribe(publishStatus);
@@ -106,12 +103,10 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
     push.saveEndpoint().catch((error) => logger.warn('saving the push endpoint failed', error));
   }
 
-  async function handleMessage(message) {
+  async function handleServerChange() {
     // The phone's own writes are announced too. One download after the last of them covers them all.
-    if (message.type === 'changed' && uploads.isSending()) await uploads.waitUntilSent();
-    // The record that a notice names has to be cached before the user can open it.
+    if (uploads.isSending()) await uploads.waitUntilSent();
     await downloads.requestDownload();
-    if (message.type !== 'changed') notices.emit(message);
   }
 
   function schedulePoll() {

@@ -15,6 +15,7 @@ import {
 } from '@waydesk/domain';
 import { applyCatalogWrite } from './catalogWrites';
 import { settleConflicts, storeConflicts } from './conflictWrites';
+import { markNotificationSeen, runWithNotifications } from './notificationWrites';
 import {
   correctArrivalPin,
   correctCompletionEntry,
@@ -50,7 +51,8 @@ export function applyWrite(backend, { body: sentBody, ...request }) {
   if (isCatalogResource(write.resource)) return applyCatalogWrite(write);
 
   const create = RESOURCE_DEFINITIONS[write.resource].isSingleton ? saveSingleton : createRecord;
-  const record = ({ create, update: updateRecord, delete: deleteRecord }[write.kind] ?? runVisitAction)(write);
+  const writesByKind = { create, update: updateRecord, delete: deleteRecord, 'mark-seen': markNotificationSeen };
+  const record = runWithNotifications(write, writesByKind[write.kind] ?? runVisitAction);
   return record && { ...record, relatedRecords: write.relatedRecords };
 }
 

@@ -40,6 +40,7 @@ export async function createPopulatedDesk(server) {
   }
 
   recordIds.conflicts = await createConflict(manager, technician);
+  recordIds.notifications = await createNotification(manager, technician);
   const { userId } = manager;
   const references = {
     customerId,
@@ -64,6 +65,13 @@ export async function createConflict(author, otherMember) {
   return conflict.id;
 }
 
+/** @returns {Promise<string>} the id of a notification of `recipient` */
+export async function createNotification(recipient, otherMember) {
+  const ticket = await createTicket(otherMember, { assigneeId: recipient.userId });
+  const notifications = await listRecords(recipient, 'notifications');
+  return notifications.find(({ ticketId }) => ticketId === ticket.id).id;
+}
+
 /** Sends a valid request for `operation` that names the records of `desk`. */
 export async function sendOperation(client, operation, desk, fields = {}) {
   const { deskId } = desk.manager;
@@ -79,6 +87,7 @@ export async function sendOperation(client, operation, desk, fields = {}) {
       file: await buildImage().png().toBuffer(),
     });
   }
+  if (action === 'mark-seen') return client.post(path, { seenAt: getInstant('11:00'), updatedAt: getInstant('11:00') });
   if (action) return client.post(path, { ...buildVisitActionBody(action), ...fields });
   if (operation.method === 'patch') return client.patch(path, { updatedAt: getInstant('11:00'), ...fields });
   if (operation.method !== 'post') return client.send(operation.method, path);

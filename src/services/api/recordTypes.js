@@ -24,6 +24,7 @@
  * @typedef {Schemas['TimeEntry'] & LocalState} TimeEntry
  * @typedef {Schemas['Cost'] & LocalState} Cost
  * @typedef {Schemas['Signature'] & LocalState} Signature
+ * @typedef {Schemas['Notification'] & LocalState} Notification
  * @typedef {Schemas['Conflict'] & LocalState} Conflict
  */
 

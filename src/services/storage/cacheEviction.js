@@ -10,6 +10,7 @@ const EVICTION_ORDER = [
   IMAGES,
   'price-items',
   'checklists',
+  'notifications',
   'signatures',
   'comments',
   'costs',
