@@ -2932,7 +2932,7 @@ components:
 
     SavedFilter:
       type: object
-      description: '`id` equals `userId`.'
+      description: '`id` equals `userId`. The first of `isUnassigned`, `assigneeId` and `assignee` that is set applies.'
       required:
         - id
         - deskId
@@ -2963,6 +2963,8 @@ components:
         assignee:
           type: string
           enum: [me, any]
+        assigneeId: { $ref: '#/components/schemas/NullableId' }
+        isUnassigned: { type: boolean }
         customerId: { $ref: '#/components/schemas/NullableId' }
         from: { $ref: '#/components/schemas/NullableDate' }
         to: { $ref: '#/components/schemas/NullableDate' }
@@ -2992,6 +2994,8 @@ components:
         assignee:
           type: string
           enum: [me, any]
+        assigneeId: { $ref: '#/components/schemas/NullableId' }
+        isUnassigned: { type: boolean }
         customerId: { $ref: '#/components/schemas/NullableId' }
         from: { $ref: '#/components/schemas/NullableDate' }
         to: { $ref: '#/components/schemas/NullableDate' }

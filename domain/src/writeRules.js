@@ -31,8 +31,7 @@ const VISIT_ASSERTIONS = {
  * @param {object} write.record the current record, or the new one for a creation
  * @param {object} [write.changes] the changed fields, or the body of a visit action
  * @param {object} related what the assertion reads: `ticket`; for a customer `ticketCount`, `visitCount`,
- *   `contractCount` and `planCount`; for a visit `technician`, `hasEntries` and `activeVisit`; for a time entry
- *   `serverTimeMs`
+ *   `contractCount` and `planCount`; for a visit `hasEntries` and `activeVisit`; for a time entry `serverTimeMs`
  */
 export function assertCanWrite({ member, kind, resource, record, changes }, related) {
   const { ticket } = related;

@@ -14,6 +14,7 @@ import { isPerUserResource, listReferences, VISIT_TIME_FIELDS } from '@waydesk/d
  * @property {{ customers?: object, tickets?: object, visits?: object }} [parentRecords] copies of those records, which
  *   name them and can create them again once the server no longer has them
  * @property {string} [timeEntryId] the time entry that follows this correction of a visit's times
+ * @property {string} [leadingVisitId] the visit whose reassignment this reassignment of a ticket follows
  * @property {string[]} [independentIds] the operations that were refused before this one was made
  * @property {QueuedFile[]} files uploaded before the request is sent
  * @property {string} userId
@@ -80,6 +81,7 @@ export function listWrittenIds({ recordId, payload, timeEntryId = payload?.timeE
 }
 
 /** @returns {string[]} the ids of the operation's record and of the records that it belongs to or names */
-export function listInvolvedIds({ resource, recordId, payload, references }) {
-  return [recordId, ...Object.values(references), ...listReferences(resource, payload).map(({ id }) => id)];
+export function listInvolvedIds({ resource, recordId, payload, references, leadingVisitId }) {
+  const namedIds = listReferences(resource, payload).map(({ id }) => id);
+  return [recordId, ...Object.values(references), ...namedIds, ...(leadingVisitId ? [leadingVisitId] : [])];
 }

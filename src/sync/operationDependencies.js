@@ -9,6 +9,7 @@ export function dependsOn(operation, earlier) {
   if (operation.recordId === earlier.payload?.timeEntryId) return true;
   // The screens no longer showed `earlier` when the user made `operation`.
   if (operation.independentIds?.includes(earlier.id)) return false;
+  if (operation.leadingVisitId === earlier.recordId && earlier.payload?.technicianId) return true;
   if (isVisitStep(earlier)) return dependsOnVisitStep(operation, earlier);
   return operation.resource === 'signatures' && isNamedInPayload(operation, earlier) && makesTicketSignable(earlier);
 }

@@ -37,7 +37,6 @@ export function assertCanWrite(tables, write) {
   try {
     rules.assertCanWrite(write, {
       ticket: tables.findRecord('tickets', { ...record, ...changes }.ticketId),
-      technician: tables.findRecord('members', record.technicianId),
       ticketCount: countRecords('tickets'),
       visitCount: countRecords('visits'),
       contractCount: countRecords('contracts'),
