@@ -18,9 +18,8 @@ export async function requeueOperations(workspace, oldOperations, newOperations)
     oldOperations.map(({ id }) => id),
     await addParentRecords(workspace, renewedOperations),
   );
-  const keptPaths = new Set(newOperations.flatMap(({ files }) => files.map(({ path }) => path)));
-  const unusedFiles = oldOperations.flatMap(({ files }) => files).filter(({ path }) => !keptPaths.has(path));
-  await deleteOutboxFiles(workspace.services, unusedFiles);
+  const oldFiles = oldOperations.flatMap(({ files }) => files);
+  await deleteOutboxFiles(workspace.services, workspace.queue, oldFiles);
 }
 
 /** @returns {object[]} `roots` and everything that depends on them, each once and in queue order */

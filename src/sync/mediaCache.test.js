@@ -1,7 +1,8 @@
 import { readImageBase64 } from '@repositories/mediaRepository';
 import { listSignatures } from '@repositories/signatureRepository';
-import { openPhoneWithTicket } from '../../dev/testing/openTestPhone';
+import { openPhoneWithTicket, openTestPhone } from '../../dev/testing/openTestPhone';
 import { addPhotoComment } from '../../dev/testing/operationFactories';
+import { buildDeskSettings } from '../../dev/testing/recordFactories';
 import { IMAGE_BASE64 } from '../../dev/testing/testImages';
 import { signTicket } from '../../dev/testing/workSteps';
 
@@ -16,6 +17,15 @@ async function restartOffline(phone) {
   await phone.setOnline(false);
   return (await phone.restart()).workspace;
 }
+
+it("has the desk's logo offline before any screen has shown it", async () => {
+  const logoKey = 'f0000000-0000-4000-8000-000000000001';
+  const phone = await openTestPhone({ records: { 'desk-settings': [buildDeskSettings({ logoKey })] } });
+
+  const workspace = await restartOffline(phone);
+
+  expect(await readImageBase64(workspace, logoKey, 'thumbnail')).toBe(IMAGE_BASE64);
+});
 
 describe('a sent image whose download fails', () => {
   it('stays on the phone as the signature', async () => {

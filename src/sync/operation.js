@@ -65,6 +65,11 @@ export function listUnsentFiles(operation) {
   return operation.files.filter((file) => !operation.uploadedKeys.includes(file.key));
 }
 
+/** A photo belongs to its comment's operation, and to each signature that was taken before it was uploaded. */
+export function listOperationsWithFile(operations, fileKey) {
+  return operations.filter(({ files }) => files.some(({ key }) => key === fileKey));
+}
+
 /** @returns {string|undefined} the ticket that the operation changes or belongs to */
 export function getOperationTicketId({ resource, recordId, references }) {
   return resource === 'tickets' ? recordId : references.ticketId;

@@ -2,6 +2,7 @@ import { isAccessLost } from '@services/api/apiClient';
 import { uploadMedia } from '@services/api/mediaApi';
 import { sendWrite } from '@services/api/recordApi';
 import { RESOURCES, RuleError } from '@waydesk/domain';
+import { listOperationsWithFile } from './operation';
 import { buildRequestPayload, isAlreadyApplied } from './operationRequest';
 import { deleteOutboxFiles } from './outboxCleanup';
 import { isRefusal } from './retryPolicy';
@@ -25,15 +26,14 @@ export function createOperationDelivery({ services, apiClient, cache, queue, med
     const { key, byteSize } = file;
     await uploadMedia(apiClient, { deskId: operation.deskId, key, filePart, byteSize, onProgress });
     try {
-      await media.cacheImage(file.key, getImageVariant(operation));
+      await media.cacheImage(file.key, getImageVariant(operation, file));
     } catch (error) {
       logger.warn('download of an uploaded image failed', error);
     }
-    await queue.updateDeliveryState(operation.id, ({ uploadedKeys }) => ({
-      uploadedKeys: [...uploadedKeys, file.key],
-      attempts: 0,
-      lastError: null,
-    }));
+    const sharingIds = listOperationsWithFile(queue.listOperations(), key).map(({ id }) => id);
+    await queue.updateDeliveryStates(sharingIds, ({ isFailed, uploadedKeys }) =>
+      isFailed ? {} : { uploadedKeys: [...uploadedKeys, key], attempts: 0, lastError: null },
+    );
   }
 
   async function cacheResponses(deliveries) {
@@ -46,7 +46,7 @@ export function createOperationDelivery({ services, apiClient, cache, queue, med
   async function cacheSentFiles(operation) {
     for (const file of operation.files) {
       try {
-        await media.cacheSentFile(file, getImageVariant(operation));
+        await media.cacheSentFile(file, getImageVariant(operation, file));
       } catch (error) {
         logger.warn('caching a sent image failed', error);
       }
@@ -75,10 +75,8 @@ export function createOperationDelivery({ services, apiClient, cache, queue, med
     await cacheResponses(deliveries);
     for (const operation of operations) await cacheSentFiles(operation);
     await queue.removeDeliveredOperations(operations.map(({ id }) => id));
-    await deleteOutboxFiles(
-      services,
-      operations.flatMap(({ files }) => files),
-    );
+    const sentFiles = operations.flatMap(({ files }) => files);
+    await deleteOutboxFiles(services, queue, sentFiles);
   }
 
   return { uploadFile, sendOperation, storeDeliveries };
@@ -112,8 +110,8 @@ function groupResponses(deliveries) {
   return groups;
 }
 
-function getImageVariant({ resource }) {
-  return resource === 'signatures' ? 'signature' : 'thumbnail';
+function getImageVariant({ payload }, file) {
+  return file.key === payload.imageKey ? 'signature' : 'thumbnail';
 }
 
 export async function isFileIntact(fileStorage, { path }) {

@@ -1,9 +1,14 @@
 import { createCommentDraftStorage } from '@services/storage/commentDraftStorage';
+import { listOperationsWithFile } from './operation';
 
-/** Deletes files that nothing needs any more. It never rejects: `deleteOrphanedFiles` removes what stays behind. */
-export async function deleteOutboxFiles({ fileStorage, logger }, files) {
+/**
+ * Deletes those of `files` that no queued operation names: a signature shares the photos of unsent comments.
+ * It never rejects: `deleteOrphanedFiles` removes what stays behind.
+ */
+export async function deleteOutboxFiles({ fileStorage, logger }, queue, files) {
+  const unusedFiles = files.filter(({ key }) => listOperationsWithFile(queue.listOperations(), key).length === 0);
   try {
-    await Promise.all(files.map(({ path }) => fileStorage.deleteFile(path)));
+    await Promise.all(unusedFiles.map(({ path }) => fileStorage.deleteFile(path)));
   } catch (error) {
     logger.warn('deleting outbox files failed', error);
   }

@@ -101,6 +101,17 @@ export function createSyncEngine({ services, apiClient, deskId, cache, queue, me
     setLastError(null);
     uploads.retryNow();
     push.saveEndpoint().catch((error) => logger.warn('saving the push endpoint failed', error));
+    await cacheLogo();
+  }
+
+  /** The first sign-off can be offline, so the logo cannot wait until a screen shows it. */
+  async function cacheLogo() {
+    try {
+      const settings = await cache.getRecord('desk-settings', deskId);
+      if (settings?.logoKey) await media.cacheImage(settings.logoKey, 'thumbnail');
+    } catch (error) {
+      logger.warn('download of the logo failed', error);
+    }
   }
 
   async function handleServerChange() {

@@ -81,8 +81,10 @@ export async function signOffTicketWithRefusedWork(context) {
 }
 
 async function takeSignature(context, ticket) {
-  const { workspace, text } = context;
-  const draft = await signatures.startSignOff(workspace, ticket.id);
+  const { workspace, random, text } = context;
+  const review = await signatures.getSignOffDraft(workspace, ticket.id);
+  const excludedIds = review?.commentIds.filter(() => random.drawChance(0.2));
+  const draft = await signatures.startSignOff(workspace, ticket.id, { excludedIds });
   const heldOperations = listHeldOperations(workspace.queue.listOperations());
   await signatures.signOffTicket(workspace, draft, { signerName: text, imageBase64: IMAGE_BASE64 });
   context.runLog.violations.push(...findSummaryViolations(draft.workSummary, heldOperations));
