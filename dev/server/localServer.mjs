@@ -3,7 +3,7 @@ import { createApiClient, signInByMail } from './apiClient.mjs';
 import { queryDatabase } from './database.mjs';
 import { createDatabaseBackup } from './databaseBackup.mjs';
 import { startMailReceiver } from './mailReceiver.mjs';
-import { runPendingJobs } from './pendingJobs.mjs';
+import { runPendingJobs, waitForDueJobs } from './pendingJobs.mjs';
 import { addRecordFactories } from './recordFactories.mjs';
 import { runAdminCommand, startServerProcess } from './serverProcess.mjs';
 
@@ -66,8 +66,15 @@ export async function startLocalServer(baseEnvironment) {
     );
   }
 
+  /** The tables are copied one by one, so no job may write meanwhile. */
+  async function createBackup() {
+    await waitForDueJobs(databaseUrl);
+    return createDatabaseBackup(databaseUrl);
+  }
+
   /** Restores the result of `createBackup` by the documented steps, which end every session. */
   async function restoreBackup(backup) {
+    await waitForDueJobs(databaseUrl);
     await backup.restore();
     await runAdminCommand(environment, 'invalidate-caches');
   }
@@ -81,12 +88,13 @@ export async function startLocalServer(baseEnvironment) {
     exitEvent: serverProcess.exitEvent,
     runAdminCommand: (command, options) => runAdminCommand(environment, command, options),
     runPendingJobs: () => runPendingJobs(databaseUrl),
+    waitForDueJobs: () => waitForDueJobs(databaseUrl),
     resetRateLimits,
     signIn,
     connectMember,
     expireSessions,
     revokeSessions: (email) => runAdminCommand(environment, 'sign-out', { email }),
-    createBackup: () => createDatabaseBackup(databaseUrl),
+    createBackup,
     restoreBackup,
     async stop() {
       await serverProcess.stop();

@@ -39,6 +39,8 @@ export const SERVER_LIMITS = {
     taskTimeoutMs: 4 * 60_000,
     abandonedAfterMs: 5 * 60_000,
   },
+  // In any 24 hours, and for all instances together. Each recipient counts.
+  reportMail: { deskDailyCount: 500 },
   shutdown: { drainTimeoutMs: 15_000, timeoutMs: 18_000 },
 };
 
