@@ -14,7 +14,7 @@ import { buildCreateOperation } from './recordOperations';
  * @property {?string} [sentAt]
  */
 
-const RESENDABLE_STATUSES = ['sent', 'failed'];
+const WAITING_STATUSES = ['unsent', 'refused', 'queued'];
 
 /**
  * @param {Signature} signature one that is still queued has the `reportRecipients` of its request
@@ -43,15 +43,10 @@ function compareByRecency(first, second) {
   return !first.changedAt - !second.changedAt || compareStrings(first.changedAt ?? '', second.changedAt ?? '');
 }
 
-/** @param {RecipientState} state */
-export function canSendAgain({ status, failureReason }) {
-  return RESENDABLE_STATUSES.includes(status) && failureReason !== 'invalid_address';
-}
-
 /** Queues a mail of the report to each of `recipients` for whom none is waiting already. */
 export const sendReport = defineCommand(async (workspace, signature, recipients) => {
   const waitingRecipients = (await listRecipientStates(workspace, signature))
-    .filter(({ status }) => !RESENDABLE_STATUSES.includes(status))
+    .filter(({ status }) => WAITING_STATUSES.includes(status))
     .map(({ recipient }) => recipient);
   const fields = { signatureId: signature.id, ticketId: signature.ticketId };
   const operations = normalizeReportRecipients(recipients)

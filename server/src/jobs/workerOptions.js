@@ -26,9 +26,18 @@ export function buildWorkerOptions(context) {
   };
 }
 
+/** A task that times out is retried while it still runs, so `helpers.abortSignal` aborts then, as it does at shutdown. */
 function bindTask(context, task) {
-  return (payload, helpers) =>
-    pTimeout(task(context, payload, helpers), { milliseconds: context.limits.jobs.taskTimeoutMs });
+  const milliseconds = context.limits.jobs.taskTimeoutMs;
+  return async (payload, helpers) => {
+    const timeout = new AbortController();
+    const abortSignal = AbortSignal.any([helpers.abortSignal, timeout.signal]);
+    try {
+      await pTimeout(task(context, payload, { ...helpers, abortSignal }), { milliseconds });
+    } finally {
+      timeout.abort();
+    }
+  };
 }
 
 /** Leaves out the error's message, in which a mail server or PostgreSQL can quote an address or users' text. */

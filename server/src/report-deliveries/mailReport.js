@@ -12,7 +12,7 @@ const SMTP_AUTHENTICATION_REQUIRED = 530;
 const REFUSAL_REASONS_BY_COMMAND = { 'RCPT TO': 'address_refused', DATA: 'message_refused' };
 
 /** Mails one signature's report to those of `deliveryIds` that are still queued, each in a mail of its own. */
-export async function mailReport(context, { deskId, deliveryIds }, { job }) {
+export async function mailReport(context, { deskId, deliveryIds }, { job, abortSignal }) {
   const deliveries = await listQueuedDeliveries(context.pool, deskId, deliveryIds);
   const isLastAttempt = job.attempts >= LAST_MAIL_ATTEMPT;
   let mailPromise;
@@ -20,7 +20,7 @@ export async function mailReport(context, { deskId, deliveryIds }, { job }) {
 
   let temporaryError;
   for (const delivery of deliveries) {
-    const failure = delivery.sentAt ? null : await sendDelivery(context, delivery, getMail);
+    const failure = delivery.sentAt ? null : await sendDelivery(context, delivery, { getMail, abortSignal });
     if (failure?.isTemporary && !isLastAttempt) {
       temporaryError = failure.error;
       continue;
@@ -44,7 +44,7 @@ async function prepareMail(context, { deskId, signatureId }) {
 }
 
 /** @returns {Promise<?{ reason: string, isTemporary: boolean, error: Error }>} null once the mail is accepted */
-async function sendDelivery({ pool, mailer, clock }, delivery, getMail) {
+async function sendDelivery({ pool, mailer, clock }, delivery, { getMail, abortSignal }) {
   let mail;
   try {
     mail = await getMail();
@@ -52,6 +52,7 @@ async function sendDelivery({ pool, mailer, clock }, delivery, getMail) {
     return { reason: 'report_failed', isTemporary: error.code !== 'report_too_large', error };
   }
 
+  abortSignal.throwIfAborted();
   try {
     // Most mailboxes drop a second mail with one Message-ID, which an instance that is killed right here causes.
     const messageId = `<${delivery.id}@${mailer.senderAddress.split('@').at(-1)}>`;

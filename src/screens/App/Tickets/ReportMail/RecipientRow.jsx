@@ -10,7 +10,6 @@ import { formatEmail } from '@formatters/display/emailText';
 import { useAction } from '@hooks/actions/useAction';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
-import { canSendAgain } from '@repositories/reportDeliveryRepository';
 
 const WAITING = { icon: faClock, textColor: 'onSurfaceSubtle' };
 const FAILED = { icon: faCircleExclamation, iconColor: 'error', textColor: 'error' };
@@ -29,6 +28,7 @@ export function RecipientRow({ state, onSendAgain }) {
   const { runAction: sendAgain } = useAction(onSendAgain);
   const { recipient, status, failureReason, sentAt } = state;
   const { icon, iconColor, textColor } = APPEARANCES[status];
+  const canSendAgain = status === 'sent' || (status === 'failed' && failureReason !== 'invalid_address');
   const statusText =
     status === 'failed'
       ? t([`failure.${failureReason}`, 'failure.unknown'])
@@ -39,7 +39,7 @@ export function RecipientRow({ state, onSendAgain }) {
       <Text variant="secondary" color={textColor} aria-live="polite">
         {statusText}
       </Text>
-      {canSendAgain(state) && (
+      {canSendAgain && (
         <Button
           variant={status === 'failed' ? 'tonal' : 'text'}
           size="small"
