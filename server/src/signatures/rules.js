@@ -1,6 +1,7 @@
 import { assertCanSignOffTicket, clampUpdatedAt, findLatestSignature, mergeSignOff } from '@waydesk/domain';
 import { settleConflicts, storeConflicts } from '../conflicts/rules.js';
 import { assertMediaExists } from '../media/rules.js';
+import { assertSummaryMediaIsShareable } from '../media/summaryMedia.js';
 import { createReferenceError, findRow, getReferencedRecord, insertRecord, updateRecord } from '../sync/records.js';
 import { TICKETS } from '../tickets/sql.js';
 import { SIGNATURES } from './sql.js';
@@ -10,6 +11,7 @@ export async function signOffTicket(write, { reopen, baseValues, ...body }) {
   if (!ticketRow) throw createReferenceError('ticketId', body.ticketId);
   assertCanSignOffTicket({ ticket: ticketRow.record, reopen });
   await assertMediaExists(write, 'imageKey', [body.imageKey]);
+  await assertSummaryMediaIsShareable(write, body.workSummary);
 
   const { userId } = write.member;
   const signedAt = clampUpdatedAt(body.signedAt, write.nowMs);
