@@ -1,0 +1,101 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { buildTeamBoard } from '@calculations/teamBoard';
+import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
+import { JoinedRow } from '@components/molecules/JoinedRow';
+import { List } from '@components/organisms/List';
+import { TimeAxis } from '@components/organisms/schedule/TimeAxis';
+import { useNow } from '@hooks/device/useNow';
+import { useIsTextLarge } from '@hooks/layout/useIsTextLarge';
+import { useStyles } from '@hooks/layout/useStyles';
+import { useCurrentMember } from '@hooks/records/useMembers';
+import { useBacklogSummary, useTeamUnseenNotifications } from '@hooks/records/useTeamBoard';
+import { useSyncNow } from '@hooks/sync/useSyncStatus';
+import { AgendaSheet } from './AgendaSheet';
+import { BacklogCard } from './BacklogCard';
+import { MemberRow } from './MemberRow';
+
+const AXIS_ITEM = { id: 'axis' };
+const STICKY_INDEXES = [0];
+
+export function BoardList({ members, visits, customersById, day, isPartial }) {
+  const styles = useStyles(createStyles);
+  const isTextLarge = useIsTextLarge();
+  const viewer = useCurrentMember();
+  const nowMs = useNow();
+  const syncNow = useSyncNow();
+  // The rows do not wait for these two, which read the tickets.
+  const backlogQuery = useBacklogSummary();
+  const { data: unseenNotifications } = useTeamUnseenNotifications();
+  const [agendaMemberId, setAgendaMemberId] = useState(null);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const dayMs = day.getTime();
+  const { axis, rows, isToday } = useMemo(
+    () =>
+      buildTeamBoard(
+        { members, visits, unseenNotifications: unseenNotifications ?? [] },
+        { day: new Date(dayMs), nowMs, userId: viewer.userId },
+      ),
+    [members, visits, unseenNotifications, dayMs, nowMs, viewer.userId],
+  );
+  const items = useMemo(() => (isTextLarge ? rows : [AXIS_ITEM, ...rows]), [rows, isTextLarge]);
+  const urgentTicketIds = backlogQuery.data?.urgentTicketIds;
+  const board = useMemo(
+    () => ({ axis, dayMs, nowMs, isToday, viewer, customersById, urgentTicketIds }),
+    [axis, dayMs, nowMs, isToday, viewer, customersById, urgentTicketIds],
+  );
+  const agendaRow = rows.find(({ id }) => id === agendaMemberId);
+
+  // The sticky axis is drawn outside the list's padding, so each item has its own.
+  function renderItem({ item, index }) {
+    return (
+      <View style={styles.item}>
+        {item === AXIS_ITEM ? (
+          <TimeAxis axis={axis} />
+        ) : (
+          <JoinedRow isFirst={index === 0} isLast={index === items.length - 1}>
+            <MemberRow row={item} board={board} onOpenAgenda={setAgendaMemberId} />
+          </JoinedRow>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <List
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        getItemType={getItemType}
+        stickyHeaderIndices={isTextLarge ? undefined : STICKY_INDEXES}
+        ItemSeparatorComponent={null}
+        header={
+          <View style={styles.header}>
+            {isPartial && <IncompleteListNotice />}
+            <BacklogCard query={backlogQuery} viewer={viewer} nowMs={nowMs} />
+          </View>
+        }
+        onRefresh={syncNow}
+        hasFloatingButton
+        contentStyle={styles.content}
+      />
+      {agendaRow && <AgendaSheet row={agendaRow} board={board} onDismiss={() => setAgendaMemberId(null)} />}
+    </>
+  );
+}
+
+function getItemType(item) {
+  return item === AXIS_ITEM ? 'axis' : 'member';
+}
+
+function createStyles({ colors, spacing }) {
+  return {
+    content: { paddingHorizontal: 0, paddingTop: 0 },
+    header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    item: { paddingHorizontal: spacing.lg, backgroundColor: colors.background },
+  };
+}
