@@ -15,8 +15,3 @@ export async function assertCanAssignMember(write, field, userId) {
   const member = await getReferencedRecord(write, MEMBERS, field, userId);
   if (member?.removedAt) throw createReferenceError(field, userId);
 }
-
-/** Tells the assignee's phones, unless the caller assigned themselves. */
-export function announceAssignment(write, assigneeId, event) {
-  if (assigneeId && assigneeId !== write.member.userId) write.events.push({ ...event, recipientId: assigneeId });
-}

@@ -8,9 +8,10 @@ import { createNotFoundError, findRow, setDeletedAt } from './records.js';
  * @param {object} [steps]
  * @param {(record: object) => Promise<void>} [steps.beforeDelete] checks the feature's rules
  * @param {() => Promise<{ table: object, row: object }[]>} [steps.listChildren] the live rows that go with it
+ * @param {(record: object) => void} [steps.afterDelete] is not called for a deletion that loses or is a repeat
  * @returns {Promise<object|undefined>} the record if it stays
  */
-export async function deleteRecord(write, table, id, query, { beforeDelete, listChildren } = {}) {
+export async function deleteRecord(write, table, id, query, { beforeDelete, listChildren, afterDelete } = {}) {
   const deletion = {
     resource: table.resource,
     userId: write.member.userId,
@@ -35,6 +36,7 @@ export async function deleteRecord(write, table, id, query, { beforeDelete, list
   if (!isAccepted) return row.record;
 
   await saveDeletion(write, [{ table, row }, ...children], deletion);
+  afterDelete?.(row.record);
   return undefined;
 }
 

@@ -2,6 +2,7 @@ import { RuleError } from '@waydesk/domain';
 import { prepareStatement } from '../database/statement.js';
 import { runWithClient } from '../database/transaction.js';
 import { buildNotifySql } from '../events/sql.js';
+import { insertNotifications } from '../notifications/sql.js';
 import { findStoredResponse, storeResponse } from './idempotency.js';
 
 const lockDesk = prepareStatement(`
@@ -38,6 +39,7 @@ export function runDeskWrite({ pool, clock }, request, work) {
 
     await Promise.all([
       client.query(updateDeskCounters([request.deskId, new Date(counters.lastChangedAtMs), counters.lastTicketNumber])),
+      insertNotifications(write),
       request.idempotency && storeResponse(client, request, result, write.nowMs),
       // A statement that fails above turns this COMMIT into a rollback. NOTIFY comes after it, because inside the
       // transaction it would hold a database-wide lock during the disk flush, and serialise the commits of all desks.
@@ -56,7 +58,9 @@ function createWrite({ client, request, counters, nowMs }) {
     nowMs,
     now: new Date(nowMs).toISOString(),
     changedRecords,
+    // NOTIFY takes at most 8,000 bytes, so there is never an event for each record. Those travel as notifications.
     events: [{ type: 'changed' }],
+    notifications: [],
 
     issueChangedAt() {
       counters.lastChangedAtMs = Math.max(nowMs, counters.lastChangedAtMs + 1);

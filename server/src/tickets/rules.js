@@ -1,7 +1,8 @@
 import { assertCanUpdateTicket, hasChangedField } from '@waydesk/domain';
 import { storeConflicts } from '../conflicts/rules.js';
-import { announceAssignment, assertCanAssignMember } from '../members/rules.js';
+import { assertCanAssignMember } from '../members/rules.js';
 import { MEMBERS } from '../members/sql.js';
+import { notifyTicketChange } from '../notifications/rules.js';
 import { mergePatch, savePatch } from '../sync/patches.js';
 import { getReferencedRecord, insertRecord, updateRecord } from '../sync/records.js';
 import { ensureCustomerExists } from '../sync/restoration.js';
@@ -22,7 +23,7 @@ export async function createTicket(write, body) {
     const loss = { userId: write.member.userId, kind: 'edit', lostValues, replacedAt: assignee.removedAt };
     await storeConflicts(write, TICKETS, ticket, [loss]);
   }
-  announceAssignment(write, ticket.assigneeId, { type: 'ticket_assigned', ticketId: ticket.id });
+  notifyTicketChange(write, null, ticket);
   return ticket;
 }
 
@@ -33,9 +34,10 @@ export async function updateTicket(write, id, body) {
 
   if (hasChangedField(ticket, changes, 'assigneeId')) {
     await assertCanAssignMember(write, 'assigneeId', changes.assigneeId);
-    announceAssignment(write, changes.assigneeId, { type: 'ticket_assigned', ticketId: id });
   }
-  return savePatch(write, patch);
+  const savedTicket = await savePatch(write, patch);
+  notifyTicketChange(write, ticket, savedTicket);
+  return savedTicket;
 }
 
 /** @returns {Promise<?object>} the ticket that `record.ticketId` names, if any */

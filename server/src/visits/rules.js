@@ -5,8 +5,9 @@ import {
   createValidationError,
   hasChangedField,
 } from '@waydesk/domain';
-import { announceAssignment, assertCanAssignMember } from '../members/rules.js';
+import { assertCanAssignMember } from '../members/rules.js';
 import { MEMBERS } from '../members/sql.js';
+import { notifyVisitChange } from '../notifications/rules.js';
 import { correctArrivalPin } from '../sites/arrivalPin.js';
 import { resolveSiteId } from '../sites/rules.js';
 import { deleteRecord } from '../sync/deletions.js';
@@ -22,8 +23,10 @@ export async function createVisit(write, body) {
   await ensureCustomerExists(write, visit.customerId);
   assertCanCreateVisit({ member: write.member, visit, ticket: await getReferencedTicket(write, visit) });
 
-  await assignTechnician(write, visit.id, visit.technicianId);
-  return insertRecord(write, VISITS, { ...visit, siteId: await resolveSiteId(write, visit) });
+  await assertCanAssignMember(write, 'technicianId', visit.technicianId);
+  const savedVisit = await insertRecord(write, VISITS, { ...visit, siteId: await resolveSiteId(write, visit) });
+  notifyVisitChange(write, null, savedVisit);
+  return savedVisit;
 }
 
 export async function updateVisit(write, id, body) {
@@ -39,12 +42,16 @@ export async function updateVisit(write, id, body) {
   ]);
   assertCanUpdateVisit({ member: write.member, visit, changes, ticket, hasEntries, technician });
 
-  if (hasChangedField(visit, changes, 'technicianId')) await assignTechnician(write, id, changes.technicianId);
+  if (hasChangedField(visit, changes, 'technicianId')) {
+    await assertCanAssignMember(write, 'technicianId', changes.technicianId);
+  }
   if (hasChangedField(visit, changes, 'ticketId')) await moveVisitEntriesToTicket(write, id, changes.ticketId);
   if (changes.arrivedAt || changes.completedAt) await correctCompletionEntry(write, visit, changes);
   const siteId = await resolveSiteId(write, { ...visit, ...changes });
   await correctArrivalPin(write, visit, { ...visit, ...changes, siteId });
-  return savePatch(write, { ...patch, changes: { ...changes, siteId } });
+  const savedVisit = await savePatch(write, { ...patch, changes: { ...changes, siteId } });
+  notifyVisitChange(write, patch.isRestore ? null : visit, savedVisit);
+  return savedVisit;
 }
 
 export function deleteVisit(write, id, query) {
@@ -52,12 +59,8 @@ export function deleteVisit(write, id, query) {
     async beforeDelete(visit) {
       assertCanDeleteVisit({ member: write.member, visit, hasEntries: await hasVisitEntries(write, id) });
     },
+    afterDelete: (visit) => notifyVisitChange(write, visit, null),
   });
-}
-
-async function assignTechnician(write, visitId, technicianId) {
-  await assertCanAssignMember(write, 'technicianId', technicianId);
-  announceAssignment(write, technicianId, { type: 'visit_assigned', visitId });
 }
 
 // OpenAPI 3.0 cannot make one property depend on another.

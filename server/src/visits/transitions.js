@@ -10,6 +10,7 @@ import {
   mergeArrival,
   UNSTARTED_VISIT_FIELDS,
 } from '@waydesk/domain';
+import { notifyVisitChange } from '../notifications/rules.js';
 import { keepArrivalPin } from '../sites/arrivalPin.js';
 import { createDuplicateError, findRow, getRow, updateRecord } from '../sync/records.js';
 import { TICKETS } from '../tickets/sql.js';
@@ -57,7 +58,9 @@ export async function cancelVisit(write, id, { occurredAt, updatedAt = occurredA
   const { record: visit } = await getRow(write, VISITS, id);
   assertCanCancelVisit({ member: write.member, visit, occurredAt });
 
-  return saveTransition(write, visit, { status: 'cancelled', cancelledAt: occurredAt }, updatedAt);
+  const savedVisit = await saveTransition(write, visit, { status: 'cancelled', cancelledAt: occurredAt }, updatedAt);
+  notifyVisitChange(write, visit, savedVisit);
+  return savedVisit;
 }
 
 async function startTicket(write, ticketId, updatedAt) {
