@@ -1,4 +1,5 @@
 import { DayChangesScreen } from '@screens/App/Visits/DayChanges/DayChangesScreen';
+import { TicketsToScheduleScreen } from '@screens/App/Visits/TicketsToSchedule/TicketsToScheduleScreen';
 import { VisitDetailScreen } from '@screens/App/Visits/VisitDetail/VisitDetailScreen';
 import { VisitMapScreen } from '@screens/App/Visits/VisitDetail/VisitMapScreen';
 import { VisitEditScreen } from '@screens/App/Visits/VisitEdit/VisitEditScreen';
@@ -11,5 +12,6 @@ export const visitRoutes = (
     {/* On iOS 26 the back gesture covers the whole screen and would take every drag from the map. */}
     <Stack.Screen name="VisitMap" component={VisitMapScreen} options={{ fullScreenGestureEnabled: false }} />
     <Stack.Screen name="DayChanges" component={DayChangesScreen} />
+    <Stack.Screen name="TicketsToSchedule" component={TicketsToScheduleScreen} />
   </Stack.Group>
 );
