@@ -1436,6 +1436,45 @@ paths:
                   - { $ref: '#/components/schemas/WriteResult' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /desks/{deskId}/report-deliveries:
+    parameters:
+      - { $ref: '#/components/parameters/DeskId' }
+    get:
+      tags: [report-deliveries]
+      operationId: listReportDeliveries
+      summary: List changed report deliveries
+      parameters:
+        - { $ref: '#/components/parameters/UpdatedSince' }
+        - { $ref: '#/components/parameters/Limit' }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReportDeliveryPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [report-deliveries]
+      operationId: createReportDelivery
+      summary: Mail a signature's report to one address
+      parameters:
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReportDeliveryCreate' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - { $ref: '#/components/schemas/ReportDelivery' }
+                  - { $ref: '#/components/schemas/WriteResult' }
+        default: { $ref: '#/components/responses/Problem' }
+
   /desks/{deskId}/saved-filters:
     parameters:
       - { $ref: '#/components/parameters/DeskId' }
@@ -1982,6 +2021,7 @@ components:
             - time-entries
             - costs
             - signatures
+            - report-deliveries
             - saved-filters
             - notifications
             - conflicts
@@ -2002,6 +2042,7 @@ components:
             time-entries: { $ref: '#/components/schemas/NullableInstant' }
             costs: { $ref: '#/components/schemas/NullableInstant' }
             signatures: { $ref: '#/components/schemas/NullableInstant' }
+            report-deliveries: { $ref: '#/components/schemas/NullableInstant' }
             saved-filters: { $ref: '#/components/schemas/NullableInstant' }
             notifications: { $ref: '#/components/schemas/NullableInstant' }
             conflicts: { $ref: '#/components/schemas/NullableInstant' }
@@ -2929,6 +2970,66 @@ components:
         workSummary: { $ref: '#/components/schemas/WorkSummary' }
         reopen: { type: boolean }
         baseValues: { $ref: '#/components/schemas/BaseValues' }
+        reportRecipients:
+          type: array
+          description: Each distinct address gets a report delivery, returned in `relatedRecords`. An invalid address or
+            the desk's daily limit fails that delivery, and does not refuse the signature.
+          maxItems: 5
+          items: { type: string }
+
+    ReportDelivery:
+      type: object
+      description: One mail of a signature's report to one address. `userId` asked for it.
+      required:
+        - id
+        - deskId
+        - userId
+        - ticketId
+        - signatureId
+        - recipient
+        - status
+        - failureReason
+        - queuedAt
+        - sentAt
+        - updatedAt
+        - changedAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deskId: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        ticketId: { $ref: '#/components/schemas/Id' }
+        signatureId: { $ref: '#/components/schemas/Id' }
+        recipient: { type: string, maxLength: 254 }
+        status: { type: string, enum: [queued, sent, failed] }
+        failureReason:
+          type: string
+          nullable: true
+          enum:
+            - invalid_address
+            - daily_limit
+            - address_refused
+            - message_refused
+            - mail_unavailable
+            - report_failed
+            - interrupted
+            - null
+        queuedAt: { $ref: '#/components/schemas/NullableInstant' }
+        sentAt: { $ref: '#/components/schemas/NullableInstant' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        changedAt: { $ref: '#/components/schemas/Instant' }
+
+    ReportDeliveryCreate:
+      type: object
+      description: "`ticketId` is the signature's, in any status. With an invalid address, or past the desk's daily
+        limit, the delivery is stored as failed."
+      additionalProperties: false
+      required: [id, signatureId, ticketId, recipient]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        updatedAt: { $ref: '#/components/schemas/Instant' }
+        signatureId: { $ref: '#/components/schemas/Id' }
+        ticketId: { $ref: '#/components/schemas/Id' }
+        recipient: { type: string, minLength: 1, pattern: \S, maxLength: 254 }
 
     SavedFilter:
       type: object
@@ -3133,6 +3234,9 @@ components:
         costs:
           type: array
           items: { $ref: '#/components/schemas/Cost' }
+        report-deliveries:
+          type: array
+          items: { $ref: '#/components/schemas/ReportDelivery' }
 
     WriteResult:
       type: object
@@ -3407,6 +3511,16 @@ components:
             items:
               type: array
               items: { $ref: '#/components/schemas/Signature' }
+
+    ReportDeliveryPage:
+      allOf:
+        - { $ref: '#/components/schemas/ListPage' }
+        - type: object
+          required: [items]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/ReportDelivery' }
 
     SavedFilterPage:
       allOf:

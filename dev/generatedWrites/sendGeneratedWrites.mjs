@@ -61,6 +61,7 @@ async function createTargets({ api }, colleague) {
     ticketId,
     customerId,
     visitId: visit.id,
+    signature: await api.createSignature({ customerId }),
     siteId: (await api.createSite({ customerId })).id,
     checklistId: (await api.createChecklist()).id,
     imageKey: await api.uploadImage(await createImage('png'), 'image/png'),
@@ -107,6 +108,10 @@ function listKnownValues({ desk, member, targets }, { operationId }) {
     imageKey: [targets.imageKey],
     logoKey: [null, targets.imageKey],
     photoKeys: [[], [targets.imageKey]],
+    ...(operationId === 'createReportDelivery' && {
+      signatureId: [targets.signature.id],
+      ticketId: [targets.signature.ticketId],
+    }),
     ...(operationId === 'linkDesk' && { deskIdentifier: [desk.identifier] }),
     ...(operationId === 'updateTicket' && { status: ['in_progress', 'on_hold'] }),
   };

@@ -19,6 +19,7 @@ export async function createDeskRecords(fixture) {
     customer,
     ticket,
     otherTicket,
+    signature: await api.createSignature({ customerId }),
     contact: await api.createContact({ customerId: customer.id }),
     site: await api.createSite({ customerId: customer.id }),
     contract: await api.createContract({ customerId: customer.id, startDate: '2027-01-01' }),

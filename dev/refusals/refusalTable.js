@@ -51,6 +51,7 @@ const ROWS = [
     ['restoreAndSend', 'moveToTicket'],
   ],
   [['comments/create', 'signatures/create'], 'backup without the upload', 'reference_not_found', ['retry']],
+  [['report-deliveries/create'], 'backup without the record', 'reference_not_found', []],
   [VISIT_ENTRIES, 'visit deleted', 'reference_not_found', ['saveAsNewVisit', 'moveToTicket']],
   [
     ['tickets/update (assignee)', 'visits/update (technician)'],

@@ -4,6 +4,7 @@ import * as contracts from '@repositories/contractRepository';
 import * as costs from '@repositories/costRepository';
 import * as customers from '@repositories/customerRepository';
 import { updateDisplayName } from '@repositories/memberRepository';
+import { sendReport } from '@repositories/reportDeliveryRepository';
 import * as sites from '@repositories/siteRepository';
 import * as tasks from '@repositories/taskRepository';
 import * as tickets from '@repositories/ticketRepository';
@@ -162,6 +163,10 @@ export const WRITES = {
   'signatures/create': {
     run: (workspace, { ticket }) => signTicket({ workspace }, ticket.id, TEXT),
     ...defineText('signerName'),
+  },
+  'report-deliveries/create': {
+    run: (workspace, { signature }) => sendReport(workspace, signature, ['offline@example.com']),
+    delivered: { recipient: 'offline@example.com' },
   },
   'visits/create': {
     run: (workspace, { customer, colleague }) =>

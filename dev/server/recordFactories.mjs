@@ -1,6 +1,21 @@
 import { renderDemoImage } from '../demo/demoImages.mjs';
 
 const HOUR_MS = 3_600_000;
+const WORK_SUMMARY = {
+  deskName: 'Northside IT',
+  customerName: 'Harbor Dental',
+  customerAddress: 'Alzaibar 1320, Ciudad Vieja',
+  ticketNumber: null,
+  ticketTitle: 'Printer offline',
+  technicianName: 'Sam Okoro',
+  currency: 'USD',
+  tasks: [{ text: 'Replace the toner' }],
+  comments: [],
+  timeEntries: [],
+  totalMinutes: 0,
+  costs: [],
+  costTotal: '0.00',
+};
 
 function getCurrentInstant() {
   return new Date().toISOString();
@@ -110,6 +125,18 @@ export function addRecordFactories(api, userId) {
     return api.uploadImage(await renderDemoImage(imageName), 'image/png');
   }
 
+  /** Without a `ticketId` it signs a new ticket, of `customerId` if that is given. */
+  async function createSignature({ customerId, ...fields } = {}) {
+    const ticketId =
+      fields.ticketId ?? (await createTicket({ status: 'in_progress', ...(customerId && { customerId }) })).id;
+    const defaults = { ticketId, signerName: 'Ana Silva', signedAt: getCurrentInstant(), workSummary: WORK_SUMMARY };
+    return api.createRecord('signatures', { ...defaults, imageKey: await uploadDemoImage(), ...fields });
+  }
+
+  async function createReportDelivery({ id: signatureId, ticketId }, recipient = 'ana@example.com') {
+    return api.createRecord('report-deliveries', { signatureId, ticketId, recipient });
+  }
+
   return {
     ...api,
     createCustomer,
@@ -125,6 +152,8 @@ export function addRecordFactories(api, userId) {
     createVisit,
     createTimeEntry,
     createCost,
+    createSignature,
+    createReportDelivery,
     uploadDemoImage,
   };
 }

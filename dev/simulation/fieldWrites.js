@@ -29,7 +29,7 @@ const EVENT_TIME_FIELDS = {
 function listWrites(operation) {
   const { kind, resource, recordId, payload, baseRecord } = operation;
   if (kind === 'delete') return [];
-  const { updatedAt, occurredAt, reopen, signedAt, ...fields } = payload;
+  const { updatedAt, occurredAt, reopen, signedAt, reportRecipients, ...fields } = payload;
   const write = { operation, resource, recordId, fields, timeMs: Date.parse(updatedAt) };
   if (kind === 'update') return [{ ...write, isEdit: true, baseValues: baseRecord }];
   if (resource === 'saved-filters') return [write];

@@ -7,6 +7,7 @@ import { findDeliveryViolations } from './deliveryInvariants';
 import { findPhoneViolations } from './phoneInvariants';
 import { createRandom } from './random';
 import { findRecoveryViolations } from './recoveryInvariants';
+import { findReportViolations } from './reportInvariants';
 import { createRunLog } from './runLog';
 import { findServerViolations } from './serverInvariants';
 import { createSimulatedPhone } from './simulatedPhone';
@@ -69,7 +70,7 @@ export async function runSimulation({ server, seed, actionCount, alterRequest })
 async function findViolations(phones, context) {
   const { server, desk, runLog, startedAtMs } = context;
   const violations = [...runLog.violations];
-  const settle = () => settlePhones(phones, runLog);
+  const settle = () => settlePhones(phones, context);
 
   // A phone that is about to learn of its removal would leave the desk in the middle of the checks.
   for (const member of context.technicians) await desk.setRole(member, 'technician');
@@ -85,6 +86,7 @@ async function findViolations(phones, context) {
     ...findDeliveryViolations({ runLog, queuedOperations }),
     ...findServerViolations({ runLog, serverRecords, startedAtMs }),
     ...findConflictViolations({ runLog, serverRecords }),
+    ...findReportViolations({ runLog, serverRecords }),
     ...(await Promise.all(phones.map((phone) => findPhoneViolations(phone, serverRecords)))).flat(),
   ];
 }
@@ -127,12 +129,13 @@ async function attemptAction(phone, action, context) {
 }
 
 /** Ends the faults, and lets the phones sync until nothing more happens. */
-async function settlePhones(phones, runLog) {
+async function settlePhones(phones, { server, runLog }) {
   phones.forEach((phone) => Object.assign(phone, { areFaultsEnabled: false }));
   let previousWriteCount = null;
   while (previousWriteCount !== runLog.getWriteCount()) {
     previousWriteCount = runLog.getWriteCount();
     await runLog.waitForRequests();
+    await server.waitForDueJobs();
     for (const phone of phones) await syncPhone(phone);
   }
 }

@@ -1,6 +1,7 @@
 import { hasGpsMileage } from '@waydesk/domain';
 import { describeOperation } from './deliveryInvariants';
 import { isSameValue, listAllWrites } from './fieldWrites';
+import { listSignatureDeliveryIds } from './reportInvariants';
 
 // An edit is dated 1 ms after the one that it builds on, which the server may clamp.
 const EDIT_ORDER_TOLERANCE_MS = 10;
@@ -74,7 +75,11 @@ function canReplace(write, earlierWrite, field) {
 }
 
 function findUnknownRecords(writes, { members, conflicts, 'desk-settings': deskSettings, ...serverRecords }) {
-  const writtenIds = new Set(writes.map(({ recordId }) => recordId));
+  const operations = writes.map(({ operation }) => operation);
+  const writtenIds = new Set([
+    ...writes.map(({ recordId }) => recordId),
+    ...listSignatureDeliveryIds(operations, serverRecords['report-deliveries']),
+  ]);
   return Object.entries(serverRecords).flatMap(([resource, records]) =>
     records.filter(({ id }) => !writtenIds.has(id)).map(({ id }) => `${resource} ${id} comes from no operation`),
   );

@@ -197,6 +197,12 @@ export function buildNotification({ visit, ticket, ...fields }) {
   });
 }
 
+export function buildReportDelivery(fields) {
+  const defaults = { userId: TECHNICIAN.id, ticketId: null, signatureId: null, recipient: 'ana@example.com' };
+  const state = { status: 'sent', failureReason: null, queuedAt: CREATED_AT, sentAt: CREATED_AT };
+  return buildRecord({ ...defaults, ...state, ...fields });
+}
+
 export function buildSavedFilter({ userId = TECHNICIAN.id, ...fields } = {}) {
   const defaults = { statuses: [], priorities: [], assignee: 'any', customerId: null, from: null, to: null };
   return buildRecord({ id: userId, userId, ...defaults, sort: 'updated_desc', ...fields });

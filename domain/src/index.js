@@ -27,6 +27,7 @@ export * from './report/report.js';
 export * from './report/reportPhotos.js';
 export * from './report/reportTexts.js';
 export * from './report/summaryContent.js';
+export * from './reportRecipients.js';
 export * from './resourceQueries.js';
 export * from './resources.js';
 export * from './ruleError.js';

@@ -41,6 +41,7 @@ export const LIMITS = {
 
   checklistTaskCount: { min: 1, max: 100 },
   commentPhotoCount: { max: 5 },
+  reportRecipientCount: { max: 5 },
   signaturePointCount: { min: 20 },
   photoEdgePixels: { max: 2048 },
   queuedPhotoBytes: { max: 50 * MEGABYTE },

@@ -244,6 +244,16 @@ export const RESOURCE_DEFINITIONS = {
     fieldRules: { signerName: defineText('signerName') },
     cache: { partitionCount: 256, isByParent: true },
   },
+  // One mail of a signature's report to one address. Only the server changes its status.
+  'report-deliveries': {
+    references: { signatureId: 'signatures', ticketId: 'tickets' },
+    parentFields: ['ticketId'],
+    creationFields: ['signatureId', 'ticketId', 'recipient'],
+    defaults: { status: 'queued', failureReason: null, queuedAt: null, sentAt: null },
+    authorField: 'userId',
+    isOptional: true,
+    cache: { partitionCount: 128, isByParent: true },
+  },
   'saved-filters': {
     references: { customerId: 'customers' },
     authorField: 'userId',

@@ -29,6 +29,7 @@ import { createMemberRoutes } from './members/routes.js';
 import { createNotificationRoutes } from './notifications/routes.js';
 import { recordPhoneSync } from './phones/middleware.js';
 import { PRICE_ITEMS } from './price-items/sql.js';
+import { createReportDeliveryRoutes } from './report-deliveries/routes.js';
 import { createSavedFilterRoutes } from './saved-filters/routes.js';
 import { createSignatureRoutes } from './signatures/routes.js';
 import { createSiteRoutes } from './sites/routes.js';
@@ -116,6 +117,7 @@ export function createApp({
   app.use('/desks/:deskId/time-entries', createTimeEntryRoutes(context));
   app.use('/desks/:deskId/costs', createCostRoutes(context));
   app.use('/desks/:deskId/signatures', createSignatureRoutes(context));
+  app.use('/desks/:deskId/report-deliveries', createReportDeliveryRoutes(context));
   app.use('/desks/:deskId/saved-filters', createSavedFilterRoutes(context));
   app.use('/desks/:deskId/notifications', createNotificationRoutes(context));
   app.use('/desks/:deskId/conflicts', createConflictRoutes(context));

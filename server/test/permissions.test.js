@@ -72,6 +72,7 @@ const OUTCOMES = {
   updateCost: EVERYONE,
   deleteCost: EVERYONE,
   createSignature: EVERYONE,
+  createReportDelivery: EVERYONE,
   createSavedFilter: OWNER_ONLY,
   uploadMedia: EVERYONE,
   markNotificationSeen: OWNER_ONLY,
@@ -115,17 +116,23 @@ async function createOwnedRecords(visitStatus) {
     technicianId: technician.userId,
     imageKey: await uploadImage(technician),
   };
-  return { ...team, recordIds, references };
+  const signedTicket = await createTicket(technician, { customerId: ticket.customerId, status: 'in_progress' });
+  const signature = await createRecord(technician, 'signatures', {
+    ticketId: signedTicket.id,
+    imageKey: references.imageKey,
+  });
+  return { ...team, recordIds, references, signature };
 }
 
 function sendWrite(client, operation, desk) {
-  const { technician, references } = desk;
+  const { technician, references, signature } = desk;
   const fields = {
     createVisit: { technicianId: technician.userId },
     createSavedFilter: { id: technician.userId },
     createComment: { ticketId: references.ticketId },
     createTimeEntry: { ticketId: references.ticketId },
     createCost: { ticketId: references.ticketId },
+    createReportDelivery: { signatureId: signature.id, ticketId: signature.ticketId },
   }[operation.operationId];
   return sendOperation(client, operation, desk, fields);
 }

@@ -24,6 +24,7 @@ import {
   moveEntriesToTicket,
   restoreRecord,
 } from './relatedWrites';
+import { addDeliveryState, createSignatureDeliveries } from './reportDeliveryWrites';
 import { assertCanWrite, assertReferencesExist } from './writeChecks';
 
 /**
@@ -80,7 +81,7 @@ function createRecord(write) {
 /** Resolves the ticket, and returns the signature's fields. */
 function signOffTicket(write) {
   const { tables, member, body, baseValues, updatedAt } = write;
-  const { reopen, ...fields } = body;
+  const { reopen, reportRecipients = [], ...fields } = body;
   const signature = { ...fields, userId: member.userId, updatedAt };
   const row = tables.findRow('tickets', body.ticketId);
   const latestSignature = findLatestSignature([
@@ -93,6 +94,7 @@ function signOffTicket(write) {
   write.saveRelatedRecord('tickets', { ...row.record, ...changes, updatedAt }, fieldEdits);
   settleConflicts(write, body.ticketId, { resource: 'tickets', changes, baseValues });
   storeConflicts(write, 'tickets', row.record, losses);
+  createSignatureDeliveries(write, signature, reportRecipients);
   return signature;
 }
 
@@ -184,7 +186,9 @@ function runReducers({ tables, member, kind, resource, recordId, updatedAt, save
   return ownReducer.reduce(tables.findRow(resource, recordId)?.record);
 }
 
-function addServerFields({ tables, resource }, fields) {
+function addServerFields(write, fields) {
+  const { tables, resource } = write;
+  if (resource === 'report-deliveries') return addDeliveryState(write, fields);
   if (resource === 'tasks') return { createdAt: fields.updatedAt, ...fields };
   if (resource !== 'tickets') return fields;
   const lastNumber = tables.listRecords('tickets').reduce((highest, { number }) => Math.max(highest, number), 0);

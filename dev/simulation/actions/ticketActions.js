@@ -7,6 +7,7 @@ import { getNextTicketStatuses, isManager, isTicketOpen, TICKET_PRIORITIES } fro
 import { IMAGE_BASE64 } from '../../testing/testImages';
 import { assertIsPossible, chooseRecord, chooseRecordToDelete } from '../recordChoice';
 import { findSummaryViolations } from '../totalInvariants';
+import { buildRecipient } from './reportActions';
 
 export async function createTicket(context) {
   const customer = await chooseRecord(context, 'customers');
@@ -86,6 +87,7 @@ async function takeSignature(context, ticket) {
   const excludedIds = review?.commentIds.filter(() => random.drawChance(0.2));
   const draft = await signatures.startSignOff(workspace, ticket.id, { excludedIds });
   const heldOperations = listHeldOperations(workspace.queue.listOperations());
-  await signatures.signOffTicket(workspace, draft, { signerName: text, imageBase64: IMAGE_BASE64 });
+  const reportRecipients = context.random.drawChance(0.3) ? [buildRecipient(context)] : [];
+  await signatures.signOffTicket(workspace, draft, { signerName: text, imageBase64: IMAGE_BASE64, reportRecipients });
   context.runLog.violations.push(...findSummaryViolations(draft.workSummary, heldOperations));
 }

@@ -3,6 +3,7 @@ import * as entries from './entryActions';
 import * as operator from './operatorActions';
 import * as phone from './phoneActions';
 import * as recovery from './recoveryActions';
+import * as reports from './reportActions';
 import * as tickets from './ticketActions';
 import * as visits from './visitActions';
 
@@ -15,6 +16,7 @@ const USER_ACTIONS_BY_WEIGHT = {
     recovery.applyOwnLostChange,
     recovery.dismissOwnConflict,
     entries.postComment,
+    reports.mailReport,
     visits.editVisit,
     visits.moveVisitToSite,
     visits.linkVisitTicket,

@@ -44,6 +44,7 @@ const DEFAULT_FIELDS = {
   'time-entries': { start: getInstant('09:00'), minutes: 30 },
   costs: { description: 'Toner', quantity: '3', unitPrice: '12.50' },
   signatures: { signerName: 'Pat Kim', signedAt: getInstant('10:00'), workSummary: WORK_SUMMARY },
+  'report-deliveries': { recipient: 'pat@example.com' },
   'saved-filters': { id: undefined, statuses: ['new', 'open'], priorities: [], assignee: 'any', sort: 'updated_desc' },
 };
 

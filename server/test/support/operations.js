@@ -24,7 +24,8 @@ export async function createPopulatedDesk(server) {
   const { id: ticketId, customerId } = ticket;
   const visit = await createVisit(manager, { ticket });
   const imageKey = await uploadImage(manager);
-  await postSignature(manager, await createTicket(manager, { status: 'in_progress' }));
+  const signedTicket = await createTicket(manager, { status: 'in_progress' });
+  const { body: signature } = await postSignature(manager, signedTicket, { reportRecipients: ['pat@example.com'] });
   await createRecord(manager, 'saved-filters');
 
   const recordIds = { members: manager.userId, customers: customerId, tickets: ticketId, visits: visit.id };
@@ -50,6 +51,7 @@ export async function createPopulatedDesk(server) {
     checklistId: recordIds.checklists,
     assigneeId: userId,
     technicianId: userId,
+    signatureId: signature.id,
     imageKey,
     photoKeys: [imageKey],
   };

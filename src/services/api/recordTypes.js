@@ -25,6 +25,7 @@
  * @typedef {Schemas['Cost'] & LocalState} Cost
  * @typedef {Schemas['Signature'] & LocalState} Signature
  * @typedef {Schemas['Notification'] & LocalState} Notification
+ * @typedef {Schemas['ReportDelivery'] & LocalState} ReportDelivery
  * @typedef {Schemas['Conflict'] & LocalState} Conflict
  */
 

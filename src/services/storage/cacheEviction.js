@@ -11,6 +11,7 @@ const EVICTION_ORDER = [
   'price-items',
   'checklists',
   'notifications',
+  'report-deliveries',
   'signatures',
   'comments',
   'costs',

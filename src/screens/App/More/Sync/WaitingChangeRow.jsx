@@ -1,6 +1,7 @@
 import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
+import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { faFileContract } from '@fortawesome/free-solid-svg-icons/faFileContract';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
@@ -31,6 +32,7 @@ const RESOURCE_ICONS = {
   'time-entries': faClock,
   costs: faReceipt,
   signatures: faSignature,
+  'report-deliveries': faEnvelope,
 };
 
 export function WaitingChangeRow({ change, isFirst, isLast }) {
