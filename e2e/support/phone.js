@@ -4,14 +4,14 @@ import { connectDevTools } from './devTools.js';
 import { storeSession } from './storedSession.js';
 
 /** Drives one installation of the app: a page with its own storage, pointed at `server`. */
-export function createPhone({ page, server, t }) {
+export function createPhone({ page, server, t, previewUrl = process.env.E2E_PREVIEW_URL }) {
   const devTools = connectDevTools(page);
 
   /** Opens the app on whatever this phone has stored. */
   async function launch() {
-    await page.goto(`${process.env.E2E_PREVIEW_URL}/?apiPort=${server.apiPort}&panel=off`);
+    await page.goto(`${previewUrl}/?apiPort=${server.apiPort}&panel=off`);
     if (!(await page.evaluate(() => Boolean(globalThis.waydeskDevTools)))) {
-      throw new Error(`The preview at ${process.env.E2E_PREVIEW_URL} did not start; see the bundler's output`);
+      throw new Error(`The preview at ${previewUrl} did not start; see the bundler's output`);
     }
   }
 
@@ -19,7 +19,7 @@ export function createPhone({ page, server, t }) {
   async function launchSignedIn(member) {
     const session = await server.signIn(member.email);
     const desk = await fetchLinkedDesk(server.apiUrl, session.sessionToken);
-    await storeSession(page, { ...session, desk });
+    await storeSession(page, previewUrl, { ...session, desk });
     await launch();
   }
 

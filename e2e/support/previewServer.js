@@ -6,10 +6,13 @@ import path from 'node:path';
 import serveStatic from 'serve-static';
 import { runExpoExport } from '../../dev/scripts/expoProcess.mjs';
 
-/** Exports the browser preview in production mode and serves it on a free loopback port. */
-export async function startPreviewServer() {
+/**
+ * Exports the browser preview in production mode and serves it on a free loopback port.
+ * @param {string} [projectDirectory] another checkout
+ */
+export async function startPreviewServer(projectDirectory) {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'waydesk-preview-'));
-  await runExpoExport(['--platform', 'web', '--output-dir', outputDirectory, 'dev']);
+  await runExpoExport(['--platform', 'web', '--output-dir', outputDirectory, 'dev'], {}, projectDirectory);
 
   const serveFile = serveStatic(outputDirectory);
   const httpServer = createServer((request, response) => {

@@ -14,9 +14,9 @@ function writeIndexedDbValue({ databaseName, key, value }) {
 }
 
 /** Stores what signing in and connecting `desk` would, while the app is not running. */
-export async function storeSession(page, { user, desk, sessionToken, refreshToken }) {
+export async function storeSession(page, previewUrl, { user, desk, sessionToken, refreshToken }) {
   // A blank page of the preview's origin has access to its storage.
-  const blankUrl = `${process.env.E2E_PREVIEW_URL}/blank`;
+  const blankUrl = `${previewUrl}/blank`;
   await page.route(blankUrl, (route) => route.fulfill({ contentType: 'text/html', body: '' }), { times: 1 });
   await page.goto(blankUrl);
   await page.evaluate(writeIndexedDbValue, {

@@ -20,6 +20,17 @@ function saveDownload(cache, resource, { cursor = FIRST, hasMore = false, delete
 }
 
 describe('downloads', () => {
+  it('writes no partition for a record that a response has already stored', async () => {
+    const { storage, cache } = await openCache();
+    const ticket = buildTicket({ changedAt: FIRST });
+    await cache.saveResponse('tickets', [ticket]);
+    storage.failWrites({ keyPrefix: 'cache:v1:user:desk:records:' });
+
+    await saveDownload(cache, 'tickets', { items: [{ ...ticket }] });
+
+    expect(cache.getCursor('tickets')).toBe(FIRST);
+  });
+
   it('keeps records and the cursor across a restart', async () => {
     const { cache, reopenCache } = await openCache();
     const ticket = buildTicket();
