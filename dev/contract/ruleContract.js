@@ -77,6 +77,18 @@ export function describeRuleContract(target) {
       expect(relatedRecords.tickets).toMatchObject([{ status: 'resolved', signatureId: id }]);
     });
 
+    it('answers a signature with one report delivery for each distinct recipient', async () => {
+      const ticket = await target.manager.createTicket({ status: 'in_progress' });
+      const reportRecipients = [' Ana@Example.com', 'ana@example.com', 'ana at home'];
+
+      const { id, relatedRecords } = await signOffTicket(ticket.id, { reportRecipients });
+
+      expect(relatedRecords['report-deliveries']).toMatchObject([
+        { signatureId: id, recipient: 'ana@example.com', status: 'queued' },
+        { signatureId: id, recipient: 'ana at home', status: 'failed', failureReason: 'invalid_address' },
+      ]);
+    });
+
     it('signs a closed ticket only with reopen', async () => {
       const ticket = await target.manager.createTicket({ status: 'closed' });
 

@@ -2,7 +2,7 @@ import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { runTransaction } from '../src/database/transaction.js';
 import { enqueueJob } from '../src/jobs/enqueueJob.js';
 import { startDatabaseProxy } from './support/databaseProxy.js';
-import { listJobs, runDueJobs, runTask } from './support/jobs.js';
+import { deleteJobs, listJobs, runDueJobs, runTask } from './support/jobs.js';
 import { setUpTestServer, startLimitedInstance } from './support/testServer.js';
 
 const probeTask = vi.hoisted(() => vi.fn());
@@ -15,7 +15,7 @@ const server = setUpTestServer();
 
 beforeEach(async () => {
   probeTask.mockReset().mockResolvedValue();
-  await server.pool.query('SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))');
+  await deleteJobs(server);
 });
 
 function startWorker(config, limitOverrides) {

@@ -1,3 +1,4 @@
+import { isCachedByParent } from '@services/storage/partitioning';
 import { getOperationTicketId, getOperationVisitId } from '@sync/operation';
 import { RESOURCE_DEFINITIONS } from '@waydesk/domain';
 import { findRecord } from './recordQueries';
@@ -30,11 +31,13 @@ export async function getChangeSubject(workspace, operation) {
   return { visit, ticket, customer };
 }
 
-/** @returns {Promise<Map<string, object>>} the records that the id fields of `valueSets` name */
+/** @returns {Promise<Map<string, object>>} the records that the id fields of `valueSets` name, except signatures */
 export async function readReferencedRecords(workspace, valueSets) {
   const records = await Promise.all(
     valueSets.flatMap((values) =>
-      Object.entries(REFERENCED_RESOURCES).map(([field, resource]) => findRecord(workspace, resource, values?.[field])),
+      Object.entries(REFERENCED_RESOURCES)
+        .filter(([, resource]) => !isCachedByParent(resource))
+        .map(([field, resource]) => findRecord(workspace, resource, values?.[field])),
     ),
   );
   return new Map(records.filter(Boolean).map((record) => [record.id, record]));

@@ -1,6 +1,7 @@
 import { runTransaction } from '../database/transaction.js';
 import { insertDeskSettings } from '../desk-settings/sql.js';
 import { upsertUser } from '../members/sql.js';
+import { interruptQueuedDeliveries } from '../report-deliveries/rules.js';
 import { runDeskWrite } from '../sync/deskWrite.js';
 import { findDeskByIdentifier, insertDesk, insertOwnerMember, listDesks, replaceCacheVersion } from './sql.js';
 
@@ -33,9 +34,11 @@ export async function getDeskByIdentifier(pool, identifier) {
 export async function invalidateCaches(context) {
   const results = [];
   for (const desk of await listDesks(context.pool)) {
-    results.push(
-      await runDeskWrite(context, { deskId: desk.id }, (write) => replaceCacheVersion(write.client, desk.id)),
-    );
+    const result = await runDeskWrite(context, { deskId: desk.id }, async (write) => {
+      await interruptQueuedDeliveries(write);
+      return replaceCacheVersion(write.client, desk.id);
+    });
+    results.push(result);
   }
   return results;
 }

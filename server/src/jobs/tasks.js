@@ -1,3 +1,4 @@
+import { mailReport } from '../report-deliveries/mailReport.js';
 import { unlockAbandonedJobs } from './unlockAbandonedJobs.js';
 
 /**
@@ -6,6 +7,7 @@ import { unlockAbandonedJobs } from './unlockAbandonedJobs.js';
  * must be safe to repeat.
  */
 export const TASKS = {
+  'mail-report': mailReport,
   'unlock-abandoned-jobs': unlockAbandonedJobs,
 };
 

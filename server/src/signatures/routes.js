@@ -6,6 +6,9 @@ import { SIGNATURES } from './sql.js';
 export function createSignatureRoutes(context) {
   const router = Router();
   router.get('/', handleList(context, SIGNATURES));
-  router.post('/', handleCreate(context, SIGNATURES, signOffTicket));
+  router.post(
+    '/',
+    handleCreate(context, SIGNATURES, (write, body) => signOffTicket(write, body, context.limits)),
+  );
   return router;
 }

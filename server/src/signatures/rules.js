@@ -2,11 +2,12 @@ import { assertCanSignOffTicket, clampUpdatedAt, findLatestSignature, mergeSignO
 import { settleConflicts, storeConflicts } from '../conflicts/rules.js';
 import { assertMediaExists } from '../media/rules.js';
 import { assertSummaryMediaIsShareable } from '../media/summaryMedia.js';
+import { createSignatureDeliveries } from '../report-deliveries/rules.js';
 import { createReferenceError, findRow, getReferencedRecord, insertRecord, updateRecord } from '../sync/records.js';
 import { TICKETS } from '../tickets/sql.js';
 import { SIGNATURES } from './sql.js';
 
-export async function signOffTicket(write, { reopen, baseValues, ...body }) {
+export async function signOffTicket(write, { reopen, baseValues, reportRecipients = [], ...body }, limits) {
   const ticketRow = await findRow(write, TICKETS, body.ticketId);
   if (!ticketRow) throw createReferenceError('ticketId', body.ticketId);
   assertCanSignOffTicket({ ticket: ticketRow.record, reopen });
@@ -17,6 +18,7 @@ export async function signOffTicket(write, { reopen, baseValues, ...body }) {
   const signedAt = clampUpdatedAt(body.signedAt, write.nowMs);
   const signature = await insertRecord(write, SIGNATURES, { updatedAt: signedAt, ...body, signedAt });
   await resolveTicket(write, ticketRow, signature, { userId, updatedAt: signature.updatedAt, baseValues });
+  await createSignatureDeliveries(write, signature, reportRecipients, limits);
   return signature;
 }
 

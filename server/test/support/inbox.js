@@ -2,21 +2,32 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { vi } from 'vitest';
 
-/** A real SMTP receiver on the loopback interface. With `isPaused` it accepts no mail until `resume`. */
+/**
+ * A real SMTP receiver on the loopback interface. With `isPaused` it accepts no mail until `resume`.
+ * `refusals` maps an address to the `{ command, status }` with which mail to it is refused, at 'RCPT' or 'DATA'.
+ */
 export async function startInbox({ isPaused = false } = {}) {
   const mails = [];
+  const refusals = new Map();
   let resume;
   const resumed = new Promise((resolve) => {
     resume = resolve;
   });
+  function findRefusal(address, command) {
+    const refusal = refusals.get(address);
+    return refusal?.command === command && Object.assign(new Error(`${address} refused`), { responseCode: refusal.status });
+  }
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: ({ address }, session, callback) => callback(findRefusal(address, 'RCPT')),
     async onData(stream, session, callback) {
       if (isPaused) await resumed;
-      mails.push({ ...(await simpleParser(stream)), recipient: session.envelope.rcptTo[0].address });
-      callback();
+      const mail = { ...(await simpleParser(stream)), recipient: session.envelope.rcptTo[0].address };
+      const refusal = findRefusal(mail.recipient, 'DATA');
+      if (!refusal) mails.push(mail);
+      callback(refusal);
     },
   });
   await new Promise((resolve) => smtpServer.listen(0, '127.0.0.1', resolve));
@@ -24,6 +35,7 @@ export async function startInbox({ isPaused = false } = {}) {
   return {
     url: `smtp://127.0.0.1:${smtpServer.server.address().port}`,
     mails,
+    refusals,
     resume,
     /** Waits for the next mail to `email`, and removes it. */
     async takeMail(email) {

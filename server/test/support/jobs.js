@@ -50,6 +50,10 @@ export async function listJobs({ pool }, taskName) {
   return rows;
 }
 
+export async function deleteJobs({ pool }) {
+  await pool.query('SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))');
+}
+
 async function makeJobsDue({ pool, clock }, conditionSql) {
   const { rowCount } = await pool.query(
     `SELECT FROM graphile_worker.reschedule_jobs(

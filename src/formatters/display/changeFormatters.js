@@ -2,7 +2,7 @@ import { buildCompletionTimeEntry, VISIT_TIME_FIELDS } from '@waydesk/domain';
 
 const TEXT_FIELDS = ['displayName', 'name', 'title', 'text', 'description', 'body', 'signerName', 'role', 'address'];
 const CORRECTED_TIME_FIELDS = [...VISIT_TIME_FIELDS, 'stoppedAt'];
-const TRAILING_TEXT_FIELDS = ['phone', 'email', 'note', 'notes'];
+const TRAILING_TEXT_FIELDS = ['phone', 'email', 'recipient', 'note', 'notes'];
 
 /**
  * Describes queued operations in the user's words.

@@ -35,6 +35,15 @@ export async function moveChainToTicket(workspace, [creation, ...dependents], ti
 
   return [
     allowReopening(changePayload({ ...creation, references, baseRecord }, parentFields)),
-    ...dependents.map((edit) => ({ ...edit, references, baseRecord: { ...edit.baseRecord, ...parentFields } })),
+    ...dependents.map((dependent) => moveDependent(dependent, parentFields)),
   ];
+}
+
+/** A dependent is an edit of the moved record, or a delivery of the moved signature's report. */
+function moveDependent(operation, parentFields) {
+  const { ticketId } = parentFields;
+  if (operation.resource === 'report-deliveries') {
+    return changePayload({ ...operation, references: { ...operation.references, ticketId } }, { ticketId });
+  }
+  return { ...operation, references: { ticketId }, baseRecord: { ...operation.baseRecord, ...parentFields } };
 }

@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findCurrentSignature } from '@calculations/currentSignature';
 import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { useSignatures } from '@hooks/records/useSignatures';
+import { EarlierRecipients } from '../ReportMail/EarlierRecipients';
+import { ReportMailCard } from '../ReportMail/ReportMailCard';
 import { SignatureCard } from './SignatureCard';
 import { SignedSummarySheet } from './SignedSummarySheet';
 import { SignerRow } from './SignerRow';
@@ -26,11 +28,10 @@ export function SignatureSection({ ticket }) {
     <>
       {currentSignatures.length > 0 && <SectionHeader title={t('title')} />}
       {currentSignatures.map((signature) => (
-        <SignatureCard
-          key={signature.id}
-          signature={signature}
-          onOpenSummary={() => setOpenSignatureId(signature.id)}
-        />
+        <Fragment key={signature.id}>
+          <SignatureCard signature={signature} onOpenSummary={() => setOpenSignatureId(signature.id)} />
+          <ReportMailCard signature={signature} customerId={ticket.customerId} />
+        </Fragment>
       ))}
       {earlierSignatures.length > 0 && (
         <>
@@ -42,7 +43,9 @@ export function SignatureSection({ ticket }) {
                 signature={signature}
                 numberOfLines={2}
                 onPress={() => setOpenSignatureId(signature.id)}
-              />
+              >
+                <EarlierRecipients signature={signature} />
+              </SignerRow>
             ))}
           </RowGroup>
         </>
