@@ -122,7 +122,6 @@ async function readRelatedRecords(workspace, { kind, resource, record, changes }
   if (resource !== 'visits') return { ticket };
   return {
     ticket,
-    technician: await findRecord(workspace, 'members', record.technicianId),
     hasEntries: await hasVisitEntries(workspace, record.id),
     activeVisit: keepAccepted(await findActiveVisit(workspace)),
   };
