@@ -93,7 +93,9 @@ function createFileObstacle({ resource, payload }, fileKeys) {
 async function findMissingReference(workspace, operation, record) {
   for (const { field, resource, id } of listCheckedReferences(operation)) {
     if (id === record[field]) continue;
-    const referencedRecord = await findAcceptedRecord(workspace, resource, id);
+    const referencedRecord = keepAccepted(
+      await findCurrentRecord(workspace, resource, { ...operation.references, id }),
+    );
     if (!referencedRecord || referencedRecord.removedAt) return field;
   }
   return null;
