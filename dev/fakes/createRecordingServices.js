@@ -2,7 +2,7 @@
  * Stand-ins for the services that only send something out of the app. Each records its calls in a property.
  * `onShare` also receives each shared document: `{ fileName, mimeType, content }`, and `html` for a PDF.
  */
-export function createRecordingServices({ onShare } = {}) {
+export function createRecordingServices({ onShare, readReducedPhoto = describeReducedPhoto } = {}) {
   const sharedDocuments = [];
   const openedLinks = [];
   const copiedTexts = [];
@@ -41,6 +41,7 @@ export function createRecordingServices({ onShare } = {}) {
     },
     documentSharing: {
       sharedDocuments,
+      readReducedPhoto,
       sharePdf: ({ html, fileName }) => shareDocument({ fileName, mimeType: 'application/pdf', content: html, html }),
       shareTextFile: shareDocument,
     },
@@ -53,4 +54,9 @@ export function createRecordingServices({ onShare } = {}) {
       openUrl: (url) => recordLink('url', url),
     },
   };
+}
+
+/** Node cannot decode images, so the result names the photo and the size that was asked for. */
+async function describeReducedPhoto(uri, { edgePixels }) {
+  return `${uri}#${edgePixels}`;
 }

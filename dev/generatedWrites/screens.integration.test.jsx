@@ -77,7 +77,7 @@ it('builds the report of every generated signature', () => {
   const formatters = createFormatters({ t, locale: 'en', distanceUnit: 'km', clock: createManualClock() });
 
   const reports = stored.records.signatures.map((signature) =>
-    JSON.stringify(buildServiceReport({ signature, imageBase64: '', t, formatters })),
+    JSON.stringify(buildServiceReport(signature, { language: 'en', formatters, images: new Map() })),
   );
 
   expect(reports.length).toBeGreaterThan(0);

@@ -37,7 +37,7 @@ export function createInstantFormatters({ locale, timeZone, uses24hourClock }) {
   return { createFormatter, formatTime, formatDate, formatWithTime, formatDateTime };
 }
 
-function getClockOptions(uses24hourClock) {
+export function getClockOptions(uses24hourClock) {
   if (typeof uses24hourClock !== 'boolean') {
     return { timeStyle: 'short' };
   }

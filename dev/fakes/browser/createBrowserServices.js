@@ -22,6 +22,7 @@ import { downloadDocument } from './downloadDocument';
 import { drawSitePhoto } from './drawSitePhoto';
 import { IframeWebView } from './IframeWebView';
 import { InputDateTimePicker } from './InputDateTimePicker';
+import { readReducedPhoto } from './readReducedPhoto';
 
 /** The services of the browser preview: stand-ins that persist across a reload, talking to the real server. */
 export function createBrowserServices({ apiUrl, settings }) {
@@ -69,7 +70,7 @@ export function createBrowserServices({ apiUrl, settings }) {
     locationService: createPersistentLocationService({ trackStorage, settings }),
     mapArchives: createBrowserMapArchives(),
     pushGateway: addTestMessages(pushGateway),
-    ...createRecordingServices({ onShare: downloadDocument }),
+    ...createRecordingServices({ onShare: downloadDocument, readReducedPhoto }),
     appInfo,
     DateTimePicker: InputDateTimePicker,
     WebView: IframeWebView,

@@ -30,14 +30,48 @@ export function buildReport(signature, { language, formatters, timeZone, images 
     footer: `${texts.labels.report} · ${content.ticketReference}`,
     logo: images.get(content.letterhead.logoKey) ?? null,
     notes: addPhotoRows(content.notes, photoPlan, images),
-    photoNotices: listPhotoNotices(photoPlan, images, { texts, deskName: workSummary.deskName }),
+    photoNotice: buildPhotoNotice(photoPlan, images, { texts, deskName: workSummary.deskName }),
+    parties: listParties(content),
+    timeTable: buildTimeTable(content),
+    costTable: buildCostTable(content),
     signOff: {
-      image: images.get(imageKey),
+      image: images.get(imageKey) ?? null,
       imageLabel: texts.formatSignatureLabel(signerName),
       signerName,
-      signedAt: texts.formatSignedAt(formatters.formatDateTime(signedAt)),
-      timeZoneNotice: timeZone ? texts.formatTimeZone(timeZone.replaceAll('_', ' ')) : '',
+      details: [
+        texts.formatSignedAt(formatters.formatDateTime(signedAt)),
+        ...(timeZone ? [texts.formatTimeZone(timeZone.replaceAll('_', ' '))] : []),
+      ],
+      // The signature can be alone on the last page, so its block repeats what was signed.
+      subject: `${content.ticketReference} · ${content.ticketTitle}`,
     },
+  };
+}
+
+function listParties({ labels, customerName, sites, technicianName }) {
+  return [
+    { label: labels.customer, values: [customerName] },
+    { label: labels.site, values: sites },
+    { label: labels.technician, values: [technicianName] },
+  ].filter(({ values }) => values.length > 0);
+}
+
+function buildTimeTable({ labels, time }) {
+  return {
+    title: labels.time,
+    total: time.total,
+    columnLabels: [labels.person, labels.start, labels.duration],
+    rows: time.rows.map(({ person, start, duration }) => [person, start, duration]),
+  };
+}
+
+function buildCostTable({ labels, costs }) {
+  return {
+    title: labels.costs,
+    total: costs.total,
+    notice: costs.rows.length > 0 ? costs.notice : '',
+    columnLabels: [labels.description, labels.quantity, labels.unitPrice, labels.amount],
+    rows: costs.rows.map(({ description, quantity, unitPrice, amount }) => [description, quantity, unitPrice, amount]),
   };
 }
 
@@ -60,10 +94,12 @@ function addPhotoRows(notes, { keys }, images) {
   });
 }
 
-function listPhotoNotices({ keys, omittedCount }, images, { texts, deskName }) {
+function buildPhotoNotice({ keys, omittedCount }, images, { texts, deskName }) {
   const missingCount = keys.filter((key) => !images.has(key)).length;
   return [
     missingCount > 0 && texts.formatMissingPhotos(missingCount, deskName),
     omittedCount > 0 && texts.formatOmittedPhotos(omittedCount, deskName),
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -1,45 +1,32 @@
 import { lightColors as colors } from '@themes/colors';
 import { markup } from './markup';
 
+const FONT_FAMILIES = markup`-apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif`;
+
 // iOS ignores @page, breaks pages inside table rows and may omit backgrounds, so rows are blocks and rules are borders.
 const PRINT_STYLES = markup`<style>
   @page {
-    margin: 14mm 16mm 16mm;
-    @bottom-right { content: counter(page) ' / ' counter(pages); font: 8.5pt sans-serif; color: ${colors.inkSubtle}; }
+    margin: 40pt 45pt 50pt;
+    font: 8.5pt ${FONT_FAMILIES};
+    color: ${colors.inkSubtle};
+    @bottom-right { content: counter(page) ' / ' counter(pages); }
   }
-  * { box-sizing: border-box; }
+  * { box-sizing: border-box; -webkit-print-color-adjust: exact; }
   html { color-scheme: only light; background: ${colors.paper}; -webkit-text-size-adjust: 100%; }
   body {
     margin: 0;
-    font: 10pt/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
+    font: 10pt/1.4 ${FONT_FAMILIES};
     color: ${colors.ink};
     overflow-wrap: anywhere;
+    font-variant-ligatures: no-contextual;
   }
   h1, h2, h3, p { margin: 0; }
-  h1 { font-size: 20pt; line-height: 1.2; color: ${colors.brand}; }
-  h2 { margin-top: 14pt; font-size: 14pt; line-height: 1.3; }
-  h3, .label { font-size: 8.5pt; font-weight: 700; letter-spacing: 0.06em; text-transform: uppercase; }
-  h3 { padding: 14pt 0 3pt; border-bottom: 1pt solid ${colors.brand}; color: ${colors.brand}; }
-  header { display: flex; align-items: flex-end; padding-bottom: 10pt; border-bottom: 3pt solid ${colors.accent}; }
-  .label, .detail { color: ${colors.inkSubtle}; }
-  .detail { font-size: 9pt; }
-  .strong { font-weight: 700; }
+  h1 { font-size: 16pt; font-weight: 600; line-height: 1.2; color: ${colors.brand}; }
+  header { display: flex; padding-bottom: 12pt; border-bottom: 2pt solid ${colors.accent}; }
+  .detail { font-size: 8.5pt; color: ${colors.inkSubtle}; }
+  .strong { font-weight: 600; }
   .main { flex: 1; min-width: 0; }
-  .aside { flex: none; margin-left: 18pt; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
-  .amount { min-width: 64pt; }
-  .columns { display: flex; margin-top: 10pt; }
-  .columns > * + * { margin-left: 18pt; }
-  .row { display: flex; align-items: baseline; }
-  .row, .note { padding: 4pt 0; border-bottom: 0.5pt solid ${colors.outlineVariant}; }
-  .total { border-bottom: 0; font-size: 11pt; font-weight: 700; page-break-before: avoid; }
-  .check { flex: none; width: 16pt; color: ${colors.brand}; font-weight: 700; }
-  .text { white-space: pre-wrap; }
-  .byline { margin-bottom: -4pt; padding-top: 4pt; }
-  .row, .unbroken { page-break-inside: avoid; }
-  .byline, .unbroken { page-break-after: avoid; }
-  .signature { align-items: flex-end; }
-  .signature img { display: block; height: 76pt; margin-bottom: 3pt; max-width: 100%; object-fit: contain; }
-  .signer { padding-top: 4pt; border-top: 0.75pt solid ${colors.outline}; }
+  .text { white-space: pre-wrap; tab-size: 4; }
 </style>`;
 
 /**

@@ -1,117 +1,116 @@
-import { lightFormat } from 'date-fns';
-import { getLocalDay, listShownAddresses } from '@waydesk/domain';
-import { createWorkSummaryFormatters } from '../display/workSummaryFormatters';
+import { buildReport } from '@waydesk/domain';
 import { markup } from './markup';
 import { buildPrintDocument } from './printDocument';
+import { buildServiceReportStyles } from './serviceReportStyles';
+
+const CHECK_ICON = markup`<svg viewBox="0 0 12 12"><circle cx="6" cy="6" r="6"/>
+  <path d="M3.3 6.2l1.9 1.9 3.5-3.9" fill="none" stroke="white" stroke-width="1.4"/></svg>`;
 
 /**
- * Builds the printable report from the signature record alone, so later edits to the ticket cannot change it.
- * @param {{ signature: object, imageBase64: string, t: Function, formatters: object }} options
- *   `t` translates the `signOff` namespace
+ * Prints the domain's report as HTML. The server's PDF has the same design.
+ * @param {Parameters<typeof buildReport>[1]} options its images are data URIs
  * @returns {{ html: string, fileName: string }}
  */
-export function buildServiceReport({ signature, imageBase64, t, formatters }) {
-  const { workSummary } = signature;
-  const context = { t, ...formatters, ...createWorkSummaryFormatters({ t, formatters }, workSummary) };
-  const title = `${t('report.title')} ${formatReportReference(signature)}`;
+export function buildServiceReport(signature, options) {
+  const report = buildReport(signature, options);
+  const { labels, documentTitle, language, fileName } = report;
 
   const body = markup`
-  ${renderHeading(signature, context)}
-  ${renderSection(t('summary.tasks'), workSummary.tasks.map(renderTask))}
-  ${renderSection(t('summary.notes'), renderComments(workSummary, context))}
-  ${renderSection(t('summary.time'), renderTimeRows(workSummary, context))}
-  ${renderSection(t('summary.costs'), renderCostRows(workSummary, context))}
-  ${renderSection(t('report.signature'), [renderSignature(signature, imageBase64, context)])}
+  ${renderLetterhead(report)}
+  <h2 class="text">${report.ticketTitle}</h2>
+  ${renderParties(report)}
+  ${renderSection(labels.workDone, report.tasks.map(renderTask))}
+  ${renderSection(labels.notes, renderNotes(report), report.photoNotice)}
+  ${renderTable('time', report.timeTable)}
+  ${renderTable('costs', report.costTable)}
+  ${renderSection(labels.signOff, [renderSignOff(report)])}
 `;
-  return { html: buildPrintDocument({ title, locale: formatters.locale, body }), fileName: `${title}.pdf` };
+  const styles = buildServiceReportStyles(report);
+  return { html: buildPrintDocument({ title: documentTitle, locale: language, styles, body }), fileName };
 }
 
-// The time tells apart the reports of tickets that have no number yet. A file name cannot hold a colon.
-function formatReportReference({ workSummary: { ticketNumber }, signedAt }) {
-  const day = getLocalDay(signedAt);
-  return ticketNumber ? `${ticketNumber} ${day}` : `${day} ${lightFormat(signedAt, 'HH.mm.ss')}`;
-}
-
-function renderHeading({ workSummary, signedAt }, { t, formatDate, formatTicketReference }) {
+function renderLetterhead({ labels, letterhead, logo, ticketReference, date }) {
   return markup`<header>
-    <div class="main"><p class="strong">${workSummary.deskName}</p><h1>${t('report.title')}</h1></div>
-    <div class="aside">
-      <p class="strong">${formatTicketReference(workSummary.ticketNumber)}</p>
-      <p class="detail">${formatDate(signedAt)}</p>
-    </div>
-  </header>
-  <h2>${workSummary.ticketTitle}</h2>
-  <div class="columns">
+    ${logo !== null && markup`<img class="logo" alt="" src="${logo}">`}
     <div class="main">
-      <p class="label">${t('words.customer')}</p>
-      <p class="strong">${workSummary.customerName}</p>
-      ${listShownAddresses(workSummary).map((address) => markup`<p class="text">${address}</p>`)}
+      <p class="desk strong">${letterhead.deskName}</p>
+      ${letterhead.contactLines.map((line) => markup`<p class="detail text">${line}</p>`)}
     </div>
-    <div class="main">
-      <p class="label">${t('role.technician')}</p>
-      <p class="strong">${workSummary.technicianName}</p>
-      <p>${workSummary.deskName}</p>
+    <div class="reference">
+      <h1>${labels.report}</h1>
+      <p class="strong">${ticketReference}</p>
+      <p class="detail">${date}</p>
     </div>
+  </header>`;
+}
+
+function renderParties({ parties }) {
+  const cells = parties.map(
+    ({ label, values }) => markup`<div class="main panel">
+      <p class="detail">${label}</p>
+      ${values.map((value) => markup`<p class="text">${value}</p>`)}
+    </div>`,
+  );
+  return markup`<div class="parties">${cells}</div>`;
+}
+
+function renderHeading(title, { total = '', notice } = {}) {
+  return markup`<div class="heading">
+    <div class="title"><h3 class="main">${title}</h3><p class="figure">${total}</p></div>
+    ${Boolean(notice) && markup`<p class="detail">${notice}</p>`}
   </div>`;
 }
 
-// iOS ignores `page-break-after: avoid`, so the heading shares a block with the first row.
-function renderSection(title, [firstRow, ...otherRows]) {
+// iOS ignores `page-break-after: avoid`, so a heading shares a block with the first row.
+function renderSection(title, [firstRow, ...otherRows], notice) {
   if (!firstRow) return false;
-  return markup`<section><div class="unbroken"><h3>${title}</h3>${firstRow}</div>${otherRows}</section>`;
+  const heading = renderHeading(title, { notice });
+  return markup`<section><div class="unbroken">${heading}${firstRow}</div>${otherRows}</section>`;
 }
 
-function renderTask({ text }) {
-  return markup`<div class="row"><p class="check">✓</p><p class="main text">${text}</p></div>`;
+function renderTask(text) {
+  return markup`<div class="task">${CHECK_ICON}<p class="main text">${text}</p></div>`;
 }
 
-// A comment can be longer than a page, so its body is a row of its own that may break.
-function renderComments({ comments }, { formatByline }) {
-  return comments.flatMap(({ authorName, body, createdAt }) => [
-    markup`<p class="byline detail">${formatByline(authorName, createdAt)}</p>`,
-    markup`<p class="note text">${body}</p>`,
+// A note can be longer than a page, so its body is a row of its own that may break.
+function renderNotes({ labels, notes }) {
+  function renderPhoto(photo) {
+    if (!photo) return markup`<p class="placeholder detail">${labels.missingPhoto}</p>`;
+    return markup`<img alt="" src="${photo}">`;
+  }
+
+  return notes.flatMap(({ byline, body, photoRows }) => [
+    markup`<p class="byline detail">${byline}</p>`,
+    markup`<p class="text">${body}</p>`,
+    ...photoRows.map((photos) => markup`<div class="photos">${photos.map(renderPhoto)}</div>`),
   ]);
 }
 
-function renderTimeRows({ timeEntries, totalMinutes }, { t, formatByline, formatDuration }) {
-  const rows = timeEntries.map(
-    ({ memberName, start, minutes }) => markup`<div class="row">
-      <p class="main">${formatByline(memberName, start)}</p>
-      <p class="aside">${formatDuration(minutes)}</p>
-    </div>`,
-  );
-  return [...rows, renderTotal(t('summary.totalTime'), formatDuration(totalMinutes))];
+function renderTable(className, { title, total, notice, columnLabels, rows: [firstRow, ...otherRows] }) {
+  const openingRows = firstRow ? [renderRow(columnLabels, 'detail'), renderRow(firstRow)] : [];
+  return markup`<section class="${className}">
+    <div class="unbroken">${renderHeading(title, { total, notice })}${openingRows}</div>
+    ${otherRows.map((row) => renderRow(row))}
+  </section>`;
 }
 
-function renderCostRows({ costs, costTotal }, { t, formatAmount, formatCostCalculation }) {
-  const rows = costs.map(
-    (cost) => markup`<div class="row">
-      <p class="main text">${cost.description}</p>
-      <p class="aside detail">${formatCostCalculation(cost)}</p>
-      <p class="aside amount">${formatAmount(cost.total)}</p>
-    </div>`,
-  );
-  return [...rows, renderTotal(t('summary.totalCosts'), formatAmount(costTotal))];
+function renderRow([text, ...figures], className = '') {
+  return markup`<div class="row ${className}">
+    <p class="main text">${text}</p>${figures.map((figure) => markup`<p class="figure">${figure}</p>`)}
+  </div>`;
 }
 
-function renderTotal(label, value) {
-  return markup`<div class="row total"><p class="main">${label}</p><p class="aside">${value}</p></div>`;
-}
-
-// The block can be alone on the last page, so it repeats what was signed.
-function renderSignature({ signerName, signedAt, workSummary }, imageBase64, context) {
-  const { t, formatAmount, formatDateTime, formatDuration, formatTicketLabel } = context;
-  const ticketLabel = formatTicketLabel({ number: workSummary.ticketNumber, title: workSummary.ticketTitle });
-  return markup`<div class="columns signature">
-    <div class="main">
-      <img src="data:image/png;base64,${imageBase64}" alt="${t('signature.imageLabel', { name: signerName })}">
-      <p class="signer strong">${signerName}</p>
-      <p class="detail">${t('signature.signedAt', { time: formatDateTime(signedAt) })}</p>
+function renderSignOff({ labels, signOff, totalsLine, costs }) {
+  return markup`<div class="sign-off">
+    <div>
+      ${signOff.image !== null && markup`<img alt="${signOff.imageLabel}" src="${signOff.image}">`}
+      <p class="signer strong">${signOff.signerName}</p>
+      ${signOff.details.map((detail) => markup`<p class="detail">${detail}</p>`)}
     </div>
-    <div class="main">
-      <p class="detail">${t('report.confirmation')}</p>
-      <p>${ticketLabel}</p>
-      <p class="strong">${formatDuration(workSummary.totalMinutes)} · ${formatAmount(workSummary.costTotal)}</p>
+    <div class="statement panel">
+      <p class="detail">${labels.confirmation}</p>
+      <div><p class="strong">${signOff.subject}</p><p>${totalsLine}</p></div>
+      <p class="detail">${costs.notice}</p>
     </div>
   </div>`;
 }

@@ -1,9 +1,11 @@
+import { lightColors as colors } from '@themes/colors';
 import { markup } from './markup';
 import { buildPrintDocument } from './printDocument';
 
 // An item can be longer than a page, so only its images are kept whole.
 const ITEM_STYLES = markup`<style>
-  .item { padding: 8pt 0; page-break-inside: auto; }
+  .note { padding: 4pt 0; border-bottom: 0.5pt solid ${colors.outlineVariant}; }
+  .item { padding: 8pt 0; }
   .item img { max-width: 48%; max-height: 300pt; margin: 8pt 6pt 0 0; vertical-align: top; page-break-inside: avoid; }
 </style>`;
 

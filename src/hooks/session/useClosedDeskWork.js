@@ -11,6 +11,8 @@ import {
   readImageDataUris,
   readUnsentWork,
 } from '@session/unsentWorkRepository';
+import { getPaperSize } from '@waydesk/domain';
+import { useRegionCode } from '../device/useRegionCode';
 import { useFormatters } from '../formatting/useFormatters';
 
 /** Returns the desks, apart from the open one, that the signed-in user left on this phone with unsent work. */
@@ -30,6 +32,7 @@ export function useClosedDeskWork(desk) {
   const { t } = useTranslation('auth');
   const { t: translateSync } = useTranslation('sync');
   const formatters = useFormatters();
+  const paperSize = getPaperSize(useRegionCode());
   const services = useServices();
   const { user } = useSession();
   const queryClient = useQueryClient();
@@ -46,7 +49,8 @@ export function useClosedDeskWork(desk) {
   async function shareItems() {
     const files = items.flatMap((item) => item.files);
     const imageUris = await readImageDataUris(services, files);
-    await services.documentSharing.sharePdf(buildUnsentWorkReport({ t, user, desk, items, imageUris }));
+    const report = buildUnsentWorkReport({ t, user, desk, items, imageUris });
+    await services.documentSharing.sharePdf({ ...report, paperSize });
   }
 
   async function deleteItems() {

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
-import { getPaperSize } from './paperSize';
+import { normalizePhoto } from './normalizePhoto';
 
 // iOS ignores the document's @page margins, and Android ignores this option.
 const IOS_PAGE_MARGINS_PT = { top: 36, right: 36, bottom: 36, left: 36 };
@@ -10,13 +10,22 @@ const ANDROID_TEXT_ZOOM_PERCENT = 100;
 
 /** @returns {import('./interfaces').DocumentSharing} */
 export function createDocumentSharing() {
-  return { sharePdf, shareTextFile };
+  return { readReducedPhoto, sharePdf, shareTextFile };
 }
 
-async function sharePdf({ html, fileName }) {
+async function readReducedPhoto(uri, encoding) {
+  const file = new File(await normalizePhoto(uri, encoding));
+  try {
+    return `data:image/jpeg;base64,${await file.base64()}`;
+  } finally {
+    file.delete();
+  }
+}
+
+async function sharePdf({ html, fileName, paperSize }) {
   const { uri } = await Print.printToFileAsync({
     html,
-    ...getPaperSize(),
+    ...paperSize,
     margins: IOS_PAGE_MARGINS_PT,
     textZoom: ANDROID_TEXT_ZOOM_PERCENT,
   });

@@ -90,6 +90,8 @@ body {
     0.9375rem/1.45 Inter,
     system-ui,
     sans-serif;
+  /* Inter would draw a typed 4x7 as 4×7. */
+  font-variant-ligatures: no-contextual;
   overflow-wrap: break-word;
 }
 h1,

@@ -1,12 +1,14 @@
 import { buildPanel, buildRule, buildSection, buildText } from './pdfParts.js';
 import { COLORS, DEFAULT_STYLE, STYLES } from './pdfStyles.js';
-import { buildCostTable, buildTimeTable } from './pdfTables.js';
+import { buildTable } from './pdfTable.js';
 import { buildNoteSection, buildTaskSection } from './pdfWork.js';
 
 const MARGINS = { side: 45, top: 40, bottom: 50 };
 const LOGO_SIZE = [110, 48];
 const REFERENCE_WIDTH = 165;
 const SIGNATURE_HEIGHT = 96;
+const TIME_FIGURE_WIDTHS = [150, 100];
+const COST_FIGURE_WIDTHS = [66, 100, 100];
 const GAP = 12;
 
 /**
@@ -30,8 +32,8 @@ export function buildPdfDocument(report, paperSize) {
       buildParties(report, width),
       ...buildTaskSection(report, width),
       ...buildNoteSection(report, width),
-      buildTimeTable(report, width),
-      buildCostTable(report, width),
+      buildTable(report.timeTable, width, TIME_FIGURE_WIDTHS),
+      buildTable(report.costTable, width, COST_FIGURE_WIDTHS),
       ...buildSection(report.labels.signOff, width, [buildSignOff(report, width)]),
     ],
   };
@@ -58,30 +60,25 @@ function buildLetterhead({ labels, letterhead, logo, ticketReference, date }, wi
   };
 }
 
-function buildParties({ labels, customerName, sites, technicianName }, width) {
-  const cells = [
-    [labels.customer, [customerName]],
-    [labels.site, sites],
-    [labels.technician, [technicianName]],
-  ]
-    .filter(([, values]) => values.length > 0)
-    .map(([label, values]) => [{ text: label, style: 'detail' }, ...values.map((value) => buildText(value))]);
+function buildParties({ parties }, width) {
+  const cells = parties.map(({ label, values }) => [
+    { text: label, style: 'detail' },
+    ...values.map((value) => buildText(value)),
+  ]);
   return buildPanel(cells, width, { marginTop: 10 });
 }
 
-// The block can be alone on the last page, so it repeats what was signed.
-function buildSignOff({ labels, signOff, ticketReference, ticketTitle, totalsLine, costs }, width) {
+function buildSignOff({ labels, signOff, totalsLine, costs }, width) {
   const columnWidth = width / 2 - GAP;
   const signer = [
     ...(signOff.image ? [{ image: signOff.image, fit: [columnWidth, SIGNATURE_HEIGHT] }] : []),
     buildRule(columnWidth, 0.75, COLORS.outline, { marginTop: 2, marginBottom: 4 }),
     buildText(signOff.signerName, { style: 'strong' }),
-    { text: signOff.signedAt, style: 'detail' },
-    { text: signOff.timeZoneNotice, style: 'detail' },
+    ...signOff.details.map((text) => ({ text, style: 'detail' })),
   ];
   const statement = [
     { text: labels.confirmation, style: 'detail', marginBottom: 6 },
-    buildText(`${ticketReference} · ${ticketTitle}`, { style: 'strong' }),
+    buildText(signOff.subject, { style: 'strong' }),
     { text: totalsLine, marginBottom: 6 },
     { text: costs.notice, style: 'detail' },
   ];

@@ -11,21 +11,21 @@ export function buildRule(width, lineWidth, lineColor, properties) {
   return { canvas: [{ type: 'line', x1: 0, y1: 0, x2: width, y2: 0, lineWidth, lineColor }], ...properties };
 }
 
-/** `notice` qualifies `total`, so no page shows the one without the other. */
+/** `notice` is part of the heading, so that no page shows a total without what qualifies it. */
 export function buildHeading(title, width, { total = '', notice } = {}) {
   return {
     stack: [
       { columns: [{ text: title }, { text: total, style: 'figure' }], style: 'heading' },
-      ...(notice ? [{ text: notice, style: 'detail' }] : []),
+      ...(notice ? [buildText(notice, { style: 'detail' })] : []),
       buildRule(width, 0.75, COLORS.brand, { marginTop: 3 }),
     ],
   };
 }
 
 /** Keeps the heading on the page of the first block, unless that block may itself break. */
-export function buildSection(title, width, [firstBlock, ...otherBlocks]) {
+export function buildSection(title, width, [firstBlock, ...otherBlocks], notice) {
   if (!firstBlock) return [];
-  const opening = { stack: [buildHeading(title, width), firstBlock], unbreakable: firstBlock.unbreakable };
+  const opening = { stack: [buildHeading(title, width, { notice }), firstBlock], unbreakable: firstBlock.unbreakable };
   return [{ ...opening, marginTop: 16 }, ...otherBlocks];
 }
 

@@ -1,4 +1,4 @@
-import { buildSection, buildText } from './pdfParts.js';
+import { buildRule, buildSection, buildText } from './pdfParts.js';
 import { COLORS } from './pdfStyles.js';
 
 const CHECK_WIDTH = 17;
@@ -21,7 +21,7 @@ export function buildTaskSection({ labels, tasks }, width) {
   return buildSection(labels.workDone, width, blocks);
 }
 
-export function buildNoteSection({ labels, notes, photoNotices }, width) {
+export function buildNoteSection({ labels, notes, photoNotice }, width) {
   const photoEdge = (width - 2 * PHOTO_GAP) / 3;
   const buildPhotoRow = (photos) => ({
     columns: photos.map((photo) => buildPhoto(photo, photoEdge, labels)),
@@ -29,18 +29,19 @@ export function buildNoteSection({ labels, notes, photoNotices }, width) {
     unbreakable: true,
     marginTop: PHOTO_GAP,
   });
-  return buildSection(labels.notes, width, [
-    ...notes.flatMap((note) => [...buildNoteText(note), ...note.photoRows.map(buildPhotoRow)]),
-    ...photoNotices.map((notice) => buildText(notice, { style: 'detail', marginTop: 8 })),
-  ]);
+  const blocks = notes.flatMap((note, index) => {
+    const dividers = index > 0 ? [buildRule(width, 0.5, COLORS.outlineVariant, { marginTop: 3, marginBottom: 8 })] : [];
+    return [...buildNoteText(note, dividers), ...note.photoRows.map(buildPhotoRow)];
+  });
+  return buildSection(labels.notes, width, blocks, photoNotice);
 }
 
-function buildNoteText({ byline, body }) {
+function buildNoteText({ byline, body }, dividers) {
   const [firstParagraph, ...otherParagraphs] = body.split(/\r?\n/).map((paragraph) => paragraph || ' ');
   const opening = {
-    stack: [buildText(byline, { style: 'detail' }), buildText(firstParagraph)],
+    stack: [...dividers, buildText(byline, { style: 'detail' }), buildText(firstParagraph)],
     unbreakable: firstParagraph.length <= MAX_UNBROKEN_LENGTH,
-    marginTop: 9,
+    marginTop: 8,
   };
   return [opening, ...otherParagraphs.map((paragraph) => buildText(paragraph))];
 }

@@ -2,7 +2,7 @@ import { faFilePdf } from '@fortawesome/free-solid-svg-icons/faFilePdf';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { useAction } from '@hooks/actions/useAction';
-import { useShareServiceReport } from '@hooks/records/useSignatures';
+import { useShareServiceReport } from '@hooks/records/useShareServiceReport';
 
 export function ShareReportButton({ signature, ...buttonProps }) {
   const { t } = useTranslation('signOff');

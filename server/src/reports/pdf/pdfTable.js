@@ -13,29 +13,8 @@ const TABLE_LAYOUT = {
   paddingBottom: (index) => (index === 0 ? 0 : 3.5),
 };
 
-export function buildTimeTable({ labels, time }, width) {
-  return buildTable(width, {
-    title: labels.time,
-    total: time.total,
-    columnLabels: [labels.person, labels.start, labels.duration],
-    figureWidths: [150, 90],
-    rows: time.rows.map(({ person, start, duration }) => [person, start, duration]),
-  });
-}
-
-export function buildCostTable({ labels, costs }, width) {
-  return buildTable(width, {
-    title: labels.costs,
-    total: costs.total,
-    notice: costs.notice,
-    columnLabels: [labels.description, labels.quantity, labels.unitPrice, labels.amount],
-    figureWidths: [62, 90, 90],
-    rows: costs.rows.map(({ description, quantity, unitPrice, amount }) => [description, quantity, unitPrice, amount]),
-  });
-}
-
-/** The heading and the column labels repeat on each page. */
-function buildTable(width, { title, total, notice, columnLabels, figureWidths, rows }) {
+/** The heading and the column labels repeat on each page. The first column takes what `figureWidths` leave. */
+export function buildTable({ title, total, notice, columnLabels, rows }, width, figureWidths) {
   const heading = buildHeading(title, width, { total, notice });
   if (rows.length === 0) return { ...heading, unbreakable: true, marginTop: 16 };
 
