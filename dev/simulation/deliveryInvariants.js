@@ -44,7 +44,8 @@ export function describeOperation({ id, kind, resource, recordId, payload }) {
 /** The server answered that it has what the operation asks for. The invariants on its records check that answer. */
 function isAlreadyOnServer(operation, runLog) {
   const { code, fromStatus, recordedAt } = runLog.getRefusal(operation) ?? {};
-  if (operation.kind === 'delete') return code === 'record_not_found';
+  // A restored backup can lack the notification.
+  if (operation.kind === 'delete' || operation.kind === 'mark-seen') return code === 'record_not_found';
   if (operation.kind === 'undo-travel') return fromStatus === 'scheduled' || code === 'record_not_found';
   if (operation.kind === 'cancel') return fromStatus === 'cancelled';
   return code === 'duplicate_id' || (isVisitStep(operation) && recordedAt === operation.payload.occurredAt);

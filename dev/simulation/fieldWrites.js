@@ -28,7 +28,7 @@ const EVENT_TIME_FIELDS = {
 /** @returns {FieldWrite[]} */
 function listWrites(operation) {
   const { kind, resource, recordId, payload, baseRecord } = operation;
-  if (kind === 'delete') return [];
+  if (kind === 'delete' || kind === 'mark-seen') return [];
   const { updatedAt, occurredAt, reopen, signedAt, reportRecipients, ...fields } = payload;
   const write = { operation, resource, recordId, fields, timeMs: Date.parse(updatedAt) };
   if (kind === 'update') return [{ ...write, isEdit: true, baseValues: baseRecord }];

@@ -4,6 +4,7 @@ import { PHONE_EVENTS, USER_ACTIONS } from './actions/weightedActions';
 import { INJECTED_STORAGE_ERROR_CODE } from './appProcess';
 import { findConflictViolations } from './conflictInvariants';
 import { findDeliveryViolations } from './deliveryInvariants';
+import { findNotificationViolations } from './notificationInvariants';
 import { findPhoneViolations } from './phoneInvariants';
 import { createRandom } from './random';
 import { findRecoveryViolations } from './recoveryInvariants';
@@ -86,6 +87,7 @@ async function findViolations(phones, context) {
     ...findDeliveryViolations({ runLog, queuedOperations }),
     ...findServerViolations({ runLog, serverRecords, startedAtMs }),
     ...findConflictViolations({ runLog, serverRecords }),
+    ...findNotificationViolations({ runLog, serverRecords }),
     ...findReportViolations({ runLog, serverRecords }),
     ...(await Promise.all(phones.map((phone) => findPhoneViolations(phone, serverRecords)))).flat(),
   ];

@@ -74,7 +74,10 @@ function canReplace(write, earlierWrite, field) {
   return write.isTicketStart ? isOnTop && isLater : isOnTop || write.isAction || isLater;
 }
 
-function findUnknownRecords(writes, { members, conflicts, 'desk-settings': deskSettings, ...serverRecords }) {
+function findUnknownRecords(
+  writes,
+  { members, conflicts, notifications, 'desk-settings': deskSettings, ...serverRecords },
+) {
   const operations = writes.map(({ operation }) => operation);
   const writtenIds = new Set([
     ...writes.map(({ recordId }) => recordId),

@@ -22,6 +22,7 @@ export * from './mergeSignOff.js';
 export * from './notifications.js';
 export * from './permissions.js';
 export * from './plans/index.js';
+export * from './recordLinks.js';
 export * from './report/paperSize.js';
 export * from './report/report.js';
 export * from './report/reportPhotos.js';

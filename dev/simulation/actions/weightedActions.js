@@ -1,5 +1,6 @@
 import * as customers from './customerActions';
 import * as entries from './entryActions';
+import * as notifications from './notificationActions';
 import * as operator from './operatorActions';
 import * as phone from './phoneActions';
 import * as recovery from './recoveryActions';
@@ -34,6 +35,7 @@ const USER_ACTIONS_BY_WEIGHT = {
     visits.interruptVisit,
   ],
   10: [
+    notifications.markOwnNotificationSeen,
     tickets.editTicket,
     tickets.signOffTicketWithRefusedWork,
     recovery.recoverFailedChange,
