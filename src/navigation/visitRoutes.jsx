@@ -1,5 +1,9 @@
 import { DayChangesScreen } from '@screens/App/Visits/DayChanges/DayChangesScreen';
+<<<<<<< Updated upstream
 import { TicketsToScheduleScreen } from '@screens/App/Visits/TicketsToSchedule/TicketsToScheduleScreen';
+=======
+import { MemberVisitsScreen } from '@screens/App/Visits/MemberVisitsScreen';
+>>>>>>> Stashed changes
 import { VisitDetailScreen } from '@screens/App/Visits/VisitDetail/VisitDetailScreen';
 import { VisitMapScreen } from '@screens/App/Visits/VisitDetail/VisitMapScreen';
 import { VisitEditScreen } from '@screens/App/Visits/VisitEdit/VisitEditScreen';
@@ -9,6 +13,8 @@ export const visitRoutes = (
   <Stack.Group>
     <Stack.Screen name="VisitEdit" component={VisitEditScreen} options={FORM_SCREEN_OPTIONS} />
     <Stack.Screen name="VisitDetail" component={VisitDetailScreen} getId={({ params }) => params.visitId} />
+    {/* On iOS 26 the back gesture covers the whole screen and would take the week strip's swipe. */}
+    <Stack.Screen name="MemberVisits" component={MemberVisitsScreen} options={{ fullScreenGestureEnabled: false }} />
     {/* On iOS 26 the back gesture covers the whole screen and would take every drag from the map. */}
     <Stack.Screen name="VisitMap" component={VisitMapScreen} options={{ fullScreenGestureEnabled: false }} />
     <Stack.Screen name="DayChanges" component={DayChangesScreen} />

@@ -5,6 +5,8 @@ const PREFERENCES_KEY = 'preferences';
  * @property {'system' | 'light' | 'dark'} [appearance]
  * @property {'system' | 'en' | 'es'} [language]
  * @property {'automatic' | 'km' | 'mi'} [distanceUnit]
+ * @property {boolean} [areRemindersOn]
+ * @property {boolean} [hasSeenNotificationPrompt] The request for the notification permission at the first drive.
  * @property {string[]} [batteryWarningUserIds] The users who have accepted the battery warning on this phone.
  * @property {boolean} [hasSeenAlwaysExplanation] The offer of the "always" location permission.
  */
