@@ -1,6 +1,7 @@
 import { addDays, startOfDay } from 'date-fns';
-import { compareStrings, getEffectiveStart, isInRange, listTrips } from '@waydesk/domain';
+import { compareStrings, getDayRange, getEffectiveStart, getLocalDay, isInRange, listTrips } from '@waydesk/domain';
 import { excludeRefused } from './refusedRecords';
+import { getOccupiedEnd, isVisitInRange } from './visitDays';
 import { compareByPlannedStart, isVisitFinished } from './visitOrder';
 
 /** @import { Visit } from '@services/api/recordTypes' */
@@ -13,17 +14,30 @@ import { compareByPlannedStart, isVisitFinished } from './visitOrder';
  * @property {import('@waydesk/domain').Trip[]} trips those that the work log counts on that day
  */
 
+// A mistyped year would otherwise add hundreds of groups.
+const MAX_REPEATED_DAY_COUNT = 31;
+
 /**
- * Groups visits by the local day on which they took place, or else are planned: today (even when empty), overdue,
- * later days, then past days with the newest first. An unfinished visit from an earlier day is overdue, unless it is
- * planned to run into today.
+ * Groups visits by the local days on which they took place, or else are planned: today, overdue, later days, then past
+ * days with the newest first. An unfinished visit from an earlier day is overdue, unless it is planned to run into
+ * today. Today and `selectedDay` always have a group, with every visit that touches them.
  * @param {Visit[]} visits
+ * @param {string} [selectedDay] YYYY-MM-DD
  * @returns {VisitGroup[]}
  */
-export function groupVisitsByDay(visits, nowMs) {
+export function groupVisitsByDay(visits, nowMs, selectedDay = getLocalDay(nowMs)) {
   const todayRange = getDayBounds(nowMs);
-  const visitsByKind = { today: [], overdue: [], later: [], past: [] };
-  for (const visit of visits) visitsByKind[getGroupKind(visit, todayRange)].push(visit);
+  const selectedRange = getDayRange(selectedDay, selectedDay);
+  const isLeftUnfinished = (visit) => !isVisitFinished(visit) && getEffectiveStart(visit) < todayRange.start;
+  const isOverdue = (visit) => isLeftUnfinished(visit) && visit.plannedEnd <= todayRange.start;
+  const overdueVisits = visits.filter(isOverdue).sort(compareByPlannedStart);
+  const datedVisits = visits.filter((visit) => !isOverdue(visit));
+  const todayVisits = datedVisits.filter((visit) => isLeftUnfinished(visit) || isVisitInRange(visit, todayRange));
+
+  const daysByStart = spreadOverDays(datedVisits);
+  const selectedVisits = visits.filter((visit) => isVisitInRange(visit, selectedRange));
+  daysByStart.set(selectedRange.start, { range: selectedRange, items: selectedVisits });
+  const days = [...daysByStart.values()].sort((first, second) => compareStrings(first.range.start, second.range.start));
 
   const tripDays = splitByDay(excludeRefused(visits).flatMap(listTrips), ({ occurredAt }) => occurredAt);
   const tripsByDayStart = new Map(tripDays.map(({ range, items }) => [range.start, items]));
@@ -33,24 +47,38 @@ export function groupVisitsByDay(visits, nowMs) {
     return { kind, dayStart: range.start, visits: sortWithinDay(items, range), trips };
   }
 
-  const { today, overdue, later, past } = visitsByKind;
-  const overdueGroup = { kind: 'overdue', dayStart: null, visits: overdue.sort(compareByPlannedStart), trips: [] };
   return [
-    buildDayGroup('today', { range: todayRange, items: today }),
-    ...(overdue.length > 0 ? [overdueGroup] : []),
-    ...splitByDay(later, getEffectiveStart).map((day) => buildDayGroup('later', day)),
-    ...splitByDay(past, getEffectiveStart)
+    buildDayGroup('today', { range: todayRange, items: todayVisits }),
+    ...(overdueVisits.length > 0 ? [{ kind: 'overdue', dayStart: null, visits: overdueVisits, trips: [] }] : []),
+    ...days.filter(({ range }) => range.start > todayRange.start).map((day) => buildDayGroup('later', day)),
+    ...days
+      .filter(({ range }) => range.start < todayRange.start)
       .map((day) => buildDayGroup('past', day))
       .reverse(),
   ];
 }
 
-function getGroupKind(visit, todayRange) {
-  const start = getEffectiveStart(visit);
-  if (start >= todayRange.end) return 'later';
-  if (start >= todayRange.start) return 'today';
-  if (isVisitFinished(visit)) return 'past';
-  return visit.plannedEnd > todayRange.start ? 'today' : 'overdue';
+/** Maps each day's start to its range and the visits that start on it or run into it. */
+function spreadOverDays(visits) {
+  const daysByStart = new Map();
+
+  function addVisit(visit, range) {
+    if (!daysByStart.has(range.start)) daysByStart.set(range.start, { range, items: [] });
+    daysByStart.get(range.start).items.push(visit);
+  }
+
+  for (const { range: firstRange, items } of splitByDay(visits, getEffectiveStart)) {
+    for (const visit of items) {
+      const end = getOccupiedEnd(visit);
+      let range = firstRange;
+      addVisit(visit, range);
+      for (let dayCount = 1; end > range.end && dayCount < MAX_REPEATED_DAY_COUNT; dayCount += 1) {
+        range = getDayBounds(range.end);
+        addVisit(visit, range);
+      }
+    }
+  }
+  return daysByStart;
 }
 
 // Comparing ISO strings with each day's bounds costs one date calculation per day, not one per item.

@@ -53,7 +53,7 @@ describe('groupVisitsByDay', () => {
   it('splits days at local midnight', () => {
     const visits = [
       buildVisit({ id: 'first', plannedStart: getLocalInstant(12, 0) }),
-      buildVisit({ id: 'last', plannedStart: getLocalInstant(12, 23, 59) }),
+      buildVisit({ id: 'last', plannedStart: getLocalInstant(12, 23, 59), plannedEnd: getLocalInstant(13, 0) }),
       buildVisit({ id: 'next', plannedStart: getLocalInstant(13, 0) }),
     ];
 
@@ -69,12 +69,60 @@ describe('groupVisitsByDay', () => {
     expect(summarizeGroups(visits)).toEqual([['today'], ['overdue', 'visit']]);
   });
 
-  it('lists an unfinished visit that is planned to run into today under today', () => {
+  it('lists an unfinished visit that is planned to run into today under both days', () => {
     const visits = [
       buildVisit({ id: 'overnight', plannedStart: getLocalInstant(11, 22), plannedEnd: getLocalInstant(12, 2) }),
     ];
 
-    expect(summarizeGroups(visits)).toEqual([['today', 'overnight']]);
+    expect(summarizeGroups(visits)).toEqual([
+      ['today', 'overnight'],
+      ['past', 'overnight'],
+    ]);
+  });
+
+  it('lists a visit that spans days on each of them', () => {
+    const visits = [
+      buildVisit({ id: 'long', plannedStart: getLocalInstant(13, 9), plannedEnd: getLocalInstant(15, 17) }),
+    ];
+
+    expect(summarizeGroups(visits)).toEqual([['today'], ['later', 'long'], ['later', 'long'], ['later', 'long']]);
+  });
+
+  it('repeats a visit that spans years on 31 days, and on the selected day', () => {
+    const visits = [buildVisit({ plannedStart: getLocalInstant(12, 9), plannedEnd: '2099-01-12T09:00:00.000Z' })];
+
+    const groups = groupVisitsByDay(visits, NOW_MS, '2028-05-01');
+
+    expect(groups.filter((group) => group.visits.length === 1)).toHaveLength(32);
+  });
+
+  it('does not repeat a visit on the planned days after its completion', () => {
+    const visits = [buildVisitOn(12, 8, 'completed', { id: 'visit', plannedEnd: getLocalInstant(14, 17) })];
+
+    expect(summarizeGroups(visits)).toEqual([['today', 'visit']]);
+  });
+
+  it('does not repeat a visit that was started early on the days up to its plan', () => {
+    const visits = [buildVisitOn(12, 8, 'on_site', { id: 'visit', plannedStart: getLocalInstant(15, 10) })];
+
+    expect(summarizeGroups(visits)).toEqual([['today', 'visit']]);
+  });
+
+  it('gives the selected day a group without visits', () => {
+    expect(groupVisitsByDay([], NOW_MS, '2027-01-20')[1]).toMatchObject({
+      dayStart: getLocalInstant(20, 0),
+      visits: [],
+    });
+  });
+
+  it('also lists an overdue visit under its own day while that is selected', () => {
+    const groups = groupVisitsByDay([buildVisit({ plannedStart: getLocalInstant(8, 10) })], NOW_MS, '2027-01-08');
+
+    expect(groups.map(({ kind, visits }) => [kind, visits.length])).toEqual([
+      ['today', 0],
+      ['overdue', 1],
+      ['past', 1],
+    ]);
   });
 
   it.each(['travelling', 'on_site', 'completed'])(

@@ -4,7 +4,7 @@ import { useWorkspace } from '@context/WorkspaceContext';
 import { subscribeToCreations } from '@repositories/recordCreations';
 
 /**
- * Lets a list show the record that is added through it. `openForm` opens `formRouteName`, and `onAdd(record)` runs if
+ * Lets a list show the record that is added through it. `openForm(params)` opens `formRouteName`, and `onAdd(record)` runs if
  * the form saves. `justAddedId` lasts until the user has seen the list and left it again; `lastAddedId` stays.
  */
 export function useAddedRecord({ resource, formRouteName, onAdd }) {
@@ -31,9 +31,9 @@ export function useAddedRecord({ resource, formRouteName, onAdd }) {
     }, []),
   );
 
-  function openForm() {
+  function openForm(params) {
     setIsFormOpen(true);
-    navigation.navigate(formRouteName);
+    navigation.navigate(formRouteName, params);
   }
 
   return { justAddedId, lastAddedId, openForm };

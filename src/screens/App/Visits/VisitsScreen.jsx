@@ -5,36 +5,46 @@ import { FloatingButton } from '@components/atoms/FloatingButton';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
-import { useToday } from '@hooks/device/useToday';
+import { useWorkspace } from '@context/WorkspaceContext';
 import { useStyles } from '@hooks/layout/useStyles';
 import { useAddedRecord } from '@hooks/records/useAddedRecord';
-import { useCurrentMember } from '@hooks/records/useMembers';
-import { useVisitSchedule } from '@hooks/records/useVisits';
+import { useVisitList } from '@hooks/records/useVisitList';
+import { getLocalDay } from '@waydesk/domain';
 import { ActiveVisitBanner } from './ActiveVisitBanner';
 import { AttentionNotice } from './AttentionNotice';
+import { getNewVisitStart } from './DayPicker/getNewVisitStart';
 import { MonthButton } from './DayPicker/MonthButton';
+import { useDaySelection } from './DayPicker/useDaySelection';
 import { WeekStrip } from './DayPicker/WeekStrip';
-import { VisitList } from './VisitList/VisitList';
+import { TeamBoard } from './TeamBoard/TeamBoard';
+import { OwnVisitList } from './VisitList/OwnVisitList';
 
 export function VisitsScreen() {
   const { t } = useTranslation('visits');
   const styles = useStyles(createStyles);
-  const scheduleQuery = useVisitSchedule();
-  const today = useToday();
-  const [selectedDay, setSelectedDay] = useState(today);
-  const todayMs = parseISO(today).getTime();
+  const { userId } = useWorkspace();
+  const listQuery = useVisitList(userId);
   const [scope, setScope] = useState('mine');
-  const { userId } = useCurrentMember();
+  const daySelection = useDaySelection();
+  const { today, selectedDay, selectDay } = daySelection;
+  const boardDay = useMemo(() => parseISO(selectedDay), [selectedDay]);
   const { openForm } = useAddedRecord({ resource: 'visits', formRouteName: 'VisitEdit', onAdd: showAddedVisit });
+  const visits = scope === 'team' ? listQuery.data?.deskVisits : listQuery.data?.visits;
+  const dayPickerProps = { visits, selectedDay, today, onSelect: selectDay };
 
-  const visits = useMemo(
-    () => (scheduleQuery.data?.visits ?? []).filter((visit) => scope === 'team' || visit.technicianId === userId),
-    [scheduleQuery.data, scope, userId],
-  );
-  const dayPickerProps = { visits, selectedDay, today, onSelect: setSelectedDay };
-
-  function showAddedVisit({ technicianId }) {
+  function showAddedVisit({ technicianId, plannedStart }) {
     if (technicianId !== userId) setScope('team');
+    selectDay(getLocalDay(plannedStart));
+  }
+
+  function changeScope(nextScope) {
+    setScope(nextScope);
+    // The list mounts again, and starts at the latest jump.
+    selectDay(selectedDay);
+  }
+
+  function addVisit() {
+    openForm({ plannedStart: getNewVisitStart(daySelection) });
   }
 
   const scopeControl = (
@@ -47,7 +57,7 @@ export function VisitsScreen() {
         { value: 'team', label: t('list.team') },
       ]}
       value={scope}
-      onChange={setScope}
+      onChange={changeScope}
     />
   );
 
@@ -56,16 +66,19 @@ export function VisitsScreen() {
       variant="tab"
       title={t('tabs.visits')}
       subtitleControl={<MonthButton {...dayPickerProps} />}
-      headerContent={<WeekStrip {...dayPickerProps} />}
       actions={scopeControl}
+      headerContent={<WeekStrip {...dayPickerProps} />}
     >
       <AttentionNotice style={styles.banner} />
       <ActiveVisitBanner style={styles.banner} />
-      <QueryState query={scheduleQuery}>
-        {/* The key starts each view at today, instead of at the other view's scroll offset. */}
-        {(schedule) => <VisitList key={scope} {...schedule} isTeamView={scope === 'team'} todayMs={todayMs} />}
-      </QueryState>
-      <FloatingButton label={t('list.add')} onPress={openForm} />
+      {scope === 'team' ? (
+        <TeamBoard day={boardDay} />
+      ) : (
+        <QueryState query={listQuery}>
+          {(visitList) => <OwnVisitList visitList={visitList} daySelection={daySelection} onSchedule={addVisit} />}
+        </QueryState>
+      )}
+      <FloatingButton label={t('list.add')} onPress={addVisit} />
     </Screen>
   );
 }

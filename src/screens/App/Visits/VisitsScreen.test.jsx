@@ -42,7 +42,7 @@ describe('VisitsScreen', () => {
     await renderVisits({ tickets: [ticket], visits: [buildVisit({ ticketId: ticket.id })] });
 
     expect(await screen.findByRole('button', { name: /#1042 Printer offline/ })).toHaveTextContent(
-      /Harbor Dental.*Scheduled/,
+      /Scheduled.*Harbor Dental/,
     );
   });
 
@@ -54,7 +54,7 @@ describe('VisitsScreen', () => {
       ],
     });
 
-    expect(await screen.findByText('2 visits · 15.2 km')).toBeOnTheScreen();
+    expect(await screen.findByText('1 of 2 done · 15.2 km')).toBeOnTheScreen();
   });
 
   describe("with a colleague's visit", () => {
@@ -71,12 +71,12 @@ describe('VisitsScreen', () => {
       expect(screen.queryByText('Kiln Bakery')).not.toBeOnTheScreen();
     });
 
-    it('shows it under Team with its technician', async () => {
+    it("shows it on the team's board", async () => {
       const app = await renderVisits(records);
 
       await app.user.press(await screen.findByRole('radio', { name: 'Team' }));
 
-      expect(await screen.findByRole('button', { name: /Kiln Bakery/ })).toHaveTextContent(/Maya Reyes/);
+      expect(await findButton("Maya Reyes's day: 1 visit")).toBeOnTheScreen();
     });
   });
 

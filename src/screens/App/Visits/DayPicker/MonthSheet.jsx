@@ -24,7 +24,7 @@ export function MonthSheet({ visits, selectedDay, today, onSelect, onDismiss }) 
   const [monthOffset, setMonthOffset] = useState(0);
   const dayInMonth = addPeriodsToDay('month', selectedDay, monthOffset);
   const weeks = useMemo(() => listMonthWeeks(dayInMonth, weekStartsOn), [dayInMonth, weekStartsOn]);
-  const visitCounts = useMemo(() => countVisitsByDay(visits, weeks.flat()), [visits, weeks]);
+  const visitCounts = useMemo(() => countVisitsByDay(visits ?? [], weeks.flat()), [visits, weeks]);
 
   function selectDay(day) {
     onDismiss();

@@ -20,7 +20,7 @@ export function WeekStrip({ visits, selectedDay, today, onSelect }) {
   const weekStartsOn = useWeekStartsOn();
   const [translateX] = useState(() => new Animated.Value(0));
   const days = useMemo(() => listWeekDays(selectedDay, weekStartsOn), [selectedDay, weekStartsOn]);
-  const visitCounts = useMemo(() => countVisitsByDay(visits, days), [visits, days]);
+  const visitCounts = useMemo(() => countVisitsByDay(visits ?? [], days), [visits, days]);
 
   function finishSwipe({ translationX }, isSuccessful) {
     if (isSuccessful && Math.abs(translationX) >= SWIPE_DISTANCE) {

@@ -1,7 +1,6 @@
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '@components/molecules/EmptyState';
@@ -10,9 +9,8 @@ import { SkeletonList } from '@components/molecules/SkeletonList';
 import { useIsDownloaded, useSyncNow, useSyncStatus } from '@hooks/sync/useSyncStatus';
 
 /** Until the visits are downloaded, an empty list does not mean that none is scheduled. */
-export function EmptyVisitList({ hasTeamVisits }) {
+export function EmptyVisitList({ message, onSchedule }) {
   const { t } = useTranslation('visits');
-  const navigation = useNavigation();
   const isDownloaded = useIsDownloaded(['visits']);
   const { isOnline, lastError } = useSyncStatus();
   const syncNow = useSyncNow();
@@ -22,10 +20,10 @@ export function EmptyVisitList({ hasTeamVisits }) {
       <EmptyState
         icon={faRoute}
         title={t('list.emptyTitle')}
-        message={t(hasTeamVisits ? 'list.emptyMineMessage' : 'list.emptyMessage')}
+        message={message}
         actionLabel={t('list.schedule')}
         actionIcon={faPlus}
-        onAction={() => navigation.navigate('VisitEdit')}
+        onAction={onSchedule}
       />
     );
   }

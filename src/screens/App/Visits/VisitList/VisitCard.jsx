@@ -1,38 +1,42 @@
 import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
-import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
-import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { isSameDay } from 'date-fns';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getListedTimes } from '@calculations/visitOrder';
 import { Card } from '@components/atoms/Card';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { Text } from '@components/atoms/Text';
-import { SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
+import { PriorityMark, SyncMark, VisitStatusChip } from '@components/molecules/StatusChips';
 import { ClosedTicketMark } from '@components/organisms/ClosedTicketMark';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useIsTextLarge } from '@hooks/layout/useIsTextLarge';
 import { useStyles } from '@hooks/layout/useStyles';
-import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { VISIT_STATUS_TONES } from '@themes/statusTones';
+import { CrewLine, getRaisedPriority, LocationLine, TicketLine, UnseenChip } from './VisitCardLines';
 
 const TWENTY_FOUR_HOUR_TEXT_LENGTH = '00:00'.length;
 
-/** `isOverdue` adds the day, which the overdue group's header does not give. */
-export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
+/**
+ * @param {object} props
+ * @param {import('@repositories/visitListRepository').ListedVisit} props.listedVisit
+ * @param {string|null} props.dayStart of the card's group, or null if overdue; the card names any other start day
+ */
+export const VisitCard = memo(function VisitCard({ listedVisit, dayStart }) {
+  const { visit, customerName, ticket, siteName, crewUserIds, isUnseen } = listedVisit;
   const { t } = useTranslation('visits');
-  const { formatDayAndTime, formatDayLabel, formatTicketLabel, formatTime } = useFormatters();
+  const { formatDayAndTime, formatDayLabel, formatTime } = useFormatters();
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
   const { openVisit } = useRecordNavigation();
-  const { data: ticket } = useRecord('tickets', visit.ticketId);
   const { start, end, isOffPlan } = getListedTimes(visit);
   const startText = formatTime(start);
   const timeColumnStyle = [styles.times, startText.length > TWENTY_FOUR_HOUR_TEXT_LENGTH && styles.twelveHourTimes];
   const startDayText = formatDayLabel(start);
   const isMultiDay = end !== null && !isSameDay(start, end);
+  const isOverdue = dayStart === null;
+  const priority = getRaisedPriority(listedVisit);
 
   return (
     <Card
@@ -53,9 +57,10 @@ export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
           <Text variant="cardTitle" numberOfLines={2} style={[styles.title, isTextLarge && styles.fullWidthTitle]}>
             {customerName ?? t('words.customer')}
           </Text>
-          <VisitStatusChip status={visit.status} />
+          {isUnseen ? <UnseenChip visit={visit} /> : <VisitStatusChip status={visit.status} />}
         </View>
-        {(isOverdue || isMultiDay) && (
+        {priority && <PriorityMark priority={priority} />}
+        {(isOverdue || isMultiDay || start < dayStart) && (
           <IconLabel
             icon={faCalendar}
             label={isMultiDay ? `${startDayText} – ${formatDayLabel(end)}` : startDayText}
@@ -71,18 +76,15 @@ export function VisitCard({ visit, customerName, technicianName, isOverdue }) {
             numberOfLines={2}
           />
         )}
-        {Boolean(visit.address) && <IconLabel icon={faLocationDot} label={visit.address} />}
-        {/* The line is there while the ticket loads, so that the card keeps its height. */}
-        {Boolean(visit.ticketId) && (
-          <IconLabel icon={faTicket} label={ticket ? formatTicketLabel(ticket) : t('words.ticket')} />
-        )}
-        <ClosedTicketMark visit={visit} />
-        {Boolean(technicianName) && <IconLabel icon={faUser} label={technicianName} />}
+        <TicketLine visit={visit} ticket={ticket} />
+        <LocationLine visit={visit} siteName={siteName} />
+        <CrewLine crewUserIds={crewUserIds} />
+        {ticket?.status === 'closed' && <ClosedTicketMark visit={visit} />}
         <SyncMark syncState={visit.syncState} />
       </View>
     </Card>
   );
-}
+});
 
 function createStyles({ spacing }) {
   return {

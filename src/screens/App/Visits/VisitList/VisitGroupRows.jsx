@@ -9,30 +9,37 @@ import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
 import { sumDistances } from '@waydesk/domain';
 
-export function VisitGroupHeader({ group }) {
+function getTitleColor(group, isSelected) {
+  if (group.kind === 'overdue') return 'error';
+  return isSelected ? 'primary' : undefined;
+}
+
+export function VisitGroupHeader({ group, isSelected }) {
   const { t } = useTranslation('visits');
   const { convertFromKm, formatConvertedDistance, formatDayLabel } = useFormatters();
-  const isOverdue = group.kind === 'overdue';
   const distance = sumDistances(group.trips, convertFromKm);
-  const totals = [
-    group.visits.length > 0 && t('counts.visits', { count: group.visits.length }),
-    distance > 0 && formatConvertedDistance(distance),
-  ];
+  const count = group.visits.filter(({ status }) => status !== 'cancelled').length;
+  const doneCount = group.visits.filter(({ status }) => status === 'completed').length;
+  const countKey = group.kind === 'today' ? 'list.progress' : 'counts.visits';
+  const totals = [count > 0 && t(countKey, { count, doneCount }), distance > 0 && formatConvertedDistance(distance)];
 
   return (
     <SectionHeader
-      title={isOverdue ? t('list.overdue') : formatDayLabel(group.dayStart)}
-      titleColor={isOverdue ? 'error' : undefined}
+      title={group.kind === 'overdue' ? t('list.overdue') : formatDayLabel(group.dayStart)}
+      titleColor={getTitleColor(group, isSelected)}
       detail={totals.filter(Boolean).join(' · ')}
     />
   );
 }
 
-export function EmptyTodayRow() {
+/** A day without cards. Today's group can still hold the visit that is up next. */
+export function EmptyDayRow({ group }) {
   const { t } = useTranslation('visits');
+  const todayKey = group.visits.length > 0 ? 'list.nothingElseToday' : 'list.nothingToday';
+  const title = t(group.kind === 'today' ? todayKey : 'list.nothingOnDay');
   return (
     <RowGroup>
-      <ListRow icon={faMugHot} title={t('list.nothingToday')} titleColor="onSurfaceSubtle" />
+      <ListRow icon={faMugHot} title={title} titleColor="onSurfaceSubtle" />
     </RowGroup>
   );
 }

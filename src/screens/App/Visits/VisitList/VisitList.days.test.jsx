@@ -9,7 +9,7 @@ describe("yesterday's visit that was done today", () => {
   it('is counted under today', async () => {
     await renderApp({ records: { visits: [OVERDUE_VISIT] } });
 
-    expect(await screen.findByText('1 visit · 12.3 km')).toBeOnTheScreen();
+    expect(await screen.findByText('1 of 1 done · 12.3 km')).toBeOnTheScreen();
     expect(screen.queryByText('Yesterday')).toBeNull();
   });
 

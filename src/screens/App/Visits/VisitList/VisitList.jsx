@@ -1,62 +1,58 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { parseISO } from 'date-fns';
+import { useMemo } from 'react';
+import { View } from 'react-native';
 import { groupVisitsByDay } from '@calculations/visitGroups';
 import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 import { List } from '@components/organisms/List';
 import { useStyles } from '@hooks/layout/useStyles';
-import { useCurrentMember, useFormatMemberName } from '@hooks/records/useMembers';
 import { useIsDownloaded, useSyncNow } from '@hooks/sync/useSyncStatus';
 import { EmptyVisitList } from './EmptyVisitList';
+import { useDayScrolling } from './useDayScrolling';
 import { VisitCard } from './VisitCard';
-import { EmptyTodayRow, PastDivider, VisitGroupHeader } from './VisitGroupRows';
+import { EmptyDayRow, PastDivider, VisitGroupHeader } from './VisitGroupRows';
 import { buildVisitListRows } from './visitListRows';
 
-export function VisitList({ visits, customersById, isTeamView, todayMs }) {
-  const { t } = useTranslation('visits');
+/**
+ * One technician's visits by day.
+ * @param {object} props
+ * @param {object} props.visitList the result of `getVisitList`
+ * @param {string} [props.nextVisitId] the visit that `header` shows
+ * @param {{ message: string, onSchedule?: Function }} props.emptyState
+ */
+export function VisitList({ visitList, daySelection, nextVisitId, header, emptyState, hasFloatingButton = false }) {
+  const { visits, listedVisitsById } = visitList;
+  const { today, jump } = daySelection;
   const styles = useStyles(createStyles);
-  const { userId } = useCurrentMember();
-  const formatMemberName = useFormatMemberName();
   const isDownloaded = useIsDownloaded(['visits']);
   const syncNow = useSyncNow();
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
+  const rows = useMemo(
+    () => buildVisitListRows(groupVisitsByDay(visits, parseISO(today).getTime(), jump.day ?? today), nextVisitId),
+    [visits, today, jump.day, nextVisitId],
+  );
+  const scrollingProps = useDayScrolling(rows, daySelection);
 
-  const rows = useMemo(() => {
-    const visibleVisits = isTeamView ? visits : visits.filter((visit) => visit.technicianId === userId);
-    return buildVisitListRows(groupVisitsByDay(visibleVisits, todayMs));
-  }, [visits, isTeamView, userId, todayMs]);
-
-  function getTechnicianName({ technicianId }) {
-    if (technicianId === userId) return t('words.you');
-    return formatMemberName(technicianId);
-  }
-
-  function renderRow({ item: { type, group, visit } }) {
-    if (type === 'header') return <VisitGroupHeader group={group} />;
-    if (type === 'emptyToday') return <EmptyTodayRow />;
+  function renderRow({ item: { type, day, group, visitId } }) {
+    if (type === 'header') return <VisitGroupHeader group={group} isSelected={day !== null && day === jump.day} />;
+    if (type === 'emptyDay') return <EmptyDayRow group={group} />;
     if (type === 'pastDivider') return <PastDivider />;
-    return (
-      <VisitCard
-        visit={visit}
-        customerName={customersById.get(visit.customerId)?.name}
-        technicianName={isTeamView ? getTechnicianName(visit) : undefined}
-        isOverdue={group.kind === 'overdue'}
-      />
-    );
+    return <VisitCard listedVisit={listedVisitsById.get(visitId)} dayStart={group.dayStart} />;
   }
 
-  const isPartial = rows.length > 0 && !isDownloaded;
   return (
     <List
-      ref={listRef}
+      {...scrollingProps}
       data={rows}
       renderItem={renderRow}
       getItemType={getRowType}
-      header={isPartial ? <IncompleteListNotice /> : null}
-      emptyState={<EmptyVisitList hasTeamVisits={visits.length > 0} />}
+      header={
+        <View>
+          {rows.length > 0 && !isDownloaded && <IncompleteListNotice />}
+          {header}
+        </View>
+      }
+      emptyState={<EmptyVisitList {...emptyState} />}
       onRefresh={syncNow}
-      hasFloatingButton
+      hasFloatingButton={hasFloatingButton}
       contentStyle={styles.content}
     />
   );

@@ -1,18 +1,33 @@
+import { getLocalDay } from '@waydesk/domain';
+
 /**
- * Flattens day groups into the rows of one virtualized list.
- * @param {import('@calculations/visitGroups').VisitGroup[]} groups
- * @returns {{ id: string, type: 'header'|'visit'|'emptyToday'|'pastDivider', group?: object, visit?: object }[]}
+ * @typedef {object} VisitListRow
+ * @property {string} id
+ * @property {'header'|'visit'|'emptyDay'|'pastDivider'} type
+ * @property {string|null} day YYYY-MM-DD; null in the overdue group
+ * @property {import('@calculations/visitGroups').VisitGroup} group
+ * @property {string} [visitId]
  */
-export function buildVisitListRows(groups) {
+
+/**
+ * Flattens day groups into the rows of one virtualized list. Today has no row for `nextVisitId`, which has its own card.
+ * @param {import('@calculations/visitGroups').VisitGroup[]} groups
+ * @returns {VisitListRow[]}
+ */
+export function buildVisitListRows(groups, nextVisitId) {
   if (groups.every((group) => group.visits.length === 0)) return [];
 
   const firstPastGroup = groups.find((group) => group.kind === 'past');
-  const rows = [];
-  for (const group of groups) {
-    if (group === firstPastGroup) rows.push({ id: 'pastDivider', type: 'pastDivider' });
-    rows.push({ id: group.dayStart ?? group.kind, type: 'header', group });
-    if (group.visits.length === 0) rows.push({ id: 'emptyToday', type: 'emptyToday' });
-    group.visits.forEach((visit) => rows.push({ id: visit.id, type: 'visit', group, visit }));
-  }
-  return rows;
+  return groups.flatMap((group) => {
+    const day = group.dayStart && getLocalDay(group.dayStart);
+    const visitRows = group.visits
+      .filter(({ id }) => group.kind !== 'today' || id !== nextVisitId)
+      .map(({ id }) => ({ type: 'visit', visitId: id }));
+    const rows = [
+      ...(group === firstPastGroup ? [{ type: 'pastDivider' }] : []),
+      { type: 'header' },
+      ...(visitRows.length > 0 ? visitRows : [{ type: 'emptyDay' }]),
+    ];
+    return rows.map((row) => ({ ...row, id: `${day ?? group.kind}:${row.visitId ?? row.type}`, day, group }));
+  });
 }

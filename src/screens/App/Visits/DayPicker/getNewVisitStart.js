@@ -1,0 +1,8 @@
+import { parseISO, setHours } from 'date-fns';
+
+const DEFAULT_START_HOUR = 9;
+
+/** Returns the `plannedStart` to prefill while a later day is selected. Otherwise the form suggests a time today. */
+export function getNewVisitStart({ selectedDay, today }) {
+  return selectedDay > today ? setHours(parseISO(selectedDay), DEFAULT_START_HOUR).toISOString() : undefined;
+}
