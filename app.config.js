@@ -60,6 +60,9 @@ module.exports = function createAppConfig() {
     plugins: [
       // Plugins change Info.plist in reverse order, so this one has to be first to see every background mode.
       './plugins/withoutBackgroundFetch',
+      // The same order applies to the entitlements, so this one has to precede expo-notifications.
+      './plugins/withoutRemoteNotifications',
+      ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY }],
       // An app that is built with Xcode 27 crashes at launch without the scene lifecycle.
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [

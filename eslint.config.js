@@ -65,6 +65,7 @@ const NATIVE_MODULES = [
   'expo-image-manipulator',
   'expo-image-picker',
   'expo-location',
+  'expo-notifications',
   'expo-print',
   'expo-secure-store',
   'expo-sharing',

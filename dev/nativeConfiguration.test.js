@@ -39,6 +39,7 @@ it.each([
 describe('the native projects', () => {
   let android;
   let infoPlist;
+  let entitlements;
 
   function listPermissions({ isRemoved }) {
     return android.manifest.manifest['uses-permission']
@@ -55,6 +56,7 @@ describe('the native projects', () => {
     const { modResults } = JSON.parse(introspectProductionConfig('https://desk.example.com').stdout)._internal;
     android = modResults.android;
     infoPlist = modResults.ios.infoPlist;
+    entitlements = modResults.ios.entitlements;
   });
 
   it('request the Android permissions of background tracking and no unused one', () => {
@@ -106,6 +108,25 @@ describe('the native projects', () => {
 
   it('have location as the only iOS background mode', () => {
     expect(infoPlist.UIBackgroundModes).toEqual(['location']);
+  });
+
+  it('have no iOS push entitlement', () => {
+    expect(entitlements).toEqual({});
+  });
+
+  it("remove Android's Firebase messaging service", () => {
+    expect(android.manifest.manifest.application[0].service).toContainEqual({
+      $: { 'android:name': 'expo.modules.notifications.service.ExpoFirebaseMessagingService', 'tools:node': 'remove' },
+    });
+  });
+
+  it("give Android's reminders the app's icon", () => {
+    expect(android.manifest.manifest.application[0]['meta-data']).toContainEqual({
+      $: {
+        'android:name': 'expo.modules.notifications.default_notification_icon',
+        'android:resource': '@drawable/notification_icon',
+      },
+    });
   });
 
   it('adopt the iOS scene lifecycle', () => {

@@ -5,6 +5,7 @@ import { createFakeDiskSpace } from './createFakeDiskSpace';
 import { createFakeFileStorage } from './createFakeFileStorage';
 import { createFakeImagePicker } from './createFakeImagePicker';
 import { createFakeKeyValueStorage } from './createFakeKeyValueStorage';
+import { createFakeLocalNotifications } from './createFakeLocalNotifications';
 import { createFakePushGateway } from './createFakePushGateway';
 import { createFakeTokenStorage } from './createFakeTokenStorage';
 import { createInMemoryLogger } from './createInMemoryLogger';
@@ -54,6 +55,7 @@ export function createInMemoryServices({
     locationService: createFakeLocationService({ trackStorage }),
     mapArchives: createInMemoryMapArchives(),
     pushGateway: createFakePushGateway(),
+    localNotifications: createFakeLocalNotifications({ clock }),
     ...createRecordingServices(),
     appInfo: { version: '1.0.0', platform: 'android', osVersion: '36' },
     DateTimePicker: FakeDateTimePicker,

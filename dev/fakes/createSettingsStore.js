@@ -4,6 +4,7 @@ const DEFAULT_SETTINGS = {
   isAirplaneMode: false,
   clockOffsetMs: 0,
   cameraPermission: 'granted',
+  notificationPermission: 'granted',
   locationScenario: 'granted',
   answeredLocationPrompts: [],
 };

@@ -2,7 +2,12 @@ import { createContext, useContext, useEffect, useMemo, useRef, useState } from 
 import { readPreferences, writePreferences } from '@services/storage/preferenceStorage';
 import { useServices } from './ServicesContext';
 
-const DEFAULT_PREFERENCES = { appearance: 'system', language: 'system', distanceUnit: 'automatic' };
+const DEFAULT_PREFERENCES = {
+  appearance: 'system',
+  language: 'system',
+  distanceUnit: 'automatic',
+  areRemindersOn: true,
+};
 
 const PreferencesContext = createContext(null);
 
@@ -32,7 +37,7 @@ export function PreferencesProvider({ children }) {
   return <PreferencesContext.Provider value={value}>{children}</PreferencesContext.Provider>;
 }
 
-/** Returns `{ appearance, language, distanceUnit, updatePreferences(changes) }`. */
+/** Returns `{ appearance, language, distanceUnit, areRemindersOn, updatePreferences(changes) }`. */
 export function usePreferences() {
   return useContext(PreferencesContext);
 }

@@ -16,6 +16,7 @@ import { createDocumentSharing } from './createDocumentSharing';
 import { createExternalLinks } from './createExternalLinks';
 import { createFileStorage } from './createFileStorage';
 import { createImagePicker } from './createImagePicker';
+import { createLocalNotifications } from './createLocalNotifications';
 import { createPushGateway } from './createPushGateway';
 import { createSystemAppearance } from './createSystemAppearance';
 import { createSystemClock } from './createSystemClock';
@@ -57,6 +58,7 @@ export function createDeviceServices(serverUrl) {
     locationService: createLocationService({ keyValueStorage: AsyncStorage, logger }),
     mapArchives: createMapArchives(),
     pushGateway: createPushGateway({ apiUrl, clientHeaders, fetch, clock, logger }),
+    localNotifications: createLocalNotifications(),
     documentSharing: createDocumentSharing(),
     externalLinks: createExternalLinks(),
     systemAppearance: createSystemAppearance(),

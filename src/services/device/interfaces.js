@@ -18,6 +18,7 @@
  * @property {ReturnType<import('./locationService').createLocationService>} locationService
  * @property {ReturnType<import('./mapArchives').createMapArchives>} mapArchives
  * @property {PushGateway} pushGateway
+ * @property {LocalNotifications} localNotifications
  * @property {DocumentSharing} documentSharing
  * @property {ExternalLinks} externalLinks
  * @property {SystemAppearance} systemAppearance
@@ -139,6 +140,27 @@
  *   Resolves to the stream's URL without waiting for a connection, and reconnects until `unregister`.
  * @property {(handler: (message: PushMessage) => void) => () => void} onMessage
  * @property {() => void} unregister
+ */
+
+/**
+ * Notifications about visits that the phone schedules for itself. They need no connection and no push service.
+ *
+ * @typedef {{id: string, visitId: string, title: string, body: string}} LocalNotification
+ * @typedef {'granted' | 'denied' | 'undetermined'} NotificationPermission
+ *   `undetermined` while a prompt can be shown; `denied` once only the system settings can grant it.
+ * @typedef {object} LocalNotifications
+ * @property {() => Promise<NotificationPermission>} getPermission
+ * @property {() => Promise<NotificationPermission>} requestPermission
+ *   Android 13 and later also hide the location service's notification without it.
+ * @property {(name: string) => Promise<void>} setChannelName Creates or renames Android's channel; call it first.
+ * @property {() => Promise<LocalNotification[]>} listScheduled
+ * @property {() => Promise<LocalNotification[]>} listPresented Delivered, and still in the notification list.
+ * @property {(notification: LocalNotification & {triggerMs: number}) => Promise<void>} scheduleNotification
+ *   Replaces the scheduled one with the same `id`. `triggerMs` must be in the future.
+ * @property {(id: string) => Promise<void>} cancelNotification
+ * @property {(id: string) => Promise<void>} dismissNotification
+ * @property {(listener: (visitId: string) => void) => () => void} subscribeToTaps
+ *   Reports at once, and only once, a tap that came before any listener, such as the one that launched the app.
  */
 
 /**

@@ -1,0 +1,19 @@
+import { listExpectedReminders } from '@calculations/reminders';
+import { findRecord } from './recordQueries';
+
+export const REMINDER_RESOURCES = ['visits', 'customers', 'tickets'];
+
+/** Resolves to the user's expected reminders, each with the `customer` and `ticket` that its text names, or null. */
+export async function listReminders(workspace) {
+  const reminders = listExpectedReminders(await workspace.records.listRecords('visits'), {
+    technicianId: workspace.userId,
+    nowMs: workspace.services.clock.now(),
+  });
+  return Promise.all(
+    reminders.map(async (reminder) => ({
+      ...reminder,
+      customer: await findRecord(workspace, 'customers', reminder.visit.customerId),
+      ticket: await findRecord(workspace, 'tickets', reminder.visit.ticketId),
+    })),
+  );
+}
