@@ -165,7 +165,10 @@
 
 /**
  * @typedef {object} DocumentSharing
- * @property {(document: {html: string, fileName: string}) => Promise<void>} sharePdf
+ * @property {(uri: string, encoding: {edgePixels: number, qualityPercent: number}) => Promise<string>} readReducedPhoto
+ *   Resolves to a JPEG data URI. iOS prints no image that a document refers to by a file URI.
+ * @property {(document: {html: string, fileName: string, paperSize: {width: number, height: number}}) => Promise<void>}
+ *   sharePdf
  * @property {(document: {content: string, fileName: string, mimeType: string}) => Promise<void>} shareTextFile
  */
 
