@@ -1,39 +1,14 @@
-import { differenceInCalendarDays, isSameDay, isSameYear, isValid, parseISO } from 'date-fns';
+import { differenceInCalendarDays, isSameDay, isSameYear } from 'date-fns';
+import { createInstantFormatters, getClockOptions, parseDate } from '@waydesk/domain';
 
 const MINUTE_MS = 60_000;
-const INVALID_DATE_TEXT = '–';
 const RELATIVE_DAY_KEYS = { '-1': 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' };
 
-/** Converts a Date, milliseconds, an ISO instant or a `YYYY-MM-DD` date (as local midnight) to a Date. */
-function parseDate(value) {
-  return typeof value === 'string' ? parseISO(value) : new Date(value);
-}
-
-function getClockOptions(uses24hourClock) {
-  if (typeof uses24hourClock !== 'boolean') {
-    return { timeStyle: 'short' };
-  }
-  return {
-    hour: uses24hourClock ? '2-digit' : 'numeric',
-    minute: '2-digit',
-    hourCycle: uses24hourClock ? 'h23' : 'h12',
-  };
-}
-
 export function createDateFormatters({ t, locale, uses24hourClock, clock }) {
-  function createFormatter(options) {
-    const dateTimeFormat = new Intl.DateTimeFormat(locale, options);
-    return (value) => {
-      // Release 1.0 stored impossible instants, such as 24:59, in signed summaries. Intl throws for them.
-      const date = parseDate(value);
-      return isValid(date) ? dateTimeFormat.format(date) : INVALID_DATE_TEXT;
-    };
-  }
-
-  const formatTime = createFormatter(getClockOptions(uses24hourClock));
+  const instantFormatters = createInstantFormatters({ locale, uses24hourClock });
+  const { createFormatter, formatTime, formatDate, formatWithTime, formatDateTime } = instantFormatters;
   const { hourCycle } = getClockOptions(uses24hourClock);
   const formatHour = uses24hourClock ? formatTime : createFormatter({ hour: 'numeric', hourCycle });
-  const formatDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
   const formatMonth = createFormatter({ month: 'long', year: 'numeric' });
   const formatWeekday = createFormatter({ weekday: 'short' });
   const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
@@ -58,10 +33,6 @@ export function createDateFormatters({ t, locale, uses24hourClock, clock }) {
     return key ? t(key) : formatShortDate(value);
   }
 
-  function formatWithTime(value, formatDay) {
-    return isValid(parseDate(value)) ? `${formatDay(value)}, ${formatTime(value)}` : INVALID_DATE_TEXT;
-  }
-
   function formatDayAndTime(value) {
     return formatWithTime(value, formatDayLabel);
   }
@@ -69,10 +40,6 @@ export function createDateFormatters({ t, locale, uses24hourClock, clock }) {
   /** Names the day only if `value` is not on `day`. */
   function formatTimeOnDay(value, day) {
     return isSameDay(parseDate(value), parseDate(day)) ? formatTime(value) : formatDayAndTime(value);
-  }
-
-  function formatDateTime(value) {
-    return formatWithTime(value, formatDate);
   }
 
   function formatTimeRange(start, end) {
