@@ -33,3 +33,11 @@ it('opens the address in the maps app when there is no pin', async () => {
     Platform.select({ ios: 'maps://?daddr=5th%20%26%20Main', android: 'geo:0,0?q=5th%20%26%20Main' }),
   );
 });
+
+it('returns the URL that launched the app once', async () => {
+  Linking.getInitialURL.mockResolvedValue('waydesk://visits/1');
+
+  const urls = [await externalLinks.takeLaunchUrl(), await externalLinks.takeLaunchUrl()];
+
+  expect(urls).toEqual(['waydesk://visits/1', null]);
+});

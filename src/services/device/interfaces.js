@@ -133,8 +133,7 @@
 /**
  * `changed` is also emitted on each connection, and when the server refuses or ends the stream.
  *
- * @typedef {{type: 'changed'} | {type: 'ticket_assigned', ticketId: string}
- *   | {type: 'visit_assigned', visitId: string}} PushMessage
+ * @typedef {{type: 'changed'}} PushMessage
  * @typedef {object} PushGateway
  * @property {(options: {path: string, getSessionToken: () => Promise<string>}) => Promise<string>} register
  *   Resolves to the stream's URL without waiting for a connection, and reconnects until `unregister`.
@@ -181,6 +180,8 @@
  * @property {(address: string) => Promise<unknown>} composeEmail
  * @property {(destination: {address: string, lat?: number | null, lng?: number | null}) => Promise<unknown>} openInMaps
  * @property {(url: string) => Promise<unknown>} openUrl
+ * @property {() => Promise<string | null>} takeLaunchUrl The link that started the app; once.
+ * @property {(listener: (url: string) => void) => () => void} subscribeToUrls Links that open the running app.
  */
 
 /**
