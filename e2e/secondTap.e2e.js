@@ -1,5 +1,5 @@
 import { getButton, getExactButton, getSheet } from './steps/controls.js';
-import { getSignaturePad, handToCustomer, openSignOff, readInk } from './steps/signOff.js';
+import { getSignaturePad, handToCustomer, openReadingStep, openSignOff, readInk } from './steps/signOff.js';
 import { completeVisitCancelledMeanwhile, openSync } from './steps/sync.js';
 import { openComposer, openTicket, postComment } from './steps/tickets.js';
 import { openCompleteWorkLog } from './steps/workLog.js';
@@ -21,25 +21,36 @@ async function openTicketInProgress(phone, desk) {
   await openTicket(phone, ticket.title);
 }
 
-test('a second tap on "Hand to customer" does not press Accept', async ({ phone, page, desk }) => {
+test('a second tap on "Hand to customer" does not skip the reading step', async ({ phone, page, desk }) => {
   await openTicketInProgress(phone, desk);
   await openSignOff(page);
 
   await tapTwice(getButton(page, 'Hand to customer'));
+
+  await expect(getButton(page, 'Continue to sign')).toBeVisible();
+});
+
+test('a second tap on "Continue to sign" does not press Accept', async ({ phone, page, desk }) => {
+  await openTicketInProgress(phone, desk);
+  await openSignOff(page);
+  await openReadingStep(page);
+
+  await tapTwice(getButton(page, 'Continue to sign'));
 
   await expect(getSignaturePad(page)).toBeVisible();
   await expect(page.getByText('Signature required')).toBeHidden();
   expect(await readInk(page)).toBe('');
 });
 
-test('a second tap on Close in the signing step does not open the ticket', async ({ phone, page, desk }) => {
+test('a second tap on Back in the signing step stays on the summary', async ({ phone, page, desk }) => {
   await openTicketInProgress(phone, desk);
   await openSignOff(page);
   await handToCustomer(page);
 
-  await tapTwice(getExactButton(page, 'Close'));
+  await tapTwice(getExactButton(page, 'Back'));
 
-  await expect(getButton(page, 'Hand to customer')).toBeVisible();
+  await expect(getButton(page, 'Continue to sign')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('a second tap on Post does not open Sign-off', async ({ phone, page, desk }) => {

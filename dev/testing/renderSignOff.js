@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildTicket } from './recordFactories';
 import { renderApp } from './renderApp';
+import { findButton, pressButtonAndSync } from './screenSteps';
 
 export const SIGNABLE_TICKET = buildTicket({ status: 'in_progress' });
 
@@ -14,6 +15,13 @@ export function renderSignOff({ ticket, records, ...options } = {}) {
     params: { ticketId: SIGNABLE_TICKET.id },
     ...options,
   });
+}
+
+/** Goes from the review, through the reading step, to the signing step. */
+export async function openSigningStep(app) {
+  await pressButtonAndSync(app, 'Hand to customer');
+  await pressButtonAndSync(app, 'Continue to sign');
+  await findButton('Accept');
 }
 
 /** Draws one stroke of `pointCount` points on the signature pad. */

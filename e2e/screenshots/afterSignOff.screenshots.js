@@ -31,6 +31,7 @@ test('work that changed after signing', { tag: '@main' }, async ({ phone, page, 
   await capture('sign-off-colleague-on-site');
 
   await getExactButton(page, t('signOff:review.handOver')).click();
+  await getExactButton(page, t('signOff:continue')).click();
   await page.getByRole('textbox', { name: t('signOff:signer.label') }).fill('Jordan Ellis');
   await drawSignature(page);
   await getExactButton(page, t('signOff:accept')).click();

@@ -1,12 +1,15 @@
 import { getExactButton } from '../steps/controls.js';
 import {
   acceptSignature,
+  continueToSign,
   drawSignature,
   fillSignature,
   getSignatureImage,
   getSignaturePad,
   handToCustomer,
+  openReadingStep,
   openSignOff,
+  requestReport,
   shareReport,
   takeSignOff,
 } from '../steps/signOff.js';
@@ -16,6 +19,7 @@ import { expect, test } from '../support/screenshotFixtures.js';
 const TICKET_TITLE = 'Printer offline at reception';
 const SIGNER_NAME = 'Jordan Ellis';
 const LONG_SIGNER_NAME = 'María de los Ángeles Fernández-Etcheverry y Rodríguez de la Vega';
+const MISTAKEN_NOTE = 'Ask for payment before the next visit.';
 const KEYBOARD_HEIGHT_FRACTION = 0.42;
 
 async function createLongTicket(api) {
@@ -28,7 +32,11 @@ async function createLongTicket(api) {
     title: 'Warehouse scanners lose their connection whenever the loading dock door is open during the night shift',
   });
   const ticketId = ticket.id;
-  await api.createContact({ customerId: customer.id, name: LONG_SIGNER_NAME });
+  await api.createContact({
+    customerId: customer.id,
+    name: LONG_SIGNER_NAME,
+    email: 'maria.fernandez-etcheverry@bahianorte.example.com',
+  });
   for (let aisleNumber = 1; aisleNumber <= 8; aisleNumber += 1) {
     await api.createTask({
       ticketId,
@@ -47,14 +55,44 @@ async function createLongTicket(api) {
   return ticket;
 }
 
+async function addPhotoNotes(api) {
+  const { id: ticketId } = (await api.listRecords('tickets')).find(({ title }) => title === TICKET_TITLE);
+  const photoKeys = [await api.uploadDemoImage(), await api.uploadDemoImage(), await api.uploadDemoImage()];
+  await api.createComment({
+    ticketId,
+    internal: false,
+    body: 'New switch fitted. The printer is back online.',
+    photoKeys,
+  });
+  await api.createComment({ ticketId, internal: false, body: MISTAKEN_NOTE });
+}
+
 test('sign-off', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
+  await addPhotoNotes(desk.technician.api);
   await phone.launchSignedIn(desk.technician);
   await openTicket(phone, TICKET_TITLE);
   await getExactButton(page, t('signOff:ticketAction.signOff')).click();
   await expect(getExactButton(page, t('signOff:review.handOver'))).toBeVisible();
   await capture('sign-off-review');
+  await page.getByLabel(t('signOff:summary.title')).hover();
+  await page.mouse.wheel(0, 500);
+  await page.getByRole('checkbox', { name: t('signOff:review.includePhoto', { number: 3, total: 3 }) }).click();
+  await page.getByRole('checkbox', { name: MISTAKEN_NOTE }).click();
+  await capture('sign-off-review-left-out');
 
   await getExactButton(page, t('signOff:review.handOver')).click();
+  await expect(getExactButton(page, t('signOff:continue'))).toBeVisible();
+  await capture('sign-off-reading');
+  await page.getByLabel(t('signOff:summary.title')).hover();
+  await page.mouse.wheel(0, 2000);
+  await capture('sign-off-reading-end');
+  await getExactButton(page, t('comments:photos.position', { number: 2, total: 2 }))
+    .last()
+    .click();
+  await capture('sign-off-photo');
+  await getExactButton(page, t('common:actions.close')).click();
+
+  await getExactButton(page, t('signOff:continue')).click();
   await expect(getExactButton(page, SIGNER_NAME)).toBeVisible();
   await capture('sign-off-blank');
   await getExactButton(page, t('signOff:accept')).click();
@@ -68,6 +106,7 @@ test('sign-off', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => 
   await page.setViewportSize({ width, height });
   await getExactButton(page, SIGNER_NAME).click();
   await drawSignature(page);
+  await page.getByRole('checkbox', { name: t('signOff:email.label') }).click();
   await capture('sign-off');
 
   await getExactButton(page, t('signOff:accept')).click();
@@ -106,10 +145,11 @@ test('sign-off preparation', async ({ phone, page, desk, capture }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('sign-off-storage-failed');
 
+  await getExactButton(page, 'Back').click();
   await getExactButton(page, 'Close').click();
   await capture('sign-off-discard');
   await api.updateRecord('tickets', ticket.id, { status: 'closed' });
-  await getExactButton(page, 'Discard').click();
+  await getExactButton(page, "I'm the technician").click();
   await expect(getExactButton(page, 'Reopen ticket')).toBeVisible();
   await capture('sign-off-closed');
 });
@@ -164,12 +204,14 @@ test('sign-off with very long text', async ({ phone, page, desk, capture }) => {
   await phone.launchSignedIn(desk.technician);
   await openTicket(phone, ticket.title);
   await openSignOff(page);
-  await handToCustomer(page);
-  await page.getByText('Outdoor access point').filter({ visible: true }).scrollIntoViewIfNeeded();
+  await openReadingStep(page);
+  await capture('sign-off-reading-long');
+  await continueToSign(page);
+  await fillSignature(page, LONG_SIGNER_NAME);
+  await requestReport(page);
   await expect(getSignaturePad(page)).toBeInViewport({ ratio: 1 });
   await capture('sign-off-long');
 
-  await fillSignature(page, LONG_SIGNER_NAME);
   await acceptSignature(page);
   await page.getByRole('button', { name: 'Signed summary' }).scrollIntoViewIfNeeded();
   await capture('ticket-signed-long');

@@ -58,10 +58,26 @@ export async function openSignOff(page) {
   await page.getByRole('button', { name: 'Sign-off', exact: true }).click();
 }
 
-/** Goes from the review to the customer's screen. */
-export async function handToCustomer(page) {
+/** Goes from the review to the step in which the customer reads. */
+export async function openReadingStep(page) {
   await page.getByRole('button', { name: /^(Hand to customer|Set in progress and continue)$/ }).click();
+  await expect(page.getByRole('button', { name: 'Continue to sign' })).toBeVisible();
+}
+
+export async function continueToSign(page) {
+  await page.getByRole('button', { name: 'Continue to sign' }).click();
   await expect(getSignaturePad(page)).toBeVisible();
+}
+
+/** Goes from the review, through the reading step, to the signing step. */
+export async function handToCustomer(page) {
+  await openReadingStep(page);
+  await continueToSign(page);
+}
+
+/** Ticks "Email me the report", which needs a signer who is a contact with an address. */
+export async function requestReport(page) {
+  await page.getByRole('checkbox', { name: /^Email me the report, / }).click();
 }
 
 export async function fillSignature(page, signerName) {

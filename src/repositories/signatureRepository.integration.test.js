@@ -118,7 +118,7 @@ describe('a signature that release 1.0 queued', () => {
     const { phone, ticketId } = await openPhoneOnTicket();
     await signTicket(phone, ticketId);
     const [{ workSummary: newSummary }] = await listSignatures(phone.workspace, ticketId);
-    const { siteAddresses, ...oldFields } = newSummary;
+    const { version, letterhead, siteAddresses, siteNames, ...oldFields } = newSummary;
     const comments = [{ authorName: 'Sam Okoro', body: 'Fixed.', createdAt: '1899-12-31T23:00:00.000Z' }];
     const workSummary = { ...oldFields, comments };
     await queueUncheckedValues(phone, { workSummary });

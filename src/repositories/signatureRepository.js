@@ -1,8 +1,9 @@
 import { findCurrentSignature } from '@calculations/currentSignature';
 import { excludeRefused } from '@calculations/refusedRecords';
+import { applyExclusions, listEarlierExclusions } from '@calculations/summaryExclusions';
 import { listWorkChanges } from '@calculations/workChanges';
 import { StorageError } from '@services/storage/storageError';
-import { getOperationVisitId } from '@sync/operation';
+import { getOperationVisitId, listUnsentFiles } from '@sync/operation';
 import { findHeldOperationIds, getStatusChangeTicketId } from '@sync/operationDependencies';
 import {
   assertCanSignOffTicket,
@@ -12,14 +13,16 @@ import {
   isTicketSignable,
   isTicketUnstarted,
   LIMITS,
+  listSummaryPhotoKeys,
   RuleError,
 } from '@waydesk/domain';
 import { defineCommand } from './defineCommand';
+import { getDeskSettings } from './deskSettingsRepository';
 import { ENTRY_RESOURCES, listEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
 import { enqueueOperations } from './operationQueueing';
 import { buildCreateOperation, buildUpdateOperation, createId } from './recordOperations';
-import { assertResourcesAreDownloaded, findRecord, requireRecord } from './recordQueries';
+import { assertResourcesAreDownloaded, findRecord, listCustomerRecords, requireRecord } from './recordQueries';
 import { listTasks } from './taskRepository';
 import { updateTicket } from './ticketRepository';
 import { listTicketVisits } from './visitRepository';
@@ -32,6 +35,12 @@ import { listTicketVisits } from './visitRepository';
  * @property {import('@waydesk/domain').WorkSummary} workSummary
  * @property {string[]} unsentOperationIds the operations that the summary shows and the server may still refuse
  *
+ * @typedef {object} SignOffReview
+ * @property {Ticket} ticket
+ * @property {import('@waydesk/domain').WorkSummary} workSummary with every public comment and photo
+ * @property {string[]} commentIds of `workSummary.comments`, in their order
+ * @property {string[]} earlierExcludedIds the comment ids and photo keys that the latest signature left out
+ *
  * @typedef {object} OutdatedSignature
  * @property {Signature} signature the ticket's current one
  * @property {import('@waydesk/domain').WorkSummary} currentSummary what the customer would sign now
@@ -41,7 +50,7 @@ import { listTicketVisits } from './visitRepository';
 export const WORK_SUMMARY_RESOURCES = ['members', 'customers', 'tickets', 'visits', 'tasks', ...ENTRY_RESOURCES];
 
 // Leaves room in the request body for the signature's other fields.
-const MAX_WORK_SUMMARY_BYTES = LIMITS.jsonBodyBytes.max - 4096;
+const MAX_WORK_SUMMARY_BYTES = LIMITS.jsonBodyBytes.max - 8192;
 
 /**
  * Newest first. A summary that was signed before the server numbered its ticket is read with that number.
@@ -71,44 +80,59 @@ export async function findOutdatedSignature(workspace, ticketId) {
   if (!ticket?.signatureId || !isDownloaded) return null;
   const signature = findCurrentSignature(ticket, await listSignatures(workspace, ticketId));
   if (!signature) return null;
-  const currentSummary = await readWorkSummary(workspace, ticket);
+  const currentSummary = buildWorkSummary(await readWorkRecords(workspace, ticket));
   const changes = listWorkChanges(signature.workSummary, currentSummary);
   return changes.length > 0 ? { signature, currentSummary, changes } : null;
 }
 
 /**
- * @returns {Promise<SignOffDraft|null>} the ticket's work, with pending and without refused changes; null without the
+ * @returns {Promise<SignOffReview|null>} the ticket's work, with pending and without refused changes; null without the
  * ticket
  */
 export async function getSignOffDraft(workspace, ticketId) {
   const ticket = await workspace.records.getRecord('tickets', ticketId);
   if (!ticket) return null;
-  const unsentOperationIds = await listUnsentWorkIds(workspace, ticketId);
-  return { ticket, workSummary: await readWorkSummary(workspace, ticket), unsentOperationIds };
-}
-
-async function readWorkSummary(workspace, ticket) {
-  const ticketId = ticket.id;
-  const [customer, technician, members, visits, tasks, comments, timeEntries, costs] = await Promise.all([
-    requireRecord(workspace, 'customers', ticket.customerId),
-    getCurrentMember(workspace),
-    workspace.records.listRecords('members'),
-    listTicketVisits(workspace, ticketId).then(excludeRefused),
-    listTasks(workspace, ticketId).then(excludeRefused),
-    listEntries(workspace, 'comments', { ticketId }).then(excludeRefused),
-    listEntries(workspace, 'time-entries', { ticketId }).then(excludeRefused),
-    listEntries(workspace, 'costs', { ticketId }).then(excludeRefused),
+  const [records, [latestSignature]] = await Promise.all([
+    readWorkRecords(workspace, ticket),
+    listSignatures(workspace, ticketId),
   ]);
-  const records = { customer, ticket, technician, members, visits, tasks, comments, timeEntries, costs };
-  return buildWorkSummary({ desk: workspace.desk, ...records });
+  const publicComments = records.comments.filter(({ internal }) => !internal);
+  return {
+    ticket,
+    workSummary: buildWorkSummary(records),
+    commentIds: publicComments.map(({ id }) => id),
+    earlierExcludedIds: listEarlierExclusions(publicComments, latestSignature),
+  };
 }
 
-async function listUnsentWorkIds(workspace, ticketId) {
+async function readWorkRecords(workspace, ticket) {
+  const ticketId = ticket.id;
+  const [settings, customer, sites, technician, members, visits, tasks, comments, timeEntries, costs] =
+    await Promise.all([
+      getDeskSettings(workspace),
+      requireRecord(workspace, 'customers', ticket.customerId),
+      listCustomerRecords(workspace, 'sites', ticket.customerId),
+      getCurrentMember(workspace),
+      workspace.records.listRecords('members'),
+      listTicketVisits(workspace, ticketId).then(excludeRefused),
+      listTasks(workspace, ticketId).then(excludeRefused),
+      listEntries(workspace, 'comments', { ticketId }).then(excludeRefused),
+      listEntries(workspace, 'time-entries', { ticketId }).then(excludeRefused),
+      listEntries(workspace, 'costs', { ticketId }).then(excludeRefused),
+    ]);
+  const desk = { ...settings, ...workspace.desk };
+  return { desk, customer, sites, ticket, technician, members, visits, tasks, comments, timeEntries, costs };
+}
+
+async function listUnsentWorkIds(workspace, ticketId, excludedIds) {
   const visitIds = (await listTicketVisits(workspace, ticketId)).map(({ id }) => id);
   const operations = workspace.queue.listOperations();
   const heldIds = findHeldOperationIds(operations);
   return operations
-    .filter((operation) => !heldIds.has(operation.id) && affectsSummary(operation))
+    .filter(
+      (operation) =>
+        !heldIds.has(operation.id) && !excludedIds.includes(operation.recordId) && affectsSummary(operation),
+    )
     .filter(
       (operation) => operation.references.ticketId === ticketId || visitIds.includes(getOperationVisitId(operation)),
     )
@@ -123,15 +147,19 @@ function affectsSummary({ kind, resource, payload }) {
 /**
  * Sets the ticket in progress unless it can be signed already, and takes the snapshot that the customer signs. A ticket
  * that is signed again keeps its status until the customer accepts.
+ * @param {{ excludedIds?: string[] }} [options] the comment ids and photo keys to leave out
  * @returns {Promise<SignOffDraft>}
  */
-export const startSignOff = defineCommand(async (workspace, ticketId) => {
+export const startSignOff = defineCommand(async (workspace, ticketId, { excludedIds = [] } = {}) => {
   assertResourcesAreDownloaded(workspace, WORK_SUMMARY_RESOURCES);
-  await requireRecord(workspace, 'tickets', ticketId);
-  const draft = await getSignOffDraft(workspace, ticketId);
-  assertSummaryFitsRequest(draft.workSummary);
-  if (isTicketSignable(draft.ticket) || isSignedOff(draft.ticket)) return draft;
-  await updateTicket(workspace, draft.ticket, { status: 'in_progress' });
+  const ticket = await requireRecord(workspace, 'tickets', ticketId);
+  const unsentOperationIds = await listUnsentWorkIds(workspace, ticketId, excludedIds);
+  const records = await readWorkRecords(workspace, ticket);
+  const workSummary = buildWorkSummary({ ...records, comments: applyExclusions(records.comments, excludedIds) });
+  const draft = { ticket, workSummary, unsentOperationIds };
+  assertSummaryFitsRequest(workSummary);
+  if (isTicketSignable(ticket) || isSignedOff(ticket)) return draft;
+  await updateTicket(workspace, ticket, { status: 'in_progress' });
   return { ...draft, ticket: await requireRecord(workspace, 'tickets', ticketId) };
 });
 
@@ -140,10 +168,11 @@ export const startSignOff = defineCommand(async (workspace, ticketId) => {
  * while the customer signed, the signature is still stored, and "Reopen and send" delivers it after the refusal.
  * It rejects with `summary_outdated` if the server has refused part of the summary meanwhile.
  * @param {SignOffDraft} draft
- * @param {{ signerName: string, imageBase64: string }} signature `imageBase64` is a PNG
+ * @param {{ signerName: string, imageBase64: string, reportRecipients?: string[] }} signature `imageBase64` is a PNG
  * @returns {Promise<string>} the signature's id
  */
-export const signOffTicket = defineCommand(async (workspace, draft, { signerName, imageBase64 }) => {
+export const signOffTicket = defineCommand(async (workspace, draft, signature) => {
+  const { signerName, imageBase64, reportRecipients = [] } = signature;
   const { ticket, workSummary } = draft;
   const reopen = isSignedOff(ticket);
   assertCanSignOffTicket({ ticket, reopen });
@@ -157,12 +186,19 @@ export const signOffTicket = defineCommand(async (workspace, draft, { signerName
   const creation = buildCreateOperation(
     workspace,
     'signatures',
-    { ...fields, ...(reopen && { reopen }) },
-    { files: [image], baseRecord },
+    { ...fields, ...(reopen && { reopen }), ...(reportRecipients.length > 0 && { reportRecipients }) },
+    { files: [image, ...listUnsentPhotos(workspace, workSummary)], baseRecord },
   );
   await enqueueOperations(workspace, [...statusOperations, creation]);
   return creation.recordId;
 });
+
+/** As files of the signature too, the photos are uploaded before it even if their comment is refused or discarded. */
+function listUnsentPhotos(workspace, workSummary) {
+  const unsentFiles = workspace.queue.listOperations().flatMap(listUnsentFiles);
+  const unsentFilesByKey = new Map(unsentFiles.map((file) => [file.key, file]));
+  return listSummaryPhotoKeys(workSummary).flatMap((key) => unsentFilesByKey.get(key) ?? []);
+}
 
 /** If only an unsent arrival has started the ticket, the status is sent too, so that the signature does not rely on it. */
 function buildInProgressOperations(workspace, ticket) {

@@ -3,6 +3,8 @@ import { openPhoneWithTicket, openTestPhone } from '../../dev/testing/openTestPh
 import {
   buildComment,
   buildCost,
+  buildDeskSettings,
+  buildSite,
   buildTask,
   buildTicket,
   buildTimeEntry,
@@ -48,13 +50,35 @@ describe('getSignOffDraft', () => {
     expect((await readSummary({ tasks })).tasks).toEqual([{ text: 'Test print' }]);
   });
 
-  it('lists only public comments, without their photos', async () => {
+  it('lists only public comments, with their photos', async () => {
     const photoKeys = ['f0000000-0000-4000-8000-000000000001'];
     const publicComment = buildComment({ ticketId, authorId: MANAGER.id, body: 'Fixed.', internal: false, photoKeys });
 
     expect((await readSummary({ comments: [publicComment, buildComment({ ticketId })] })).comments).toEqual([
-      { authorName: 'Maya Reyes', body: 'Fixed.', createdAt: '2027-01-11T09:00:00.000Z' },
+      { authorName: 'Maya Reyes', body: 'Fixed.', createdAt: '2027-01-11T09:00:00.000Z', photoKeys },
     ]);
+  });
+
+  it("has the desk's letterhead, and none of its other settings", async () => {
+    const settings = buildDeskSettings({
+      phone: '2916 0100',
+      email: 'desk@example.com',
+      timeZone: 'America/Montevideo',
+    });
+
+    const { letterhead } = await readSummary({ 'desk-settings': [settings] });
+
+    expect(letterhead).toEqual({ phone: '2916 0100', email: 'desk@example.com', address: null, logoKey: null });
+  });
+
+  it("names a visit's site, without its access notes", async () => {
+    const site = buildSite({ name: 'Annex', address: 'Rimac 1542', accessNotes: 'Gate code 4471' });
+    const visits = [buildVisit({ ticketId, status: 'completed', siteId: site.id, address: site.address })];
+
+    const summary = await readSummary({ sites: [site], visits });
+
+    expect(summary).toMatchObject({ siteNames: ['Annex'], siteAddresses: ['Rimac 1542'] });
+    expect(JSON.stringify(summary)).not.toContain('Gate code');
   });
 
   it("omits a time entry's note and billable flag", async () => {
@@ -85,6 +109,32 @@ describe('getSignOffDraft', () => {
     const { workSummary } = await getSignOffDraft(workspace, ticketId);
 
     expect(workSummary).toMatchObject({ costs: [{ total: '4998.00' }, { total: '4998.00' }], costTotal: '9996.00' });
+  });
+});
+
+describe('leaving out', () => {
+  const photoKeys = [1, 2].map((number) => `f0000000-0000-4000-8000-00000000000${number}`);
+  const comments = [
+    buildComment({ ticketId, body: 'New fan.', internal: false, photoKeys }),
+    buildComment({ ticketId, body: 'They never pay on time.', internal: false }),
+  ];
+  const excludedIds = [photoKeys[0], comments[1].id];
+
+  it('takes the snapshot without the excluded comment and photo', async () => {
+    const { workspace } = await openPhone({ records: { comments } });
+
+    const { workSummary } = await startSignOff(workspace, ticketId, { excludedIds });
+
+    expect(workSummary.comments).toMatchObject([{ body: 'New fan.', photoKeys: [photoKeys[1]] }]);
+  });
+
+  it('finds what the latest signature left out', async () => {
+    const { workspace } = await openPhone({ records: { comments }, isOnline: false });
+    await signOffTicket(workspace, await startSignOff(workspace, ticketId, { excludedIds }), SIGNATURE);
+
+    const { earlierExcludedIds } = await getSignOffDraft(workspace, ticketId);
+
+    expect(new Set(earlierExcludedIds)).toEqual(new Set(excludedIds));
   });
 });
 

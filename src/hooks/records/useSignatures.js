@@ -36,7 +36,7 @@ export function useOutdatedSignature(ticketId) {
 export function useSignOffDraft(ticketId) {
   return useWorkspaceQuery({
     queryKey: ['signOffDraft', ticketId],
-    resources: WORK_SUMMARY_RESOURCES,
+    resources: [...WORK_SUMMARY_RESOURCES, 'desk-settings', 'sites', 'signatures'],
     read: (workspace) => getSignOffDraft(workspace, ticketId),
   });
 }

@@ -8,7 +8,7 @@ import {
   buildTimeEntry,
   buildWorkSummary,
 } from '../../../../dev/testing/recordFactories';
-import { drawStroke, renderSignOff, SIGNABLE_TICKET } from '../../../../dev/testing/renderSignOff';
+import { drawStroke, openSigningStep, renderSignOff, SIGNABLE_TICKET } from '../../../../dev/testing/renderSignOff';
 import { findButton, pressButtonAndSync } from '../../../../dev/testing/screenSteps';
 import { IMAGE_BASE64 } from '../../../../dev/testing/testImages';
 
@@ -50,7 +50,7 @@ describe('the difference', () => {
     await app.runAndSync(() => updateCost(app.workspace, COST, { unitPrice: '25' }));
 
     expect(await screen.findByLabelText(/^Toner\. Signed: \$10\.00\. Now: \$25\.00/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Total costs. Signed: $10.00. Now: $25.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Parts and other costs. Signed: $10.00. Now: $25.00')).toBeOnTheScreen();
   });
 
   it('shows an edited time entry and its total', async () => {
@@ -92,8 +92,7 @@ describe('Sign again', () => {
   async function handOverAgain(options) {
     const app = await renderSignedTicket(REPRICED_COSTS, options);
     await pressButtonAndSync(app, 'Sign again');
-    await pressButtonAndSync(app, 'Hand to customer');
-    await findButton('Accept');
+    await openSigningStep(app);
     return app;
   }
 

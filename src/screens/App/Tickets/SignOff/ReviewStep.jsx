@@ -16,19 +16,38 @@ import { DownloadPendingState } from './DownloadPendingState';
 import { FinishedTicketState } from './FinishedTicketState';
 import { WorkReview } from './WorkReview';
 
-/** The technician's screen. `onHandOver` receives the snapshot that the customer signs. */
-export function ReviewStep({ ticketId, onHandOver }) {
+/**
+ * The technician's screen. `onHandOver` receives the snapshot that the customer signs. `chosenExcludedIds` are the
+ * comment ids and photo keys to leave out, or null until the technician changes them.
+ */
+export function ReviewStep({ ticketId, chosenExcludedIds, onExcludedIdsChange, onHandOver }) {
   const { t } = useTranslation('signOff');
   const isWorkDownloaded = useIsWorkDownloaded();
   const draftQuery = useSignOffDraft(ticketId);
   const { data: outdatedSignature, isPending: isComparing } = useOutdatedSignature(ticketId);
   const { startSignOff } = useSignatureCommands();
-  const handOver = useAction(async () => onHandOver(await startSignOff(ticketId)));
+  const excludedIds = chosenExcludedIds ?? draftQuery.data?.earlierExcludedIds;
+  const handOver = useAction(async () => onHandOver(await startSignOff(ticketId, { excludedIds })));
   const ticket = draftQuery.data?.ticket;
   const canHandOver = Boolean(ticket) && (isTicketOpen(ticket) || Boolean(outdatedSignature));
 
+  function toggleExclusion(id) {
+    onExcludedIdsChange(
+      excludedIds.includes(id) ? excludedIds.filter((otherId) => otherId !== id) : [...excludedIds, id],
+    );
+  }
+
   function renderDraft(draft) {
-    if (canHandOver) return <WorkReview draft={draft} outdatedSignature={outdatedSignature} />;
+    if (canHandOver) {
+      return (
+        <WorkReview
+          draft={draft}
+          outdatedSignature={outdatedSignature}
+          excludedIds={excludedIds}
+          onToggleExclusion={toggleExclusion}
+        />
+      );
+    }
     return isComparing ? <SkeletonList cardCount={2} /> : <FinishedTicketState ticket={draft.ticket} />;
   }
 

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { hideToast } from '@hooks/actions/toast';
+import { CustomerSteps } from './CustomerSteps';
 import { ReviewStep } from './ReviewStep';
-import { SigningStep } from './SigningStep';
 import { ThankYouStep } from './ThankYouStep';
 
-/** All three steps share one route, because notices about other work wait while that route is on the stack. */
+/** All steps share one route, because notices about other work wait while that route is on the stack. */
 export function SignOffScreen({ route }) {
+  const [excludedIds, setExcludedIds] = useState(null);
   const [draft, setDraft] = useState(null);
-  const [signatureId, setSignatureId] = useState(null);
+  const [signOff, setSignOff] = useState(null);
 
   function handOver(snapshot) {
     hideToast();
@@ -15,10 +16,17 @@ export function SignOffScreen({ route }) {
   }
 
   if (!draft) {
-    return <ReviewStep ticketId={route.params.ticketId} onHandOver={handOver} />;
+    return (
+      <ReviewStep
+        ticketId={route.params.ticketId}
+        chosenExcludedIds={excludedIds}
+        onExcludedIdsChange={setExcludedIds}
+        onHandOver={handOver}
+      />
+    );
   }
-  if (!signatureId) {
-    return <SigningStep draft={draft} onSigned={setSignatureId} onCancel={() => setDraft(null)} />;
+  if (!signOff) {
+    return <CustomerSteps draft={draft} onSigned={setSignOff} onCancel={() => setDraft(null)} />;
   }
-  return <ThankYouStep draft={draft} signatureId={signatureId} />;
+  return <ThankYouStep draft={draft} {...signOff} />;
 }

@@ -4,7 +4,8 @@ import { ActivityIndicator, View } from 'react-native';
 import { Text } from '@components/atoms/Text';
 import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/layout/useStyles';
-import { useImageUri } from '@hooks/records/useImageUri';
+import { useImageUri, useThumbnailDownload } from '@hooks/records/useImageUri';
+import { listSummaryMediaKeys } from '@waydesk/domain';
 
 export function SignatureImage({ signature }) {
   const { t } = useTranslation('signOff');
@@ -13,6 +14,8 @@ export function SignatureImage({ signature }) {
   const { data: uri, errorUpdatedAt } = useImageUri(signature.imageKey, 'signature');
   // Stays true during the retry after each sync, so that the message does not flicker.
   const hasFailed = errorUpdatedAt > 0;
+  // Once a signature has been shown, its report works offline.
+  useThumbnailDownload(listSummaryMediaKeys(signature.workSummary));
 
   return (
     <View style={styles.paper}>
@@ -38,7 +41,7 @@ export function SignatureImage({ signature }) {
 }
 
 function createStyles({ colors, spacing }) {
-  const height = 128;
+  const height = 160;
   return {
     paper: { justifyContent: 'center', minHeight: height, backgroundColor: colors.paper },
     image: { height },

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { countInkPoints } from '@calculations/signatureInk';
 import { useServices } from '@context/ServicesContext';
 import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/layout/useStyles';
@@ -12,6 +11,10 @@ import { SignaturePadGuide } from './SignaturePadGuide';
 import { useInkGesture } from './useInkGesture';
 
 const INK_WIDTH = 2.6;
+const MIN_HEIGHT = 150;
+const MAX_HEIGHT = 300;
+
+/** @typedef {{ ink: import('@calculations/signatureInk').Ink, height: number }} Drawing */
 
 const InkPath = memo(function InkPath({ pathData, color }) {
   return (
@@ -27,31 +30,33 @@ const InkPath = memo(function InkPath({ pathData, color }) {
 });
 
 /**
- * Must not be inside a ScrollView, which would take over vertical strokes. A new `key` clears it.
- * `ref.captureImage()` resolves to a base64 PNG, and `onPointCountChange` is called after each stroke.
+ * Takes its parent's spare height while it is blank. With ink it keeps its height, so that no stroke is cut off.
+ * `ref.captureImage()` resolves to a base64 PNG, and `onDrawingChange` receives a Drawing after each stroke.
+ * `initialDrawing` is read once for each `key`.
  */
-export function SignaturePad({ ref, height, caption, error, isDisabled, onPointCountChange }) {
+export function SignaturePad({ ref, initialDrawing, caption, error, isDisabled, onDrawingChange }) {
   const { t } = useTranslation('signOff');
   const { clock, logger } = useServices();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const paperRef = useRef(null);
   const svgRef = useRef(null);
-  const [size, setSize] = useState({ width: Infinity, height });
-  const { ink, gesture } = useInkGesture({ size, isEnabled: !isDisabled });
-  const pointCount = countInkPoints(ink);
-  const reportPointCount = useEffectEvent((count) => onPointCountChange(count));
+  const [size, setSize] = useState({ width: Infinity, height: initialDrawing?.height ?? MIN_HEIGHT });
+  const { ink, gesture } = useInkGesture({ initialInk: initialDrawing?.ink, size, isEnabled: !isDisabled });
+  const hasInk = Boolean(ink.settledPath || ink.activePath);
+  const finishedInk = hasInk && !ink.lastPoint ? ink : null;
+  const reportDrawing = useEffectEvent(() => onDrawingChange({ ink: finishedInk, height: size.height }));
 
   useEffect(() => {
-    reportPointCount(pointCount);
-  }, [pointCount]);
+    if (finishedInk) reportDrawing();
+  }, [finishedInk]);
 
   useImperativeHandle(ref, () => ({
     captureImage: () => captureSignatureImage({ view: paperRef.current, svg: svgRef.current, clock, logger }),
   }));
 
   return (
-    <View style={[styles.pad, { height }]}>
+    <View style={[styles.pad, hasInk ? { height: size.height } : styles.blankPad]}>
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -78,7 +83,8 @@ export function SignaturePad({ ref, height, caption, error, isDisabled, onPointC
 function createStyles({ colors, radii }) {
   return {
     pad: { overflow: 'hidden', borderRadius: radii.card },
-    touchArea: { flex: 1 },
+    blankPad: { flexGrow: 1, minHeight: MIN_HEIGHT, maxHeight: MAX_HEIGHT },
+    touchArea: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
     paper: { flex: 1, backgroundColor: colors.paper, pointerEvents: 'none' },
   };
 }

@@ -6,19 +6,21 @@ import { FilterChip } from '@components/molecules/FilterChip';
 import { TextField } from '@components/molecules/TextField';
 import { useFormField } from '@hooks/forms/useFormField';
 import { useStyles } from '@hooks/layout/useStyles';
-import { useContacts } from '@hooks/records/useContacts';
 
-/** The form's `signerName`, with the customer's matching contacts as suggestions. */
-export function SignerField({ customerId }) {
+/** The form's `signerName`, with the matching `contacts` as suggestions. `signerContact` is the one that it names. */
+export function SignerField({ contacts, signerContact }) {
   const { t } = useTranslation('signOff');
   const styles = useStyles(createStyles);
   const { value, setValue } = useFormField('signerName');
-  const { data: contacts = [] } = useContacts(customerId);
+  const { setValue: setRecipients } = useFormField('reportRecipients');
+  const { value: editedRecipients } = useFormField('editedRecipients');
   const query = createSearchQuery(value);
-  const suggestions = contacts.filter(({ name }) => name !== value && matchesSearch(createSearchEntry([name]), query));
+  const suggestions = contacts.filter(({ name }) => signerContact || matchesSearch(createSearchEntry([name]), query));
 
-  function chooseName(name) {
-    setValue(name);
+  function chooseContact(contact) {
+    // The box was ticked for the previous contact's address.
+    if (contact !== signerContact && editedRecipients.length === 0) setRecipients([], false);
+    setValue(contact.name);
     Keyboard.dismiss();
   }
 
@@ -41,8 +43,14 @@ export function SignerField({ customerId }) {
           style={styles.suggestions}
           contentContainerStyle={styles.suggestionRow}
         >
-          {suggestions.map(({ id, name }) => (
-            <FilterChip key={id} icon={faUser} label={name} onPress={() => chooseName(name)} />
+          {suggestions.map((contact) => (
+            <FilterChip
+              key={contact.id}
+              icon={faUser}
+              label={contact.name}
+              isSelected={contact === signerContact}
+              onPress={() => chooseContact(contact)}
+            />
           ))}
         </ScrollView>
       )}

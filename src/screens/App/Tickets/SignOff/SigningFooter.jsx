@@ -8,7 +8,7 @@ import { useStyles } from '@hooks/layout/useStyles';
 
 const MAX_FONT_SCALE_WITH_ICONS = 1.3;
 
-/** The buttons stay on one line at every text size, because a second line would take its height from the summary. */
+/** The buttons stay on one line at every text size, because a second line would take its height from the pad. */
 export function SigningFooter({ form, onClear }) {
   const { t } = useTranslation('signOff');
 

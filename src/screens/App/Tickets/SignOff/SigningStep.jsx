@@ -1,69 +1,79 @@
-import { FormikProvider } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { Notice } from '@components/molecules/Notice';
+import { useWindowDimensions } from 'react-native';
+import { Card } from '@components/atoms/Card';
+import { Text } from '@components/atoms/Text';
+import { KeyboardScrollView } from '@components/molecules/KeyboardScrollView';
 import { Screen } from '@components/organisms/Screen';
+import { useSummaryContent } from '@hooks/formatting/useSummaryContent';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useContacts } from '@hooks/records/useContacts';
+import { ReportEmailRow } from './ReportEmailRow';
 import { SignaturePad } from './SignaturePad';
 import { SignerField } from './SignerField';
 import { SigningFooter } from './SigningFooter';
-import { useCancelGuard } from './useCancelGuard';
-import { useSignatureForm } from './useSignatureForm';
-import { WorkSummaryCard } from './WorkSummaryCard';
+import { StepCounter } from './StepCounter';
 
 const MIN_REGULAR_WINDOW_HEIGHT = 700;
-const PAD_HEIGHT = 190;
-const COMPACT_PAD_HEIGHT = 136;
 
-/** The customer's screen. `draft` is a snapshot, so nothing that syncs meanwhile changes what they sign. */
-export function SigningStep({ draft, onSigned, onCancel }) {
+/** @param {ReturnType<import('./useSignatureForm').useSignatureForm> & { draft: object }} props */
+export function SigningStep({ draft: { ticket, workSummary }, form, padRef }) {
   const { t } = useTranslation('signOff');
   const styles = useStyles(createStyles);
   const { height, fontScale } = useWindowDimensions();
-  // Decided once: a pad that became smaller would cut off its strokes.
+  // Decided once, because the keyboard can resize the window.
   const [isCompact] = useState(height / fontScale < MIN_REGULAR_WINDOW_HEIGHT);
   const [padKey, setPadKey] = useState(0);
-  const { form, padRef } = useSignatureForm({ draft, onSigned });
-  const padError = form.touched.pointCount && form.errors.pointCount;
-  useCancelGuard({ hasInk: form.values.pointCount > 0, isSaving: form.isSubmitting, onCancel });
+  const { ticketTitle, totalsLine } = useSummaryContent(workSummary);
+  const { data: contacts = [] } = useContacts(ticket.customerId);
+  const signerContact = contacts.find(({ name }) => name.toLowerCase() === form.values.signerName.trim().toLowerCase());
+  const padError = form.touched.drawing && form.errors.drawing;
 
   function clearPad() {
-    form.setFieldTouched('pointCount', false, false);
+    form.setFieldTouched('drawing', false, false);
+    form.setFieldValue('drawing', null);
     setPadKey(padKey + 1);
   }
 
   return (
-    <FormikProvider value={form}>
-      <Screen
-        variant="close"
-        title={t('title')}
-        hasOfflineStrip={false}
-        footer={<SigningFooter form={form} onClear={clearPad} />}
-      >
-        <View style={[styles.body, isCompact && styles.compactBody]}>
-          <WorkSummaryCard workSummary={draft.workSummary} isScrollable />
-          <SignerField customerId={draft.ticket.customerId} />
-          <SignaturePad
-            key={padKey}
-            ref={padRef}
-            height={isCompact ? COMPACT_PAD_HEIGHT : PAD_HEIGHT}
-            caption={t(isCompact ? 'pad.compactCaption' : 'pad.caption')}
-            error={padError ? t(padError.key) : undefined}
-            isDisabled={form.isSubmitting}
-            onPointCountChange={(pointCount) => form.setFieldValue('pointCount', pointCount)}
-          />
-          {!isCompact && <Notice message={t('confirmation')} />}
-        </View>
-      </Screen>
-    </FormikProvider>
+    <Screen
+      title={t('title')}
+      actions={<StepCounter number={2} />}
+      hasOfflineStrip={false}
+      footer={<SigningFooter form={form} onClear={clearPad} />}
+    >
+      {/* The pad takes the spare height, so this scrolls only with the keyboard open or with large text. */}
+      <KeyboardScrollView bounces={false} contentContainerStyle={[styles.body, isCompact && styles.compactBody]}>
+        <Card accessible style={isCompact && styles.compactTotals}>
+          {!isCompact && (
+            <Text variant="cardTitle" numberOfLines={2}>
+              {ticketTitle}
+            </Text>
+          )}
+          <Text variant="secondary" color="onSurfaceVariant" isTabular>
+            {totalsLine}
+          </Text>
+        </Card>
+        <SignerField contacts={contacts} signerContact={signerContact} />
+        <SignaturePad
+          key={padKey}
+          ref={padRef}
+          initialDrawing={form.values.drawing}
+          caption={t('pad.caption')}
+          error={padError ? t(padError.key) : undefined}
+          isDisabled={form.isSubmitting}
+          onDrawingChange={(drawing) => form.setFieldValue('drawing', drawing)}
+        />
+        <ReportEmailRow customerId={ticket.customerId} signerContact={signerContact} />
+      </KeyboardScrollView>
+    </Screen>
   );
 }
 
 function createStyles({ spacing }) {
   return {
-    // With the keyboard open the summary shrinks first, and then the pad is clipped, so the name stays in view.
-    body: { flex: 1, gap: spacing.md, padding: spacing.lg, overflow: 'hidden' },
-    compactBody: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.sm },
+    body: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+    compactBody: { gap: 6, paddingTop: spacing.sm, paddingBottom: spacing.sm },
+    compactTotals: { paddingVertical: 6 },
   };
 }

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { captureRef } from 'react-native-view-shot';
 import { buildComment, buildContact, buildCost, MANAGER } from '../../../../../dev/testing/recordFactories';
-import { drawStroke, renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
+import { drawStroke, openSigningStep, renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
 import { pressButtonAndSync } from '../../../../../dev/testing/screenSteps';
 import { IMAGE_BASE64 } from '../../../../../dev/testing/testImages';
 
@@ -13,8 +13,7 @@ const ticketId = SIGNABLE_TICKET.id;
 
 async function renderSigning(options) {
   const app = await renderSignOff(options);
-  await pressButtonAndSync(app, 'Hand to customer');
-  await screen.findByRole('button', { name: 'Accept' });
+  await openSigningStep(app);
   return app;
 }
 
@@ -93,13 +92,65 @@ describe('input', () => {
     expect(readInk()).toBe('');
   });
 
-  it('asks before discarding the strokes, and then returns to the review', async () => {
+  it('keeps the ink and the name while the customer reads again', async () => {
     const app = await renderSigned();
+    const expectedInk = readInk();
 
+    await pressButtonAndSync(app, 'Back');
+    await pressButtonAndSync(app, 'Continue to sign');
+
+    expect(readInk()).toBe(expectedInk);
+    expect(screen.getByLabelText('Signer name')).toHaveDisplayValue(' Jordan Ellis ');
+  });
+
+  it('asks for the technician before it discards the strokes and returns to the review', async () => {
+    const app = await renderSigned();
+    await pressButtonAndSync(app, 'Back');
     await pressButtonAndSync(app, 'Close');
-    await pressButtonAndSync(app, 'Discard');
+    await screen.findByText(/will be discarded/);
+
+    await pressButtonAndSync(app, "I'm the technician");
 
     expect(await screen.findByRole('button', { name: 'Hand to customer' })).toBeOnTheScreen();
+  });
+});
+
+describe('Email me the report', () => {
+  const contacts = [buildContact({ name: 'Jordan Ellis', email: 'jordan@example.com' }), buildContact()];
+
+  async function tickReport(app) {
+    await app.user.press(await screen.findByRole('checkbox', { name: /^Email me the report/ }));
+  }
+
+  it("offers the signer's address, and sends nothing unless it is ticked", async () => {
+    const app = await renderSigned({ records: { contacts } });
+    await screen.findByText('jordan@example.com');
+
+    await pressButtonAndSync(app, 'Accept');
+
+    expect(await screen.findByText(/^No email will be sent/)).toBeOnTheScreen();
+    expect(app.backend.listRecords('report-deliveries')).toEqual([]);
+  });
+
+  it('queues the ticked address offline, and says when the report will go', async () => {
+    const app = await renderSigned({ records: { contacts }, isOnline: false });
+    await tickReport(app);
+
+    await pressButtonAndSync(app, 'Accept');
+
+    expect(await screen.findByText(/emailed to jordan@example.com once this phone is back online/)).toBeOnTheScreen();
+    expect(app.workspace.queue.listOperations()).toMatchObject([
+      { payload: { reportRecipients: ['jordan@example.com'] } },
+    ]);
+  });
+
+  it('is unticked again when another contact is chosen', async () => {
+    const app = await renderSigned({ records: { contacts } });
+    await tickReport(app);
+
+    await pressButtonAndSync(app, 'Front Desk');
+
+    expect(screen.getByRole('checkbox', { name: /^Email me the report/ })).not.toBeChecked();
   });
 });
 
@@ -127,7 +178,7 @@ describe('Accept', () => {
     const app = await renderSigned({ records: { costs: [cost] } });
     app.backend.actAs(MANAGER).updateRecord('costs', cost.id, { unitPrice: '99.00' });
     await app.syncNow();
-    expect(screen.getByLabelText('Work summary')).toHaveTextContent(/\$10\.00$/);
+    expect(screen.getByText(/\$10\.00 in parts and other costs$/)).toBeOnTheScreen();
 
     await pressButtonAndSync(app, 'Accept');
 
@@ -188,9 +239,11 @@ describe('privacy', () => {
       buildComment({ ticketId, body: 'Replaced the toner.', internal: false }),
     ];
     const app = await renderSigned({ records: { comments } });
+    await pressButtonAndSync(app, 'Back');
     expect(screen.getByText('Replaced the toner.')).toBeOnTheScreen();
     expect(screen.queryByText('They never pay on time.')).toBeNull();
 
+    await pressButtonAndSync(app, 'Continue to sign');
     await pressButtonAndSync(app, 'Accept');
     await pressButtonAndSync(app, 'Share report');
 

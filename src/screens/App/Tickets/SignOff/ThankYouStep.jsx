@@ -1,4 +1,5 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,22 +7,26 @@ import { AccessibilityInfo, View } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
+import { Notice } from '@components/molecules/Notice';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { useStyles } from '@hooks/layout/useStyles';
 import { useSignatures } from '@hooks/records/useSignatures';
 import { ShareReportButton } from './ShareReportButton';
+import { useReportMessage } from './useReportMessage';
 
-export function ThankYouStep({ draft, signatureId }) {
+export function ThankYouStep({ draft, signatureId, reportRecipients }) {
   const { t } = useTranslation('signOff');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const signature = useSignatures(draft.ticket.id).data?.find(({ id }) => id === signatureId);
-  const message = t('thankYou.message', { name: draft.workSummary.technicianName });
+  const { technicianName } = draft.workSummary;
+  const message = t('thankYou.message', { name: technicianName });
+  const reportMessage = useReportMessage({ signature, reportRecipients, technicianName });
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    AccessibilityInfo.announceForAccessibility(`${message} ${reportMessage}`);
+  }, [message, reportMessage]);
 
   // The screen has no footer: a second tap on Accept would land on it and show the customer the ticket.
   return (
@@ -38,6 +43,7 @@ export function ThankYouStep({ draft, signatureId }) {
         <Text variant="input" color="onSurfaceVariant" align="center">
           {message}
         </Text>
+        <Notice type={reportRecipients.length > 0 ? 'info' : 'neutral'} icon={faEnvelope} message={reportMessage} />
         <View style={styles.actions}>
           <Button label={t('actions.done')} onPress={navigation.goBack} />
           <ShareReportButton variant="tonal" signature={signature} isDisabled={!signature} />

@@ -1,28 +1,49 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@components/atoms/Text';
 import { Notice } from '@components/molecules/Notice';
 import { SectionHeader } from '@components/molecules/SectionHeader';
-import { ScrollBody } from '@components/organisms/ScrollBody';
 import { OutdatedSignatureCard } from '@components/organisms/signOff/OutdatedSignatureCard';
 import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
+import { useStyles } from '@hooks/layout/useStyles';
 import { useTicketVisits } from '@hooks/records/useVisits';
 import { isTicketSignable } from '@waydesk/domain';
 import { UnloggedTimeNotice } from '../../Visits/VisitDetail/UnloggedTimeNotice';
 import { ColleagueOnSiteNotices } from './ColleagueOnSiteNotices';
+import { MissingPhotosNotice } from './MissingPhotosNotice';
 import { OnSiteVisitNotice } from './OnSiteVisitNotice';
+import { OpenTasksSection } from './OpenTasksSection';
 import { PublicNoteSheet } from './PublicNoteSheet';
 import { RefusedWorkSection } from './RefusedWorkSection';
-import { WorkSummaryCard } from './WorkSummaryCard';
+import { ReviewNote } from './ReviewNote';
+import { WorkSummaryList } from './Summary/WorkSummaryList';
 
 /** With `outdatedSignature`, a resolved or closed ticket is signed again. */
-export function WorkReview({ draft: { ticket, workSummary }, outdatedSignature }) {
+export function WorkReview({ draft, outdatedSignature, excludedIds, onToggleExclusion }) {
+  const { ticket, workSummary, commentIds } = draft;
   const { t } = useTranslation('signOff');
+  const styles = useStyles(createStyles);
   const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
   const { data: visits = [] } = useTicketVisits(ticket.id);
   const isClosed = ticket.status === 'closed';
+  const includedPhotoKeys = workSummary.comments
+    .flatMap(({ photoKeys }, index) => (excludedIds.includes(commentIds[index]) ? [] : photoKeys))
+    .filter((key) => !excludedIds.includes(key));
 
-  return (
-    <ScrollBody>
+  function renderNote({ note, noteIndex }) {
+    return (
+      <ReviewNote
+        commentId={commentIds[noteIndex]}
+        note={note}
+        excludedIds={excludedIds}
+        onToggle={onToggleExclusion}
+      />
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
       {outdatedSignature && <OutdatedSignatureCard {...outdatedSignature} />}
       {outdatedSignature && isClosed && <Notice message={t('changes.closedTicket')} />}
       {!outdatedSignature && !isTicketSignable(ticket) && (
@@ -35,13 +56,32 @@ export function WorkReview({ draft: { ticket, workSummary }, outdatedSignature }
         <UnloggedTimeNotice key={visit.id} visit={visit} />
       ))}
       <StaleDataNotice />
+      <MissingPhotosNotice photoKeys={includedPhotoKeys} />
+      <OpenTasksSection ticketId={ticket.id} isReadOnly={isClosed} />
       <SectionHeader
         title={t('review.heading')}
         actionLabel={t('note.add')}
         onAction={isClosed ? undefined : () => setIsNoteSheetOpen(true)}
       />
-      <WorkSummaryCard workSummary={workSummary} />
-      {isNoteSheetOpen && <PublicNoteSheet ticketId={ticket.id} onDismiss={() => setIsNoteSheetOpen(false)} />}
-    </ScrollBody>
+      {commentIds.length > 0 && (
+        <Text variant="secondary" color="onSurfaceSubtle" style={styles.hint}>
+          {t('review.exclusionHint')}
+        </Text>
+      )}
+    </View>
   );
+
+  return (
+    <>
+      <WorkSummaryList workSummary={workSummary} header={header} renderNote={renderNote} />
+      {isNoteSheetOpen && <PublicNoteSheet ticketId={ticket.id} onDismiss={() => setIsNoteSheetOpen(false)} />}
+    </>
+  );
+}
+
+function createStyles({ spacing }) {
+  return {
+    header: { gap: spacing.md, paddingBottom: spacing.md },
+    hint: { marginTop: -spacing.sm, paddingHorizontal: 2 },
+  };
 }

@@ -6,9 +6,9 @@ import { BLANK_INK, clampPoint, endStroke, extendStroke, startStroke } from '@ca
 // Keeps the ink clear of the pad's outline and rounded corners.
 const INK_MARGIN = 6;
 
-/** @param {{ size: { width: number, height: number }, isEnabled: boolean }} options */
-export function useInkGesture({ size, isEnabled }) {
-  const [ink, setInk] = useState(BLANK_INK);
+/** @param {{ initialInk?: import('@calculations/signatureInk').Ink, size: { width: number, height: number }, isEnabled: boolean }} options */
+export function useInkGesture({ initialInk = BLANK_INK, size, isEnabled }) {
+  const [ink, setInk] = useState(initialInk);
 
   const gesture = useMemo(() => {
     function beginStroke(event) {
