@@ -1,7 +1,3 @@
-import { useTranslation } from 'react-i18next';
-import { useServices } from '@context/ServicesContext';
-import { buildServiceReport } from '@formatters/reports/serviceReport';
-import { readImageBase64 } from '@repositories/mediaRepository';
 import {
   findOutdatedSignature,
   getSignOffDraft,
@@ -10,7 +6,6 @@ import {
   startSignOff,
   WORK_SUMMARY_RESOURCES,
 } from '@repositories/signatureRepository';
-import { useFormatters } from '../formatting/useFormatters';
 import { useIsDownloaded } from '../sync/useSyncStatus';
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
@@ -43,19 +38,6 @@ export function useSignOffDraft(ticketId) {
 
 export function useIsWorkDownloaded() {
   return useIsDownloaded(WORK_SUMMARY_RESOURCES);
-}
-
-/** Returns an async function that makes a signature's PDF report and opens the share sheet. */
-export function useShareServiceReport() {
-  const { t } = useTranslation('signOff');
-  const formatters = useFormatters();
-  const { documentSharing } = useServices();
-  const readImage = useWorkspaceCommand(readImageBase64);
-
-  return async function shareServiceReport(signature) {
-    const imageBase64 = await readImage(signature.imageKey, 'signature');
-    await documentSharing.sharePdf(buildServiceReport({ signature, imageBase64, t, formatters }));
-  };
 }
 
 export function useSignatureCommands() {
