@@ -6,13 +6,12 @@ import {
   hasChangedField,
 } from '@waydesk/domain';
 import { assertCanAssignMember } from '../members/rules.js';
-import { MEMBERS } from '../members/sql.js';
 import { notifyVisitChange } from '../notifications/rules.js';
 import { correctArrivalPin } from '../sites/arrivalPin.js';
 import { resolveSiteId } from '../sites/rules.js';
 import { deleteRecord } from '../sync/deletions.js';
 import { mergePatch, savePatch } from '../sync/patches.js';
-import { getReferencedRecord, insertRecord } from '../sync/records.js';
+import { insertRecord } from '../sync/records.js';
 import { ensureCustomerExists } from '../sync/restoration.js';
 import { getReferencedTicket } from '../tickets/rules.js';
 import { correctCompletionEntry, moveVisitEntriesToTicket } from './entries.js';
@@ -36,11 +35,8 @@ export async function updateVisit(write, id, body) {
   if (hasChangedField(visit, changes, 'customerId')) await ensureCustomerExists(write, changes.customerId);
 
   const ticket = await getReferencedTicket(write, { ...visit, ...changes });
-  const [hasEntries, technician] = await Promise.all([
-    hasVisitEntries(write, id),
-    getReferencedRecord(write, MEMBERS, 'technicianId', visit.technicianId),
-  ]);
-  assertCanUpdateVisit({ member: write.member, visit, changes, ticket, hasEntries, technician });
+  const hasEntries = await hasVisitEntries(write, id);
+  assertCanUpdateVisit({ member: write.member, visit, changes, ticket, hasEntries });
 
   if (hasChangedField(visit, changes, 'technicianId')) {
     await assertCanAssignMember(write, 'technicianId', changes.technicianId);
