@@ -1,12 +1,26 @@
 import escapeHtml from 'escape-html';
 
 /**
- * Renders one mail as text and as HTML. Mail clients drop style sheets, so the styles are inline.
+ * Renders one mail as text and as HTML.
  * `value` is what the reader types into the app. A paragraph is `{ text, url }`, with an optional link after its text.
  */
 export function renderMail({ user, language, subject, greeting, leadingParagraphs, value, paragraphs, footer }) {
   const opening = [{ text: greeting }, ...leadingParagraphs];
-  const html = `<!doctype html>
+  const bodyHtml = `${renderParagraphs(opening)}
+      <p style="padding:16px;background:#F3F5F8;border-radius:8px;color:#0A3A6B;font:700 26px/1.3 Menlo,Consolas,monospace;text-align:center;overflow-wrap:anywhere">${escapeHtml(value)}</p>
+      ${renderParagraphs(paragraphs)}`;
+
+  return {
+    to: { name: user.displayName, address: user.email },
+    subject,
+    text: `${[...opening.map(formatParagraph), `    ${value}`, ...paragraphs.map(formatParagraph), footer].join('\n\n')}\n`,
+    html: renderMailDocument({ language, subject, bodyHtml, footer }),
+  };
+}
+
+/** The frame of every mail to a member. Mail clients drop style sheets, so the styles are inline. */
+export function renderMailDocument({ language, subject, bodyHtml, footer }) {
+  return `<!doctype html>
 <html lang="${language}">
 <head>
   <meta charset="utf-8">
@@ -17,22 +31,13 @@ export function renderMail({ user, language, subject, greeting, leadingParagraph
   <div style="max-width:480px;margin:0 auto;background:#FFFFFF;border-radius:12px;overflow:hidden">
     <div style="padding:18px 28px;background:#0A3A6B;border-bottom:4px solid #F5B425;color:#FFFFFF;font-size:20px;font-weight:700">Waydesk</div>
     <div style="padding:12px 28px">
-      ${renderParagraphs(opening)}
-      <p style="padding:16px;background:#F3F5F8;border-radius:8px;color:#0A3A6B;font:700 26px/1.3 Menlo,Consolas,monospace;text-align:center;overflow-wrap:anywhere">${escapeHtml(value)}</p>
-      ${renderParagraphs(paragraphs)}
+      ${bodyHtml}
       <p style="color:#5B6576;font-size:14px">${escapeHtml(footer)}</p>
     </div>
   </div>
 </body>
 </html>
 `;
-
-  return {
-    to: { name: user.displayName, address: user.email },
-    subject,
-    text: `${[...opening.map(formatParagraph), `    ${value}`, ...paragraphs.map(formatParagraph), footer].join('\n\n')}\n`,
-    html,
-  };
 }
 
 function renderParagraphs(paragraphs) {

@@ -13,6 +13,10 @@ await i18n.init({
   interpolation: { escapeValue: false },
 });
 
+export function getMailTranslator(language) {
+  return i18n.getFixedT(language);
+}
+
 export function buildShortCodeMail({ user, code, language }) {
   return buildMail(user, language, (t) => ({
     subject: t('code.subject', { code }),
@@ -59,6 +63,6 @@ export function buildInvitationMail({ member, desk, settings: { language, instal
 
 /** `language` is undefined for an account without a desk. */
 function buildMail(user, language = 'en', buildContent) {
-  const t = i18n.getFixedT(language);
+  const t = getMailTranslator(language);
   return renderMail({ user, language, greeting: t('greeting', { name: user.displayName }), ...buildContent(t) });
 }
