@@ -28,11 +28,7 @@ export * from './report/report.js';
 export * from './report/reportPhotos.js';
 export * from './report/reportTexts.js';
 export * from './report/summaryContent.js';
-<<<<<<< Updated upstream
 export * from './reportRecipients.js';
-=======
-export * from './recordLinks.js';
->>>>>>> Stashed changes
 export * from './resourceQueries.js';
 export * from './resources.js';
 export * from './ruleError.js';
