@@ -1,3 +1,5 @@
+import { createEmitter } from '@services/emitter';
+
 /**
  * Stand-ins for the services that only send something out of the app. Each records its calls in a property.
  * `onShare` also receives each shared document: `{ fileName, mimeType, content }`, and `html` for a PDF.
@@ -6,6 +8,7 @@ export function createRecordingServices({ onShare, readReducedPhoto = describeRe
   const sharedDocuments = [];
   const openedLinks = [];
   const copiedTexts = [];
+  const incomingUrls = createEmitter();
 
   async function shareDocument(sharedDocument) {
     sharedDocuments.push(sharedDocument);
@@ -52,6 +55,9 @@ export function createRecordingServices({ onShare, readReducedPhoto = describeRe
       composeEmail: (address) => recordLink('email', address),
       openInMaps: (destination) => recordLink('maps', destination),
       openUrl: (url) => recordLink('url', url),
+      takeLaunchUrl: async () => null,
+      subscribeToUrls: incomingUrls.subscribe,
+      emitUrl: incomingUrls.emit,
     },
   };
 }
