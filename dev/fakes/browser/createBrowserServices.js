@@ -11,6 +11,7 @@ import { createFakeDiskSpace } from '../createFakeDiskSpace';
 import { createFakeFileStorage } from '../createFakeFileStorage';
 import { createFakeImagePicker } from '../createFakeImagePicker';
 import { createFakeKeyValueStorage } from '../createFakeKeyValueStorage';
+import { createFakeLocalNotifications } from '../createFakeLocalNotifications';
 import { createFakeTokenStorage } from '../createFakeTokenStorage';
 import { createRecordingServices } from '../createRecordingServices';
 import { createFakeAppLifecycle, createFakeConnectivityService } from '../deviceStateServices';
@@ -70,6 +71,7 @@ export function createBrowserServices({ apiUrl, settings }) {
     locationService: createPersistentLocationService({ trackStorage, settings }),
     mapArchives: createBrowserMapArchives(),
     pushGateway: addTestMessages(pushGateway),
+    localNotifications: createFakeLocalNotifications({ clock, settings }),
     ...createRecordingServices({ onShare: downloadDocument, readReducedPhoto }),
     appInfo,
     DateTimePicker: InputDateTimePicker,
