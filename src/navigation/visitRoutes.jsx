@@ -1,9 +1,6 @@
 import { DayChangesScreen } from '@screens/App/Visits/DayChanges/DayChangesScreen';
-<<<<<<< Updated upstream
-import { TicketsToScheduleScreen } from '@screens/App/Visits/TicketsToSchedule/TicketsToScheduleScreen';
-=======
 import { MemberVisitsScreen } from '@screens/App/Visits/MemberVisitsScreen';
->>>>>>> Stashed changes
+import { TicketsToScheduleScreen } from '@screens/App/Visits/TicketsToSchedule/TicketsToScheduleScreen';
 import { VisitDetailScreen } from '@screens/App/Visits/VisitDetail/VisitDetailScreen';
 import { VisitMapScreen } from '@screens/App/Visits/VisitDetail/VisitMapScreen';
 import { VisitEditScreen } from '@screens/App/Visits/VisitEdit/VisitEditScreen';
