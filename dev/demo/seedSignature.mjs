@@ -1,5 +1,4 @@
 import { buildWorkSummary } from '@waydesk/domain';
-import { DEMO_DESK_NAME } from './testLogins.mjs';
 
 async function readWorkSummary(technician, ticket) {
   const { api } = technician;
@@ -10,8 +9,9 @@ async function readWorkSummary(technician, ticket) {
     ),
   );
   return buildWorkSummary({
-    desk: { name: DEMO_DESK_NAME, currency: 'USD' },
+    desk: (await api.listRecords('desk-settings'))[0],
     customer: await api.findRecord('customers', ticket.customerId),
+    sites: await api.listRecords('sites'),
     ticket,
     technician: await api.findRecord('members', technician.id),
     members: await api.listRecords('members'),
