@@ -10,7 +10,7 @@ export function AgendaSheet({ row, board, onDismiss }) {
   const { t } = useTranslation('board');
   const { formatDayLabel } = useFormatters();
   const styles = useStyles(createStyles);
-  const { openVisit, scheduleAt } = useMemberActions(row.member, board.viewer);
+  const { openVisit, scheduleAt } = useMemberActions(row.member, board);
 
   function dismissBefore(action) {
     return (value) => {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
-import { isManagerOrUser } from '@waydesk/domain';
+import { getLocalDay, isManagerOrUser } from '@waydesk/domain';
 
 /** What `viewer` can do in the row of `member`. `scheduleAt` is undefined if they may not schedule for that member. */
-export function useMemberActions(member, viewer) {
+export function useMemberActions(member, { viewer, dayMs }) {
   const navigation = useNavigation();
   const { openVisit } = useRecordNavigation();
   const canSchedule = !member.removedAt && isManagerOrUser(viewer, member.userId);
@@ -14,7 +14,7 @@ export function useMemberActions(member, viewer) {
 
   return {
     openVisit,
-    openMemberVisits: () => navigation.navigate('MemberVisits', { memberId: member.userId }),
+    openMemberVisits: () => navigation.navigate('MemberVisits', { memberId: member.userId, day: getLocalDay(dayMs) }),
     scheduleAt: canSchedule ? scheduleAt : undefined,
   };
 }
