@@ -4,7 +4,7 @@ import { captureRef } from 'react-native-view-shot';
 import { endSession, requestSignInCode, signIn } from '../../dev/testing/accountSteps';
 import { buildTicket, buildVisit, MANAGER, TECHNICIAN } from '../../dev/testing/recordFactories';
 import { renderApp } from '../../dev/testing/renderApp';
-import { drawStroke, renderSignOff } from '../../dev/testing/renderSignOff';
+import { drawStroke, openSigningStep, renderSignOff } from '../../dev/testing/renderSignOff';
 import { findButton, pressButton, pressButtonAndSync, replaceText } from '../../dev/testing/screenSteps';
 import { IMAGE_BASE64 } from '../../dev/testing/testImages';
 
@@ -53,7 +53,7 @@ describe.each(['expired', 'revoked'])('after a session is %s and the same person
   it('accepts the signature that was drawn', async () => {
     captureRef.mockResolvedValue(IMAGE_BASE64);
     const app = await renderSignOff();
-    await pressButtonAndSync(app, 'Hand to customer');
+    await openSigningStep(app);
     await replaceText('Signer name', 'Jordan Ellis');
     await drawStroke(40);
     await endSession(app, lockReason);
