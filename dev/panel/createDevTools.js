@@ -1,10 +1,6 @@
 import axios from 'axios';
+import { buildRecordLink } from '@waydesk/domain';
 import { replayRoute } from '../fakes/routeReplay';
-
-const ASSIGNMENTS = {
-  ticket: { resource: 'tickets', buildMessage: (ticketId) => ({ type: 'ticket_assigned', ticketId }) },
-  visit: { resource: 'visits', buildMessage: (visitId) => ({ type: 'visit_assigned', visitId }) },
-};
 
 /** The actions of the dev tools panel. End-to-end tests call them through `globalThis.waydeskDevTools`. */
 export function createDevTools({ services, settings, toolsUrl }) {
@@ -31,12 +27,11 @@ export function createDevTools({ services, settings, toolsUrl }) {
     pushGateway.emitMessage({ type: 'changed' });
   }
 
-  async function emitAssignment(recordType) {
-    const { resource, buildMessage } = ASSIGNMENTS[recordType];
+  async function openSampleLink(resource) {
     const { desk } = await requestAsSignedInUser('/me');
     const { items } = await requestAsSignedInUser(`/desks/${desk.id}/${resource}`);
     if (items.length === 0) throw new Error(`This desk has no ${resource}.`);
-    pushGateway.emitMessage(buildMessage(items.at(-1).id));
+    externalLinks.emitUrl(buildRecordLink({ resource, recordId: items.at(-1).id, deskId: desk.id }));
   }
 
   return {
@@ -48,6 +43,9 @@ export function createDevTools({ services, settings, toolsUrl }) {
     fillAppField,
     setAirplaneMode: (isAirplaneMode) => settings.updateSettings({ isAirplaneMode }),
     setCameraPermission: (cameraPermission) => changeSystemSettings({ cameraPermission }),
+    setNotificationPermission: (notificationPermission) => changeSystemSettings({ notificationPermission }),
+    getReminders: services.localNotifications.listNotifications,
+    tapReminder: services.localNotifications.tapNotification,
     setLocationScenario: (locationScenario) => changeSystemSettings({ locationScenario }),
     setAppActive: appLifecycle.setActive,
     getNow: clock.now,
@@ -56,7 +54,8 @@ export function createDevTools({ services, settings, toolsUrl }) {
     replayRoute: (routeOptions) => replayRoute({ locationService, clock, ...routeOptions }),
     expireSession,
     emitPushMessage: pushGateway.emitMessage,
-    emitAssignment,
+    openLink: externalLinks.emitUrl,
+    openSampleLink,
     getSharedDocuments: () => documentSharing.sharedDocuments,
     getOpenedLinks: () => externalLinks.openedLinks,
     getClipboardText: () => services.clipboard.copiedTexts.at(-1) ?? null,

@@ -4,13 +4,17 @@ const ACTION_NAMES = [
   'getClipboardText',
   'getNow',
   'getOpenedLinks',
+  'getReminders',
   'getSharedDocuments',
+  'openLink',
   'replayRoute',
   'resetClock',
   'setAirplaneMode',
   'setAppActive',
   'setCameraPermission',
   'setLocationScenario',
+  'setNotificationPermission',
+  'tapReminder',
 ];
 
 /** Returns the actions of dev/panel/createDevTools.js as async functions that run in `page`. */
