@@ -6,7 +6,7 @@ import { matchesSearch } from './search';
  * @typedef {object} TicketFilter
  * @property {string[]} statuses empty for every status
  * @property {string[]} priorities empty for every priority
- * @property {'me'|'any'} assignee
+ * @property {'any'|'me'|'unassigned'|string} assignee any other value is a colleague's user id
  * @property {string|null} customerId
  * @property {string|null} from first local day of the updated range, as `YYYY-MM-DD`
  * @property {string|null} to last local day of the updated range
@@ -24,9 +24,15 @@ export const DEFAULT_TICKET_FILTER = {
   sort: 'updated_desc',
 };
 
+/** @returns {string|null} the user id of the colleague that the filter names */
+export function getFilteredColleagueId({ assignee }) {
+  return ['any', 'me', 'unassigned'].includes(assignee) ? null : assignee;
+}
+
 /** The sort order hides no ticket, so it is not a criterion. */
 export function countFilterCriteria({ statuses, priorities, assignee, customerId, from, to }) {
-  return [statuses.length > 0, priorities.length > 0, assignee === 'me', customerId, from || to].filter(Boolean).length;
+  return [statuses.length > 0, priorities.length > 0, assignee !== 'any', customerId, from || to].filter(Boolean)
+    .length;
 }
 
 export function clearFilterCriteria({ sort }) {
@@ -62,12 +68,13 @@ export function filterTickets(index, { filter, query, userId, justAddedId }) {
 }
 
 function createFilterPredicate({ statuses, priorities, assignee, customerId, from, to }, userId) {
+  const assigneeId = assignee === 'me' ? userId : getFilteredColleagueId({ assignee });
   const earliestUpdate = from && parseISO(from).toISOString();
   const latestUpdate = to && endOfDay(parseISO(to)).toISOString();
   return (ticket) =>
     (statuses.length === 0 || statuses.includes(ticket.status)) &&
     (priorities.length === 0 || priorities.includes(ticket.priority)) &&
-    (assignee === 'any' || ticket.assigneeId === userId) &&
+    (assignee === 'any' || ticket.assigneeId === assigneeId) &&
     (!customerId || ticket.customerId === customerId) &&
     (!earliestUpdate || ticket.updatedAt >= earliestUpdate) &&
     (!latestUpdate || ticket.updatedAt <= latestUpdate);

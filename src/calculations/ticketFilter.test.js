@@ -119,10 +119,14 @@ describe('criteria', () => {
     expect(findNumbers(tickets, { statuses: ['open'], priorities: ['high'] })).toEqual([1]);
   });
 
-  it('keeps only the tickets of userId for assignee "me"', () => {
+  it.each([
+    ['me', 1],
+    ['user-2', 2],
+    ['unassigned', 3],
+  ])('keeps only the tickets of assignee %j', (assignee, expectedNumber) => {
     const tickets = [{ assigneeId: USER_ID }, { assigneeId: 'user-2' }, { assigneeId: null }];
 
-    expect(findNumbers(tickets, { assignee: 'me' })).toEqual([1]);
+    expect(findNumbers(tickets, { assignee })).toEqual([expectedNumber]);
   });
 
   it('keeps only the tickets of customerId', () => {

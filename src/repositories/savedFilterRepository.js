@@ -1,4 +1,4 @@
-import { DEFAULT_TICKET_FILTER } from '@calculations/ticketFilter';
+import { DEFAULT_TICKET_FILTER, getFilteredColleagueId } from '@calculations/ticketFilter';
 import { defineCommand } from './defineCommand';
 import { buildCreateOperation } from './recordOperations';
 
@@ -6,12 +6,10 @@ const RESOURCE = 'saved-filters';
 
 /** @returns {Promise<import('@calculations/ticketFilter').TicketFilter>} the signed-in user's filter */
 export async function getTicketFilter(workspace) {
-  const savedFilter = await workspace.records.getRecord(RESOURCE, workspace.userId);
-  const { statuses, priorities, assignee, customerId, from, to, sort } = savedFilter ?? DEFAULT_TICKET_FILTER;
-  const isCustomerDeleted =
-    customerId !== null &&
-    workspace.records.isComplete('customers') &&
-    (await workspace.records.getRecord('customers', customerId)) === null;
+  const savedFilter = (await workspace.records.getRecord(RESOURCE, workspace.userId)) ?? DEFAULT_TICKET_FILTER;
+  const { statuses, priorities, customerId, from, to, sort } = savedFilter;
+  const assignee = await readAssignee(workspace, savedFilter);
+  const isCustomerDeleted = await isRecordMissing(workspace, 'customers', customerId);
   return { statuses, priorities, assignee, customerId: isCustomerDeleted ? null : customerId, from, to, sort };
 }
 
@@ -23,6 +21,25 @@ export const updateTicketFilter = defineCommand(async (workspace, changes) => {
   const unsentOperations = queue.listOperations().filter(({ resource }) => resource === RESOURCE);
   await queue.replaceOperations(
     unsentOperations.map(({ id }) => id),
-    [buildCreateOperation(workspace, RESOURCE, filter, { baseRecord })],
+    [buildCreateOperation(workspace, RESOURCE, { ...filter, ...buildAssigneeFields(filter) }, { baseRecord })],
   );
 });
+
+/** A filter that release 1.0 saved has neither `isUnassigned` nor `assigneeId`. */
+async function readAssignee(workspace, { assignee, assigneeId = null, isUnassigned = false }) {
+  if (isUnassigned) return 'unassigned';
+  return assigneeId && !(await isRecordMissing(workspace, 'members', assigneeId)) ? assigneeId : assignee;
+}
+
+/** The stored `assignee` keeps the two values that release 1.0 knows, because the user's other phone can run it. */
+function buildAssigneeFields(filter) {
+  return {
+    assignee: filter.assignee === 'me' ? 'me' : 'any',
+    assigneeId: getFilteredColleagueId(filter),
+    isUnassigned: filter.assignee === 'unassigned',
+  };
+}
+
+async function isRecordMissing({ records }, resource, id) {
+  return id !== null && records.isComplete(resource) && (await records.getRecord(resource, id)) === null;
+}

@@ -56,3 +56,17 @@ it('drops the customer criterion when that customer is deleted', async () => {
 
   expect((await getTicketFilter(phone.workspace)).customerId).toBeNull();
 });
+
+it.each([
+  ['unassigned', { assignee: 'any', assigneeId: null, isUnassigned: true }],
+  [MANAGER.id, { assignee: 'any', assigneeId: MANAGER.id, isUnassigned: false }],
+  ['me', { assignee: 'me', assigneeId: null, isUnassigned: false }],
+])('stores assignee %j with an assignee field that release 1.0 can read', async (assignee, expectedFields) => {
+  const phone = await openTestPhone();
+
+  await updateTicketFilter(phone.workspace, { assignee });
+  await phone.waitUntilIdle();
+
+  expect(phone.backend.listRecords('saved-filters')).toMatchObject([expectedFields]);
+  expect((await getTicketFilter(phone.workspace)).assignee).toBe(assignee);
+});

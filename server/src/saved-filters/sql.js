@@ -8,6 +8,8 @@ export const SAVED_FILTERS = defineRecordTable({
     statuses: PLAIN,
     priorities: PLAIN,
     assignee: PLAIN,
+    assigneeId: PLAIN,
+    isUnassigned: PLAIN,
     customerId: PLAIN,
     from: PLAIN,
     to: PLAIN,

@@ -4,7 +4,7 @@ import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 export function useTicketFilter() {
   return useWorkspaceQuery({
     queryKey: ['saved-filters'],
-    resources: ['saved-filters', 'customers'],
+    resources: ['saved-filters', 'customers', 'members'],
     read: getTicketFilter,
   });
 }

@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { getFilteredColleagueId } from '@calculations/ticketFilter';
 import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useFormatMemberName } from '@hooks/records/useMembers';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
 
 /** @returns {{ key: string, label: string, removal: object }[]} a chip per active criterion; `removal` clears it */
-export function useCriterionChips({ statuses, priorities, customerId, from, to }) {
+export function useCriterionChips({ statuses, priorities, assignee, customerId, from, to }) {
   const { t } = useTranslation('tickets');
   const { formatDate, formatDateRange } = useFormatters();
   const { data: customer } = useRecord('customers', customerId);
+  const formatMemberName = useFormatMemberName();
+  const colleagueId = getFilteredColleagueId({ assignee });
 
   function formatValues(values, valueKeyPrefix, countKey) {
     return values.length === 1 ? t(`${valueKeyPrefix}.${values[0]}`) : t(countKey, { number: values.length });
@@ -28,6 +32,11 @@ export function useCriterionChips({ statuses, priorities, customerId, from, to }
       key: 'priorities',
       label: formatValues(priorities, 'priority', 'filters.priorities'),
       removal: { priorities: [] },
+    },
+    (colleagueId || assignee === 'unassigned') && {
+      key: 'assignee',
+      label: colleagueId ? formatMemberName(colleagueId) : t('words.unassigned'),
+      removal: { assignee: 'any' },
     },
     customerId && { key: 'customer', label: customer?.name ?? t('words.customer'), removal: { customerId: null } },
     (from || to) && { key: 'range', label: formatRange(), removal: { from: null, to: null } },
