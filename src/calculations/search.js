@@ -8,6 +8,8 @@ import { foldWords, normalizeTypedText } from '@waydesk/domain';
  */
 
 const LONG_NUMBER = /^[+( ]*(?:\d[ ()./-]*){6,}$/;
+// A shorter number is more likely a serial number, or part of a phone number, and is searched as typed.
+const MIN_COMPLETE_PHONE_LENGTH = 9;
 // No word contains it, so no match spans two texts.
 const TEXT_SEPARATOR = '\n';
 
@@ -17,8 +19,13 @@ const TEXT_SEPARATOR = '\n';
  */
 export function createSearchQuery(searchText, regionCode) {
   const text = normalizeTypedText(searchText);
-  const words = LONG_NUMBER.test(text) ? [getSignificantDigits(text, regionCode)] : foldWords(text).split(' ');
+  const words = isLongNumber(text) ? [getSignificantDigits(text, regionCode)] : foldWords(text).split(' ');
   return { text, words: words.filter(Boolean).map(createSearchWord) };
+}
+
+/** Whether `searchText` is six or more digits, written as a phone number can be. */
+export function isLongNumber(searchText) {
+  return LONG_NUMBER.test(normalizeTypedText(searchText));
 }
 
 /**
@@ -60,11 +67,17 @@ export function searchRows(rows, query) {
   return [...matchingRows.filter(isNameMatch), ...matchingRows.filter((row) => !isNameMatch(row))];
 }
 
-/** A phone number is found with or without its country code and trunk prefix. */
+/** A phone number is found with or without its country code and trunk prefix, also one of another country. */
 function getSignificantDigits(text, regionCode) {
   const digits = text.replace(/\D/g, '');
-  const phoneNumber = parsePhoneNumberFromString(text, regionCode ?? undefined);
-  return phoneNumber?.isPossible() && digits.endsWith(phoneNumber.nationalNumber) ? phoneNumber.nationalNumber : digits;
+  const asTyped = parsePhoneNumberFromString(text, regionCode ?? undefined);
+  const isComplete = digits.length >= MIN_COMPLETE_PHONE_LENGTH;
+  // People leave out the plus sign, or type 00 for it.
+  const asInternational = isComplete ? parsePhoneNumberFromString(`+${digits.replace(/^00/, '')}`) : undefined;
+  const phoneNumber = !asTyped?.isValid() && asInternational?.isValid() ? asInternational : asTyped;
+  const isParsed = phoneNumber?.isPossible() && digits.endsWith(phoneNumber.nationalNumber);
+  const nationalDigits = isParsed ? phoneNumber.nationalNumber : digits;
+  return isComplete ? nationalDigits.replace(/^0/, '') : nationalDigits;
 }
 
 /** Spaces inside a number never count. Letters span only whole words: "wifi" finds "Wi Fi", "one" not "on each". */

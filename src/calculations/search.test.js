@@ -43,6 +43,19 @@ describe('matchesSearch', () => {
     expect(isMatch(searchText, text)).toBe(true);
   });
 
+  describe.each(['UY', 'US', null])('with regionCode %j', (regionCode) => {
+    it.each([
+      ['00598 99 123 456', '099 123 456'],
+      ['598-99-123-456', '099 123 456'],
+      ['\u202a+598 (0)99 123\u2011456\u202c', '099123456'],
+      ['099 123 456', '+598 99 123 456'],
+      ['1 (415) 555-0132', '415.555.0132'],
+      ['020 7946 0958', '+44 20 7946 0958'],
+    ])('finds the phone number %j in %j', (searchText, text) => {
+      expect(matchesSearch(createSearchEntry([text]), createSearchQuery(searchText, regionCode))).toBe(true);
+    });
+  });
+
   it.each([
     ['one', 'on each desk'],
     ['printer scanner', 'Printer offline'],
