@@ -14,6 +14,10 @@ export function formatInitials(name) {
     .toUpperCase();
 }
 
+export function getFirstName(displayName) {
+  return displayName.trim().split(/\s+/)[0];
+}
+
 export function createTextFormatters({ t }) {
   function formatTicketNumber(number) {
     return number ? `#${number}` : t('syncState.pending');

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { countOverlaps } from '@calculations/workMove';
+import { SelectSheet } from '@components/organisms/overlays/SelectSheet';
+import { useMemberOptions } from '@components/organisms/pickers/MemberPickerSheet';
+
+/** Chooses who takes over from the member of `work`. Those with the fewest overlaps with `visits` come first. */
+export function ColleagueSheet({ work, visits, nowMs, ...sheetProps }) {
+  const { t } = useTranslation('dispatch');
+  const colleagueOptions = useMemberOptions().filter(({ value }) => value !== work.memberId);
+  // Computed once, so that sync does not reorder the options under the user's finger.
+  const [overlapCounts] = useState(
+    () =>
+      new Map(
+        [...work.visitsByTechnicianId].map(([userId, bookedVisits]) => [
+          userId,
+          countOverlaps(visits, bookedVisits, nowMs),
+        ]),
+      ),
+  );
+
+  function addAvailability(option) {
+    const count = overlapCounts.get(option.value) ?? 0;
+    const description = count > 0 ? t('move.overlapCount', { count }) : t('move.free', { count: visits.length });
+    return { ...option, description, overlapCount: count };
+  }
+
+  const options =
+    visits.length > 0
+      ? colleagueOptions.map(addAvailability).sort((first, second) => first.overlapCount - second.overlapCount)
+      : colleagueOptions;
+  return <SelectSheet options={options} searchPlaceholder={t('visits:pickers.searchMembers')} {...sheetProps} />;
+}

@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+import { buildVisit, MANAGER, TECHNICIAN } from '../../../../../dev/testing/recordFactories';
+import { renderApp } from '../../../../../dev/testing/renderApp';
+
+function renderMoveWork(visits, member = MANAGER) {
+  return renderApp({ member, records: { visits }, route: 'MoveWork', params: { memberId: TECHNICIAN.id } });
+}
+
+it('asks for a colleague before it moves anything', async () => {
+  const { user } = await renderMoveWork([buildVisit()]);
+
+  await user.press(await screen.findByRole('button', { name: 'Move 1 visit' }));
+
+  expect(await screen.findByText('Choose a colleague for 1 selected item')).toBeOnTheScreen();
+});
+
+it('warns about an overlap with the colleague of a row', async () => {
+  const { user } = await renderMoveWork([buildVisit(), buildVisit({ technicianId: MANAGER.id })]);
+
+  await user.press(await screen.findByRole('button', { name: 'Who takes Harbor Dental: Choose' }));
+  await user.press(await screen.findByRole('radio', { name: /^Maya Reyes/ }));
+
+  expect(await screen.findByText(/^Maya is at Harbor Dental until 11:00/)).toBeOnTheScreen();
+});
+
+it('says that a visit in progress cannot move', async () => {
+  await renderMoveWork([buildVisit({ status: 'on_site' })]);
+
+  expect(await screen.findByText(/^The visit to Harbor Dental is in progress/)).toBeOnTheScreen();
+});
+
+it('is not available to a technician', async () => {
+  await renderMoveWork([buildVisit()], TECHNICIAN);
+
+  expect(await screen.findByText('Only a manager can move work')).toBeOnTheScreen();
+});
