@@ -1,7 +1,10 @@
-import { getAddressKey, groupBy } from '@waydesk/domain';
+import { addHours, addMilliseconds, isSameDay, roundToNearestMinutes } from 'date-fns';
+import { canEditVisit, getAddressKey, groupBy, isVisitActive, pickFields } from '@waydesk/domain';
 import { compareByPlannedStart } from './visitOrder';
 
 /** @import { Visit } from '@services/api/recordTypes' */
+
+const LOCATION_FIELDS = ['siteId', 'address', 'lat', 'lng'];
 
 /**
  * Lists the visits of other technicians who do the same job at the same time: one for each technician, earliest first.
@@ -23,6 +26,41 @@ export function listCrewVisits(visit, visits) {
 export function createCrewFinder(visits) {
   const visitsByCustomerId = groupBy(visits, ({ customerId }) => customerId);
   return (visit) => listCrewVisits(visit, visitsByCustomerId.get(visit.customerId) ?? []);
+}
+
+/** Lists the `crewVisits` that `member` can move or cancel along with another: those that have not started. */
+export function listChangeableCrewVisits(member, crewVisits) {
+  return crewVisits.filter((visit) => visit.status === 'scheduled' && canEditVisit(member, visit));
+}
+
+/**
+ * Plans a second technician's visit, without `technicianId`. Help for a visit that has overrun today's plan is planned
+ * until an hour from now, so that it is not over before it begins.
+ */
+export function planCrewVisit(visit, nowMs) {
+  const { customerId, ticketId, siteId = null, address, lat, lng, plannedStart, notes } = visit;
+  const hasOverrun =
+    isVisitActive(visit) && Date.parse(visit.plannedEnd) <= nowMs && isSameDay(visit.plannedEnd, nowMs);
+  const extendedEnd = roundToNearestMinutes(addHours(nowMs, 1), { nearestTo: 15, roundingMethod: 'ceil' });
+  const plannedEnd = hasOverrun ? extendedEnd.toISOString() : visit.plannedEnd;
+  return { customerId, ticketId, siteId, address, lat, lng, plannedStart, plannedEnd, notes };
+}
+
+/**
+ * Returns the values with which `crewVisit` follows the `changes` of `visit`. A visit with the same times takes the new
+ * ones; any other keeps its duration and its offset from the start.
+ */
+export function getCrewChanges(crewVisit, visit, changes) {
+  const location = pickFields(changes, LOCATION_FIELDS);
+  if (!changes.plannedStart) return location;
+  const hasSameTimes = crewVisit.plannedStart === visit.plannedStart && crewVisit.plannedEnd === visit.plannedEnd;
+  if (hasSameTimes) return { ...location, plannedStart: changes.plannedStart, plannedEnd: changes.plannedEnd };
+
+  const shiftMs = Date.parse(changes.plannedStart) - Date.parse(visit.plannedStart);
+  const [plannedStart, plannedEnd] = [crewVisit.plannedStart, crewVisit.plannedEnd].map((instant) =>
+    addMilliseconds(instant, shiftMs).toISOString(),
+  );
+  return { ...location, plannedStart, plannedEnd };
 }
 
 /** A visit without a ticket matches any ticket, because one of a crew's visits can gain its ticket before the others. */

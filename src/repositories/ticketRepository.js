@@ -1,5 +1,5 @@
 import { buildTicketIndex, compareByLatestUpdate } from '@calculations/ticketIndex';
-import { assertCanUpdateTicket, assertCanUpdateVisit, isTicketOpen } from '@waydesk/domain';
+import { assertCanUpdateTicket, assertCanUpdateVisit, isTicketOpen, pickFields } from '@waydesk/domain';
 import { defineCommand } from './defineCommand';
 import { hasVisitEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
@@ -7,8 +7,11 @@ import { enqueueOperations } from './operationQueueing';
 import { updateRecord } from './recordCommands';
 import { buildCreateOperation, buildUpdateOperation, getChangedFields } from './recordOperations';
 import { listCustomerRecords, requireRecord } from './recordQueries';
+import { buildNewVisitOperations } from './visitRepository';
 
 /** @import { Ticket, Values } from '@services/api/recordTypes' */
+
+const FIRST_VISIT_FIELDS = ['technicianId', 'siteId', 'address', 'lat', 'lng', 'plannedStart', 'plannedEnd'];
 
 export async function getTicketIndex(workspace) {
   const [tickets, customers] = await Promise.all([
@@ -36,13 +39,34 @@ export async function listCustomerTickets(workspace, customerId) {
  */
 export const createTicket = defineCommand(async (workspace, { visitId, ...values }) => {
   const visit = visitId ? await requireRecord(workspace, 'visits', visitId) : null;
-  const customer = await requireRecord(workspace, 'customers', visit?.customerId ?? values.customerId);
-  const { title, description = '', priority = 'normal', assigneeId = null } = values;
-  const fields = { customerId: customer.id, title, description, priority, assigneeId };
-  const creation = buildCreateOperation(workspace, 'tickets', fields);
+  const creation = await buildTicketCreation(workspace, {
+    ...values,
+    customerId: visit?.customerId ?? values.customerId,
+  });
   const linkOperations = visit ? [await buildVisitLinkOperation(workspace, visit, creation.payload)] : [];
   await enqueueOperations(workspace, [creation, ...linkOperations]);
   return creation.recordId;
+});
+
+/**
+ * Creates a ticket and its first visit, both or neither. The ticket is assigned to the visit's technician.
+ * @param {Values<'TicketCreate'>} values
+ * @param {object} visitValues has the FIRST_VISIT_FIELDS
+ * @param {import('./visitRepository').SiteOptions} [options]
+ * @returns {Promise<string>} the ticket's id
+ */
+export const createTicketWithVisit = defineCommand(async (workspace, values, visitValues, { newSite } = {}) => {
+  const creation = await buildTicketCreation(workspace, { ...values, assigneeId: visitValues.technicianId });
+  const ticket = creation.payload;
+  const plan = {
+    ...pickFields(visitValues, FIRST_VISIT_FIELDS),
+    customerId: ticket.customerId,
+    ticketId: ticket.id,
+    notes: '',
+  };
+  const visitOperations = await buildNewVisitOperations(workspace, plan, { ticket, newSite });
+  await enqueueOperations(workspace, [creation, ...visitOperations]);
+  return ticket.id;
 });
 
 /**
@@ -59,6 +83,12 @@ export const updateTicket = defineCommand(async (workspace, ticket, values) => {
 /** @param {Ticket} ticket */
 export function reopenTicket(workspace, ticket) {
   return updateTicket(workspace, ticket, { status: 'open' });
+}
+
+async function buildTicketCreation(workspace, values) {
+  const { customerId, title, description = '', priority = 'normal', assigneeId = null } = values;
+  await requireRecord(workspace, 'customers', customerId);
+  return buildCreateOperation(workspace, 'tickets', { customerId, title, description, priority, assigneeId });
 }
 
 async function buildVisitLinkOperation(workspace, visit, ticket) {

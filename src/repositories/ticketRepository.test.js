@@ -1,6 +1,6 @@
 import { openTestPhone } from '../../dev/testing/openTestPhone';
 import { buildComment, buildTicket, buildVisit, CUSTOMER, MANAGER } from '../../dev/testing/recordFactories';
-import { createTicket, listCustomerTickets, updateTicket } from './ticketRepository';
+import { createTicket, createTicketWithVisit, listCustomerTickets, updateTicket } from './ticketRepository';
 
 describe('createTicket', () => {
   it('shows a pending ticket without a number while offline', async () => {
@@ -84,5 +84,19 @@ describe('listCustomerTickets', () => {
     const listedTickets = await listCustomerTickets(workspace, CUSTOMER.id);
 
     expect(listedTickets.map(({ number }) => number)).toEqual([3, 1, 2]);
+  });
+});
+
+describe('createTicketWithVisit', () => {
+  it('queues no ticket when its visit is not allowed', async () => {
+    const { workspace } = await openTestPhone({ records: { customers: [CUSTOMER] }, isOnline: false });
+    const ticket = { customerId: CUSTOMER.id, title: 'Printer offline' };
+
+    await expect(
+      createTicketWithVisit(workspace, ticket, buildVisit({ technicianId: MANAGER.id })),
+    ).rejects.toMatchObject({
+      code: 'manager_required',
+    });
+    expect(workspace.queue.listOperations()).toEqual([]);
   });
 });

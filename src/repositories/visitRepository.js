@@ -1,3 +1,4 @@
+import { getCrewChanges } from '@calculations/visitCrew';
 import { findLastSiteVisit } from '@calculations/visitLocation';
 import { sortUnfinishedFirst } from '@calculations/visitOrder';
 import { assertCanCreateVisit, assertCanDeleteVisit, assertCanUpdateVisit, indexById } from '@waydesk/domain';
@@ -6,7 +7,7 @@ import { hasVisitEntries } from './entryRepository';
 import { getCurrentMember } from './memberRepository';
 import { enqueueOperations } from './operationQueueing';
 import { deleteRecord, updateRecord } from './recordCommands';
-import { buildCreateOperation, getChangedFields } from './recordOperations';
+import { buildCreateOperation, buildUpdateOperation, getChangedFields } from './recordOperations';
 import { findRecord, listCustomerRecords, requireRecord } from './recordQueries';
 import { findVisitSite } from './siteRepository';
 
@@ -65,16 +66,25 @@ function planNewSite(workspace, plan, newSite) {
 
 /**
  * @param {VisitPlan} plan
+ * @param {SiteOptions & { ticket?: object }} options `ticket` is the record that `plan.ticketId` names
+ * @returns {Promise<object[]>} the creation of any new site, then that of the visit
+ */
+export async function buildNewVisitOperations(workspace, plan, { ticket, newSite }) {
+  assertCanCreateVisit({ member: await getCurrentMember(workspace), visit: plan, ticket });
+  const { linkedPlan, siteOperations } = planNewSite(workspace, plan, newSite);
+  return [...siteOperations, buildCreateOperation(workspace, 'visits', linkedPlan)];
+}
+
+/**
+ * @param {VisitPlan} plan
  * @param {SiteOptions} [options]
  * @returns {Promise<string>} the new visit's id
  */
 export const createVisit = defineCommand(async (workspace, plan, { newSite } = {}) => {
-  const member = await getCurrentMember(workspace);
-  assertCanCreateVisit({ member, visit: plan, ticket: await findRecord(workspace, 'tickets', plan.ticketId) });
-  const { linkedPlan, siteOperations } = planNewSite(workspace, plan, newSite);
-  const creation = buildCreateOperation(workspace, 'visits', linkedPlan);
-  await enqueueOperations(workspace, [...siteOperations, creation]);
-  return creation.recordId;
+  const ticket = await findRecord(workspace, 'tickets', plan.ticketId);
+  const operations = await buildNewVisitOperations(workspace, plan, { ticket, newSite });
+  await enqueueOperations(workspace, operations);
+  return operations.at(-1).recordId;
 });
 
 /**
@@ -82,25 +92,36 @@ export const createVisit = defineCommand(async (workspace, plan, { newSite } = {
  * The rules are checked against the current record, which may have started or gained entries since.
  * @param {Visit} originalVisit
  * @param {Partial<VisitPlan>} values
- * @param {SiteOptions} [options]
+ * @param {SiteOptions & { crewVisits?: Visit[] }} [options] `crewVisits` follow a change of time or location, in the
+ *   same atomic step
  */
-export const updateVisit = defineCommand(async (workspace, originalVisit, values, { newSite } = {}) => {
-  const visit = await requireRecord(workspace, 'visits', originalVisit.id);
-  const { linkedPlan, siteOperations } = planNewSite(
-    workspace,
-    { customerId: originalVisit.customerId, ...values },
-    newSite,
-  );
-  const changes = getChangedFields('visits', originalVisit, linkedPlan);
-  assertCanUpdateVisit({
-    member: await getCurrentMember(workspace),
-    visit,
-    changes,
-    ticket: await findRecord(workspace, 'tickets', { ...visit, ...changes }.ticketId),
-    hasEntries: await hasVisitEntries(workspace, visit.id),
-  });
-  await updateRecord(workspace, 'visits', originalVisit, changes, siteOperations);
-});
+export const updateVisit = defineCommand(
+  async (workspace, originalVisit, values, { newSite, crewVisits = [] } = {}) => {
+    const member = await getCurrentMember(workspace);
+    const visit = await requireRecord(workspace, 'visits', originalVisit.id);
+    const { linkedPlan, siteOperations } = planNewSite(
+      workspace,
+      { customerId: originalVisit.customerId, ...values },
+      newSite,
+    );
+    const changes = getChangedFields('visits', originalVisit, linkedPlan);
+    assertCanUpdateVisit({
+      member,
+      visit,
+      changes,
+      ticket: await findRecord(workspace, 'tickets', { ...visit, ...changes }.ticketId),
+      hasEntries: await hasVisitEntries(workspace, visit.id),
+    });
+    const crewOperations = crewVisits.flatMap((crewVisit) => {
+      const crewChanges = getChangedFields('visits', crewVisit, getCrewChanges(crewVisit, originalVisit, changes));
+      assertCanUpdateVisit({ member, visit: crewVisit, changes: crewChanges });
+      return Object.keys(crewChanges).length > 0
+        ? buildUpdateOperation(workspace, 'visits', crewVisit, crewChanges)
+        : [];
+    });
+    await updateRecord(workspace, 'visits', originalVisit, changes, [...siteOperations, ...crewOperations]);
+  },
+);
 
 /** Links a ticket to a visit that has none, in any status. The visit's entries follow. */
 export const linkVisitTicket = defineCommand(async (workspace, visitId, ticketId) => {

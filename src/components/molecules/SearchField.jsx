@@ -1,12 +1,13 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import debounce from 'lodash.debounce';
-import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { IconButton } from '@components/atoms/IconButton';
 import { useTheme } from '@context/ThemeContext';
+import { useAutoFocus } from '@hooks/forms/useAutoFocus';
 import { useStyles } from '@hooks/layout/useStyles';
 
 const DEBOUNCE_DELAY_MS = 150;
@@ -17,12 +18,14 @@ const FIELD_COLORS = {
 };
 
 /** Holds its own text. `onSearch(text)` must be stable, such as a state setter. `ref.current.clear()` empties it. */
-export function SearchField({ placeholder, onSearch, variant = 'appBar', ref }) {
+export function SearchField({ placeholder, onSearch, variant = 'appBar', autoFocus = false, ref }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const [text, setText] = useState('');
   const debouncedSearch = useMemo(() => debounce(onSearch, DEBOUNCE_DELAY_MS), [onSearch]);
+  const inputRef = useRef(null);
+  const shouldFocusOnMount = useAutoFocus(inputRef, autoFocus);
   const fieldColors = FIELD_COLORS[variant];
 
   function changeText(nextText) {
@@ -42,6 +45,7 @@ export function SearchField({ placeholder, onSearch, variant = 'appBar', ref }) 
     <View style={[styles.field, { backgroundColor: colors[fieldColors.fill] }]}>
       <Icon icon={faMagnifyingGlass} size={15} color={fieldColors.hint} />
       <TextInput
+        ref={inputRef}
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
@@ -49,6 +53,7 @@ export function SearchField({ placeholder, onSearch, variant = 'appBar', ref }) 
         cursorColor={colors[fieldColors.text]}
         value={text}
         onChangeText={changeText}
+        autoFocus={shouldFocusOnMount}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -1,5 +1,6 @@
 import {
   createTicket,
+  createTicketWithVisit,
   getTicketIndex,
   listCustomerTickets,
   reopenTicket,
@@ -29,6 +30,7 @@ export function useCustomerTickets(customerId) {
 export function useTicketCommands() {
   return {
     createTicket: useWorkspaceCommand(createTicket),
+    createTicketWithVisit: useWorkspaceCommand(createTicketWithVisit),
     updateTicket: useWorkspaceCommand(updateTicket),
     reopenTicket: useWorkspaceCommand(reopenTicket),
   };

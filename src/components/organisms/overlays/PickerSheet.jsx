@@ -21,6 +21,7 @@ export function PickerSheet({
   options,
   value,
   searchPlaceholder,
+  autoFocusSearch = false,
   emptyMessage,
   actionLabel,
   onAction,
@@ -54,6 +55,7 @@ export function PickerSheet({
         <SearchField
           variant="surface"
           placeholder={searchPlaceholder ?? t('actions.search')}
+          autoFocus={autoFocusSearch}
           onSearch={setSearchText}
         />
       </View>

@@ -6,11 +6,11 @@ import { useCustomerPicker } from './CustomerPickerSheet';
 import { NewCustomerSheet } from './NewCustomerSheet';
 
 /** The form value is a customer id. `onValueChange` receives the id and the customer. */
-export function CustomerField({ name, onValueChange, ...fieldProps }) {
+export function CustomerField({ name, autoFocusSearch, onValueChange, ...fieldProps }) {
   const { t } = useTranslation('visits');
   const field = useFormField(name);
   const picker = useCustomerPicker();
-  const [newCustomerName, setNewCustomerName] = useState(null);
+  const [newCustomerText, setNewCustomerText] = useState(null);
 
   function reportSelection(customerId) {
     onValueChange?.(customerId, picker.options.find((option) => option.value === customerId)?.customer);
@@ -28,15 +28,20 @@ export function CustomerField({ name, onValueChange, ...fieldProps }) {
         label={picker.title}
         placeholder={t('pickers.chooseCustomer')}
         options={picker.options}
-        pickerProps={{ ...picker, actionLabel: t('pickers.newCustomer'), onAction: setNewCustomerName }}
+        pickerProps={{
+          ...picker,
+          autoFocusSearch,
+          actionLabel: t('pickers.newCustomer'),
+          onAction: setNewCustomerText,
+        }}
         onValueChange={reportSelection}
         {...fieldProps}
       />
-      {newCustomerName !== null && (
+      {newCustomerText !== null && (
         <NewCustomerSheet
-          initialName={newCustomerName}
+          searchText={newCustomerText}
           onCreate={selectNewCustomer}
-          onDismiss={() => setNewCustomerName(null)}
+          onDismiss={() => setNewCustomerText(null)}
         />
       )}
     </>

@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { isLongNumber } from '@calculations/search';
 import { FormSheet } from '@components/organisms/forms/FormSheet';
 import { customerSchema } from '@formatters/input/customerSchemas';
 import { useCustomerCommands } from '@hooks/records/useCustomers';
 import { CustomerFields } from './CustomerFields';
 
-/** Adds a customer without leaving the form that needs one. `onCreate` receives its `id` and fields. */
-export function NewCustomerSheet({ initialName, onCreate, onDismiss }) {
+/**
+ * Adds a customer without leaving the form that needs one. `searchText`, which found none, becomes its name or phone.
+ * `onCreate` receives its `id` and fields.
+ */
+export function NewCustomerSheet({ searchText, onCreate, onDismiss }) {
   const { t } = useTranslation('customers');
   const { createCustomer } = useCustomerCommands();
 
@@ -16,7 +20,13 @@ export function NewCustomerSheet({ initialName, onCreate, onDismiss }) {
   return (
     <FormSheet
       title={t('form.newTitle')}
-      initialValues={{ name: initialName, address: '', phone: '', notes: '' }}
+      initialValues={{
+        name: '',
+        address: '',
+        phone: '',
+        notes: '',
+        [isLongNumber(searchText) ? 'phone' : 'name']: searchText,
+      }}
       validationSchema={customerSchema}
       submitLabel={t('form.save')}
       onSubmit={saveCustomer}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { useRecordSnapshot } from '@hooks/records/useWorkspaceQuery';
+import { NewTicketForm } from './NewTicketForm';
 import { TicketForm } from './TicketForm';
 
 /** Edits `ticketId`, or creates a ticket: for `customerId`, for the customer of `visitId`, or for one to choose. */
@@ -13,7 +14,7 @@ export function TicketEditScreen({ route }) {
   const title = t(ticketId ? 'form.editTitle' : 'form.newTitle');
 
   if (!ticketId && !visitId) {
-    return <TicketForm title={title} customerId={customerId} />;
+    return <NewTicketForm title={title} customerId={customerId} />;
   }
   if (!source) {
     return (

@@ -72,3 +72,34 @@ it('keeps the typed title when the visit is deleted meanwhile', async () => {
   expect(await screen.findByText('This no longer exists. Someone may have deleted it.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Router reboots');
 });
+
+describe('with "Schedule a visit"', () => {
+  async function renderScheduledTicket(member) {
+    const params = { customerId: CUSTOMER.id };
+    const app = await renderApp({ member, records: { customers: [CUSTOMER] }, route: 'TicketEdit', params });
+    await enterTitle('Printer offline');
+    await app.user.press(screen.getByRole('switch', { name: 'Schedule a visit' }));
+    return app;
+  }
+
+  it("gives a technician the ticket and a visit at the customer's address", async () => {
+    const app = await renderScheduledTicket(TECHNICIAN);
+
+    await app.user.press(screen.getByRole('button', { name: 'Create and schedule' }));
+    await app.waitUntilIdle();
+
+    const [ticket] = app.backend.listRecords('tickets');
+    expect(ticket.assigneeId).toBe(TECHNICIAN.id);
+    expect(app.backend.listRecords('visits')).toMatchObject([
+      { ticketId: ticket.id, technicianId: TECHNICIAN.id, address: CUSTOMER.address },
+    ]);
+  });
+
+  it('asks a manager for the technician', async () => {
+    const app = await renderScheduledTicket(MANAGER);
+
+    await app.user.press(screen.getByRole('button', { name: 'Create and schedule' }));
+
+    expect(await screen.findByText('Choose who goes')).toBeOnTheScreen();
+  });
+});

@@ -13,7 +13,10 @@ function getTitleKey(visitId, copiedVisit) {
   return copiedVisit?.status === 'cancelled' ? 'edit.rescheduleTitle' : 'edit.newTitle';
 }
 
-/** Edits `visitId`, or schedules a visit, prefilled from `ticketId`, `customerId` or `copyFromVisitId`. */
+/**
+ * Edits `visitId`, or schedules a visit, prefilled from `ticketId`, `customerId`, `copyFromVisitId`,
+ * `technicianId` or `plannedStart`.
+ */
 export function VisitEditScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation('visits');
   const recordsQuery = useVisitFormRecords(params);
@@ -21,7 +24,7 @@ export function VisitEditScreen({ navigation, route: { params = {} } }) {
   const title = t(getTitleKey(params.visitId, records?.copiedVisit));
 
   if (records && (!records.visit || canEditVisit(records.member, records.visit))) {
-    return <VisitForm title={title} records={records} />;
+    return <VisitForm title={title} records={records} prefills={params} />;
   }
   return (
     <Screen variant="close" title={title}>

@@ -2,26 +2,21 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
 import { TextField } from '@components/molecules/TextField';
-import { DateTimeField } from '@components/organisms/forms/DateTimeField';
 import { CustomerField } from '@components/organisms/pickers/CustomerField';
-import { MemberField } from '@components/organisms/pickers/MemberField';
 import { TicketField } from '@components/organisms/pickers/TicketField';
-import { VisitOverlapNotice } from '@components/organisms/VisitOverlapNotice';
-import { useCurrentMember } from '@hooks/records/useMembers';
-import { isManager } from '@waydesk/domain';
+import { CrewChoiceField } from '../CrewChoiceField';
 import { FinishedTicketField } from './FinishedTicketField';
 import { LocationFields } from './LocationFields';
+import { ScheduleFields } from './ScheduleFields';
 import { useVisitLocation } from './useVisitLocation';
-import { moveStart } from './visitFormValues';
 
 const LOCKED_FIELD_PROPS = { isDisabled: true, icon: faLock };
 
-/** `visit` is the stored visit, or null for a new one. */
-export function VisitFields({ form, visit, visits, lockedFields, findLastPin, finishedTicket, followUpTitle }) {
+/** `visit` is the stored visit, or null for a new one. `crew` is the result of `useCrewMove`. */
+export function VisitFields({ form, visit, visits, lockedFields, findLastPin, crew, finishedTicket, followUpTitle }) {
   const { t } = useTranslation('visits');
-  const member = useCurrentMember();
   const location = useVisitLocation(form, { visits, findLastPin });
-  const { values, setValues } = form;
+  const { values } = form;
 
   // The visit can start while the form is open. A field that was changed by then stays enabled, to be changed back.
   function getLockProps(name) {
@@ -31,7 +26,11 @@ export function VisitFields({ form, visit, visits, lockedFields, findLastPin, fi
   return (
     <>
       {lockedFields.length > 0 && (
-        <Notice type="neutral" icon={faLock} message={t(getLockMessageKey(visit, lockedFields))} />
+        <Notice
+          type="neutral"
+          icon={faLock}
+          message={t(visit.status === 'scheduled' ? 'edit.lockedByEntries' : 'edit.lockedByStatus')}
+        />
       )}
       <CustomerField
         name="customerId"
@@ -47,30 +46,10 @@ export function VisitFields({ form, visit, visits, lockedFields, findLastPin, fi
       {finishedTicket && (
         <FinishedTicketField name="ticketChoice" ticket={finishedTicket} followUpTitle={followUpTitle} />
       )}
-      {isManager(member) && (
-        <MemberField name="technicianId" label={t('edit.technician')} {...getLockProps('technicianId')} />
-      )}
       <LocationFields form={form} location={location} canFollowSite={visit?.status === 'scheduled'} />
-      <DateTimeField
-        name="plannedStart"
-        label={t('edit.start')}
-        onValueChange={(plannedStart) => setValues(moveStart(values, plannedStart))}
-      />
-      <DateTimeField name="plannedEnd" label={t('edit.end')} />
-      {visit?.status !== 'cancelled' && (
-        <VisitOverlapNotice
-          visitId={visit?.id}
-          technicianId={values.technicianId}
-          plannedStart={values.plannedStart}
-          plannedEnd={values.plannedEnd}
-        />
-      )}
+      <ScheduleFields form={form} visit={visit} technicianFieldProps={getLockProps('technicianId')} />
+      <CrewChoiceField name="movesCrew" change="move" {...crew} />
       <TextField name="notes" label={t('words.notes')} placeholder={t('edit.notesPlaceholder')} lineCount={3} />
     </>
   );
-}
-
-function getLockMessageKey(visit, lockedFields) {
-  if (visit.status !== 'scheduled') return 'edit.lockedByStatus';
-  return lockedFields.includes('technicianId') ? 'edit.lockedByEntries' : 'edit.lockedExceptTechnician';
 }

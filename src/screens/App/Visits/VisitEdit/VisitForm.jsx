@@ -13,51 +13,55 @@ import { useRecordEdit } from '@hooks/forms/useRecordEdit';
 import { useHasVisitEntries, useVisitCommands } from '@hooks/records/useVisits';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { isVisitUnused, listLockedVisitFields, RESOURCE_DEFINITIONS } from '@waydesk/domain';
+import { useCrewMove } from './useCrewMove';
 import { useFinishedTicket } from './useFinishedTicket';
+import { useScheduledToast } from './useScheduledToast';
 import { VisitFields } from './VisitFields';
 import { buildInitialValues, visitSchema } from './visitFormValues';
 
 const EDITED_FIELDS = RESOURCE_DEFINITIONS.visits.creationFields;
 
-/** @param {{ title: string, records: object }} props `records` is the result of `useVisitFormRecords` */
-export function VisitForm({ title, records }) {
+/** @param {{ title: string, records: object, prefills: object }} props `records` is the result of `useVisitFormRecords` */
+export function VisitForm({ title, records, prefills }) {
   const { t } = useTranslation('visits');
   const { clock } = useServices();
   const { formatDayAndTime } = useFormatters();
   const navigation = useNavigation();
+  const showScheduledToast = useScheduledToast();
   const { createVisit, updateVisit, deleteVisit } = useVisitCommands();
 
   const originalVisit = records.visit;
   const visit = useRecord('visits', originalVisit?.id).data ?? originalVisit;
   const { data: hasEntries } = useHasVisitEntries(originalVisit?.id);
-  const technician = useRecord('members', visit?.technicianId).data;
   const isLocked = Boolean(visit) && !isVisitUnused(visit, hasEntries);
-  const lockedFields = isLocked ? listLockedVisitFields({ visit, hasEntries, technician }) : [];
+  const lockedFields = isLocked ? listLockedVisitFields({ visit, hasEntries }) : [];
   const edit = useRecordEdit('visits', originalVisit, EDITED_FIELDS);
 
   const [findLastPin] = useState(() => createPinFinder(records.visits, originalVisit?.id));
   const [initialValues] = useState(() => ({
-    ...buildInitialValues(records, { findLastPin, nowMs: clock.now() }),
+    ...buildInitialValues(records, { findLastPin, nowMs: clock.now(), prefills }),
     ticketChoice: null,
+    movesCrew: true,
   }));
   const form = useForm({ initialValues, validationSchema: visitSchema, onSubmit: visit ? saveChanges : saveNewVisit });
   const { saveWithTicket, ...finishedTicketProps } = useFinishedTicket(form, visit);
+  const crew = useCrewMove(originalVisit, form.values);
 
-  async function saveNewVisit({ ticketChoice, newSite, ...values }) {
+  async function saveNewVisit({ ticketChoice, movesCrew, newSite, ...values }) {
     const visitId = await saveWithTicket(flattenPin(values), (plan) => createVisit(plan, { newSite }));
-    const isOwnVisit = values.technicianId === records.member.userId;
-    const name = records.members.find((member) => member.userId === values.technicianId)?.displayName;
-    const time = formatDayAndTime(values.plannedStart);
-    showToast({ title: t(isOwnVisit ? 'edit.created' : 'edit.createdFor', { name }), message: time });
+    showScheduledToast(values);
     // Going back would show the visit that was copied, not the new one.
     if (records.copiedVisit) navigation.replace('VisitDetail', { visitId });
     else navigation.goBack();
   }
 
-  async function saveChanges({ ticketChoice, newSite, ...values }) {
+  async function saveChanges({ ticketChoice, movesCrew, newSite, ...values }) {
     function updateLinkedVisit(seenVisit, plan) {
       // `plan` has no address if the user kept the one that a colleague saved meanwhile.
-      const options = { newSite: 'address' in plan ? newSite : null };
+      const options = {
+        newSite: 'address' in plan ? newSite : null,
+        crewVisits: movesCrew ? crew.changeableVisits : [],
+      };
       return saveWithTicket(plan, (linkedPlan) => updateVisit(seenVisit, linkedPlan, options));
     }
 
@@ -84,6 +88,7 @@ export function VisitForm({ title, records }) {
         lockedFields={lockedFields}
         visits={records.visits}
         findLastPin={findLastPin}
+        crew={crew}
         {...finishedTicketProps}
       />
       {visit && !isLocked && (

@@ -10,9 +10,9 @@ import {
   roundToNearestMinutes,
 } from 'date-fns';
 import { object } from 'yup';
+import { findConflicts } from '@calculations/availability';
 import { getVisitPin } from '@calculations/sitePin';
 import { getNextVisitLocation } from '@calculations/visitLocation';
-import { findOverlappingVisits } from '@calculations/visitOverlap';
 import { siteSchema } from '@formatters/input/customerSchemas';
 import { createRequiredSchema, createTextSchema } from '@formatters/input/inputSchemas';
 import { plannedEndSchema } from '@formatters/input/plannedEndSchema';
@@ -33,9 +33,9 @@ export const visitSchema = object({
 
 /**
  * @param {object} records the result of `getVisitFormRecords`
- * @param {{ findLastPin: Function, nowMs: number }} context
+ * @param {{ findLastPin: Function, nowMs: number, prefills?: { technicianId?: string, plannedStart?: string } }} context
  */
-export function buildInitialValues(records, { findLastPin, nowMs }) {
+export function buildInitialValues(records, { findLastPin, nowMs, prefills = {} }) {
   const { visit, copiedVisit, ticket, customer, site } = records;
   if (visit) return readVisitValues(visit, site, findLastPin);
 
@@ -48,12 +48,15 @@ export function buildInitialValues(records, { findLastPin, nowMs }) {
     };
   }
 
-  const technicianId = chooseTechnicianId(records, ticket?.assigneeId);
+  const technicianId = chooseTechnicianId(records, prefills.technicianId ?? ticket?.assigneeId);
+  const times = prefills.plannedStart
+    ? buildDefaultTimes(new Date(prefills.plannedStart))
+    : suggestPlannedTimes(records.visits, technicianId, nowMs);
   const values = {
     customerId: customer?.id ?? ticket?.customerId ?? null,
     ticketId: ticket?.id ?? null,
     technicianId,
-    ...suggestPlannedTimes(records.visits, technicianId, nowMs),
+    ...times,
     notes: '',
   };
   return changeSite(values, { site, customer }, findLastPin);
@@ -78,11 +81,11 @@ function readVisitValues(visit, site, findLastPin) {
 }
 
 /** The technician's next free hour today, or else the next hour even though it overlaps. */
-function suggestPlannedTimes(visits, technicianId, nowMs) {
+export function suggestPlannedTimes(visits, technicianId, nowMs) {
   const firstStart = roundToNearestMinutes(nowMs, { nearestTo: START_STEP_MINUTES, roundingMethod: 'ceil' });
   for (let start = firstStart; isSameDay(start, nowMs); start = addMinutes(start, START_STEP_MINUTES)) {
     const times = buildDefaultTimes(start);
-    if (findOverlappingVisits(visits, { technicianId, ...times }).length === 0) return times;
+    if (findConflicts(visits, { technicianId, ...times }, { nowMs }).length === 0) return times;
   }
   return buildDefaultTimes(firstStart);
 }

@@ -58,6 +58,17 @@ describe('buildInitialValues', () => {
     expect(buildValues({ ticket: buildTicket({ assigneeId: MANAGER.id }) }).technicianId).toBe(TECHNICIAN.id);
   });
 
+  it('takes the technician and start of prefills, with the default duration', () => {
+    const technician = buildMember();
+    const prefills = { technicianId: technician.id, plannedStart: '2027-01-14T15:30:00.000Z' };
+    const records = { member: MANAGER, members: [technician], visits: [] };
+
+    expect(buildInitialValues(records, { findLastPin: () => null, nowMs: 0, prefills })).toMatchObject({
+      ...prefills,
+      plannedEnd: '2027-01-14T16:30:00.000Z',
+    });
+  });
+
   it('does not suggest a removed member', () => {
     const removedMember = buildMember({ removedAt: '2027-01-01T00:00:00.000Z' });
     const copiedVisit = buildVisit({ technicianId: removedMember.id });
