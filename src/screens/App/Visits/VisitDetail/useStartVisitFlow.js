@@ -7,6 +7,7 @@ import { usePreferences } from '@context/PreferencesContext';
 import { useServices } from '@context/ServicesContext';
 import { useWorkspace } from '@context/WorkspaceContext';
 import { useLocationPermission } from '@hooks/device/useLocationPermission';
+import { useNotificationPermission } from '@hooks/device/useNotificationPermission';
 import { useClosedTicketCheck } from '@hooks/records/useClosedTicketCheck';
 import { useVisitProgressCommands } from '@hooks/records/useVisitProgress';
 import { useVisitInterruption } from './useVisitInterruption';
@@ -17,7 +18,8 @@ export function useStartVisitFlow(visit) {
   const confirm = useConfirm();
   const { userId } = useWorkspace();
   const confirmStartOnClosedTicket = useClosedTicketCheck(visit);
-  const { locationService } = useServices();
+  const { logger } = useServices();
+  const { requestPermission: requestNotifications } = useNotificationPermission();
   const {
     batteryWarningUserIds = [],
     hasSeenNotificationPrompt,
@@ -47,10 +49,15 @@ export function useStartVisitFlow(visit) {
     return isAccepted;
   }
 
-  async function offerNotificationPermission(permission) {
-    if (hasSeenNotificationPrompt || findLocationProblem(permission)) return;
-    await locationService.requestNotificationPermission();
-    await updatePreferences({ hasSeenNotificationPrompt: true });
+  /** Reminders and Android's "Recording mileage" need the permission. Travel does not. */
+  async function offerNotificationPermission() {
+    if (hasSeenNotificationPrompt) return;
+    try {
+      await requestNotifications();
+      await updatePreferences({ hasSeenNotificationPrompt: true });
+    } catch (error) {
+      logger.warn('requesting the notification permission failed', error);
+    }
   }
 
   async function offerAlwaysPermission(permission) {
@@ -69,7 +76,7 @@ export function useStartVisitFlow(visit) {
   async function runStartTravel() {
     if (!(await confirmStart({ hasDrive: true }))) return;
     const permission = await requestForeground();
-    await offerNotificationPermission(permission);
+    await offerNotificationPermission();
     // Travel starts first: on Android the "always" request leaves the app, and GPS cannot start in the background.
     await startTravel(visit.id);
     await offerAlwaysPermission(permission);
