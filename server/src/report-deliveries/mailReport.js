@@ -1,4 +1,5 @@
 import { getDeskSettings } from '../desk-settings/sql.js';
+import { findRefusalReason } from '../mail/smtpErrors.js';
 import { addTicketNumber, renderReportPdf } from '../reports/renderReportPdf.js';
 import { SIGNATURES } from '../signatures/sql.js';
 import { runDeskWrite } from '../sync/deskWrite.js';
@@ -8,8 +9,6 @@ import { listQueuedDeliveries, storeSentAt } from './sql.js';
 
 // About 10 hours after the first. The job itself has more attempts, for storing the failure.
 const LAST_MAIL_ATTEMPT = 11;
-const SMTP_AUTHENTICATION_REQUIRED = 530;
-const REFUSAL_REASONS_BY_COMMAND = { 'RCPT TO': 'address_refused', DATA: 'message_refused' };
 
 /** Mails one signature's report to those of `deliveryIds` that are still queued, each in a mail of its own. */
 export async function mailReport(context, { deskId, deliveryIds }, { job, abortSignal }) {
@@ -64,12 +63,6 @@ async function sendDelivery({ pool, mailer, clock }, delivery, { getMail, abortS
   // The desk's write that follows can time out at its lock, and the retry must then not send again.
   await storeSentAt(pool, delivery, new Date(clock.now()));
   return null;
-}
-
-/** A refused login or sender is the server's configuration, which the operator can still correct. */
-function findRefusalReason({ responseCode, command }) {
-  const isPermanent = responseCode >= 500 && responseCode !== SMTP_AUTHENTICATION_REQUIRED;
-  return isPermanent ? REFUSAL_REASONS_BY_COMMAND[command] : undefined;
 }
 
 function logFailure({ logger }, { id, deskId }, { reason, error }) {
