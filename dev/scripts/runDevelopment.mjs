@@ -10,6 +10,7 @@ import { runMigrations } from '../server/serverProcess.mjs';
 import { startDevToolsServer } from './devToolsServer.mjs';
 import { spawnExpo } from './expoProcess.mjs';
 import { requireDatabase, requireFreePort, requireServerPackages } from './prerequisites.mjs';
+import { printMail } from './printMail.mjs';
 
 function listPreviewOrigins(previewPort) {
   const addresses = Object.values(networkInterfaces())
@@ -34,6 +35,7 @@ function printSummary(environment, logins) {
   for (const { email, description, deskIdentifier } of logins) {
     console.log(`  ${email.padEnd(19)} ${description} (desk ${deskIdentifier})`);
   }
+  console.log('\nNo mail leaves this machine. Each one is listed here, with links to its HTML and attachments.');
   console.log('\nTo drop the database and seed it again for today: npm run dev -- --reset\n');
 }
 
@@ -67,6 +69,7 @@ const server = await startLocalServer({
 });
 const logins = listLogins(Object.values(await seedDemoDesks(server)));
 server.mailReceiver.onSignInCode(({ email, code }) => console.log(`Sign-in code for ${email}: ${code}`));
+server.mailReceiver.onMail(printMail);
 await startDevToolsServer({ port: environment.DEV_TOOLS_PORT, server, logins });
 printSummary(environment, logins);
 

@@ -5,7 +5,10 @@ import { SMTPServer } from 'smtp-server';
 const MAIL_TIMEOUT_MS = 30_000;
 const SIGN_IN_CODE_PATTERN = /^\d[\d ]+(?= is your)/;
 
-/** Starts an SMTP server on a free loopback port that delivers nothing and reads the mails. */
+/**
+ * Starts an SMTP server on a free loopback port that delivers nothing and reads the mails. It refuses addresses that end
+ * in `.invalid`, as a provider refuses an unknown mailbox.
+ */
 export async function startMailReceiver() {
   const mailEvents = new EventEmitter();
 
@@ -15,6 +18,8 @@ export async function startMailReceiver() {
     if (code) {
       mailEvents.emit(`code:${email}`, code);
       mailEvents.emit('signInCode', { email, code });
+    } else {
+      mailEvents.emit('otherMail', { email, mail });
     }
   }
 
@@ -29,6 +34,9 @@ export async function startMailReceiver() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, session, callback) {
+      callback(address.endsWith('.invalid') && Object.assign(new Error('no such mailbox'), { responseCode: 550 }));
+    },
     onData(stream, session, callback) {
       simpleParser(stream)
         .then((mail) => announceMail(session.envelope.rcptTo[0].address, mail))
@@ -44,6 +52,11 @@ export async function startMailReceiver() {
     /** Calls `listener({ email, code })` for each code from now on. */
     onSignInCode(listener) {
       mailEvents.on('signInCode', listener);
+    },
+
+    /** Calls `listener({ email, mail })` for each mail from now on that is not a sign-in code. */
+    onMail(listener) {
+      mailEvents.on('otherMail', listener);
     },
 
     /** Runs `requestCode` and returns the code that it causes to be mailed to `email`. */
