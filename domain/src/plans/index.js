@@ -1,1 +1,3 @@
+export * from './occurrenceStarts.js';
 export * from './planRules.js';
+export { getWallClockDay, isTimeZoneKnown } from './wallClock.js';
