@@ -6,6 +6,7 @@ import { deleteRecord } from '../sync/deletions.js';
 import { mergePatch, savePatch } from '../sync/patches.js';
 import { findRow, insertRecord } from '../sync/records.js';
 import { ensureCustomerExists } from '../sync/restoration.js';
+import { schedulePlan } from './scheduling.js';
 import { MAINTENANCE_PLANS } from './sql.js';
 
 export async function createPlan(write, body) {
@@ -13,7 +14,9 @@ export async function createPlan(write, body) {
   await ensureCustomerExists(write, body.customerId);
   await assertCanAssignMember(write, 'technicianId', body.technicianId);
 
-  return insertRecord(write, MAINTENANCE_PLANS, { ...body, ...(await resolveLinks(write, body)) });
+  const plan = await insertRecord(write, MAINTENANCE_PLANS, { ...body, ...(await resolveLinks(write, body)) });
+  await schedulePlan(write, plan.id, plan.updatedAt);
+  return plan;
 }
 
 export async function updatePlan(write, id, body) {
@@ -25,13 +28,17 @@ export async function updatePlan(write, id, body) {
   }
 
   const links = await resolveLinks(write, { ...record, ...changes });
-  return savePatch(write, { ...patch, changes: { ...changes, ...links } });
+  const plan = await savePatch(write, { ...patch, changes: { ...changes, ...links } });
+  await schedulePlan(write, id, patch.updatedAt);
+  return plan;
 }
 
-export function deletePlan(write, id, query) {
-  return deleteRecord(write, MAINTENANCE_PLANS, id, query, {
+export async function deletePlan(write, id, query) {
+  const remainingPlan = await deleteRecord(write, MAINTENANCE_PLANS, id, query, {
     beforeDelete: () => assertCanChangePlan({ member: write.member }),
   });
+  await schedulePlan(write, id);
+  return remainingPlan;
 }
 
 /** An unknown site or checklist is dropped rather than refused, as a visit's site is. */

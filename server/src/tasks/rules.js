@@ -1,4 +1,5 @@
 import { assertCanChangeTask, clampUpdatedAt } from '@waydesk/domain';
+import { reinstateOccurrence } from '../maintenance-plans/occurrences.js';
 import { deleteRecord } from '../sync/deletions.js';
 import { mergePatch, savePatch } from '../sync/patches.js';
 import { insertRecord } from '../sync/records.js';
@@ -6,6 +7,7 @@ import { getReferencedTicket, recordTicketActivity } from '../tickets/rules.js';
 import { TASKS } from './sql.js';
 
 export async function createTask(write, body) {
+  await reinstateOccurrence(write, body);
   const ticket = await getReferencedTicket(write, body);
   assertCanChangeTask({ ticket });
 
@@ -20,6 +22,7 @@ export async function createTask(write, body) {
 export async function updateTask(write, id, body) {
   const patch = await mergePatch(write, TASKS, id, body);
   const { record: task, changes } = patch;
+  await reinstateOccurrence(write, task);
   const ticket = await getReferencedTicket(write, task);
   assertCanChangeTask({ ticket, task, changes: patch.isRestore ? undefined : changes });
 

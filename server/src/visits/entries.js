@@ -1,6 +1,7 @@
 import { assertCanChangeEntry, findTimeEntryCorrection } from '@waydesk/domain';
 import { COMMENTS } from '../comments/sql.js';
 import { COSTS } from '../costs/sql.js';
+import { reinstateOccurrence } from '../maintenance-plans/occurrences.js';
 import { getReferencedRecord, insertRecord, updateRecord } from '../sync/records.js';
 import { getReferencedTicket, recordTicketActivity } from '../tickets/rules.js';
 import { TIME_ENTRIES } from '../time-entries/sql.js';
@@ -9,6 +10,7 @@ import { listVisitEntries, VISITS } from './sql.js';
 // An entry is a comment, time entry or cost. It belongs to a visit and that visit's ticket, or to a ticket alone.
 
 export async function insertEntry(write, table, values) {
+  await reinstateOccurrence(write, values);
   const visit = await getReferencedRecord(write, VISITS, 'visitId', values.visitId);
   const ticket = await getReferencedTicket(write, visit ?? values);
   assertCanChangeEntry({ entry: values, ticket });
