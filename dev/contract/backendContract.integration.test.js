@@ -1,6 +1,7 @@
 import { describeAccountContract } from './accountContract';
 import { describeCatalogContract } from './catalogContract';
 import { startInMemoryTarget, startServerTarget } from './contractTargets';
+import { describeNotificationContract } from './notificationContract';
 import { describeProtocolContract } from './protocolContract';
 import { describeRuleContract } from './ruleContract';
 import { describeSiteContract } from './siteContract';
@@ -21,4 +22,5 @@ describe.each([
   describeRuleContract(target);
   describeSiteContract(target);
   describeCatalogContract(target);
+  describeNotificationContract(target);
 });

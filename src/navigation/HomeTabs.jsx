@@ -12,6 +12,7 @@ import { MoreScreen } from '@screens/App/More/MoreScreen';
 import { TicketsScreen } from '@screens/App/Tickets/TicketsScreen';
 import { VisitsScreen } from '@screens/App/Visits/VisitsScreen';
 import { BottomTabBar } from './BottomTabBar';
+import { NotificationHandler } from './NotificationHandler';
 
 const Tabs = createBottomTabNavigator();
 
@@ -22,19 +23,22 @@ export function HomeTabs() {
   useTimeZoneRestart();
 
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabBar {...props} />}>
-      <Tabs.Screen name="Visits" component={VisitsScreen} options={{ title: t('tabs.visits'), icon: faRoute }} />
-      <Tabs.Screen name="Tickets" component={TicketsScreen} options={{ title: t('tabs.tickets'), icon: faTicket }} />
-      <Tabs.Screen
-        name="Customers"
-        component={CustomersScreen}
-        options={{ title: t('tabs.customers'), icon: faBuilding }}
-      />
-      <Tabs.Screen
-        name="More"
-        component={MoreScreen}
-        options={{ title: t('tabs.more'), icon: faEllipsis, hasUnsentBadge: true }}
-      />
-    </Tabs.Navigator>
+    <>
+      <NotificationHandler />
+      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabBar {...props} />}>
+        <Tabs.Screen name="Visits" component={VisitsScreen} options={{ title: t('tabs.visits'), icon: faRoute }} />
+        <Tabs.Screen name="Tickets" component={TicketsScreen} options={{ title: t('tabs.tickets'), icon: faTicket }} />
+        <Tabs.Screen
+          name="Customers"
+          component={CustomersScreen}
+          options={{ title: t('tabs.customers'), icon: faBuilding }}
+        />
+        <Tabs.Screen
+          name="More"
+          component={MoreScreen}
+          options={{ title: t('tabs.more'), icon: faEllipsis, hasUnsentBadge: true }}
+        />
+      </Tabs.Navigator>
+    </>
   );
 }

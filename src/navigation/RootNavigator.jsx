@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, useState } from 'react';
 import { OverlayHost } from '@components/organisms/overlays/OverlayHost';
+import { RecordLinkProvider } from '@context/RecordLinkContext';
 import { useSession } from '@context/SessionContext';
 import { useTheme } from '@context/ThemeContext';
 import { createNavigationTheme } from '@themes/libraryThemes';
@@ -33,6 +34,14 @@ const deskRoutes = (
 const ACCOUNT_ROUTES_BY_STATUS = { signedOut: signInRoutes, needsDesk: connectDeskRoutes, ready: deskDownloadRoutes };
 
 export function RootNavigator() {
+  return (
+    <RecordLinkProvider>
+      <SessionScreens />
+    </RecordLinkProvider>
+  );
+}
+
+function SessionScreens() {
   const { status, workspace, awaitsDownload, loadError, restoreSession } = useSession();
   // A desk's screens stay mounted behind the sign-in prompt for as long as its workspace is open, to keep their input.
   const [enteredWorkspace, setEnteredWorkspace] = useState(null);

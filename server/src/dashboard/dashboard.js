@@ -12,6 +12,7 @@ import { parseForms, parseUploads } from './common/forms.js';
 import { chooseLanguage } from './common/language.js';
 import { takeNotice } from './common/notices.js';
 import { configureTemplates, renderErrorPage } from './common/templates.js';
+import { createOpenRoutes } from './open/routes.js';
 import { PAGES } from './pages.js';
 import { createSignInRoutes } from './sign-in/routes.js';
 
@@ -33,7 +34,9 @@ export function createDashboard(context, limitUploads) {
 
   app.use(setDocumentHeaders());
   app.use('/assets', serveFiles(ASSET_DIRECTORY), serveFiles(FONT_DIRECTORY));
-  app.use(cookieParser(), chooseLanguage, loadSession(context), provideCsrfToken, takeNotice);
+  app.use(cookieParser(), chooseLanguage);
+  app.use('/open', createOpenRoutes(), skipUndecodablePaths, rejectUnknownRoute);
+  app.use(loadSession(context), provideCsrfToken, takeNotice);
 
   app.use('/sign-in', parseForms(), checkCsrfToken, createSignInRoutes(context));
   app.use(requireSignIn);

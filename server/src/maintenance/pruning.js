@@ -3,6 +3,7 @@ import { deleteExpiredDashboardSessions } from '../auth/dashboardSessionSql.js';
 import { deleteExpiredRateLimits } from '../auth/rateLimits.js';
 import { deleteExpiredSessions } from '../auth/sessionSql.js';
 import { deleteExpiredImports } from '../imports/sql.js';
+import { pruneNotifications } from '../notifications/pruning.js';
 import { deleteExpiredIdempotencyKeys } from '../sync/idempotency.js';
 
 const PRUNING_INTERVAL_MS = 60 * 60 * 1000;
@@ -15,6 +16,7 @@ export async function pruneExpiredRows({ pool, clock }) {
   await deleteExpiredIdempotencyKeys(pool, nowMs);
   await deleteExpiredImports(pool, nowMs);
   await deleteExpiredRateLimits(pool);
+  await pruneNotifications({ pool, clock });
 }
 
 /** Prunes now and then hourly. It is safe for several instances to do so at once. */

@@ -5,11 +5,9 @@ import { useWorkspace } from '@context/WorkspaceContext';
 import { getChangeSubject } from '@repositories/changeSubjectRepository';
 import { isUserWork } from '@sync/operation';
 import { showToast } from '../actions/toast';
-import { useRecordNavigation } from '../actions/useRecordNavigation';
 import { useChangeFormatters } from '../formatting/useChangeFormatters';
-import { useFormatters } from '../formatting/useFormatters';
 
-/** Shows assignments, refusals and full storage as toasts. They wait while a customer holds the phone to sign. */
+/** Shows refusals and full storage as toasts. They wait while a customer holds the phone to sign. */
 export function useSyncNotices() {
   const workspace = useWorkspace();
   const navigation = useNavigation();
@@ -49,29 +47,9 @@ function useToastBuilder() {
   const { t } = useTranslation('sync');
   const workspace = useWorkspace();
   const navigation = useNavigation();
-  const { openTicket, openVisit } = useRecordNavigation();
-  const { formatDayAndTime, formatTicketLabel } = useFormatters();
   const { formatChangeTitle } = useChangeFormatters();
 
-  async function buildTicketToast(ticketId) {
-    const ticket = await workspace.records.getRecord('tickets', ticketId);
-    if (!ticket) return null;
-    const onPress = () => openTicket(ticketId);
-    return { type: 'info', title: t('notice.ticketAssigned'), message: formatTicketLabel(ticket), onPress };
-  }
-
-  async function buildVisitToast(visitId) {
-    const visit = await workspace.records.getRecord('visits', visitId);
-    if (!visit) return null;
-    const customer = await workspace.records.getRecord('customers', visit.customerId);
-    const message = [customer?.name, formatDayAndTime(visit.plannedStart)].filter(Boolean).join(' · ');
-    const onPress = () => openVisit(visitId);
-    return { type: 'info', title: t('notice.visitAssigned'), message, onPress };
-  }
-
-  return async function buildToast({ type, ticketId, visitId, operation }) {
-    if (type === 'ticket_assigned') return buildTicketToast(ticketId);
-    if (type === 'visit_assigned') return buildVisitToast(visitId);
+  return async function buildToast({ type, operation }) {
     const onPress = () => navigation.navigate('Sync');
     if (type === 'storage_full') {
       return { type: 'info', title: t('storageFull.title'), message: t('storageFull.toast'), onPress };

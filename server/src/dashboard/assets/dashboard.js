@@ -6,3 +6,6 @@ for (const button of document.querySelectorAll('button[data-copy]')) {
     button.nextElementSibling.textContent = button.dataset.copiedMessage;
   });
 }
+
+// A computer has no app to open, and would show an error.
+if (matchMedia('(pointer: coarse)').matches) document.querySelector('a[data-forward]')?.click();

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmProvider, usePendingConfirmation } from '@context/ConfirmContext';
 import { ToastProvider } from '@context/ToastContext';
 import { ConfirmDialog } from './ConfirmDialog';
-import { SetOverlayCountContext } from './OverlayPortal';
+import { HasOverlayContext, SetOverlayCountContext } from './OverlayPortal';
 import { ToastSlot } from './ToastSlot';
 
 /** Draws sheets and dialogs above `children`, which they also hide from screen readers, and holds the toast. */
@@ -25,7 +25,7 @@ export function OverlayHost({ children }) {
               importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
               style={styles.content}
             >
-              {children}
+              <HasOverlayContext.Provider value={isCovered}>{children}</HasOverlayContext.Provider>
               <ToastSlot isFallback bottomInset={insets.bottom} />
             </View>
             <PendingConfirmDialog />

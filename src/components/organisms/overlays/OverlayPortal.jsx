@@ -4,6 +4,9 @@ import { Portal } from 'react-native-paper';
 
 export const SetOverlayCountContext = createContext(null);
 
+/** Whether a sheet or dialog is open. */
+export const HasOverlayContext = createContext(false);
+
 /** Renders `children` in the enclosing OverlayHost. */
 export function OverlayPortal({ children }) {
   const setOverlayCount = useContext(SetOverlayCountContext);
