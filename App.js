@@ -10,6 +10,7 @@ import { PreferencesProvider } from '@context/PreferencesContext';
 import { ServicesProvider } from '@context/ServicesContext';
 import { SessionProvider } from '@context/SessionContext';
 import { ThemeProvider } from '@context/ThemeContext';
+import { useReminderSchedule } from '@hooks/device/useReminderSchedule';
 import { RootNavigator } from '@navigation/RootNavigator';
 import { fontAssets } from '@themes/fontAssets';
 
@@ -26,6 +27,7 @@ export function App({ services }) {
           <PreferencesProvider>
             <SessionProvider>
               <LocaleProvider>
+                <ReminderSchedule />
                 <ThemeProvider>
                   <StatusBar style="light" />
                   <ErrorBoundary onError={hideSplashScreen}>
@@ -39,4 +41,10 @@ export function App({ services }) {
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+/** It is outside the navigator, because reminders have to be removed while no desk's screens are mounted. */
+function ReminderSchedule() {
+  useReminderSchedule();
+  return null;
 }

@@ -25,7 +25,6 @@ export function createFakeLocationService({ trackStorage, scenario = 'granted', 
   const shownPrompts = [...answeredPrompts];
   let currentScenario = scenario;
   let isTracking = false;
-  let notificationPromptCount = 0;
   let position = demoRoute[0];
 
   function getPromptStatus(prompt) {
@@ -51,9 +50,6 @@ export function createFakeLocationService({ trackStorage, scenario = 'granted', 
     getPermission,
     requestForegroundPermission: () => showPrompt('foreground'),
     requestBackgroundPermission: () => showPrompt('background'),
-    async requestNotificationPermission() {
-      notificationPromptCount += 1;
-    },
     async getCurrentPosition() {
       return canReceiveFixes() && SCENARIO_SETTINGS[currentScenario].isPrecise ? position : null;
     },
@@ -67,7 +63,6 @@ export function createFakeLocationService({ trackStorage, scenario = 'granted', 
 
     isTracking: () => isTracking,
     getShownPrompts: () => [...shownPrompts],
-    getNotificationPromptCount: () => notificationPromptCount,
     getScenario: () => currentScenario,
     setScenario(nextScenario) {
       currentScenario = nextScenario;

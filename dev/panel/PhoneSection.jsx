@@ -1,8 +1,11 @@
+import { format } from 'date-fns';
 import { usePolledValue } from './usePolledValue';
 
 export function PhoneSection({ devTools, settings }) {
   const { value: openedLinks } = usePolledValue(devTools.getOpenedLinks);
   const lastLink = openedLinks?.at(-1);
+  const { value: reminders } = usePolledValue(devTools.getReminders);
+  const nextReminder = reminders?.[0];
 
   return (
     <section>
@@ -29,22 +32,42 @@ export function PhoneSection({ devTools, settings }) {
           <option value="servicesOff">Location services off</option>
         </select>
       </label>
-      <label className="dev-row">
-        Camera permission
-        <select
-          value={settings.cameraPermission}
-          onChange={(event) => devTools.setCameraPermission(event.target.value)}
-        >
-          <option value="granted">Allowed</option>
-          <option value="undetermined">Not asked yet</option>
-          <option value="denied">Denied</option>
-        </select>
-      </label>
+      <PermissionSelect
+        label="Camera permission"
+        value={settings.cameraPermission}
+        onChange={devTools.setCameraPermission}
+      />
+      <PermissionSelect
+        label="Notification permission"
+        value={settings.notificationPermission}
+        onChange={devTools.setNotificationPermission}
+      />
+      {nextReminder && (
+        <div className="dev-row">
+          Reminder at {format(nextReminder.triggerMs, 'EEE HH:mm')}: {nextReminder.title}
+          <button type="button" onClick={() => devTools.tapReminder(nextReminder.visitId)}>
+            Tap
+          </button>
+        </div>
+      )}
       {lastLink && (
         <p>
           A phone would have opened {lastLink.type} {lastLink.target?.address ?? lastLink.target}
         </p>
       )}
     </section>
+  );
+}
+
+function PermissionSelect({ label, value, onChange }) {
+  return (
+    <label className="dev-row">
+      {label}
+      <select value={value} onChange={(event) => onChange(event.target.value)}>
+        <option value="granted">Allowed</option>
+        <option value="undetermined">Not asked yet</option>
+        <option value="denied">Denied</option>
+      </select>
+    </label>
   );
 }

@@ -1,6 +1,5 @@
 import { getLocales } from 'expo-localization';
 import * as Location from 'expo-location';
-import { PermissionsAndroid, Platform } from 'react-native';
 import { createI18n } from '@i18n/createI18n';
 import { resolveLocale } from '@i18n/resolveLocale';
 import { readPreferences } from '../storage/preferenceStorage';
@@ -16,7 +15,6 @@ import { LOCATION_TASK_NAME, stopLocationTask } from './locationTask';
  * @property {boolean} canAskAgain False when only the system settings can grant the foreground permission.
  */
 
-const ANDROID_13_API_LEVEL = 33;
 const FIX_INTERVAL_MS = 5000;
 const POSITION_TIMEOUT_MS = 8000;
 const RECENT_POSITION = { maxAge: 30_000, requiredAccuracy: 50 };
@@ -45,12 +43,6 @@ async function requestForegroundPermission() {
 async function requestBackgroundPermission() {
   await Location.requestBackgroundPermissionsAsync();
   return getPermission();
-}
-
-/** Android 13 and later hide the foreground service's notification without it. Tracking works either way. */
-async function requestNotificationPermission() {
-  if (Platform.OS !== 'android' || Platform.Version < ANDROID_13_API_LEVEL) return;
-  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
 }
 
 // getCurrentPositionAsync has no timeout, and indoors it can wait indefinitely or reject.
@@ -102,7 +94,6 @@ export function createLocationService({ keyValueStorage, logger }) {
     getPermission,
     requestForegroundPermission,
     requestBackgroundPermission,
-    requestNotificationPermission,
     getCurrentPosition: () => getCurrentPosition(logger),
     startTracking: () => startTracking({ keyValueStorage, logger }),
     stopTracking: stopLocationTask,

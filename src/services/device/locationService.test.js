@@ -1,5 +1,4 @@
 import * as Location from 'expo-location';
-import { PermissionsAndroid, Platform } from 'react-native';
 import { createLocationService } from './locationService';
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en', languageTag: 'en-US' }] }));
@@ -66,25 +65,6 @@ it('starts unpaused high-accuracy updates in a foreground service, announced in 
       notificationTitle: 'Registrando el kilometraje',
       notificationBody: 'El GPS se apaga cuando tocas Llegar.',
     },
-  });
-});
-
-describe('the notification permission', () => {
-  async function listRequestedPermissions(osVersion) {
-    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(osVersion);
-    const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
-    await locationService.requestNotificationPermission();
-    return request.mock.calls.flat();
-  }
-
-  it('is requested only on Android, and a refusal is not an error', async () => {
-    expect(await listRequestedPermissions(33)).toEqual(
-      Platform.select({ ios: [], android: ['android.permission.POST_NOTIFICATIONS'] }),
-    );
-  });
-
-  it('is not requested before Android 13', async () => {
-    expect(await listRequestedPermissions(32)).toEqual([]);
   });
 });
 

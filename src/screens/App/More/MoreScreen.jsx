@@ -19,6 +19,7 @@ import { DeskRow } from './DeskRow';
 import { LocationCard } from './LocationCard';
 import { PreferenceRow } from './PreferenceRow';
 import { ProfileCard } from './ProfileCard';
+import { ReminderCard } from './ReminderCard';
 import { SyncRow } from './SyncRow';
 
 export function MoreScreen({ navigation }) {
@@ -47,6 +48,7 @@ export function MoreScreen({ navigation }) {
         <LocationCard />
 
         <SectionHeader title={t('preferences.title')} />
+        <ReminderCard />
         <RowGroup>
           <PreferenceRow name="appearance" icon={faCircleHalfStroke} values={['system', 'light', 'dark']} />
           <PreferenceRow name="language" icon={faLanguage} values={['system', 'en', 'es']} />
