@@ -51,8 +51,8 @@ test('the distance unit changes at once and survives a restart', async ({ phone,
 
   await choosePreference(page, 'Distance', 'Miles');
   await phone.openTab('visits');
-  await expect(page.getByText('1 visit · 10.0 mi')).toBeVisible();
+  await expect(page.getByText('1 of 1 done · 10.0 mi')).toBeVisible();
 
   await phone.restart();
-  await expect(page.getByText('1 visit · 10.0 mi')).toBeVisible();
+  await expect(page.getByText('1 of 1 done · 10.0 mi')).toBeVisible();
 });
