@@ -62,7 +62,8 @@ export async function deleteTask(context) {
 export async function saveFilter(context) {
   const customer = await chooseRecord(context, 'customers');
   const priorities = [context.random.drawItem(TICKET_PRIORITIES)];
-  await updateTicketFilter(context.workspace, { priorities, customerId: customer.id });
+  const assignee = context.random.drawItem(['any', 'me', 'unassigned', ...context.memberIds]);
+  await updateTicketFilter(context.workspace, { priorities, assignee, customerId: customer.id });
 }
 
 export async function signOffTicket(context) {

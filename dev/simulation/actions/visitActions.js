@@ -1,7 +1,12 @@
+import { listChangeableCrewVisits, listCrewVisits } from '@calculations/visitCrew';
+import { isVisitFinished } from '@calculations/visitOrder';
 import { getCorrectableTimes } from '@calculations/visitTimes';
+import { addTechnician } from '@repositories/crewRepository';
+import { createTicketWithVisit } from '@repositories/ticketRepository';
 import { correctVisitTimes } from '@repositories/visitCorrectionRepository';
 import * as progress from '@repositories/visitProgressRepository';
 import * as visits from '@repositories/visitRepository';
+import { getMemberWork, moveWork } from '@repositories/workMoveRepository';
 import { canEditVisit, canTransitionVisit, isManager } from '@waydesk/domain';
 import { assertIsPossible, chooseRecord, chooseRecordToDelete } from '../recordChoice';
 
@@ -21,6 +26,38 @@ export async function createVisit(context) {
     notes: text,
     ...buildPlannedTimes(random),
   });
+}
+
+export async function dispatchNewTicket(context) {
+  const { workspace, random, text } = context;
+  const ticket = { customerId: (await chooseRecord(context, 'customers')).id, title: text };
+  const visit = { technicianId: chooseTechnicianId(context), address: 'Alzaibar 1320', lat: null, lng: null };
+  await createTicketWithVisit(workspace, ticket, { ...visit, ...buildPlannedTimes(random) });
+}
+
+export async function addSecondTechnician(context) {
+  assertIsPossible(isManager(context.member));
+  const visit = await chooseRecord(context, 'visits', (record) => !isVisitFinished(record) && !record.isRefused);
+  await addTechnician(context.workspace, visit.id, chooseTechnicianId(context));
+}
+
+export async function moveCrew(context) {
+  const { workspace, member, random } = context;
+  const allVisits = await workspace.records.listRecords('visits');
+  const listCrew = (visit) => listChangeableCrewVisits(member, listCrewVisits(visit, allVisits));
+  const visit = await chooseEditableVisit(context, (record) => listCrew(record).length > 0);
+  await visits.updateVisit(workspace, visit, buildPlannedTimes(random), { crewVisits: listCrew(visit) });
+}
+
+export async function moveMemberWork(context) {
+  const { workspace, random, memberIds } = context;
+  assertIsPossible(isManager(context.member));
+  const { technicianId } = await chooseRecord(context, 'visits', ({ status }) => status === 'scheduled');
+  const work = await getMemberWork(workspace, technicianId);
+  assertIsPossible(Boolean(work));
+  const colleagueId = random.drawItem(memberIds.filter((userId) => userId !== technicianId));
+  const records = [...work.visits, ...(random.drawChance(0.5) ? work.tickets : [])];
+  await moveWork(workspace, technicianId, Object.fromEntries(records.map(({ id }) => [id, colleagueId])));
 }
 
 export async function editVisit(context) {
