@@ -5,6 +5,7 @@ import {
   createValidationError,
   hasChangedField,
 } from '@waydesk/domain';
+import { reinstateOccurrence } from '../maintenance-plans/occurrences.js';
 import { assertCanAssignMember } from '../members/rules.js';
 import { notifyVisitChange } from '../notifications/rules.js';
 import { correctArrivalPin } from '../sites/arrivalPin.js';
@@ -30,6 +31,7 @@ export async function createVisit(write, body) {
 
 export async function updateVisit(write, id, body) {
   assertMileageHasSource(body);
+  await reinstateOccurrence(write, { visitId: id });
   const patch = await mergePatch(write, VISITS, id, body);
   const { record: visit, changes } = patch;
   if (hasChangedField(visit, changes, 'customerId')) await ensureCustomerExists(write, changes.customerId);

@@ -10,6 +10,7 @@ import {
   mergeArrival,
   UNSTARTED_VISIT_FIELDS,
 } from '@waydesk/domain';
+import { reinstateOccurrence } from '../maintenance-plans/occurrences.js';
 import { notifyVisitChange } from '../notifications/rules.js';
 import { keepArrivalPin } from '../sites/arrivalPin.js';
 import { createDuplicateError, findRow, getRow, updateRecord } from '../sync/records.js';
@@ -19,6 +20,7 @@ import { insertEntry } from './entries.js';
 import { findActiveVisit, VISITS } from './sql.js';
 
 export async function startTravel(write, id, { occurredAt, customerId, updatedAt = occurredAt }) {
+  await reinstateOccurrence(write, { visitId: id });
   const { record: visit } = await getRow(write, VISITS, id);
   const activeVisit = await findActiveVisit(write, write.member.userId);
   assertCanStartTravel({ member: write.member, visit, activeVisit, customerId });
