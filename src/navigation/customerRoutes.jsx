@@ -5,6 +5,8 @@ import { CustomerVisitsScreen } from '@screens/App/Customers/CustomerVisitsScree
 import { ContractHoursScreen } from '@screens/App/Customers/Insights/ContractHoursScreen';
 import { MonthCostsScreen } from '@screens/App/Customers/Insights/MonthCostsScreen';
 import { RecentHoursScreen } from '@screens/App/Customers/Insights/RecentHoursScreen';
+import { PlanDetailScreen } from '@screens/App/Customers/Plans/PlanDetailScreen';
+import { PlanEditScreen } from '@screens/App/Customers/Plans/PlanEditScreen';
 import { FORM_SCREEN_OPTIONS, Stack } from './Stack';
 
 export const customerRoutes = (
@@ -16,5 +18,7 @@ export const customerRoutes = (
     <Stack.Screen name="CustomerRecentHours" component={RecentHoursScreen} />
     <Stack.Screen name="CustomerContractHours" component={ContractHoursScreen} />
     <Stack.Screen name="CustomerMonthCosts" component={MonthCostsScreen} />
+    <Stack.Screen name="PlanDetail" component={PlanDetailScreen} getId={({ params }) => params.planId} />
+    <Stack.Screen name="PlanEdit" component={PlanEditScreen} options={FORM_SCREEN_OPTIONS} />
   </Stack.Group>
 );

@@ -35,11 +35,14 @@ export function createFieldFormatters({ t, formatters, currency }) {
         return t(`customers:contract.types.${value}`);
       case 'done':
       case 'billable':
+      case 'paused':
         return t(value ? 'value.yes' : 'value.no');
       case 'assigneeId':
       case 'technicianId':
         return record?.displayName ?? t('words.formerMember');
       case 'customerId':
+      case 'siteId':
+      case 'checklistId':
         return record?.name ?? t('value.deleted');
       case 'ticketId':
         return record ? formatters.formatTicketLabel(record) : t('value.deleted');
@@ -49,14 +52,18 @@ export function createFieldFormatters({ t, formatters, currency }) {
       case 'plannedStart':
         return formatters.formatDayAndTimeRange(value, values.plannedEnd);
       case 'start':
+      case 'firstStart':
       case 'travelStartedAt':
       case 'arrivedAt':
       case 'completedAt':
       case 'stoppedAt':
         return formatters.formatDateTime(value);
       case 'minutes':
+      case 'durationMinutes':
       case 'breakMinutes':
         return formatters.formatDuration(value);
+      case 'intervalCount':
+        return t(`plans:interval.${values.intervalUnit}`, { count: value });
       case 'includedHours':
         return formatters.formatHours(value);
       case 'mileageKm':

@@ -23,6 +23,11 @@ describe.each(['en', 'es'])('in %s', (language) => {
     ['customers', 'CustomerPatch', CUSTOMER],
     ['contacts', 'ContactPatch', factories.buildContact()],
     ['contracts', 'ContractPatch', factories.buildContract({ endDate: '2027-12-31', includedHours: 40 })],
+    [
+      'maintenance-plans',
+      'MaintenancePlanPatch',
+      factories.buildMaintenancePlan({ siteId: CUSTOMER.id, checklistId: ticket.id }),
+    ],
     ['tickets', 'TicketPatch', ticket],
     ['tasks', 'TaskPatch', factories.buildTask()],
     ['visits', 'VisitPatch', factories.buildVisit({ status: 'completed', ticketId: ticket.id, returnMileageKm: 4 })],

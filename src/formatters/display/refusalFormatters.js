@@ -1,7 +1,10 @@
 import { pickFields } from '@waydesk/domain';
 
 // What a change holds besides the texts and figures of `formatChangeContent`.
-const CONTRACT_FIELDS = ['type', 'startDate', 'endDate', 'includedHours', 'hourlyRate'];
+const LISTED_FIELDS = {
+  contracts: ['type', 'startDate', 'endDate', 'includedHours', 'hourlyRate'],
+  'maintenance-plans': ['technicianId', 'firstStart', 'durationMinutes', 'intervalCount', 'intervalUnit', 'endDate'],
+};
 const EDITED_CHOICE_FIELDS = ['priority', 'assigneeId', 'technicianId', 'customerId', 'ticketId', 'billable'];
 
 /**
@@ -63,7 +66,7 @@ export function createRefusalFormatters({ t, formatters, changeFormatters, field
   function formatRefusedContent(operation, referencedRecords) {
     const { kind, resource, payload = {} } = operation;
     const choiceFields = kind === 'update' ? EDITED_CHOICE_FIELDS : [];
-    const values = pickFields(payload, resource === 'contracts' ? CONTRACT_FIELDS : choiceFields);
+    const values = pickFields(payload, LISTED_FIELDS[resource] ?? choiceFields);
     // `formatChangeContent` leaves access notes out, because it also fills a document that can be shared.
     if (payload.accessNotes) values.accessNotes = payload.accessNotes;
     const lines = formatFieldLines(resource, values, referencedRecords);

@@ -16,6 +16,7 @@ import { CustomerActions } from './CustomerActions';
 import { CustomerHeading } from './CustomerHeading';
 import { CustomerNotes } from './CustomerNotes';
 import { DetailsSection } from './DetailsSection';
+import { PlanSection } from './PlanSection';
 import { SiteSection } from './SiteSection';
 import { TicketSection } from './TicketSection';
 import { UpcomingVisitSection } from './UpcomingVisitSection';
@@ -59,6 +60,7 @@ function CustomerDetail({ customer }) {
         <ContactSection customerId={customerId} />
         <SiteSection customerId={customerId} />
         <ContractSection customerId={customerId} />
+        <PlanSection customerId={customerId} />
         <DetailsSection customer={customer} />
         <TicketSection customerId={customerId} />
         <UpcomingVisitSection customerId={customerId} />

@@ -149,7 +149,9 @@ it('tells a technician that only a manager can delete a customer with a contract
   await user.press(await findButton('More actions'));
   await user.press(await findButton('Delete customer'));
 
-  expect(await screen.findByText('This customer has a contract, so only a manager can delete it.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This customer has a contract or a maintenance plan, so only a manager can delete it.'),
+  ).toBeOnTheScreen();
 });
 
 it('shows "No longer available" once another member deletes the customer', async () => {
