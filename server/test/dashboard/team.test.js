@@ -174,6 +174,14 @@ describe('removing', () => {
     expect(pageText).toMatch(/Harbor Dental Tue, Jan 12, 9:00 AM UTC Scheduled #1 Printer offline/);
   });
 
+  it('first lists the maintenance plans that would keep creating visits', async ({ browser, manager, technician }) => {
+    await createPlan({ manager, technician }, { firstStart: '2028-01-01T09:00:00.000Z' });
+
+    const { pageText } = await browser.get(`/team/${technician.userId}/remove`);
+
+    expect(pageText).toMatch(/Maintenance plans These keep creating visits .* Network check Harbor Dental/);
+  });
+
   it('ends access and warns of the work that is left', async ({ browser, manager, technician }) => {
     await assignWork(manager, technician);
 

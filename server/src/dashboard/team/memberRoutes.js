@@ -22,7 +22,7 @@ export function addMemberRoutes(router, context) {
   async function renderMemberPage(request, response, template, { values, errors } = {}) {
     const person = await getRosterMember(context, response, request.params.userId);
     const [heldWork, { timeZone }] = await runPageRead(context, response, async () => [
-      await listHeldWork(context.pool, person),
+      await listHeldWork(context.pool, person, context.clock.now()),
       await getDeskSettings(context.pool, person.deskId),
     ]);
     response.render(template, {

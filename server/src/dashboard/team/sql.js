@@ -21,8 +21,8 @@ export async function countHeldWork(pool, deskId) {
   return rows;
 }
 
-/** Lists the first of a member's unfinished visits and of their open tickets. */
-export async function listHeldWork(pool, { deskId, userId }) {
+/** Lists the first of a member's unfinished visits, of their open tickets and of their plans that have not ended. */
+export async function listHeldWork(pool, { deskId, userId }, nowMs) {
   const { rows: visits } = await pool.query(
     `SELECT customers.name AS "customerName", planned_start AS "plannedStart", visits.status
      FROM visits JOIN customers ON (customers.id, customers.desk_id) = (customer_id, visits.desk_id)
@@ -35,5 +35,12 @@ export async function listHeldWork(pool, { deskId, userId }) {
      WHERE tickets.desk_id = $1 AND assignee_id = $2 AND status = ANY($4) ORDER BY number LIMIT $3`,
     [deskId, userId, LISTED_RECORD_COUNT, OPEN_TICKET_STATUSES],
   );
-  return { visits, tickets };
+  const { rows: plans } = await pool.query(
+    `SELECT title, customers.name AS "customerName"
+     FROM maintenance_plans plans JOIN customers ON (customers.id, customers.desk_id) = (customer_id, plans.desk_id)
+     WHERE plans.desk_id = $1 AND technician_id = $2 AND plans.deleted_at IS NULL
+       AND (end_date IS NULL OR end_date >= $4::timestamptz::date) ORDER BY customers.name, title LIMIT $3`,
+    [deskId, userId, LISTED_RECORD_COUNT, new Date(nowMs)],
+  );
+  return { visits, tickets, plans };
 }
