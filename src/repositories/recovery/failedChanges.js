@@ -3,8 +3,8 @@ import { findHeldOperationIds, groupDependents } from '@sync/operationDependenci
 
 /**
  * Names the one record whose changes to list. A ticket's `visitIds` add the visits that were linked to it later.
- * @typedef {{ commentId?: string, ticketId?: string, visitIds?: string[], visitId?: string, customerId?: string }}
- *   ChangeScope
+ * @typedef {{ commentId?: string, ticketId?: string, visitIds?: string[], visitId?: string, customerId?: string,
+ *   planId?: string }} ChangeScope
  *
  * @typedef {object} FailedChange
  * @property {import('@sync/operation').Operation} operation the one that was refused
@@ -46,7 +46,8 @@ export function listWaitingChanges(operations) {
 }
 
 /** @param {{ resource: string, recordId: string, references: object }} write an operation, or the like of a conflict */
-export function isInScope(write, { ticketId, visitIds = [], visitId, customerId }) {
+export function isInScope(write, { ticketId, visitIds = [], visitId, customerId, planId }) {
+  if (planId) return write.recordId === planId;
   if (visitId) return getOperationVisitId(write) === visitId;
   if (ticketId) return getOperationTicketId(write) === ticketId || visitIds.includes(getOperationVisitId(write));
   return write.recordId === customerId || write.references.customerId === customerId;
