@@ -3,6 +3,7 @@ import { addMember, removeMember } from '../../src/admin/members.js';
 import { fetchRecord, listRecords } from '../support/client.js';
 import { createTicket, createVisit } from '../support/factories.js';
 import { startInbox } from '../support/inbox.js';
+import { createPlan } from '../support/plans.js';
 import { createTeamTest } from '../support/teamTest.js';
 import { createTeam, generateEmail, setUpTestServer, startLimitedInstance } from '../support/testServer.js';
 import { openDashboard } from './browser.js';
