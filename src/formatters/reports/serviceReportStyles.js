@@ -34,7 +34,7 @@ export function buildServiceReportStyles({ footer, labels }) {
   .costs .row .figure:nth-child(2) { width: 66pt; }
   .sign-off { display: flex; align-items: flex-start; padding-top: 10pt; }
   .sign-off > * { width: calc(50% - 12pt); }
-  .sign-off img { display: block; max-width: 100%; max-height: 96pt; }
+  .sign-off img { display: block; max-width: 100%; max-height: 120pt; }
   .signer { margin-top: 2pt; padding-top: 4pt; border-top: 0.75pt solid ${colors.outline}; }
   .statement { margin-left: 24pt; }
   .statement > * + * { margin-top: 6pt; }

@@ -6,7 +6,7 @@ import { buildNoteSection, buildTaskSection } from './pdfWork.js';
 const MARGINS = { side: 45, top: 40, bottom: 50 };
 const LOGO_SIZE = [110, 48];
 const REFERENCE_WIDTH = 165;
-const SIGNATURE_HEIGHT = 96;
+const SIGNATURE_HEIGHT = 120;
 const TIME_FIGURE_WIDTHS = [150, 100];
 const COST_FIGURE_WIDTHS = [66, 100, 100];
 const GAP = 12;
