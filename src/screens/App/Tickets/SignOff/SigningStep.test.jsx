@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { captureRef } from 'react-native-view-shot';
-import { buildComment, buildContact, buildCost, MANAGER } from '../../../../../dev/testing/recordFactories';
+import {
+  buildComment,
+  buildContact,
+  buildCost,
+  buildTicket,
+  MANAGER,
+  TECHNICIAN,
+} from '../../../../../dev/testing/recordFactories';
 import { drawStroke, openSigningStep, renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
 import { pressButtonAndSync } from '../../../../../dev/testing/screenSteps';
 import { IMAGE_BASE64 } from '../../../../../dev/testing/testImages';
@@ -255,7 +262,9 @@ describe('privacy', () => {
 
   it('holds a notice about other work until the phone is handed back', async () => {
     const app = await renderSigned();
-    await app.runAndSync(() => app.services.pushGateway.emitMessage({ type: 'ticket_assigned', ticketId }));
+    const ticket = app.backend.saveRecord('tickets', buildTicket({ number: 2 }));
+    app.backend.actAs(MANAGER).updateRecord('tickets', ticket.id, { assigneeId: TECHNICIAN.id });
+    await app.syncNow();
     await pressButtonAndSync(app, 'Accept');
     await screen.findByText('Thank you');
     expect(screen.queryByText('Ticket assigned to you')).toBeNull();
