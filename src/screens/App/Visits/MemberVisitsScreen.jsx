@@ -1,5 +1,3 @@
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { faRightLeft } from '@fortawesome/free-solid-svg-icons/faRightLeft';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
@@ -61,10 +59,8 @@ function MemberVisits({ member, initialDay }) {
       footer={
         (canMoveWork || canSchedule) && (
           <ButtonRow>
-            {canMoveWork && (
-              <Button variant="tonal" icon={faRightLeft} label={t('member.moveWork')} onPress={openMoveWork} />
-            )}
-            {canSchedule && <Button icon={faPlus} label={t('list.add')} onPress={addVisit} />}
+            {canMoveWork && <Button variant="tonal" label={t('member.moveWork')} onPress={openMoveWork} />}
+            {canSchedule && <Button label={t('list.add')} onPress={addVisit} />}
           </ButtonRow>
         )
       }

@@ -45,9 +45,11 @@ export function NextVisitCard({ listedVisit, nowMs, onStartingChange }) {
             <Text variant="cardTitle" isTabular style={styles.times}>
               {formatRange(visit.plannedStart, visit.plannedEnd)}
             </Text>
-            {isUnseen && <UnseenChip visit={visit} />}
-            {priority && <PriorityChip priority={priority} />}
-            {!isUnseen && !priority && <VisitStatusChip status={visit.status} />}
+            <View style={styles.chips}>
+              {isUnseen && <UnseenChip visit={visit} />}
+              {priority && <PriorityChip priority={priority} />}
+              {!isUnseen && !priority && <VisitStatusChip status={visit.status} />}
+            </View>
           </View>
           <Text variant="heading" numberOfLines={2}>
             {customerName ?? t('words.customer')}
@@ -70,6 +72,7 @@ function createStyles({ colors, spacing }) {
     stripe: { height: 4, backgroundColor: colors.accent },
     details: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
     timeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+    chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, maxWidth: '100%' },
     times: { flexGrow: 1, maxWidth: '100%' },
   };
 }

@@ -1,6 +1,5 @@
 import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
 import { isSameDay } from 'date-fns';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getListedTimes } from '@calculations/visitOrder';
@@ -23,7 +22,7 @@ const TWENTY_FOUR_HOUR_TEXT_LENGTH = '00:00'.length;
  * @param {import('@repositories/visitListRepository').ListedVisit} props.listedVisit
  * @param {string|null} props.dayStart of the card's group, or null if overdue; the card names any other start day
  */
-export const VisitCard = memo(function VisitCard({ listedVisit, dayStart }) {
+export function VisitCard({ listedVisit, dayStart }) {
   const { visit, customerName, ticket, siteName, crewUserIds, isUnseen } = listedVisit;
   const { t } = useTranslation('visits');
   const { formatDayAndTime, formatDayLabel, formatTime } = useFormatters();
@@ -84,7 +83,7 @@ export const VisitCard = memo(function VisitCard({ listedVisit, dayStart }) {
       </View>
     </Card>
   );
-});
+}
 
 function createStyles({ spacing }) {
   return {
