@@ -107,6 +107,19 @@ describe('POST report-deliveries', () => {
     expect(listMailedAddresses()).toEqual([PAT, PAT]);
   });
 
+  it("dates a request without updatedAt by the server's clock", async ({ technician }) => {
+    const { id: signatureId, ticketId } = (await signWithRecipients(technician, [])).body;
+
+    const response = await technician.post('report-deliveries', {
+      id: randomUUID(),
+      signatureId,
+      ticketId,
+      recipient: PAT,
+    });
+
+    expect(response.body).toMatchObject({ status: 'queued', updatedAt: NOW });
+  });
+
   it("refuses a ticketId that is not the signature's", async ({ technician }) => {
     const { body: signature } = await signWithRecipients(technician, []);
     const { id: ticketId } = await createTicket(technician);

@@ -10,7 +10,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 export async function createReportDelivery(write, { signatureId, ticketId, recipient, ...body }, limits) {
   const signature = await getReferencedRecord(write, SIGNATURES, 'signatureId', signatureId);
   if (signature.ticketId !== ticketId) throw createReferenceError('ticketId', ticketId);
-  const request = { ...body, recipient: normalizeReportRecipient(recipient) };
+  const request = { updatedAt: write.now, ...body, recipient: normalizeReportRecipient(recipient) };
   const [delivery] = await queueDeliveries(write, signature, [request], limits);
   return delivery;
 }
