@@ -1,3 +1,4 @@
+import { scheduleAllPlans, scheduleDeskPlans } from '../maintenance-plans/jobs.js';
 import { mailReport } from '../report-deliveries/mailReport.js';
 import { unlockAbandonedJobs } from './unlockAbandonedJobs.js';
 
@@ -8,10 +9,14 @@ import { unlockAbandonedJobs } from './unlockAbandonedJobs.js';
  */
 export const TASKS = {
   'mail-report': mailReport,
+  'schedule-all-plans': scheduleAllPlans,
+  'schedule-desk-plans': scheduleDeskPlans,
   'unlock-abandoned-jobs': unlockAbandonedJobs,
 };
 
 /** graphile-worker's cron items, in UTC. Each time is scheduled once, however many instances run. */
 export const CRON_ITEMS = [
+  // The backfill makes up at once for the run that was missed while every instance was down.
+  { task: 'schedule-all-plans', match: '0 * * * *', options: { backfillPeriod: 3_600_000, jobKey: 'plans' } },
   { task: 'unlock-abandoned-jobs', match: '* * * * *', options: { priority: -1, jobKey: 'unlock' } },
 ];
