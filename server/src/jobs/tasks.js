@@ -1,4 +1,5 @@
 import { scheduleAllPlans, scheduleDeskPlans } from '../maintenance-plans/jobs.js';
+import { mailUnseenNotifications } from '../notifications/mailTask.js';
 import { mailReport } from '../report-deliveries/mailReport.js';
 import { unlockAbandonedJobs } from './unlockAbandonedJobs.js';
 
@@ -8,6 +9,7 @@ import { unlockAbandonedJobs } from './unlockAbandonedJobs.js';
  * must be safe to repeat.
  */
 export const TASKS = {
+  'mail-notifications': mailUnseenNotifications,
   'mail-report': mailReport,
   'schedule-all-plans': scheduleAllPlans,
   'schedule-desk-plans': scheduleDeskPlans,
@@ -18,5 +20,6 @@ export const TASKS = {
 export const CRON_ITEMS = [
   // The backfill makes up at once for the run that was missed while every instance was down.
   { task: 'schedule-all-plans', match: '0 * * * *', options: { backfillPeriod: 3_600_000, jobKey: 'plans' } },
+  { task: 'mail-notifications', match: '* * * * *', options: { jobKey: 'mail-notifications' } },
   { task: 'unlock-abandoned-jobs', match: '* * * * *', options: { priority: -1, jobKey: 'unlock' } },
 ];
