@@ -1,4 +1,5 @@
 import { pressInDialog } from '../steps/controls.js';
+import { openMemberVisits } from '../steps/teamBoard.js';
 import { allowBackgroundLocation, openVisit, startFirstTravel, waitForMap } from '../steps/visitDetail.js';
 import { expect, test } from '../support/screenshotFixtures.js';
 
@@ -82,7 +83,7 @@ test('visit without location', async ({ phone, page, desk, capture, t }) => {
 
 test("a colleague's visit", async ({ phone, page, desk, capture, t }) => {
   await phone.launchSignedIn(desk.secondTechnician);
-  await page.getByRole('radio', { name: 'Team' }).click();
+  await openMemberVisits(page, t, 'Sam Okoro');
   await openVisit(page, 'Printer offline at reception');
   await waitForMap(page, t);
   await capture('visit-read-only');

@@ -1,4 +1,5 @@
 import { getExactButton } from '../steps/controls.js';
+import { openMemberVisits } from '../steps/teamBoard.js';
 import { openVisit, waitForMap } from '../steps/visitDetail.js';
 import { expect, test } from '../support/screenshotFixtures.js';
 
@@ -96,7 +97,7 @@ test("a colleague's job on a closed ticket", async ({ phone, page, server, captu
   await arriveAtVisit(api, await api.createVisit({ ...siteFields, ticketId: ticket.id }));
   await api.updateRecord('tickets', ticket.id, { status: 'closed' });
   await phone.launchSignedIn(desk.technician);
-  await page.getByRole('radio', { name: 'Team' }).click();
+  await openMemberVisits(page, t, 'Maya Reyes');
   await openVisit(page, 'Server room overheating');
   await waitForMap(page, t);
   await capture('job-colleague-closed-ticket');

@@ -25,6 +25,8 @@ export function Timeline({ axis, bookings, customersById, urgentTicketIds, nowMs
           style={[styles.segment, segment.isCompressed && styles.compressedSegment, getExtentStyle(segment)]}
         />
       ))}
+      {/* The line passes behind the blocks, so that their labels stay readable. */}
+      {Boolean(nowMs) && <View style={[styles.nowLine, { left: formatPercentage(getAxisPosition(axis, nowMs)) }]} />}
       {/* Index keys let a recycled row keep its views. */}
       {blocks.map((block, index) => (
         <TimelineBlock
@@ -36,7 +38,6 @@ export function Timeline({ axis, bookings, customersById, urgentTicketIds, nowMs
         />
       ))}
       {proposal && <View style={[styles.proposal, getExtentStyle(getExtent(axis, proposal))]} />}
-      {Boolean(nowMs) && <View style={[styles.nowLine, { left: formatPercentage(getAxisPosition(axis, nowMs)) }]} />}
     </View>
   );
 }
@@ -59,6 +60,6 @@ function createStyles({ colors, radii }) {
       borderColor: colors.primary,
       borderRadius: radii.small,
     },
-    nowLine: { ...fullHeight, top: -3, bottom: -3, zIndex: 2, width: 2, marginLeft: -1, backgroundColor: colors.error },
+    nowLine: { ...fullHeight, top: -4, bottom: -4, width: 2, marginLeft: -1, backgroundColor: colors.error },
   };
 }

@@ -8,9 +8,9 @@ import { useStyles } from '@hooks/layout/useStyles';
 import { PRIORITY_TONES, VISIT_STATUS_TONES } from '@themes/statusTones';
 import { formatPercentage } from './axisStyles';
 
-// Fractions of the axis: about 16 and 26 points.
+// Fractions of the axis: about 16, 23 and 46 points.
 const MIN_ICON_WIDTH = 0.05;
-const MIN_LABEL_WIDTH = 0.08;
+const MIN_LABEL_WIDTH = 0.07;
 const MIN_ICON_AND_LABEL_WIDTH = 0.14;
 // The alpha channel of the tone's text color.
 const BORDER_ALPHA = '4D';

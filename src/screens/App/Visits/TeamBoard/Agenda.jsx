@@ -1,8 +1,10 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isOverlapping, listAgendaItems } from '@calculations/dayAgenda';
+import { Divider } from '@components/atoms/Divider';
 import { Icon } from '@components/atoms/Icon';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { ListRow } from '@components/molecules/ListRow';
@@ -25,7 +27,6 @@ export function Agenda({ row: { bookings }, board, onOpenVisit, onSchedule }) {
   function renderGap(gap) {
     return (
       <ListRow
-        key={gap.startMs}
         aria-label={t('agenda.scheduleIn', { times: formatInterval(gap) })}
         label={formatInterval(gap)}
         title={t('agenda.schedule')}
@@ -41,7 +42,6 @@ export function Agenda({ row: { bookings }, board, onOpenVisit, onSchedule }) {
     const { id, customerId, ticketId, status, syncState } = booking.visit;
     return (
       <ListRow
-        key={id}
         label={formatInterval(booking)}
         title={customersById.get(customerId)?.name ?? t('words.customer')}
         numberOfLines={2}
@@ -58,9 +58,18 @@ export function Agenda({ row: { bookings }, board, onOpenVisit, onSchedule }) {
     );
   }
 
-  return <View style={styles.agenda}>{items.map((item) => (item.visit ? renderBooking(item) : renderGap(item)))}</View>;
+  return (
+    <View style={styles.agenda}>
+      {items.map((item) => (
+        <Fragment key={item.visit?.id ?? item.startMs}>
+          <Divider />
+          {item.visit ? renderBooking(item) : renderGap(item)}
+        </Fragment>
+      ))}
+    </View>
+  );
 }
 
 function createStyles({ spacing }) {
-  return { agenda: { paddingBottom: spacing.sm } };
+  return { agenda: { paddingTop: spacing.sm } };
 }

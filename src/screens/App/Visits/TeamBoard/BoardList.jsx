@@ -10,7 +10,6 @@ import { useNow } from '@hooks/device/useNow';
 import { useIsTextLarge } from '@hooks/layout/useIsTextLarge';
 import { useStyles } from '@hooks/layout/useStyles';
 import { useCurrentMember } from '@hooks/records/useMembers';
-import { useBacklogSummary, useTeamUnseenNotifications } from '@hooks/records/useTeamBoard';
 import { useSyncNow } from '@hooks/sync/useSyncStatus';
 import { AgendaSheet } from './AgendaSheet';
 import { BacklogCard } from './BacklogCard';
@@ -19,15 +18,12 @@ import { MemberRow } from './MemberRow';
 const AXIS_ITEM = { id: 'axis' };
 const STICKY_INDEXES = [0];
 
-export function BoardList({ members, visits, customersById, day, isPartial }) {
+export function BoardList({ members, visits, customersById, unseenNotifications, backlogQuery, day, isPartial }) {
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
   const viewer = useCurrentMember();
   const nowMs = useNow();
   const syncNow = useSyncNow();
-  // The rows do not wait for these two, which read the tickets.
-  const backlogQuery = useBacklogSummary();
-  const { data: unseenNotifications } = useTeamUnseenNotifications();
   const [agendaMemberId, setAgendaMemberId] = useState(null);
   const listRef = useRef(null);
   useScrollToTop(listRef);
