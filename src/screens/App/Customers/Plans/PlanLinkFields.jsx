@@ -9,7 +9,7 @@ import { useSites } from '@hooks/records/useSites';
 export function PlanSiteField({ customer }) {
   const { t } = useTranslation('plans');
   const { data: sites = [] } = useSites(customer.id);
-  const ownAddress = { value: null, label: t('fields.customerAddress'), description: customer.address };
+  const ownAddress = { value: null, label: t('fields.mainAddress'), description: customer.address };
   return <LinkField name="siteId" label={t('fields.site')} options={[ownAddress, ...sites.map(buildSiteOption)]} />;
 }
 

@@ -62,7 +62,7 @@ export function PlanSummary({ details: { plan, technician, site, checklist, prob
         <ListRow
           icon={faBuilding}
           label={t('fields.site')}
-          title={site?.name ?? t(plan.siteId ? 'fields.unavailable' : 'fields.customerAddress')}
+          title={site?.name ?? t(plan.siteId ? 'fields.unavailable' : 'fields.mainAddress')}
           subtitle={plan.siteId ? site?.address : customer?.address}
         />
         {plan.checklistId && (
