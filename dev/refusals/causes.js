@@ -7,6 +7,7 @@ const RECORD_NAMES = {
   contacts: 'contact',
   sites: 'site',
   contracts: 'contract',
+  'maintenance-plans': 'plan',
   tasks: 'task',
   costs: 'cost',
   'time-entries': 'timeEntry',

@@ -23,6 +23,7 @@ export async function createDeskRecords(fixture) {
     contact: await api.createContact({ customerId: customer.id }),
     site: await api.createSite({ customerId: customer.id }),
     contract: await api.createContract({ customerId: customer.id, startDate: '2027-01-01' }),
+    plan: await api.createMaintenancePlan({ customerId: customer.id }),
     task: await api.createTask({ ticketId }),
     cost: await api.createCost({ ticketId }),
     timeEntry: await technician.api.createTimeEntry({ ticketId }),

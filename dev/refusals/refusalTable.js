@@ -14,10 +14,19 @@ const DELETABLE_EDITS = [
   'contacts/update',
   'sites/update',
   'contracts/update',
+  'maintenance-plans/update',
   'visits/update',
   ...TICKET_EDITS,
 ];
-const CUSTOMER_CREATIONS = ['contacts/create', 'sites/create', 'contracts/create', 'tickets/create', 'visits/create'];
+const CUSTOMER_CREATIONS = [
+  'contacts/create',
+  'sites/create',
+  'contracts/create',
+  'maintenance-plans/create',
+  'tickets/create',
+  'visits/create',
+];
+const PLAN_WRITES = WRITE_KINDS.filter((name) => name.startsWith('maintenance-plans/'));
 const STEPS = ['visits/start-travel', 'visits/arrive', 'visits/complete'];
 const RETURN_COMPLETION = 'visits/complete (with a break and a return visit)';
 const RETURN_CANCELLATION = 'visits/cancel (with a return visit)';
@@ -54,12 +63,12 @@ const ROWS = [
   [['report-deliveries/create'], 'backup without the record', 'reference_not_found', []],
   [VISIT_ENTRIES, 'visit deleted', 'reference_not_found', ['saveAsNewVisit', 'moveToTicket']],
   [
-    ['tickets/update (assignee)', 'visits/update (technician)'],
+    ['tickets/update (assignee)', 'visits/update (technician)', 'maintenance-plans/update'],
     'colleague removed',
     'reference_not_found',
     ['sendWithoutFields', 'correct'],
   ],
-  [['visits/create'], 'colleague removed', 'reference_not_found', ['correct']],
+  [['visits/create', 'maintenance-plans/create'], 'colleague removed', 'reference_not_found', ['correct']],
 
   [['customers/delete'], 'customer given a ticket', 'customer_in_use', []],
   [['contracts/update'], 'contract start moved', 'invalid_time_order', ['sendWithoutFields', 'correct']],
@@ -69,6 +78,7 @@ const ROWS = [
     'manager_required',
     [],
   ],
+  [PLAN_WRITES, 'demotion', 'manager_required', []],
   [['visits/create'], 'demotion', 'manager_required', ['assignToSelf']],
   [['visits/update (technician)'], 'demotion', 'manager_required', ['sendWithoutFields']],
   [["time-entries/update (colleague's)", 'time-entries/delete'], 'demotion', 'not_own_record', []],

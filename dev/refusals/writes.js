@@ -4,6 +4,7 @@ import * as contracts from '@repositories/contractRepository';
 import * as costs from '@repositories/costRepository';
 import * as customers from '@repositories/customerRepository';
 import { updateDisplayName } from '@repositories/memberRepository';
+import * as plans from '@repositories/planRepository';
 import { sendReport } from '@repositories/reportDeliveryRepository';
 import * as sites from '@repositories/siteRepository';
 import * as tasks from '@repositories/taskRepository';
@@ -99,6 +100,24 @@ export const WRITES = {
     run: (workspace, { contract }) => contracts.deleteContract(workspace, contract),
     deleted: 'contract',
   },
+  'maintenance-plans/create': {
+    run: (workspace, { customer, colleague }) =>
+      plans.createPlan(workspace, customer.id, {
+        title: TEXT,
+        technicianId: colleague.id,
+        firstStart: '2099-03-01T09:00:00.000Z',
+        durationMinutes: 60,
+        intervalCount: 3,
+        intervalUnit: 'month',
+      }),
+    ...defineText('title'),
+  },
+  'maintenance-plans/update': {
+    run: (workspace, { plan, colleague }) =>
+      plans.updatePlan(workspace, plan, { title: TEXT, technicianId: colleague.id }),
+    ...defineText('title'),
+  },
+  'maintenance-plans/delete': { run: (workspace, { plan }) => plans.deletePlan(workspace, plan), deleted: 'plan' },
   'tickets/create': {
     run: (workspace, { customer }) =>
       tickets.createTicket(workspace, { customerId: customer.id, title: 'Oven fan', description: TEXT }),

@@ -6,6 +6,7 @@ import { findConflictViolations } from './conflictInvariants';
 import { findDeliveryViolations } from './deliveryInvariants';
 import { findNotificationViolations } from './notificationInvariants';
 import { findPhoneViolations } from './phoneInvariants';
+import { findPlanViolations } from './planInvariants';
 import { createRandom } from './random';
 import { findRecoveryViolations } from './recoveryInvariants';
 import { findReportViolations } from './reportInvariants';
@@ -88,6 +89,7 @@ async function findViolations(phones, context) {
     ...findServerViolations({ runLog, serverRecords, startedAtMs }),
     ...findConflictViolations({ runLog, serverRecords }),
     ...findNotificationViolations({ runLog, serverRecords }),
+    ...findPlanViolations({ runLog, serverRecords }),
     ...findReportViolations({ runLog, serverRecords }),
     ...(await Promise.all(phones.map((phone) => findPhoneViolations(phone, serverRecords)))).flat(),
   ];

@@ -1,6 +1,7 @@
-import { hasGpsMileage } from '@waydesk/domain';
+import { hasGpsMileage, listChildResources } from '@waydesk/domain';
 import { describeOperation } from './deliveryInvariants';
 import { isSameValue, listAllWrites } from './fieldWrites';
+import { listOccurrenceRecordIds } from './planInvariants';
 import { listSignatureDeliveryIds } from './reportInvariants';
 
 // An edit is dated 1 ms after the one that it builds on, which the server may clamp.
@@ -28,7 +29,7 @@ function findWriteViolations(write, { writes, operations, serverRecords }) {
   const record = serverRecords[resource].find(({ id }) => id === recordId);
   if (!record) {
     const deletedIds = operations.filter(({ kind }) => kind === 'delete').map((deletion) => deletion.recordId);
-    const isCustomerChild = ['contacts', 'sites', 'contracts'].includes(resource);
+    const isCustomerChild = listChildResources('customerId').includes(resource);
     const isDeleted =
       deletedIds.includes(recordId) || (isCustomerChild && deletedIds.includes(operation.references.customerId));
     return isDeleted ? [] : [`${describeOperation(operation)} has no record on the server`];
@@ -81,6 +82,7 @@ function findUnknownRecords(
   const operations = writes.map(({ operation }) => operation);
   const writtenIds = new Set([
     ...writes.map(({ recordId }) => recordId),
+    ...listOccurrenceRecordIds(operations, serverRecords),
     ...listSignatureDeliveryIds(operations, serverRecords['report-deliveries']),
   ]);
   return Object.entries(serverRecords).flatMap(([resource, records]) =>

@@ -3,6 +3,7 @@ import * as entries from './entryActions';
 import * as notifications from './notificationActions';
 import * as operator from './operatorActions';
 import * as phone from './phoneActions';
+import * as plans from './planActions';
 import * as recovery from './recoveryActions';
 import * as reports from './reportActions';
 import * as tickets from './ticketActions';
@@ -13,6 +14,7 @@ const USER_ACTIONS_BY_WEIGHT = {
   1: [...Object.values(customers), tickets.saveFilter, tickets.createTicketForVisit],
   2: [tickets.createTicket, tickets.addTask, tickets.editTask, tickets.deleteTask, ...Object.values(entries)],
   3: [
+    ...Object.values(plans),
     recovery.discardFailedChange,
     recovery.applyOwnLostChange,
     recovery.dismissOwnConflict,
