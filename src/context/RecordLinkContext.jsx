@@ -4,9 +4,9 @@ import { useServices } from './ServicesContext';
 
 const RecordLinkContext = createContext(null);
 
-/** Holds the latest link to a record until a desk's screens can open it, which may be after a sign-in. */
+/** Holds the latest link or tapped reminder until a desk's screens can open it, which may be after a sign-in. */
 export function RecordLinkProvider({ children }) {
-  const { externalLinks, logger } = useServices();
+  const { externalLinks, localNotifications, logger } = useServices();
   const [pendingLink, setPendingLink] = useState(null);
 
   const openRecordLink = useCallback((url) => {
@@ -19,6 +19,11 @@ export function RecordLinkProvider({ children }) {
     externalLinks.takeLaunchUrl().then(openRecordLink, (error) => logger.warn('reading the launch URL failed', error));
     return externalLinks.subscribeToUrls(openRecordLink);
   }, [externalLinks, logger, openRecordLink]);
+
+  useEffect(
+    () => localNotifications.subscribeToTaps((recordId) => setPendingLink({ resource: 'visits', recordId })),
+    [localNotifications],
+  );
 
   const value = useMemo(
     () => ({ pendingLink, openRecordLink, clearPendingLink }),
