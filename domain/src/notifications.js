@@ -46,7 +46,7 @@ export function listTicketNotifications(previousTicket, ticket) {
  * Reduces unseen notifications to one for each recipient and record, without those that cancel out or that the
  * current records contradict. A ticket that comes with its visit is a source of the visit's.
  * @param {{ visitsById: Map<string, object>, ticketsById: Map<string, object> }} records
- * @returns {NetNotification[]} tickets first, then visits by planned start
+ * @returns {NetNotification[]} tickets first, then visits by their earliest start, old or new
  */
 export function listNetNotifications(notifications, records) {
   const oldestFirst = [...notifications].sort((first, second) => compareStrings(first.changedAt, second.changedAt));
@@ -55,7 +55,7 @@ export function listNetNotifications(notifications, records) {
   const netNotifications = [...groups.values()]
     .map((sources) => combineNotifications(sources, getVisit(sources[0])))
     .filter((notification) => notification && isStillTrue(notification, records))
-    .sort((first, second) => compareStrings(first.plannedStart ?? '', second.plannedStart ?? ''));
+    .sort((first, second) => compareStrings(getEarliestStart(first), getEarliestStart(second)));
   // Whoever has set off to a new visit knows of it.
   return attachTicketsToVisits(netNotifications).filter(
     (notification) =>
@@ -65,6 +65,10 @@ export function listNetNotifications(notifications, records) {
 
 function isVisitOpen(visit) {
   return OPEN_VISIT_STATUSES.includes(visit?.status);
+}
+
+function getEarliestStart({ plannedStart, previousStart }) {
+  return previousStart && previousStart < plannedStart ? previousStart : (plannedStart ?? '');
 }
 
 function describeVisit(kind, { id, technicianId, ticketId, customerId, plannedStart, plannedEnd }) {

@@ -9,30 +9,27 @@ export function RecordLinkProvider({ children }) {
   const { externalLinks, localNotifications, logger } = useServices();
   const [pendingLink, setPendingLink] = useState(null);
 
-  const openRecordLink = useCallback((url) => {
-    const link = url && parseRecordLink(url);
-    if (link) setPendingLink(link);
-  }, []);
   const clearPendingLink = useCallback(() => setPendingLink(null), []);
 
   useEffect(() => {
-    externalLinks.takeLaunchUrl().then(openRecordLink, (error) => logger.warn('reading the launch URL failed', error));
-    return externalLinks.subscribeToUrls(openRecordLink);
-  }, [externalLinks, logger, openRecordLink]);
+    function handleUrl(url) {
+      const link = url && parseRecordLink(url);
+      if (link) setPendingLink(link);
+    }
+
+    externalLinks.takeLaunchUrl().then(handleUrl, (error) => logger.warn('reading the launch URL failed', error));
+    return externalLinks.subscribeToUrls(handleUrl);
+  }, [externalLinks, logger]);
 
   useEffect(
     () => localNotifications.subscribeToTaps((recordId) => setPendingLink({ resource: 'visits', recordId })),
     [localNotifications],
   );
 
-  const value = useMemo(
-    () => ({ pendingLink, openRecordLink, clearPendingLink }),
-    [pendingLink, openRecordLink, clearPendingLink],
-  );
+  const value = useMemo(() => ({ pendingLink, clearPendingLink }), [pendingLink, clearPendingLink]);
   return <RecordLinkContext.Provider value={value}>{children}</RecordLinkContext.Provider>;
 }
 
-/** `openRecordLink(url)` opens a link of `buildRecordLink` as soon as that is possible, and ignores any other. */
 export function useRecordLink() {
   return useContext(RecordLinkContext);
 }

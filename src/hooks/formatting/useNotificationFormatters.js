@@ -18,7 +18,7 @@ export function useNotificationFormatters() {
       .slice(0, SUMMARY_ITEM_COUNT)
       .map((notification) => t(`summary.${notification.kind}`, { name: formatSubject(notification) }));
     const remainingCount = notifications.length - items.length;
-    return [...items, ...(remainingCount > 0 ? [t('summary.more', { count: remainingCount })] : [])].join(' · ');
+    return [...items, ...(remainingCount > 0 ? [t('summary.more', { count: remainingCount })] : [])].join('\u00a0· ');
   }
 
   return { formatSubject, formatSummary };

@@ -7,5 +7,7 @@ for (const button of document.querySelectorAll('button[data-copy]')) {
   });
 }
 
-// A computer has no app to open, and would show an error.
-if (matchMedia('(pointer: coarse)').matches) document.querySelector('a[data-forward]')?.click();
+// Forwarding any earlier would cancel the page's own loading. A computer has no app, and would show an error.
+addEventListener('load', () => {
+  if (matchMedia('(pointer: coarse)').matches) setTimeout(() => document.querySelector('a[data-forward]')?.click());
+});
