@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { decodeBase64 } from '../fakes/base64';
-import { buildWorkSummary } from '../testing/recordFactories';
+import { buildReportDelivery, buildWorkSummary } from '../testing/recordFactories';
 import { IMAGE_BASE64 } from '../testing/testImages';
 
 export function describeRuleContract(target) {
@@ -87,6 +87,17 @@ export function describeRuleContract(target) {
         { signatureId: id, recipient: 'ana@example.com', status: 'queued' },
         { signatureId: id, recipient: 'ana at home', status: 'failed', failureReason: 'invalid_address' },
       ]);
+    });
+
+    it('lists a report delivery with the fields of the test factory', async () => {
+      const { id: ticketId } = await target.manager.createTicket({ status: 'in_progress' });
+      const { id: signatureId } = await signOffTicket(ticketId);
+      const body = { signatureId, ticketId, recipient: 'ana@example.com' };
+      const { id } = await target.manager.createRecord('report-deliveries', body);
+
+      const delivery = await target.technician.findRecord('report-deliveries', id);
+
+      expect(Object.keys(delivery).sort()).toEqual(Object.keys(buildReportDelivery()).sort());
     });
 
     it('signs a closed ticket only with reopen', async () => {

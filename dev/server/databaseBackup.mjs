@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { queryDatabase } from './database.mjs';
+import { waitForDueJobs } from './pendingJobs.mjs';
 
 /**
  * Copies every table into another schema. `restore()` puts those rows back, as restoring a dump would, while the
- * server keeps its connections. No request may be in progress during either.
+ * server keeps its connections. No request may be in progress during either, and both wait for its jobs.
  */
 export async function createDatabaseBackup(databaseUrl) {
+  await waitForDueJobs(databaseUrl);
   const schema = `backup_${randomBytes(6).toString('hex')}`;
   const tables = await queryDatabase(
     databaseUrl,
@@ -21,5 +23,9 @@ export async function createDatabaseBackup(databaseUrl) {
       `into_${name} AS (INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE SELECT ${columns} FROM ${schema}.${name})`,
   );
   const restoreSql = `TRUNCATE ${tables.map(({ name }) => name).join(', ')}; WITH ${insertions.join(', ')} SELECT`;
-  return { restore: () => queryDatabase(databaseUrl, restoreSql) };
+  async function restore() {
+    await waitForDueJobs(databaseUrl);
+    await queryDatabase(databaseUrl, restoreSql);
+  }
+  return { restore };
 }

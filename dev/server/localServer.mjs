@@ -66,15 +66,8 @@ export async function startLocalServer(baseEnvironment) {
     );
   }
 
-  /** The tables are copied one by one, so no job may write meanwhile. */
-  async function createBackup() {
-    await waitForDueJobs(databaseUrl);
-    return createDatabaseBackup(databaseUrl);
-  }
-
   /** Restores the result of `createBackup` by the documented steps, which end every session. */
   async function restoreBackup(backup) {
-    await waitForDueJobs(databaseUrl);
     await backup.restore();
     await runAdminCommand(environment, 'invalidate-caches');
   }
@@ -94,7 +87,7 @@ export async function startLocalServer(baseEnvironment) {
     connectMember,
     expireSessions,
     revokeSessions: (email) => runAdminCommand(environment, 'sign-out', { email }),
-    createBackup,
+    createBackup: () => createDatabaseBackup(databaseUrl),
     restoreBackup,
     async stop() {
       await serverProcess.stop();

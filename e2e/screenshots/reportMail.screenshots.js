@@ -9,7 +9,16 @@ async function createSignedTicket({ api }, reportRecipients) {
   const { id: ticketId, customerId } = await api.createTicket({ title: TICKET_TITLE, status: 'in_progress' });
   await api.createContact({ customerId, name: 'Jordan Ellis', email: 'jordan@example.com' });
   await api.createContact({ customerId, name: 'María de los Ángeles Fernández', email: LONG_ADDRESS });
-  await api.createSignature({ ticketId, reportRecipients });
+  await api.createSignature({ ticketId, reportRecipients, imageKey: await api.uploadDemoImage('signature-1') });
+}
+
+/** The signature's image loads lazily, and a capture waits for it. */
+async function openSignedTicket(phone, member) {
+  await phone.launchSignedIn(member);
+  await openTicket(phone, TICKET_TITLE);
+  const image = phone.page.getByRole('img', { name: /Ana Silva$/ });
+  await image.scrollIntoViewIfNeeded();
+  await expect(image).toHaveJSProperty('complete', true);
 }
 
 function scrollToCenter(locator) {
@@ -19,8 +28,7 @@ function scrollToCenter(locator) {
 test('report mail', { tag: '@main' }, async ({ phone, page, desk, server, capture, t }) => {
   await createSignedTicket(desk.technician, ['jordan@example.com', 'accounts@harbor.invalid']);
   await server.waitForDueJobs();
-  await phone.launchSignedIn(desk.technician);
-  await openTicket(phone, TICKET_TITLE);
+  await openSignedTicket(phone, desk.technician);
   await scrollToCenter(getButton(page, t('reportMail:sendToOther')));
   await capture('report-mail');
 
@@ -42,8 +50,7 @@ test('report mail', { tag: '@main' }, async ({ phone, page, desk, server, captur
 
 test('report not mailed, and the mail', async ({ phone, page, desk, server, capture, t }) => {
   await createSignedTicket(desk.technician, []);
-  await phone.launchSignedIn(desk.technician);
-  await openTicket(phone, TICKET_TITLE);
+  await openSignedTicket(phone, desk.technician);
   await scrollToCenter(getButton(page, t('reportMail:sendFirst')));
   await capture('report-mail-none');
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isEmailAddress, normalizeReportRecipient, normalizeReportRecipients } from '@waydesk/domain';
 import { enqueueJob } from '../jobs/enqueueJob.js';
 import { SIGNATURES } from '../signatures/sql.js';
-import { createReferenceError, findRow, getReferencedRecord, insertRecord, updateRecord } from '../sync/records.js';
+import { createReferenceError, getReferencedRecord, getRow, insertRecord, updateRecord } from '../sync/records.js';
 import { countDeliveriesQueuedSince, listQueuedDeliveries, REPORT_DELIVERIES } from './sql.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -49,7 +49,7 @@ function findFailureReason(recipient, usedCount, limits) {
 
 /** Marks a delivery as sent if it has a `sentAt`, and otherwise as failed for `failureReason`. */
 export async function finishDelivery(write, deliveryId, failureReason) {
-  const { record } = await findRow(write, REPORT_DELIVERIES, deliveryId);
+  const { record } = await getRow(write, REPORT_DELIVERIES, deliveryId);
   const changes = record.sentAt ? { status: 'sent', failureReason: null } : { status: 'failed', failureReason };
   await updateRecord(write, REPORT_DELIVERIES, record, { changes, updatedAt: write.now });
 }
