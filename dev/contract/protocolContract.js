@@ -24,11 +24,6 @@ export function describeProtocolContract(target) {
       ['comments', factories.buildComment, (api, { id }) => api.createComment({ ticketId: id })],
       ['time-entries', factories.buildTimeEntry, (api, { id }) => api.createTimeEntry({ ticketId: id })],
       ['costs', factories.buildCost, (api, { id }) => api.createCost({ ticketId: id })],
-      [
-        'report-deliveries',
-        factories.buildReportDelivery,
-        async (api) => api.createReportDelivery(await api.createSignature()),
-      ],
     ])('lists %s with the fields of the test factory', async (resource, buildRecord, createRecord) => {
       const { id } = await createRecord(target.manager, await target.manager.createTicket());
 

@@ -133,10 +133,6 @@ export function addRecordFactories(api, userId) {
     return api.createRecord('signatures', { ...defaults, imageKey: await uploadDemoImage(), ...fields });
   }
 
-  async function createReportDelivery({ id: signatureId, ticketId }, recipient = 'ana@example.com') {
-    return api.createRecord('report-deliveries', { signatureId, ticketId, recipient });
-  }
-
   return {
     ...api,
     createCustomer,
@@ -153,7 +149,6 @@ export function addRecordFactories(api, userId) {
     createTimeEntry,
     createCost,
     createSignature,
-    createReportDelivery,
     uploadDemoImage,
   };
 }
