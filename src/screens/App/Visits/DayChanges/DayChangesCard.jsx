@@ -19,15 +19,24 @@ export function DayChangesCard({ style }) {
   const { data: notifications } = useOwnUnseenNotifications();
 
   if (!notifications?.length) return null;
+  const title = t('count', { count: notifications.length });
+  const summary = formatSummary(notifications);
+
   return (
-    <Card fillTone="teal" onPress={() => navigation.navigate('DayChanges')} style={[styles.card, style]}>
+    <Card
+      fillTone="teal"
+      aria-label={title}
+      accessibilityHint={summary}
+      onPress={() => navigation.navigate('DayChanges')}
+      style={[styles.card, style]}
+    >
       <Icon icon={faBell} size={16} color="teal" />
       <View style={styles.texts}>
         <Text weight="semibold" color="teal">
-          {t('count', { count: notifications.length })}
+          {title}
         </Text>
         <Text variant="secondary" color="teal" numberOfLines={2}>
-          {formatSummary(notifications)}
+          {summary}
         </Text>
       </View>
       <Icon icon={faChevronRight} size={14} color="teal" />
