@@ -144,6 +144,30 @@ test('on a 320 × 568 phone the summary fills the screen, and the signing step n
   await expect(page.getByRole('button', { name: 'Accept' })).toBeInViewport({ ratio: 1 });
 });
 
+test('a summary of 200 comments and 30 photos mounts only the rows near the viewport', async ({
+  phone,
+  page,
+  desk,
+}) => {
+  const { api } = desk.technician;
+  const { id: ticketId } = await createSignableTicket(desk);
+  const photoKey = await api.uploadDemoImage();
+  for (let index = 0; index < 200; index += 1) {
+    await api.createComment({
+      ticketId,
+      internal: false,
+      body: `Step ${index}`,
+      photoKeys: index < 30 ? [photoKey] : [],
+    });
+  }
+  await openReview(phone, desk.technician);
+
+  await openReadingStep(page);
+
+  await expect(page.getByText('Step 0')).toBeVisible();
+  expect(await page.getByText(/^Step \d+$/).count()).toBeLessThan(20);
+});
+
 test('a stroke that leaves the pad keeps its ink inside', async ({ phone, page, desk }) => {
   await createSignableTicket(desk);
   await openSigning(phone, desk.technician);

@@ -108,6 +108,9 @@ test('sign-off', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => 
   await drawSignature(page);
   await page.getByRole('checkbox', { name: t('signOff:email.label') }).click();
   await capture('sign-off');
+  await getExactButton(page, t('signOff:email.change')).click();
+  await capture('sign-off-recipients');
+  await getExactButton(page, t('common:actions.done')).click();
 
   await getExactButton(page, t('signOff:accept')).click();
   await expect(page.getByRole('heading', { name: t('signOff:thankYou.title') })).toBeVisible();

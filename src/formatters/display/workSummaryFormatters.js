@@ -1,4 +1,4 @@
-/** The texts that the summary on screen and the service report share. `t` translates the `signOff` namespace. */
+/** Formats single values of a summary in its own currency. `t` translates the `signOff` namespace. */
 export function createWorkSummaryFormatters({ t, formatters }, { currency }) {
   function formatAmount(amount) {
     return formatters.formatMoney(amount, currency);
@@ -12,17 +12,10 @@ export function createWorkSummaryFormatters({ t, formatters }, { currency }) {
     return `${memberName || t('words.formerMember')} · ${formatters.formatDateTime(instant)}`;
   }
 
-  function formatTicketReference(ticketNumber) {
-    return ticketNumber
-      ? t('summary.ticket', { number: formatters.formatTicketNumber(ticketNumber) })
-      : t('words.ticket');
-  }
-
   return {
     formatAmount,
     formatCostCalculation,
     formatByline,
-    formatTicketReference,
     formatDateTime: formatters.formatDateTime,
     formatDuration: formatters.formatDuration,
   };

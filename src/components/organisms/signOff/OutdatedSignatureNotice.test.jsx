@@ -112,7 +112,9 @@ describe('Sign again', () => {
   it('leaves a closed ticket closed when the customer does not sign', async () => {
     const app = await handOverAgain({ status: 'closed' });
 
+    await pressButtonAndSync(app, 'Back');
     await pressButtonAndSync(app, 'Close');
+    await pressButtonAndSync(app, "I'm the technician");
 
     expect(await screen.findByText(/A new signature sets it back to Resolved/)).toBeOnTheScreen();
     expect(app.backend.findRecord('tickets', ticketId).status).toBe('closed');

@@ -55,6 +55,11 @@ export function SignaturePad({ ref, initialDrawing, caption, error, isDisabled, 
     captureImage: () => captureSignatureImage({ view: paperRef.current, svg: svgRef.current, clock, logger }),
   }));
 
+  // A screen that is concealed behind the sign-in prompt measures 0, which the pad must not keep as its height.
+  function storeSize({ nativeEvent: { layout } }) {
+    if (layout.height > 0) setSize(layout);
+  }
+
   return (
     <View style={[styles.pad, hasInk ? { height: size.height } : styles.blankPad]}>
       <GestureDetector gesture={gesture}>
@@ -63,7 +68,7 @@ export function SignaturePad({ ref, initialDrawing, caption, error, isDisabled, 
           role="img"
           aria-label={t('pad.label')}
           collapsable={false}
-          onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+          onLayout={storeSize}
           style={styles.touchArea}
         >
           <View ref={paperRef} collapsable={false} style={styles.paper}>

@@ -22,7 +22,11 @@ export function ThankYouStep({ draft, signatureId, reportRecipients }) {
   const signature = useSignatures(draft.ticket.id).data?.find(({ id }) => id === signatureId);
   const { technicianName } = draft.workSummary;
   const message = t('thankYou.message', { name: technicianName });
-  const reportMessage = useReportMessage({ signature, reportRecipients, technicianName });
+  const reportMessage = useReportMessage({
+    signature: signature ?? { id: signatureId, ticketId: draft.ticket.id },
+    reportRecipients,
+    technicianName,
+  });
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${message} ${reportMessage}`);
