@@ -32,8 +32,9 @@ function buildVisit(day, start, plannedMinutes, customer, fields) {
 }
 
 /**
- * Each visit is a DemoVisit, which is replayed up to the present unless it has `isNeverStarted`. A technician's visits
- * leave time for the drive between them. At any time from 09:00 to 10:00 someone is on site, travelling and free.
+ * Each visit is a DemoVisit, which is replayed up to the present unless it has `isNeverStarted`. The manager schedules
+ * one that has `isUnseen`. A technician's visits leave time for the drive between them. At any time from 09:00 to 10:00
+ * someone is on site, someone is travelling and someone is free.
  */
 export const DEMO_TEAM = {
   ana: {
@@ -103,7 +104,10 @@ export const DEMO_TEAM = {
   tomas: {
     email: 'tomas.bentos@example.com',
     displayName: 'Tomás Bentos',
-    visits: [buildVisit(0, '08:00', 50, 'Prado Clinic'), buildVisit(0, '15:30', 105, 'Vista Cinema')],
+    visits: [
+      buildVisit(0, '08:00', 50, 'Prado Clinic'),
+      buildVisit(0, '15:30', 105, 'Vista Cinema', { isUnseen: true }),
+    ],
   },
   yuki: {
     email: 'yuki.tanaka@example.com',

@@ -116,6 +116,19 @@ it('has a two-person job with a return visit', async () => {
   ]);
 });
 
+it('leaves two unseen changes for the first technician', async () => {
+  const notifications = await sam.api.listRecords('notifications');
+
+  const unseenNotifications = notifications.filter(({ recipientId, seenAt }) => recipientId === sam.id && !seenAt);
+  expect(unseenNotifications.map(({ kind }) => kind)).toEqual(['visit_assigned', 'visit_cancelled']);
+});
+
+it('has a maintenance plan with its first visit', async () => {
+  const [plan] = await sam.api.listRecords('maintenance-plans');
+
+  expect((await sam.api.listRecords('visits')).filter(({ planId }) => planId === plan.id)).toHaveLength(1);
+});
+
 it('leaves the first-run login without a linked desk', async () => {
   const { sessionToken } = await server.signIn('alex@example.com');
 

@@ -1,4 +1,5 @@
 import { v5 as createNameBasedUuid } from 'uuid';
+import { waitForDueJobs } from '../server/pendingJobs.mjs';
 import { ACTIVE_TICKETS } from './activeTickets.mjs';
 import { DEMO_CUSTOMERS } from './demoCustomers.mjs';
 import { DEMO_TEAM } from './demoTeam.mjs';
@@ -80,7 +81,10 @@ async function seedTeamRecords(server, desk) {
   const createId = createIdSequence(desk.id, 'team-');
   const maya = await server.connectMember(desk, TEST_LOGINS.maya.email, { createId });
   if (await isTeamSeeded(maya)) return;
-  await seedTeam({ maya, ...(await connectMembers(server, desk, DEMO_TEAM, createId)) });
+  const { sam, lucia } = TEST_LOGINS;
+  await seedTeam({ maya, ...(await connectMembers(server, desk, { sam, lucia, ...DEMO_TEAM }, createId)) });
+  // A job creates the plan's first ticket and visit.
+  await waitForDueJobs(server.databaseUrl);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { addMinutes, differenceInMinutes, isFuture } from 'date-fns';
 import { DEMO_TEAM, SHARED_JOB, TEAM_CUSTOMERS } from './demoTeam.mjs';
+import { getLocalTime } from './demoTime.mjs';
 import { seedCustomer } from './seedCustomer.mjs';
 import { seedTicket } from './seedTicket.mjs';
 import { seedVisit } from './seedVisit.mjs';
@@ -22,12 +23,40 @@ async function replayVisit({ api }, visit) {
   }
 }
 
+/** The manager adds one visit for Sam and cancels another. Both are over 48 hours away, so neither is mailed. */
+async function seedUnseenChanges({ maya, sam }, customers) {
+  await seedVisit(sam, customers.get('Verde Market'), null, { day: 3, start: '10:00', plannedMinutes: 90 }, maya);
+  const visit = await seedVisit(sam, customers.get('Urban Print'), null, {
+    day: 4,
+    start: '11:00',
+    plannedMinutes: 60,
+  });
+  await maya.api.runVisitAction(visit.id, 'cancel');
+}
+
+async function seedMaintenancePlan({ maya, lucia }, customers) {
+  const checklists = await maya.api.listRecords('checklists');
+  await maya.api.createMaintenancePlan({
+    customerId: customers.get('Prado Clinic').customerId,
+    title: 'Quarterly network check',
+    technicianId: lucia.id,
+    checklistId: checklists.find(({ name }) => name === 'Server room check').id,
+    firstStart: getLocalTime(3, '09:30').toISOString(),
+    durationMinutes: 90,
+    intervalCount: 3,
+    intervalUnit: 'month',
+  });
+}
+
 /** Tickets cannot be deleted, so the shared job tells whether an earlier run created the team's records. */
 export async function isTeamSeeded({ api }) {
   return (await api.listRecords('tickets')).some(({ title }) => title === SHARED_JOB.title);
 }
 
-/** Creates the customers and visits of DEMO_TEAM. `members` has a signed-in member for each of its keys, and `maya`. */
+/**
+ * Creates the customers and visits of DEMO_TEAM, Sam's unseen changes and a maintenance plan.
+ * `members` has a signed-in member for each of its keys, and `maya`, `sam` and `lucia`.
+ */
 export async function seedTeam(members) {
   const customers = new Map();
   for (const demoCustomer of TEAM_CUSTOMERS) {
@@ -35,11 +64,15 @@ export async function seedTeam(members) {
   }
   const sharedTicket = await seedTicket({ members, customers }, SHARED_JOB, 0);
 
+  await seedUnseenChanges(members, customers);
+  await seedMaintenancePlan(members, customers);
+
   const seededVisits = [];
   for (const [key, { visits }] of Object.entries(DEMO_TEAM)) {
     for (const demoVisit of visits) {
       const ticketId = demoVisit.isSharedJob ? sharedTicket.id : null;
-      const visit = await seedVisit(members[key], customers.get(demoVisit.customer), ticketId, demoVisit);
+      const scheduler = demoVisit.isUnseen ? members.maya : members[key];
+      const visit = await seedVisit(members[key], customers.get(demoVisit.customer), ticketId, demoVisit, scheduler);
       if (!demoVisit.isNeverStarted) seededVisits.push({ technician: members[key], visit });
     }
   }

@@ -29,11 +29,16 @@ function getPlannedStart({ day, start, workMinutes }) {
   return min([plannedStart, subMinutes(new Date(), workMinutes + WRAP_UP_MINUTES)]);
 }
 
-/** Schedules a visit for `technician`, takes it to its final status, and returns it. */
-export async function seedVisit(technician, { customerId, mainLocation, siteLocations }, ticketId, demoVisit) {
+/**
+ * Schedules a visit for `technician`, takes it to its final status, and returns it. If `scheduler` is someone else, the
+ * technician gets a notification.
+ */
+export async function seedVisit(technician, customer, ticketId, demoVisit, scheduler = technician) {
+  const { customerId, mainLocation, siteLocations } = customer;
   const { site, plannedMinutes, workMinutes, breakMinutes, mileageKm, isCancelled, notes = '' } = demoVisit;
   const plannedStart = getPlannedStart(demoVisit);
-  const visit = await technician.api.createVisit({
+  const visit = await scheduler.api.createVisit({
+    technicianId: technician.id,
     customerId,
     ...(site ? siteLocations.get(site) : mainLocation),
     ticketId,
