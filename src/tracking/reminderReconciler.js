@@ -29,7 +29,9 @@ export function createReminderReconciler({ appLifecycle, clock, localNotificatio
     const presented = await localNotifications.listPresented();
     await Promise.all(presented.filter(isOutdated).map(({ id }) => localNotifications.dismissNotification(id)));
 
-    const missing = expected.filter((notification) => !scheduled.some((other) => isSame(notification, other)));
+    const missing = expected.filter(
+      (notification) => !scheduled.some((other) => isSameNotification(notification, other)),
+    );
     if (missing.length > 0) await localNotifications.setChannelName(source.formatters.channelName);
     for (const notification of missing) {
       const isAhead = notification.triggerMs >= clock.now() + MIN_TRIGGER_DELAY_MS;
@@ -67,6 +69,6 @@ async function listExpectedNotifications({ workspace, formatters }) {
   }));
 }
 
-function isSame(first, second) {
+function isSameNotification(first, second) {
   return first.id === second.id && first.title === second.title && first.body === second.body;
 }
