@@ -48,7 +48,7 @@ async function seedMaintenancePlan({ maya, lucia }, customers) {
   });
 }
 
-/** Tickets cannot be deleted, so the shared job tells whether an earlier run created the team's records. */
+/** The shared job is among the last records and cannot be deleted, so it tells whether an earlier run finished. */
 export async function isTeamSeeded({ api }) {
   return (await api.listRecords('tickets')).some(({ title }) => title === SHARED_JOB.title);
 }
@@ -62,20 +62,26 @@ export async function seedTeam(members) {
   for (const demoCustomer of TEAM_CUSTOMERS) {
     customers.set(demoCustomer.name, await seedCustomer(members.maya.api, demoCustomer));
   }
-  const sharedTicket = await seedTicket({ members, customers }, SHARED_JOB, 0);
+  const demoVisits = Object.entries(DEMO_TEAM).flatMap(([assignee, { visits }]) =>
+    visits.map((demoVisit) => ({ ...demoVisit, assignee })),
+  );
+  const replayedVisits = [];
+
+  async function seedTeamVisit(demoVisit, ticketId) {
+    const technician = members[demoVisit.assignee];
+    const scheduler = demoVisit.isUnseen ? members.maya : technician;
+    const visit = await seedVisit(technician, customers.get(demoVisit.customer), ticketId, demoVisit, scheduler);
+    if (!demoVisit.isNeverStarted) replayedVisits.push({ technician, visit });
+  }
 
   await seedUnseenChanges(members, customers);
+  for (const demoVisit of demoVisits.filter(({ isSharedJob }) => !isSharedJob)) await seedTeamVisit(demoVisit, null);
+  const ticket = await seedTicket({ members, customers }, SHARED_JOB, 0);
+  for (const demoVisit of demoVisits.filter(({ isSharedJob }) => isSharedJob))
+    await seedTeamVisit(demoVisit, ticket.id);
   await seedMaintenancePlan(members, customers);
 
-  const seededVisits = [];
-  for (const [key, { visits }] of Object.entries(DEMO_TEAM)) {
-    for (const demoVisit of visits) {
-      const ticketId = demoVisit.isSharedJob ? sharedTicket.id : null;
-      const scheduler = demoVisit.isUnseen ? members.maya : members[key];
-      const visit = await seedVisit(members[key], customers.get(demoVisit.customer), ticketId, demoVisit, scheduler);
-      if (!demoVisit.isNeverStarted) seededVisits.push({ technician: members[key], visit });
-    }
-  }
   // The number of steps depends on the time of day, so they come after every record that takes an id from the sequence.
-  for (const { technician, visit } of seededVisits) await replayVisit(technician, visit);
+  replayedVisits.sort((first, second) => first.visit.plannedStart.localeCompare(second.visit.plannedStart));
+  for (const { technician, visit } of replayedVisits) await replayVisit(technician, visit);
 }

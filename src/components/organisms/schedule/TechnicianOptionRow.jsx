@@ -56,9 +56,9 @@ export function TechnicianOptionRow({ option, axis, proposal, customersById, que
   );
 }
 
-function createStyles({ colors, spacing }) {
+function createStyles({ colors, radii, spacing }) {
   return {
     row: { gap: spacing.sm, paddingHorizontal: ROW_PADDING, paddingTop: spacing.sm, paddingBottom: spacing.md },
-    selectedRow: { backgroundColor: colors.primaryContainer },
+    selectedRow: { borderRadius: radii.card, backgroundColor: colors.primaryContainer },
   };
 }

@@ -48,11 +48,11 @@ export function BoardList({ members, visits, customersById, unseenNotifications,
   // The sticky axis is drawn outside the list's padding, so each item has its own.
   function renderItem({ item, index }) {
     return (
-      <View style={styles.item}>
+      <View style={[styles.item, isTextLarge && styles.separateItem]}>
         {item === AXIS_ITEM ? (
           <TimeAxis axis={axis} />
         ) : (
-          <JoinedRow isFirst={index === 0} isLast={index === items.length - 1}>
+          <JoinedRow isFirst={isTextLarge} isLast={isTextLarge || index === items.length - 1}>
             <MemberRow row={item} board={board} onOpenAgenda={setAgendaMemberId} />
           </JoinedRow>
         )}
@@ -93,5 +93,6 @@ function createStyles({ colors, spacing }) {
     content: { paddingHorizontal: 0, paddingTop: 0 },
     header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
     item: { paddingHorizontal: spacing.lg, backgroundColor: colors.background },
+    separateItem: { paddingBottom: spacing.md },
   };
 }
