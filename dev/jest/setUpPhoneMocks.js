@@ -14,3 +14,10 @@ jest.mock('react-native/Libraries/Components/TextInput/TextInput', () => {
   textInputModule.default.prototype.setSelection = () => {};
   return textInputModule;
 });
+
+// The preset's View lacks getBoundingClientRect, which the real one has. Every view is at the top of the window.
+jest.mock('react-native/Libraries/Components/View/View', () => {
+  const viewModule = jest.requireActual('@react-native/jest-preset/jest/mocks/View');
+  viewModule.default.prototype.getBoundingClientRect = () => ({ top: 0, bottom: 0 });
+  return viewModule;
+});

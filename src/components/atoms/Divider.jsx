@@ -1,7 +1,10 @@
 import { View } from 'react-native';
-import { useTheme } from '@context/ThemeContext';
+import { useStyles } from '@hooks/layout/useStyles';
 
 export function Divider() {
-  const { colors } = useTheme();
-  return <View style={{ height: 1, backgroundColor: colors.outlineVariant }} />;
+  return <View style={useStyles(createStyles).divider} />;
+}
+
+function createStyles({ colors }) {
+  return { divider: { height: 1, backgroundColor: colors.outlineVariant } };
 }

@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { useStyles } from '@hooks/layout/useStyles';
-import { useSyncStatus } from '@hooks/sync/useSyncStatus';
+import { useIsOnline, useSyncStatus } from '@hooks/sync/useSyncStatus';
 
 export function OfflineStrip() {
+  return useIsOnline() ? null : <UnsentChangesStrip />;
+}
+
+function UnsentChangesStrip() {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { isOnline, waitingCount } = useSyncStatus();
+  const { waitingCount } = useSyncStatus();
 
-  if (isOnline) {
-    return null;
-  }
   const label = waitingCount > 0 ? t('offline.changesSaved', { count: waitingCount }) : t('offline.noChanges');
   return (
     <View role="status" aria-live="polite" style={styles.strip}>

@@ -10,7 +10,6 @@ import { ToastSlot } from './overlays/ToastSlot';
 export function Screen({ headerContent, footer, hasOfflineStrip = true, children, ...appBarProps }) {
   const styles = useStyles(createStyles);
   const bottomInset = useBottomInset();
-  const isFocused = useIsFocused();
 
   // The keyboard covers the home indicator, so the negative offset takes back the footer's inset.
   return (
@@ -18,7 +17,7 @@ export function Screen({ headerContent, footer, hasOfflineStrip = true, children
       <AppBar {...appBarProps}>{headerContent}</AppBar>
       {hasOfflineStrip && <OfflineStrip />}
       <View style={styles.body}>{children}</View>
-      <ToastSlot isActive={isFocused} bottomInset={footer ? 0 : bottomInset} />
+      <ScreenToastSlot bottomInset={footer ? 0 : bottomInset} />
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>
           <View style={styles.footerContent}>{footer}</View>
@@ -26,6 +25,11 @@ export function Screen({ headerContent, footer, hasOfflineStrip = true, children
       )}
     </KeyboardAvoidingView>
   );
+}
+
+/** It is a component, so that the screen does not render again when another one covers it. */
+function ScreenToastSlot({ bottomInset }) {
+  return <ToastSlot isActive={useIsFocused()} bottomInset={bottomInset} />;
 }
 
 function createStyles({ colors, spacing }) {

@@ -4,9 +4,11 @@ import { useWorkspace } from '@context/WorkspaceContext';
 import { buildAccountMember, listMembers, updateDisplayName } from '@repositories/memberRepository';
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
+export const MEMBERS_QUERY = { queryKey: ['members'], resources: ['members'], read: listMembers, isRetained: true };
+
 /** By name, removed members included. */
 export function useMembers() {
-  return useWorkspaceQuery({ queryKey: ['members'], resources: ['members'], read: listMembers });
+  return useWorkspaceQuery(MEMBERS_QUERY);
 }
 
 /** @returns {Map<string, object>} members by user id; empty while loading */

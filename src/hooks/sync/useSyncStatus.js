@@ -7,14 +7,19 @@ const NO_DESK_STATUS = { waitingCount: 0, failedCount: 0, lastSyncedAt: null, is
 
 /** @returns {import('@sync/syncStatus').SyncStatus} before a desk is linked, only `isOnline` and zero counts */
 export function useSyncStatus() {
-  const { connectivityService } = useServices();
   const sync = useWorkspace()?.sync;
-  const isOnline = useSyncExternalStore(connectivityService.subscribe, connectivityService.isOnline);
+  const isOnline = useIsOnline();
   const status = useSyncExternalStore(
     sync?.subscribeToStatus ?? subscribeToNothing,
     sync?.getStatus ?? getNoDeskStatus,
   );
   return { ...status, isOnline };
+}
+
+/** Unlike `useSyncStatus`, it does not render again on sync activity. */
+export function useIsOnline() {
+  const { connectivityService } = useServices();
+  return useSyncExternalStore(connectivityService.subscribe, connectivityService.isOnline);
 }
 
 /** Whether every one of `resources` has been downloaded. Until then, lists and totals may be partial. */
