@@ -80,6 +80,17 @@ describe('saving a plan', () => {
     expect(await listVisitStarts(team)).toEqual(['01-12T09:00']);
   });
 
+  it.for([
+    { firstStart: '1900-01-02T00:00:00.000Z', intervalCount: 1, updatedAt: '1900-01-02T00:00:00.000Z' },
+    { firstStart: '2999-12-30T00:00:00.000Z', intervalCount: 60, intervalUnit: 'month', endDate: '2999-12-31' },
+  ])('accepts a first start of $firstStart', async (fields, { team, desk }) => {
+    await updateDeskSettings(server, { deskId: desk.id }, { timeZone: 'America/Montevideo' });
+
+    await createPlan(team, fields);
+
+    expect((await listVisits(team)).length).toBeLessThanOrEqual(6);
+  });
+
   it('refuses a technician who has been removed', async ({ desk, manager, colleague }) => {
     const { id: customerId } = await createRecord(manager, 'customers');
     await removeMember(server, desk.id, colleague.email);
