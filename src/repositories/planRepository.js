@@ -1,5 +1,5 @@
 import { getPlanTimeZone } from '@calculations/planOutlook';
-import { assertCanChangePlan, compareStrings, getWallClockDay, groupBy } from '@waydesk/domain';
+import { assertCanChangePlan, compareStrings, getInitialValues, getWallClockDay, groupBy } from '@waydesk/domain';
 import { defineCommand } from './defineCommand';
 import { getDeskSettings } from './deskSettingsRepository';
 import { getCurrentMember } from './memberRepository';
@@ -54,8 +54,7 @@ export async function listPlanDetails(workspace, customerId) {
 export const createPlan = defineCommand(async (workspace, customerId, values) => {
   assertCanChangePlan({ member: await getCurrentMember(workspace) });
   await requireRecord(workspace, 'customers', customerId);
-  const defaults = { siteId: null, checklistId: null, endDate: null, paused: false };
-  return createRecord(workspace, RESOURCE, { customerId, ...defaults, ...values });
+  return createRecord(workspace, RESOURCE, { customerId, ...getInitialValues(RESOURCE), ...values });
 });
 
 /**

@@ -56,6 +56,15 @@ export function buildUnsentWorkItems(
     ];
   }
 
+  function listPlanLines({ firstStart, durationMinutes, intervalCount, intervalUnit, endDate }) {
+    return [
+      firstStart && `${t('plans:fields.firstStart')}: ${formatters.formatDateTime(firstStart)}`,
+      durationMinutes && `${t('plans:fields.duration')}: ${formatters.formatDuration(durationMinutes)}`,
+      intervalUnit && t(`plans:interval.${intervalUnit}`, { count: intervalCount }),
+      endDate && t('unsentWork.report.endDate', { date: formatters.formatDate(endDate) }),
+    ];
+  }
+
   // The items go into a document that can be shared, so it only says that there are access notes.
   function listSiteLines({ lat, lng, accessNotes }) {
     return [
@@ -73,6 +82,7 @@ export function buildUnsentWorkItems(
       payload.priority && t('unsentWork.report.priority', { priority: t(`priority.${payload.priority}`) }),
       ...(resource === 'sites' ? listSiteLines(payload) : []),
       ...(resource === 'contracts' ? listContractLines(payload) : []),
+      ...(resource === 'maintenance-plans' ? listPlanLines(payload) : []),
       ...(payload.workSummary ? listSignedLines(payload.workSummary) : []),
     ];
     const title = formatChangeTitle(operation, subjects[id]);
