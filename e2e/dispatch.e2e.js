@@ -1,6 +1,7 @@
 import { getButton, getExactButton } from './steps/controls.js';
 import { pollRecords } from './steps/server.js';
 import { startTapCount, typeInFocusedField } from './steps/tapCount.js';
+import { getMemberHeading } from './steps/teamBoard.js';
 import { expect, test } from './support/fixtures.js';
 
 const HOUR_MS = 3_600_000;
@@ -51,7 +52,7 @@ test("a sick technician's three visits and tickets move offline in at most 8 tap
   const getTapCount = await startTapCount(page);
 
   await page.getByRole('radio', { name: 'Team' }).click();
-  await getButton(page, /^Sam Okoro, /).click();
+  await getMemberHeading(page, 'Sam Okoro').click();
   await getButton(page, 'Move work').click();
   await expect(getButton(page, 'Move 3 visits')).toBeVisible();
   await phone.goOffline();

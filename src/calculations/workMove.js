@@ -10,7 +10,7 @@ import { findConflicts } from './availability';
  * @property {Ticket[]} tickets the member's open tickets, highest priority first
  * @property {Map<string, Ticket>} ticketsById the tickets of `visits`
  *
- * @typedef {object} WorkItem
+ * @typedef {object} MovableItem
  * @property {string} id
  * @property {Visit} [visit] absent for a ticket that is listed on its own
  * @property {Ticket} [ticket]
@@ -36,9 +36,9 @@ export function findFollowingTicketIds({ memberId, visits, ticketsById }) {
  * `range`.
  * @param {MemberWork} work
  * @param {{ start: string, end: string }|null} range ISO instants, from the start of today; null for everything
- * @returns {{ visitItems: WorkItem[], ticketItems: WorkItem[] }}
+ * @returns {{ visitItems: MovableItem[], ticketItems: MovableItem[] }}
  */
-export function listWorkItems(work, range) {
+export function listMovableItems(work, range) {
   const visits = work.visits.filter(
     ({ status, plannedStart }) => status === 'scheduled' && (!range || plannedStart < range.end),
   );

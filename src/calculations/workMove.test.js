@@ -1,10 +1,10 @@
 import { buildTicket, buildVisit, TECHNICIAN } from '../../dev/testing/recordFactories';
-import { countOverlaps, findMoveConflicts, listWorkItems } from './workMove';
+import { countOverlaps, findMoveConflicts, listMovableItems } from './workMove';
 
 const NOW_MS = Date.parse('2027-01-12T08:00:00.000Z');
 const TODAY = { start: '2027-01-12T00:00:00.000Z', end: '2027-01-13T00:00:00.000Z' };
 
-describe('listWorkItems', () => {
+describe('listMovableItems', () => {
   const ticket = buildTicket({ id: 'ticket', assigneeId: TECHNICIAN.id });
   const work = {
     memberId: TECHNICIAN.id,
@@ -19,7 +19,7 @@ describe('listWorkItems', () => {
   };
 
   it('preselects the scheduled visits of the range, and lists overdue visits and other tickets unselected', () => {
-    expect(listWorkItems(work, TODAY)).toMatchObject({
+    expect(listMovableItems(work, TODAY)).toMatchObject({
       visitItems: [
         { id: 'today', isPreselected: true },
         { id: 'overdue', isPreselected: false },
@@ -29,7 +29,7 @@ describe('listWorkItems', () => {
   });
 
   it("preselects every scheduled visit without a range, and does not list a visit's ticket again", () => {
-    expect(listWorkItems(work, null)).toMatchObject({
+    expect(listMovableItems(work, null)).toMatchObject({
       visitItems: ['overdue', 'today', 'tomorrow'].map((id) => ({ id, isPreselected: true })),
       ticketItems: [],
     });

@@ -7,10 +7,10 @@ import { Screen } from '@components/organisms/Screen';
 import { getFirstName } from '@formatters/display/textFormatters';
 import { useDiscardGuard } from '@hooks/forms/useDiscardGuard';
 import { ColleagueSheet } from './ColleagueSheet';
+import { MoveItemList } from './MoveItemList';
 import { MoveWorkFooter } from './MoveWorkFooter';
 import { MoveWorkHeader } from './MoveWorkHeader';
 import { useWorkMoveForm } from './useWorkMoveForm';
-import { WorkItemList } from './WorkItemList';
 
 /** `work` is the result of `useMemberWork`. */
 export function MoveWorkForm({ work }) {
@@ -32,7 +32,7 @@ export function MoveWorkForm({ work }) {
 
   return (
     <Screen variant="close" title={t('move.titleFor', { name })} footer={hasItems && <MoveWorkFooter move={move} />}>
-      <WorkItemList
+      <MoveItemList
         work={work}
         move={move}
         header={<MoveWorkHeader work={work} move={move} hasItems={hasItems} onChooseForAll={() => setPicker({})} />}

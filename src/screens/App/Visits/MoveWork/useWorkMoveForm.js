@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { addDays, parseISO } from 'date-fns';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findMoveConflicts, listWorkItems } from '@calculations/workMove';
+import { findMoveConflicts, listMovableItems } from '@calculations/workMove';
 import { showToast } from '@hooks/actions/toast';
 import { useNow } from '@hooks/device/useNow';
 import { useWeekStartsOn } from '@hooks/device/useWeekStartsOn';
@@ -11,7 +11,7 @@ import { useMembersById } from '@hooks/records/useMembers';
 import { useWorkMoveCommands } from '@hooks/records/useWorkMove';
 import { getLocalDay, getPeriod } from '@waydesk/domain';
 
-/** @typedef {import('@calculations/workMove').WorkItem & { isSelected: boolean, userId: string|null }} MoveItem */
+/** @typedef {import('@calculations/workMove').MovableItem & { isSelected: boolean, userId: string|null }} MoveItem */
 
 // `choicesById` holds what the user set on single rows, so a row that sync adds or removes needs no bookkeeping.
 const INITIAL_VALUES = { sharedUserId: null, choicesById: {} };
@@ -35,7 +35,7 @@ export function useWorkMoveForm(work) {
       // A chosen colleague can be removed from the desk while the screen is open.
       return { ...item, isSelected, userId: membersById.get(userId)?.removedAt ? null : userId };
     }
-    const items = listWorkItems(work, getRange(rangeName, today, weekStartsOn));
+    const items = listMovableItems(work, getRange(rangeName, today, weekStartsOn));
     return { visitItems: items.visitItems.map(applyChoice), ticketItems: items.ticketItems.map(applyChoice) };
   }, [work, rangeName, today, weekStartsOn, sharedUserId, choicesById, membersById]);
 

@@ -7,10 +7,10 @@ import { SectionHeader } from '@components/molecules/SectionHeader';
 import { List } from '@components/organisms/List';
 import { useStyles } from '@hooks/layout/useStyles';
 import { useSyncNow } from '@hooks/sync/useSyncStatus';
-import { WorkItemRow } from './WorkItemRow';
+import { MoveItemRow } from './MoveItemRow';
 
 /** The visits and the other tickets, as two sections of one virtualized list. */
-export function WorkItemList({ work, move, header, emptyState, onChoose }) {
+export function MoveItemList({ work, move, header, emptyState, onChoose }) {
   const { t } = useTranslation('dispatch');
   const styles = useStyles(createStyles);
   const syncNow = useSyncNow();
@@ -36,7 +36,7 @@ export function WorkItemList({ work, move, header, emptyState, onChoose }) {
     const { item, isFirst, isLast } = row;
     return (
       <JoinedRow isFirst={isFirst} isLast={isLast}>
-        <WorkItemRow
+        <MoveItemRow
           item={item}
           customersById={work.customersById}
           doesTicketFollow={followingTicketIds.has(item.ticket?.id)}

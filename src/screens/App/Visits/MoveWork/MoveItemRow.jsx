@@ -12,7 +12,7 @@ import { isTicketOpen } from '@waydesk/domain';
 import { ColleagueButton } from './ColleagueButton';
 
 /** @param {{ item: import('./useWorkMoveForm').MoveItem, conflict?: import('@calculations/availability').Booking }} props */
-export function WorkItemRow({ item, customersById, doesTicketFollow, conflict, nowMs, onToggle, onChoose }) {
+export function MoveItemRow({ item, customersById, doesTicketFollow, conflict, nowMs, onToggle, onChoose }) {
   const { t } = useTranslation('dispatch');
   const styles = useStyles(createStyles);
   const { formatDayAndTimeRange, formatTicketLabel, formatTimeOnDay, formatTimeRange } = useFormatters();
@@ -49,7 +49,6 @@ export function WorkItemRow({ item, customersById, doesTicketFollow, conflict, n
         label={title}
         aria-label={`${title}, ${subtitle}`}
         subtitle={subtitle}
-        numberOfLines={2}
         isChecked={isSelected}
         onChange={onToggle}
         actions={!isTextLarge && button}
