@@ -145,8 +145,11 @@ describe('a phone of release 1.0, offline', () => {
     expect(RESOURCES.filter((resource) => !phone.workspace.records.isComplete(resource))).toEqual([
       'desk-settings',
       'sites',
+      'maintenance-plans',
       'checklists',
       'price-items',
+      'report-deliveries',
+      'notifications',
       'conflicts',
     ]);
   });
