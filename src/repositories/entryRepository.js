@@ -57,8 +57,7 @@ export async function resolveEntryParent(workspace, { ticketId, visitId }) {
 
 async function listParentVisits(workspace, { ticketId, visitId }) {
   if (visitId) return [await workspace.records.getRecord('visits', visitId)].filter(Boolean);
-  const visits = await workspace.records.listRecords('visits');
-  return visits.filter((visit) => visit.ticketId === ticketId);
+  return workspace.records.listRecordsBy('visits', 'ticketId', [ticketId]);
 }
 
 function getEntryTime(entry) {

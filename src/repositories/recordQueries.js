@@ -21,9 +21,8 @@ export async function requireRecord(workspace, resource, id) {
 }
 
 /** Lists the contacts, contracts, tickets or visits of one customer, in no particular order. */
-export async function listCustomerRecords(workspace, resource, customerId) {
-  const records = await workspace.records.listRecords(resource);
-  return records.filter((record) => record.customerId === customerId);
+export function listCustomerRecords(workspace, resource, customerId) {
+  return workspace.records.listRecordsBy(resource, 'customerId', [customerId]);
 }
 
 /** Throws `download_incomplete` unless every one of `resources` has been downloaded to the end. */

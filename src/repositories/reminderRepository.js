@@ -5,7 +5,8 @@ export const REMINDER_RESOURCES = ['visits', 'customers', 'tickets'];
 
 /** Resolves to the user's expected reminders, each with the `customer` and `ticket` that its text names, or null. */
 export async function listReminders(workspace) {
-  const reminders = listExpectedReminders(await workspace.records.listRecords('visits'), {
+  const visits = await workspace.records.listRecordsBy('visits', 'status', ['scheduled', 'travelling', 'on_site']);
+  const reminders = listExpectedReminders(visits, {
     technicianId: workspace.userId,
     nowMs: workspace.services.clock.now(),
   });

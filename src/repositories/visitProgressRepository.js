@@ -38,8 +38,8 @@ const MAX_CURRENT_ARRIVAL_AGE_MS = 90_000;
  * @returns {Promise<Visit|null>}
  */
 export async function findActiveVisit(workspace) {
-  const visits = await workspace.records.listRecords('visits');
-  const activeVisits = visits.filter((visit) => visit.technicianId === workspace.userId && isVisitActive(visit));
+  const visits = await workspace.records.listRecordsBy('visits', isVisitActive, [true]);
+  const activeVisits = visits.filter((visit) => visit.technicianId === workspace.userId);
   // A visit whose creation was refused can be active next to one that another phone started.
   return activeVisits.find((visit) => !visit.isRefused) ?? activeVisits[0] ?? null;
 }

@@ -2,6 +2,10 @@ import { createEmitter } from '@services/emitter';
 import { getParentId } from '@waydesk/domain';
 import { listRecordReducers } from './operationReducers';
 import { applyEntry, createPendingRecords } from './pendingRecords';
+import { createRecordIndex } from './recordIndex';
+import { joinSegments } from './recordLists';
+
+const recordsByPartition = new WeakMap();
 
 /**
  * Reads what screens show: cached server records with the queued operations applied on top.
@@ -13,6 +17,7 @@ import { applyEntry, createPendingRecords } from './pendingRecords';
 export function createRecordStore({ cache, queue }) {
   const changes = createEmitter();
   const fullLists = new Map();
+  const indexesByResource = new Map();
   const pendingRecords = createPendingRecords(queue);
 
   function handleChange(resources) {
@@ -59,19 +64,49 @@ export function createRecordStore({ cache, queue }) {
     return cachedRecord && applyRecordOperations(resource, id, cachedRecord);
   }
 
+  /** Each partition that no operation touches is a segment, and the others together are the last one. */
+  function buildSegments(resource, partitions) {
+    const pendingIds = [...pendingRecords.getEntries(resource).keys()];
+    const segments = [];
+    const touchedSegments = [];
+    for (const partition of partitions) {
+      (pendingIds.some((id) => partition.has(id)) ? touchedSegments : segments).push(listPartitionRecords(partition));
+    }
+    return [...segments, applyOperations(resource, [].concat(...touchedSegments))];
+  }
+
   async function readFullList(resource) {
     try {
-      return applyOperations(resource, await cache.listRecords(resource));
+      return joinSegments(buildSegments(resource, await cache.listPartitions(resource)));
     } catch (error) {
       fullLists.delete(resource);
       throw error;
     }
   }
 
-  /** Resolves to the same array, in no particular order, until the resource changes. */
+  /** Resolves to the same array, in no particular order, until the resource changes. See `diffRecordLists`. */
   function listRecords(resource) {
     if (!fullLists.has(resource)) fullLists.set(resource, readFullList(resource));
     return fullLists.get(resource);
+  }
+
+  /**
+   * Lists the records whose key is one of `keys`, without a scan once the index exists. The array is the caller's own.
+   * @param {string|((record: object) => unknown)} keySelector a field name, or a pure module-level function, because
+   *   each distinct selector keeps an index
+   */
+  async function listRecordsBy(resource, keySelector, keys) {
+    return getIndex(resource, keySelector).findRecords(await listRecords(resource), keys);
+  }
+
+  function getIndex(resource, keySelector) {
+    if (!indexesByResource.has(resource)) indexesByResource.set(resource, new Map());
+    const indexes = indexesByResource.get(resource);
+    if (!indexes.has(keySelector)) {
+      const getKey = typeof keySelector === 'string' ? (record) => record[keySelector] : keySelector;
+      indexes.set(keySelector, createRecordIndex(getKey));
+    }
+    return indexes.get(keySelector);
   }
 
   /** Lists the tasks, comments, time entries, costs or signatures whose `visitId ?? ticketId` is in `parentIds`. */
@@ -85,6 +120,7 @@ export function createRecordStore({ cache, queue }) {
     getRecord,
     peekRecord,
     listRecords,
+    listRecordsBy,
     listChildRecords,
     /** Whether the resource has been downloaded to the end. Until then an absent record may still arrive. */
     isComplete: cache.isComplete,
@@ -93,4 +129,9 @@ export function createRecordStore({ cache, queue }) {
     /** The listener receives the names of the resources that changed. */
     subscribe: changes.subscribe,
   };
+}
+
+function listPartitionRecords(partition) {
+  if (!recordsByPartition.has(partition)) recordsByPartition.set(partition, [...partition.values()]);
+  return recordsByPartition.get(partition);
 }

@@ -2,6 +2,7 @@ import { addComment } from '@repositories/comments/commentRepository';
 import { updateTicket } from '@repositories/ticketRepository';
 import { openPhoneWithTicket, openTestPhone } from '../../dev/testing/openTestPhone';
 import { buildTicket, MANAGER } from '../../dev/testing/recordFactories';
+import { diffRecordLists } from './recordLists';
 
 it('shows an unsent edit as pending', async () => {
   const { phone, ticket } = await openPhoneWithTicket({ isOnline: false });
@@ -89,4 +90,55 @@ it('names the resources that an operation changes', async () => {
   await addComment(phone.workspace, { ticketId: ticket.id }, { body: 'Note' });
 
   expect(listener.mock.calls).toEqual([[['comments', 'tickets']]]);
+});
+
+it('diffs two lists to the versions of the edited record', async () => {
+  const tickets = [buildTicket({ title: 'Edited' }), buildTicket({ title: 'Unchanged' })];
+  const { workspace } = await openTestPhone({ records: { tickets }, isOnline: false });
+  const previousList = await workspace.records.listRecords('tickets');
+
+  await updateTicket(workspace, tickets[0], { priority: 'high' });
+
+  expect(diffRecordLists(previousList, await workspace.records.listRecords('tickets'))).toMatchObject({
+    removed: [{ title: 'Edited', priority: 'normal' }],
+    added: [{ title: 'Edited', priority: 'high' }],
+  });
+});
+
+describe('listRecordsBy', () => {
+  async function countByPriority({ records }) {
+    const countTickets = async (priority) => (await records.listRecordsBy('tickets', 'priority', [priority])).length;
+    return { normal: await countTickets('normal'), high: await countTickets('high') };
+  }
+
+  it('follows an unsent edit and its rollback', async () => {
+    const { phone, ticket } = await openPhoneWithTicket({ isOnline: false });
+    const { workspace } = phone;
+    await countByPriority(workspace);
+
+    await updateTicket(workspace, ticket, { priority: 'high' });
+    expect(await countByPriority(workspace)).toEqual({ normal: 0, high: 1 });
+
+    await workspace.queue.removeOperations([workspace.queue.listOperations()[0].id]);
+    expect(await countByPriority(workspace)).toEqual({ normal: 1, high: 0 });
+  });
+
+  it('follows a downloaded edit', async () => {
+    const { phone, ticket } = await openPhoneWithTicket();
+    await countByPriority(phone.workspace);
+
+    phone.backend.actAs(MANAGER).updateRecord('tickets', ticket.id, { priority: 'high' });
+    await phone.syncNow();
+
+    expect(await countByPriority(phone.workspace)).toEqual({ normal: 0, high: 1 });
+  });
+
+  it('is empty after the cache is cleared', async () => {
+    const { phone } = await openPhoneWithTicket();
+    await countByPriority(phone.workspace);
+
+    await phone.workspace.clearDownloadedData();
+
+    expect(await countByPriority(phone.workspace)).toEqual({ normal: 0, high: 0 });
+  });
 });

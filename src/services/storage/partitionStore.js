@@ -11,8 +11,17 @@ const BATCH_PARTITION_COUNT = 32;
  * @param {(resource: string) => Promise<void>} options.onUnreadable awaited before an unreadable partition is dropped
  */
 export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
-  const runExclusive = pLimit(1);
+  const runInOrder = pLimit(1);
   const loadedPartitions = new Map();
+  const loadsByKey = new Map();
+
+  /** Loads run beside each other, and a write runs alone. A failed load is reported to its readers. */
+  function runExclusive(write) {
+    return runInOrder(async () => {
+      await Promise.allSettled(loadsByKey.values());
+      return write();
+    });
+  }
 
   function getResourcePrefix(resource) {
     return `${keyPrefix}${resource}:`;
@@ -36,15 +45,33 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
     return keys.map((key) => loadedPartitions.get(key) ?? indexById(storedRecords.get(key) ?? []));
   }
 
+  async function loadIntoMemory(resource, keys) {
+    try {
+      const partitions = await loadPartitions(resource, keys);
+      keys.forEach((key, index) => loadedPartitions.set(key, partitions[index]));
+    } finally {
+      keys.forEach((key) => loadsByKey.delete(key));
+    }
+  }
+
+  /** @returns {Promise<void>[]} the loads that `keys` wait for, including those that other reads have started */
+  function startLoads(resource, keys) {
+    const missingKeys = keys.filter((key) => !loadedPartitions.has(key) && !loadsByKey.has(key));
+    if (missingKeys.length > 0) {
+      const load = loadIntoMemory(resource, missingKeys);
+      missingKeys.forEach((key) => loadsByKey.set(key, load));
+    }
+    return keys.map((key) => loadsByKey.get(key));
+  }
+
   /** @returns {Promise<Map<string, object>[]>} */
   async function readPartitions(resource, indexes) {
     const keys = getKeys(resource, indexes);
-    if (keys.every((key) => loadedPartitions.has(key))) return keys.map((key) => loadedPartitions.get(key));
-    return runExclusive(async () => {
-      const partitions = await loadPartitions(resource, keys);
-      keys.forEach((key, index) => loadedPartitions.set(key, partitions[index]));
-      return partitions;
-    });
+    // A read holds the lock only to start its loads, so a removal can come between their end and this check.
+    while (!keys.every((key) => loadedPartitions.has(key))) {
+      await Promise.all(await runInOrder(startLoads, resource, keys));
+    }
+    return keys.map((key) => loadedPartitions.get(key));
   }
 
   /** @returns {Map<string, object>|undefined} undefined unless the partition is in memory */
@@ -52,31 +79,51 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
     return loadedPartitions.get(getKeys(resource, [index])[0]);
   }
 
-  async function updateBatch(resource, indexes, updatePartition) {
-    const keys = getKeys(resource, indexes);
-    const changedEntries = (await loadPartitions(resource, keys)).flatMap((partition, keyIndex) => {
-      const copy = new Map(partition);
-      updatePartition(copy, indexes[keyIndex]);
-      return hasSameRecords(partition, copy) ? [] : [[keys[keyIndex], copy]];
-    });
-    await jsonStorage.writeValues(changedEntries.map(([key, partition]) => [key, [...partition.values()]]));
-    for (const [key, partition] of changedEntries) {
+  function keepInMemory(resource, entries) {
+    for (const [key, partition] of entries) {
       // Child records stay out of memory until a screen asks for them.
       if (loadedPartitions.has(key) || !isCachedByParent(resource)) loadedPartitions.set(key, partition);
     }
-    return changedEntries.length > 0;
+  }
+
+  async function updateBatch(resource, indexes, updatePartition, onChange) {
+    const keys = getKeys(resource, indexes);
+    const partitions = await loadPartitions(resource, keys);
+    const previousEntries = keys.map((key, keyIndex) => [key, partitions[keyIndex]]);
+    const changedEntries = previousEntries.flatMap(([key, partition], keyIndex) => {
+      const copy = new Map(partition);
+      updatePartition(copy, indexes[keyIndex]);
+      return hasSameRecords(partition, copy) ? [] : [[key, copy]];
+    });
+    if (changedEntries.length === 0) return;
+
+    function publishEarly(entries) {
+      if (!onChange) return;
+      // A read of a partition that is not in memory waits for the lock, so it gets these records too.
+      keepInMemory(resource, entries);
+      onChange();
+    }
+    try {
+      publishEarly(changedEntries);
+      await jsonStorage.writeValues(changedEntries.map(([key, partition]) => [key, [...partition.values()]]));
+    } catch (error) {
+      // A retry writes only what differs from memory.
+      publishEarly(previousEntries);
+      throw error;
+    }
+    keepInMemory(resource, changedEntries);
   }
 
   /**
+   * Writes only the partitions that `updatePartition` changes.
    * @param {(partition: Map<string, object>, index: number) => void} updatePartition mutates a copy
-   * @returns {Promise<boolean>} whether any partition has changed; the others are not written
+   * @param {() => void} [onChange] with it, reads do not wait for storage: it is called before the changed partitions
+   *   are written, and again if that fails and they are rolled back
    */
-  async function updatePartitions(resource, indexes, updatePartition) {
-    const results = [];
+  async function updatePartitions(resource, indexes, updatePartition, onChange) {
     for (const batch of splitIntoBatches(indexes, BATCH_PARTITION_COUNT)) {
-      results.push(await runExclusive(() => updateBatch(resource, batch, updatePartition)));
+      await runExclusive(() => updateBatch(resource, batch, updatePartition, onChange));
     }
-    return results.includes(true);
   }
 
   async function hasStoredPartitions(resource) {

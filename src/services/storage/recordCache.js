@@ -43,8 +43,9 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
     return partitions.peekPartition(resource, getPartitionIndex(resource, id))?.get(id);
   }
 
-  async function listRecords(resource) {
-    return listPartitionRecords(await partitions.readPartitions(resource, listPartitionIndexes(resource)));
+  /** @returns {Promise<Map<string, object>[]>} records by id; an unchanged partition keeps its identity */
+  function listPartitions(resource) {
+    return partitions.readPartitions(resource, listPartitionIndexes(resource));
   }
 
   async function listChildRecords(resource, parentIds) {
@@ -64,17 +65,22 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
 
   /**
    * @param {ResourceChanges} resourceChanges
-   * @returns {Promise<boolean>} whether any record has changed
+   * @param {() => void} [onChange] see `updatePartitions`
    */
-  function writeChanges(resource, { items = [], deletedIds = [], deletedPartitionIds = [] }) {
+  function writeChanges(resource, { items = [], deletedIds = [], deletedPartitionIds = [] }, onChange) {
     const itemsByIndex = groupByPartition(resource, items);
-    const indexes = new Set([...deletedPartitionIds.map((id) => getPartitionIndex(resource, id)), ...itemsByIndex.keys()]);
-    return partitions.updatePartitions(resource, [...indexes], (partition, index) => {
+    const indexes = new Set([
+      ...deletedPartitionIds.map((id) => getPartitionIndex(resource, id)),
+      ...itemsByIndex.keys(),
+    ]);
+
+    function updatePartition(partition, index) {
       deletedIds.forEach((id) => partition.delete(id));
       for (const item of itemsByIndex.get(index) ?? []) {
         if (item.changedAt > (partition.get(item.id)?.changedAt ?? '')) partition.set(item.id, item);
       }
-    });
+    }
+    return partitions.updatePartitions(resource, [...indexes], updatePartition, onChange);
   }
 
   /** Stores the records that the server answered to writes. */
@@ -104,7 +110,9 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
   async function saveDownload(resource, { previousCursor, cursor, hasMore, ...resourceChanges }) {
     if (pauses.isPaused(resource)) return;
     const wasComplete = isComplete(resource);
-    const hasChanges = await writeChanges(resource, resourceChanges);
+    const emitChange = () => changes.emit([resource]);
+    // A first download is reported once, together with its completion.
+    await writeChanges(resource, resourceChanges, wasComplete ? emitChange : undefined);
     // iOS multiSet is not atomic, so the cursor is written after the records.
     await updateState(({ cursors, completeResources }) => {
       const wasCursorReset = getCursor(resource) !== previousCursor;
@@ -114,8 +122,7 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
         completeResources: hasMore ? completeResources : [...new Set([...completeResources, resource])],
       };
     });
-    // After the phone's own write, a download brings only what the response has already stored.
-    if (hasChanges || !wasComplete) changes.emit([resource]);
+    if (!wasComplete) emitChange();
   }
 
   async function resetCursor(resource) {
@@ -138,7 +145,7 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
   return {
     getRecord,
     peekRecord,
-    listRecords,
+    listPartitions,
     listChildRecords,
     getState,
     getCursor,

@@ -19,7 +19,35 @@ function saveDownload(cache, resource, { cursor = FIRST, hasMore = false, delete
   return cache.saveDownload(resource, { ...download, deletedPartitionIds: deletedIds, ...changes });
 }
 
+async function listRecords(cache, resource) {
+  return (await cache.listPartitions(resource)).flatMap((partition) => [...partition.values()]);
+}
+
 describe('downloads', () => {
+  it('reports a change to a complete resource once, before it is stored', async () => {
+    const { storage, cache } = await openCache();
+    await saveDownload(cache, 'tickets', {});
+    const multiSet = jest.spyOn(storage, 'multiSet');
+    const reports = [];
+    cache.subscribeToChanges(() => reports.push([cache.peekRecord('tickets', 'a').id, multiSet.mock.calls.length]));
+
+    await saveDownload(cache, 'tickets', { items: [buildTicket({ id: 'a' })], cursor: SECOND });
+
+    expect(reports).toEqual([['a', 0]]);
+  });
+
+  it('rolls back a change whose write failed, so that the retry stores it', async () => {
+    const { storage, cache, reopenCache } = await openCache();
+    await saveDownload(cache, 'tickets', {});
+    const download = { items: [buildTicket({ id: 'a' })], cursor: SECOND };
+    jest.spyOn(storage, 'multiSet').mockRejectedValueOnce(new Error('write failed'));
+    await expect(saveDownload(cache, 'tickets', download)).rejects.toMatchObject({ code: 'storage_failed' });
+
+    await saveDownload(cache, 'tickets', download);
+
+    expect(await listRecords(await reopenCache(), 'tickets')).toMatchObject([{ id: 'a' }]);
+  });
+
   it('writes no partition for a record that a response has already stored', async () => {
     const { storage, cache } = await openCache();
     const ticket = buildTicket({ changedAt: FIRST });
@@ -38,7 +66,7 @@ describe('downloads', () => {
 
     const reopened = await reopenCache();
 
-    expect(await reopened.listRecords('tickets')).toEqual([ticket]);
+    expect(await listRecords(reopened, 'tickets')).toEqual([ticket]);
     expect(reopened.getCursor('tickets')).toBe(FIRST);
   });
 
@@ -89,7 +117,7 @@ describe('responses', () => {
 
     await cache.saveResponse('customers', [customer]);
 
-    expect(await cache.listRecords('customers')).toEqual([]);
+    expect(await listRecords(cache, 'customers')).toEqual([]);
   });
 
   it('ignores such a response while the deletion is being stored', async () => {
@@ -101,7 +129,7 @@ describe('responses', () => {
       cache.saveResponse('customers', [customer]),
     ]);
 
-    expect(await cache.listRecords('customers')).toEqual([]);
+    expect(await listRecords(cache, 'customers')).toEqual([]);
   });
 
   it('removes a record whose deletion the server has answered', async () => {
@@ -111,7 +139,7 @@ describe('responses', () => {
 
     await cache.saveDeletions('customers', [customer]);
 
-    expect(await cache.listRecords('customers')).toEqual([]);
+    expect(await listRecords(cache, 'customers')).toEqual([]);
   });
 
   it('keeps a restored customer when the answer to its earlier deletion is repeated', async () => {
@@ -121,11 +149,21 @@ describe('responses', () => {
 
     await cache.saveDeletions('customers', [customer]);
 
-    expect(await cache.listRecords('customers')).toHaveLength(1);
+    expect(await listRecords(cache, 'customers')).toHaveLength(1);
   });
 });
 
 describe('partitions', () => {
+  it('loads different partitions at the same time, and each only once', async () => {
+    const { storage, cache } = await openCache();
+    const multiGet = jest.spyOn(storage, 'multiGet').mockReturnValue(new Promise(() => {}));
+
+    ['tasks', 'comments', 'tasks'].forEach((resource) => cache.listChildRecords(resource, ['ticket']));
+    await new Promise(setImmediate);
+
+    expect(multiGet).toHaveBeenCalledTimes(2);
+  });
+
   it('reads one key for the comments of one ticket', async () => {
     const { storage, cache } = await openCache();
     const items = Array.from({ length: 100 }, (_, index) => buildComment({ ticketId: `ticket-${index}` }));
@@ -143,7 +181,7 @@ describe('partitions', () => {
     await corruptValues(storage, 'cache:v1:user:desk:records:tickets');
     const reopened = await reopenCache();
 
-    expect(await reopened.listRecords('tickets')).toEqual([]);
+    expect(await listRecords(reopened, 'tickets')).toEqual([]);
     expect(reopened.getState()).toMatchObject({
       cursors: { tickets: null, customers: FIRST },
       completeResources: ['customers'],
@@ -174,7 +212,7 @@ describe('partitions', () => {
 
     const otherCache = await openRecordCache(storage, { ...SCOPE, userId: 'other' });
 
-    expect(await otherCache.listRecords('tickets')).toEqual([]);
+    expect(await listRecords(otherCache, 'tickets')).toEqual([]);
   });
 
   it('removes the cache of an earlier format, and keeps its own and the queue', async () => {
