@@ -1,5 +1,7 @@
 import Big from 'big.js';
-import { lastDayOfMonth, parseISO, startOfMonth } from 'date-fns';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import {
   addDaysToDay,
   buildCostItem,

@@ -1,4 +1,9 @@
-import { addBusinessDays, addDays, addMilliseconds, differenceInMilliseconds, isWeekend, set } from 'date-fns';
+import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { addDays } from 'date-fns/addDays';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { isWeekend } from 'date-fns/isWeekend';
+import { set } from 'date-fns/set';
 
 /** @import { Visit } from '@services/api/recordTypes' */
 

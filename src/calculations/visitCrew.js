@@ -1,4 +1,7 @@
-import { addHours, addMilliseconds, isSameDay, roundToNearestMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { isSameDay } from 'date-fns/isSameDay';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { canEditVisit, getAddressKey, groupBy, isVisitActive, pickFields } from '@waydesk/domain';
 import { compareByPlannedStart } from './visitOrder';
 

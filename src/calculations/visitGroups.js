@@ -1,4 +1,5 @@
-import { addDays, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 import { compareStrings, getDayRange, getEffectiveStart, getLocalDay, isInRange, listTrips } from '@waydesk/domain';
 import { excludeRefused } from './refusedRecords';
 import { getOccupiedEnd, isVisitInRange } from './visitDays';

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { compareStrings, getEffectiveStart, getVisitEndTime } from '@waydesk/domain';
 
 /** @import { Visit } from '@services/api/recordTypes' */

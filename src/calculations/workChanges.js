@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 
 /**
  * A line of a work summary that differs. An added line has no `signed`, and a removed one has no `current`.

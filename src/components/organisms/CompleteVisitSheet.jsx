@@ -1,5 +1,5 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { View } from 'react-native';
 import { getListedTimes } from '@calculations/visitOrder';
 import { ListRow } from '@components/molecules/ListRow';

@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, isSameDay, isSameYear } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
 import { createInstantFormatters, getClockOptions, parseDate } from '@waydesk/domain';
 
 const MINUTE_MS = 60_000;

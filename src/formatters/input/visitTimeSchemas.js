@@ -1,4 +1,4 @@
-import { startOfMinute } from 'date-fns';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { object, string } from 'yup';
 import { clampEventTime } from '@calculations/visitTimes';
 import { getLastEventTime } from '@waydesk/domain';

@@ -1,4 +1,5 @@
-import { startOfMinute, subMinutes } from 'date-fns';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { subMinutes } from 'date-fns/subMinutes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';

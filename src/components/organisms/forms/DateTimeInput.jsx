@@ -1,6 +1,6 @@
 import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
-import { set } from 'date-fns';
+import { set } from 'date-fns/set';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

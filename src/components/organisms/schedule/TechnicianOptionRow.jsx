@@ -1,5 +1,5 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
-import { isSameYear } from 'date-fns';
+import { isSameYear } from 'date-fns/isSameYear';
 import { useTranslation } from 'react-i18next';
 import { Touchable } from '@components/atoms/Touchable';
 import { useFormatters } from '@hooks/formatting/useFormatters';

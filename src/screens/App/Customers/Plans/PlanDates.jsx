@@ -1,5 +1,5 @@
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { ListRow } from '@components/molecules/ListRow';
 import { RowGroup } from '@components/molecules/RowGroup';
 import { useFormatters } from '@hooks/formatting/useFormatters';

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, addMinutes, setHours, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@components/molecules/TextField';

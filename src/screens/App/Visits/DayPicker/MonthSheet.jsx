@@ -1,6 +1,7 @@
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import { isSameMonth, parseISO } from 'date-fns';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { parseISO } from 'date-fns/parseISO';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,5 @@
-import { parseISO, setHours } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
+import { setHours } from 'date-fns/setHours';
 
 const DEFAULT_START_HOUR = 9;
 

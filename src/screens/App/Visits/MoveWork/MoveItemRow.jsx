@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CheckboxRow } from '@components/molecules/CheckboxRow';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findMoveConflicts, listMovableItems } from '@calculations/workMove';

@@ -2,7 +2,7 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
 import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
 import { useNavigation } from '@react-navigation/native';
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';

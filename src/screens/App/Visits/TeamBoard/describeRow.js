@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { isOverlapping } from '@calculations/dayAgenda';
 import { VISIT_STATUS_TONES } from '@themes/statusTones';
 

@@ -1,5 +1,5 @@
 import { faSquareParking } from '@fortawesome/free-solid-svg-icons/faSquareParking';
-import { isSameMinute } from 'date-fns';
+import { isSameMinute } from 'date-fns/isSameMinute';
 import { useTranslation } from 'react-i18next';
 import { calculateIntervalMinutes } from '@calculations/timeIntervals';
 import { OptionRow } from '@components/molecules/OptionRow';

@@ -1,14 +1,12 @@
 // The form's values are a VisitPlan with `pin`, a FormPin, in place of `lat` and `lng`. `newSite` is null, or the name
 // and access notes with which the address is to be saved as a site.
 
-import {
-  addDays,
-  addMilliseconds,
-  addMinutes,
-  differenceInCalendarDays,
-  isSameDay,
-  roundToNearestMinutes,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { object } from 'yup';
 import { findConflicts } from '@calculations/availability';
 import { getVisitPin } from '@calculations/sitePin';

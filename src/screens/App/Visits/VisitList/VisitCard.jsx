@@ -1,5 +1,5 @@
 import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getListedTimes } from '@calculations/visitOrder';

@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { groupVisitsByDay } from '@calculations/visitGroups';
