@@ -1,4 +1,4 @@
-import { useFonts } from 'expo-font';
+import { registerRootComponent } from 'expo';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,14 +12,16 @@ import { SessionProvider } from '@context/SessionContext';
 import { ThemeProvider } from '@context/ThemeContext';
 import { useReminderSchedule } from '@hooks/device/useReminderSchedule';
 import { RootNavigator } from '@navigation/RootNavigator';
-import { fontAssets } from '@themes/fontAssets';
 
-// RootNavigator hides the splash screen once the stored session is loaded.
-preventAutoHideAsync();
+/** The entry file calls it at module scope. RootNavigator hides the splash screen once the stored session is loaded. */
+export function registerApp(services) {
+  preventAutoHideAsync();
+  registerRootComponent(function Root() {
+    return <App services={services} />;
+  });
+}
 
 export function App({ services }) {
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
-
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -31,7 +33,9 @@ export function App({ services }) {
                 <ThemeProvider>
                   <StatusBar style="light" />
                   <ErrorBoundary onError={hideSplashScreen}>
-                    <SecondTapGuard>{(areFontsLoaded || fontError) && <RootNavigator />}</SecondTapGuard>
+                    <SecondTapGuard>
+                      <RootNavigator />
+                    </SecondTapGuard>
                   </ErrorBoundary>
                 </ThemeProvider>
               </LocaleProvider>

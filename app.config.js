@@ -7,6 +7,13 @@ const BUILD_NUMBER = 2;
 const GOLD = '#F5B425';
 const NAVY = '#0A3A6B';
 const DARK_NAVY = '#111C2B';
+// iOS finds a font by its PostScript name, and Android gets the same name as a font family.
+const FONTS = [
+  { name: 'Inter-Regular', weight: 400, path: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf' },
+  { name: 'Inter-Medium', weight: 500, path: '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf' },
+  { name: 'Inter-SemiBold', weight: 600, path: '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf' },
+  { name: 'Inter-Bold', weight: 700, path: '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf' },
+];
 
 function assertHttpsApiUrl(apiUrl) {
   if (apiUrl && URL.canParse(apiUrl) && new URL(apiUrl).protocol === 'https:') return;
@@ -85,6 +92,13 @@ module.exports = function createAppConfig() {
           cameraPermission: englishPermissionTexts.NSCameraUsageDescription,
           photosPermission: englishPermissionTexts.NSPhotoLibraryUsageDescription,
           microphonePermission: false,
+        },
+      ],
+      [
+        'expo-font',
+        {
+          ios: { fonts: FONTS.map(({ path }) => path) },
+          android: { fonts: FONTS.map(({ name, ...font }) => ({ fontFamily: name, fontDefinitions: [font] })) },
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],

@@ -1,4 +1,5 @@
 module.exports = function createBabelConfig(api) {
   api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  // Paper's plugin replaces imports of its index, which would load every component.
+  return { presets: ['babel-preset-expo'], plugins: ['react-native-paper/babel'] };
 };

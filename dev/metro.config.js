@@ -1,8 +1,10 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const releaseConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
-config.resolver.assetExts.push('pmtiles');
+config.resolver.assetExts = releaseConfig.resolver.assetExts;
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 
 module.exports = config;

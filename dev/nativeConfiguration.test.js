@@ -4,6 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import englishLocale from '../assets/locales/en.json';
 import spanishLocale from '../assets/locales/es.json';
+import { fontFamilies } from '../src/themes/typography';
 
 const REPOSITORY_ROOT = path.dirname(__dirname);
 
@@ -40,6 +41,7 @@ describe('the native projects', () => {
   let android;
   let infoPlist;
   let entitlements;
+  let plugins;
 
   function listPermissions({ isRemoved }) {
     return android.manifest.manifest['uses-permission']
@@ -53,7 +55,9 @@ describe('the native projects', () => {
   }
 
   beforeAll(() => {
-    const { modResults } = JSON.parse(introspectProductionConfig('https://desk.example.com').stdout)._internal;
+    const config = JSON.parse(introspectProductionConfig('https://desk.example.com').stdout);
+    const { modResults } = config._internal;
+    plugins = config.plugins;
     android = modResults.android;
     infoPlist = modResults.ios.infoPlist;
     entitlements = modResults.ios.entitlements;
@@ -149,6 +153,21 @@ describe('the native projects', () => {
     const permissionTexts = Object.entries(otherEntries).filter(([key]) => key.endsWith('UsageDescription'));
 
     expect(Object.fromEntries(permissionTexts)).toEqual(englishLocale.ios);
+  });
+
+  it('embed the four weights of Inter on iOS', () => {
+    expect(infoPlist.UIAppFonts).toEqual([
+      'Inter_400Regular.ttf',
+      'Inter_500Medium.ttf',
+      'Inter_600SemiBold.ttf',
+      'Inter_700Bold.ttf',
+    ]);
+  });
+
+  it("register the theme's font families on Android", () => {
+    const [, fontOptions] = plugins.find(([name]) => name === 'expo-font');
+
+    expect(fontOptions.android.fonts.map(({ fontFamily }) => fontFamily)).toEqual(Object.values(fontFamilies));
   });
 
   it('declare English and Spanish on iOS', () => {

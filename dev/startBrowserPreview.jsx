@@ -1,11 +1,12 @@
 import { createRoot } from 'react-dom/client';
+import { registerApp } from '../App';
 import { API_PORT, TOOLS_PORT } from './devPorts';
 import { createBrowserServices } from './fakes/browser/createBrowserServices';
+import { loadEmbeddedFonts } from './fakes/browser/loadEmbeddedFonts';
 import { createSettingsStore } from './fakes/createSettingsStore';
 import { CollapsedPanel } from './panel/CollapsedPanel';
 import { createDevTools } from './panel/createDevTools';
 import { FramedPreview } from './panel/FramedPreview';
-import { registerApp } from './registerApp';
 
 const MIN_FRAMED_WIDTH_PX = 820;
 const SETTINGS_KEY = 'waydesk-dev-settings';
@@ -30,6 +31,7 @@ export function startBrowserPreview() {
     return;
   }
 
+  loadEmbeddedFonts();
   const settings = createSettingsStore(JSON.parse(localStorage.getItem(SETTINGS_KEY) ?? '{}'));
   settings.subscribe((values) => localStorage.setItem(SETTINGS_KEY, JSON.stringify(values)));
   const services = createBrowserServices({ apiUrl: buildLocalUrl(query.get('apiPort') ?? API_PORT), settings });

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { createDeviceServices } from '@services/device/createDeviceServices';
+import { registerApp } from '../App';
 import { API_PORT } from './devPorts';
-import { registerApp } from './registerApp';
 
 /** Runs the app on the real adapters, against the API on the computer that served the bundle. */
 export function startPhoneApp() {

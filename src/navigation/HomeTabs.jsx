@@ -26,16 +26,24 @@ export function HomeTabs() {
     <>
       <NotificationHandler />
       <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabBar {...props} />}>
-        <Tabs.Screen name="Visits" component={VisitsScreen} options={{ title: t('tabs.visits'), icon: faRoute }} />
-        <Tabs.Screen name="Tickets" component={TicketsScreen} options={{ title: t('tabs.tickets'), icon: faTicket }} />
+        <Tabs.Screen
+          name="Visits"
+          getComponent={() => VisitsScreen}
+          options={{ title: t('tabs.visits'), icon: faRoute }}
+        />
+        <Tabs.Screen
+          name="Tickets"
+          getComponent={() => TicketsScreen}
+          options={{ title: t('tabs.tickets'), icon: faTicket }}
+        />
         <Tabs.Screen
           name="Customers"
-          component={CustomersScreen}
+          getComponent={() => CustomersScreen}
           options={{ title: t('tabs.customers'), icon: faBuilding }}
         />
         <Tabs.Screen
           name="More"
-          component={MoreScreen}
+          getComponent={() => MoreScreen}
           options={{ title: t('tabs.more'), icon: faEllipsis, hasUnsentBadge: true }}
         />
       </Tabs.Navigator>

@@ -6,11 +6,11 @@ import { Stack } from './Stack';
 
 export const signInRoutes = (
   <Stack.Group>
-    <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+    <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+    <Stack.Screen name="CodeEntry" getComponent={() => CodeEntryScreen} />
   </Stack.Group>
 );
 
-export const connectDeskRoutes = <Stack.Screen name="ConnectDesk" component={ConnectDeskScreen} />;
+export const connectDeskRoutes = <Stack.Screen name="ConnectDesk" getComponent={() => ConnectDeskScreen} />;
 
-export const deskDownloadRoutes = <Stack.Screen name="DeskDownload" component={DeskDownloadScreen} />;
+export const deskDownloadRoutes = <Stack.Screen name="DeskDownload" getComponent={() => DeskDownloadScreen} />;

@@ -11,14 +11,18 @@ import { FORM_SCREEN_OPTIONS, Stack } from './Stack';
 
 export const customerRoutes = (
   <Stack.Group>
-    <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} getId={({ params }) => params.customerId} />
-    <Stack.Screen name="CustomerEdit" component={CustomerEditScreen} options={FORM_SCREEN_OPTIONS} />
-    <Stack.Screen name="CustomerTickets" component={CustomerTicketsScreen} />
-    <Stack.Screen name="CustomerVisits" component={CustomerVisitsScreen} />
-    <Stack.Screen name="CustomerRecentHours" component={RecentHoursScreen} />
-    <Stack.Screen name="CustomerContractHours" component={ContractHoursScreen} />
-    <Stack.Screen name="CustomerMonthCosts" component={MonthCostsScreen} />
-    <Stack.Screen name="PlanDetail" component={PlanDetailScreen} getId={({ params }) => params.planId} />
-    <Stack.Screen name="PlanEdit" component={PlanEditScreen} options={FORM_SCREEN_OPTIONS} />
+    <Stack.Screen
+      name="CustomerDetail"
+      getComponent={() => CustomerDetailScreen}
+      getId={({ params }) => params.customerId}
+    />
+    <Stack.Screen name="CustomerEdit" getComponent={() => CustomerEditScreen} options={FORM_SCREEN_OPTIONS} />
+    <Stack.Screen name="CustomerTickets" getComponent={() => CustomerTicketsScreen} />
+    <Stack.Screen name="CustomerVisits" getComponent={() => CustomerVisitsScreen} />
+    <Stack.Screen name="CustomerRecentHours" getComponent={() => RecentHoursScreen} />
+    <Stack.Screen name="CustomerContractHours" getComponent={() => ContractHoursScreen} />
+    <Stack.Screen name="CustomerMonthCosts" getComponent={() => MonthCostsScreen} />
+    <Stack.Screen name="PlanDetail" getComponent={() => PlanDetailScreen} getId={({ params }) => params.planId} />
+    <Stack.Screen name="PlanEdit" getComponent={() => PlanEditScreen} options={FORM_SCREEN_OPTIONS} />
   </Stack.Group>
 );

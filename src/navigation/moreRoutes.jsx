@@ -6,9 +6,9 @@ import { Stack } from './Stack';
 
 export const moreRoutes = (
   <Stack.Group>
-    <Stack.Screen name="Team" component={TeamScreen} />
-    <Stack.Screen name="About" component={AboutScreen} />
-    <Stack.Screen name="WorkLog" component={WorkLogScreen} />
-    <Stack.Screen name="Sync" component={SyncScreen} />
+    <Stack.Screen name="Team" getComponent={() => TeamScreen} />
+    <Stack.Screen name="About" getComponent={() => AboutScreen} />
+    <Stack.Screen name="WorkLog" getComponent={() => WorkLogScreen} />
+    <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
   </Stack.Group>
 );

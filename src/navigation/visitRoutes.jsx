@@ -9,14 +9,18 @@ import { FORM_SCREEN_OPTIONS, Stack } from './Stack';
 
 export const visitRoutes = (
   <Stack.Group>
-    <Stack.Screen name="VisitEdit" component={VisitEditScreen} options={FORM_SCREEN_OPTIONS} />
-    <Stack.Screen name="MoveWork" component={MoveWorkScreen} options={FORM_SCREEN_OPTIONS} />
-    <Stack.Screen name="VisitDetail" component={VisitDetailScreen} getId={({ params }) => params.visitId} />
+    <Stack.Screen name="VisitEdit" getComponent={() => VisitEditScreen} options={FORM_SCREEN_OPTIONS} />
+    <Stack.Screen name="MoveWork" getComponent={() => MoveWorkScreen} options={FORM_SCREEN_OPTIONS} />
+    <Stack.Screen name="VisitDetail" getComponent={() => VisitDetailScreen} getId={({ params }) => params.visitId} />
     {/* On iOS 26 the back gesture covers the whole screen and would take the week strip's swipe. */}
-    <Stack.Screen name="MemberVisits" component={MemberVisitsScreen} options={{ fullScreenGestureEnabled: false }} />
+    <Stack.Screen
+      name="MemberVisits"
+      getComponent={() => MemberVisitsScreen}
+      options={{ fullScreenGestureEnabled: false }}
+    />
     {/* On iOS 26 the back gesture covers the whole screen and would take every drag from the map. */}
-    <Stack.Screen name="VisitMap" component={VisitMapScreen} options={{ fullScreenGestureEnabled: false }} />
-    <Stack.Screen name="DayChanges" component={DayChangesScreen} />
-    <Stack.Screen name="TicketsToSchedule" component={TicketsToScheduleScreen} />
+    <Stack.Screen name="VisitMap" getComponent={() => VisitMapScreen} options={{ fullScreenGestureEnabled: false }} />
+    <Stack.Screen name="DayChanges" getComponent={() => DayChangesScreen} />
+    <Stack.Screen name="TicketsToSchedule" getComponent={() => TicketsToScheduleScreen} />
   </Stack.Group>
 );

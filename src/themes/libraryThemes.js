@@ -1,13 +1,9 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as PaperDefaultTheme } from 'react-native-paper';
 
-export function createPaperTheme({ isDark, colors, fontFamilies }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
-  return {
-    ...baseTheme,
-    fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } }),
-    colors: { ...baseTheme.colors, ...colors, onPrimaryContainer: colors.primary },
-  };
+// Paper draws only the backdrop. Its Babel plugin has no path for MD3DarkTheme, whose import would load the index.
+export function createPaperTheme({ isDark, colors }) {
+  return { ...PaperDefaultTheme, dark: isDark, colors: { ...PaperDefaultTheme.colors, ...colors } };
 }
 
 export function createNavigationTheme({ isDark, colors }) {

@@ -1,9 +1,9 @@
-// Each weight is its own family, because Android ignores fontWeight for fonts loaded at run time.
+// Each weight is its own family, because Android 8 and earlier know only two weights. app.config.js embeds the fonts.
 export const fontFamilies = {
-  regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
+  regular: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
 };
 
 export const typography = {
