@@ -74,10 +74,13 @@ const NATIVE_MODULES = [
 ];
 const NATIVE_MODULE_MESSAGE = 'Use the adapter in `services`; only src/services/device imports native modules.';
 
-const ICON_BARREL = {
-  name: '@fortawesome/free-solid-svg-icons',
-  message: 'Import each icon by its own path; the index adds 1.1 MB to the bundle.',
-};
+const BARRELS = [
+  {
+    name: '@fortawesome/free-solid-svg-icons',
+    message: 'Import each icon by its own path; the index adds 1.1 MB to the bundle.',
+  },
+  { name: 'date-fns', message: 'Import each function by its own path; the index evaluates 300 modules.' },
+];
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const MISSING_IN_HERMES = [
@@ -182,7 +185,7 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', { name: '__DEV__', message: 'Development behaviour belongs in dev/.' }],
-      'no-restricted-imports': ['error', { paths: [ICON_BARREL] }],
+      'no-restricted-imports': ['error', { paths: BARRELS }],
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
       'no-restricted-syntax': ['error', ...RESTRICTED_APP_SYNTAX],
     },
@@ -195,7 +198,7 @@ module.exports = defineConfig([
         'error',
         {
           paths: [
-            ICON_BARREL,
+            ...BARRELS,
             { name: 'react-native', importNames: ['AppState', 'Linking', 'Share'], message: NATIVE_MODULE_MESSAGE },
           ],
           patterns: [{ group: NATIVE_MODULES, message: NATIVE_MODULE_MESSAGE }],
