@@ -1,8 +1,10 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import { requireSession } from './auth/middleware.js';
 import { createAuthRoutes } from './auth/routes.js';
+import { createSessionReader } from './auth/sessions.js';
 import { createDeskQueue } from './capacity/deskQueue.js';
 import { CHECKLISTS } from './checklists/sql.js';
 import { createCommentRoutes } from './comments/routes.js';
@@ -69,7 +71,8 @@ export function createApp({
     largeImages: createDeskQueue('large images', limits.largeImages),
     exports: createDeskQueue('exports', limits.exports),
   };
-  const context = { pool, mailer, clock, logger, limits, queues, publicUrl, shutdownSignal };
+  const getSession = createSessionReader({ pool, clock });
+  const context = { pool, mailer, clock, logger, limits, queues, getSession, publicUrl, shutdownSignal };
   const limitUploads = limitUploadMemory(limits.uploads);
   const app = express();
   app.set('trust proxy', trustProxy);
@@ -78,8 +81,8 @@ export function createApp({
 
   app.use(logRequests(logger), dropStalledBodies(limits.transfers, logger));
   app.use(setCommonHeaders(clock), setSecurityHeaders());
-  // Level 1 costs a fraction of the default level's CPU time, for slightly larger pages.
-  app.use(compression({ level: 1 }));
+  // These levels cost a third of the defaults' CPU time, for pages that are a tenth larger.
+  app.use(compression({ level: 1, brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } } }));
 
   // Ahead of CORS, so that no other origin can read a page.
   app.use('/dashboard', createDashboard(context, limitUploads));
@@ -93,7 +96,7 @@ export function createApp({
   );
 
   // Ahead of validation, which would refuse the HEAD requests that uptime monitors send.
-  app.use(createMaintenanceRoutes(context));
+  app.use('/health', createMaintenanceRoutes(context));
 
   // Access is checked first, so that no body is read for a caller who has none.
   app.use(['/me', '/desks', '/media'], requireSession(context));
@@ -101,27 +104,7 @@ export function createApp({
   app.post('/media', limitUploads);
   app.use(validateRequests());
 
-  app.use('/desks/:deskId/desk-settings', createDeskSettingsRoutes(context));
-  app.use('/desks/:deskId/members', createMemberRoutes(context));
-  app.use('/desks/:deskId/customers', createCustomerRoutes(context));
-  app.use('/desks/:deskId/contacts', createContactRoutes(context));
-  app.use('/desks/:deskId/contracts', createContractRoutes(context));
-  app.use('/desks/:deskId/sites', createSiteRoutes(context));
-  app.use('/desks/:deskId/maintenance-plans', createMaintenancePlanRoutes(context));
-  app.use('/desks/:deskId/checklists', createCatalogRoutes(context, CHECKLISTS));
-  app.use('/desks/:deskId/price-items', createCatalogRoutes(context, PRICE_ITEMS));
-  app.use('/desks/:deskId/tickets', createTicketRoutes(context));
-  app.use('/desks/:deskId/tasks', createTaskRoutes(context));
-  app.use('/desks/:deskId/comments', createCommentRoutes(context));
-  app.use('/desks/:deskId/visits', createVisitRoutes(context));
-  app.use('/desks/:deskId/time-entries', createTimeEntryRoutes(context));
-  app.use('/desks/:deskId/costs', createCostRoutes(context));
-  app.use('/desks/:deskId/signatures', createSignatureRoutes(context));
-  app.use('/desks/:deskId/report-deliveries', createReportDeliveryRoutes(context));
-  app.use('/desks/:deskId/saved-filters', createSavedFilterRoutes(context));
-  app.use('/desks/:deskId/notifications', createNotificationRoutes(context));
-  app.use('/desks/:deskId/conflicts', createConflictRoutes(context));
-  app.use('/desks/:deskId/events', createEventRoutes(context));
+  app.use('/desks/:deskId', createResourceRoutes(context));
   app.use('/auth', createAuthRoutes(context));
   app.use('/media', createMediaRoutes(context));
   app.get('/desks/:deskId/change-cursors', recordPhoneSync(context));
@@ -129,4 +112,30 @@ export function createApp({
 
   app.use(rejectUnknownRoute, handleErrors(logger, sendProblemDocument));
   return app;
+}
+
+function createResourceRoutes(context) {
+  const router = express.Router({ caseSensitive: true });
+  router.use('/desk-settings', createDeskSettingsRoutes(context));
+  router.use('/members', createMemberRoutes(context));
+  router.use('/customers', createCustomerRoutes(context));
+  router.use('/contacts', createContactRoutes(context));
+  router.use('/contracts', createContractRoutes(context));
+  router.use('/sites', createSiteRoutes(context));
+  router.use('/maintenance-plans', createMaintenancePlanRoutes(context));
+  router.use('/checklists', createCatalogRoutes(context, CHECKLISTS));
+  router.use('/price-items', createCatalogRoutes(context, PRICE_ITEMS));
+  router.use('/tickets', createTicketRoutes(context));
+  router.use('/tasks', createTaskRoutes(context));
+  router.use('/comments', createCommentRoutes(context));
+  router.use('/visits', createVisitRoutes(context));
+  router.use('/time-entries', createTimeEntryRoutes(context));
+  router.use('/costs', createCostRoutes(context));
+  router.use('/signatures', createSignatureRoutes(context));
+  router.use('/report-deliveries', createReportDeliveryRoutes(context));
+  router.use('/saved-filters', createSavedFilterRoutes(context));
+  router.use('/notifications', createNotificationRoutes(context));
+  router.use('/conflicts', createConflictRoutes(context));
+  router.use('/events', createEventRoutes(context));
+  return router;
 }

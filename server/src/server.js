@@ -1,21 +1,13 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import pTimeout from 'p-timeout';
 import { createApp } from './app.js';
 import { SERVER_LIMITS } from './capacity/limits.js';
 import { createPool } from './database/pool.js';
 import { drainOnAbort } from './http/drain.js';
+import { createHttpServer } from './http/httpServer.js';
 import { runJobs } from './jobs/runner.js';
 import { createMailer } from './mail/mailer.js';
 import { schedulePruning } from './maintenance/pruning.js';
-
-const HTTP_TIMEOUTS = {
-  // Longer than a load balancer's usual 60 s, so that it never reuses a connection that the server is closing.
-  keepAliveTimeout: 65_000,
-  headersTimeout: 60_000,
-  // A body may take as long as it keeps arriving; see `dropStalledBodies`.
-  requestTimeout: 0,
-};
 
 /**
  * @returns {Promise<{ port: number, stop: () => Promise<void> }>} `stop` resolves once requests, jobs and mails are done,
@@ -28,7 +20,7 @@ export async function startServer({ config, logger, clock, limits = SERVER_LIMIT
   const services = { mailer, clock, logger, limits, publicUrl: config.PUBLIC_URL, shutdownSignal: shutdown.signal };
   const app = createApp({ ...services, pool, corsOrigins: config.CORS_ORIGINS, trustProxy: config.TRUST_PROXY });
 
-  const httpServer = createServer(HTTP_TIMEOUTS, app);
+  const httpServer = createHttpServer(app);
   // Frees a response that its client has stopped reading.
   httpServer.setTimeout(limits.transfers.idleTimeoutMs);
   httpServer.listen(config.PORT, config.HOST);

@@ -1,5 +1,4 @@
 import { RuleError } from '@waydesk/domain';
-import { getSession } from './sessions.js';
 
 export function getBearerToken(request) {
   const [, token] = request.get('Authorization')?.match(/^Bearer (\S+)$/i) ?? [];
@@ -8,9 +7,9 @@ export function getBearerToken(request) {
 }
 
 /** Sets `response.locals.session`. */
-export function requireSession(context) {
+export function requireSession({ getSession }) {
   return async (request, response, next) => {
-    response.locals.session = await getSession(context, getBearerToken(request));
+    response.locals.session = await getSession(getBearerToken(request));
     next();
   };
 }

@@ -4,19 +4,26 @@ import { prepareStatement } from '../database/statement.js';
 const EXPIRED_SESSION_RETENTION_MS = 365 * 24 * 60 * 60 * 1000;
 
 // One query authenticates a request and loads its memberships, so a removal takes effect on the next request.
-const selectSession = prepareStatement(`
-  SELECT sessions.id, linked_desk_id AS "linkedDeskId", synced_desk_id AS "syncedDeskId", synced_at AS "syncedAt",
-    json_build_object('id', users.id, 'email', email, 'displayName', display_name) AS user,
-    (SELECT coalesce(json_agg(member), '[]') FROM (
+// The subquery hides the array's length from the planner, which would otherwise plan each execution anew.
+const selectSessions = prepareStatement(`
+  SELECT encode(session_token_hash, 'hex') AS "tokenHash", json_build_object(
+    'id', sessions.id,
+    'linkedDeskId', linked_desk_id,
+    'syncedDeskId', synced_desk_id,
+    'syncedAt', synced_at,
+    'user', json_build_object('id', users.id, 'email', email, 'displayName', display_name),
+    'members', (SELECT coalesce(json_agg(member), '[]') FROM (
       SELECT desk_id AS "deskId", user_id AS "userId", role, removed_at AS "removedAt"
       FROM members WHERE members.user_id = users.id
-    ) member) AS members
+    ) member)
+  ) AS session
   FROM session_tokens JOIN sessions ON sessions.id = session_id JOIN users ON users.id = sessions.user_id
-  WHERE session_token_hash = $1 AND session_expires_at > $2`);
+  WHERE session_token_hash = ANY (ARRAY(SELECT decode(unnest((SELECT $1::text[])), 'hex'))) AND session_expires_at > $2`);
 
-export async function findSession(pool, sessionTokenHash, now) {
-  const { rows } = await pool.query(selectSession([sessionTokenHash, now]));
-  return rows[0];
+/** @returns {Promise<Map<string, object>>} the unexpired sessions of the hexadecimal `tokenHashes`, by hash */
+export async function findSessions(pool, tokenHashes, now) {
+  const { rows } = await pool.query(selectSessions([tokenHashes, now]));
+  return new Map(rows.map(({ tokenHash, session }) => [tokenHash, session]));
 }
 
 export async function insertSession(client, userId) {

@@ -1,5 +1,6 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { RuleError } from '@waydesk/domain';
+import { createBatchLoader } from '../database/batchLoader.js';
 import { runTransaction } from '../database/transaction.js';
 import { notifySessionEnded } from '../events/sql.js';
 import { deleteAllSignInCodes } from './codeSql.js';
@@ -9,7 +10,7 @@ import {
   deleteOtherTokenPairs,
   deleteSessionByToken,
   deleteUserSessions,
-  findSession,
+  findSessions,
   hasRefreshToken,
   insertSession,
   insertTokenPair,
@@ -25,13 +26,18 @@ export async function createSession(client, userId, nowMs) {
 }
 
 /**
- * @returns {Promise<{ id: string, user: object, linkedDeskId: ?string, syncedDeskId: ?string, syncedAt: ?Date,
- *   members: object[] }>}
+ * Creates `getSession`. Requests that arrive together share one query.
+ * @returns {(sessionToken: string) => Promise<{ id: string, user: object, linkedDeskId: ?string, syncedDeskId: ?string,
+ *   syncedAt: ?string, members: object[] }>}
  */
-export async function getSession({ pool, clock }, sessionToken) {
-  const session = await findSession(pool, hashToken(sessionToken), new Date(clock.now()));
-  if (!session) throw new RuleError('unauthenticated', 'the session token is unknown or expired');
-  return session;
+export function createSessionReader({ pool, clock }) {
+  const findSession = createBatchLoader((tokenHashes) => findSessions(pool, tokenHashes, new Date(clock.now())));
+
+  return async (sessionToken) => {
+    const session = await findSession(hashToken(sessionToken).toString('hex'));
+    if (!session) throw new RuleError('unauthenticated', 'the session token is unknown or expired');
+    return session;
+  };
 }
 
 /**
@@ -104,5 +110,5 @@ export function generateToken() {
 }
 
 export function hashToken(token) {
-  return createHash('sha256').update(token).digest();
+  return hash('sha256', token, 'buffer');
 }

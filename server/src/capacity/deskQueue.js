@@ -42,6 +42,9 @@ export function createDeskQueue(workName, { deskConcurrency, totalConcurrency, m
 
 /** p-queue also frees the slot of running work whose signal aborts, so it gets one that aborts only before the start. */
 function enqueueWork(queue, work, { deadlineMs, signal }, createError) {
+  // Most work finds a free slot, and the timer and signal cost more than the rest of the queue.
+  if (queue.pending < queue.concurrency && !signal?.aborted) return queue.add(work);
+
   const waitController = new AbortController();
   const endWait = () => waitController.abort(createError());
   const timer = setTimeout(endWait, deadlineMs - performance.now());

@@ -1,6 +1,7 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import { SERVER_LIMITS } from '../capacity/limits.js';
+import { BatchingSocket } from './batchingSocket.js';
 
 // SQLSTATE: connection exception, shutdown or start-up, too many connections, no such database, idle transaction.
 const CONNECTION_SQLSTATE = /^(08...|57P0[123]|53300|3D000|25P03)$/;
@@ -32,6 +33,7 @@ export function createPool(databaseUrl, logger, limits = SERVER_LIMITS.database)
     idle_in_transaction_session_timeout: limits.idleTransactionTimeoutMs,
     // Queries started together on one connection take one round trip.
     pipeline: true,
+    stream: () => new BatchingSocket(),
   });
 
   // An 'error' event without a listener ends the process, and the pool listens only while a client is idle.

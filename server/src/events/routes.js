@@ -1,14 +1,13 @@
 import { once } from 'node:events';
 import { Router } from 'express';
 import { getBearerToken } from '../auth/middleware.js';
-import { getSession } from '../auth/sessions.js';
 import { getActiveMember } from '../desks/middleware.js';
 import { createEventListener } from './listener.js';
 
 const HEARTBEAT_INTERVAL_MS = 25_000;
 
 export function createEventRoutes(context) {
-  const { logger, shutdownSignal } = context;
+  const { getSession, logger, shutdownSignal } = context;
   const listener = createEventListener(context);
   const openStreams = new Set();
   shutdownSignal?.addEventListener('abort', () => openStreams.forEach((stream) => stream.abort()));
@@ -23,7 +22,7 @@ export function createEventRoutes(context) {
     if (response.closed || shutdownSignal?.aborted) stream.abort();
 
     async function assertAccess() {
-      getActiveMember(await getSession(context, getBearerToken(request)), member.deskId);
+      getActiveMember(await getSession(getBearerToken(request)), member.deskId);
     }
 
     function sendText(text) {

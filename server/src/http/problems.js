@@ -13,12 +13,13 @@ export function rejectUnknownRoute(request) {
  */
 export function handleErrors(logger, sendProblem) {
   return (error, request, response, next) => {
-    if (response.headersSent) return next(error);
-
     const { code, message, details } = convertToRuleError(error);
     const status = getProblemStatus(code);
     const path = request.baseUrl + request.path;
     if (status >= 500) logger.error({ err: error, method: request.method, path }, 'request failed');
+    // Closing the connection tells the client that the body is incomplete.
+    if (response.headersSent) return next(error);
+
     if (status === 429 || status === 503) {
       response.set('Retry-After', String(details.retryAfterSeconds ?? RETRY_AFTER_SECONDS));
     }

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { readPage } from '../sync/pages.js';
 
 const PAGE_RECORD_COUNT = 500;
 
@@ -31,8 +32,7 @@ export function createRecordIndex(deskId, table, listKeys) {
   async function loadChanges(client) {
     let page;
     do {
-      const { rows } = await client.query(table.selectPage([deskId, cursor, PAGE_RECORD_COUNT]));
-      page = JSON.parse(rows[0].body);
+      page = await readPage(client, table, { deskId, updatedSince: cursor, limit: PAGE_RECORD_COUNT });
       page.items.forEach(addRecord);
       for (const id of page.deletedIds) {
         removeRecord(id);

@@ -4,7 +4,7 @@ import { RuleError } from '@waydesk/domain';
 
 export function createMaintenanceRoutes({ pool, logger, limits }) {
   const router = Router();
-  router.get('/health', async (request, response) => {
+  router.get('/', async (request, response) => {
     try {
       await pTimeout(pool.query('SELECT FROM desks LIMIT 0'), { milliseconds: limits.database.healthTimeoutMs });
     } catch (error) {

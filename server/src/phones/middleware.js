@@ -9,7 +9,8 @@ const RECORDING_INTERVAL_MS = 60_000;
 export function recordPhoneSync({ pool, clock }) {
   return async (request, response, next) => {
     const { session, member } = response.locals;
-    const isRecent = session.syncedDeskId === member.deskId && clock.now() - session.syncedAt < RECORDING_INTERVAL_MS;
+    const elapsedMs = clock.now() - Date.parse(session.syncedAt);
+    const isRecent = session.syncedDeskId === member.deskId && elapsedMs < RECORDING_INTERVAL_MS;
     if (!isRecent) {
       const sync = { deskId: member.deskId, syncedAt: new Date(clock.now()), ...readAppHeaders(request) };
       await savePhoneSync(pool, session.id, sync);

@@ -1,6 +1,8 @@
 import { assertValidFields, isPerUserResource, RuleError } from '@waydesk/domain';
 import { runDeskWrite } from './deskWrite.js';
+import { streamPage } from './pages.js';
 import { createDuplicateError, findRow } from './records.js';
+import { listReferencedRows } from './references.js';
 import { addStatusAuthor } from './refusals.js';
 
 // Each function returns the Express handler of one kind of resource route.
@@ -9,16 +11,20 @@ export function handleList({ pool, queues }, table) {
   return async (request, response) => {
     const { deskId, userId } = response.locals.member;
     const { updatedSince, limit } = request.query;
-    const parameters = [deskId, updatedSince ? new Date(updatedSince) : null, limit];
-    const statement = table.selectPage(table.isPerUser ? [...parameters, userId] : parameters);
-    const { rows } = await queues.reads.runWork(deskId, () => pool.query(statement));
-    response.type('json').send(rows[0].body);
+    const range = { deskId, userId, updatedSince: updatedSince ? new Date(updatedSince) : null, limit };
+    const writeChunk = (chunk) => response.write(chunk);
+    response.type('json');
+    // The page is buffered for a slow phone, which therefore holds no database connection.
+    const lastChunk = await queues.reads.runWork(deskId, () => streamPage(pool, table, range, writeChunk));
+    if (response.headersSent) response.end(lastChunk);
+    else response.send(lastChunk);
   };
 }
 
 /** @param {(write: object, body: object) => Promise<object>} createRecord */
 export function handleCreate(context, table, createRecord) {
-  return handleWrite(context, 201, async (write, { body }) => {
+  const listExpectedRows = ({ body }) => listReferencedRows(body);
+  return handleWrite(context, { status: 201, listExpectedRows }, async (write, { body }) => {
     assertValidFields(table.resource, body);
     try {
       return await createRecord(write, body);
@@ -32,7 +38,8 @@ export function handleCreate(context, table, createRecord) {
 
 /** @param {(write: object, id: string, body: object) => Promise<object>} updateRecord */
 export function handleUpdate(context, table, updateRecord) {
-  return handleWrite(context, 200, (write, { params, body }) => {
+  const listExpectedRows = ({ params }) => [{ table, id: params.id }];
+  return handleWrite(context, { status: 200, listExpectedRows }, (write, { params, body }) => {
     assertValidFields(table.resource, body);
     return updateRecord(write, params.id, body);
   });
@@ -40,11 +47,11 @@ export function handleUpdate(context, table, updateRecord) {
 
 /** @param {(write: object, id: string, query: object) => Promise<object|undefined>} deleteRecord */
 export function handleDelete(context, deleteRecord) {
-  return handleWrite(context, 200, (write, { params, query }) => deleteRecord(write, params.id, query));
+  return handleWrite(context, { status: 200 }, (write, { params, query }) => deleteRecord(write, params.id, query));
 }
 
 /** A write that returns no record is answered with 204. */
-function handleWrite(context, status, applyRequest) {
+function handleWrite(context, { status, listExpectedRows }, applyRequest) {
   return async (request, response) => {
     const { member } = response.locals;
     const key = request.get('Idempotency-Key');
@@ -60,8 +67,9 @@ function handleWrite(context, status, applyRequest) {
       }
     }
 
+    const expectedRows = listExpectedRows?.(request);
     const body = await context.queues.writes.runWork(member.deskId, () =>
-      runDeskWrite(context, { deskId: member.deskId, member, idempotency }, buildResponseBody),
+      runDeskWrite(context, { deskId: member.deskId, member, idempotency, expectedRows }, buildResponseBody),
     );
     response
       .status(body ? status : 204)

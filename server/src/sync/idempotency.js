@@ -1,32 +1,14 @@
 import { RuleError } from '@waydesk/domain';
-import { prepareStatement } from '../database/statement.js';
 
 const RETENTION_MS = 90 * 24 * 60 * 60 * 1000;
 // After days without a running instance, one statement for all expired keys would time out.
 const DELETION_BATCH_SIZE = 10_000;
 
-const selectResponse = prepareStatement(`
-  SELECT request_line AS "requestLine", response_body AS body
-  FROM idempotency_keys WHERE key = $1 AND user_id = $2 AND desk_id = $3`);
-
-const insertResponse = prepareStatement(`
-  INSERT INTO idempotency_keys (key, user_id, desk_id, request_line, response_body, created_at)
-  VALUES ($1, $2, $3, $4, $5, $6)`);
-
-export async function findStoredResponse(client, { deskId, member, idempotency }) {
-  const { rows } = await client.query(selectResponse([idempotency.key, member.userId, deskId]));
-  const [storedResponse] = rows;
-  if (storedResponse && storedResponse.requestLine !== idempotency.requestLine) {
-    const message = `Idempotency-Key ${idempotency.key} was used for ${storedResponse.requestLine}`;
-    throw new RuleError('idempotency_key_reused', message);
+/** @param {{ requestLine: string }} storedResponse what `lock_desk` found under the key of `idempotency` */
+export function assertIsSameRequest(storedResponse, { key, requestLine }) {
+  if (storedResponse.requestLine !== requestLine) {
+    throw new RuleError('idempotency_key_reused', `Idempotency-Key ${key} was used for ${storedResponse.requestLine}`);
   }
-  return storedResponse;
-}
-
-export async function storeResponse(client, { deskId, member, idempotency }, body, nowMs) {
-  await client.query(
-    insertResponse([idempotency.key, member.userId, deskId, idempotency.requestLine, body, new Date(nowMs)]),
-  );
 }
 
 export async function deleteExpiredIdempotencyKeys(pool, nowMs) {

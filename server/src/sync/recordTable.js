@@ -46,7 +46,7 @@ export function defineRecordTable(definition) {
     isDeletable,
     isPerUser,
     // What a deleted row adds to `deletedParentIds`.
-    parentIdSql: cache.isByParent ? `coalesce(${parentFields.map(convertToSnakeCase).join(', ')})` : 'NULL::uuid',
+    cacheParentFields: cache.isByParent ? parentFields : [],
   };
   return {
     ...table,

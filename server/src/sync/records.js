@@ -6,8 +6,27 @@ import { clampUpdatedAt, getInitialValues, getLaterInstant, RuleError } from '@w
 
 /** @returns {Promise<Row | undefined>} tombstones too */
 export async function findRow(write, table, id) {
-  const { rows } = await write.client.query(table.selectRow([id, write.deskId]));
+  // The dashboard also reads outside a write, with only `client` and `deskId`.
+  return write.prefetchedRows?.get(buildRowKey(table, id)) ?? selectRow(write.client, write.deskId, table, id);
+}
+
+/**
+ * Starts its queries synchronously, so they share a round trip with those that the caller has just started.
+ * @param {{ table: object, id: string }[]} targets
+ * @returns {Promise<Map<string, Row | undefined>>} the `prefetchedRows` of a write
+ */
+export async function prefetchRows(client, deskId, targets) {
+  const rows = await Promise.all(targets.map(({ table, id }) => selectRow(client, deskId, table, id)));
+  return new Map(targets.map(({ table, id }, index) => [buildRowKey(table, id), rows[index]]));
+}
+
+async function selectRow(client, deskId, table, id) {
+  const { rows } = await client.query(table.selectRow([id, deskId]));
   return rows[0];
+}
+
+function buildRowKey(table, id) {
+  return `${table.resource}/${id}`;
 }
 
 /** Gets the row that a request's path names. */
@@ -85,12 +104,12 @@ export async function setDeletedAt(write, table, id, { deletedAt, fieldEdits = {
 }
 
 function buildParameters(write, table, values, fieldEdits) {
-  const record = { ...values, deskId: write.deskId, changedAt: write.issueChangedAt() };
+  const issuedValues = { deskId: write.deskId, changedAt: write.issueChangedAt() };
   const columnValues = table.writableColumns.map(({ field, serialize }) => {
-    const value = record[field] ?? null;
+    const value = issuedValues[field] ?? values[field] ?? null;
     return serialize && value !== null ? serialize(value) : value;
   });
-  return [...columnValues, ...buildFieldEditParameters(table, fieldEdits, record.changedAt)];
+  return [...columnValues, ...buildFieldEditParameters(table, fieldEdits, issuedValues.changedAt)];
 }
 
 function buildFieldEditParameters(table, fieldEdits, changedAt) {
