@@ -1,4 +1,4 @@
-import { compareStrings, isTicketOpen, TICKET_PRIORITIES } from '@waydesk/domain';
+import { compareStrings, indexById, isTicketOpen, TICKET_PRIORITIES } from '@waydesk/domain';
 import { excludeRefused } from './refusedRecords';
 
 /** @import { Member, Ticket, Visit } from '@services/api/recordTypes' */
@@ -46,13 +46,16 @@ export function summarizeBacklog({ tickets, visits, members }) {
 
 // Nobody goes to a visit that is cancelled, or that the server has refused.
 function selectUnscheduled(openTickets, visits) {
-  const countedVisits = excludeRefused(visits).filter(({ status }) => status !== 'cancelled');
-  const visitedTicketIds = new Set(countedVisits.map(({ ticketId }) => ticketId));
-  return openTickets.filter(({ id }) => !visitedTicketIds.has(id));
+  const ticketsById = indexById(openTickets);
+  for (const { ticketId, status } of excludeRefused(visits)) {
+    if (status !== 'cancelled') ticketsById.delete(ticketId);
+  }
+  return [...ticketsById.values()];
 }
 
 function listFormerMemberWork(members, openTickets, visits) {
   const formerMembers = members.filter(({ removedAt }) => removedAt);
+  if (formerMembers.length === 0) return [];
   const workByUserId = new Map(
     formerMembers.map((member) => [member.userId, { member, visitCount: 0, ticketCount: 0 }]),
   );

@@ -22,8 +22,11 @@ export function getOccupiedEnd(visit) {
  * @param {import('@waydesk/domain').DayRange} range
  */
 export function isVisitInRange(visit, range) {
-  const start = getEffectiveStart(visit);
-  return start < range.end && (start >= range.start || getOccupiedEnd(visit) > range.start);
+  return isSpanInRange(getEffectiveStart(visit), getOccupiedEnd(visit), range);
+}
+
+function isSpanInRange(start, end, range) {
+  return start < range.end && (start >= range.start || end > range.start);
 }
 
 /**
@@ -34,11 +37,13 @@ export function isVisitInRange(visit, range) {
  */
 export function countVisitsByDay(visits, days) {
   const periodRange = getDayRange(days[0], days.at(-1));
-  const periodVisits = visits.filter((visit) => visit.status !== 'cancelled' && isVisitInRange(visit, periodRange));
+  const spans = visits
+    .filter((visit) => visit.status !== 'cancelled' && isVisitInRange(visit, periodRange))
+    .map((visit) => ({ start: getEffectiveStart(visit), end: getOccupiedEnd(visit) }));
   return new Map(
     days.map((day) => {
       const range = getDayRange(day, day);
-      return [day, periodVisits.filter((visit) => isVisitInRange(visit, range)).length];
+      return [day, spans.filter(({ start, end }) => isSpanInRange(start, end, range)).length];
     }),
   );
 }

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { compareStrings, getDayRange, getEffectiveStart, getLocalDay, isInRange, listTrips } from '@waydesk/domain';
+import { compareStrings, getDayRange, getEffectiveStart, isInRange, listTrips } from '@waydesk/domain';
 import { excludeRefused } from './refusedRecords';
 import { getOccupiedEnd, isVisitInRange } from './visitDays';
 import { compareByPlannedStart, isVisitFinished } from './visitOrder';
@@ -21,14 +21,12 @@ const MAX_REPEATED_DAY_COUNT = 31;
 /**
  * Groups visits by the local days on which they took place, or else are planned: today, overdue, later days, then past
  * days with the newest first. An unfinished visit from an earlier day is overdue, unless it is planned to run into
- * today. Today and `selectedDay` always have a group, with every visit that touches them.
+ * today. Today always has a group, with every visit that touches it.
  * @param {Visit[]} visits
- * @param {string} [selectedDay] YYYY-MM-DD
  * @returns {VisitGroup[]}
  */
-export function groupVisitsByDay(visits, nowMs, selectedDay = getLocalDay(nowMs)) {
+export function groupVisitsByDay(visits, nowMs) {
   const todayRange = getDayBounds(nowMs);
-  const selectedRange = getDayRange(selectedDay, selectedDay);
   const isLeftUnfinished = (visit) => !isVisitFinished(visit) && getEffectiveStart(visit) < todayRange.start;
   const isOverdue = (visit) => isLeftUnfinished(visit) && visit.plannedEnd <= todayRange.start;
   const overdueVisits = visits.filter(isOverdue).sort(compareByPlannedStart);
@@ -36,11 +34,9 @@ export function groupVisitsByDay(visits, nowMs, selectedDay = getLocalDay(nowMs)
   const todayVisits = datedVisits.filter((visit) => isLeftUnfinished(visit) || isVisitInRange(visit, todayRange));
 
   const daysByStart = spreadOverDays(datedVisits);
-  const selectedVisits = visits.filter((visit) => isVisitInRange(visit, selectedRange));
-  daysByStart.set(selectedRange.start, { range: selectedRange, items: selectedVisits });
   const days = [...daysByStart.values()].sort((first, second) => compareStrings(first.range.start, second.range.start));
 
-  const tripDays = splitByDay(excludeRefused(visits).flatMap(listTrips), ({ occurredAt }) => occurredAt);
+  const tripDays = splitByDay(listCountedTrips(visits), ({ occurredAt }) => occurredAt);
   const tripsByDayStart = new Map(tripDays.map(({ range, items }) => [range.start, items]));
 
   function buildDayGroup(kind, { range, items }) {
@@ -57,6 +53,38 @@ export function groupVisitsByDay(visits, nowMs, selectedDay = getLocalDay(nowMs)
       .map((day) => buildDayGroup('past', day))
       .reverse(),
   ];
+}
+
+/**
+ * Gives `day` a group with every visit that touches it, overdue ones included. Returns `groups` itself if it has that
+ * group already, so that selecting a day rarely changes the list.
+ * @param {VisitGroup[]} groups the result of `groupVisitsByDay` for `visits`
+ * @param {Visit[]} visits
+ * @param {string} day YYYY-MM-DD
+ * @returns {VisitGroup[]}
+ */
+export function addDayGroup(groups, visits, day) {
+  const range = getDayRange(day, day);
+  const listedGroup = groups.find(({ dayStart }) => dayStart === range.start);
+  if (listedGroup?.kind === 'today') return groups;
+  const dayVisits = visits.filter((visit) => isVisitInRange(visit, range));
+  if (listedGroup?.visits.length === dayVisits.length) return groups;
+
+  const isLater = range.start > groups[0].dayStart;
+  const group = {
+    kind: isLater ? 'later' : 'past',
+    dayStart: range.start,
+    visits: sortWithinDay(dayVisits, range),
+    trips: listCountedTrips(visits).filter(({ occurredAt }) => isInRange(occurredAt, range)),
+  };
+  const isListedAfter = ({ kind, dayStart }) =>
+    kind === 'past' ? dayStart < range.start : kind === 'later' && isLater && dayStart > range.start;
+  const otherGroups = groups.filter((otherGroup) => otherGroup !== listedGroup);
+  return [...otherGroups.filter((other) => !isListedAfter(other)), group, ...otherGroups.filter(isListedAfter)];
+}
+
+function listCountedTrips(visits) {
+  return excludeRefused(visits).flatMap(listTrips);
 }
 
 /** Maps each day's start to its range and the visits that start on it or run into it. */

@@ -1,6 +1,6 @@
 import { getLocalInstant } from '../../dev/testing/getLocalInstant';
 import { buildVisit } from '../../dev/testing/recordFactories';
-import { groupVisitsByDay } from './visitGroups';
+import { addDayGroup, groupVisitsByDay } from './visitGroups';
 
 const NOW_MS = Date.parse(getLocalInstant(12, 9));
 
@@ -18,6 +18,10 @@ function listDistances(visits) {
 
 function summarizeGroups(visits, nowMs = NOW_MS) {
   return groupVisitsByDay(visits, nowMs).map((group) => [group.kind, ...group.visits.map((visit) => visit.id)]);
+}
+
+function groupWithDay(visits, day) {
+  return addDayGroup(groupVisitsByDay(visits, NOW_MS), visits, day);
 }
 
 describe('groupVisitsByDay', () => {
@@ -91,7 +95,7 @@ describe('groupVisitsByDay', () => {
   it('repeats a visit that spans years on 31 days, and on the selected day', () => {
     const visits = [buildVisit({ plannedStart: getLocalInstant(12, 9), plannedEnd: '2099-01-12T09:00:00.000Z' })];
 
-    const groups = groupVisitsByDay(visits, NOW_MS, '2028-05-01');
+    const groups = groupWithDay(visits, '2028-05-01');
 
     expect(groups.filter((group) => group.visits.length === 1)).toHaveLength(32);
   });
@@ -109,14 +113,34 @@ describe('groupVisitsByDay', () => {
   });
 
   it('gives the selected day a group without visits', () => {
-    expect(groupVisitsByDay([], NOW_MS, '2027-01-20')[1]).toMatchObject({
+    expect(groupWithDay([], '2027-01-20')[1]).toMatchObject({
       dayStart: getLocalInstant(20, 0),
       visits: [],
     });
   });
 
+  it.each([
+    ['2027-01-15', [12, 14, 15, 16, 10, 8]],
+    ['2027-01-17', [12, 14, 16, 17, 10, 8]],
+    ['2027-01-09', [12, 14, 16, 10, 9, 8]],
+  ])('puts the group of the selected day %s in order', (day, expectedDates) => {
+    const pastVisits = [8, 10].map((date) => buildVisitOn(date, 9, 'completed'));
+    const laterVisits = [14, 16].map((date) => buildVisit({ plannedStart: getLocalInstant(date, 9) }));
+
+    const groups = groupWithDay([...pastVisits, ...laterVisits], day);
+
+    expect(groups.map(({ dayStart }) => new Date(dayStart).getDate())).toEqual(expectedDates);
+  });
+
+  it('keeps the same groups when the selected day has its own already', () => {
+    const visits = [buildVisit({ plannedStart: getLocalInstant(14, 9) })];
+    const groups = groupVisitsByDay(visits, NOW_MS);
+
+    expect(addDayGroup(groups, visits, '2027-01-14')).toBe(groups);
+  });
+
   it('also lists an overdue visit under its own day while that is selected', () => {
-    const groups = groupVisitsByDay([buildVisit({ plannedStart: getLocalInstant(8, 10) })], NOW_MS, '2027-01-08');
+    const groups = groupWithDay([buildVisit({ plannedStart: getLocalInstant(8, 10) })], '2027-01-08');
 
     expect(groups.map(({ kind, visits }) => [kind, visits.length])).toEqual([
       ['today', 0],

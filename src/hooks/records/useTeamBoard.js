@@ -7,6 +7,7 @@ export function useBacklogSummary() {
     queryKey: ['backlog', 'summary'],
     resources: ['tickets', 'visits', 'members'],
     read: getBacklogSummary,
+    isRetained: true,
   });
 }
 
@@ -23,5 +24,6 @@ export function useTeamUnseenNotifications() {
     queryKey: ['notifications', 'team'],
     resources: NOTIFICATION_RESOURCES,
     read: listUnseenNotifications,
+    isRetained: true,
   });
 }

@@ -43,6 +43,7 @@ export function useVisitSchedule() {
     queryKey: ['visits', 'schedule'],
     resources: ['visits', 'customers'],
     read: getVisitSchedule,
+    isRetained: true,
   });
 }
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@components/atoms/Avatar';
 import { Chip } from '@components/atoms/Chip';
@@ -5,6 +6,8 @@ import { Text } from '@components/atoms/Text';
 import { highlightMatches } from '@components/molecules/SearchMatches';
 import { useIsTextLarge } from '@hooks/layout/useIsTextLarge';
 import { useStyles } from '@hooks/layout/useStyles';
+
+const MemoizedAvatar = memo(Avatar);
 
 /**
  * The lines above a member's timeline. `children` follow the summary.
@@ -16,7 +19,7 @@ export function MemberHeading({ name, summary, chip, query, children }) {
 
   return (
     <View style={styles.heading}>
-      {!isTextLarge && <Avatar name={name} size={34} />}
+      {!isTextLarge && <MemoizedAvatar name={name} size={34} />}
       <View style={styles.texts}>
         <View style={isTextLarge ? styles.stackedTitle : styles.title}>
           <Text weight="semibold" numberOfLines={isTextLarge ? 2 : 1} style={styles.name}>

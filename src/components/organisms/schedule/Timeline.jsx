@@ -2,8 +2,9 @@ import { View } from 'react-native';
 import { getAxisPosition } from '@calculations/dayAxis';
 import { getExtent, layOutBlocks } from '@calculations/timelineBlocks';
 import { useStyles } from '@hooks/layout/useStyles';
-import { formatPercentage } from './axisStyles';
+import { formatPercentage, getExtentStyle } from './axisStyles';
 import { TimelineBlock } from './TimelineBlock';
+import { TimelineGrid } from './TimelineGrid';
 
 const SINGLE_LANE_HEIGHT = 28;
 const SHARED_LANE_HEIGHT = 22;
@@ -12,19 +13,14 @@ const SHARED_LANE_HEIGHT = 22;
  * A picture of one member's day. It takes no input and is hidden from screen readers, so its row supplies both.
  * `nowMs` draws the now line, and `proposal`, an interval, the outline of a planned visit.
  */
-export function Timeline({ axis, bookings, customersById, urgentTicketIds, nowMs, proposal }) {
+export function Timeline({ axis, bookings, customersById, urgentTicketIds, nowMs, proposal, ref }) {
   const styles = useStyles(createStyles);
   const { blocks, laneCount } = layOutBlocks(axis, bookings);
   const laneHeight = laneCount === 1 ? SINGLE_LANE_HEIGHT : SHARED_LANE_HEIGHT;
 
   return (
-    <View aria-hidden style={[styles.timeline, { height: laneCount * laneHeight }]}>
-      {axis.segments.slice(1).map((segment, index) => (
-        <View
-          key={index}
-          style={[styles.segment, segment.isCompressed && styles.compressedSegment, getExtentStyle(segment)]}
-        />
-      ))}
+    <View ref={ref} aria-hidden style={[styles.timeline, { height: laneCount * laneHeight }]}>
+      <TimelineGrid segments={axis.segments} />
       {/* The line passes behind the blocks, so that their labels stay readable. */}
       {Boolean(nowMs) && <View style={[styles.nowLine, { left: formatPercentage(getAxisPosition(axis, nowMs)) }]} />}
       {/* Index keys let a recycled row keep its views. */}
@@ -42,16 +38,10 @@ export function Timeline({ axis, bookings, customersById, urgentTicketIds, nowMs
   );
 }
 
-function getExtentStyle({ left, width }) {
-  return { left: formatPercentage(left), width: formatPercentage(width) };
-}
-
 function createStyles({ colors, radii }) {
   const fullHeight = { position: 'absolute', top: 0, bottom: 0 };
   return {
     timeline: { pointerEvents: 'none', borderRadius: radii.small, backgroundColor: colors.background },
-    segment: { ...fullHeight, borderLeftWidth: 1, borderColor: colors.outlineVariant },
-    compressedSegment: { backgroundColor: colors.outlineVariant },
     proposal: {
       ...fullHeight,
       zIndex: 2,

@@ -3,10 +3,9 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
-import { useTheme } from '@context/ThemeContext';
 import { useStyles } from '@hooks/layout/useStyles';
 import { PRIORITY_TONES, VISIT_STATUS_TONES } from '@themes/statusTones';
-import { formatPercentage } from './axisStyles';
+import { getExtentStyle } from './axisStyles';
 
 // Fractions of the axis: about 16, 23 and 46 points.
 const MIN_ICON_WIDTH = 0.05;
@@ -17,26 +16,19 @@ const BORDER_ALPHA = '4D';
 
 /** @param {{ block: import('@calculations/timelineBlocks').Block, laneHeight: number }} props */
 export function TimelineBlock({ block, laneHeight, label, isUrgent }) {
-  const { tones } = useTheme();
   const styles = useStyles(createStyles);
-  const { visit, left, width, laneIndex, isCutAtStart, isCutAtEnd } = block;
+  const { visit, width, laneIndex, isCutAtStart, isCutAtEnd } = block;
   const { tone, icon } = getAppearance(visit, isUrgent);
 
   return (
     <View
       style={[
         styles.block,
+        styles[tone],
         isCutAtStart && styles.cutAtStart,
         isCutAtEnd && styles.cutAtEnd,
         width < MIN_ICON_WIDTH && styles.narrow,
-        {
-          left: formatPercentage(left),
-          width: formatPercentage(width),
-          top: laneIndex * laneHeight + 1,
-          height: laneHeight - 2,
-          borderColor: tones[tone].text + BORDER_ALPHA,
-          backgroundColor: tones[tone].fill,
-        },
+        { ...getExtentStyle(block), top: laneIndex * laneHeight + 1, height: laneHeight - 2 },
       ]}
     >
       {icon && width >= MIN_ICON_WIDTH && <Icon icon={icon} size={10} color={tone} />}
@@ -62,8 +54,13 @@ function getAppearance({ status }, isUrgent) {
   return { tone: VISIT_STATUS_TONES[status], icon: status === 'completed' ? faCheck : null };
 }
 
-function createStyles({ radii }) {
+function createStyles({ radii, tones }) {
+  const toneStyles = Object.entries(tones).map(([tone, { text, fill }]) => [
+    tone,
+    { borderColor: text + BORDER_ALPHA, backgroundColor: fill },
+  ]);
   return {
+    ...Object.fromEntries(toneStyles),
     block: {
       position: 'absolute',
       flexDirection: 'row',

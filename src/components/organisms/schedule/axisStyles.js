@@ -5,3 +5,7 @@ export const ROW_PADDING = 12;
 export function formatPercentage(fraction) {
   return `${(fraction * 100).toFixed(2)}%`;
 }
+
+export function getExtentStyle({ left, width }) {
+  return { left: formatPercentage(left), width: formatPercentage(width) };
+}

@@ -1,4 +1,5 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { calculateTimerMinutes, calculateTravelMinutes, isVisitLeftOpen } from '@calculations/visitTimes';
@@ -14,10 +15,10 @@ import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { ACTIVE_STATUS_ICONS } from './VisitDetail/VisitSummaryCard';
 
 /** Shows the user's visit in progress, and renders nothing without one. */
-export function ActiveVisitBanner({ style }) {
+export const ActiveVisitBanner = memo(function ActiveVisitBanner({ style }) {
   const { data: visit } = useActiveVisit();
   return visit ? <Banner key={visit.id} visit={visit} style={style} /> : null;
-}
+});
 
 function useProgressText(visit) {
   const { t } = useTranslation('visitDetail');

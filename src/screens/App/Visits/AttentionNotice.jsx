@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/molecules/Notice';
 import { useDesksWithUnsentWork } from '@hooks/session/useClosedDeskWork';
@@ -7,7 +8,7 @@ import { useFailedChanges } from '@hooks/sync/useOperationQueue';
 import { useIsStorageFull } from '@hooks/sync/useSyncStatus';
 
 /** Leads from the first screen to the work that waits for a decision, which may belong to no record in any list. */
-export function AttentionNotice({ style }) {
+export const AttentionNotice = memo(function AttentionNotice({ style }) {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const failedCount = useFailedChanges().length;
@@ -32,4 +33,4 @@ export function AttentionNotice({ style }) {
       style={style}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@components/atoms/Text';
@@ -32,7 +33,15 @@ function getDayState({ isSelected, isToday, isMuted }) {
 }
 
 /** A day of the week strip (`variant` "appBar") or the month grid ("surface"), with a dot for each of its first visits. */
-export function DayCell({ variant, day, visitCount, isSelected, isToday, isMuted = false, onSelect }) {
+export const DayCell = memo(function DayCell({
+  variant,
+  day,
+  visitCount,
+  isSelected,
+  isToday,
+  isMuted = false,
+  onSelect,
+}) {
   const { t } = useTranslation('visits');
   const { colors } = useTheme();
   const { formatLongDate, formatWeekday } = useFormatters();
@@ -74,7 +83,7 @@ export function DayCell({ variant, day, visitCount, isSelected, isToday, isMuted
       </View>
     </Touchable>
   );
-}
+});
 
 function createStyles({ radii, sizes, spacing }) {
   return {

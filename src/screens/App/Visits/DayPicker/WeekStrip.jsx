@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { listWeekDays } from '@calculations/calendarDays';
 import { countVisitsByDay } from '@calculations/visitDays';
 import { useWeekStartsOn } from '@hooks/device/useWeekStartsOn';
-import { addPeriodsToDay } from '@waydesk/domain';
+import { addPeriodsToDay, getPeriod } from '@waydesk/domain';
 import { DayCell } from './DayCell';
 import { WeekRow } from './WeekRow';
 
@@ -19,7 +19,8 @@ export function WeekStrip({ visits, selectedDay, today, onSelect }) {
   const { t } = useTranslation('visits');
   const weekStartsOn = useWeekStartsOn();
   const [translateX] = useState(() => new Animated.Value(0));
-  const days = useMemo(() => listWeekDays(selectedDay, weekStartsOn), [selectedDay, weekStartsOn]);
+  const { firstDay } = getPeriod('week', selectedDay, weekStartsOn);
+  const days = useMemo(() => listWeekDays(firstDay, weekStartsOn), [firstDay, weekStartsOn]);
   const visitCounts = useMemo(() => countVisitsByDay(visits ?? [], days), [visits, days]);
 
   function finishSwipe({ translationX }, isSuccessful) {

@@ -3,6 +3,7 @@ import { faInbox } from '@fortawesome/free-solid-svg-icons/faInbox';
 import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
 import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '@components/atoms/IconTile';
 import { ListRow } from '@components/molecules/ListRow';
@@ -10,19 +11,19 @@ import { RowGroup } from '@components/molecules/RowGroup';
 import { useIsDownloaded } from '@hooks/sync/useSyncStatus';
 import { isManager } from '@waydesk/domain';
 
-/** The work that is on nobody's day. It keeps its height while `query` loads, so that the board below does not move. */
-export function BacklogCard({ query, viewer, nowMs }) {
+/** The work that is on nobody's day. It keeps its height while `backlog` loads, so that the board below does not move. */
+export const BacklogCard = memo(function BacklogCard({ backlog, hasError, viewer, nowMs }) {
   const { t } = useTranslation('board');
   const navigation = useNavigation();
   const isDownloaded = useIsDownloaded(['tickets', 'visits']);
-  const formerMemberWork = (isManager(viewer) && query.data?.formerMemberWork) || [];
+  const formerMemberWork = (isManager(viewer) && backlog?.formerMemberWork) || [];
 
   function describeTickets() {
-    if (!query.data || !isDownloaded) {
-      const subtitle = t(query.isError ? 'states.errorTitle' : 'states.loading');
+    if (!backlog || !isDownloaded) {
+      const subtitle = t(hasError ? 'states.errorTitle' : 'states.loading');
       return { icon: faInbox, tone: 'gray', title: t('toSchedule.title'), subtitle };
     }
-    const { count, urgentCount, oldestCreatedAt } = query.data.unscheduled;
+    const { count, urgentCount, oldestCreatedAt } = backlog.unscheduled;
     if (count === 0) {
       return {
         icon: faCheck,
@@ -68,4 +69,4 @@ export function BacklogCard({ query, viewer, nowMs }) {
       ))}
     </RowGroup>
   );
-}
+});

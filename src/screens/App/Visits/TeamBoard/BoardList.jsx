@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { buildTeamBoard } from '@calculations/teamBoard';
 import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
@@ -17,8 +18,11 @@ import { MemberRow } from './MemberRow';
 
 const AXIS_ITEM = { id: 'axis' };
 const STICKY_INDEXES = [0];
+// About one row, in points. Every mounted row renders again when the day changes.
+const DRAW_DISTANCE = 100;
 
 export function BoardList({ members, visits, customersById, unseenNotifications, backlogQuery, day, isPartial }) {
+  const { t } = useTranslation('board');
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
   const viewer = useCurrentMember();
@@ -40,8 +44,8 @@ export function BoardList({ members, visits, customersById, unseenNotifications,
   const items = useMemo(() => (isTextLarge ? rows : [AXIS_ITEM, ...rows]), [rows, isTextLarge]);
   const urgentTicketIds = backlogQuery.data?.urgentTicketIds;
   const board = useMemo(
-    () => ({ axis, dayMs, nowMs, isToday, viewer, customersById, urgentTicketIds }),
-    [axis, dayMs, nowMs, isToday, viewer, customersById, urgentTicketIds],
+    () => ({ t, axis, dayMs, nowMs, isToday, viewer, customersById, urgentTicketIds }),
+    [t, axis, dayMs, nowMs, isToday, viewer, customersById, urgentTicketIds],
   );
   const agendaRow = rows.find(({ id }) => id === agendaMemberId);
 
@@ -68,11 +72,12 @@ export function BoardList({ members, visits, customersById, unseenNotifications,
         renderItem={renderItem}
         getItemType={getItemType}
         stickyHeaderIndices={isTextLarge ? undefined : STICKY_INDEXES}
+        drawDistance={DRAW_DISTANCE}
         ItemSeparatorComponent={null}
         header={
           <View style={styles.header}>
             {isPartial && <IncompleteListNotice />}
-            <BacklogCard query={backlogQuery} viewer={viewer} nowMs={nowMs} />
+            <BacklogCard backlog={backlogQuery.data} hasError={backlogQuery.isError} viewer={viewer} nowMs={nowMs} />
           </View>
         }
         onRefresh={syncNow}

@@ -1,6 +1,5 @@
 import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconLabel } from '@components/atoms/IconLabel';
 import { Touchable } from '@components/atoms/Touchable';
 import { SyncMark } from '@components/molecules/StatusChips';
@@ -17,10 +16,10 @@ import { useMemberActions } from './useMemberActions';
 /**
  * With large text, the timeline gives way to a list.
  * @param {{ row: import('@calculations/teamBoard').BoardRow, board: object, onOpenAgenda: (memberId: string) => void }} props
- *   `board` has what all rows share
+ *   `board` has what all rows share, the `t` of its namespace included
  */
 export const MemberRow = memo(function MemberRow({ row, board, onOpenAgenda }) {
-  const { t } = useTranslation('board');
+  const { t } = board;
   const formatters = useFormatters();
   const styles = useStyles(createStyles);
   const isTextLarge = useIsTextLarge();
@@ -46,7 +45,7 @@ export const MemberRow = memo(function MemberRow({ row, board, onOpenAgenda }) {
               numberOfLines={isTextLarge ? 4 : 2}
             />
           )}
-          <SyncMark syncState={syncState} />
+          {syncState && <SyncMark syncState={syncState} />}
         </MemberHeading>
       </Touchable>
       {isTextLarge ? (

@@ -1,6 +1,4 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { getStartInGap } from '@calculations/dayAgenda';
 import { getAxisInstant } from '@calculations/dayAxis';
 import { findPressedBlocks, layOutBlocks } from '@calculations/timelineBlocks';
@@ -15,11 +13,10 @@ import { useStyles } from '@hooks/layout/useStyles';
  * the gap under it. One that is ambiguous, or comes from a screen reader or keyboard, opens the day as a list.
  */
 export function PressableTimeline({ row: { member, bookings }, board, onOpenVisit, onSchedule, onOpenAgenda }) {
-  const { t } = useTranslation('board');
   const { sizes } = useTheme();
   const styles = useStyles(createStyles);
   const timelineRef = useRef(null);
-  const { axis, nowMs, isToday, customersById, urgentTicketIds } = board;
+  const { t, axis, nowMs, isToday, customersById, urgentTicketIds } = board;
 
   function handlePress(event) {
     const pageX = event?.nativeEvent?.pageX;
@@ -41,15 +38,14 @@ export function PressableTimeline({ row: { member, bookings }, board, onOpenVisi
       onAccessibilityTap={onOpenAgenda}
       style={styles.target}
     >
-      <View ref={timelineRef}>
-        <Timeline
-          axis={axis}
-          bookings={bookings}
-          customersById={customersById}
-          urgentTicketIds={urgentTicketIds}
-          nowMs={isToday ? nowMs : null}
-        />
-      </View>
+      <Timeline
+        ref={timelineRef}
+        axis={axis}
+        bookings={bookings}
+        customersById={customersById}
+        urgentTicketIds={urgentTicketIds}
+        nowMs={isToday ? nowMs : null}
+      />
     </Touchable>
   );
 }

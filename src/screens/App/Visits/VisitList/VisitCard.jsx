@@ -1,5 +1,6 @@
 import { faCalendar } from '@fortawesome/free-solid-svg-icons/faCalendar';
 import { isSameDay } from 'date-fns/isSameDay';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getListedTimes } from '@calculations/visitOrder';
@@ -22,7 +23,7 @@ const TWENTY_FOUR_HOUR_TEXT_LENGTH = '00:00'.length;
  * @param {import('@repositories/visitListRepository').ListedVisit} props.listedVisit
  * @param {string|null} props.dayStart of the card's group, or null if overdue; the card names any other start day
  */
-export function VisitCard({ listedVisit, dayStart }) {
+export const VisitCard = memo(function VisitCard({ listedVisit, dayStart }) {
   const { visit, customerName, ticket, siteName, crewUserIds, isUnseen } = listedVisit;
   const { t } = useTranslation('visits');
   const { formatDayAndTime, formatDayLabel, formatTime } = useFormatters();
@@ -83,7 +84,7 @@ export function VisitCard({ listedVisit, dayStart }) {
       </View>
     </Card>
   );
-}
+});
 
 function createStyles({ spacing }) {
   return {

@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { groupVisitsByDay } from '@calculations/visitGroups';
+import { addDayGroup, groupVisitsByDay } from '@calculations/visitGroups';
 import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 import { List } from '@components/organisms/List';
 import { useStyles } from '@hooks/layout/useStyles';
@@ -25,10 +25,12 @@ export function VisitList({ visitList, daySelection, nextVisitId, header, emptyS
   const styles = useStyles(createStyles);
   const isDownloaded = useIsDownloaded(['visits']);
   const syncNow = useSyncNow();
-  const rows = useMemo(
-    () => buildVisitListRows(groupVisitsByDay(visits, parseISO(today).getTime(), jump.day ?? today), nextVisitId),
-    [visits, today, jump.day, nextVisitId],
+  const visitGroups = useMemo(() => groupVisitsByDay(visits, parseISO(today).getTime()), [visits, today]);
+  const groups = useMemo(
+    () => addDayGroup(visitGroups, visits, jump.day ?? today),
+    [visitGroups, visits, jump.day, today],
   );
+  const rows = useMemo(() => buildVisitListRows(groups, nextVisitId), [groups, nextVisitId]);
   const scrollingProps = useDayScrolling(rows, daySelection);
 
   function renderRow({ item: { type, day, group, visitId } }) {
@@ -40,6 +42,7 @@ export function VisitList({ visitList, daySelection, nextVisitId, header, emptyS
 
   return (
     <List
+      key={jump.id}
       {...scrollingProps}
       data={rows}
       renderItem={renderRow}

@@ -1,54 +1,49 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
-const HEADER_OFFSET = 8;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
 
 /**
- * Returns the List props that scroll to each `jump`, and report the topmost day while the user scrolls.
+ * Returns the List props that start at the day of `jump`, and report the topmost day while the user scrolls. The List
+ * needs `jump.id` as its key: a new list renders one screen of rows, whereas `scrollToIndex` renders up to three.
  * @param {import('./visitListRows').VisitListRow[]} rows
  * @param {ReturnType<import('../DayPicker/useDaySelection').useDaySelection>} daySelection
  */
-export function useDayScrolling(rows, { today, jump, selectDay, followDay }) {
+export function useDayScrolling(rows, { today, jump, followDay }) {
   const listRef = useRef(null);
-  // FlashList has no layouts to scroll to before its `onLoad`.
-  const isLoadedRef = useRef(false);
   // The last days cannot reach the top, so the rows that a jump shows must not change the selection.
-  const isUserScrollingRef = useRef(false);
+  const draggedJumpRef = useRef(null);
   const tabPressTargetRef = useRef(null);
   useScrollToTop(tabPressTargetRef);
+  const startIndex = jump.day && jump.day !== today ? findHeaderIndex(rows, jump.day) : undefined;
 
-  function scrollToJumpDay({ animated }) {
-    isUserScrollingRef.current = false;
-    if (!jump.day || jump.day === today) {
-      listRef.current?.scrollToOffset({ offset: 0, animated });
-      return;
-    }
-    const index = rows.findIndex(({ type, day }) => type === 'header' && day === jump.day);
-    listRef.current?.scrollToIndex({ index, animated, viewOffset: -HEADER_OFFSET });
+  function scrollToTop() {
+    draggedJumpRef.current = null;
+    followDay(today);
+    listRef.current?.scrollToOffset({ offset: 0, animated: true });
   }
 
-  const handleJump = useEffectEvent(() => {
-    if (isLoadedRef.current) scrollToJumpDay({ animated: true });
-  });
-  useEffect(() => handleJump(), [jump]);
-
   useEffect(() => {
-    tabPressTargetRef.current = { scrollToTop: () => selectDay(today) };
+    tabPressTargetRef.current = { scrollToTop };
   });
 
   return {
     ref: listRef,
+    initialScrollIndex: startIndex,
     viewabilityConfig: VIEWABILITY_CONFIG,
     onLoad() {
-      isLoadedRef.current = true;
-      if (jump.day) scrollToJumpDay({ animated: false });
+      // The rows above the day are measured only after the first paint, which can move it.
+      if (startIndex !== undefined) listRef.current?.scrollToIndex({ index: startIndex, animated: false });
     },
     onScrollBeginDrag() {
-      isUserScrollingRef.current = true;
+      draggedJumpRef.current = jump;
     },
     onViewableItemsChanged({ viewableItems }) {
-      if (isUserScrollingRef.current) followDay(viewableItems[0]?.item.day ?? today);
+      if (draggedJumpRef.current === jump) followDay(viewableItems[0]?.item.day ?? today);
     },
   };
+}
+
+function findHeaderIndex(rows, headerDay) {
+  return rows.findIndex(({ type, day }) => type === 'header' && day === headerDay);
 }
