@@ -122,6 +122,9 @@ export function createRecordStore({ cache, queue }) {
     listRecords,
     listRecordsBy,
     listChildRecords,
+    preloadPartitions: cache.preloadPartitions,
+    /** Whether every read of the resource resolves without reading storage. */
+    isInMemory: cache.isInMemory,
     /** Whether the resource has been downloaded to the end. Until then an absent record may still arrive. */
     isComplete: cache.isComplete,
     /** It changes when the server is restored from a backup. */

@@ -48,6 +48,15 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
     return partitions.readPartitions(resource, listPartitionIndexes(resource));
   }
 
+  /** @returns {Promise<number>} the record count of these partitions, which stay in memory */
+  async function preloadPartitions(resource, indexes) {
+    return (await partitions.readPartitions(resource, indexes)).reduce((count, { size }) => count + size, 0);
+  }
+
+  function isInMemory(resource) {
+    return listPartitionIndexes(resource).every((index) => partitions.peekPartition(resource, index));
+  }
+
   async function listChildRecords(resource, parentIds) {
     const parentIdSet = new Set(parentIds);
     const indexes = [...new Set(parentIds.map((parentId) => getPartitionIndex(resource, parentId)))];
@@ -146,6 +155,8 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
     getRecord,
     peekRecord,
     listPartitions,
+    preloadPartitions,
+    isInMemory,
     listChildRecords,
     getState,
     getCursor,
