@@ -38,7 +38,8 @@ export function createSearchEntry(texts) {
 
 export function computeSearchKey(entry) {
   const spaced = entry.texts.map((text) => foldWords(text ?? '') + TEXT_SEPARATOR).join('');
-  entry.key = { spaced, compact: spaced.replaceAll(' ', '') };
+  // V8 returns a rope from a replacement by string, which the first search would have to flatten.
+  entry.key = { spaced, compact: spaced.replace(/ /g, '') };
   return entry.key;
 }
 

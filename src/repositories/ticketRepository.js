@@ -1,4 +1,5 @@
-import { buildTicketIndex, compareByLatestUpdate } from '@calculations/ticketIndex';
+import { buildTicketIndex, compareByLatestUpdate, updateTicketIndex } from '@calculations/ticketIndex';
+import { diffRecordLists } from '@sync/recordLists';
 import { assertCanUpdateTicket, assertCanUpdateVisit, isTicketOpen, pickFields } from '@waydesk/domain';
 import { defineCommand } from './defineCommand';
 import { hasVisitEntries } from './entryRepository';
@@ -13,12 +14,24 @@ import { buildNewVisitOperations } from './visitRepository';
 
 const FIRST_VISIT_FIELDS = ['technicianId', 'siteId', 'address', 'lat', 'lng', 'plannedStart', 'plannedEnd'];
 
+const latestIndexesByStore = new WeakMap();
+
 export async function getTicketIndex(workspace) {
   const [tickets, customers] = await Promise.all([
     workspace.records.listRecords('tickets'),
     workspace.records.listRecords('customers'),
   ]);
-  return buildTicketIndex(tickets, customers);
+  const previous = latestIndexesByStore.get(workspace.records);
+  const index = previous
+    ? updateTicketIndex(previous.index, {
+        tickets,
+        customers,
+        ticketChanges: diffRecordLists(previous.tickets, tickets),
+        customerChanges: diffRecordLists(previous.customers, customers),
+      })
+    : buildTicketIndex(tickets, customers);
+  latestIndexesByStore.set(workspace.records, { tickets, customers, index });
+  return index;
 }
 
 /**

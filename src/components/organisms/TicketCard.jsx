@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { findMatchingDetails } from '@calculations/searchMatches';
 import { listTicketSearchDetails } from '@calculations/ticketIndex';
@@ -9,11 +8,8 @@ import { Text } from '@components/atoms/Text';
 import { PositionChip } from '@components/molecules/PositionChip';
 import { describeDetail, highlightMatches, MatchingDetails } from '@components/molecules/SearchMatches';
 import { PriorityMark, SyncMark, TicketStatusChip } from '@components/molecules/StatusChips';
-import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
-import { useNow } from '@hooks/device/useNow';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
-import { useMembersById } from '@hooks/records/useMembers';
 import { TICKET_STATUS_TONES } from '@themes/statusTones';
 
 // The list recycles its cards for other tickets, which often have the same status, priority or assignee.
@@ -23,15 +19,15 @@ const MemoizedAvatar = memo(Avatar);
 
 /**
  * Opens the ticket. An unchanged record keeps its identity, so a change to the list renders only the changed cards.
- * In a searchable list, `query` is highlighted and `mark` is that of the ticket's row.
+ * In a searchable list, `query` is highlighted and `mark` is that of the ticket's row. `context` is the result of
+ * `useTicketCardContext`.
  */
-export const TicketCard = memo(function TicketCard({ ticket, customerName, query, mark }) {
-  const { t } = useTranslation('tickets');
-  const { openTicket } = useRecordNavigation();
+export const TicketCard = memo(function TicketCard({ ticket, customerName, query, mark, context }) {
+  const { t, openTicket, nowMs, membersById, getStatusLabel, getPriorityLabel } = context;
   const styles = useStyles(createStyles);
   const { formatRelativeTime, formatTicketLabel, formatTicketNumber } = useFormatters();
-  const updatedText = formatRelativeTime(ticket.updatedAt, useNow());
-  const assigneeName = useMembersById().get(ticket.assigneeId)?.displayName;
+  const updatedText = formatRelativeTime(ticket.updatedAt, nowMs);
+  const assigneeName = membersById.get(ticket.assigneeId)?.displayName;
   // A ticket without a number already says "Pending" in its position.
   const hasSyncMark = ticket.number ? Boolean(ticket.syncState) : ticket.syncState === 'failed';
   const numberText = formatTicketNumber(ticket.number);
@@ -42,8 +38,8 @@ export const TicketCard = memo(function TicketCard({ ticket, customerName, query
     customerName,
     mark && t(`input:search.${mark}`),
     ...details.map((detail) => describeDetail(detail, query)),
-    t(`ticketStatus.${ticket.status}`),
-    t('card.priority', { priority: t(`priority.${ticket.priority}`) }),
+    getStatusLabel(ticket.status),
+    getPriorityLabel(ticket.priority),
     assigneeName ?? t('words.unassigned'),
     ticket.syncState ? t(`syncState.${ticket.syncState}`) : updatedText,
   ];

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 
 // Visits, tickets and customers link to each other. `pop`, with the routes' `getId`, keeps one route per record.
 const RETURN_TO_OPEN_ROUTE = { pop: true };
@@ -7,9 +8,12 @@ const RETURN_TO_OPEN_ROUTE = { pop: true };
 export function useRecordNavigation() {
   const navigation = useNavigation();
 
-  return {
-    openVisit: (visitId) => navigation.navigate('VisitDetail', { visitId }, RETURN_TO_OPEN_ROUTE),
-    openTicket: (ticketId) => navigation.navigate('TicketDetail', { ticketId }, RETURN_TO_OPEN_ROUTE),
-    openCustomer: (customerId) => navigation.navigate('CustomerDetail', { customerId }, RETURN_TO_OPEN_ROUTE),
-  };
+  return useMemo(
+    () => ({
+      openVisit: (visitId) => navigation.navigate('VisitDetail', { visitId }, RETURN_TO_OPEN_ROUTE),
+      openTicket: (ticketId) => navigation.navigate('TicketDetail', { ticketId }, RETURN_TO_OPEN_ROUTE),
+      openCustomer: (customerId) => navigation.navigate('CustomerDetail', { customerId }, RETURN_TO_OPEN_ROUTE),
+    }),
+    [navigation],
+  );
 }

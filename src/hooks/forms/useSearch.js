@@ -2,8 +2,10 @@ import { useEffect, useMemo, useState } from 'react';
 import { computeSearchKey, createSearchQuery } from '@calculations/search';
 import { useRegionCode } from '../device/useRegionCode';
 
-// A batch takes a few milliseconds, so the list stays responsive.
-const KEY_BATCH_SIZE = 200;
+// Input, frames and sync run between two slices.
+const SLICE_DURATION_MS = 4;
+// How many rows that already have a key a slice skips at most.
+const MAX_SLICE_ROW_COUNT = 5000;
 
 /**
  * Holds the search of a list, and computes the search keys of `rows` in the background, ahead of the first search.
@@ -15,20 +17,27 @@ export function useSearch(rows) {
   const query = useMemo(() => createSearchQuery(searchText, regionCode), [searchText, regionCode]);
 
   useEffect(() => {
-    const pendingRows = rows?.filter(({ searchEntry }) => !searchEntry.key) ?? [];
     let timeoutId;
 
-    function scheduleBatch() {
-      if (pendingRows.length === 0) return;
-      timeoutId = setTimeout(() => {
-        const entries = pendingRows.splice(0, KEY_BATCH_SIZE).map(({ searchEntry }) => searchEntry);
-        entries.filter(({ key }) => !key).forEach(computeSearchKey);
-        scheduleBatch();
-      }, 0);
+    function scheduleSlice(startIndex) {
+      if (startIndex < rows.length) timeoutId = setTimeout(() => scheduleSlice(computeKeySlice(rows, startIndex)), 0);
     }
-    scheduleBatch();
+    if (rows) scheduleSlice(0);
     return () => clearTimeout(timeoutId);
   }, [rows]);
 
   return { query, searchText, setSearchText };
+}
+
+/** @returns {number} the index at which the next slice starts */
+function computeKeySlice(rows, startIndex) {
+  const deadlineMs = performance.now() + SLICE_DURATION_MS;
+  const endIndex = Math.min(startIndex + MAX_SLICE_ROW_COUNT, rows.length);
+  for (let index = startIndex; index < endIndex; index += 1) {
+    const { searchEntry } = rows[index];
+    if (searchEntry.key) continue;
+    computeSearchKey(searchEntry);
+    if (performance.now() >= deadlineMs) return index + 1;
+  }
+  return endIndex;
 }

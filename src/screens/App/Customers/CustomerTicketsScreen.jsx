@@ -9,6 +9,7 @@ import { List } from '@components/organisms/List';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { TicketCard } from '@components/organisms/TicketCard';
+import { useTicketCardContext } from '@components/organisms/useTicketCardContext';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useCustomerTickets } from '@hooks/records/useTickets';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
@@ -24,6 +25,7 @@ export function CustomerTicketsScreen({ navigation, route }) {
   const ticketsQuery = useCustomerTickets(customerId);
   const isDownloaded = useIsDownloaded(['tickets']);
   const syncNow = useSyncNow();
+  const cardContext = useTicketCardContext();
   const [view, setView] = useState(route.params.view);
   const ticketsByView = useMemo(() => {
     const tickets = ticketsQuery.data ?? [];
@@ -53,6 +55,7 @@ export function CustomerTicketsScreen({ navigation, route }) {
           <List
             key={view}
             data={ticketsByView[view]}
+            extraData={cardContext}
             renderItem={renderTicket}
             header={isDownloaded ? null : <IncompleteListNotice />}
             onRefresh={syncNow}
@@ -73,6 +76,6 @@ export function CustomerTicketsScreen({ navigation, route }) {
   );
 }
 
-function renderTicket({ item: ticket }) {
-  return <TicketCard ticket={ticket} />;
+function renderTicket({ item: ticket, extraData: cardContext }) {
+  return <TicketCard ticket={ticket} context={cardContext} />;
 }

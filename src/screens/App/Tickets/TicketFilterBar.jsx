@@ -8,16 +8,15 @@ import { FilterChip } from '@components/molecules/FilterChip';
 import { OptionsSheet } from '@components/organisms/overlays/OptionsSheet';
 import { useAction } from '@hooks/actions/useAction';
 import { useStyles } from '@hooks/layout/useStyles';
-import { useTicketFilterCommands } from '@hooks/records/useTicketFilter';
 import { TicketFilterSheet } from './TicketFilterSheet';
 import { buildSortOptions } from './ticketOptions';
 import { useCriterionChips } from './useCriterionChips';
 
-export function TicketFilterBar({ filter, countMatches }) {
+export function TicketFilterBar({ filter, countMatches, onChange }) {
   const { t } = useTranslation('tickets');
   const styles = useStyles(createStyles);
   const [openSheet, setOpenSheet] = useState(null);
-  const { runAction: changeFilter } = useAction(useTicketFilterCommands().updateTicketFilter);
+  const { runAction: changeFilter } = useAction(onChange);
   const criterionChips = useCriterionChips(filter);
   const criterionCount = countFilterCriteria(filter);
   const isMineOnly = filter.assignee === 'me';

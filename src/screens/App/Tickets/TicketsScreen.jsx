@@ -1,7 +1,7 @@
 import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countFilterCriteria, DEFAULT_TICKET_FILTER, filterTickets } from '@calculations/ticketFilter';
+import { countFilterCriteria, filterTickets } from '@calculations/ticketFilter';
 import { FloatingButton } from '@components/atoms/FloatingButton';
 import { Text } from '@components/atoms/Text';
 import { SearchField } from '@components/molecules/SearchField';
@@ -22,7 +22,7 @@ export function TicketsScreen() {
   const { t } = useTranslation('tickets');
   const { userId } = useCurrentMember();
   const indexQuery = useTicketIndex();
-  const filterQuery = useTicketFilter();
+  const { filter, isPending: isFilterPending, changeFilter } = useTicketFilter();
   const searchFieldRef = useRef(null);
   const { query, setSearchText } = useSearch(indexQuery.data?.updated_desc);
   const { justAddedId, lastAddedId, openForm } = useAddedRecord({
@@ -31,9 +31,8 @@ export function TicketsScreen() {
     onAdd: clearSearch,
   });
 
-  const filter = filterQuery.data ?? DEFAULT_TICKET_FILTER;
   // Waiting for the saved filter keeps hidden tickets from flashing up at launch.
-  const index = filterQuery.isPending ? undefined : indexQuery.data;
+  const index = isFilterPending ? undefined : indexQuery.data;
   const hasTickets = index?.updated_desc.length > 0;
   const hasSearchText = query.text !== '';
   const rows = useMemo(
@@ -65,7 +64,7 @@ export function TicketsScreen() {
       )}
       {hasTickets && (
         <>
-          <TicketFilterBar filter={filter} countMatches={countMatches} />
+          <TicketFilterBar filter={filter} countMatches={countMatches} onChange={changeFilter} />
           <TicketList
             rows={rows}
             query={query}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { SectionRows } from '@components/organisms/SectionRows';
 import { TicketCard } from '@components/organisms/TicketCard';
+import { useTicketCardContext } from '@components/organisms/useTicketCardContext';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useCustomerTickets } from '@hooks/records/useTickets';
 
@@ -14,6 +15,7 @@ export function TicketSection({ customerId }) {
   const { formatNumber } = useFormatters();
   const navigation = useNavigation();
   const ticketsQuery = useCustomerTickets(customerId);
+  const cardContext = useTicketCardContext();
   const tickets = ticketsQuery.data ?? [];
 
   function openAllTickets() {
@@ -31,7 +33,7 @@ export function TicketSection({ customerId }) {
         <SectionRows query={ticketsQuery} resource="tickets" emptyIcon={faTicket} emptyMessage={t('tickets.empty')} />
       )}
       {tickets.slice(0, MAX_TICKET_COUNT).map((ticket) => (
-        <TicketCard key={ticket.id} ticket={ticket} />
+        <TicketCard key={ticket.id} ticket={ticket} context={cardContext} />
       ))}
     </>
   );
