@@ -50,16 +50,30 @@ export function listTicketNotifications(previousTicket, ticket) {
  */
 export function listNetNotifications(notifications, records) {
   const oldestFirst = [...notifications].sort((first, second) => compareStrings(first.changedAt, second.changedAt));
-  const getVisit = ({ visitId }) => records.visitsById.get(visitId);
-  const groups = groupBy(oldestFirst, ({ recipientId, visitId, ticketId }) => `${recipientId}/${visitId ?? ticketId}`);
-  const netNotifications = [...groups.values()]
-    .map((sources) => combineNotifications(sources, getVisit(sources[0])))
+  const netNotifications = [...groupBy(excludeKnown(oldestFirst, records), getRecordKey).values()]
+    .map(combineNotifications)
     .filter((notification) => notification && isStillTrue(notification, records))
     .sort((first, second) => compareStrings(getEarliestStart(first), getEarliestStart(second)));
-  // Whoever has set off to a new visit knows of it.
-  return attachTicketsToVisits(netNotifications).filter(
-    (notification) =>
-      notification.kind !== 'visit_assigned' || !(getVisit(notification)?.travelStartedAt >= notification.createdAt),
+  return attachTicketsToVisits(netNotifications);
+}
+
+function getRecordKey({ recipientId, visitId, ticketId }) {
+  return `${recipientId}/${visitId ?? ticketId}`;
+}
+
+/** Travel can start without opening the visit. From then on its technician knows of it and of its ticket. */
+function excludeKnown(notifications, { visitsById }) {
+  const knownUntilByKey = new Map();
+  for (const { kind, recipientId, visitId, createdAt } of notifications) {
+    const { technicianId, ticketId, travelStartedAt } = visitsById.get(visitId) ?? {};
+    if (kind !== 'visit_assigned' || technicianId !== recipientId || !travelStartedAt) continue;
+    // travelStartedAt is the phone's time, which can be behind the server's.
+    const knownUntil = travelStartedAt > createdAt ? travelStartedAt : createdAt;
+    knownUntilByKey.set(getRecordKey({ recipientId, visitId }), knownUntil);
+    knownUntilByKey.set(getRecordKey({ recipientId, ticketId }), knownUntil);
+  }
+  return notifications.filter(
+    (notification) => notification.createdAt > (knownUntilByKey.get(getRecordKey(notification)) ?? ''),
   );
 }
 
@@ -80,7 +94,7 @@ function describeRemoval(before, after) {
   return { ...describeVisit('visit_reassigned', before), newTechnicianId: after.technicianId };
 }
 
-function combineNotifications(sources, visit) {
+function combineNotifications(sources) {
   const [first] = sources;
   const latest = { ...sources.at(-1), previousStart: null, previousEnd: null, sources };
   if (latest.kind === 'ticket_assigned') return latest;
@@ -89,8 +103,7 @@ function combineNotifications(sources, visit) {
     if (!isVisitRemoval(latest)) return { ...latest, kind: 'visit_assigned' };
     // A visit that stayed for longer may have been noticed in the list, so its removal is news.
     const wasBrief = Date.parse(latest.createdAt) - Date.parse(first.createdAt) < NOTIFICATION_GRACE_MS;
-    const wasStarted = visit?.technicianId === latest.recipientId && visit.travelStartedAt;
-    return wasBrief && !wasStarted ? null : latest;
+    return wasBrief ? null : latest;
   }
 
   const knownStart = first.previousStart ?? first.plannedStart;
@@ -116,7 +129,7 @@ function isStillTrue(notification, { visitsById, ticketsById }) {
 }
 
 function attachTicketsToVisits(netNotifications) {
-  const getTicketKey = ({ recipientId, ticketId }) => `${recipientId}/${ticketId}`;
+  const getTicketKey = ({ recipientId, ticketId }) => getRecordKey({ recipientId, ticketId });
   const newVisits = groupBy(
     netNotifications.filter(({ kind }) => kind === 'visit_assigned'),
     getTicketKey,

@@ -17,6 +17,7 @@ const TICKET_NOTIFICATION = {
   kind: 'ticket_assigned',
   recipientId: 'sam',
   ticketId: 'ticket',
+  createdAt: getInstant('08:00'),
   changedAt: getInstant('08:00'),
 };
 
@@ -82,6 +83,18 @@ describe('listNetNotifications', () => {
     const visit = { ...VISIT, status: 'travelling', travelStartedAt: getInstant('13:30') };
 
     assert.deepEqual(listSamsKinds([null, VISIT], { visit }), []);
+  });
+
+  it('drops the ticket of such a visit, also once the visit is completed', () => {
+    const visit = { ...VISIT, status: 'completed', travelStartedAt: getInstant('13:30') };
+
+    assert.deepEqual(listSamsKinds([null, VISIT], { visit, others: [TICKET_NOTIFICATION] }), []);
+  });
+
+  it('reads a move after the technician has set off to a new visit as moved', () => {
+    const visit = { ...buildMovedVisit('15:00'), status: 'travelling', travelStartedAt: getInstant('09:02') };
+
+    assert.deepEqual(listSamsKinds([null, VISIT, visit], { others: [TICKET_NOTIFICATION] }), ['visit_moved']);
   });
 
   it('drops a move of a visit that the technician has since cancelled', () => {
