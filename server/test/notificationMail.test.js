@@ -192,6 +192,27 @@ describe('the mail', () => {
     expect(listMails(technician)[0].html).toContain('&lt;b&gt;Kiln&lt;/b&gt; &amp; Co');
   });
 
+  it("keeps a customer's name as text in the subject", async ({ team, manager, technician }) => {
+    const { id: customerId } = await createRecord(manager, 'customers', { name: 'Kiln =?utf-8?Q?a?=' });
+    await assignVisit(team, { customerId });
+
+    await runMailJob();
+
+    expect(listMails(technician)[0].subject).toContain('Kiln =\u2060?utf-8?Q?a?=');
+  });
+
+  it('has the same Message-ID when a killed instance has already sent it', async ({ team, desk, technician }) => {
+    await assignVisit(team);
+    await runMailJob();
+    await server.pool.query('UPDATE notifications SET mailed_at = NULL WHERE desk_id = $1', [desk.id]);
+
+    await runMailJob();
+
+    const [firstId, secondId] = listMails(technician).map(({ messageId }) => messageId);
+    expect(firstId).toMatch(/^<[0-9a-f]{32}@example\.com>$/);
+    expect(secondId).toBe(firstId);
+  });
+
   it('lists 20 changes and counts the rest', async ({ team, technician }) => {
     const { customerId } = await assignVisit(team);
     for (let index = 0; index < 21; index += 1) await assignVisit(team, { customerId });

@@ -83,9 +83,9 @@ function isUrgentOrImminent({ isUrgent, plannedStart, plannedEnd, previousStart,
 }
 
 async function deliverMail({ pool, mailer, clock, logger }, claim, mail) {
+  const messageKey = createHash('sha256').update(claim.ids.toSorted().join()).digest('hex').slice(0, 32);
   try {
-    // Most mailboxes drop a second mail with one Message-ID, which an instance that is killed right here causes.
-    await mailer.sendMail({ ...mail, messageId: buildMessageId(mailer, claim.ids) });
+    await mailer.sendMail({ ...mail, messageKey });
   } catch (error) {
     if (!findRefusalReason(error) && !isDeferral(error)) {
       // An outage would fail the other mails too. The next run starts over.
@@ -98,8 +98,4 @@ async function deliverMail({ pool, mailer, clock, logger }, claim, mail) {
     if (isDeferral(error)) return;
   }
   await releaseNotifications(pool, claim, new Date(clock.now()));
-}
-
-function buildMessageId({ senderAddress }, ids) {
-  return `<${createHash('sha256').update(ids.toSorted().join()).digest('hex').slice(0, 32)}@${senderAddress.split('@').at(-1)}>`;
 }

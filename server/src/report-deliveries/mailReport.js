@@ -53,9 +53,7 @@ async function sendDelivery({ pool, mailer, clock }, delivery, { getMail, abortS
 
   abortSignal.throwIfAborted();
   try {
-    // Most mailboxes drop a second mail with one Message-ID, which an instance that is killed right here causes.
-    const messageId = `<${delivery.id}@${mailer.senderAddress.split('@').at(-1)}>`;
-    await mailer.sendMail({ ...mail, to: { name: '', address: delivery.recipient }, messageId });
+    await mailer.sendMail({ ...mail, to: { name: '', address: delivery.recipient }, messageKey: delivery.id });
   } catch (error) {
     const refusalReason = findRefusalReason(error);
     return { reason: refusalReason ?? 'mail_unavailable', isTemporary: !refusalReason, error };

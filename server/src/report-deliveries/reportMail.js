@@ -1,9 +1,8 @@
 import { buildSummaryContent } from '@waydesk/domain';
+import { cleanHeaderText } from '../mail/mailer.js';
 import { createReportFormatters } from '../reports/reportFormatters.js';
 import { renderReportHtml, renderReportText } from './reportMailLayout.js';
 import { REPORT_MAIL_TEXTS } from './reportMailTexts.js';
-
-const WORD_JOINER = '\u2060';
 
 /**
  * Builds the mail without its recipient. Of the desk's records it reads only the signed summary and the settings.
@@ -19,7 +18,7 @@ export function buildReportMail({ signature, deskSettings, pdf, senderAddress })
   const content = {
     language,
     deskName,
-    subject: cleanHeaderText(`${labels.report} · ${summary.ticketReference}: ${summary.ticketTitle}`),
+    subject: `${labels.report} · ${summary.ticketReference}: ${summary.ticketTitle}`,
     heading: texts.heading,
     introduction: texts.formatIntroduction(deskName),
     ticketReference: summary.ticketReference,
@@ -46,9 +45,4 @@ export function buildReportMail({ signature, deskSettings, pdf, senderAddress })
     html: renderReportHtml(content),
     attachments: [{ filename: pdf.fileName, content: pdf.bytes, contentType: 'application/pdf' }],
   };
-}
-
-/** A header has one line, and mail programs would decode typed text that starts like an RFC 2047 encoded word. */
-function cleanHeaderText(text) {
-  return text.replace(/\s+/g, ' ').replaceAll('=?', `=${WORD_JOINER}?`);
 }
