@@ -25,7 +25,9 @@ export async function startMailReceiver() {
 
   async function captureEvent(kind, email, action) {
     const eventName = `${kind}:${email.trim().toLowerCase()}`;
-    const mailEvent = once(mailEvents, eventName, { signal: AbortSignal.timeout(MAIL_TIMEOUT_MS) });
+    const mailEvent = once(mailEvents, eventName, { signal: AbortSignal.timeout(MAIL_TIMEOUT_MS) }).catch((cause) => {
+      throw new Error(`${email} received no ${kind} within ${MAIL_TIMEOUT_MS} ms`, { cause });
+    });
     const [[value]] = await Promise.all([mailEvent, action()]);
     return value;
   }
