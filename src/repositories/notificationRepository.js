@@ -28,10 +28,9 @@ export async function listOwnUnseenNotifications(workspace) {
   }));
 }
 
-/** @param {UnseenNotification[]} shownNotifications */
-export const markNotificationsSeen = defineCommand(async (workspace, shownNotifications) => {
-  const sources = shownNotifications.flatMap((notification) => notification.sources);
-  const current = await Promise.all(sources.map(({ id }) => findRecord(workspace, 'notifications', id)));
+/** @param {string[]} ids of the `sources` of unseen notifications */
+export const markNotificationsSeen = defineCommand(async (workspace, ids) => {
+  const current = await Promise.all(ids.map((id) => findRecord(workspace, 'notifications', id)));
   const operations = current
     .filter((notification) => notification && !notification.seenAt)
     .map((notification) => buildMarkSeenOperation(workspace, notification));

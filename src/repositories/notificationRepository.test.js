@@ -3,11 +3,12 @@ import { buildNotification, buildVisit, MANAGER } from '../../dev/testing/record
 import { listOwnUnseenNotifications, listUnseenNotifications, markNotificationsSeen } from './notificationRepository';
 
 const VISIT = buildVisit();
-const RECORDS = { visits: [VISIT], notifications: [buildNotification({ visit: VISIT })] };
+const NOTIFICATION = buildNotification({ visit: VISIT });
+const RECORDS = { visits: [VISIT], notifications: [NOTIFICATION] };
 
 async function openPhoneWithUnsentMark() {
   const phone = await openTestPhone({ records: RECORDS, isOnline: false });
-  await markNotificationsSeen(phone.workspace, await listOwnUnseenNotifications(phone.workspace));
+  await markNotificationsSeen(phone.workspace, [NOTIFICATION.id]);
   return phone;
 }
 
@@ -35,10 +36,9 @@ it('tells the server once the phone is online', async () => {
 
 it('queues nothing for a notification that is already seen', async () => {
   const { workspace } = await openTestPhone({ records: RECORDS, isOnline: false });
-  const notifications = await listOwnUnseenNotifications(workspace);
 
-  await markNotificationsSeen(workspace, notifications);
-  await markNotificationsSeen(workspace, notifications);
+  await markNotificationsSeen(workspace, [NOTIFICATION.id]);
+  await markNotificationsSeen(workspace, [NOTIFICATION.id]);
 
   expect(workspace.queue.listOperations()).toHaveLength(1);
 });

@@ -2,5 +2,7 @@ import { listOwnUnseenNotifications, markNotificationsSeen } from '@repositories
 import { chooseItem } from '../recordChoice';
 
 export async function markOwnNotificationSeen({ workspace, random }) {
-  await markNotificationsSeen(workspace, [chooseItem(random, await listOwnUnseenNotifications(workspace))]);
+  const { sources } = chooseItem(random, await listOwnUnseenNotifications(workspace));
+  const ids = sources.map(({ id }) => id);
+  await markNotificationsSeen(workspace, ids);
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useWorkspace } from '@context/WorkspaceContext';
 import {
   listOwnUnseenNotifications,
@@ -15,14 +15,22 @@ export function useOwnUnseenNotifications() {
   });
 }
 
-/** Marks `notifications` as seen whenever the array changes. If that cannot be stored, they stay unseen. */
+/**
+ * Marks `notifications` as seen whenever the array changes. If that cannot be stored, they stay unseen. One whose mark
+ * the server refuses is unseen again, so each is marked only once for as long as the caller is mounted.
+ */
 export function useMarkSeen(notifications) {
   const workspace = useWorkspace();
+  const [markedIds] = useState(() => new Set());
 
   useEffect(() => {
-    if (!notifications?.length) return;
-    markNotificationsSeen(workspace, notifications).catch((error) => {
+    const sources = (notifications ?? []).flatMap((notification) => notification.sources);
+    const ids = sources.map(({ id }) => id).filter((id) => !markedIds.has(id));
+    if (ids.length === 0) return;
+    ids.forEach((id) => markedIds.add(id));
+    markNotificationsSeen(workspace, ids).catch((error) => {
+      ids.forEach((id) => markedIds.delete(id));
       workspace.services.logger.warn('marking notifications as seen failed', error);
     });
-  }, [workspace, notifications]);
+  }, [workspace, notifications, markedIds]);
 }

@@ -55,6 +55,18 @@ it('marks nothing as seen while the app is in the background', async () => {
   expect(listUnseenKinds(app)).toEqual(['visit_moved']);
 });
 
+it('does not repeat a refused mark while the screen stays open', async () => {
+  const app = await renderApp({ records: { visits: [VISIT], notifications: [buildNotification({ visit: VISIT })] } });
+  app.network.failRequests(/mark-seen$/, { status: 404, code: 'route_not_found', count: 1 });
+
+  await pressButtonAndSync(app, /1 change to your day/);
+  await screen.findByText('Visit added');
+  await app.advanceClock(1000);
+  await app.syncNow();
+
+  expect(listUnseenKinds(app)).toEqual(['visit_assigned']);
+});
+
 it.each([
   ['VisitDetail', { visitId: VISIT.id }, ['visit_cancelled']],
   ['TicketDetail', { ticketId: TICKET.id }, ['visit_assigned', 'visit_cancelled']],
