@@ -22,7 +22,7 @@ export function useStartVisitFlow(visit) {
   const { requestPermission: requestNotifications } = useNotificationPermission();
   const {
     batteryWarningUserIds = [],
-    hasSeenNotificationPrompt,
+    hasRequestedNotifications,
     hasSeenAlwaysExplanation,
     updatePreferences,
   } = usePreferences();
@@ -51,10 +51,10 @@ export function useStartVisitFlow(visit) {
 
   /** Reminders and Android's "Recording mileage" need the permission. Travel does not. */
   async function offerNotificationPermission() {
-    if (hasSeenNotificationPrompt) return;
+    if (hasRequestedNotifications) return;
     try {
       await requestNotifications();
-      await updatePreferences({ hasSeenNotificationPrompt: true });
+      await updatePreferences({ hasRequestedNotifications: true });
     } catch (error) {
       logger.warn('requesting the notification permission failed', error);
     }
