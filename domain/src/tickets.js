@@ -1,4 +1,4 @@
-import { TICKET_STATUSES } from './constants.js';
+import { TICKET_PRIORITIES, TICKET_STATUSES } from './constants.js';
 import { hasChangedField, hasChangedFields } from './fieldValues.js';
 import { RuleError } from './ruleError.js';
 
@@ -11,6 +11,15 @@ export function getNextTicketStatuses(status) {
 
 export function isTicketOpen(ticket) {
   return ticket.status !== 'resolved' && ticket.status !== 'closed';
+}
+
+export function hasRaisedPriority({ priority }) {
+  return priority === 'high' || priority === 'urgent';
+}
+
+/** Sorts urgent tickets first. */
+export function compareByPriority(first, second) {
+  return TICKET_PRIORITIES.indexOf(second.priority) - TICKET_PRIORITIES.indexOf(first.priority);
 }
 
 export function isTicketSignable(ticket) {

@@ -2,12 +2,12 @@ import { excludeRefused } from '@calculations/refusedRecords';
 import { compareByLatestUpdate } from '@calculations/ticketIndex';
 import { compareByPlannedStart, isVisitFinished } from '@calculations/visitOrder';
 import { findFollowingTicketIds } from '@calculations/workMove';
-import { assertCanUpdateVisit, groupBy, indexById, isTicketOpen, RuleError, TICKET_PRIORITIES } from '@waydesk/domain';
+import { assertCanUpdateVisit, compareByPriority, groupBy, indexById, isTicketOpen } from '@waydesk/domain';
 import { defineCommand } from './defineCommand';
 import { getCurrentMember } from './memberRepository';
 import { enqueueOperations } from './operationQueueing';
 import { buildUpdateOperation } from './recordOperations';
-import { assertResourcesAreDownloaded, findRecord } from './recordQueries';
+import { assertResourcesAreDownloaded, findRecord, requireRecord } from './recordQueries';
 import { getVisitSchedule } from './visitRepository';
 
 /**
@@ -31,7 +31,9 @@ export async function getMemberWork(workspace, memberId) {
     memberId,
     member,
     visits,
-    tickets: tickets.filter((ticket) => ticket.assigneeId === memberId && isTicketOpen(ticket)).sort(compareByPriority),
+    tickets: tickets
+      .filter((ticket) => ticket.assigneeId === memberId && isTicketOpen(ticket))
+      .sort((first, second) => compareByPriority(first, second) || compareByLatestUpdate(first, second)),
     ticketsById: indexById(tickets.filter(({ id }) => visitTicketIds.has(id))),
     customersById: schedule.customersById,
     visitsByTechnicianId,
@@ -46,9 +48,8 @@ export async function getMemberWork(workspace, memberId) {
  */
 export const moveWork = defineCommand(async (workspace, memberId, userIdsByRecordId) => {
   assertResourcesAreDownloaded(workspace, ['visits', 'tickets']);
+  await requireRecord(workspace, 'members', memberId);
   const [member, work] = await Promise.all([getCurrentMember(workspace), getMemberWork(workspace, memberId)]);
-  if (!work)
-    throw new RuleError('record_not_found', `members has no record with id ${memberId}`, { resource: 'members' });
   const visits = work.visits.filter(({ id, status }) => userIdsByRecordId[id] && status === 'scheduled');
   const tickets = work.tickets.filter(({ id }) => userIdsByRecordId[id]);
   const followingTicketIds = findFollowingTicketIds(work);
@@ -76,9 +77,4 @@ export const moveWork = defineCommand(async (workspace, memberId, userIdsByRecor
 
 function buildAssignment(workspace, ticket, assigneeId) {
   return buildUpdateOperation(workspace, 'tickets', ticket, { assigneeId });
-}
-
-function compareByPriority(first, second) {
-  const rankDifference = TICKET_PRIORITIES.indexOf(second.priority) - TICKET_PRIORITIES.indexOf(first.priority);
-  return rankDifference || compareByLatestUpdate(first, second);
 }

@@ -1,9 +1,10 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@components/molecules/EmptyState';
+import { GoBackState } from '@components/molecules/GoBackState';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
+import { ScrollBody } from '@components/organisms/ScrollBody';
 import { useCurrentMember } from '@hooks/records/useMembers';
 import { useRecordSnapshot } from '@hooks/records/useWorkspaceQuery';
 import { isManager } from '@waydesk/domain';
@@ -27,7 +28,9 @@ export function PlanEditScreen({ route }) {
       {canEdit ? (
         <QueryState query={customerQuery.data ? planQuery : customerQuery} />
       ) : (
-        <EmptyState icon={faLock} title={t('managersOnly')} />
+        <ScrollBody>
+          <GoBackState icon={faLock} title={t('managersOnly')} />
+        </ScrollBody>
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { Text } from '@components/atoms/Text';
-import { EmptyState } from '@components/molecules/EmptyState';
+import { GoBackState } from '@components/molecules/GoBackState';
 import { List } from '@components/organisms/List';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
@@ -45,16 +45,7 @@ export function DayChangesScreen({ navigation }) {
             renderItem={renderCard}
             onRefresh={syncNow}
             ListFooterComponent={SeenNote}
-            emptyState={
-              <EmptyState
-                icon={faBell}
-                title={t('empty.title')}
-                message={t('empty.message')}
-                actionLabel={t('common:actions.goBack')}
-                actionVariant="tonal"
-                onAction={navigation.goBack}
-              />
-            }
+            emptyState={<GoBackState icon={faBell} title={t('empty.title')} message={t('empty.message')} />}
           />
         )}
       </QueryState>

@@ -15,7 +15,7 @@ import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useNotificationFormatters } from '@hooks/formatting/useNotificationFormatters';
 import { useIsTextLarge } from '@hooks/layout/useIsTextLarge';
 import { useStyles } from '@hooks/layout/useStyles';
-import { isVisitRemoval } from '@waydesk/domain';
+import { hasRaisedPriority, isVisitRemoval } from '@waydesk/domain';
 
 const APPEARANCES = {
   visit_assigned: { icon: faCalendarPlus, tone: 'violet' },
@@ -24,7 +24,6 @@ const APPEARANCES = {
   visit_cancelled: { icon: faCalendarXmark, tone: 'red' },
   ticket_assigned: { icon: faTicket, tone: 'blue' },
 };
-const MARKED_PRIORITIES = ['high', 'urgent'];
 
 export function NotificationCard({ notification, formatMemberName, onPress }) {
   const { t } = useTranslation('changes');
@@ -51,7 +50,7 @@ export function NotificationCard({ notification, formatMemberName, onPress }) {
           <Text variant="secondary" weight="semibold" color={tone}>
             {t(`kind.${kind}`)}
           </Text>
-          {!isRemoval && MARKED_PRIORITIES.includes(ticket?.priority) && <PriorityChip priority={ticket.priority} />}
+          {!isRemoval && ticket && hasRaisedPriority(ticket) && <PriorityChip priority={ticket.priority} />}
         </View>
         <Text variant="cardTitle" numberOfLines={3}>
           {formatSubject(notification)}

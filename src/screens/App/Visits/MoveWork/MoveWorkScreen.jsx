@@ -1,6 +1,6 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@components/molecules/EmptyState';
+import { GoBackState } from '@components/molecules/GoBackState';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
@@ -10,7 +10,7 @@ import { isManager } from '@waydesk/domain';
 import { MoveWorkForm } from './MoveWorkForm';
 
 /** Lets a manager hand the visits and tickets of `memberId`, who can be a former member, to colleagues. */
-export function MoveWorkScreen({ navigation, route: { params } }) {
+export function MoveWorkScreen({ route: { params } }) {
   const { t } = useTranslation('dispatch');
   const currentMember = useCurrentMember();
   const workQuery = useMemberWork(params.memberId);
@@ -21,13 +21,7 @@ export function MoveWorkScreen({ navigation, route: { params } }) {
       <QueryState query={workQuery}>
         {() => (
           <ScrollBody>
-            <EmptyState
-              icon={faLock}
-              title={t('move.managerOnly')}
-              actionLabel={t('actions.goBack')}
-              actionVariant="tonal"
-              onAction={navigation.goBack}
-            />
+            <GoBackState icon={faLock} title={t('move.managerOnly')} />
           </ScrollBody>
         )}
       </QueryState>

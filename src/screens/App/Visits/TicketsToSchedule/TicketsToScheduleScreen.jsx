@@ -1,6 +1,6 @@
 import { faCalendarCheck } from '@fortawesome/free-solid-svg-icons/faCalendarCheck';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@components/molecules/EmptyState';
+import { GoBackState } from '@components/molecules/GoBackState';
 import { IncompleteListNotice } from '@components/molecules/IncompleteListNotice';
 import { DownloadState } from '@components/organisms/DownloadState';
 import { List } from '@components/organisms/List';
@@ -12,7 +12,7 @@ import { useTicketsToSchedule } from '@hooks/records/useTeamBoard';
 import { useIsDownloaded, useSyncNow } from '@hooks/sync/useSyncStatus';
 import { TicketToScheduleCard } from './TicketToScheduleCard';
 
-export function TicketsToScheduleScreen({ navigation }) {
+export function TicketsToScheduleScreen() {
   const { t } = useTranslation('board');
   const ticketsQuery = useTicketsToSchedule();
   const isDownloaded = useIsDownloaded(['tickets', 'visits']);
@@ -24,13 +24,10 @@ export function TicketsToScheduleScreen({ navigation }) {
     if (tickets.length === 0) {
       return (
         <DownloadState resource="tickets" title={t('notDownloaded.tickets')} message={t('notDownloaded.message')}>
-          <EmptyState
+          <GoBackState
             icon={faCalendarCheck}
             title={t('toSchedule.emptyTitle')}
             message={t('toSchedule.emptyMessage')}
-            actionLabel={t('actions.goBack')}
-            actionVariant="tonal"
-            onAction={navigation.goBack}
           />
         </DownloadState>
       );

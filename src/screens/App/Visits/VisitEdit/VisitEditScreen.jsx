@@ -1,6 +1,6 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@components/molecules/EmptyState';
+import { GoBackState } from '@components/molecules/GoBackState';
 import { QueryState } from '@components/organisms/QueryState';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
@@ -17,7 +17,7 @@ function getTitleKey(visitId, copiedVisit) {
  * Edits `visitId`, or schedules a visit, prefilled from `ticketId`, `customerId`, `copyFromVisitId`,
  * `technicianId` or `plannedStart`.
  */
-export function VisitEditScreen({ navigation, route: { params = {} } }) {
+export function VisitEditScreen({ route: { params = {} } }) {
   const { t } = useTranslation('visits');
   const recordsQuery = useVisitFormRecords(params);
   const records = recordsQuery.data;
@@ -31,14 +31,7 @@ export function VisitEditScreen({ navigation, route: { params = {} } }) {
       <QueryState query={recordsQuery}>
         {() => (
           <ScrollBody>
-            <EmptyState
-              icon={faLock}
-              title={t('edit.readOnlyTitle')}
-              message={t('edit.readOnlyMessage')}
-              actionLabel={t('actions.goBack')}
-              actionVariant="tonal"
-              onAction={navigation.goBack}
-            />
+            <GoBackState icon={faLock} title={t('edit.readOnlyTitle')} message={t('edit.readOnlyMessage')} />
           </ScrollBody>
         )}
       </QueryState>

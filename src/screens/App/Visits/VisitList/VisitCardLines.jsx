@@ -9,12 +9,13 @@ import { IconLabel } from '@components/atoms/IconLabel';
 import { useWorkspace } from '@context/WorkspaceContext';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useFormatMemberName } from '@hooks/records/useMembers';
+import { hasRaisedPriority } from '@waydesk/domain';
 
 // The parts that VisitCard and NextVisitCard share. Their props are those of a ListedVisit.
 
 /** Returns "urgent" or "high" for an unfinished visit of such a ticket, and otherwise null. */
 export function getRaisedPriority({ visit, ticket }) {
-  return !isVisitFinished(visit) && ['urgent', 'high'].includes(ticket?.priority) ? ticket.priority : null;
+  return !isVisitFinished(visit) && ticket && hasRaisedPriority(ticket) ? ticket.priority : null;
 }
 
 export function UnseenChip({ visit }) {
