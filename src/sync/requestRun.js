@@ -1,3 +1,4 @@
+import { isAccessLost } from '@services/api/apiClient';
 import { createDependencyIndex } from './operationDependencies';
 import { createRequestSchedule } from './requestSchedule';
 import { getFailureState, isRefusal } from './retryPolicy';
@@ -9,7 +10,8 @@ const MAX_BATCH_COUNT = 20;
 
 /**
  * Sends `operations`, until all are answered or one fails temporarily. An operation stays in the queue until its batch
- * is stored, so an interruption only repeats requests.
+ * is stored, so an interruption only repeats requests. The server replays an acceptance, but decides a refusal anew, so
+ * a refused operation keeps its locks until its batch is stored: no repeat comes after a write that had to follow it.
  * @param {(failures: { operation: object, error: Error }[]) => Promise<void>} options.recordFailures never rejects
  * @returns {Promise<{ errors: Error[], hasServerAnswered: boolean }>}
  */
@@ -21,6 +23,7 @@ export async function runRequests(operations, { queue, delivery, canSend, record
   const errors = [];
   let deliveries = [];
   let failures = [];
+  let lockingOperations = [];
   let hasServerAnswered = false;
   let isInterrupted = false;
   let canStoreDeliveries = true;
@@ -28,8 +31,8 @@ export async function runRequests(operations, { queue, delivery, canSend, record
   function addFailure(operation, error) {
     failures.push({ operation, error });
     errors.push(error);
-    if (isRefusal(error)) heldOperations.addOperation({ ...operation, ...getFailureState(operation, error) });
-    else isInterrupted = true;
+    if (!isRefusal(error) || isAccessLost(error)) isInterrupted = true;
+    else heldOperations.addOperation({ ...operation, ...getFailureState(operation, error) });
   }
 
   async function sendRequest(operation) {
@@ -37,11 +40,13 @@ export async function runRequests(operations, { queue, delivery, canSend, record
       const response = await delivery.sendOperation(operation);
       deliveries.push({ operation, response });
       hasServerAnswered = true;
+      if (response) schedule.finishOperation(operation);
+      else lockingOperations.push(operation);
     } catch (error) {
       hasServerAnswered ||= isRefusal(error);
       addFailure(operation, error);
+      lockingOperations.push(operation);
     }
-    schedule.finishOperation(operation);
   }
 
   function startRequests() {
@@ -73,21 +78,24 @@ export async function runRequests(operations, { queue, delivery, canSend, record
   }
 
   async function storeBatch() {
+    const unlockedOperations = lockingOperations;
+    lockingOperations = [];
     await storeDeliveries();
     const batch = failures;
     failures = [];
     if (batch.length > 0) await recordFailures(batch);
+    unlockedOperations.forEach(schedule.finishOperation);
   }
 
-  const isBatchDue = () => deliveries.length + failures.length >= (isInterrupted ? 1 : batchSize);
+  function isBatchDue() {
+    const minResultCount = isInterrupted || activeRequests.size === 0 ? 1 : batchSize;
+    return deliveries.length + failures.length >= minResultCount;
+  }
 
   startRequests();
-  while (activeRequests.size > 0) {
-    await Promise.race(activeRequests);
-    startRequests();
-    while (isBatchDue()) await storeBatch();
+  while (activeRequests.size > 0 || isBatchDue()) {
+    await (isBatchDue() ? storeBatch() : Promise.race(activeRequests));
     startRequests();
   }
-  await storeBatch();
   return { errors, hasServerAnswered };
 }

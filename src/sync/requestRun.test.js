@@ -2,6 +2,7 @@ import { addComment } from '@repositories/comments/commentRepository';
 import { addTask, deleteTask, listTasks, setTaskDone } from '@repositories/taskRepository';
 import { updateTicket } from '@repositories/ticketRepository';
 import { openPhoneWithTicket } from '../../dev/testing/openTestPhone';
+import { reconnectPhone } from '../../dev/testing/recoverySteps';
 
 async function queueComments({ workspace }, ticket, commentCount) {
   for (let index = 0; index < commentCount; index += 1) {
@@ -56,6 +57,36 @@ it('holds the dependent of a refusal whose batch is not stored yet', async () =>
   await phone.setOnline(true);
 
   expect(phone.network.listRequests('/tasks/')).toEqual([]);
+});
+
+it.each([
+  ['a refusal', { status: 409, code: 'ticket_closed' }, [{ isFailed: true }]],
+  ['an operation that was already applied', { status: 409, code: 'duplicate_id' }, []],
+])('stores %s before it sends the next write of that record', async (_, problem, expectedOperations) => {
+  const { phone, ticket } = await openPhoneWithTicket({ isOnline: false });
+  await updateTicket(phone.workspace, ticket, { title: 'Earlier' });
+  await updateTicket(phone.workspace, ticket, { description: 'Later' });
+  await queueComments(phone, ticket, 100);
+  phone.network.failRequests('PATCH /tickets', { ...problem, count: 1 });
+  const laterRequest = phone.network.holdNextRequest('PATCH /tickets');
+
+  phone.services.connectivityService.setOnline(true);
+  await laterRequest.arrival;
+
+  const operations = phone.workspace.queue.listOperations();
+  expect(operations.filter(({ payload }) => payload.title)).toMatchObject(expectedOperations);
+  laterRequest.release();
+  await phone.waitUntilIdle();
+});
+
+it('starts no request after the membership is lost', async () => {
+  const { phone, ticket } = await openPhoneWithTicket({ isOnline: false });
+  await queueComments(phone, ticket, 10);
+  phone.network.failRequests('POST /comments', { status: 403, code: 'membership_removed' });
+
+  await reconnectPhone(phone);
+
+  expect(phone.network.listRequests('POST /comments')).toHaveLength(1);
 });
 
 it('does not cache a record that is created and deleted in one batch', async () => {

@@ -4,6 +4,8 @@ import { getStatusChangeTicketId } from './operationDependencies';
 
 // Bounds the search for an operation that can start, when most of the queue waits for one record.
 const MAX_WAITING_COUNT = 100;
+// Every operation has it as a shared lock.
+const DESK_LOCK_KEY = 'desk';
 
 /**
  * Hands out `operations` so that requests which are in flight together have the result of their queue order.
@@ -46,7 +48,7 @@ export function createRequestSchedule(operations) {
 }
 
 function getLocks(operation) {
-  const { kind, resource, baseRecord } = operation;
+  const { kind, resource, baseRecord, references } = operation;
   const exclusive = [
     ...listWrittenIds(operation),
     getStatusChangeTicketId(operation),
@@ -54,8 +56,15 @@ function getLocks(operation) {
     isVisitAction(operation) && 'visit-actions',
     // Tickets are numbered in the order in which they were made.
     kind === 'create' && resource === 'tickets' && 'ticket-numbers',
+    // The server lowers a future `createdAt` to the time of arrival, and tasks are listed by it.
+    kind === 'create' && resource === 'tasks' && `task-order:${references.ticketId}`,
+    // A plan rewrites those of its visits, tickets and tasks that are untouched, and no operation on them names it.
+    resource === 'maintenance-plans' && DESK_LOCK_KEY,
   ];
   // A customer can be deleted only after its ticket has moved to another one.
   const previousIds = listReferences(resource, baseRecord ?? {}).map(({ id }) => id);
-  return { exclusive: exclusive.filter(Boolean), shared: [...listInvolvedIds(operation), ...previousIds] };
+  return {
+    exclusive: exclusive.filter(Boolean),
+    shared: [DESK_LOCK_KEY, ...listInvolvedIds(operation), ...previousIds],
+  };
 }

@@ -4,6 +4,8 @@ import { createRequestSchedule } from './requestSchedule';
 const createComment = (ticketId) =>
   buildOperation({ kind: 'create', resource: 'comments', payload: { ticketId }, references: { ticketId } });
 const createSignature = (ticketId) => ({ ...createComment(ticketId), resource: 'signatures' });
+const createTask = (ticketId) => ({ ...createComment(ticketId), resource: 'tasks' });
+const deletePlan = () => buildOperation({ kind: 'delete', resource: 'maintenance-plans' });
 const createTicket = () => buildOperation({ kind: 'create' });
 const updateTicket = (recordId, fields) => buildOperation({ recordId, ...fields });
 const moveVisit = (kind, recordId) => buildOperation({ kind, resource: 'visits', recordId });
@@ -38,6 +40,9 @@ it('starts a waiting operation once the earlier one has finished', () => {
 it.each([
   ['a signature after an entry of its ticket', [createComment('first'), createSignature('first')]],
   ['new tickets, which are numbered in order', [createTicket(), createTicket()]],
+  ["a ticket's new tasks", [createTask('first'), createTask('first')]],
+  ["a plan's deletion after a visit's cancellation", [moveVisit('cancel', 'visit'), deletePlan()]],
+  ["a ticket's edit after a plan's deletion", [deletePlan(), updateTicket('first')]],
   ['steps of different visits', [moveVisit('complete', 'first'), moveVisit('arrive', 'second')]],
   [
     "a customer's deletion after its ticket moves away",
