@@ -145,7 +145,7 @@ it.each(WRITE_KINDS)('%s has an action or a statement for every code, and is del
   const { id, lastError } = findFirstFailure(phone);
 
   for (const code of [...REFUSAL_CODES, ...FOREIGN_CODES]) {
-    await phone.workspace.queue.updateDeliveryState(id, () => ({ lastError: { ...lastError, code } }));
+    await phone.workspace.queue.updateDeliveryStates([id], () => ({ lastError: { ...lastError, code } }));
     const { message } = await readFailureCard(phone);
     const hasAction = (await listOfferedActions(phone)).length > 0;
     expect({ code, isResolvable: hasAction || message.includes('nothing that can be sent') }).toEqual({

@@ -3,7 +3,7 @@ import { excludeRefused } from '@calculations/refusedRecords';
 import { applyExclusions, listEarlierExclusions } from '@calculations/summaryExclusions';
 import { listWorkChanges } from '@calculations/workChanges';
 import { StorageError } from '@services/storage/storageError';
-import { getOperationVisitId, listUnsentFiles } from '@sync/operation';
+import { getOperationVisitId } from '@sync/operation';
 import { findHeldOperationIds, getStatusChangeTicketId } from '@sync/operationDependencies';
 import {
   assertCanSignOffTicket,
@@ -187,18 +187,13 @@ export const signOffTicket = defineCommand(async (workspace, draft, signature) =
     workspace,
     'signatures',
     { ...fields, ...(reopen && { reopen }), ...(reportRecipients.length > 0 && { reportRecipients }) },
-    { files: [image, ...listUnsentPhotos(workspace, workSummary)], baseRecord },
+    { files: [image], baseRecord },
   );
-  await enqueueOperations(workspace, [...statusOperations, creation]);
+  // As files of the signature too, unsent photos are uploaded before it even if their comment is refused or discarded.
+  const sharedFileKeys = listSummaryPhotoKeys(workSummary);
+  await enqueueOperations(workspace, [...statusOperations, { ...creation, sharedFileKeys }]);
   return creation.recordId;
 });
-
-/** As files of the signature too, the photos are uploaded before it even if their comment is refused or discarded. */
-function listUnsentPhotos(workspace, workSummary) {
-  const unsentFiles = workspace.queue.listOperations().flatMap(listUnsentFiles);
-  const unsentFilesByKey = new Map(unsentFiles.map((file) => [file.key, file]));
-  return listSummaryPhotoKeys(workSummary).flatMap((key) => unsentFilesByKey.get(key) ?? []);
-}
 
 /** If only an unsent arrival has started the ticket, the status is sent too, so that the signature does not rely on it. */
 function buildInProgressOperations(workspace, ticket) {

@@ -93,3 +93,20 @@ it('sends a signature without the photos that a restored server has lost', async
 
   expect(await fetchSignedPhotoKeys()).toEqual([]);
 });
+
+it('uploads again the photos that a restored server has lost while their comment is still queued', async () => {
+  const { phone, ticket, photoKeys } = await openPhoneWithPhotos();
+  const backup = await fixture.server.createBackup();
+  phone.network.failRequests('POST /comments');
+  await reconnectPhone(phone);
+  await phone.setOnline(false);
+  phone.network.clearFaults();
+  await signTicket(phone, ticket.id);
+  await fixture.server.restoreBackup(backup);
+  await fixture.reconnect(phone);
+  await recoverFirstFailure(phone, 'retry');
+
+  await recoverFirstFailure(phone, 'retry');
+
+  expect(await fetchSignedPhotoKeys()).toEqual(photoKeys);
+});

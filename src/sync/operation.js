@@ -17,6 +17,7 @@ import { isPerUserResource, listReferences, VISIT_TIME_FIELDS } from '@waydesk/d
  * @property {string} [leadingVisitId] the visit whose reassignment this reassignment of a ticket follows
  * @property {string[]} [independentIds] the operations that were refused before this one was made
  * @property {QueuedFile[]} files uploaded before the request is sent
+ * @property {string[]} [sharedFileKeys] only until it is queued: files of other operations to add to `files`
  * @property {string} userId
  * @property {string} deskId
  * @property {string} queuedAt
@@ -63,11 +64,6 @@ export function isUserWork({ resource }) {
 
 export function listUnsentFiles(operation) {
   return operation.files.filter((file) => !operation.uploadedKeys.includes(file.key));
-}
-
-/** A photo belongs to its comment's operation, and to each signature that was taken before it was uploaded. */
-export function listOperationsWithFile(operations, fileKey) {
-  return operations.filter(({ files }) => files.some(({ key }) => key === fileKey));
 }
 
 /** @returns {string|undefined} the ticket that the operation changes or belongs to */

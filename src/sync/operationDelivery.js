@@ -2,7 +2,6 @@ import { isAccessLost } from '@services/api/apiClient';
 import { uploadMedia } from '@services/api/mediaApi';
 import { sendWrite } from '@services/api/recordApi';
 import { RESOURCES, RuleError } from '@waydesk/domain';
-import { listOperationsWithFile } from './operation';
 import { buildRequestPayload, isAlreadyApplied } from './operationRequest';
 import { deleteOutboxFiles } from './outboxCleanup';
 import { isRefusal } from './retryPolicy';
@@ -10,7 +9,7 @@ import { isRefusal } from './retryPolicy';
 const DELETED = Symbol('deleted');
 
 /**
- * An operation that needs no further request. `response` is null if there is nothing to cache.
+ * An operation that needs no further request. `response` is null after a refusal that counts as a delivery.
  * @typedef {{ operation: import('./operation').Operation, response: object|typeof DELETED|null }} Delivery
  */
 
@@ -30,10 +29,7 @@ export function createOperationDelivery({ services, apiClient, cache, queue, med
     } catch (error) {
       logger.warn('download of an uploaded image failed', error);
     }
-    const sharingIds = listOperationsWithFile(queue.listOperations(), key).map(({ id }) => id);
-    await queue.updateDeliveryStates(sharingIds, ({ isFailed, uploadedKeys }) =>
-      isFailed ? {} : { uploadedKeys: [...uploadedKeys, key], attempts: 0, lastError: null },
-    );
+    await queue.markFileUploaded(key);
   }
 
   async function cacheResponses(deliveries) {

@@ -3,6 +3,7 @@ import { createEmitter } from '@services/emitter';
 import { createOperationStorage } from '@services/storage/operationStorage';
 import { indexById, pickFields } from '@waydesk/domain';
 import { createDependencyIndex } from './operationDependencies';
+import { addSharedFiles, listOperationsWithFile } from './sharedFiles';
 
 const INITIAL_DELIVERY_STATE = { attempts: 0, lastError: null, isFailed: false, uploadedKeys: [] };
 
@@ -56,11 +57,14 @@ export async function openOperationQueue(keyValueStorage, scope, logger) {
       const removedIdSet = new Set(removedIds);
       const keptHeld =
         removedIds.length > 0 ? indexHeldOperations(listOperations().filter(({ id }) => !removedIdSet.has(id))) : held;
-      const addedOperations = newOperations.map((operation, index) => ({
-        ...detachFromRefusals(operation, keptHeld),
-        ...INITIAL_DELIVERY_STATE,
-        sequence: lastSequence + index + 1,
-      }));
+      const addedOperations = newOperations
+        .map((operation, index) => ({
+          ...detachFromRefusals(operation, keptHeld),
+          ...INITIAL_DELIVERY_STATE,
+          sequence: lastSequence + index + 1,
+        }))
+        // Outside this lock, the file's other operation could be delivered meanwhile, and the file deleted.
+        .map((operation) => (operation.sharedFileKeys ? addSharedFiles(operation, listOperations()) : operation));
       await operationStorage.commitChange({ addedOperations, removedIds });
       lastSequence += addedOperations.length;
       applyChange({ addedOperations, removedIds });
@@ -76,20 +80,35 @@ export async function openOperationQueue(keyValueStorage, scope, logger) {
   }
 
   /** Memory changes even if the write fails: a lost delivery state only costs one repeated request after a restart. */
-  function updateDeliveryStates(ids, getChanges) {
-    return runExclusive(async () => {
-      const previousOperations = ids.map(findOperation).filter(Boolean);
-      if (previousOperations.length === 0) return;
-      const updatedOperations = previousOperations.map((previous) => ({ ...previous, ...getChanges(previous) }));
-      updatedOperations.forEach((operation) => operationsById.set(operation.id, operation));
-      operationList = null;
-      const refusals = updatedOperations.filter(({ isFailed }, index) => isFailed || previousOperations[index].isFailed);
-      changes.emit(refusals.length > 0 ? [...new Set([...refusals, ...rebuildHeldIndex()])] : []);
+  async function writeDeliveryStates(previousOperations, getChanges) {
+    if (previousOperations.length === 0) return;
+    const updatedOperations = previousOperations.map((previous) => ({ ...previous, ...getChanges(previous) }));
+    updatedOperations.forEach((operation) => operationsById.set(operation.id, operation));
+    operationList = null;
+    const refusals = updatedOperations.filter(({ isFailed }, index) => isFailed || previousOperations[index].isFailed);
+    changes.emit(refusals.length > 0 ? [...new Set([...refusals, ...rebuildHeldIndex()])] : []);
 
-      const stateFields = Object.keys(INITIAL_DELIVERY_STATE);
-      await operationStorage.writeDeliveryStates(
-        updatedOperations.map((operation) => [operation.id, pickFields(operation, stateFields)]),
+    const stateFields = Object.keys(INITIAL_DELIVERY_STATE);
+    await operationStorage.writeDeliveryStates(
+      updatedOperations.map((operation) => [operation.id, pickFields(operation, stateFields)]),
+    );
+  }
+
+  function updateDeliveryStates(ids, getChanges) {
+    return runExclusive(() => writeDeliveryStates(ids.map(findOperation).filter(Boolean), getChanges));
+  }
+
+  /** The upload counts for every operation that has the file, also one that is being queued. */
+  function markFileUploaded(fileKey) {
+    return runExclusive(() => {
+      const operations = listOperationsWithFile(listOperations(), fileKey).filter(
+        ({ isFailed, uploadedKeys }) => !isFailed && !uploadedKeys.includes(fileKey),
       );
+      return writeDeliveryStates(operations, ({ uploadedKeys }) => ({
+        uploadedKeys: [...uploadedKeys, fileKey],
+        attempts: 0,
+        lastError: null,
+      }));
     });
   }
 
@@ -103,8 +122,8 @@ export async function openOperationQueue(keyValueStorage, scope, logger) {
     removeOperations: (ids) => replaceOperations(ids, []),
     replaceOperations,
     removeDeliveredOperations,
-    updateDeliveryState: (id, getChanges) => updateDeliveryStates([id], getChanges),
     updateDeliveryStates,
+    markFileUploaded,
     /** The listener receives the operations whose effect on records has changed. */
     subscribe: changes.subscribe,
   };

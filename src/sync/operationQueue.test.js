@@ -34,7 +34,7 @@ it('keeps the order of operations across a restart', async () => {
 it('keeps the delivery state across a restart', async () => {
   const { queue, reopenQueue } = await openQueue('a');
 
-  await queue.updateDeliveryState('a', () => ({ attempts: 2, isFailed: true }));
+  await queue.updateDeliveryStates(['a'], () => ({ attempts: 2, isFailed: true }));
 
   expect((await reopenQueue()).findOperation('a')).toMatchObject({ attempts: 2, isFailed: true });
 });
@@ -42,7 +42,7 @@ it('keeps the delivery state across a restart', async () => {
 it('leaves no key after its operations are removed', async () => {
   const { storage, queue } = await openQueue();
   await queue.enqueueOperations(buildOperations('a', 'b'));
-  await queue.updateDeliveryState('a', () => ({ attempts: 1 }));
+  await queue.updateDeliveryStates(['a'], () => ({ attempts: 1 }));
 
   await queue.removeOperations(['a']);
   await queue.removeOperations(['b']);
@@ -136,4 +136,40 @@ it('lists no operation of another user', async () => {
   const { storage } = await openQueue('a');
 
   expect(listIds(await openOperationQueue(storage, { ...SCOPE, userId: 'other' }))).toEqual([]);
+});
+
+describe('a shared file', () => {
+  const file = { key: 'photo', path: 'outbox/photo.jpg' };
+  const signature = buildOperation({ id: 'signature', sharedFileKeys: ['photo'] });
+
+  async function openQueueWithFile() {
+    const { queue, reopenQueue } = await openQueue();
+    await queue.enqueueOperations([buildOperation({ id: 'comment', files: [file] })]);
+    return { queue, reopenQueue };
+  }
+
+  it('is left out when its operation is being removed', async () => {
+    const { queue } = await openQueueWithFile();
+
+    await Promise.all([queue.removeDeliveredOperations(['comment']), queue.enqueueOperations([signature])]);
+
+    expect(queue.findOperation('signature').files).toEqual([]);
+  });
+
+  it('counts as uploaded for an operation that is being queued', async () => {
+    const { queue } = await openQueueWithFile();
+
+    await Promise.all([queue.enqueueOperations([signature]), queue.markFileUploaded('photo')]);
+
+    expect(queue.findOperation('signature').uploadedKeys).toEqual(['photo']);
+  });
+
+  it('counts as uploaded for a later operation, also after a restart', async () => {
+    const { queue, reopenQueue } = await openQueueWithFile();
+    await queue.markFileUploaded('photo');
+
+    await queue.enqueueOperations([signature]);
+
+    expect((await reopenQueue()).findOperation('signature')).toMatchObject({ files: [file], uploadedKeys: ['photo'] });
+  });
 });

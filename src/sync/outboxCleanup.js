@@ -1,5 +1,5 @@
 import { createCommentDraftStorage } from '@services/storage/commentDraftStorage';
-import { listOperationsWithFile } from './operation';
+import { listOperationsWithFile } from './sharedFiles';
 
 /**
  * Deletes those of `files` that no queued operation names: a signature shares the photos of unsent comments.
