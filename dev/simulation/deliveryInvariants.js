@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isVisitStep } from '@sync/operation';
+import { getOperationVisitId, isVisitStep } from '@sync/operation';
 import { findHeldOperationIds } from '@sync/operationDependencies';
 
 const ACTION_TEXT = /Action #\d+#/;
@@ -70,6 +70,9 @@ function listLaterCopies(operations, operation, release) {
   // "Save as a new visit" gives up the deletion of the old one.
   if (kind === 'delete')
     return resource === 'visits' ? laterOperations : sameResourceOperations.filter((later) => later.kind === kind);
+  // It also gives up the creation that was to restore the old one.
+  const isRestoration = kind === 'create' && resource === 'visits' && hasEarlierOperation(operations, operation);
+  if (isRestoration) return sameResourceOperations.filter((later) => later.kind === kind);
   // An edit of a refused creation replaces its values, and "Use my time" sends a step's time as a correction.
   const content = listContent(operation);
   return sameResourceOperations.filter(
@@ -79,6 +82,13 @@ function listLaterCopies(operations, operation, release) {
       (kind === 'cancel' && later.kind === kind) ||
       content.every((value) => listContent(later).some((laterValue) => isDeepStrictEqual(value, laterValue))),
   );
+}
+
+/** Whether an earlier operation edits the visit or belongs to it, so that this is not the visit's first creation. */
+function hasEarlierOperation(operations, operation) {
+  return operations
+    .slice(0, operations.indexOf(operation))
+    .some((earlier) => getOperationVisitId(earlier) === operation.recordId);
 }
 
 function isReplacedBy({ payload }, later) {

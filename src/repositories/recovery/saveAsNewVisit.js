@@ -98,8 +98,9 @@ function moveOperations(operations, newVisit, keepsDrive) {
   const unsentEntryIds = new Set(
     operations.map(({ kind, recordId, payload }) => (kind === 'create' ? recordId : payload?.timeEntryId)),
   );
+  // The new visit replaces the old one, so neither its deletion nor the creation that would restore it moves along.
   return operations
-    .filter(({ resource, kind }) => resource !== 'visits' || kind !== 'delete')
+    .filter(({ resource, kind }) => resource !== 'visits' || (kind !== 'create' && kind !== 'delete'))
     .map((operation) => {
       if (operation.resource === 'visits') return moveVisitOperation(operation, newVisit, keepsDrive);
       return unsentEntryIds.has(operation.recordId) ? moveEntryOperation(operation, newVisit) : operation;

@@ -10,6 +10,7 @@ import { listUnloggedTime } from '../loggedTimeRepository';
 import { updateTimeEntry } from '../timeEntryRepository';
 import { correctVisitTimes } from '../visitCorrectionRepository';
 import { arriveAtVisit, completeVisit, saveManualMileage, startTravel } from '../visitProgressRepository';
+import { updateVisit } from '../visitRepository';
 
 const otherCustomer = buildCustomer({ name: 'Kiln Bakery' });
 const COST = { description: 'Patch cable', quantity: '3', unitPrice: '12.50' };
@@ -64,6 +65,25 @@ describe.each([
   it.each(['time-entries', 'costs', 'comments'])('has its %s on the new visit, once', (resource) => {
     expect(phone.backend.listRecords(resource)).toMatchObject([{ visitId: newVisit.id }]);
   });
+});
+
+it('drops the creation that was queued to restore the old visit', async () => {
+  const visit = buildVisit();
+  const phone = await openOfflinePhone(visit);
+  await updateVisit(phone.workspace, visit, { notes: 'Bring a ladder.' });
+  await startTravel(phone.workspace, visit.id);
+  await phone.services.clock.advance(60_000);
+  phone.backend.actAs(MANAGER).deleteRecord('visits', visit.id);
+  phone.network.failRequests('start-travel', { status: 500 });
+  await reconnectPhone(phone);
+  await recoverFirstFailure(phone, 'restoreAndSend');
+  phone.network.clearFaults();
+  await phone.workspace.sync.syncNow();
+
+  const newVisit = await saveNewVisit(phone);
+
+  expect(newVisit).toMatchObject({ status: 'travelling', notes: 'Bring a ladder.' });
+  expect(phone.workspace.queue.listOperations()).toEqual([]);
 });
 
 it('delivers the work time of a visit that was cancelled while on site', async () => {
