@@ -64,18 +64,15 @@ async function completeAndSign(page) {
   await acceptSignature(page);
 }
 
-async function listInCreationOrder(api, resource) {
-  const records = await api.listRecords(resource);
-  return records.sort((first, second) => first.createdAt.localeCompare(second.createdAt));
-}
-
 async function expectJobOnServer(api) {
   await expect.poll(() => api.listRecords('tickets'), { timeout: 30_000 }).toMatchObject([{ status: 'resolved' }]);
   expect(await api.listRecords('visits')).toMatchObject([{ status: 'completed', mileageKm: 12.3 }]);
   expect(await api.listRecords('time-entries')).toMatchObject([{ minutes: 45 }]);
-  expect(await listInCreationOrder(api, 'tasks')).toMatchObject(TASK_TEXTS.map((text) => ({ text, done: true })));
+  expect(await api.listSortedRecords('tasks', 'createdAt')).toMatchObject(
+    TASK_TEXTS.map((text) => ({ text, done: true })),
+  );
   await expect.poll(() => api.listRecords('comments')).toMatchObject([PHOTO_COMMENT, PHOTO_COMMENT]);
-  expect(await listInCreationOrder(api, 'costs')).toMatchObject([
+  expect(await api.listSortedRecords('costs', 'createdAt')).toMatchObject([
     { description: 'Condenser fan', total: '68.50' },
     { description: 'Air filter', total: '12.00' },
   ]);

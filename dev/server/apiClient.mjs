@@ -64,6 +64,11 @@ export function createApiClient({ apiUrl, sessionToken, renewSessionToken, deskI
     createId,
     listRecords,
 
+    /** A list is in order of arrival, which varies between writes that a phone sends concurrently. */
+    async listSortedRecords(resource, field) {
+      return (await listRecords(resource)).sort((first, second) => first[field].localeCompare(second[field]));
+    },
+
     async findRecord(resource, id) {
       return (await listRecords(resource)).find((record) => record.id === id) ?? null;
     },

@@ -10,7 +10,7 @@ import { listRefusedWork } from './refusedWork';
 const fixture = setUpServerFixture();
 
 function listServerEntries() {
-  return fixture.office.api.listRecords('time-entries');
+  return fixture.office.api.listSortedRecords('time-entries', 'start');
 }
 
 describe('a visit that was completed offline with a 30-minute break', () => {

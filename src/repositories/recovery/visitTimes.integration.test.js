@@ -99,7 +99,10 @@ describe('a visit that the office completed at 10 minutes, and the offline techn
 
     await recoverFirstFailure(phone, 'sendOwnTimes');
 
-    expect(await fixture.office.api.listRecords('time-entries')).toMatchObject([{ minutes: 1440 }, { minutes: 60 }]);
+    expect(await fixture.office.api.listSortedRecords('time-entries', 'start')).toMatchObject([
+      { minutes: 1440 },
+      { minutes: 60 },
+    ]);
   });
 });
 
