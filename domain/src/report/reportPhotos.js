@@ -1,3 +1,5 @@
+import { listSummaryPhotoKeys } from '../work/workSummary.js';
+
 const MAX_PHOTO_COUNT = 100;
 const MAX_EDGE_PIXELS = 1200;
 // The photos of a report share these pixels, so that the file stays below 10 MB whatever their number.
@@ -9,8 +11,8 @@ const JPEG_QUALITY_PERCENT = 70;
  * @param {import('../work/workSummary.js').WorkSummary} workSummary
  * @returns {{ keys: string[], omittedCount: number, edgePixels: number, qualityPercent: number }}
  */
-export function planReportPhotos({ comments }) {
-  const allKeys = comments.flatMap(({ photoKeys = [] }) => photoKeys);
+export function planReportPhotos(workSummary) {
+  const allKeys = listSummaryPhotoKeys(workSummary);
   const keys = allKeys.slice(0, MAX_PHOTO_COUNT);
   return {
     keys,

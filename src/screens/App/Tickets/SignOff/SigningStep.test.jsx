@@ -151,6 +151,28 @@ describe('Email me the report', () => {
     ]);
   });
 
+  it('says that the report waits while the signature is refused', async () => {
+    const app = await renderSigned({ records: { contacts } });
+    await tickReport(app);
+    app.backend.actAs(MANAGER).updateRecord('tickets', ticketId, { status: 'closed' });
+
+    await pressButtonAndSync(app, 'Accept');
+
+    expect(await screen.findByText(/^The report can't be emailed to jordan@example.com yet/)).toBeOnTheScreen();
+  });
+
+  it('says that the mail has failed', async () => {
+    const app = await renderSigned({ records: { contacts } });
+    await tickReport(app);
+    await pressButtonAndSync(app, 'Accept');
+    const [delivery] = app.backend.listRecords('report-deliveries');
+
+    app.backend.saveRecord('report-deliveries', { ...delivery, status: 'failed', failureReason: 'address_refused' });
+    await app.syncNow();
+
+    expect(await screen.findByText(/^The report couldn't be emailed to jordan@example.com/)).toBeOnTheScreen();
+  });
+
   it('is unticked again when another contact is chosen', async () => {
     const app = await renderSigned({ records: { contacts } });
     await tickReport(app);

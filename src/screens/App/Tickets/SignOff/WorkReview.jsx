@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { applyExclusions } from '@calculations/summaryExclusions';
 import { Text } from '@components/atoms/Text';
 import { Notice } from '@components/molecules/Notice';
 import { SectionHeader } from '@components/molecules/SectionHeader';
@@ -8,7 +9,7 @@ import { OutdatedSignatureCard } from '@components/organisms/signOff/OutdatedSig
 import { StaleDataNotice } from '@components/organisms/sync/StaleDataNotice';
 import { useStyles } from '@hooks/layout/useStyles';
 import { useTicketVisits } from '@hooks/records/useVisits';
-import { isTicketSignable } from '@waydesk/domain';
+import { isTicketSignable, listSummaryPhotoKeys } from '@waydesk/domain';
 import { UnloggedTimeNotice } from '../../Visits/VisitDetail/UnloggedTimeNotice';
 import { ColleagueOnSiteNotices } from './ColleagueOnSiteNotices';
 import { MissingPhotosNotice } from './MissingPhotosNotice';
@@ -27,9 +28,8 @@ export function WorkReview({ draft, outdatedSignature, excludedIds, onToggleExcl
   const [isNoteSheetOpen, setIsNoteSheetOpen] = useState(false);
   const { data: visits = [] } = useTicketVisits(ticket.id);
   const isClosed = ticket.status === 'closed';
-  const includedPhotoKeys = workSummary.comments
-    .flatMap(({ photoKeys }, index) => (excludedIds.includes(commentIds[index]) ? [] : photoKeys))
-    .filter((key) => !excludedIds.includes(key));
+  const comments = workSummary.comments.map((comment, index) => ({ ...comment, id: commentIds[index] }));
+  const includedPhotoKeys = listSummaryPhotoKeys({ comments: applyExclusions(comments, excludedIds) });
 
   function renderNote({ note, noteIndex }) {
     return (
