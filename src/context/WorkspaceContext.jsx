@@ -1,7 +1,10 @@
-import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState } from 'react';
+import { scheduleNotification } from './queryNotifications';
 import { refreshQueriesOnChange } from './queryRefresh';
 import { useServices } from './ServicesContext';
+
+notifyManager.setScheduler(scheduleNotification);
 
 const WorkspaceContext = createContext(null);
 

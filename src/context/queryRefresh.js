@@ -43,8 +43,9 @@ export function refreshQueriesOnChange(queryClient, workspace, refreshPause) {
       pruneRetainedQueries();
       scheduleRefresh();
     }),
-    queryCache.subscribe(({ type, query }) => {
-      if (type === 'observerRemoved' && isUnobservedAndRetained(query)) pruneRetainedQueries();
+    queryCache.subscribe(({ type, action, query }) => {
+      const isReleasedOrPrefetched = type === 'observerRemoved' || action?.type === 'success';
+      if (isReleasedOrPrefetched && isUnobservedAndRetained(query)) pruneRetainedQueries();
     }),
     refreshPause?.subscribe(() => {
       if (changedResources.size > 0) scheduleRefresh();

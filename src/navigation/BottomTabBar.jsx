@@ -20,23 +20,29 @@ export function BottomTabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => (
-        <Tab
-          key={route.key}
-          options={descriptors[route.key].options}
-          isSelected={index === state.index}
-          onPress={() => selectTab(route)}
-        />
-      ))}
+      {state.routes.map((route, index) => {
+        const { options } = descriptors[route.key];
+        const RouteTab = options.hasUnsentBadge ? TabWithUnsentBadge : Tab;
+        return (
+          <RouteTab
+            key={route.key}
+            options={options}
+            isSelected={index === state.index}
+            onPress={() => selectTab(route)}
+          />
+        );
+      })}
     </View>
   );
 }
 
-function Tab({ options: { title, icon, hasUnsentBadge }, isSelected, onPress }) {
+function TabWithUnsentBadge(props) {
+  return <Tab {...props} badgeCount={useUnsentCount()} />;
+}
+
+function Tab({ options: { title, icon }, badgeCount = 0, isSelected, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const unsentCount = useUnsentCount();
-  const badgeCount = hasUnsentBadge ? unsentCount : 0;
   const color = isSelected ? 'primary' : 'onSurfaceSubtle';
   const label = badgeCount > 0 ? t('tabs.withUnsentChanges', { title, count: badgeCount }) : title;
 

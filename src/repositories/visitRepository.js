@@ -21,8 +21,7 @@ function listVisits(workspace) {
 
 /** @returns {Promise<Visit[]>} */
 export async function listTicketVisits(workspace, ticketId) {
-  const visits = await listVisits(workspace);
-  return sortUnfinishedFirst(visits.filter((visit) => visit.ticketId === ticketId));
+  return sortUnfinishedFirst(await workspace.records.listRecordsBy('visits', 'ticketId', [ticketId]));
 }
 
 /** @returns {Promise<Visit[]>} */

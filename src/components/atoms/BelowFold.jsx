@@ -1,5 +1,6 @@
-import { startTransition, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useIsPainted } from '@hooks/layout/useIsPainted';
 
 /**
  * Mounts `children` after the first paint if they would start below the window, and before it otherwise, so nothing
@@ -9,19 +10,12 @@ import { useWindowDimensions, View } from 'react-native';
 export function BelowFold({ children }) {
   const { height: windowHeight } = useWindowDimensions();
   const markerRef = useRef(null);
-  const [isMounted, setIsMounted] = useState(false);
+  const isPainted = useIsPainted();
+  const [startsInWindow, setStartsInWindow] = useState(false);
+  const isMounted = isPainted || startsInWindow;
 
   useLayoutEffect(() => {
-    if (isMounted) return undefined;
-    if (markerRef.current.getBoundingClientRect().top < windowHeight) {
-      setIsMounted(true);
-      return undefined;
-    }
-    // An animation frame callback runs before its frame is painted, so the second one follows the first paint.
-    let frameId = requestAnimationFrame(() => {
-      frameId = requestAnimationFrame(() => startTransition(() => setIsMounted(true)));
-    });
-    return () => cancelAnimationFrame(frameId);
+    if (!isMounted) setStartsInWindow(markerRef.current.getBoundingClientRect().top < windowHeight);
   }, [isMounted, windowHeight]);
 
   return isMounted ? children : <View ref={markerRef} collapsable={false} />;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { useTheme } from '@context/ThemeContext';
 import { getThemeColor } from '@themes/theme';
@@ -8,12 +9,20 @@ const MAX_FONT_SCALE = 2;
 const stylesByKey = new Map();
 
 /** `variant` is a key of `theme.typography`; `color` is a key of `theme.colors` or a tone name. */
-export function Text({ variant = 'body', color = 'onSurface', weight, align, isTabular = false, style, ...textProps }) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'onSurface',
+  weight,
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}) {
   const textStyle = getTextStyle(useTheme(), variant, color, weight, align, isTabular);
   return (
     <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={style ? [textStyle, style] : textStyle} {...textProps} />
   );
-}
+});
 
 function getTextStyle(theme, variant, color, weight, align, isTabular) {
   const key = `${theme.isDark} ${variant} ${color} ${weight} ${align} ${isTabular}`;

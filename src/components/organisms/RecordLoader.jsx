@@ -1,13 +1,23 @@
 import { SkeletonList } from '@components/molecules/SkeletonList';
-import { useRecord } from '@hooks/records/useWorkspaceQuery';
+import { buildRecordQuery, useWorkspaceQuery } from '@hooks/records/useWorkspaceQuery';
 import { useIsDownloaded } from '@hooks/sync/useSyncStatus';
 import { PendingDownload } from './PendingDownload';
 import { QueryState } from './QueryState';
 import { Screen } from './Screen';
 
-/** Renders `children(record)`, or a screen named `title` with the loading, error or unavailable state. */
-export function RecordLoader({ resource, recordId, title, unavailableState, children }) {
-  const recordQuery = useRecord(resource, recordId);
+/**
+ * Renders `children(record)`, or a screen named `title` with the loading, error or unavailable state.
+ * `query` replaces the query for `recordId`.
+ */
+export function RecordLoader({
+  resource,
+  recordId,
+  query = buildRecordQuery(resource, recordId),
+  title,
+  unavailableState,
+  children,
+}) {
+  const recordQuery = useWorkspaceQuery(query);
   const isDownloaded = useIsDownloaded([resource]);
 
   if (recordQuery.data) return children(recordQuery.data);

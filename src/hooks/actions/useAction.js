@@ -4,18 +4,16 @@ import { useFormatters } from '../formatting/useFormatters';
 import { showToast } from './toast';
 
 /** Wraps an async command: calls are ignored while it runs, and a rejection is logged and shown as a toast. */
-export function useAction(command) {
+export function useActionHandler(command) {
   const { logger } = useServices();
   const { formatError } = useFormatters();
   const isRunningRef = useRef(false);
-  const [isRunning, setIsRunning] = useState(false);
 
-  async function runAction(...commandArguments) {
+  return async function runAction(...commandArguments) {
     if (isRunningRef.current) {
       return;
     }
     isRunningRef.current = true;
-    setIsRunning(true);
     try {
       await command(...commandArguments);
     } catch (error) {
@@ -23,9 +21,21 @@ export function useAction(command) {
       showToast({ type: 'error', message: formatError(error) });
     } finally {
       isRunningRef.current = false;
+    }
+  };
+}
+
+/** As `useActionHandler`, with `isRunning`, which costs a render at the start and at the end. */
+export function useAction(command) {
+  const [isRunning, setIsRunning] = useState(false);
+  const runAction = useActionHandler(async (...commandArguments) => {
+    setIsRunning(true);
+    try {
+      await command(...commandArguments);
+    } finally {
       setIsRunning(false);
     }
-  }
+  });
 
   return { runAction, isRunning };
 }

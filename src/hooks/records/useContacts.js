@@ -2,11 +2,16 @@ import { createContact, deleteContact, listContacts, updateContact } from '@repo
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 export function useContacts(customerId) {
-  return useWorkspaceQuery({
+  return useWorkspaceQuery(buildContactsQuery(customerId));
+}
+
+export function buildContactsQuery(customerId) {
+  return {
     queryKey: ['contacts', customerId],
     resources: ['contacts'],
     read: (workspace) => listContacts(workspace, customerId),
-  });
+    isRetained: true,
+  };
 }
 
 export function useContactCommands() {

@@ -6,10 +6,15 @@ import { useWorkspaceQuery } from './useWorkspaceQuery';
  * @param {'comments'|'time-entries'|'costs'} resource
  * @param {import('@repositories/entryRepository').EntryParent} parent
  */
-export function useEntries(resource, { ticketId, visitId }) {
-  return useWorkspaceQuery({
+export function useEntries(resource, parent) {
+  return useWorkspaceQuery(buildEntriesQuery(resource, parent));
+}
+
+export function buildEntriesQuery(resource, { ticketId, visitId }) {
+  return {
     queryKey: [resource, 'of', visitId ?? ticketId],
     resources: [resource, 'visits'],
     read: (workspace) => listEntries(workspace, resource, { ticketId, visitId }),
-  });
+    isRetained: true,
+  };
 }

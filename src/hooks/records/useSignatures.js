@@ -11,20 +11,30 @@ import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 /** Newest first. */
 export function useSignatures(ticketId) {
-  return useWorkspaceQuery({
+  return useWorkspaceQuery(buildSignaturesQuery(ticketId));
+}
+
+export function buildSignaturesQuery(ticketId) {
+  return {
     queryKey: ['signatures', ticketId],
     resources: ['signatures', 'tickets'],
     read: (workspace) => listSignatures(workspace, ticketId),
-  });
+    isRetained: true,
+  };
 }
 
 /** `data` is null while the ticket's work is what was signed, or without `ticketId`. */
 export function useOutdatedSignature(ticketId) {
-  return useWorkspaceQuery({
+  return useWorkspaceQuery(buildOutdatedSignatureQuery(ticketId));
+}
+
+export function buildOutdatedSignatureQuery(ticketId) {
+  return {
     queryKey: ['outdatedSignature', ticketId],
     resources: [...WORK_SUMMARY_RESOURCES, 'signatures'],
     read: (workspace) => findOutdatedSignature(workspace, ticketId),
-  });
+    isRetained: true,
+  };
 }
 
 /** Follows every change, so it is for the technician's review. The customer signs the result of `startSignOff`. */

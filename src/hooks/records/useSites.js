@@ -10,12 +10,17 @@ export function useSites(customerId) {
 }
 
 /** `data` is the result of `getVisitSite`: the visit's `site`, `siteName` and `accessNotes`. */
-export function useVisitSite({ customerId, siteId }) {
-  return useWorkspaceQuery({
+export function useVisitSite(visit) {
+  return useWorkspaceQuery(buildVisitSiteQuery(visit));
+}
+
+export function buildVisitSiteQuery({ customerId, siteId }) {
+  return {
     queryKey: ['sites', 'ofVisit', customerId, siteId],
     resources: ['sites', 'customers'],
     read: (workspace) => getVisitSite(workspace, { customerId, siteId }),
-  });
+    isRetained: true,
+  };
 }
 
 export function useSiteCommands() {

@@ -2,11 +2,16 @@ import { addMissingTasks, addTask, deleteTask, listTasks, renameTask, setTaskDon
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 export function useTasks(ticketId) {
-  return useWorkspaceQuery({
+  return useWorkspaceQuery(buildTasksQuery(ticketId));
+}
+
+export function buildTasksQuery(ticketId) {
+  return {
     queryKey: ['tasks', 'of', ticketId],
     resources: ['tasks'],
     read: (workspace) => listTasks(workspace, ticketId),
-  });
+    isRetained: true,
+  };
 }
 
 export function useTaskCommands() {

@@ -7,7 +7,7 @@ import {
   updateTicket,
 } from '@repositories/ticketRepository';
 import { useScreenQuery } from './useScreenQuery';
-import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
+import { buildRecordQuery, useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 /** Reads the input of `filterTickets`. */
 export function useTicketIndex() {
@@ -25,6 +25,24 @@ export function useCustomerTickets(customerId) {
     resources: ['tickets'],
     read: (workspace) => listCustomerTickets(workspace, customerId),
   });
+}
+
+/**
+ * As `useRecord`, without `updatedAt`, `changedAt` and `syncState`. All work on a ticket changes those, so a component
+ * that shows the rest need not render for it. A command takes the whole record instead.
+ */
+export function useTicketContent(ticketId) {
+  return useWorkspaceQuery(buildTicketContentQuery(ticketId));
+}
+
+export function buildTicketContentQuery(ticketId) {
+  return { ...buildRecordQuery('tickets', ticketId), select: selectTicketContent, structuralSharing: true };
+}
+
+function selectTicketContent(ticket) {
+  if (!ticket) return ticket;
+  const { updatedAt, changedAt, syncState, ...content } = ticket;
+  return content;
 }
 
 export function useTicketCommands() {

@@ -1,9 +1,9 @@
 import { getVisitList, VISIT_LIST_RESOURCES } from '@repositories/visitListRepository';
-import { useWorkspaceQuery } from './useWorkspaceQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 /** `data` is the result of `getVisitList`. */
 export function useVisitList(technicianId) {
-  return useWorkspaceQuery({
+  return useScreenQuery({
     queryKey: ['visits', 'list', technicianId],
     resources: VISIT_LIST_RESOURCES,
     read: (workspace) => getVisitList(workspace, technicianId),

@@ -13,20 +13,30 @@ import { useWorkspaceCommand, useWorkspaceQuery, useWorkspaceSnapshot } from './
 
 /** Unfinished visits, earliest first, then finished ones, latest first. */
 export function useTicketVisits(ticketId) {
-  return useWorkspaceQuery({
+  return useWorkspaceQuery(buildTicketVisitsQuery(ticketId));
+}
+
+export function buildTicketVisitsQuery(ticketId) {
+  return {
     queryKey: ['visits', 'ofTicket', ticketId],
     resources: ['visits'],
     read: (workspace) => listTicketVisits(workspace, ticketId),
-  });
+    isRetained: true,
+  };
 }
 
 /** In the order of `useTicketVisits`. */
 export function useCustomerVisits(customerId) {
-  return useWorkspaceQuery({
+  return useWorkspaceQuery(buildCustomerVisitsQuery(customerId));
+}
+
+export function buildCustomerVisitsQuery(customerId) {
+  return {
     queryKey: ['visits', 'ofCustomer', customerId],
     resources: ['visits'],
     read: (workspace) => listCustomerVisits(workspace, customerId),
-  });
+    isRetained: true,
+  };
 }
 
 export function useHasVisitEntries(visitId) {

@@ -5,18 +5,19 @@ import { useWorkspaceCommand, useWorkspaceQuery } from '../records/useWorkspaceQ
 
 const NO_CONFLICTS = [];
 
+export const CONFLICTS_QUERY = {
+  queryKey: ['conflicts'],
+  resources: RESOURCES,
+  read: listOpenConflicts,
+  isRetained: true,
+};
+
 /**
  * @param {import('@repositories/recovery/failedChanges').ChangeScope} [scope]
  * @returns {import('@repositories/conflictRepository').OpenConflict[]} of one record, or of all
  */
 export function useOpenConflicts(scope) {
-  const { data: conflicts = NO_CONFLICTS } = useWorkspaceQuery({
-    queryKey: ['conflicts'],
-    resources: RESOURCES,
-    read: listOpenConflicts,
-    // Every change is read again, and usually finds none. The same array then spares a render.
-    select: keepEmptyIdentity,
-  });
+  const { data: conflicts = NO_CONFLICTS } = useWorkspaceQuery(CONFLICTS_QUERY);
   return scope ? conflicts.filter(({ operation }) => isInScope(operation, scope)) : conflicts;
 }
 
@@ -25,8 +26,4 @@ export function useConflictCommands() {
     applyLostChange: useWorkspaceCommand(applyLostChange),
     dismissConflict: useWorkspaceCommand(dismissConflict),
   };
-}
-
-function keepEmptyIdentity(conflicts) {
-  return conflicts.length > 0 ? conflicts : NO_CONFLICTS;
 }

@@ -1,19 +1,20 @@
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckboxRow } from '@components/molecules/CheckboxRow';
 import { SyncMark } from '@components/molecules/StatusChips';
 import { OverflowMenu } from '@components/organisms/overlays/OverflowMenu';
-import { useAction } from '@hooks/actions/useAction';
+import { useActionHandler } from '@hooks/actions/useAction';
 import { useConfirmDeletion } from '@hooks/actions/useConfirmDeletion';
 import { useTaskCommands } from '@hooks/records/useTasks';
 
-export function TaskRow({ task, isReadOnly, onRename }) {
+export const TaskRow = memo(function TaskRow({ task, isReadOnly, onRename }) {
   const { t } = useTranslation('tickets');
   const confirmDeletion = useConfirmDeletion();
   const { setTaskDone, deleteTask } = useTaskCommands();
-  const toggling = useAction((isDone) => setTaskDone(task, isDone));
-  const deletion = useAction(deleteIfConfirmed);
+  const handleChange = useActionHandler((isDone) => setTaskDone(task, isDone));
+  const handleDelete = useActionHandler(deleteIfConfirmed);
 
   async function deleteIfConfirmed() {
     if (await confirmDeletion({ title: t('tasks.deleteTitle'), message: task.text })) await deleteTask(task);
@@ -24,8 +25,8 @@ export function TaskRow({ task, isReadOnly, onRename }) {
       title={task.text}
       label={t('tasks.actions', { text: task.text })}
       items={[
-        { label: t('tasks.rename'), icon: faPen, onPress: onRename },
-        { label: t('tasks.delete'), icon: faTrash, isDestructive: true, onPress: deletion.runAction },
+        { label: t('tasks.rename'), icon: faPen, onPress: () => onRename(task) },
+        { label: t('tasks.delete'), icon: faTrash, isDestructive: true, onPress: handleDelete },
       ]}
     />
   );
@@ -37,9 +38,9 @@ export function TaskRow({ task, isReadOnly, onRename }) {
       titleColor={task.done ? 'onSurfaceSubtle' : undefined}
       isChecked={task.done}
       disabled={isReadOnly}
-      onChange={toggling.runAction}
+      onChange={handleChange}
       status={<SyncMark syncState={task.syncState} />}
       actions={isReadOnly ? undefined : menu}
     />
   );
-}
+});

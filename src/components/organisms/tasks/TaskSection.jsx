@@ -1,6 +1,6 @@
 import { faClipboardList } from '@fortawesome/free-solid-svg-icons/faClipboardList';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { excludeRefused } from '@calculations/refusedRecords';
 import { ListRow } from '@components/molecules/ListRow';
@@ -18,6 +18,7 @@ export function TaskSection({ ticketId, isReadOnly }) {
   const { data: checklists = [] } = useChecklists();
   const [sheet, setSheet] = useState(null);
   const [isChoosingChecklist, setIsChoosingChecklist] = useState(false);
+  const openRenameSheet = useCallback((task) => setSheet({ task }), []);
   const tasks = tasksQuery.data ?? [];
   const countedTasks = excludeRefused(tasks);
   const progress = { done: countedTasks.filter((task) => task.done).length, total: countedTasks.length };
@@ -34,9 +35,7 @@ export function TaskSection({ ticketId, isReadOnly }) {
         resource="tasks"
         emptyIcon={faListCheck}
         emptyMessage={t('tasks.empty')}
-        renderRow={(task) => (
-          <TaskRow key={task.id} task={task} isReadOnly={isReadOnly} onRename={() => setSheet({ task })} />
-        )}
+        renderRow={(task) => <TaskRow key={task.id} task={task} isReadOnly={isReadOnly} onRename={openRenameSheet} />}
         footer={
           !isReadOnly &&
           checklists.length > 0 && (

@@ -9,23 +9,29 @@ import { ShareReportButton } from './ShareReportButton';
 export function SignOffButton({ ticket }) {
   const { t } = useTranslation('signOff');
   const navigation = useNavigation();
-  const signature = useSignatures(ticket.id).data?.find(({ id }) => id === ticket.signatureId);
 
   if (ticket.status === 'resolved' && ticket.signatureId) {
-    return (
-      <ShareReportButton
-        label={t('ticketAction.report')}
-        aria-label={t('report.share')}
-        signature={signature}
-        isDisabled={!signature}
-      />
-    );
+    return <ReportButton ticket={ticket} />;
   }
   return (
     <Button
       icon={faSignature}
       label={t('ticketAction.signOff')}
       onPress={() => navigation.navigate('SignOff', { ticketId: ticket.id })}
+    />
+  );
+}
+
+function ReportButton({ ticket }) {
+  const { t } = useTranslation('signOff');
+  const signature = useSignatures(ticket.id).data?.find(({ id }) => id === ticket.signatureId);
+
+  return (
+    <ShareReportButton
+      label={t('ticketAction.report')}
+      aria-label={t('report.share')}
+      signature={signature}
+      isDisabled={!signature}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useTranslation } from 'react-i18next';
+import { BelowFold } from '@components/atoms/BelowFold';
 import { ListRow } from '@components/molecules/ListRow';
 import { Notice } from '@components/molecules/Notice';
 import { RowGroup } from '@components/molecules/RowGroup';
@@ -27,26 +28,28 @@ export function OverviewTab({ ticket, customer }) {
     <ScrollBody onRefresh={syncNow}>
       <FailedChanges scope={{ ticketId: ticket.id }} />
       <Conflicts scope={{ ticketId: ticket.id }} />
-      <OutdatedSignatureNotice ticketId={ticket.id} />
+      {ticket.signatureId && <OutdatedSignatureNotice ticketId={ticket.id} />}
       {isReadOnly && <Notice type="neutral" icon={faLock} message={t('detail.closedNotice')} />}
       <TriageCard ticket={ticket} isReadOnly={isReadOnly} />
       <DescriptionCard ticket={ticket} />
       <SignatureSection ticket={ticket} />
       <TaskSection ticketId={ticket.id} isReadOnly={isReadOnly} />
-      <VisitSection ticketId={ticket.id} isReadOnly={isReadOnly} />
-      {customer && (
-        <>
-          <SectionHeader title={t('words.customer')} />
-          <RowGroup>
-            <ListRow
-              icon={faBuilding}
-              title={customer.name}
-              subtitle={customer.address}
-              onPress={() => openCustomer(customer.id)}
-            />
-          </RowGroup>
-        </>
-      )}
+      <BelowFold>
+        <VisitSection ticketId={ticket.id} isReadOnly={isReadOnly} />
+        {customer && (
+          <>
+            <SectionHeader title={t('words.customer')} />
+            <RowGroup>
+              <ListRow
+                icon={faBuilding}
+                title={customer.name}
+                subtitle={customer.address}
+                onPress={() => openCustomer(customer.id)}
+              />
+            </RowGroup>
+          </>
+        )}
+      </BelowFold>
     </ScrollBody>
   );
 }

@@ -5,14 +5,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncChip } from '@components/molecules/StatusChips';
+import { PreloadedContent } from '@components/organisms/PreloadedContent';
 import { Screen } from '@components/organisms/Screen';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { TicketFooter } from './TicketFooter';
 import { TicketHeading } from './TicketHeading';
+import { listTicketQueries } from './ticketQueries';
 import { TicketTabs } from './TicketTabs';
 
+/** `ticket` is the result of `useTicketContent`. */
 export function TicketDetail({ ticket }) {
   const { t } = useTranslation('tickets');
   const { formatTicketNumber } = useFormatters();
@@ -52,13 +55,20 @@ export function TicketDetail({ ticket }) {
   return (
     <Screen
       title={ticket.number ? t('detail.title', { number: formatTicketNumber(ticket.number) }) : t('words.ticket')}
-      actions={<SyncChip syncState={ticket.syncState} />}
+      actions={<TicketSyncChip ticketId={ticket.id} />}
       menuItems={menuItems}
       headerContent={<TicketHeading ticket={ticket} customerName={customer?.name} />}
       hasOfflineStrip={false}
       footer={<TicketFooter ticket={ticket} onComment={openComposer} />}
     >
-      <TicketTabs ticket={ticket} customer={customer} selectedTab={selectedTab} onSelectTab={setSelectedTab} />
+      <PreloadedContent queries={listTicketQueries(ticket)}>
+        <TicketTabs ticket={ticket} customer={customer} selectedTab={selectedTab} onSelectTab={setSelectedTab} />
+      </PreloadedContent>
     </Screen>
   );
+}
+
+function TicketSyncChip({ ticketId }) {
+  const syncState = useRecord('tickets', ticketId).data?.syncState;
+  return syncState ? <SyncChip syncState={syncState} /> : null;
 }

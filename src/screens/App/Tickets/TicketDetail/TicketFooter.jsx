@@ -3,17 +3,16 @@ import { faLockOpen } from '@fortawesome/free-solid-svg-icons/faLockOpen';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@components/atoms/Button';
 import { ButtonRow } from '@components/molecules/ButtonRow';
-import { useAction } from '@hooks/actions/useAction';
+import { useActionHandler } from '@hooks/actions/useAction';
 import { useTicketCommands } from '@hooks/records/useTickets';
+import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { SignOffButton } from '../SignOff/SignOffButton';
 
 export function TicketFooter({ ticket, onComment }) {
   const { t } = useTranslation('tickets');
-  const { reopenTicket } = useTicketCommands();
-  const reopening = useAction(() => reopenTicket(ticket));
 
   if (ticket.status === 'closed') {
-    return <Button icon={faLockOpen} label={t('detail.reopen')} onPress={reopening.runAction} />;
+    return <ReopenButton ticketId={ticket.id} />;
   }
   return (
     <ButtonRow>
@@ -21,4 +20,13 @@ export function TicketFooter({ ticket, onComment }) {
       <SignOffButton ticket={ticket} />
     </ButtonRow>
   );
+}
+
+function ReopenButton({ ticketId }) {
+  const { t } = useTranslation('tickets');
+  const { data: ticket } = useRecord('tickets', ticketId);
+  const { reopenTicket } = useTicketCommands();
+  const handlePress = useActionHandler(() => reopenTicket(ticket));
+
+  return <Button icon={faLockOpen} label={t('detail.reopen')} onPress={handlePress} />;
 }

@@ -8,6 +8,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@components/atoms/IconButton';
 import { CompleteVisitSheet } from '@components/organisms/CompleteVisitSheet';
+import { PreloadedContent } from '@components/organisms/PreloadedContent';
 import { Screen } from '@components/organisms/Screen';
 import { ScrollBody } from '@components/organisms/ScrollBody';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
@@ -27,6 +28,7 @@ import { VisitJob } from './VisitJob';
 import { VisitLayout } from './VisitLayout';
 import { hasMainAction, VisitMainAction } from './VisitMainAction';
 import { VisitNotices } from './VisitNotices';
+import { listVisitQueries } from './visitQueries';
 import { VisitTimeline } from './VisitTimeline';
 import { VisitTimer } from './VisitTimer';
 
@@ -99,20 +101,22 @@ export function VisitDetail({ visit }) {
         )
       }
     >
-      <ScrollBody ref={bodyRef} onRefresh={syncNow}>
-        <VisitLayout
-          visit={visit}
-          canEdit={canEdit}
-          notices={<VisitNotices visit={visit} />}
-          job={<VisitJob visit={visit} canEdit={canEdit} />}
-          details={
-            <>
-              <VisitTimeline visit={visit} canEdit={canEdit} />
-              <VisitInfoRows visit={visit} canEdit={canEdit} />
-            </>
-          }
-        />
-      </ScrollBody>
+      <PreloadedContent queries={listVisitQueries(visit)}>
+        <ScrollBody ref={bodyRef} onRefresh={syncNow}>
+          <VisitLayout
+            visit={visit}
+            canEdit={canEdit}
+            notices={<VisitNotices visit={visit} />}
+            job={<VisitJob visit={visit} canEdit={canEdit} />}
+            details={
+              <>
+                <VisitTimeline visit={visit} canEdit={canEdit} />
+                <VisitInfoRows visit={visit} canEdit={canEdit} />
+              </>
+            }
+          />
+        </ScrollBody>
+      </PreloadedContent>
       {openSheet === 'arrive' && <ArriveSheet visit={visit} onDismiss={closeSheet} />}
       {openSheet === 'complete' && (
         <CompleteVisitSheet visit={visit} onCompleted={offerSignOff} onDismiss={closeSheet} />

@@ -1,13 +1,14 @@
+import { BelowFold } from '@components/atoms/BelowFold';
 import { ClosedTicketNotice } from '@components/organisms/ClosedTicketNotice';
 import { TaskSection } from '@components/organisms/tasks/TaskSection';
-import { useRecord } from '@hooks/records/useWorkspaceQuery';
+import { useTicketContent } from '@hooks/records/useTickets';
 import { EntryActions } from './EntryActions';
 import { JobCard } from './JobCard';
 import { VisitEntries } from './VisitEntries';
 
 /** What is to be done, and the work recorded so far. */
 export function VisitJob({ visit, canEdit }) {
-  const { data: ticket } = useRecord('tickets', visit.ticketId);
+  const { data: ticket } = useTicketContent(visit.ticketId);
 
   return (
     <>
@@ -15,7 +16,9 @@ export function VisitJob({ visit, canEdit }) {
       <EntryActions visit={visit} />
       {visit.status === 'on_site' && <ClosedTicketNotice ticketId={visit.ticketId} />}
       {ticket && <TaskSection ticketId={ticket.id} isReadOnly={ticket.status === 'closed'} />}
-      <VisitEntries visitId={visit.id} />
+      <BelowFold>
+        <VisitEntries visitId={visit.id} />
+      </BelowFold>
     </>
   );
 }

@@ -1,8 +1,9 @@
-import { Fragment, useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getVisitPin } from '@calculations/sitePin';
 import { isVisitFinished } from '@calculations/visitOrder';
 import { isVisitLeftOpen } from '@calculations/visitTimes';
+import { BelowFold } from '@components/atoms/BelowFold';
 import { Notice } from '@components/molecules/Notice';
 import { SectionHeader } from '@components/molecules/SectionHeader';
 import { useFormatters } from '@hooks/formatting/useFormatters';
@@ -25,8 +26,6 @@ export function VisitLayout({ visit, canEdit, notices, job, details }) {
   const { nowMs, path, mileageKm, mileageProblem } = useVisitTracking(visit);
   const { saveManualMileage } = useVisitProgressCommands();
   const [isEditingMileage, setIsEditingMileage] = useState(false);
-  // What follows the job is usually out of view, so it mounts after the first frame.
-  const isPastFirstFrame = useDeferredValue(true, false);
   const pin = getVisitPin(visit);
   const isOnSite = visit.status === 'on_site';
   const isFinished = isVisitFinished(visit);
@@ -52,7 +51,7 @@ export function VisitLayout({ visit, canEdit, notices, job, details }) {
     </>
   );
   // The key keeps an open sheet and its input when a colleague finishes the visit, which moves the details.
-  const keyedDetails = <Fragment key="details">{details}</Fragment>;
+  const keyedDetails = <BelowFold key="details">{details}</BelowFold>;
 
   return (
     <>
@@ -70,9 +69,9 @@ export function VisitLayout({ visit, canEdit, notices, job, details }) {
       {notices}
       {isFinished && keyedDetails}
       {job}
-      {isPastFirstFrame && isOnSite && <SectionHeader title={t('trip')} />}
-      {isPastFirstFrame && isOnSite && trip}
-      {isPastFirstFrame && !isFinished && keyedDetails}
+      {isOnSite && <SectionHeader title={t('trip')} />}
+      {isOnSite && trip}
+      {!isFinished && keyedDetails}
       {isEditingMileage && (
         <DistanceSheet
           visit={visit}

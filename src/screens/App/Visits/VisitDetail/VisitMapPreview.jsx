@@ -1,10 +1,10 @@
 import { faUpRightAndDownLeftFromCenter } from '@fortawesome/free-solid-svg-icons/faUpRightAndDownLeftFromCenter';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Touchable } from '@components/atoms/Touchable';
+import { useIsPainted } from '@hooks/layout/useIsPainted';
 import { useStyles } from '@hooks/layout/useStyles';
 import { SiteMap } from '@map/SiteMap';
 
@@ -17,7 +17,7 @@ export function VisitMapPreview({ visit, pin, path, isLeading }) {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   // The map's WebView is the slowest part of the screen, so it mounts after the first frame.
-  const hasMap = useDeferredValue(true, false);
+  const hasMap = useIsPainted();
 
   return (
     <View style={[styles.preview, isLeading ? styles.leading : styles.inset]}>

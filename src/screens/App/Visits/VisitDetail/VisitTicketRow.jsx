@@ -6,8 +6,8 @@ import { ListRow } from '@components/molecules/ListRow';
 import { TicketPickerSheet } from '@components/organisms/pickers/TicketPickerSheet';
 import { useAction } from '@hooks/actions/useAction';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
+import { useTicketContent } from '@hooks/records/useTickets';
 import { useVisitCommands } from '@hooks/records/useVisits';
-import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { TicketSummary } from './TicketSummary';
 
 /** Shows the visit's ticket. Without one, it links an existing ticket or creates one, in any status. */
@@ -15,7 +15,7 @@ export function VisitTicketRow({ visit }) {
   const { t } = useTranslation('visitDetail');
   const navigation = useNavigation();
   const { openTicket } = useRecordNavigation();
-  const { data: ticket } = useRecord('tickets', visit.ticketId);
+  const { data: ticket } = useTicketContent(visit.ticketId);
   const linkTicket = useAction(useVisitCommands().linkVisitTicket);
   const [isPicking, setIsPicking] = useState(false);
 

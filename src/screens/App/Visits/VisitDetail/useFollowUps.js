@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@context/ConfirmContext';
 import { useFormatters } from '@hooks/formatting/useFormatters';
-import { useRecord } from '@hooks/records/useWorkspaceQuery';
+import { useTicketContent } from '@hooks/records/useTickets';
 import { isTicketOpen } from '@waydesk/domain';
 
 /** What can follow a finished visit: sign-off after a completion, a new date after a cancellation. */
@@ -13,7 +13,7 @@ export function useFollowUps(visit) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { formatTicketLabel } = useFormatters();
-  const { data: ticket } = useRecord('tickets', visit.ticketId);
+  const { data: ticket } = useTicketContent(visit.ticketId);
   const canSignOff = Boolean(ticket) && isTicketOpen(ticket);
 
   function openSignOff() {

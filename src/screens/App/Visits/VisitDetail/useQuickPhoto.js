@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@context/ServicesContext';
 import { useAction } from '@hooks/actions/useAction';
 import { useDraftCommands } from '@hooks/records/useCommentDraft';
+import { useTicketContent } from '@hooks/records/useTickets';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
 
 /** Opens the camera, and then the composer with the photo and a caption, or with the reason why there is no photo. */
@@ -10,7 +11,7 @@ export function useQuickPhoto({ id: visitId, ticketId, customerId }) {
   const { t } = useTranslation('visitDetail');
   const navigation = useNavigation();
   const { logger } = useServices();
-  const { data: ticket } = useRecord('tickets', ticketId);
+  const { data: ticket } = useTicketContent(ticketId);
   const { data: customer } = useRecord('customers', customerId);
   const { takeCaptionedPhoto } = useDraftCommands();
 
