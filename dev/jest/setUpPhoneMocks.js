@@ -21,3 +21,6 @@ jest.mock('react-native/Libraries/Components/View/View', () => {
   viewModule.default.prototype.getBoundingClientRect = () => ({ top: 0, bottom: 0 });
   return viewModule;
 });
+
+// The preset lacks requestIdleCallback. Its callbacks never run, so a test sees only the reads of its screens.
+globalThis.requestIdleCallback = () => 0;

@@ -2,11 +2,16 @@ import { createSite, deleteSite, getVisitSite, listSites, updateSite } from '@re
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 export function useSites(customerId) {
-  return useWorkspaceQuery({
+  return useWorkspaceQuery(buildSitesQuery(customerId));
+}
+
+export function buildSitesQuery(customerId) {
+  return {
     queryKey: ['sites', 'ofCustomer', customerId],
     resources: ['sites'],
     read: (workspace) => listSites(workspace, customerId),
-  });
+    isRetained: true,
+  };
 }
 
 /** `data` is the result of `getVisitSite`: the visit's `site`, `siteName` and `accessNotes`. */

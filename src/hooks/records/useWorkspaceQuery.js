@@ -1,4 +1,4 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useWorkspace } from '@context/WorkspaceContext';
 import { findRecord } from '@repositories/recordQueries';
@@ -45,6 +45,21 @@ export function usePreloadedQueries(queries) {
   });
   if (isLoaded && !wasLoaded) setWasLoaded(true);
   return isLoaded || wasLoaded;
+}
+
+/**
+ * Returns a function that reads a retained query before its screen opens, so that the first render has the result.
+ * That screen may never open, so the function does nothing if the read would need storage.
+ * @returns {(query: WorkspaceQuery) => void}
+ */
+export function usePrefetch() {
+  const workspace = useWorkspace();
+  const queryClient = useQueryClient();
+  return (query) => {
+    if (query.resources.every(workspace.records.isInMemory)) {
+      queryClient.prefetchQuery(buildQueryOptions(workspace, query));
+    }
+  };
 }
 
 /** As `useRecord`, but read once, for an edit screen. */
