@@ -6,7 +6,8 @@ const PREFERENCES_KEY = 'preferences';
  * @property {'system' | 'en' | 'es'} [language]
  * @property {'automatic' | 'km' | 'mi'} [distanceUnit]
  * @property {boolean} [areRemindersOn]
- * @property {boolean} [hasSeenNotificationPrompt] The request for the notification permission at the first drive.
+ * @property {boolean} [hasRequestedNotifications] The request for the notification permission at the first drive.
+ *   Release 1.0 stored `hasSeenNotificationPrompt`, also on iOS, where it showed no prompt.
  * @property {string[]} [batteryWarningUserIds] The users who have accepted the battery warning on this phone.
  * @property {boolean} [hasSeenAlwaysExplanation] The offer of the "always" location permission.
  */
