@@ -26,8 +26,9 @@ export function App({ services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ServicesProvider services={services}>
-          <PreferencesProvider>
-            <SessionProvider>
+          {/* The session is outside, so that it opens while the preferences are read. */}
+          <SessionProvider>
+            <PreferencesProvider>
               <LocaleProvider>
                 <ReminderSchedule />
                 <ThemeProvider>
@@ -39,8 +40,8 @@ export function App({ services }) {
                   </ErrorBoundary>
                 </ThemeProvider>
               </LocaleProvider>
-            </SessionProvider>
-          </PreferencesProvider>
+            </PreferencesProvider>
+          </SessionProvider>
         </ServicesProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -15,8 +15,10 @@ export function parseDate(value) {
  */
 export function createInstantFormatters({ locale, timeZone, uses24hourClock }) {
   function createFormatter(options) {
-    const dateTimeFormat = new Intl.DateTimeFormat(locale, { ...options, ...(timeZone && { timeZone }) });
+    let dateTimeFormat;
     return (value) => {
+      // Constructing one is slow, and the app's start needs only some of them.
+      dateTimeFormat ??= new Intl.DateTimeFormat(locale, { ...options, ...(timeZone && { timeZone }) });
       // Release 1.0 stored impossible instants, such as 24:59, in signed summaries. Intl throws for them.
       const date = parseDate(value);
       return isValid(date) ? dateTimeFormat.format(date) : INVALID_DATE_TEXT;

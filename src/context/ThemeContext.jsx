@@ -1,7 +1,5 @@
-import { createContext, useContext, useEffect, useMemo } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
-import { createPaperTheme } from '@themes/libraryThemes';
 import { darkTheme, lightTheme } from '@themes/theme';
 import { usePreferences } from './PreferencesContext';
 import { useServices } from './ServicesContext';
@@ -14,17 +12,12 @@ export function ThemeProvider({ children }) {
   const systemColorScheme = useColorScheme();
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
   const theme = colorScheme === 'dark' ? darkTheme : lightTheme;
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 
   useEffect(() => {
     systemAppearance.setAppearance(appearance);
   }, [appearance, systemAppearance]);
 
-  return (
-    <ThemeContext.Provider value={theme}>
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
-    </ThemeContext.Provider>
-  );
+  return <ThemeContext.Provider value={theme}>{children}</ThemeContext.Provider>;
 }
 
 export function useTheme() {

@@ -9,7 +9,8 @@ export function createI18n(language) {
   i18n.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en, es },
+    // Inline requires evaluate the Spanish texts only here.
+    resources: language === 'es' ? { en, es } : { en },
     defaultNS: 'common',
     fallbackNS: 'common',
     initAsync: false,

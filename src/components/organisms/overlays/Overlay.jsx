@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGuardedPress } from '@components/atoms/SecondTapGuard';
+import { useTheme } from '@context/ThemeContext';
 
 const TOP_CLEARANCE = 16;
 
@@ -13,6 +14,7 @@ const TOP_CLEARANCE = 16;
  */
 export function Overlay({ label, position, onDismiss, style, children }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [maxHeight, setMaxHeight] = useState();
   const handleDismiss = useGuardedPress(onDismiss);
@@ -33,6 +35,7 @@ export function Overlay({ label, position, onDismiss, style, children }) {
       <View onLayout={updateMaxHeight} style={styles.area}>
         <Modal
           visible
+          theme={{ colors: { backdrop: colors.backdrop } }}
           onDismiss={handleDismiss}
           overlayAccessibilityLabel={t('actions.dismiss')}
           style={styles[position]}
