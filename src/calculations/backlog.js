@@ -1,4 +1,4 @@
-import { compareStrings, indexById, isTicketOpen, TICKET_PRIORITIES } from '@waydesk/domain';
+import { compareByPriority, compareStrings, indexById, isTicketOpen } from '@waydesk/domain';
 import { excludeRefused } from './refusedRecords';
 
 /** @import { Member, Ticket, Visit } from '@services/api/recordTypes' */
@@ -16,9 +16,7 @@ import { excludeRefused } from './refusedRecords';
  */
 export function listTicketsToSchedule({ tickets, visits }) {
   return selectUnscheduled(tickets.filter(isTicketOpen), visits).sort(
-    (first, second) =>
-      TICKET_PRIORITIES.indexOf(second.priority) - TICKET_PRIORITIES.indexOf(first.priority) ||
-      compareStrings(first.createdAt, second.createdAt),
+    (first, second) => compareByPriority(first, second) || compareStrings(first.createdAt, second.createdAt),
   );
 }
 
