@@ -4,10 +4,10 @@ import { useStyles } from '@hooks/layout/useStyles';
 import { Icon } from './Icon';
 
 /** The box alone. The row around it has the checkbox role and handles the press. */
-export function CheckboxMark({ isChecked }) {
+export function CheckboxMark({ isChecked, isFaded }) {
   const styles = useStyles(createStyles);
   return (
-    <View style={[styles.box, isChecked && styles.checked]}>
+    <View style={[styles.box, isChecked && styles.checked, isFaded && styles.faded]}>
       {isChecked && <Icon icon={faCheck} size={12} color="onPrimary" />}
     </View>
   );
@@ -25,5 +25,6 @@ function createStyles({ colors, radii }) {
       borderRadius: radii.small,
     },
     checked: { borderColor: colors.primary, backgroundColor: colors.primary },
+    faded: { opacity: 0.5 },
   };
 }

@@ -8,12 +8,13 @@ import { OverflowMenu } from '@components/organisms/overlays/OverflowMenu';
 import { useActionHandler } from '@hooks/actions/useAction';
 import { useConfirmDeletion } from '@hooks/actions/useConfirmDeletion';
 import { useTaskCommands } from '@hooks/records/useTasks';
+import { useTaskTick } from './useTaskTick';
 
 export const TaskRow = memo(function TaskRow({ task, isReadOnly, onRename }) {
   const { t } = useTranslation('tickets');
   const confirmDeletion = useConfirmDeletion();
-  const { setTaskDone, deleteTask } = useTaskCommands();
-  const handleChange = useActionHandler((isDone) => setTaskDone(task, isDone));
+  const { deleteTask } = useTaskCommands();
+  const { isDone, isSaving, handleChange } = useTaskTick(task);
   const handleDelete = useActionHandler(deleteIfConfirmed);
 
   async function deleteIfConfirmed() {
@@ -36,7 +37,8 @@ export const TaskRow = memo(function TaskRow({ task, isReadOnly, onRename }) {
     <CheckboxRow
       label={task.text}
       titleColor={task.done ? 'onSurfaceSubtle' : undefined}
-      isChecked={task.done}
+      isChecked={isDone}
+      isSaving={isSaving}
       disabled={isReadOnly}
       onChange={handleChange}
       status={<SyncMark syncState={task.syncState} />}

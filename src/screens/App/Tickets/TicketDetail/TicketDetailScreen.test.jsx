@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildChecklist,
   buildComment,
@@ -92,6 +92,25 @@ describe('tasks', () => {
     await user.press(screen.getByRole('checkbox', { name: 'Check cabling' }));
 
     expect(await screen.findByText('Tasks · 1 of 1')).toBeOnTheScreen();
+  });
+
+  it('shows a tick as busy until it is stored', async () => {
+    await renderTicket();
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Check cabling' }));
+
+    expect(screen.getByRole('checkbox', { checked: true, busy: true })).toBeOnTheScreen();
+    expect(await screen.findByRole('checkbox', { checked: true, busy: false })).toBeOnTheScreen();
+  });
+
+  it('takes back a tick that cannot be stored', async () => {
+    const { app, user } = await renderTicket();
+    jest.spyOn(app.services.keyValueStorage, 'multiSet').mockRejectedValue(new Error('disk I/O error'));
+
+    await user.press(screen.getByRole('checkbox', { name: 'Check cabling' }));
+
+    expect(await screen.findByText(/^Couldn't save on this phone/)).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { checked: false, busy: false })).toBeOnTheScreen();
   });
 
   it('deletes a task after confirmation', async () => {
