@@ -6,6 +6,7 @@ import { createDownloadPauses } from './downloadPauses';
 import { createJsonStorage } from './jsonStorage';
 import { getPartitionId, getPartitionIndex, listPartitionIndexes } from './partitioning';
 import { createPartitionStore } from './partitionStore';
+import { createStartupSnapshotStorage } from './startupSnapshotStorage';
 
 export const CACHE_KEY_PREFIX = 'cache:';
 const CACHE_FORMAT_VERSION = 1;
@@ -27,6 +28,11 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
     jsonStorage,
     keyPrefix: `${keyPrefix}records:`,
     onUnreadable: resetCursor,
+  });
+  const startupSnapshot = createStartupSnapshotStorage({
+    jsonStorage,
+    key: `${keyPrefix}startup`,
+    hasVisits: () => isComplete('visits'),
   });
   const changes = createEmitter();
   const cursorResets = createEmitter();
@@ -143,6 +149,7 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
   async function clearRecords(cacheVersion = null) {
     await updateState(({ clockOffsetMs }) => ({ ...EMPTY_CACHE_STATE, clockOffsetMs }));
     await partitions.removeAllPartitions();
+    await startupSnapshot.removeSnapshot();
     changes.emit(RESOURCES);
     await updateState(() => ({ cacheVersion }));
   }
@@ -166,6 +173,8 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
     saveDownload: (resource, download) => runExclusive(saveDownload, resource, download),
     clearRecords: (cacheVersion) => runExclusive(clearRecords, cacheVersion),
     saveSyncTime,
+    readStartupSnapshot: startupSnapshot.readSnapshot,
+    saveStartupSnapshot: (snapshot) => runExclusive(startupSnapshot.writeSnapshot, snapshot),
     isPaused: pauses.isPaused,
     markStorageFull: pauses.markStorageFull,
     pauseResource: pauses.pauseResource,
