@@ -1,13 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { useTheme } from '@context/ThemeContext';
 import { useBottomInset } from '@hooks/layout/useBottomInset';
 import { useRefreshControl } from '@hooks/layout/useRefreshControl';
-import { ListCell } from './ListCell';
 import { ScrollBody } from './ScrollBody';
-
-// How far beyond the screen rows stay mounted, in points: about two cards.
-const DRAW_DISTANCE = 250;
+import { VirtualList } from './VirtualList';
 
 /** A virtualized list of cards. `emptyState` fills the screen when `data` is empty. Other props go to FlashList. */
 export function List({ data, header, emptyState, onRefresh, hasFloatingButton = false, contentStyle, ...listProps }) {
@@ -24,18 +20,13 @@ export function List({ data, header, emptyState, onRefresh, hasFloatingButton = 
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={data}
       keyExtractor={getItemId}
       refreshControl={refreshControl}
-      CellRendererComponent={ListCell}
-      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       ItemSeparatorComponent={ItemGap}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // Otherwise a record inserted at the top stays scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom, ...contentStyle }}
       {...listProps}
     />
