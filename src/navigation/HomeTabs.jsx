@@ -6,6 +6,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useTimeZoneRestart } from '@hooks/device/useTimeZoneRestart';
 import { useDraftRecovery } from '@hooks/records/useDraftRecovery';
+import { useStartupSnapshotUpdates } from '@hooks/records/useStartupSnapshot';
 import { useSyncNotices } from '@hooks/sync/useSyncNotices';
 import { CustomersScreen } from '@screens/App/Customers/CustomersScreen';
 import { MoreScreen } from '@screens/App/More/MoreScreen';
@@ -19,6 +20,7 @@ const Tabs = createBottomTabNavigator();
 export function HomeTabs() {
   const { t } = useTranslation();
   useDraftRecovery();
+  useStartupSnapshotUpdates();
   useSyncNotices();
   useTimeZoneRestart();
 

@@ -22,17 +22,33 @@ export const VISIT_LIST_RESOURCES = ['visits', 'customers', 'tickets', 'sites', 
  * @returns {Promise<{ visits: Visit[], listedVisitsById: Map<string, ListedVisit>, deskVisits: Visit[] }>}
  */
 export async function getVisitList(workspace, technicianId) {
-  const [deskVisits, notifications] = await Promise.all([
+  const [deskVisits, visits] = await Promise.all([
     workspace.records.listRecords('visits'),
+    workspace.records.listRecordsBy('visits', 'technicianId', [technicianId]),
+  ]);
+  return buildVisitList(await readListedVisits(workspace, visits), deskVisits);
+}
+
+/** Returns the shape of `getVisitList`. */
+export function buildVisitList(listedVisits, deskVisits) {
+  return {
+    visits: listedVisits.map(({ visit }) => visit),
+    listedVisitsById: new Map(listedVisits.map((listedVisit) => [listedVisit.visit.id, listedVisit])),
+    deskVisits,
+  };
+}
+
+/** @returns {Promise<ListedVisit[]>} */
+export async function readListedVisits(workspace, visits) {
+  const customerIds = [...new Set(visits.map(({ customerId }) => customerId))];
+  const [customerVisits, notifications] = await Promise.all([
+    workspace.records.listRecordsBy('visits', 'customerId', customerIds),
     listUnseenNotifications(workspace),
   ]);
-  const visits = deskVisits.filter((visit) => visit.technicianId === technicianId);
-  const findCrewVisits = createCrewFinder(deskVisits);
-  const unseenVisitIds = new Set(
-    notifications
-      .filter(({ kind, recipientId }) => kind === 'visit_assigned' && recipientId === technicianId)
-      .map(({ visitId }) => visitId),
-  );
+  const findCrewVisits = createCrewFinder(customerVisits);
+  const assignments = notifications.filter(({ kind }) => kind === 'visit_assigned');
+  const isAssignmentUnseen = ({ id, technicianId }) =>
+    assignments.some(({ visitId, recipientId }) => visitId === id && recipientId === technicianId);
 
   async function readListedVisit(visit) {
     const [customer, ticket, site] = await Promise.all([
@@ -46,10 +62,9 @@ export async function getVisitList(workspace, technicianId) {
       ticket,
       siteName: site?.name ?? null,
       crewUserIds: findCrewVisits(visit).map((crewVisit) => crewVisit.technicianId),
-      isUnseen: visit.status === 'scheduled' && unseenVisitIds.has(visit.id),
+      isUnseen: visit.status === 'scheduled' && isAssignmentUnseen(visit),
     };
   }
 
-  const listedVisits = await Promise.all(visits.map(readListedVisit));
-  return { visits, listedVisitsById: new Map(listedVisits.map((listed) => [listed.visit.id, listed])), deskVisits };
+  return Promise.all(visits.map(readListedVisit));
 }

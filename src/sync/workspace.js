@@ -6,6 +6,7 @@ import { createMediaCache } from './mediaCache';
 import { openOperationQueue } from './operationQueue';
 import { deleteOrphanedFiles } from './outboxCleanup';
 import { createRecordStore } from './recordStore';
+import { createStartupSnapshot } from './startupSnapshot';
 import { createSyncEngine } from './syncEngine';
 
 /** @typedef {Awaited<ReturnType<typeof openWorkspace>>} Workspace */
@@ -21,15 +22,15 @@ export async function openWorkspace({ services, apiClient, user, desk }) {
   const media = createMediaCache({ apiClient, fileStorage, queue, ...scope });
   const outboxDirectory = getOutboxDirectory(scope);
   const currentDesk = createCurrentDesk(cache, desk);
+  const records = createRecordStore({ cache, queue });
+  const startupSnapshot = createStartupSnapshot({ services, cache, records });
   // A step that fails must not keep the desk closed. The next opening repeats it.
   await Promise.all([
     currentDesk.loadSettings().catch((error) => logger.warn('reading the desk settings failed', error)),
-    waitForCleanups(logger, [
-      media.deleteFullSizePhotos(),
-      cache.removeOtherCaches(),
-      deleteOrphanedFiles({ services, scope, queue, outboxDirectory }),
-    ]),
+    startupSnapshot.loadSnapshot().catch((error) => logger.warn('reading the startup snapshot failed', error)),
+    waitForCleanups(logger, [deleteOrphanedFiles({ services, scope, queue, outboxDirectory })]),
   ]);
+  const cacheCleanups = waitForCleanups(logger, [media.deleteFullSizePhotos(), cache.removeOtherCaches()]);
 
   /** The phone's time, as ISO UTC. */
   function getCurrentTime() {
@@ -42,12 +43,13 @@ export async function openWorkspace({ services, apiClient, user, desk }) {
     return new Date(Math.max(serverTimeMs, record ? Date.parse(record.updatedAt) + 1 : 0)).toISOString();
   }
 
-  const records = createRecordStore({ cache, queue });
   const sync = createSyncEngine({ services, apiClient, deskId: desk.id, cache, queue, media, getEditTime });
 
   /** Stops sync and removes the downloaded records and images. Unsent operations and their files stay. */
   async function clearDownloadedData() {
     await sync.stopSync();
+    // The next desk's cache is one of the other caches.
+    await cacheCleanups;
     await cache.clearRecords();
     await media.deleteAllImages();
   }
@@ -64,6 +66,7 @@ export async function openWorkspace({ services, apiClient, user, desk }) {
     subscribeToDesk: currentDesk.subscribe,
     services,
     records,
+    startupSnapshot,
     queue,
     sync,
     media,

@@ -10,11 +10,17 @@ import {
   startTravel,
   undoTravel,
 } from '@repositories/visitProgressRepository';
+import { useStartupSnapshot } from './useStartupSnapshot';
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 /** `data` is the user's visit that is travelling or on site, or null. */
 export function useActiveVisit() {
-  return useWorkspaceQuery({ queryKey: ['visits', 'active'], resources: ['visits'], read: findActiveVisit });
+  return useWorkspaceQuery({
+    queryKey: ['visits', 'active'],
+    resources: ['visits'],
+    read: findActiveVisit,
+    placeholderData: useStartupSnapshot()?.activeVisit,
+  });
 }
 
 function useCommandWithHaptics(command) {

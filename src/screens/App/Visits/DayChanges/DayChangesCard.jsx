@@ -9,6 +9,7 @@ import { Text } from '@components/atoms/Text';
 import { useNotificationFormatters } from '@hooks/formatting/useNotificationFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
 import { useOwnUnseenNotifications } from '@hooks/records/useNotifications';
+import { useStartupSnapshot } from '@hooks/records/useStartupSnapshot';
 
 /** Leads to the changes that the user has not seen. Without any it renders nothing. */
 export function DayChangesCard({ style }) {
@@ -16,7 +17,8 @@ export function DayChangesCard({ style }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { formatSummary } = useNotificationFormatters();
-  const { data: notifications } = useOwnUnseenNotifications();
+  const startupSnapshot = useStartupSnapshot();
+  const { data: notifications = startupSnapshot?.unseenNotifications } = useOwnUnseenNotifications();
 
   if (!notifications?.length) return null;
   const title = t('count', { count: notifications.length });
