@@ -1,5 +1,6 @@
 import { groupBy, isTicketOpen, isVisitActive } from '@waydesk/domain';
-import { findConflicts } from './availability';
+import { listBookings } from './availability';
+import { createInterval } from './timeIntervals';
 
 /** @import { Ticket, Visit } from '@services/api/recordTypes' */
 
@@ -71,8 +72,9 @@ export function findMoveConflicts(visitsByTechnicianId, movedVisits, nowMs) {
   const conflictsByVisitId = new Map();
   for (const [technicianId, addedVisits] of groupBy(movedVisits, (visit) => visit.technicianId)) {
     const visits = [...(visitsByTechnicianId.get(technicianId) ?? []), ...addedVisits];
+    const bookings = listBookings(visits, getPlannedRange(addedVisits), nowMs);
     for (const visit of addedVisits) {
-      const [conflict] = findConflicts(visits, visit, { nowMs, ignoredVisitIds: [visit.id] });
+      const conflict = findOverlappingBooking(bookings, visit);
       if (conflict) conflictsByVisitId.set(visit.id, conflict);
     }
   }
@@ -81,10 +83,22 @@ export function findMoveConflicts(visitsByTechnicianId, movedVisits, nowMs) {
 
 /** Counts the `visits` that overlap one of `colleagueVisits`, which are one technician's. */
 export function countOverlaps(visits, colleagueVisits, nowMs) {
-  if (colleagueVisits.length === 0) return 0;
-  const [{ technicianId }] = colleagueVisits;
-  return visits.filter(
-    ({ plannedStart, plannedEnd }) =>
-      findConflicts(colleagueVisits, { technicianId, plannedStart, plannedEnd }, { nowMs }).length > 0,
-  ).length;
+  if (visits.length === 0) return 0;
+  const bookings = listBookings(colleagueVisits, getPlannedRange(visits), nowMs);
+  return visits.filter((visit) => findOverlappingBooking(bookings, visit)).length;
+}
+
+function getPlannedRange(visits) {
+  return {
+    start: visits.reduce(
+      (start, { plannedStart }) => (plannedStart < start ? plannedStart : start),
+      visits[0].plannedStart,
+    ),
+    end: visits.reduce((end, { plannedEnd }) => (plannedEnd > end ? plannedEnd : end), visits[0].plannedEnd),
+  };
+}
+
+function findOverlappingBooking(bookings, { id, plannedStart, plannedEnd }) {
+  const { startMs, endMs } = createInterval(plannedStart, plannedEnd);
+  return bookings.find((booking) => booking.startMs < endMs && booking.endMs > startMs && booking.visit.id !== id);
 }

@@ -1,6 +1,5 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +9,7 @@ import { IconTile } from '@components/atoms/IconTile';
 import { Text } from '@components/atoms/Text';
 import { OptionRow } from '@components/molecules/OptionRow';
 import { SearchField } from '@components/molecules/SearchField';
-import { ListCell } from '@components/organisms/ListCell';
+import { VirtualList } from '@components/organisms/VirtualList';
 import { useSearch } from '@hooks/forms/useSearch';
 import { useStyles } from '@hooks/layout/useStyles';
 import { BottomSheet } from './BottomSheet';
@@ -60,16 +59,13 @@ export function PickerSheet({
         />
       </View>
       <View style={styles.list}>
-        <FlashList
+        <VirtualList
           data={matchingOptions}
           extraData={value}
           keyExtractor={(option) => String(option.value)}
           renderItem={({ item }) => (
             <OptionRow option={item} query={query} isSelected={item.value === value} onSelect={selectOption} />
           )}
-          CellRendererComponent={ListCell}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={
             <View style={styles.empty}>
               <IconTile icon={faMagnifyingGlass} size={48} />

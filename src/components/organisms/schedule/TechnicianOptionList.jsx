@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,8 +7,8 @@ import { createInterval } from '@calculations/timeIntervals';
 import { Text } from '@components/atoms/Text';
 import { JoinedRow } from '@components/molecules/JoinedRow';
 import { SearchField } from '@components/molecules/SearchField';
-import { ListCell } from '@components/organisms/ListCell';
 import { MAX_OPTION_COUNT_WITHOUT_SEARCH } from '@components/organisms/overlays/SelectSheet';
+import { VirtualList } from '@components/organisms/VirtualList';
 import { useNow } from '@hooks/device/useNow';
 import { useSearch } from '@hooks/forms/useSearch';
 import { useIsTextLarge } from '@hooks/layout/useIsTextLarge';
@@ -63,13 +62,10 @@ export function TechnicianOptionList({ members, schedule, plan, ignoredVisitIds,
       )}
       {!isTextLarge && matchingOptions.length > 0 && <TimeAxis axis={axis} />}
       <View style={[styles.list, { height: rowHeight * Math.min(options.length || 1, MAX_VISIBLE_ROW_COUNT) }]}>
-        <FlashList
+        <VirtualList
           data={matchingOptions}
           keyExtractor={({ member }) => member.userId}
           renderItem={renderOption}
-          CellRendererComponent={ListCell}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={
             <Text color="onSurfaceVariant" align="center" style={styles.empty}>
               {t(options.length === 0 ? 'board:picker.noColleagues' : 'states.noResults')}

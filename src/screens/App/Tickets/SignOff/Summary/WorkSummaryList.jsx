@@ -5,8 +5,11 @@ import { useSummaryContent } from '@hooks/formatting/useSummaryContent';
 import { SummaryRow } from './SummaryRow';
 import { buildSummaryRows } from './summaryRows';
 
-/** A whole summary as a screen's body. Only the rows near the viewport, and their photos, are mounted. */
-export function WorkSummaryList({ workSummary, header, renderNote }) {
+/**
+ * A whole summary that fills its parent. Only the rows near the viewport, and their photos, are mounted.
+ * Other props go to List.
+ */
+export function WorkSummaryList({ workSummary, renderNote, ...listProps }) {
   const { t } = useTranslation('signOff');
   const content = useSummaryContent(workSummary);
   const rows = useMemo(() => buildSummaryRows(content), [content]);
@@ -17,12 +20,12 @@ export function WorkSummaryList({ workSummary, header, renderNote }) {
       // A summary without photos has no control, and a keyboard must still be able to scroll it.
       tabIndex={0}
       data={rows}
-      header={header}
       getItemType={getRowType}
       ItemSeparatorComponent={null}
       renderItem={({ item, index }) => (
         <SummaryRow row={item} isFirst={index === 0} isLast={index === rows.length - 1} renderNote={renderNote} />
       )}
+      {...listProps}
     />
   );
 }
