@@ -8,17 +8,33 @@ import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
 import { useFormatters } from '@hooks/formatting/useFormatters';
+import { useIsPainted } from '@hooks/layout/useIsPainted';
 import { useStyles } from '@hooks/layout/useStyles';
 import { useActiveVisit } from '@hooks/records/useVisitProgress';
 import { useVisitTracking } from '@hooks/records/useVisitTracking';
-import { useRecord } from '@hooks/records/useWorkspaceQuery';
+import { usePreloadedQueries, useRecord } from '@hooks/records/useWorkspaceQuery';
+import { listVisitQueries } from './VisitDetail/visitQueries';
 import { ACTIVE_STATUS_ICONS } from './VisitDetail/VisitSummaryCard';
 
 /** Shows the user's visit in progress, and renders nothing without one. */
 export const ActiveVisitBanner = memo(function ActiveVisitBanner({ style }) {
   const { data: visit } = useActiveVisit();
-  return visit ? <Banner key={visit.id} visit={visit} style={style} /> : null;
+  const isPainted = useIsPainted();
+  if (!visit) return null;
+
+  return (
+    <>
+      <Banner key={visit.id} visit={visit} style={style} />
+      {isPainted && <VisitPreloader visit={visit} />}
+    </>
+  );
 });
+
+/** The user returns to this visit all day, so its screen has its data in the first render. */
+function VisitPreloader({ visit }) {
+  usePreloadedQueries(listVisitQueries(visit));
+  return null;
+}
 
 function useProgressText(visit) {
   const { t } = useTranslation('visitDetail');
