@@ -10,6 +10,7 @@ import { useServices } from './ServicesContext';
 import { useSession } from './SessionContext';
 
 export const FormattersContext = createContext(null);
+export const DeviceRegionContext = createContext(null);
 
 /** Provides translations and formatters for the user's language and the phone's region. */
 export function LocaleProvider({ children }) {
@@ -32,7 +33,9 @@ export function LocaleProvider({ children }) {
 
   return (
     <I18nextProvider i18n={i18n}>
-      <FormattersContext.Provider value={formatters}>{children}</FormattersContext.Provider>
+      <FormattersContext.Provider value={formatters}>
+        <DeviceRegionContext.Provider value={deviceLocales[0].regionCode}>{children}</DeviceRegionContext.Provider>
+      </FormattersContext.Provider>
     </I18nextProvider>
   );
 }
