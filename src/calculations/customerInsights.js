@@ -1,7 +1,5 @@
 import Big from 'big.js';
-import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
-import { parseISO } from 'date-fns/parseISO';
-import { startOfMonth } from 'date-fns/startOfMonth';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import {
   addDaysToDay,
   buildCostItem,
@@ -10,7 +8,7 @@ import {
   convertMinutesToHours,
   findContractInForce,
   getDayRange,
-  getLocalDay,
+  getPeriod,
   indexParents,
   isInRange,
   isTicketOpen,
@@ -45,16 +43,17 @@ const DAYS_PER_BAR = 3;
  */
 export function calculateCustomerInsights({ tickets, visits, contracts, timeEntries, costs }, today, currency) {
   const parents = indexParents({ tickets, visits });
-  const timeItems = timeEntries.map((timeEntry) => buildTimeItem(timeEntry, parents)).sort(compareByLatestOccurrence);
-  const costItems = costs.map((cost) => buildCostItem(cost, parents)).sort(compareByLatestOccurrence);
-  const usages = contracts.map((contract) => calculateContractHours(contract, { timeEntries, timeItems, parents }));
+  const entriesByContract = new Map(
+    contracts.map((contract) => [contract, selectContractEntries(timeEntries, contract, { parents })]),
+  );
   const contractInForce = findContractInForce(contracts, today);
   return {
     openTickets: countOpenTickets(tickets),
-    recentHours: calculateRecentHours(timeItems, today),
-    contractHours: usages.find(({ contract }) => contract === contractInForce) ?? null,
-    hoursByContractId: new Map(usages.map(({ contract, hours }) => [contract.id, hours])),
-    monthCosts: calculateMonthCosts(costItems, today, currency),
+    recentHours: calculateRecentHours(timeEntries, today, parents),
+    contractHours:
+      contractInForce && calculateContractHours(contractInForce, entriesByContract.get(contractInForce), parents),
+    hoursByContractId: new Map([...entriesByContract].map(([{ id }, entries]) => [id, sumHours(entries)])),
+    monthCosts: calculateMonthCosts(costs, today, currency, parents),
   };
 }
 
@@ -68,31 +67,37 @@ function countOpenTickets(tickets) {
 }
 
 /** The 30 days are today and the 29 before it. */
-function calculateRecentHours(timeItems, today) {
+function calculateRecentHours(timeEntries, today, parents) {
   const firstDay = addDaysToDay(today, 1 - RECENT_DAY_COUNT);
-  const items = selectItemsOfDays(timeItems, firstDay, today);
-  const barMinutes = Array.from({ length: RECENT_DAY_COUNT / DAYS_PER_BAR }, (_, barIndex) => {
-    const barFirstDay = addDaysToDay(firstDay, barIndex * DAYS_PER_BAR);
-    return sumMinutes(selectItemsOfDays(items, barFirstDay, addDaysToDay(barFirstDay, DAYS_PER_BAR - 1)));
-  });
-  return { firstDay, lastDay: today, hours: convertMinutesToHours(sumMinutes(items)), barMinutes, items };
+  const range = getDayRange(firstDay, today);
+  const recentEntries = timeEntries.filter(({ start }) => isInRange(start, range));
+  const barMinutes = new Array(RECENT_DAY_COUNT / DAYS_PER_BAR).fill(0);
+  for (const { start, minutes } of recentEntries) {
+    barMinutes[Math.floor(differenceInCalendarDays(start, range.start) / DAYS_PER_BAR)] += minutes;
+  }
+  const items = buildItems(recentEntries, buildTimeItem, parents);
+  return { firstDay, lastDay: today, hours: sumHours(recentEntries), barMinutes, items };
 }
 
-function calculateContractHours(contract, { timeEntries, timeItems, parents }) {
-  const entryIds = new Set(selectContractEntries(timeEntries, contract, { parents }).map(({ id }) => id));
-  const items = timeItems.filter(({ id }) => entryIds.has(id));
-  const hours = convertMinutesToHours(sumMinutes(items));
+function calculateContractHours(contract, contractEntries, parents) {
+  const hours = sumHours(contractEntries);
   const excessHours = new Big(hours).minus(contract.includedHours ?? hours).toNumber();
+  const items = buildItems(contractEntries, buildTimeItem, parents);
   return { contract, hours, overrunHours: Math.max(excessHours, 0), items };
 }
 
-function calculateMonthCosts(costItems, today, currency) {
-  const firstDay = getLocalDay(startOfMonth(parseISO(today)));
-  const items = selectItemsOfDays(costItems, firstDay, getLocalDay(lastDayOfMonth(parseISO(today))));
+function calculateMonthCosts(costs, today, currency, parents) {
+  const { firstDay, lastDay } = getPeriod('month', today);
+  const range = getDayRange(firstDay, lastDay);
+  const monthCosts = costs.filter(({ createdAt }) => isInRange(createdAt, range));
+  const items = buildItems(monthCosts, buildCostItem, parents);
   return { firstDay, total: sumCostTotals(items, currency), items };
 }
 
-function selectItemsOfDays(items, firstDay, lastDay) {
-  const range = getDayRange(firstDay, lastDay);
-  return items.filter(({ occurredAt }) => isInRange(occurredAt, range));
+function buildItems(entries, buildItem, parents) {
+  return entries.map((entry) => buildItem(entry, parents)).sort(compareByLatestOccurrence);
+}
+
+function sumHours(timeEntries) {
+  return convertMinutesToHours(sumMinutes(timeEntries));
 }

@@ -74,12 +74,12 @@ describe('with another customer on the desk', () => {
 
   it("reads entries only by this customer's parents", async () => {
     const workspace = await openWorkspace(records);
-    const listRecords = jest.spyOn(workspace.records, 'listRecords');
+    const listRecordsBy = jest.spyOn(workspace.records, 'listRecordsBy');
     const listChildRecords = jest.spyOn(workspace.records, 'listChildRecords');
 
     await getInsights(workspace);
 
-    expect(listRecords.mock.calls.flat()).toEqual(['tickets', 'visits', 'contracts']);
+    expect(listRecordsBy.mock.calls.map(([resource]) => resource)).toEqual(['tickets', 'visits', 'contracts']);
     expect(listChildRecords.mock.calls).toEqual([
       ['time-entries', [ticketId]],
       ['costs', [ticketId]],
