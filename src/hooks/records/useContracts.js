@@ -2,11 +2,16 @@ import { createContract, deleteContract, listContracts, updateContract } from '@
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
 
 export function useContracts(customerId) {
-  return useWorkspaceQuery({
+  return useWorkspaceQuery(buildContractsQuery(customerId));
+}
+
+export function buildContractsQuery(customerId) {
+  return {
     queryKey: ['contracts', customerId],
     resources: ['contracts'],
     read: (workspace) => listContracts(workspace, customerId),
-  });
+    isRetained: true,
+  };
 }
 
 export function useContractCommands() {

@@ -4,12 +4,16 @@ import { useIsDownloaded } from '../sync/useSyncStatus';
 import { useWorkspaceQuery } from './useWorkspaceQuery';
 
 export function useCustomerInsights(customerId) {
-  const today = useToday();
-  return useWorkspaceQuery({
+  return useWorkspaceQuery(buildInsightsQuery(customerId, useToday()));
+}
+
+export function buildInsightsQuery(customerId, today) {
+  return {
     queryKey: ['insights', customerId, today],
     resources: INSIGHT_RESOURCES,
     read: (workspace) => getCustomerInsights(workspace, customerId, today),
-  });
+    isRetained: true,
+  };
 }
 
 export function useAreInsightsComplete() {

@@ -4,18 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@context/ConfirmContext';
 import { useSession } from '@context/SessionContext';
 import { exportWorkLog, getWorkLog, refreshWorkLog, WORK_LOG_RESOURCES } from '@repositories/workLogRepository';
+import { useToday } from '../device/useToday';
 import { useFormatters } from '../formatting/useFormatters';
 import { useIsDownloaded } from '../sync/useSyncStatus';
-import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
+import { useScreenQuery } from './useScreenQuery';
+import { useWorkspaceCommand } from './useWorkspaceQuery';
 
 /** @param {import('@waydesk/domain').WorkLogFilter} filter */
 export function useWorkLog(filter) {
-  return useWorkspaceQuery({
-    queryKey: ['workLog', filter],
+  return useScreenQuery({ ...buildWorkLogQuery(filter, useToday()), placeholderData: keepPreviousData });
+}
+
+/** `today` is part of the key, because it decides which work is dated in the future. */
+export function buildWorkLogQuery(filter, today) {
+  return {
+    queryKey: ['workLog', filter, today],
     resources: WORK_LOG_RESOURCES,
     read: (workspace) => getWorkLog(workspace, filter),
-    placeholderData: keepPreviousData,
-  });
+    isRetained: true,
+  };
 }
 
 export function useIsWorkLogComplete() {

@@ -13,6 +13,7 @@ import { SyncMark } from '@components/molecules/StatusChips';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
 import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
+import { useCustomerPrefetch } from './useCustomerPrefetch';
 
 // Enough to keep a match at the end of an address in view on a narrow phone.
 const MATCHING_ADDRESS_LINE_COUNT = 4;
@@ -22,6 +23,7 @@ export function CustomerCard({ row: { customer, details, openTicketCount, mark }
   const { formatNumber } = useFormatters();
   const styles = useStyles(createStyles);
   const { openCustomer } = useRecordNavigation();
+  const prefetchCustomer = useCustomerPrefetch();
   const matchingDetails = findMatchingDetails(details, [customer.name, customer.address], query);
   const addressLabel = highlightMatches(customer.address, query);
   const labelParts = [
@@ -36,6 +38,7 @@ export function CustomerCard({ row: { customer, details, openTicketCount, mark }
   return (
     <Card
       aria-label={labelParts.filter(Boolean).join(', ')}
+      onPressIn={() => prefetchCustomer(customer.id)}
       onPress={() => openCustomer(customer.id)}
       style={styles.card}
     >

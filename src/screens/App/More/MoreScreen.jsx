@@ -21,6 +21,7 @@ import { PreferenceRow } from './PreferenceRow';
 import { ProfileCard } from './ProfileCard';
 import { ReminderCard } from './ReminderCard';
 import { SyncRow } from './SyncRow';
+import { useWorkLogPrefetch } from './WorkLog/useWorkLogPrefetch';
 
 export function MoreScreen({ navigation }) {
   const { t } = useTranslation('more');
@@ -28,6 +29,7 @@ export function MoreScreen({ navigation }) {
   const syncNow = useSyncNow();
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
+  useWorkLogPrefetch();
 
   return (
     <Screen variant="tab" title={t('tabs.more')}>

@@ -2,6 +2,7 @@ import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { BelowFold } from '@components/atoms/BelowFold';
 import { IconButton } from '@components/atoms/IconButton';
 import { RecordLoader } from '@components/organisms/RecordLoader';
 import { Screen } from '@components/organisms/Screen';
@@ -59,11 +60,15 @@ function CustomerDetail({ customer }) {
         <InsightCards customerId={customerId} />
         <ContactSection customerId={customerId} />
         <SiteSection customerId={customerId} />
-        <ContractSection customerId={customerId} />
-        <PlanSection customerId={customerId} />
-        <DetailsSection customer={customer} />
-        <TicketSection customerId={customerId} />
-        <UpcomingVisitSection customerId={customerId} />
+        <BelowFold>
+          <ContractSection customerId={customerId} />
+          <BelowFold>
+            <PlanSection customerId={customerId} />
+            <DetailsSection customer={customer} />
+            <TicketSection customerId={customerId} />
+            <UpcomingVisitSection customerId={customerId} />
+          </BelowFold>
+        </BelowFold>
       </ScrollBody>
     </Screen>
   );
