@@ -13,16 +13,18 @@ import { sumCostTotals, sumDistances, sumMinutes } from '@waydesk/domain';
  * @param {{ isInTotals: (item: import('@repositories/recovery/refusedWork').RefusedWorkItem) => boolean }} props
  */
 export function RefusedWorkNotice({ isInTotals, hasAction = true }) {
-  const { t } = useTranslation('sync');
-  const navigation = useNavigation();
-  const { convertFromKm, formatConvertedDistance, formatDuration, formatMoney } = useFormatters();
-  const { currency } = useSession().desk;
   const { data = [], error, refetch } = useRefusedWork();
   const items = data.filter(isInTotals);
 
   if (error) return <ErrorNotice error={error} onRetry={refetch} />;
-  if (items.length === 0) return null;
+  return items.length > 0 ? <RefusedFigures items={items} hasAction={hasAction} /> : null;
+}
 
+function RefusedFigures({ items, hasAction }) {
+  const { t } = useTranslation('sync');
+  const navigation = useNavigation();
+  const { convertFromKm, formatConvertedDistance, formatDuration, formatMoney } = useFormatters();
+  const { currency } = useSession().desk;
   const costs = items.filter(({ total }) => total);
   const minutes = sumMinutes(items);
   const distance = sumDistances(items, convertFromKm);

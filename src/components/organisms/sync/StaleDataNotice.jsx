@@ -7,11 +7,13 @@ import { useStaleSyncTime } from '@hooks/sync/useStaleSyncTime';
 
 /** Says when the phone last synced while the figures beside it may be stale, or nothing. `isCompact` is one line. */
 export function StaleDataNotice({ isCompact = false }) {
+  const lastSyncedAt = useStaleSyncTime();
+  return lastSyncedAt ? <LastSyncNotice lastSyncedAt={lastSyncedAt} isCompact={isCompact} /> : null;
+}
+
+function LastSyncNotice({ lastSyncedAt, isCompact }) {
   const { t } = useTranslation('workLog');
   const { formatDayAndTime } = useFormatters();
-  const lastSyncedAt = useStaleSyncTime();
-  if (!lastSyncedAt) return null;
-
   const title = t('stale.title', { time: formatDayAndTime(lastSyncedAt) });
   return isCompact ? (
     <IconLabel icon={faClockRotateLeft} label={title} variant="caption" color="onSurfaceSubtle" numberOfLines={2} />

@@ -16,6 +16,7 @@ import { ContactSheet } from './ContactSheet';
 
 export function ContactSection({ customerId }) {
   const { t } = useTranslation('customers');
+  const { composeEmail } = useContactLinks();
   const contactsQuery = useContacts(customerId);
   const [sheet, setSheet] = useState(null);
 
@@ -27,16 +28,22 @@ export function ContactSection({ customerId }) {
         resource="contacts"
         emptyIcon={faUser}
         emptyMessage={t('contact.empty')}
-        renderRow={(contact) => <ContactRow key={contact.id} contact={contact} onEdit={() => setSheet({ contact })} />}
+        renderRow={(contact) => (
+          <ContactRow
+            key={contact.id}
+            contact={contact}
+            t={t}
+            composeEmail={composeEmail}
+            onEdit={() => setSheet({ contact })}
+          />
+        )}
       />
       {sheet && <ContactSheet customerId={customerId} contact={sheet.contact} onDismiss={() => setSheet(null)} />}
     </>
   );
 }
 
-function ContactRow({ contact: { name, role, phone, email, syncState }, onEdit }) {
-  const { t } = useTranslation('customers');
-  const { composeEmail } = useContactLinks();
+function ContactRow({ contact: { name, role, phone, email, syncState }, t, composeEmail, onEdit }) {
   const { startCall, numberSheet } = usePhoneCall([{ phone }]);
 
   return (
