@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildVisit, MANAGER, TECHNICIAN } from '../../../../../dev/testing/recordFactories';
+import { buildMember, buildVisit, MANAGER, TECHNICIAN } from '../../../../../dev/testing/recordFactories';
 import { renderApp } from '../../../../../dev/testing/renderApp';
 
 function renderMoveWork(visits, member = MANAGER) {
@@ -21,6 +21,24 @@ it('warns about an overlap with the colleague of a row', async () => {
   await user.press(await screen.findByRole('radio', { name: /^Maya Reyes/ }));
 
   expect(await screen.findByText(/^Maya is at Harbor Dental until 11:00/)).toBeOnTheScreen();
+});
+
+it('offers a free technician before a free manager', async () => {
+  const records = {
+    members: [MANAGER, TECHNICIAN, buildMember({ displayName: 'Yuki Tanaka' })],
+    visits: [buildVisit()],
+  };
+  const { user } = await renderApp({
+    member: MANAGER,
+    records,
+    route: 'MoveWork',
+    params: { memberId: TECHNICIAN.id },
+  });
+
+  await user.press(await screen.findByRole('button', { name: /^Move all to/ }));
+
+  const [firstOption] = await screen.findAllByRole('radio', { name: /Free/ });
+  expect(firstOption).toHaveTextContent(/Yuki Tanaka/);
 });
 
 it('says that a visit in progress cannot move', async () => {
