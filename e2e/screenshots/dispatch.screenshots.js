@@ -1,21 +1,10 @@
 import { getButton, getExactButton } from '../steps/controls.js';
-import { getMemberHeading, openTeamBoard, scrollBoard } from '../steps/teamBoard.js';
+import { openMemberVisits } from '../steps/teamBoard.js';
 import { expect, test } from '../support/screenshotFixtures.js';
 
-async function openSamsList(phone, desk, t) {
-  await phone.launchSignedIn(desk.manager);
-  await openTeamBoard(phone.page, t);
-  const heading = getMemberHeading(phone.page, 'Sam Okoro');
-  // The board mounts only the rows near the screen.
-  await expect(async () => {
-    await scrollBoard(phone.page, 10_000);
-    await expect(heading).toBeVisible({ timeout: 500 });
-  }).toPass();
-  await heading.click();
-}
-
 test("moving a technician's work", { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
-  await openSamsList(phone, desk, t);
+  await phone.launchSignedIn(desk.manager);
+  await openMemberVisits(page, t, 'Sam Okoro');
   await getButton(page, t('dispatch:move.title')).click();
   await expect(page.getByRole('checkbox').first()).toBeChecked();
   await capture('move-work');
@@ -52,7 +41,8 @@ test('a new ticket with its visit', { tag: '@main' }, async ({ phone, page, desk
 });
 
 test('a second technician', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
-  await openSamsList(phone, desk, t);
+  await phone.launchSignedIn(desk.manager);
+  await openMemberVisits(page, t, 'Sam Okoro');
   await getButton(page, 'Printer offline at reception').first().click();
   await getButton(page, t('dispatch:crew.add')).click();
   await page.getByRole('radio', { name: 'Lucía Ferreira' }).click();

@@ -24,6 +24,7 @@ async function openVisitEdit(page, visitName) {
 test('visits list and a new visit', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
   await phone.launchSignedIn(desk.technician);
   await expect(getButton(page, 'Printer offline at reception')).toBeVisible();
+  await expect(getButton(page, t('changes:count', { count: 2 }))).toBeVisible();
   await capture('visits-list');
 
   await getButton(page, t('visits:list.add')).click();

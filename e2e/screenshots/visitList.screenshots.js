@@ -11,6 +11,7 @@ function getInstant(offsetMinutes) {
 test('my day and the calendar', { tag: '@main' }, async ({ phone, page, desk, capture, t }) => {
   await phone.launchSignedIn(desk.technician);
   await expect(page.getByRole('heading', { name: t('visits:next.title') })).toBeVisible();
+  await expect(getButton(page, t('changes:count', { count: 2 }))).toBeVisible();
   await capture('mine-today');
 
   await page

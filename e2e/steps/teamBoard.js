@@ -1,8 +1,10 @@
+import { expect } from '@playwright/test';
 import { getButton } from './controls.js';
 
 const AXIS_START_HOUR = 8;
 const AXIS_HOUR_COUNT = 10;
 const TIMELINE_PADDING = 12;
+const SCROLL_STEP = 400;
 
 export async function openTeamBoard(page, t) {
   await page.getByRole('radio', { name: t('visits:list.team') }).click();
@@ -14,18 +16,19 @@ export function getMemberHeading(page, displayName) {
 }
 
 export async function scrollBoard(page, distance) {
-  await page.mouse.move(150, 500);
+  await page.mouse.move(150, 400);
   await page.mouse.wheel(0, distance);
 }
 
-/** Opens the list of a member whose row is on the board's last screen. */
+/** The board mounts only the rows near the screen, so it is scrolled until the member's row is among them. */
 export async function openMemberVisits(page, t, displayName) {
   await openTeamBoard(page, t);
-  await getButton(page, /'s day: /)
-    .first()
-    .waitFor();
-  await scrollBoard(page, 10_000);
-  await getMemberHeading(page, displayName).click();
+  const heading = getMemberHeading(page, displayName);
+  await expect(async () => {
+    if (!(await heading.isVisible())) await scrollBoard(page, SCROLL_STEP);
+    await expect(heading).toBeVisible({ timeout: 250 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+  await heading.click();
 }
 
 /** For a day whose axis runs from 08:00 to 18:00. `hour` can have a fraction. */
