@@ -1,7 +1,8 @@
 import { prepareStatement } from '../database/statement.js';
 
 const addJob = prepareStatement(`
-  SELECT FROM graphile_worker.add_job(identifier => $1, payload => $2, max_attempts => $3, job_key => $4)`);
+  SELECT FROM graphile_worker.add_job(
+    identifier => $1, payload => $2, max_attempts => $3, job_key => $4, queue_name => $5)`);
 
 /**
  * Adds a job in the transaction of `client`, so a write that is rolled back leaves none. It also issues a NOTIFY there,
@@ -11,7 +12,8 @@ const addJob = prepareStatement(`
  * @param {object} [options]
  * @param {string} [options.jobKey] replaces a waiting job that has this key
  * @param {number} [options.maxAttempts] by default 25. The delay after attempt n is e^n seconds, and at most 6 hours.
+ * @param {?string} [options.queueName] the jobs of one queue run one at a time, on all instances together
  */
-export async function enqueueJob(client, taskName, payload, { jobKey, maxAttempts } = {}) {
-  await client.query(addJob([taskName, JSON.stringify(payload), maxAttempts, jobKey]));
+export async function enqueueJob(client, taskName, payload, { jobKey, maxAttempts, queueName } = {}) {
+  await client.query(addJob([taskName, JSON.stringify(payload), maxAttempts, jobKey, queueName]));
 }
