@@ -20,7 +20,8 @@ export async function findPhoneViolations(phone, serverRecords) {
     const markedIds = shown.filter(({ syncState }) => syncState).map(({ id }) => id);
     const unsentIds = [...markedIds, ...workspace.queue.listOperations().map(({ recordId }) => recordId)];
     const shownDifferences = listDifferingIds(shown, expected).filter((id) => !unsentIds.includes(id));
-    const storedDifferences = listDifferingIds(await storedCache.listRecords(resource), expected);
+    const stored = (await storedCache.listPartitions(resource)).flatMap((partition) => [...partition.values()]);
+    const storedDifferences = listDifferingIds(stored, expected);
     violations.push(
       ...shownDifferences.map((id) => `shows ${resource} ${id} differently from the server`),
       ...storedDifferences.map((id) => `caches ${resource} ${id} differently from the server`),
