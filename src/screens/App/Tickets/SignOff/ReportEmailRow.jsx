@@ -5,6 +5,7 @@ import { Card } from '@components/atoms/Card';
 import { CheckboxRow } from '@components/molecules/CheckboxRow';
 import { ReportRecipientsSheet } from '@components/organisms/signOff/ReportRecipientsSheet';
 import { useFormField } from '@hooks/forms/useFormField';
+import { useIsTextLarge } from '@hooks/layout/useIsTextLarge';
 import { parseEmailAddress } from '@waydesk/domain';
 
 // Leaves the address as much width as possible.
@@ -16,6 +17,7 @@ export function ReportEmailRow({ customerId, signerContact }) {
   const { value: recipients, setValue: setRecipients } = useFormField('reportRecipients');
   const { value: editedRecipients, setValue: setEditedRecipients } = useFormField('editedRecipients');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const contactAddress = parseEmailAddress(signerContact?.email ?? '').address;
   const shownRecipients =
     [recipients, editedRecipients].find((list) => list.length > 0) ?? [contactAddress].filter(Boolean);
@@ -32,6 +34,16 @@ export function ReportEmailRow({ customerId, signerContact }) {
     setRecipients(addresses, false);
   }
 
+  const changeButton = hasAddress && (
+    <Button
+      variant="text"
+      size="small"
+      label={t('email.change')}
+      onPress={() => setIsSheetOpen(true)}
+      style={CHANGE_BUTTON_STYLE}
+    />
+  );
+
   return (
     <Card isPadded={false}>
       <CheckboxRow
@@ -40,18 +52,9 @@ export function ReportEmailRow({ customerId, signerContact }) {
         subtitle={subtitle}
         isChecked={recipients.length > 0}
         onChange={toggleReport}
-        actions={
-          hasAddress && (
-            <Button
-              variant="text"
-              size="small"
-              label={t('email.change')}
-              onPress={() => setIsSheetOpen(true)}
-              style={CHANGE_BUTTON_STYLE}
-            />
-          )
-        }
+        actions={!isTextLarge && changeButton}
       />
+      {isTextLarge && changeButton}
       {isSheetOpen && (
         <ReportRecipientsSheet
           customerId={customerId}
