@@ -6,6 +6,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useTimeZoneRestart } from '@hooks/device/useTimeZoneRestart';
 import { useDraftRecovery } from '@hooks/records/useDraftRecovery';
+import { useReadAhead } from '@hooks/records/useReadAhead';
 import { useStartupSnapshotUpdates } from '@hooks/records/useStartupSnapshot';
 import { useSyncNotices } from '@hooks/sync/useSyncNotices';
 import { CustomersScreen } from '@screens/App/Customers/CustomersScreen';
@@ -20,6 +21,7 @@ const Tabs = createBottomTabNavigator();
 export function HomeTabs() {
   const { t } = useTranslation();
   useDraftRecovery();
+  useReadAhead();
   useStartupSnapshotUpdates();
   useSyncNotices();
   useTimeZoneRestart();
