@@ -5,7 +5,7 @@ import { invalidateCaches } from '../src/admin/desks.js';
 import { renderReportPdf } from '../src/reports/renderReportPdf.js';
 import { listRecords } from './support/client.js';
 import { holdDeskLock } from './support/deskLock.js';
-import { buildBody, createTicket, postRecord, updateRecord, uploadImage } from './support/factories.js';
+import { buildBody, createTicket, postRecord, updateRecord, uploadImage, WORK_SUMMARY } from './support/factories.js';
 import { startInbox } from './support/inbox.js';
 import { deleteJobs, listJobs, runDueJobs } from './support/jobs.js';
 import { readOutcomes, signWithRecipients } from './support/reportMail.js';
@@ -47,6 +47,17 @@ function postDelivery(member, { id: signatureId, ticketId }, recipient) {
 }
 
 describe('a signature', () => {
+  it.for([
+    [1, null],
+    [21, 'large-reports'],
+  ])('with %i long comments has its job in the queue %s', async ([commentCount, queueName], { technician }) => {
+    const comments = Array(commentCount).fill({ ...WORK_SUMMARY.comments[0], body: 'x'.repeat(5000) });
+
+    await signWithRecipients(technician, [PAT], { workSummary: { ...WORK_SUMMARY, comments } });
+
+    expect(await listJobs(server, 'mail-report')).toMatchObject([{ queue_name: queueName }]);
+  });
+
   it.for([[undefined], [[]], [[' ']]])('with recipients %j adds no job', async ([recipients], { technician }) => {
     expect((await signWithRecipients(technician, recipients)).status).toBe(201);
 

@@ -127,6 +127,15 @@ it('wraps a word that is wider than the page, in a note and in a table', async (
   expect([text.match(/Ж/g).length, text.match(/Ψ/g).length]).toEqual([500, 2000]);
 });
 
+it("never ends a page with a note's byline", async () => {
+  // The lengths differ, so that a byline falls on the last line of a page.
+  const comments = Array.from({ length: 26 }, (_, index) => buildComment('word '.repeat(201 + 7 * index)));
+
+  const { pages } = await renderReport({ summary: { comments } });
+
+  expect(pages.filter((page) => /10:00 AM Service report/.test(page))).toEqual([]);
+});
+
 it('splits a table row that is taller than a page', async () => {
   const costs = [{ description: 'Ж\n'.repeat(100), quantity: '1', unitPrice: '1', total: '1.00' }];
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isEmailAddress, normalizeReportRecipient, normalizeReportRecipients } from '@waydesk/domain';
 import { enqueueJob } from '../jobs/enqueueJob.js';
+import { isLargeReport } from '../reports/reportSize.js';
 import { SIGNATURES } from '../signatures/sql.js';
 import { createReferenceError, getReferencedRecord, getRow, insertRecord, updateRecord } from '../sync/records.js';
 import { countDeliveriesQueuedSince, listQueuedDeliveries, REPORT_DELIVERIES } from './sql.js';
@@ -27,8 +28,9 @@ export async function createSignatureDeliveries(write, signature, recipients, li
 }
 
 /** A delivery that cannot be queued is stored as failed, so that it never refuses the write that asks for it. */
-async function queueDeliveries(write, { id: signatureId, ticketId }, requests, limits) {
+async function queueDeliveries(write, signature, requests, limits) {
   const { client, deskId } = write;
+  const { id: signatureId, ticketId } = signature;
   const usedCount = await countDeliveriesQueuedSince(client, deskId, new Date(write.nowMs - DAY_MS));
   const deliveries = [];
   const deliveryIds = [];
@@ -38,7 +40,8 @@ async function queueDeliveries(write, { id: signatureId, ticketId }, requests, l
     deliveries.push(await insertRecord(write, REPORT_DELIVERIES, { ...request, signatureId, ticketId, ...state }));
     if (!failureReason) deliveryIds.push(request.id);
   }
-  if (deliveryIds.length > 0) await enqueueJob(client, 'mail-report', { deskId, deliveryIds });
+  const queueName = isLargeReport(signature) ? 'large-reports' : null;
+  if (deliveryIds.length > 0) await enqueueJob(client, 'mail-report', { deskId, deliveryIds }, { queueName });
   return deliveries;
 }
 

@@ -5,11 +5,13 @@ import { getDeskSettings } from '../desk-settings/sql.js';
 import { TICKETS } from '../tickets/sql.js';
 import { createReportFormatters } from './reportFormatters.js';
 import { loadReportImages } from './reportImages.js';
+import { isLargeReport } from './reportSize.js';
 
 const WORKER_URL = new URL('./pdf/pdfWorker.js', import.meta.url);
 
-// It bounds the memory and cores of the process, however many jobs run at once.
-const renderQueue = new PQueue({ concurrency: 1 });
+// They bound the memory and cores of the process, however many jobs run at once.
+const smallReportQueue = new PQueue({ concurrency: 1 });
+const largeReportQueue = new PQueue({ concurrency: 1 });
 
 /**
  * Renders a stored signature's report in the desk's language and time zone, on the paper of its country. It rejects
@@ -17,6 +19,7 @@ const renderQueue = new PQueue({ concurrency: 1 });
  * @returns {Promise<{ bytes: Buffer, fileName: string }>}
  */
 export function renderReportPdf(context, signature) {
+  const renderQueue = isLargeReport(signature) ? largeReportQueue : smallReportQueue;
   return renderQueue.add(async () => {
     const { pool, limits } = context;
     const deskSettings = await getDeskSettings(pool, signature.deskId);

@@ -1,6 +1,7 @@
-import { buildPanel, buildRule, buildSection, buildText } from './pdfParts.js';
+import { buildPanel, buildRule, buildSection } from './pdfParts.js';
 import { COLORS, DEFAULT_STYLE, STYLES } from './pdfStyles.js';
 import { buildTable } from './pdfTable.js';
+import { buildText } from './pdfText.js';
 import { buildNoteSection, buildTaskSection } from './pdfWork.js';
 
 const MARGINS = { side: 45, top: 40, bottom: 50 };

@@ -1,11 +1,7 @@
 import { COLORS } from './pdfStyles.js';
+import { buildText } from './pdfText.js';
 
 // pdfmake widens a `*` column to its longest word, past the page's edge, so every column has a width in points.
-
-/** A node for what a user typed. The font has no glyph for a tab. */
-export function buildText(text, properties) {
-  return { text: text.normalize('NFC').replaceAll('\t', '    '), preserveLeadingSpaces: true, ...properties };
-}
 
 export function buildRule(width, lineWidth, lineColor, properties) {
   return { canvas: [{ type: 'line', x1: 0, y1: 0, x2: width, y2: 0, lineWidth, lineColor }], ...properties };

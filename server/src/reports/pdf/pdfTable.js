@@ -1,5 +1,6 @@
-import { buildHeading, buildText } from './pdfParts.js';
+import { buildHeading } from './pdfParts.js';
 import { COLORS } from './pdfStyles.js';
+import { buildText } from './pdfText.js';
 
 const COLUMN_GAP = 10;
 
@@ -20,7 +21,9 @@ export function buildTable({ title, total, notice, columnLabels, rows }, width, 
 
   const firstWidth = figureWidths.reduce((remainder, figureWidth) => remainder - figureWidth - COLUMN_GAP, width);
   const buildRow = (texts, styles = []) =>
-    texts.map((text, index) => buildText(text, { style: index === 0 ? styles : [...styles, 'figure'] }));
+    texts.map((text, index) =>
+      index === 0 ? buildText(text, { style: styles }) : { text, style: [...styles, 'figure'] },
+    );
   return {
     table: {
       widths: [firstWidth, ...figureWidths],

@@ -1,10 +1,12 @@
-import { buildRule, buildSection, buildText } from './pdfParts.js';
-import { COLORS } from './pdfStyles.js';
+import { buildRule, buildSection } from './pdfParts.js';
+import { COLORS, DEFAULT_STYLE } from './pdfStyles.js';
+import { buildText } from './pdfText.js';
 
 const CHECK_WIDTH = 17;
 const PHOTO_GAP = 8;
 // A longer paragraph would leave a large gap if it moved to the next page whole.
 const MAX_UNBROKEN_LENGTH = 1000;
+const LINE_HEIGHT = DEFAULT_STYLE.fontSize * DEFAULT_STYLE.lineHeight;
 
 const CHECK_SVG = `<svg viewBox="0 0 12 12"><circle cx="6" cy="6" r="6" fill="${COLORS.done}"/>
   <path d="M3.3 6.2l1.9 1.9 3.5-3.9" fill="none" stroke="white" stroke-width="1.4"/></svg>`;
@@ -37,13 +39,17 @@ export function buildNoteSection({ labels, notes, photoNotice }, width) {
 }
 
 function buildNoteText({ byline, body }, dividers) {
-  const [firstParagraph, ...otherParagraphs] = body.split(/\r?\n/).map((paragraph) => paragraph || ' ');
-  const opening = {
-    stack: [...dividers, buildText(byline, { style: 'detail' }), buildText(firstParagraph)],
-    unbreakable: firstParagraph.length <= MAX_UNBROKEN_LENGTH,
+  const [firstText, ...otherTexts] = body.split(/\r?\n/).map((text) => text || ' ');
+  const otherParagraphs = otherTexts.map((text) => buildText(text));
+  const buildOpening = (start) => ({
+    stack: [...dividers, buildText(byline, { style: 'detail' }), start],
+    unbreakable: true,
     marginTop: 8,
-  };
-  return [opening, ...otherParagraphs.map((paragraph) => buildText(paragraph))];
+  });
+  if (firstText.length <= MAX_UNBROKEN_LENGTH) return [buildOpening(buildText(firstText)), ...otherParagraphs];
+
+  // The byline takes two blank lines to its page, and the paragraph starts on them.
+  return [buildOpening({ text: ' \n ' }), buildText(firstText, { marginTop: -2 * LINE_HEIGHT }), ...otherParagraphs];
 }
 
 function buildPhoto(image, edge, labels) {
