@@ -24,10 +24,10 @@ export const SERVER_LIMITS = {
   largeImages: { deskConcurrency: 1, totalConcurrency: 1, maxWaitingCount: 20, waitTimeoutMs: 10_000 },
   // Reading a file takes a thread and up to 400 MB, and saving it takes one connection.
   imports: { deskConcurrency: 1, totalConcurrency: 2, maxWaitingCount: 5, waitTimeoutMs: 30_000 },
-  // An export runs in a thread of its own, and takes a core while it does.
+  // A long export runs in a thread of its own, and takes a core while it does.
   exports: { deskConcurrency: 1, totalConcurrency: 2, maxWaitingCount: 10, waitTimeoutMs: 20_000 },
-  exportSize: { maxRecordCount: 300_000, memoryMb: 1024, timeoutMs: 60_000 },
-  // A report's PDF is laid out in a thread of its own, one at a time.
+  exportSize: { maxRecordCount: 300_000, maxInlineRecordCount: 300, memoryMb: 1024, timeoutMs: 60_000 },
+  // A report's PDF is laid out in a thread of its own: one large and one ordinary report at a time.
   reportSize: { memoryMb: 512, timeoutMs: 120_000 },
   uploads: { deskBytes: 40 * MEGABYTE, totalBytes: 160 * MEGABYTE, minReservedBytes: MEGABYTE },
   transfers: { checkIntervalMs: 30_000, minBytesPerInterval: 15_000, idleTimeoutMs: 60_000 },

@@ -34,6 +34,16 @@ function saveSettings(desk, values) {
 }
 
 describe('the file', () => {
+  it('is the same when it is built in a worker thread', async ({ manager }) => {
+    await logTime(manager);
+    const { url } = await startLimitedInstance(server, { exportSize: { maxInlineRecordCount: 0 } });
+    const browser = await openDashboard({ ...server, url }, manager);
+
+    const response = await browser.get(buildPath({ format: 'csv' }));
+
+    expect(response.text).toBe((await getPage(manager, { format: 'csv' })).text);
+  });
+
   it('has a row for each trip, time entry and cost', async ({ desk, manager, technician }) => {
     await saveSettings(desk, { hourlyRate: '60.00', mileageRate: { amount: '0.50', unit: 'km' } });
     const visit = await createVisit(technician, { status: 'completed', ticket: await createTicket(manager) });
@@ -183,7 +193,7 @@ describe('the page', () => {
     expect(response).toMatchObject({ status: 422, pageText: expect.not.stringContaining('Harbor Dental') });
   });
 
-  it.for([{ maxRecordCount: 5 }, { timeoutMs: 1 }])(
+  it.for([{ maxRecordCount: 5 }, { maxInlineRecordCount: 0, timeoutMs: 1 }])(
     'asks for fewer days beyond the limit %j',
     async (exportSize, { manager }) => {
       await logTime(manager);
