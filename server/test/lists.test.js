@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { invalidateCaches } from '../src/admin/desks.js';
 import { listRecords } from './support/client.js';
 import { runConcurrently, runSequentially } from './support/concurrency.js';
@@ -105,6 +105,26 @@ it('ends a page at about 2 MB', async () => {
   expect(pages.map((page) => page.items.length)).toEqual([69, 11]);
 });
 
+it('closes the connection when the query fails after the start of a page was sent', async () => {
+  const { desk, technician } = await createTeam(server);
+  await runSequentially(40, () => createRecord(technician, 'customers', { notes: 'x'.repeat(5000) }));
+  const { id } = await createRecord(technician, 'customers', { name: 'Unreadable' });
+  // The view stands in for the table, and divides by zero in the last row.
+  await server.pool.query(`
+    ALTER TABLE customers RENAME TO stored_customers;
+    CREATE VIEW customers AS SELECT id, desk_id, name, address, phone, created_at, updated_at, changed_at, deleted_at,
+      left(notes, 5000 / (id <> '${id}')::int) AS notes
+    FROM stored_customers`);
+  onTestFinished(() => server.pool.query('DROP VIEW customers; ALTER TABLE stored_customers RENAME TO customers'));
+
+  const response = await fetch(`${server.url}/desks/${desk.id}/customers`, {
+    headers: { Authorization: `Bearer ${technician.sessionToken}`, 'Accept-Encoding': 'identity' },
+  });
+
+  expect(response.status).toBe(200);
+  await expect(response.text()).rejects.toThrow('terminated');
+});
+
 it('misses no record while others are being written', async () => {
   const { technician, colleague } = await createTeam(server);
   const writes = runConcurrently(30, () => createRecord(colleague, 'customers'));
@@ -121,11 +141,13 @@ it('misses no record while others are being written', async () => {
   expect(pages.flatMap((page) => page.items)).toHaveLength(30);
 });
 
-it('compresses a page', async () => {
+it.for(['gzip', 'br'])('compresses a page with %s', async (encoding) => {
   const { technician } = await createTeam(server);
   await createRecord(technician, 'customers', { notes: 'x'.repeat(2000) });
 
-  expect((await technician.get('customers')).headers['content-encoding']).toBe('gzip');
+  const response = await technician.send('get', 'customers', { headers: { 'Accept-Encoding': encoding } });
+
+  expect(response.headers['content-encoding']).toBe(encoding);
 });
 
 describe('change-cursors', () => {
