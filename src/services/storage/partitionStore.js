@@ -14,6 +14,7 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
   const runInOrder = pLimit(1);
   const loadedPartitions = new Map();
   const loadsByKey = new Map();
+  const fullyLoadedResources = new Set();
 
   /** Loads run beside each other, and a write runs alone. A failed load is reported to its readers. */
   function runExclusive(write) {
@@ -79,6 +80,13 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
     return loadedPartitions.get(getKeys(resource, [index])[0]);
   }
 
+  function isFullyLoaded(resource) {
+    if (fullyLoadedResources.has(resource)) return true;
+    const isLoaded = listPartitionIndexes(resource).every((index) => peekPartition(resource, index));
+    if (isLoaded) fullyLoadedResources.add(resource);
+    return isLoaded;
+  }
+
   function keepInMemory(resource, entries) {
     for (const [key, partition] of entries) {
       // Child records stay out of memory until a screen asks for them.
@@ -137,6 +145,7 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
 
   function removePartitions(resource) {
     return runExclusive(async () => {
+      fullyLoadedResources.delete(resource);
       getKeys(resource, listPartitionIndexes(resource)).forEach((key) => loadedPartitions.delete(key));
       await removeStoredPartitions(resource);
     });
@@ -144,6 +153,7 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
 
   function removeAllPartitions() {
     return runExclusive(async () => {
+      fullyLoadedResources.clear();
       loadedPartitions.clear();
       await jsonStorage.removeByPrefix(keyPrefix);
     });
@@ -152,6 +162,7 @@ export function createPartitionStore({ jsonStorage, keyPrefix, onUnreadable }) {
   return {
     readPartitions,
     peekPartition,
+    isFullyLoaded,
     updatePartitions,
     hasStoredPartitions,
     removeStoredPartitions,

@@ -59,15 +59,16 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
     return (await partitions.readPartitions(resource, indexes)).reduce((count, { size }) => count + size, 0);
   }
 
-  function isInMemory(resource) {
-    return listPartitionIndexes(resource).every((index) => partitions.peekPartition(resource, index));
-  }
-
   async function listChildRecords(resource, parentIds) {
     const parentIdSet = new Set(parentIds);
     const indexes = [...new Set(parentIds.map((parentId) => getPartitionIndex(resource, parentId)))];
-    const records = listPartitionRecords(await partitions.readPartitions(resource, indexes));
-    return records.filter((record) => parentIdSet.has(getParentId(resource, record)));
+    const records = [];
+    for (const partition of await partitions.readPartitions(resource, indexes)) {
+      partition.forEach((record) => {
+        if (parentIdSet.has(getParentId(resource, record))) records.push(record);
+      });
+    }
+    return records;
   }
 
   function getCursor(resource) {
@@ -163,7 +164,7 @@ export async function openRecordCache(keyValueStorage, { userId, deskId }, logge
     peekRecord,
     listPartitions,
     preloadPartitions,
-    isInMemory,
+    isInMemory: partitions.isFullyLoaded,
     listChildRecords,
     getState,
     getCursor,
@@ -193,8 +194,4 @@ export function removeAllRecordCaches(keyValueStorage, logger) {
 
 function groupByPartition(resource, records) {
   return groupBy(records, (record) => getPartitionIndex(resource, getPartitionId(resource, record)));
-}
-
-function listPartitionRecords(partitions) {
-  return partitions.flatMap((partition) => [...partition.values()]);
 }
