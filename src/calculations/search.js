@@ -13,6 +13,8 @@ const MIN_COMPLETE_PHONE_LENGTH = 9;
 // No word contains it, so no match spans two texts.
 const TEXT_SEPARATOR = '\n';
 
+const latestMatchesByRows = new WeakMap();
+
 /**
  * @param {string|null} [regionCode] the country whose phone numbers are written without a country code
  * @returns {SearchQuery}
@@ -55,6 +57,22 @@ export function matchesSearch(entry, { words }) {
 }
 
 /**
+ * Returns the matching rows in their order. The latest result for `rows` is kept, so a repeated call scans nothing.
+ * @param {{ searchEntry: SearchEntry }[]} rows never mutated
+ */
+export function findMatchingRows(rows, query) {
+  if (query.words.length === 0) return rows;
+  const wordsKey = query.words.map(({ text }) => text).join(' ');
+  if (latestMatchesByRows.get(rows)?.wordsKey !== wordsKey) {
+    latestMatchesByRows.set(rows, {
+      wordsKey,
+      matchingRows: rows.filter((row) => matchesSearch(row.searchEntry, query)),
+    });
+  }
+  return latestMatchesByRows.get(rows).matchingRows;
+}
+
+/**
  * Returns the matching rows in their order, except that those whose name alone matches come first.
  * @param {{ searchEntry: SearchEntry }[]} rows
  */
@@ -64,7 +82,7 @@ export function searchRows(rows, query) {
   function isNameMatch({ searchEntry: { key } }) {
     return query.words.every(({ text }) => key.compact.indexOf(text) < key.compact.indexOf(TEXT_SEPARATOR));
   }
-  const matchingRows = rows.filter((row) => matchesSearch(row.searchEntry, query));
+  const matchingRows = findMatchingRows(rows, query);
   return [...matchingRows.filter(isNameMatch), ...matchingRows.filter((row) => !isNameMatch(row))];
 }
 

@@ -1,7 +1,7 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { moveToFront } from './moveToFront';
-import { matchesSearch } from './search';
+import { findMatchingRows } from './search';
 
 /**
  * @typedef {object} TicketFilter
@@ -52,9 +52,8 @@ export function filterTickets(index, { filter, query, userId, justAddedId }) {
   const matchesFilter = createFilterPredicate(filter, userId);
   const [, numberSign, digits] = /^(#?) ?(\d+)$/.exec(query.text) ?? [];
   const allRows = index[filter.sort];
-  let rows = allRows;
+  let rows = findMatchingRows(allRows, query);
   if (countFilterCriteria(filter) > 0) rows = rows.filter((row) => matchesFilter(row.ticket));
-  if (query.words.length > 0) rows = rows.filter((row) => matchesSearch(row.searchEntry, query));
   if (numberSign) rows = rows.filter((row) => mentionsText(row, `#${digits}`));
 
   function showFirst(row, mark) {

@@ -17,6 +17,27 @@ const MIN_TRIGGER_DELAY_MS = 5000;
 export function createReminderReconciler({ appLifecycle, clock, localNotifications, logger }) {
   const task = createCoalescedTask(reconcileReminders, (error) => logger.warn('reconciling reminders failed', error));
   let currentSource = null;
+  const textsByVisit = new WeakMap();
+
+  /** Any ticket's change causes a run, and most leave every text as it is. */
+  function getTexts(reminder, formatters) {
+    const { visit, customer, ticket } = reminder;
+    const cached = textsByVisit.get(visit);
+    if (cached && cached.customer === customer && cached.ticket === ticket && cached.formatters === formatters)
+      return cached.texts;
+    const texts = formatters.formatReminder(reminder);
+    textsByVisit.set(visit, { customer, ticket, formatters, texts });
+    return texts;
+  }
+
+  async function listExpectedNotifications({ workspace, formatters }) {
+    return (await listReminders(workspace)).map((reminder) => ({
+      id: reminder.id,
+      visitId: reminder.visit.id,
+      triggerMs: reminder.triggerMs,
+      ...getTexts(reminder, formatters),
+    }));
+  }
 
   async function reconcileReminders() {
     const source = currentSource;
@@ -58,15 +79,6 @@ export function createReminderReconciler({ appLifecycle, clock, localNotificatio
   }
 
   return { followSource, waitUntilIdle: task.waitUntilIdle };
-}
-
-async function listExpectedNotifications({ workspace, formatters }) {
-  return (await listReminders(workspace)).map((reminder) => ({
-    id: reminder.id,
-    visitId: reminder.visit.id,
-    triggerMs: reminder.triggerMs,
-    ...formatters.formatReminder(reminder),
-  }));
 }
 
 function isSameNotification(first, second) {

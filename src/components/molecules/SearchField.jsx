@@ -1,7 +1,7 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import debounce from 'lodash.debounce';
-import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
@@ -10,7 +10,8 @@ import { useTheme } from '@context/ThemeContext';
 import { useAutoFocus } from '@hooks/forms/useAutoFocus';
 import { useStyles } from '@hooks/layout/useStyles';
 
-const DEBOUNCE_DELAY_MS = 150;
+// The keystroke is painted first, and a search then ends before a typical next one.
+const DEBOUNCE_DELAY_MS = 50;
 
 const FIELD_COLORS = {
   appBar: { fill: 'appBarField', text: 'onAppBar', hint: 'onAppBarVariant', button: 'appBar' },
@@ -18,7 +19,13 @@ const FIELD_COLORS = {
 };
 
 /** Holds its own text. `onSearch(text)` must be stable, such as a state setter. `ref.current.clear()` empties it. */
-export function SearchField({ placeholder, onSearch, variant = 'appBar', autoFocus = false, ref }) {
+export const SearchField = memo(function SearchField({
+  placeholder,
+  onSearch,
+  variant = 'appBar',
+  autoFocus = false,
+  ref,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
@@ -65,7 +72,7 @@ export function SearchField({ placeholder, onSearch, variant = 'appBar', autoFoc
       )}
     </View>
   );
-}
+});
 
 function createStyles({ fontFamilies, radii, sizes, spacing, typography }) {
   return {

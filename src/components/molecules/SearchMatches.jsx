@@ -6,7 +6,7 @@ import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { Text as NativeText } from 'react-native';
 import { buildExcerpt, splitByMatches } from '@calculations/searchMatches';
 import { IconLabel } from '@components/atoms/IconLabel';
-import { useTheme } from '@context/ThemeContext';
+import { useStyles } from '@hooks/layout/useStyles';
 
 const DETAIL_ICONS = { phone: faPhone, contact: faUser, email: faEnvelope, site: faBuilding, text: faAlignLeft };
 
@@ -45,6 +45,9 @@ function formatDetailText({ type, text }, query) {
 
 // The app's Text would reset the size and weight that the surrounding text sets.
 function Match({ children }) {
-  const { amber } = useTheme().tones;
-  return <NativeText style={{ color: amber.text, backgroundColor: amber.fill }}>{children}</NativeText>;
+  return <NativeText style={useStyles(createStyles).match}>{children}</NativeText>;
+}
+
+function createStyles({ tones: { amber } }) {
+  return { match: { color: amber.text, backgroundColor: amber.fill } };
 }

@@ -1,9 +1,19 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@context/ThemeContext';
 import { useBottomInset } from '@hooks/layout/useBottomInset';
 import { useRefreshControl } from '@hooks/layout/useRefreshControl';
 import { ScrollBody } from './ScrollBody';
 import { VirtualList } from './VirtualList';
+
+// FlashList passes the neighbouring items, on which the gap does not depend.
+const ItemGap = memo(
+  function ItemGap() {
+    const { spacing } = useTheme();
+    return <View style={{ height: spacing.md }} />;
+  },
+  () => true,
+);
 
 /** A virtualized list of cards. `emptyState` fills the screen when `data` is empty. Other props go to FlashList. */
 export function List({ data, header, emptyState, onRefresh, hasFloatingButton = false, contentStyle, ...listProps }) {
@@ -35,9 +45,4 @@ export function List({ data, header, emptyState, onRefresh, hasFloatingButton = 
 
 function getItemId(item) {
   return item.id;
-}
-
-function ItemGap() {
-  const { spacing } = useTheme();
-  return <View style={{ height: spacing.md }} />;
 }

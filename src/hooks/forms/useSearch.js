@@ -3,7 +3,7 @@ import { computeSearchKey, createSearchQuery } from '@calculations/search';
 import { useRegionCode } from '../device/useRegionCode';
 
 // Input, frames and sync run between two slices.
-const SLICE_DURATION_MS = 4;
+const SLICE_DURATION_MS = 3;
 // How many rows that already have a key a slice skips at most.
 const MAX_SLICE_ROW_COUNT = 5000;
 

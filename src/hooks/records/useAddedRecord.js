@@ -31,10 +31,13 @@ export function useAddedRecord({ resource, formRouteName, onAdd }) {
     }, []),
   );
 
-  function openForm(params) {
-    setIsFormOpen(true);
-    navigation.navigate(formRouteName, params);
-  }
+  const openForm = useCallback(
+    (params) => {
+      setIsFormOpen(true);
+      navigation.navigate(formRouteName, params);
+    },
+    [navigation, formRouteName],
+  );
 
   return { justAddedId, lastAddedId, openForm };
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { DEFAULT_TICKET_FILTER } from '@calculations/ticketFilter';
 import { getTicketFilter, updateTicketFilter } from '@repositories/savedFilterRepository';
 import { useWorkspaceCommand, useWorkspaceQuery } from './useWorkspaceQuery';
@@ -14,20 +14,23 @@ export function useTicketFilter() {
     read: getTicketFilter,
     structuralSharing: true,
   });
-  const commands = useTicketFilterCommands();
+  const saveChanges = useWorkspaceCommand(updateTicketFilter);
   const [unsavedChanges, setUnsavedChanges] = useState(null);
   const filterJson = JSON.stringify({ ...(data ?? DEFAULT_TICKET_FILTER), ...unsavedChanges });
   const filter = useMemo(() => JSON.parse(filterJson), [filterJson]);
 
-  async function changeFilter(changes) {
-    setUnsavedChanges(changes);
-    try {
-      await commands.updateTicketFilter(changes);
-      await refetch();
-    } finally {
-      setUnsavedChanges(null);
-    }
-  }
+  const changeFilter = useCallback(
+    async (changes) => {
+      setUnsavedChanges(changes);
+      try {
+        await saveChanges(changes);
+        await refetch();
+      } finally {
+        setUnsavedChanges(null);
+      }
+    },
+    [saveChanges, refetch],
+  );
 
   return { filter, isPending, changeFilter };
 }

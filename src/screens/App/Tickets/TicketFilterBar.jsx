@@ -1,6 +1,6 @@
 import { faArrowDownWideShort } from '@fortawesome/free-solid-svg-icons/faArrowDownWideShort';
 import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { countFilterCriteria } from '@calculations/ticketFilter';
@@ -8,22 +8,17 @@ import { FilterChip } from '@components/molecules/FilterChip';
 import { OptionsSheet } from '@components/organisms/overlays/OptionsSheet';
 import { useAction } from '@hooks/actions/useAction';
 import { useStyles } from '@hooks/layout/useStyles';
-import { TicketFilterSheet } from './TicketFilterSheet';
 import { buildSortOptions } from './ticketOptions';
 import { useCriterionChips } from './useCriterionChips';
 
-export function TicketFilterBar({ filter, countMatches, onChange }) {
+export const TicketFilterBar = memo(function TicketFilterBar({ filter, onChange, onOpenFilters }) {
   const { t } = useTranslation('tickets');
   const styles = useStyles(createStyles);
-  const [openSheet, setOpenSheet] = useState(null);
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const { runAction: changeFilter } = useAction(onChange);
   const criterionChips = useCriterionChips(filter);
   const criterionCount = countFilterCriteria(filter);
   const isMineOnly = filter.assignee === 'me';
-
-  function closeSheet() {
-    setOpenSheet(null);
-  }
 
   return (
     <>
@@ -38,14 +33,14 @@ export function TicketFilterBar({ filter, countMatches, onChange }) {
           icon={faSliders}
           label={criterionCount > 0 ? t('filters.titleWithCount', { number: criterionCount }) : t('filters.title')}
           isSelected={criterionCount > 0}
-          onPress={() => setOpenSheet('filters')}
+          onPress={onOpenFilters}
         />
         {criterionChips.map(({ key, label, removal }) => (
           <FilterChip
             key={key}
             label={label}
             isSelected
-            onPress={() => setOpenSheet('filters')}
+            onPress={onOpenFilters}
             onClear={() => changeFilter(removal)}
           />
         ))}
@@ -58,24 +53,21 @@ export function TicketFilterBar({ filter, countMatches, onChange }) {
         <FilterChip
           icon={faArrowDownWideShort}
           label={t(`sort.chip.${filter.sort}`)}
-          onPress={() => setOpenSheet('sort')}
+          onPress={() => setIsSortSheetOpen(true)}
         />
       </ScrollView>
-      {openSheet === 'filters' && (
-        <TicketFilterSheet savedFilter={filter} countMatches={countMatches} onDismiss={closeSheet} />
-      )}
-      {openSheet === 'sort' && (
+      {isSortSheetOpen && (
         <OptionsSheet
           title={t('sort.title')}
           options={buildSortOptions(t)}
           value={filter.sort}
           onSelect={(sort) => changeFilter({ sort })}
-          onDismiss={closeSheet}
+          onDismiss={() => setIsSortSheetOpen(false)}
         />
       )}
     </>
   );
-}
+});
 
 function createStyles({ spacing }) {
   return {

@@ -1,5 +1,5 @@
 import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
-import { useMemo, useRef } from 'react';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countFilterCriteria, filterTickets } from '@calculations/ticketFilter';
 import { FloatingButton } from '@components/atoms/FloatingButton';
@@ -16,7 +16,10 @@ import { useTicketFilter } from '@hooks/records/useTicketFilter';
 import { useTicketIndex } from '@hooks/records/useTickets';
 import { NoMatchingTickets } from './NoMatchingTickets';
 import { TicketFilterBar } from './TicketFilterBar';
+import { TicketFilterSheet } from './TicketFilterSheet';
 import { TicketList } from './TicketList';
+
+const MemoizedFloatingButton = memo(FloatingButton);
 
 export function TicketsScreen() {
   const { t } = useTranslation('tickets');
@@ -25,6 +28,8 @@ export function TicketsScreen() {
   const { filter, isPending: isFilterPending, changeFilter } = useTicketFilter();
   const searchFieldRef = useRef(null);
   const { query, setSearchText } = useSearch(indexQuery.data?.updated_desc);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const openFilterSheet = useCallback(() => setIsFilterSheetOpen(true), []);
   const { justAddedId, lastAddedId, openForm } = useAddedRecord({
     resource: 'tickets',
     formRouteName: 'TicketEdit',
@@ -64,7 +69,7 @@ export function TicketsScreen() {
       )}
       {hasTickets && (
         <>
-          <TicketFilterBar filter={filter} countMatches={countMatches} onChange={changeFilter} />
+          <TicketFilterBar filter={filter} onChange={changeFilter} onOpenFilters={openFilterSheet} />
           <TicketList
             rows={rows}
             query={query}
@@ -78,7 +83,14 @@ export function TicketsScreen() {
               />
             }
           />
-          <FloatingButton label={t('list.add')} onPress={openForm} />
+          <MemoizedFloatingButton label={t('list.add')} onPress={openForm} />
+          {isFilterSheetOpen && (
+            <TicketFilterSheet
+              savedFilter={filter}
+              countMatches={countMatches}
+              onDismiss={() => setIsFilterSheetOpen(false)}
+            />
+          )}
         </>
       )}
     </Screen>

@@ -97,6 +97,16 @@ it('shows only the tickets of the user with "Mine"', async () => {
   await expectShownNumbers(['#1']);
 });
 
+it('reverts a filter that could not be stored', async () => {
+  const { user, workspace } = await renderTickets();
+  jest.spyOn(workspace.queue, 'replaceOperations').mockRejectedValue(new Error('write failed'));
+
+  await user.press(screen.getByRole('checkbox', { name: 'Mine' }));
+
+  await expectShownNumbers(['#1', '#2']);
+  expect(screen.getByRole('checkbox', { name: 'Mine' })).not.toBeChecked();
+});
+
 it('removes one criterion with its chip', async () => {
   const { user } = await renderTickets({ statuses: ['new'], priorities: ['low'] });
 
