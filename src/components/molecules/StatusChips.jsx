@@ -51,10 +51,12 @@ export function SyncChip({ syncState }) {
 }
 
 export function SyncMark({ syncState }) {
+  // Nearly every row has none, and then mounts no hook.
+  return syncState ? <UnsentMark syncState={syncState} /> : null;
+}
+
+function UnsentMark({ syncState }) {
   const { t } = useTranslation();
-  if (!syncState) {
-    return null;
-  }
   return (
     <IconLabel
       variant="caption"

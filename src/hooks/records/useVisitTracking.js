@@ -47,7 +47,8 @@ export function useVisitTracking(visit) {
   const { permission } = useLocationPermission({ isPolling: isOwnDrive });
   const track = useTrack(visit);
   const nowMs = useNow(TIMER_INTERVAL_MS);
-  const isLoaded = Boolean(track && permission);
+  // Only a drive's problem needs `track` and `permission`. Any other is in the first render, so nothing jumps.
+  const isLoaded = !isOwnDrive || Boolean(track && permission);
   const mileageProblem =
     isOwnVisit && isLoaded ? findMileageProblem({ visit, track, permission, nowMs }) : findRecordedProblem(visit);
   const isMeasuring = isOwnDrive && isLoaded && !mileageProblem && visit.mileageSource !== 'manual';
