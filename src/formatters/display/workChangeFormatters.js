@@ -5,9 +5,11 @@ import { hasSameStart } from '@calculations/workChanges';
  * @typedef {{ label: string, detail?: string, signedText?: string, currentText?: string }} WorkChangeLine
  */
 
-/** `t` translates the `signOff` namespace, and `formatters` is the result of `createWorkSummaryFormatters`. */
-export function createWorkChangeFormatters({ t, formatters }) {
-  const { formatAmount, formatByline, formatCostCalculation, formatDateTime, formatDuration } = formatters;
+/** `t` translates the `signOff` namespace, and `currency` is the signed summary's. */
+export function createWorkChangeFormatters({ t, formatters, currency }) {
+  const { formatDateTime, formatDuration } = formatters;
+  const formatAmount = (amount) => formatters.formatMoney(amount, currency);
+  const formatCostCalculation = (cost) => formatters.formatCostCalculation(cost, currency);
 
   function formatDetail(detail, signedDetail) {
     return signedDetail ? `${detail} · ${t('changes.was', { value: signedDetail })}` : detail;
@@ -15,10 +17,11 @@ export function createWorkChangeFormatters({ t, formatters }) {
 
   function formatTimeChange({ signed, current }) {
     const { memberName, start } = current ?? signed;
+    const byline = `${memberName || t('words.formerMember')} · ${formatDateTime(start)}`;
     const isMoved = signed && current && !hasSameStart(signed, current);
     return {
       label: t('summary.time'),
-      detail: formatDetail(formatByline(memberName, start), isMoved && formatDateTime(signed.start)),
+      detail: formatDetail(byline, isMoved && formatDateTime(signed.start)),
       signedText: signed && formatDuration(signed.minutes),
       currentText: current && formatDuration(current.minutes),
     };

@@ -6,7 +6,7 @@ import { Divider } from '@components/atoms/Divider';
 import { ButtonRow } from '@components/molecules/ButtonRow';
 import { AttentionCard } from '@components/organisms/sync/AttentionCard';
 import { createWorkChangeFormatters } from '@formatters/display/workChangeFormatters';
-import { useWorkSummaryFormatters } from '@hooks/formatting/useWorkSummaryFormatters';
+import { useFormatters } from '@hooks/formatting/useFormatters';
 import { useStyles } from '@hooks/layout/useStyles';
 import { WorkChangeRow } from './WorkChangeRow';
 
@@ -16,9 +16,10 @@ const COLLAPSED_CHANGE_COUNT = 3;
 export function OutdatedSignatureCard({ signature, currentSummary, changes, onSignAgain }) {
   const { t } = useTranslation('signOff');
   const styles = useStyles(createStyles);
-  const formatters = useWorkSummaryFormatters(signature.workSummary);
+  const formatters = useFormatters();
+  const { currency } = signature.workSummary;
   const [isExpanded, setIsExpanded] = useState(false);
-  const { formatTotalChanges, formatWorkChange } = createWorkChangeFormatters({ t, formatters });
+  const { formatTotalChanges, formatWorkChange } = createWorkChangeFormatters({ t, formatters, currency });
   const shownChanges = isExpanded ? changes : changes.slice(0, COLLAPSED_CHANGE_COUNT);
   const hiddenChangeCount = changes.length - shownChanges.length;
   const totalLines = formatTotalChanges(changes, signature.workSummary, currentSummary);

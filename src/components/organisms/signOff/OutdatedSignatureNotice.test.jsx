@@ -105,7 +105,7 @@ describe('Sign again', () => {
     await pressButtonAndSync(app, 'Accept');
     await pressButtonAndSync(app, 'Done');
 
-    expect(await screen.findByText('1 task · 30 min · $25.00')).toBeOnTheScreen();
+    expect(await screen.findByText('1 task · 30 min · $25.00 in parts and other costs')).toBeOnTheScreen();
     expect(screen.queryByText(TITLE)).toBeNull();
   });
 

@@ -30,7 +30,7 @@ describe('SignatureSection', () => {
 
     expect(await screen.findByLabelText('Signature of Ana Silva')).toBeOnTheScreen();
     expect(screen.getByText(/^Signed Jan 11, 2027/)).toBeOnTheScreen();
-    expect(screen.getByText('1 task · 45 min · $37.50')).toBeOnTheScreen();
+    expect(screen.getByText('1 task · 45 min · $37.50 in parts and other costs')).toBeOnTheScreen();
   });
 
   it('lists the signature of a reopened ticket as an earlier one, with its summary', async () => {
