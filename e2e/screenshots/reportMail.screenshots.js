@@ -12,13 +12,9 @@ async function createSignedTicket({ api }, reportRecipients) {
   await api.createSignature({ ticketId, reportRecipients, imageKey: await api.uploadDemoImage('signature-1') });
 }
 
-/** The signature's image loads lazily, and a capture waits for it. */
 async function openSignedTicket(phone, member) {
   await phone.launchSignedIn(member);
   await openTicket(phone, TICKET_TITLE);
-  const image = phone.page.getByRole('img', { name: /Ana Silva$/ });
-  await image.scrollIntoViewIfNeeded();
-  await expect(image).toHaveJSProperty('complete', true);
 }
 
 function scrollToCenter(locator) {

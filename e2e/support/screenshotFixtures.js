@@ -14,11 +14,14 @@ const MAX_SCREENSHOT_ATTEMPTS = 8;
 
 /** Returns the first screenshot that equals the one before it, or the last one if the screen keeps animating. */
 async function takeStableScreenshot(page, options) {
-  await page.waitForFunction(
-    () =>
-      document.fonts.status === 'loaded' &&
-      [...document.images].every((image) => image.complete || !image.checkVisibility()),
-  );
+  await page.waitForFunction(() => {
+    // A lazy image does not load while it is far outside the viewport.
+    function isShown(image) {
+      const { top, bottom } = image.getBoundingClientRect();
+      return image.checkVisibility() && (image.loading !== 'lazy' || (bottom > 0 && top < window.innerHeight));
+    }
+    return document.fonts.status === 'loaded' && [...document.images].filter(isShown).every((image) => image.complete);
+  });
   let previousScreenshot = await page.screenshot(options);
   for (let attempt = 1; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
     const screenshot = await page.screenshot(options);
