@@ -51,6 +51,8 @@ export async function listJobs({ pool }, taskName) {
 }
 
 export async function deleteJobs({ pool }) {
+  // complete_jobs skips a job that an earlier test's outage left locked.
+  await pool.query('SELECT graphile_worker.force_unlock_workers(ARRAY(SELECT locked_by FROM graphile_worker.jobs))');
   await pool.query('SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))');
 }
 
