@@ -81,7 +81,7 @@ export function createApp({
 
   app.use(logRequests(logger), dropStalledBodies(limits.transfers, logger));
   app.use(setCommonHeaders(clock), setSecurityHeaders());
-  // These levels cost a third of the defaults' CPU time, for pages that are a tenth larger.
+  // These levels cost a third of the defaults' CPU time, for pages up to a fifth larger.
   app.use(compression({ level: 1, brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } } }));
 
   // Ahead of CORS, so that no other origin can read a page.
