@@ -221,6 +221,7 @@ describe("a customer's contracts", () => {
   it('do not keep a technician from deleting the customer once they are deleted', async () => {
     const { manager, technician, recordIds } = await createOwnedRecords();
     await manager.delete(`contracts/${recordIds.contracts}`);
+    await manager.delete(`maintenance-plans/${recordIds['maintenance-plans']}`);
 
     expect((await technician.delete(`customers/${recordIds.customers}`)).status).toBe(204);
   });
