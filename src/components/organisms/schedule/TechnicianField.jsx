@@ -4,16 +4,8 @@ import { useFormField } from '@hooks/forms/useFormField';
 import { useCurrentMember, useMembersById } from '@hooks/records/useMembers';
 import { TechnicianPickerSheet } from './TechnicianPickerSheet';
 
-/** The form value is a user id. `plan`, `ignoredVisitIds` and `excludedUserIds` go to TechnicianPickerSheet. */
-export function TechnicianField({
-  name,
-  label,
-  plan,
-  ignoredVisitIds,
-  excludedUserIds,
-  onValueChange,
-  ...buttonProps
-}) {
+/** The form value is a user id. `plan` and `ignoredVisitIds` go to TechnicianPickerSheet. */
+export function TechnicianField({ name, label, plan, ignoredVisitIds, ...buttonProps }) {
   const field = useFormField(name);
   const currentMember = useCurrentMember();
   const membersById = useMembersById();
@@ -21,9 +13,7 @@ export function TechnicianField({
   const selectedMember = field.value === currentMember.userId ? currentMember : membersById.get(field.value);
 
   function changeValue(userId) {
-    if (userId === field.value) return;
-    field.setValue(userId);
-    onValueChange?.(userId);
+    if (userId !== field.value) field.setValue(userId);
   }
 
   return (
@@ -40,7 +30,6 @@ export function TechnicianField({
           title={label}
           plan={plan}
           ignoredVisitIds={ignoredVisitIds}
-          excludedUserIds={excludedUserIds}
           value={field.value}
           onSelect={changeValue}
           onDismiss={() => setIsOpen(false)}
