@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { computeSearchKey, createSearchQuery } from '@calculations/search';
+import { waitForIdle } from '@services/waitForIdle';
 import { useRegionCode } from '../device/useRegionCode';
 
 // Input, frames and sync run between two slices.
@@ -17,16 +18,17 @@ export function useSearch(rows) {
   const query = useMemo(() => createSearchQuery(searchText, regionCode), [searchText, regionCode]);
 
   useEffect(() => {
-    let timeoutId;
-
-    function scheduleSlice(startIndex) {
-      if (startIndex < rows.length) timeoutId = setTimeout(() => scheduleSlice(computeKeySlice(rows, startIndex)), 0);
-    }
-    if (rows) scheduleSlice(0);
-    return () => clearTimeout(timeoutId);
+    const controller = new AbortController();
+    if (rows) computeKeysWhenIdle(rows, controller.signal);
+    return () => controller.abort();
   }, [rows]);
 
   return { query, searchText, setSearchText };
+}
+
+async function computeKeysWhenIdle(rows, signal) {
+  let startIndex = 0;
+  while (startIndex < rows.length && (await waitForIdle(signal))) startIndex = computeKeySlice(rows, startIndex);
 }
 
 /** @returns {number} the index at which the next slice starts */
