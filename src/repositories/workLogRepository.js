@@ -37,21 +37,29 @@ export async function getWorkLog(workspace, filter) {
     throw new RuleError('manager_required', `role ${member.role} cannot read the work log of userId ${filter.userId}`);
   }
   const listRecords = async (resource) => excludeRefused(await workspace.records.listRecords(resource));
-  const [deskSettings, members, customers, contracts, tickets, visits, timeEntries, costs] = await Promise.all([
-    getDeskSettings(workspace),
-    listRecords('members'),
-    listRecords('customers'),
-    listRecords('contracts'),
-    listRecords('tickets'),
-    listRecords('visits'),
-    listRecords('time-entries'),
-    listRecords('costs'),
-  ]);
-  const records = { deskSettings, members, customers, contracts, tickets, visits, timeEntries, costs };
-  const parents = indexParents(records);
+  const listMemberRecords = async (resource, userField) =>
+    filter.userId
+      ? excludeRefused(await workspace.records.listRecordsBy(resource, userField, [filter.userId]))
+      : listRecords(resource);
+  const [deskSettings, members, customers, contracts, tickets, visits, timeEntries, ownVisits, ownEntries, ownCosts] =
+    await Promise.all([
+      getDeskSettings(workspace),
+      listRecords('members'),
+      listRecords('customers'),
+      listRecords('contracts'),
+      listRecords('tickets'),
+      listRecords('visits'),
+      listRecords('time-entries'),
+      listMemberRecords('visits', 'technicianId'),
+      listMemberRecords('time-entries', 'userId'),
+      listMemberRecords('costs', 'userId'),
+    ]);
+  const parents = indexParents({ members, customers, tickets, visits });
+  const ownRecords = { visits: ownVisits, timeEntries: ownEntries, costs: ownCosts };
   return {
-    ...buildWorkLog(records, filter, parents),
-    futureItems: selectFutureWorkItems(records, filter, getLocalDay(workspace.getCurrentTime()), parents),
+    // Every member's time uses a contract's included hours.
+    ...buildWorkLog({ ...ownRecords, deskSettings, contracts, timeEntries }, filter, parents),
+    futureItems: selectFutureWorkItems(ownRecords, filter, getLocalDay(workspace.getCurrentTime()), parents),
   };
 }
 

@@ -1,6 +1,7 @@
 import { faClipboardList } from '@fortawesome/free-solid-svg-icons/faClipboardList';
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@components/molecules/EmptyState';
@@ -17,7 +18,8 @@ import { FutureWorkNotice } from './FutureWorkNotice';
 import { MemberTotals } from './MemberTotals';
 import { WorkLogSummary } from './WorkLogSummary';
 
-export function WorkLogList({ workLog, onClearCustomer, onShowDay, onShowMember }) {
+// A changed filter renders the screen with the previous `workLog` first.
+export const WorkLogList = memo(function WorkLogList({ workLog, onClearCustomer, onShowDay, onShowMember }) {
   const { filter, items, futureItems } = workLog;
   const { t } = useTranslation('workLog');
   const styles = useStyles(createStyles);
@@ -68,7 +70,7 @@ export function WorkLogList({ workLog, onClearCustomer, onShowDay, onShowMember 
       }
     />
   );
-}
+});
 
 function createStyles({ spacing }) {
   return { header: { gap: spacing.md }, content: { paddingTop: 0 } };

@@ -1,5 +1,5 @@
 import { faFileExport } from '@fortawesome/free-solid-svg-icons/faFileExport';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@components/atoms/Button';
@@ -23,6 +23,7 @@ export function WorkLogScreen() {
   const period = useWorkLogPeriod();
   const [selectedUserId, setSelectedUserId] = useState(member.userId);
   const [customerId, setCustomerId] = useState(null);
+  const clearCustomer = useCallback(() => setCustomerId(null), []);
   const userId = isManager(member) ? selectedUserId : member.userId;
   const filter = { firstDay: period.firstDay, lastDay: period.lastDay, userId, customerId };
   const workLogQuery = useWorkLog(filter);
@@ -53,7 +54,7 @@ export function WorkLogScreen() {
           <WorkLogList
             workLog={workLog}
             onShowMember={setSelectedUserId}
-            onClearCustomer={() => setCustomerId(null)}
+            onClearCustomer={clearCustomer}
             onShowDay={period.showDay}
           />
         )}
