@@ -49,17 +49,20 @@ export function usePreloadedQueries(queries) {
 
 /**
  * Returns a function that reads a retained query before its screen opens, so that the first render has the result.
- * That screen may never open, so the function does nothing if the read would need storage.
+ * That screen may never open, so the function does nothing if the read would need storage, unless `canReadStorage`.
  * @returns {(query: WorkspaceQuery) => void}
  */
-export function usePrefetch() {
+export function usePrefetch({ canReadStorage = false } = {}) {
   const workspace = useWorkspace();
   const queryClient = useQueryClient();
-  return (query) => {
-    if (query.resources.every(workspace.records.isInMemory)) {
-      queryClient.prefetchQuery(buildQueryOptions(workspace, query));
-    }
-  };
+  return useCallback(
+    (query) => {
+      if (canReadStorage || query.resources.every(workspace.records.isInMemory)) {
+        queryClient.prefetchQuery(buildQueryOptions(workspace, query));
+      }
+    },
+    [canReadStorage, queryClient, workspace],
+  );
 }
 
 /** As `useRecord`, but read once, for an edit screen. */

@@ -9,10 +9,10 @@ import { PreloadedContent } from '@components/organisms/PreloadedContent';
 import { Screen } from '@components/organisms/Screen';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
 import { useFormatters } from '@hooks/formatting/useFormatters';
+import { listTicketQueries } from '@hooks/records/useTicketPrefetch';
 import { useRecord } from '@hooks/records/useWorkspaceQuery';
 import { TicketFooter } from './TicketFooter';
 import { TicketHeading } from './TicketHeading';
-import { listTicketQueries } from './ticketQueries';
 import { TicketTabs } from './TicketTabs';
 
 /** `ticket` is the result of `useTicketContent`. */
