@@ -11,6 +11,7 @@ import { getExtentStyle } from './axisStyles';
 const MIN_ICON_WIDTH = 0.05;
 const MIN_LABEL_WIDTH = 0.07;
 const MIN_ICON_AND_LABEL_WIDTH = 0.14;
+const BORDER_WIDTH = 1;
 // The alpha channel of the tone's text color.
 const BORDER_ALPHA = '4D';
 
@@ -19,32 +20,39 @@ export function TimelineBlock({ block, laneHeight, label, isUrgent }) {
   const styles = useStyles(createStyles);
   const { visit, width, laneIndex, isCutAtStart, isCutAtEnd } = block;
   const { tone, icon } = getAppearance(visit, isUrgent);
+  const height = laneHeight - 2;
+  const hasLabel = width >= (icon ? MIN_ICON_AND_LABEL_WIDTH : MIN_LABEL_WIDTH);
+  const blockStyle = [
+    styles.block,
+    styles[tone],
+    isCutAtStart && styles.cutAtStart,
+    isCutAtEnd && styles.cutAtEnd,
+    width < MIN_ICON_WIDTH && styles.narrow,
+    { ...getExtentStyle(block), top: laneIndex * laneHeight + 1, height },
+  ];
 
+  function renderLabel(style) {
+    return (
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={tone}
+        numberOfLines={1}
+        ellipsizeMode="clip"
+        allowFontScaling={false}
+        style={[styles.label, style]}
+      >
+        {label}
+      </Text>
+    );
+  }
+
+  // Most blocks have only a label, which then needs no view around it.
+  if (hasLabel && !icon) return renderLabel([blockStyle, { lineHeight: height - 2 * BORDER_WIDTH }]);
   return (
-    <View
-      style={[
-        styles.block,
-        styles[tone],
-        isCutAtStart && styles.cutAtStart,
-        isCutAtEnd && styles.cutAtEnd,
-        width < MIN_ICON_WIDTH && styles.narrow,
-        { ...getExtentStyle(block), top: laneIndex * laneHeight + 1, height: laneHeight - 2 },
-      ]}
-    >
+    <View style={blockStyle}>
       {icon && width >= MIN_ICON_WIDTH && <Icon icon={icon} size={10} color={tone} />}
-      {width >= (icon ? MIN_ICON_AND_LABEL_WIDTH : MIN_LABEL_WIDTH) && (
-        <Text
-          variant="caption"
-          weight="semibold"
-          color={tone}
-          numberOfLines={1}
-          ellipsizeMode="clip"
-          allowFontScaling={false}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      )}
+      {hasLabel && renderLabel()}
     </View>
   );
 }
@@ -68,7 +76,7 @@ function createStyles({ radii, tones }) {
       gap: 3,
       overflow: 'hidden',
       paddingLeft: 3,
-      borderWidth: 1,
+      borderWidth: BORDER_WIDTH,
       borderRadius: radii.small,
     },
     cutAtStart: { borderLeftWidth: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },

@@ -80,7 +80,7 @@ export const VisitCard = memo(function VisitCard({ listedVisit, dayStart }) {
         <LocationLine visit={visit} siteName={siteName} />
         <CrewLine crewUserIds={crewUserIds} />
         {ticket?.status === 'closed' && <ClosedTicketMark visit={visit} />}
-        <SyncMark syncState={visit.syncState} />
+        {visit.syncState && <SyncMark syncState={visit.syncState} />}
       </View>
     </Card>
   );

@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { useStartRow } from './useStartRow';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
 
@@ -16,6 +17,7 @@ export function useDayScrolling(rows, { today, jump, followDay }) {
   const tabPressTargetRef = useRef(null);
   useScrollToTop(tabPressTargetRef);
   const startIndex = jump.day && jump.day !== today ? findHeaderIndex(rows, jump.day) : undefined;
+  const startRowProps = useStartRow(listRef, startIndex, jump.id);
 
   function scrollToTop() {
     draggedJumpRef.current = null;
@@ -29,12 +31,8 @@ export function useDayScrolling(rows, { today, jump, followDay }) {
 
   return {
     ref: listRef,
-    initialScrollIndex: startIndex,
+    ...startRowProps,
     viewabilityConfig: VIEWABILITY_CONFIG,
-    onLoad() {
-      // The rows above the day are measured only after the first paint, which can move it.
-      if (startIndex !== undefined) listRef.current?.scrollToIndex({ index: startIndex, animated: false });
-    },
     onScrollBeginDrag() {
       draggedJumpRef.current = jump;
     },
