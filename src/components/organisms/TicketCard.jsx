@@ -23,7 +23,7 @@ const MemoizedAvatar = memo(Avatar);
  * `useTicketCardContext`.
  */
 export const TicketCard = memo(function TicketCard({ ticket, customerName, query, mark, context }) {
-  const { t, openTicket, nowMs, membersById, getStatusLabel, getPriorityLabel } = context;
+  const { t, openTicket, prefetchTicket, nowMs, membersById, getStatusLabel, getPriorityLabel } = context;
   const styles = useStyles(createStyles);
   const { formatRelativeTime, formatTicketLabel, formatTicketNumber } = useFormatters();
   const updatedText = formatRelativeTime(ticket.updatedAt, nowMs);
@@ -48,6 +48,7 @@ export const TicketCard = memo(function TicketCard({ ticket, customerName, query
     <Card
       aria-label={labelParts.filter(Boolean).join(', ')}
       stripeTone={TICKET_STATUS_TONES[ticket.status]}
+      onPressIn={() => prefetchTicket(ticket)}
       onPress={() => openTicket(ticket.id)}
       style={styles.card}
     >

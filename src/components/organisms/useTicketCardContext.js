@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useRecordNavigation } from '@hooks/actions/useRecordNavigation';
 import { useNow } from '@hooks/device/useNow';
 import { useMembersById } from '@hooks/records/useMembers';
+import { useTicketPrefetch } from '@hooks/records/useTicketPrefetch';
 
 /** Returns what all the TicketCards of a list share, so that no card has a timer, a query or a subscription. */
 export function useTicketCardContext() {
   const { t } = useTranslation('tickets');
   const { openTicket } = useRecordNavigation();
+  const prefetchTicket = useTicketPrefetch();
   const nowMs = useNow();
   const membersById = useMembersById();
 
@@ -16,12 +18,13 @@ export function useTicketCardContext() {
     return {
       t,
       openTicket,
+      prefetchTicket,
       nowMs,
       membersById,
       getStatusLabel: memoizeLabel((status) => t(`ticketStatus.${status}`)),
       getPriorityLabel: memoizeLabel(formatPriority),
     };
-  }, [t, openTicket, nowMs, membersById]);
+  }, [t, openTicket, prefetchTicket, nowMs, membersById]);
 }
 
 function memoizeLabel(formatLabel) {
