@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { splitIntoBatches } from '@services/storage/jsonStorage';
 import { listPartitionIndexes } from '@services/storage/partitioning';
 import { waitForIdle } from '@services/waitForIdle';
@@ -20,21 +21,28 @@ export const READ_AHEAD_RESOURCES = [
 const MAX_RECORD_COUNT = 80_000;
 // A batch is parsed without yielding, so it delays an input that arrives meanwhile.
 const BATCH_RECORD_COUNT = 2_500;
+// Storage reads the next batches while one is parsed.
+const CONCURRENT_BATCH_COUNT = 3;
 
 /**
- * Loads READ_AHEAD_RESOURCES into memory, one batch of partitions per idle period. It stops at the first resource that
+ * Loads READ_AHEAD_RESOURCES into memory in batches that start when idle. It stops at the first resource that
  * would exceed `maxRecordCount`, which screens then read on demand.
  * @param {{ signal: AbortSignal, maxRecordCount?: number }} options
  */
 export async function readAhead({ records }, { signal, maxRecordCount = MAX_RECORD_COUNT }) {
   // A download would add all of its records to the partitions that are in memory.
-  const canContinue = async () => (await waitForIdle(signal)) && READ_AHEAD_RESOURCES.every(records.isComplete);
-  if (!(await canContinue())) return;
-  for (const { resource, indexes } of await planBatches(records, maxRecordCount)) {
-    if (records.isInMemory(resource)) continue;
-    if (!(await canContinue())) return;
-    await records.preloadPartitions(resource, indexes);
+  const canContinue = () => !signal.aborted && READ_AHEAD_RESOURCES.every(records.isComplete);
+  if (!canContinue()) return;
+
+  async function loadBatch({ resource, indexes }) {
+    if (records.isInMemory(resource)) return;
+    await waitForIdle(signal);
+    if (canContinue()) await records.preloadPartitions(resource, indexes);
   }
+
+  const limit = pLimit(CONCURRENT_BATCH_COUNT);
+  const batches = await planBatches(records, maxRecordCount);
+  await Promise.all(batches.map((batch) => limit(loadBatch, batch)));
 }
 
 /** Records are partitioned by a hash, so the size of a resource's first partition estimates that of the others. */
