@@ -25,7 +25,8 @@ export function LocaleProvider({ children }) {
   });
   const [{ uses24hourClock, timeZone }] = useCalendars();
 
-  const i18n = useMemo(() => createI18n(language), [language]);
+  // `useTranslation` copies the instance's own properties on every mount. An object that inherits them has none.
+  const i18n = useMemo(() => Object.create(createI18n(language)), [language]);
   const formatters = useMemo(
     () => createFormatters({ t: i18n.t, locale, timeZone, uses24hourClock, distanceUnit, clock }),
     [i18n, locale, timeZone, uses24hourClock, distanceUnit, clock],
