@@ -59,7 +59,7 @@ it('rolls back by removing the operation', async () => {
   const { queue, records } = phone.workspace;
   await updateTicket(phone.workspace, ticket, { priority: 'high' });
 
-  await queue.removeOperations([queue.listOperations()[0].id]);
+  await queue.replaceOperations([queue.listOperations()[0].id], []);
 
   expect(await records.listRecords('tickets')).toMatchObject([{ priority: 'normal' }]);
 });
@@ -119,7 +119,7 @@ describe('listRecordsBy', () => {
     await updateTicket(workspace, ticket, { priority: 'high' });
     expect(await countByPriority(workspace)).toEqual({ normal: 0, high: 1 });
 
-    await workspace.queue.removeOperations([workspace.queue.listOperations()[0].id]);
+    await workspace.queue.replaceOperations([workspace.queue.listOperations()[0].id], []);
     expect(await countByPriority(workspace)).toEqual({ normal: 1, high: 0 });
   });
 
