@@ -5,6 +5,7 @@ const VISIT_UNAVAILABLE_CODES = ['not_visit_technician', 'visit_changed', 'recor
 
 /** Whether `operation` makes no sense without `earlier`. It is then held while `earlier` is failed. */
 export function dependsOn(operation, earlier) {
+  if (!canHaveDependents(earlier)) return false;
   if (earlier.kind === 'create') return isSameRecord(operation, earlier) || isNamedInPayload(operation, earlier);
   if (operation.recordId === earlier.payload?.timeEntryId) return true;
   // The screens no longer showed `earlier` when the user made `operation`.
@@ -12,6 +13,12 @@ export function dependsOn(operation, earlier) {
   if (operation.leadingVisitId === earlier.recordId && earlier.payload?.technicianId) return true;
   if (isVisitStep(earlier)) return dependsOnVisitStep(operation, earlier);
   return operation.resource === 'signatures' && isNamedInPayload(operation, earlier) && makesTicketSignable(earlier);
+}
+
+function canHaveDependents(operation) {
+  const { kind, payload } = operation;
+  if (kind === 'create' || isVisitStep(operation)) return true;
+  return kind === 'update' && (Boolean(payload.technicianId) || makesTicketSignable(operation));
 }
 
 /** Whether `operation` must not overtake `earlier` while that can still be delivered. */
@@ -23,10 +30,11 @@ export function mustFollow(operation, earlier) {
 }
 
 /** A growing set of operations, indexed so that finding what another one depends on does not scan them all. */
-export function createDependencyIndex(operations = []) {
+export function createDependencyIndex() {
   const operationsByRecordId = new Map();
 
   function addOperation(operation) {
+    if (!canHaveDependents(operation)) return;
     for (const id of listWrittenIds(operation)) {
       if (!operationsByRecordId.has(id)) operationsByRecordId.set(id, []);
       operationsByRecordId.get(id).push(operation);
@@ -47,7 +55,6 @@ export function createDependencyIndex(operations = []) {
     return isHeld;
   }
 
-  operations.forEach(addOperation);
   return { addOperation, addIfHeld, listDependencies };
 }
 

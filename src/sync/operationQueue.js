@@ -71,7 +71,7 @@ export async function openOperationQueue(keyValueStorage, scope, logger) {
     });
   }
 
-  /** Unlike `removeOperations`, it is not atomic: one that stays stored is only sent again. */
+  /** Unlike `replaceOperations`, it is not atomic: one that stays stored is only sent again. */
   function removeDeliveredOperations(ids) {
     return runExclusive(async () => {
       await operationStorage.removeInOrder(ids);
@@ -119,7 +119,6 @@ export async function openOperationQueue(keyValueStorage, scope, logger) {
     /** Whether the operation is failed or depends on a failed one. */
     isHeld: (id) => held.ids.has(id),
     enqueueOperations: (newOperations) => replaceOperations([], newOperations),
-    removeOperations: (ids) => replaceOperations(ids, []),
     replaceOperations,
     removeDeliveredOperations,
     updateDeliveryStates,

@@ -44,8 +44,8 @@ it('leaves no key after its operations are removed', async () => {
   await queue.enqueueOperations(buildOperations('a', 'b'));
   await queue.updateDeliveryStates(['a'], () => ({ attempts: 1 }));
 
-  await queue.removeOperations(['a']);
-  await queue.removeOperations(['b']);
+  await queue.replaceOperations(['a'], []);
+  await queue.replaceOperations(['b'], []);
 
   expect(await storage.getAllKeys()).toEqual([]);
 });
@@ -76,7 +76,7 @@ it('reports a removal as done when only its delivery state stays behind', async 
   const { storage, queue } = await openQueue('a');
   storage.failWrites({ keyPrefix: 'operation-state:' });
 
-  await queue.removeOperations(['a']);
+  await queue.replaceOperations(['a'], []);
 
   expect(listIds(queue)).toEqual([]);
 });
@@ -107,7 +107,7 @@ it('does not bring back a removed operation from the journal', async () => {
   const { queue, reopenQueue } = await openQueue();
   await queue.enqueueOperations(buildOperations('a', 'b'));
 
-  await (await reopenQueue()).removeOperations(['a']);
+  await (await reopenQueue()).replaceOperations(['a'], []);
 
   expect(listIds(await reopenQueue())).toEqual(['b']);
 });

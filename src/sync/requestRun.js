@@ -23,7 +23,6 @@ export async function runRequests(operations, { queue, delivery, canSend, record
   const errors = [];
   let deliveries = [];
   let failures = [];
-  let lockingOperations = [];
   let hasServerAnswered = false;
   let isInterrupted = false;
   let canStoreDeliveries = true;
@@ -41,11 +40,9 @@ export async function runRequests(operations, { queue, delivery, canSend, record
       deliveries.push({ operation, response });
       hasServerAnswered = true;
       if (response) schedule.finishOperation(operation);
-      else lockingOperations.push(operation);
     } catch (error) {
       hasServerAnswered ||= isRefusal(error);
       addFailure(operation, error);
-      lockingOperations.push(operation);
     }
   }
 
@@ -68,33 +65,34 @@ export async function runRequests(operations, { queue, delivery, canSend, record
     const batch = deliveries;
     deliveries = [];
     // An earlier edit that stays queued would be shown on top of a later one that has left the queue.
-    if (batch.length === 0 || !canStoreDeliveries) return;
+    if (!canStoreDeliveries) return;
     try {
       await delivery.storeDeliveries(batch);
+      batch.forEach(({ operation }) => schedule.finishOperation(operation));
     } catch (error) {
       canStoreDeliveries = false;
       addFailure(batch[0].operation, error);
     }
   }
 
-  async function storeBatch() {
-    const unlockedOperations = lockingOperations;
-    lockingOperations = [];
-    await storeDeliveries();
+  async function storeFailures() {
     const batch = failures;
     failures = [];
-    if (batch.length > 0) await recordFailures(batch);
-    unlockedOperations.forEach(schedule.finishOperation);
+    await recordFailures(batch);
+    batch.forEach(({ operation }) => schedule.finishOperation(operation));
   }
 
-  function isBatchDue() {
-    const minResultCount = isInterrupted || activeRequests.size === 0 ? 1 : batchSize;
-    return deliveries.length + failures.length >= minResultCount;
+  /** Failures go first when nothing can start, since their locks may be all that holds the rest up. */
+  function runNextStep() {
+    const minBatchSize = isInterrupted || activeRequests.size === 0 ? 1 : batchSize;
+    if (failures.length >= minBatchSize) return storeFailures();
+    if (deliveries.length >= minBatchSize) return storeDeliveries();
+    return Promise.race(activeRequests);
   }
 
   startRequests();
-  while (activeRequests.size > 0 || isBatchDue()) {
-    await (isBatchDue() ? storeBatch() : Promise.race(activeRequests));
+  while (activeRequests.size + failures.length + deliveries.length > 0) {
+    await runNextStep();
     startRequests();
   }
   return { errors, hasServerAnswered };

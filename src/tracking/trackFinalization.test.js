@@ -128,7 +128,10 @@ describe('when the server refuses the start of a visit that was cancelled meanwh
     const { phone, readPoints } = await openRefusedPhone();
     const { queue } = phone.workspace;
 
-    await queue.removeOperations(queue.listOperations().map(({ id }) => id));
+    await queue.replaceOperations(
+      queue.listOperations().map(({ id }) => id),
+      [],
+    );
     await waitForTracking(phone);
 
     expect(await readPoints()).toEqual([]);
