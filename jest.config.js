@@ -5,7 +5,6 @@ process.env.TZ = 'UTC';
 
 const ES_MODULE_PACKAGES = [
   '@expo',
-  '@fortawesome/react-native-fontawesome',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
