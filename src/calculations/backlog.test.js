@@ -9,7 +9,11 @@ describe('listTicketsToSchedule', () => {
       buildTicket({ title: 'Urgent', priority: 'urgent', createdAt: '2027-01-12T08:00:00.000Z' }),
     ];
 
-    expect(listTicketsToSchedule({ tickets, visits: [] }).map(({ title }) => title)).toEqual(['Urgent', 'Older', 'Newer']);
+    expect(listTicketsToSchedule({ tickets, visits: [] }).map(({ title }) => title)).toEqual([
+      'Urgent',
+      'Older',
+      'Newer',
+    ]);
   });
 
   it.each(['resolved', 'closed'])('omits a %s ticket', (status) => {

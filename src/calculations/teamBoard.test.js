@@ -16,7 +16,12 @@ describe('the rows', () => {
 
     const rows = buildRows({ members, visits: [buildVisit({ technicianId: FORMER_MEMBER.id })] });
 
-    expect(rows.map(({ member }) => member.displayName)).toEqual(['Sam Okoro', 'Nico Acosta', 'Maya Reyes', 'Bea Lind']);
+    expect(rows.map(({ member }) => member.displayName)).toEqual([
+      'Sam Okoro',
+      'Nico Acosta',
+      'Maya Reyes',
+      'Bea Lind',
+    ]);
   });
 
   it('omit a former member without a visit that day', () => {

@@ -24,7 +24,12 @@ describe('getExtent', () => {
   });
 
   it('cuts a visit that spans days', () => {
-    expect(getExtent(AXIS, buildBooking([-5, 30]))).toEqual({ left: 0, width: 1, isCutAtStart: true, isCutAtEnd: true });
+    expect(getExtent(AXIS, buildBooking([-5, 30]))).toEqual({
+      left: 0,
+      width: 1,
+      isCutAtStart: true,
+      isCutAtEnd: true,
+    });
   });
 });
 

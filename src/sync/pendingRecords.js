@@ -50,7 +50,8 @@ export function createPendingRecords(queue) {
 /** @returns {object|undefined} the same object until `cachedRecord` or the entry changes */
 export function applyEntry(entry, cachedRecord) {
   const isRefused = !cachedRecord && entry.hasHeldCreation;
-  const canContinue = entry.result && entry.result.cachedRecord === cachedRecord && entry.result.isRefused === isRefused;
+  const canContinue =
+    entry.result && entry.result.cachedRecord === cachedRecord && entry.result.isRefused === isRefused;
   const previous = canContinue ? entry.result : { reducerCount: 0, values: cachedRecord };
   if (previous.reducerCount === entry.reducers.length) return previous.record;
 

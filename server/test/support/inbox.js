@@ -15,7 +15,9 @@ export async function startInbox({ isPaused = false } = {}) {
   });
   function findRefusal(address, command) {
     const refusal = refusals.get(address);
-    return refusal?.command === command && Object.assign(new Error(`${address} refused`), { responseCode: refusal.status });
+    return (
+      refusal?.command === command && Object.assign(new Error(`${address} refused`), { responseCode: refusal.status })
+    );
   }
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],

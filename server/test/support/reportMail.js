@@ -9,5 +9,7 @@ export async function signWithRecipients(member, reportRecipients, fields) {
 /** @returns {Promise<Record<string, string>>} each recipient's failure reason, or else status */
 export async function readOutcomes(member) {
   const deliveries = await listRecords(member, 'report-deliveries');
-  return Object.fromEntries(deliveries.map(({ recipient, status, failureReason }) => [recipient, failureReason ?? status]));
+  return Object.fromEntries(
+    deliveries.map(({ recipient, status, failureReason }) => [recipient, failureReason ?? status]),
+  );
 }
