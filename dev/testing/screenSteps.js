@@ -14,6 +14,12 @@ export async function pressButtonAndSync(app, name) {
   await app.waitUntilIdle();
 }
 
+/** The button is disabled until the signature is read. */
+export async function shareReport(app) {
+  await screen.findByRole('button', { name: 'Share report', disabled: false });
+  await pressButtonAndSync(app, 'Share report');
+}
+
 export async function replaceText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -4,7 +4,7 @@ import { signOffTicket, startSignOff } from '@repositories/signatureRepository';
 import { updateSite } from '@repositories/siteRepository';
 import { buildSite, buildVisit, CUSTOMER } from '../../../dev/testing/recordFactories';
 import { renderSignOff, SIGNABLE_TICKET } from '../../../dev/testing/renderSignOff';
-import { pressButtonAndSync } from '../../../dev/testing/screenSteps';
+import { shareReport } from '../../../dev/testing/screenSteps';
 import { IMAGE_BASE64 } from '../../../dev/testing/testImages';
 
 // The customer's notes are the access notes wherever a site has none.
@@ -49,7 +49,7 @@ it('are not in the review that precedes a signature', async () => {
 it('are not in the signed summary or its report', async () => {
   const app = await renderSignOff({ records: RECORDS, route: 'TicketDetail', prepare: signOff });
 
-  await pressButtonAndSync(app, 'Share report');
+  await shareReport(app);
 
   const [{ html }] = app.services.documentSharing.sharedDocuments;
   expect(html).toContain('Rimac 1542');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { signOffTicket, startSignOff } from '@repositories/signatureRepository';
 import { buildSignature, buildWorkSummary } from '../../../../../dev/testing/recordFactories';
 import { renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
-import { pressButtonAndSync } from '../../../../../dev/testing/screenSteps';
+import { pressButtonAndSync, shareReport } from '../../../../../dev/testing/screenSteps';
 import { IMAGE_BASE64 } from '../../../../../dev/testing/testImages';
 
 const ticketId = SIGNABLE_TICKET.id;
@@ -68,7 +68,7 @@ describe('SignatureSection', () => {
     const app = await renderTicketSignedOffline();
     await screen.findByText('Jordan Ellis');
 
-    await pressButtonAndSync(app, 'Share report');
+    await shareReport(app);
 
     expect(app.services.documentSharing.sharedDocuments).toMatchObject([
       { fileName: 'Service report 1 2027-01-12.pdf', html: expect.stringContaining(IMAGE_BASE64) },

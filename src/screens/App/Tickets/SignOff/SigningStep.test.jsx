@@ -11,7 +11,7 @@ import {
   TECHNICIAN,
 } from '../../../../../dev/testing/recordFactories';
 import { drawStroke, openSigningStep, renderSignOff, SIGNABLE_TICKET } from '../../../../../dev/testing/renderSignOff';
-import { pressButtonAndSync } from '../../../../../dev/testing/screenSteps';
+import { pressButtonAndSync, shareReport } from '../../../../../dev/testing/screenSteps';
 import { IMAGE_BASE64 } from '../../../../../dev/testing/testImages';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
@@ -274,7 +274,7 @@ describe('privacy', () => {
 
     await pressButtonAndSync(app, 'Continue to sign');
     await pressButtonAndSync(app, 'Accept');
-    await pressButtonAndSync(app, 'Share report');
+    await shareReport(app);
 
     const [{ html }] = app.services.documentSharing.sharedDocuments;
     expect(html).toContain('Replaced the toner.');
