@@ -19,10 +19,12 @@ export function listSendableOperations(operations, getBackoff) {
 
 /** @returns {object|undefined} the oldest operation with a file that can be uploaded now */
 export function selectNextFileUpload(operations, getBackoff) {
-  const heldIds = findHeldOperationIds(operations);
-  return operations.find(
-    (operation) => listUnsentFiles(operation).length > 0 && !heldIds.has(operation.id) && !getBackoff(operation.id),
+  const candidates = operations.filter(
+    (operation) => listUnsentFiles(operation).length > 0 && !getBackoff(operation.id),
   );
+  if (candidates.length === 0) return undefined;
+  const heldIds = findHeldOperationIds(operations);
+  return candidates.find(({ id }) => !heldIds.has(id));
 }
 
 function waitsForAny(operation, earlierOperations) {
