@@ -1,5 +1,5 @@
 import { fetchChangeCursors } from '@services/api/deskApi';
-import { RESOURCES } from '@waydesk/domain';
+import { REQUIRED_RESOURCES, RESOURCES } from '@waydesk/domain';
 import { createCoalescedTask } from './coalescedTask';
 import { downloadResource } from './resourceDownload';
 import { getRetryDelayMs } from './retryPolicy';
@@ -53,7 +53,14 @@ export function createDownloadLoop({
       await updateResource(resource, cursors[resource], (recordCount) =>
         setProgress({ resource, recordCount: progress.recordCount + recordCount }),
       );
+      await saveFirstSyncTime();
     }
+  }
+
+  /** Figures count as complete before the optional resources arrive, and from then on they can be stale. */
+  async function saveFirstSyncTime() {
+    if (cache.getState().lastSyncedAt || !REQUIRED_RESOURCES.every(cache.isComplete)) return;
+    await saveSyncTime(new Date(clock.now()).toISOString());
   }
 
   /** The first screen needs the settings, and beside the other downloads they add no round trip to a first sync. */

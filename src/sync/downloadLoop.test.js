@@ -6,6 +6,7 @@ import {
   buildComment,
   buildContact,
   buildCost,
+  buildNotification,
   buildTicket,
   buildVisit,
   DESK,
@@ -130,5 +131,17 @@ describe.each([
     await phone.syncNow();
 
     expect(await phone.workspace.records.listRecords('tickets')).toHaveLength(1);
+  });
+});
+
+it('has a sync time when a first sync is interrupted after the required resources', async () => {
+  const phone = await openTestPhone({ records: { notifications: [buildNotification({ visit: buildVisit() })] } });
+  phone.network.failRequests('GET /notifications');
+
+  await phone.workspace.sync.downloadAgain();
+
+  expect(phone.workspace.sync.getStatus()).toMatchObject({
+    isFirstSyncComplete: true,
+    lastSyncedAt: '2027-01-12T09:00:00.000Z',
   });
 });
