@@ -21,7 +21,7 @@ const EVENT_TIME_FIELDS = {
  * @property {boolean} [isEdit] a user chose these values, in place of others
  * @property {boolean} [isAction] it applies whatever the time
  * @property {boolean} [isOptional] the server may ignore it
- * @property {boolean} [isTicketStart] it replaces only a new ticket's status, or an earlier edit to open
+ * @property {boolean} [isTicketStart] it replaces only a new ticket's status, or an earlier edit to new or open
  * @property {boolean} [replacesAnything] the user chose to undo the start, whatever its time and mileage
  */
 

@@ -70,9 +70,10 @@ function listSuccessors(write, field, writes) {
 }
 
 function canReplace(write, earlierWrite, field) {
-  const isOnTop = write.baseValues && isSameValue(field, write.baseValues[field], earlierWrite.fields[field]);
   const isLater = write.timeMs >= earlierWrite.timeMs - EDIT_ORDER_TOLERANCE_MS;
-  return write.isTicketStart ? isOnTop && isLater : isOnTop || write.isAction || isLater;
+  if (write.isTicketStart) return isLater && ['new', 'open'].includes(earlierWrite.fields.status);
+  const isOnTop = write.baseValues && isSameValue(field, write.baseValues[field], earlierWrite.fields[field]);
+  return isOnTop || write.isAction || isLater;
 }
 
 function findUnknownRecords(
